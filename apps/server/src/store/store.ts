@@ -1,0 +1,90 @@
+import type { Routed } from '@junk-market/domain';
+
+/** What server functions write. `version` orders the writes of one id. */
+export interface Document extends Routed {
+  _id: string;
+  type: string;
+  version: number;
+}
+
+/** Readers share these objects, so nobody changes one in place. */
+export type Stored<D extends Document = Document> = D & { _rev: string };
+
+export interface Committed {
+  rev: string;
+  /** False if a derived document may be missing; the commit itself stands. */
+  complete: boolean;
+}
+
+export interface ChannelPage<D extends Document> {
+  /** The documents now in the channels, oldest change first. */
+  documents: Stored<D>[];
+  /** Opaque. Passing it back gives what changed since. */
+  cursor: string;
+  more: boolean;
+}
+
+export interface Attachment {
+  contentType: string;
+  data: Buffer;
+}
+
+/** The database could not be reached or could not write. The write may or may not have happened. */
+export class StoreUnavailableError extends Error {}
+
+/** All that server functions need of a database. A write resolves only once it is durable. */
+export interface Store {
+  get<D extends Document>(id: string): Promise<Stored<D> | undefined>;
+
+  /** Those of the documents that exist. */
+  getMany<D extends Document>(ids: string[]): Promise<Stored<D>[]>;
+
+  /**
+   * Compare-and-swap: writes `document` if its stored revision is `rev` (or it is absent and `rev`
+   * is undefined), and resolves to undefined if not. Then writes `derived` as `putNewer` does.
+   */
+  commit(
+    document: Document,
+    rev: string | undefined,
+    derived?: Document[],
+  ): Promise<Committed | undefined>;
+
+  /**
+   * Writes each document unless the stored one has the same or a higher version. The last is written
+   * only after all the others. Attachments stay, unless the new type is `erased`. Rejects if any
+   * document may be missing; calling it again is safe.
+   */
+  putNewer(documents: Document[]): Promise<void>;
+
+  /** Deletes whichever of the documents exist, with their attachments. */
+  remove(ids: string[]): Promise<void>;
+
+  /** May lag behind `get`: treat the documents as candidates, and read one again before acting. */
+  changes<D extends Document>(
+    channels: string[],
+    page?: { since?: string; limit?: number },
+  ): Promise<ChannelPage<D>>;
+
+  /** Creates a document with its attachments in one write. Resolves to false if the id is taken. */
+  createWithAttachments(
+    document: Document,
+    attachments: Record<string, Attachment>,
+  ): Promise<boolean>;
+
+  getAttachment(id: string, name: string): Promise<Attachment | undefined>;
+
+  /** Makes what has been overwritten or removed unrecoverable, as far as the database allows. */
+  scrub(): Promise<void>;
+}
+
+/** The database's own sign-in, which server functions rely on. */
+export interface Sessions {
+  /** The user behind the value of a `SyncGatewaySession` cookie. */
+  identify(sessionId: string): Promise<string | undefined>;
+  /** Ends every session of a user, held long polls included. */
+  revoke(userId: string): Promise<void>;
+  /** Ends their sessions and forgets the database user. */
+  removeUser(userId: string): Promise<void>;
+}
+
+export const SESSION_COOKIE = 'SyncGatewaySession';

@@ -1,0 +1,26 @@
+/** Channels that people are granted. */
+export const channel = {
+  everyone: '!',
+  user: (userId: string) => `user.${userId}`,
+  request: (requestId: string) => `request.${requestId}`,
+  area: (cell: string) => `area.${cell}`,
+  /** Holds no documents: it is the buyer's licence to write location pings. */
+  travel: (requestId: string) => `travel.${requestId}`,
+} as const;
+
+/** Channels that only server functions read. Days are `YYYYMMDD` and months `YYYYMM`, in UTC. */
+export const index = {
+  due: (day: string) => `due.${day}`,
+  buyers: (cell: string) => `buyers.${cell}`,
+  /** The unfinished deals that name a person. */
+  live: (userId: string) => `live.${userId}`,
+  /** Finished deals, and whatever else must go when the person's data is purged. */
+  past: (userId: string) => `past.${userId}`,
+  uploads: (userId: string) => `uploads.${userId}`,
+  month: (month: string) => `month.${month}`,
+  history: (month: string, userId: string) => `history.${month}.${userId}`,
+  prices: (month: string, cell: string) => `prices.${month}.${cell}`,
+  queue: (name: 'reports' | 'deals' | 'deletions') => `queue.${name}`,
+  operators: 'operators',
+  audit: (month: string) => `audit.${month}`,
+} as const;

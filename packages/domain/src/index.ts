@@ -1,0 +1,2 @@
+export * from './access/channels';
+export * from './access/routing';

@@ -1,0 +1,33 @@
+import { defineConfig } from 'vitest/config';
+
+const SUITES = [
+  'server',
+  'contract',
+  'providers',
+  'simulation',
+  'faults',
+  'acceptance',
+  'a11y',
+  'install',
+];
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{packages,apps}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'apps/mobile/tests/**'],
+        },
+      },
+      ...SUITES.map((name) => ({
+        extends: true as const,
+        test: { name, include: [`tests/${name}/**/*.test.ts`] },
+      })),
+    ],
+  },
+});
