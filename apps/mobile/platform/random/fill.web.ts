@@ -1,0 +1,3 @@
+export function fillRandomly(values: Uint32Array<ArrayBuffer>): Uint32Array {
+  return crypto.getRandomValues(values);
+}
