@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import type { FastifyPluginAsync } from 'fastify';
+import { SignJWT } from 'jose';
+import { z } from 'zod';
+import type { IdentityProvider } from '../../store/database';
+import { ALGORITHM, loadSigningKey, type SigningKey } from './try-out-key';
+
+const CLIENT_ID = 'junk-market';
+const NAME_LIMIT = 60;
+
+const tokenRequest = z.object({ name: z.string().trim().min(1).max(NAME_LIMIT) });
+
+function issuerAt(origin: string): string {
+  return `${origin}/try-out`;
+}
+
+function subjectOf(name: string): string {
+  return createHash('sha256').update(name.normalize().toLowerCase()).digest('hex').slice(0, 20);
+}
+
+/** Try-out mode's provider, as served by `tryOutRoutes` at `origin`. */
+export function tryOutProvider(origin: string): IdentityProvider {
+  const issuer = issuerAt(origin);
+  return {
+    name: 'tryout',
+    issuers: [issuer],
+    clientId: CLIENT_ID,
+    jwksUrl: `${issuer}/keys`,
+    userPrefix: 'tryout',
+  };
+}
+
+interface TryOutOptions {
+  /** Where this server listens, such as `http://127.0.0.1:3000`. */
+  origin: string;
+  dataDir: string;
+}
+
+/** A local OpenID provider that vouches for any name. */
+export const tryOutRoutes: FastifyPluginAsync<TryOutOptions> = async (app, { origin, dataDir }) => {
+  const issuer = issuerAt(origin);
+  let loading: Promise<SigningKey> | undefined;
+
+  // Making a key is slow, so it waits for the first sign-in; a failure is tried again.
+  function signingKey(): Promise<SigningKey> {
+    loading ??= loadSigningKey(dataDir).catch((error) => {
+      loading = undefined;
+      throw error;
+    });
+    return loading;
+  }
+
+  app.get('/try-out/.well-known/openid-configuration', async () => ({
+    issuer,
+    authorization_endpoint: origin,
+    token_endpoint: `${issuer}/token`,
+    jwks_uri: tryOutProvider(origin).jwksUrl,
+    response_types_supported: ['id_token'],
+    subject_types_supported: ['public'],
+    id_token_signing_alg_values_supported: [ALGORITHM],
+  }));
+
+  app.get('/try-out/keys', async () => ({ keys: [(await signingKey()).publicJwk] }));
+
+  app.post('/try-out/token', async (request, reply) => {
+    const body = tokenRequest.safeParse(request.body);
+    if (!body.success) {
+      const reason = `Give a name of 1 to ${NAME_LIMIT} characters`;
+      return reply.code(400).send({ error: 'invalid_request', reason });
+    }
+    const { privateKey, publicJwk } = await signingKey();
+    const idToken = await new SignJWT({ name: body.data.name })
+      .setProtectedHeader({ alg: ALGORITHM, kid: publicJwk.kid })
+      .setIssuer(issuer)
+      .setAudience(CLIENT_ID)
+      .setSubject(subjectOf(body.data.name))
+      .setIssuedAt()
+      .setExpirationTime('1h')
+      .sign(privateKey);
+    return { idToken };
+  });
+};
