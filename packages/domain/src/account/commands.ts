@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { idSchema, userIdSchema } from '../fields';
+import type { Tally } from '../person';
+import { preferencesSchema, type SavedAddress } from './preferences';
+
+const device = z.object({ token: z.string().min(1).max(256) });
+
+export const registerSchema = preferencesSchema.pick({
+  displayName: true,
+  contact: true,
+  avatarUrl: true,
+  locale: true,
+  activeRole: true,
+  area: true,
+});
+
+/** What a person can ask of their own account. */
+export const accountCommands = {
+  /** Changes the fields that are given. */
+  updateProfile: preferencesSchema.partial(),
+  /** The picture of a payment QR code, uploaded under `PROFILE_PHOTOS`; null removes it. */
+  setPaymentCode: z.object({ photoId: idSchema.nullable() }),
+  addDevice: device,
+  removeDevice: device,
+  block: z.object({ userId: userIdSchema }),
+  unblock: z.object({ userId: userIdSchema }),
+  requestDeletion: z.object({}),
+};
+
+export type AccountAction = keyof typeof accountCommands;
+export type AccountCommand<A extends AccountAction = AccountAction> = {
+  [K in A]: { type: K; commandId: string } & z.infer<(typeof accountCommands)[K]>;
+}[A];
+
+/** What the server itself asks of an account. Repeating one changes nothing. */
+export type AccountSystemCommand =
+  | { type: 'countRequest'; requestId: string; address: SavedAddress }
+  /** `settled` names earlier credits that their deals can never repeat. */
+  | { type: 'credit'; key: string; delta: Tally; settled: string[] }
+  | { type: 'setBlockedBy'; userId: string; blocked: boolean }
+  | { type: 'forgetPerson'; userId: string }
+  | { type: 'dropDevice'; token: string }
+  | { type: 'setPayout'; accountId: string; ready: boolean }
+  | { type: 'setSuspended'; suspended: boolean }
+  | { type: 'setVerified'; verified: boolean }
+  | { type: 'setOperator'; operator: boolean };

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { accountCommands, registerSchema } from '../account/commands';
+import { dealCommands, openingCommands } from '../deal/commands';
+import { documentSchema } from '../documents';
+import { idSchema, optionalText, userIdSchema } from '../fields';
+import { LIMITS } from '../limits';
+
+export const reportSchema = z.object({
+  subject: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('person'), userId: userIdSchema }),
+    z.object({ kind: z.literal('request'), requestId: idSchema }),
+    z.object({ kind: z.literal('message'), requestId: idSchema, messageId: z.string().max(16) }),
+  ]),
+  reason: z.enum(['cheating', 'abuse', 'unsafe', 'spam', 'other']),
+  note: optionalText(LIMITS.textLength),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** Each is `POST /api/commands/<name>`, with these fields and a `commandId` as its body. */
+export const commands = {
+  register: registerSchema,
+  ...accountCommands,
+  startPayouts: z.object({}),
+  report: reportSchema,
+  ...openingCommands,
+  ...dealCommands,
+};
+
+export type CommandName = keyof typeof commands;
+export type CommandInput<N extends CommandName> = z.input<(typeof commands)[N]>;
+export type Command<N extends CommandName> = { type: N; commandId: string } & z.output<
+  (typeof commands)[N]
+>;
+
+export const commandReplySchema = z.object({
+  /** The caller's documents that the command changed. */
+  documents: z.array(documentSchema),
+  /** From `startCardPayment`: what the payment sheet needs. */
+  clientSecret: z.string().optional(),
+  /** From `startPayouts`: Stripe's onboarding page. */
+  url: z.string().optional(),
+});
+export type CommandReply = z.infer<typeof commandReplySchema>;

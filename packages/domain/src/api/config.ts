@@ -1,0 +1,29 @@
+/** `GET /api/config`, which needs no session. Types only: sign-in loads it before any schema. */
+export interface ServerConfig {
+  tryOut: boolean;
+  currency: string;
+  /** Changes on a restore or a move. An app that sees a new one syncs afresh. */
+  epoch: string;
+  /** Where phones reach the database, if not at this server's `/market`. */
+  databaseUrl?: string;
+  /** Where a map opens before anything is known of the person. */
+  mapCentre: { lat: number; lng: number };
+  /** Absent when there are no tiles. */
+  mapStyleUrl?: string;
+  addressSearch: boolean;
+  push: boolean;
+  google?: { clientId: string; scriptUrl: string };
+  apple: boolean;
+  stripe?: { publishableKey: string; scriptUrl: string };
+  /** Published before sign-in, as the app stores require. */
+  operator: { contact: string; privacyNotice: string };
+  now: number;
+}
+
+/** `POST /try-out/samples` makes sure that these people and their requests exist. */
+export const SAMPLE_PEOPLE = [
+  { name: 'Malee', role: 'seller' },
+  { name: 'Tomás', role: 'seller' },
+  { name: 'Ravi', role: 'buyer' },
+  { name: 'Amina', role: 'buyer' },
+] as const;

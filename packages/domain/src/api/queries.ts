@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { placeSchema } from '../deal/parts';
+import { saleSchema } from '../deal/sale';
+import { standingSchema } from '../documents';
+import {
+  idSchema,
+  instantSchema,
+  pointSchema,
+  requiredText,
+  roleSchema,
+  userIdSchema,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { personCardSchema } from '../person';
+
+export const monthSchema = z.string().regex(/^20\d\d(0[1-9]|1[0-2])$/);
+const nothing = z.object({});
+
+/** Each is `POST /api/queries/<name>`, so that no address or position stands in a URL. */
+export const queries = {
+  me: {
+    input: nothing,
+    output: z.object({ userId: z.string(), standing: z.union([standingSchema, z.literal('new')]) }),
+  },
+  suggestPlaces: {
+    input: z.object({ text: requiredText(LIMITS.addressLength), near: pointSchema.optional() }),
+    output: z.object({
+      suggestions: z.array(z.object({ text: z.string(), key: z.string().optional() })),
+    }),
+  },
+  findPlace: {
+    input: z.object({
+      text: requiredText(LIMITS.addressLength),
+      key: z.string().max(1000).optional(),
+    }),
+    output: z.object({ place: placeSchema.optional() }),
+  },
+  /** `addressText` is empty when geocoding fails. */
+  describePoint: {
+    input: pointSchema,
+    output: z.object({ addressText: z.string() }),
+  },
+  /** The clocks at a pickup place, which need not be the device's. */
+  clockAt: {
+    input: pointSchema,
+    output: z.object({ utcOffsetMinutes: z.number() }),
+  },
+  paymentOptions: {
+    input: z.object({ requestId: idSchema }),
+    output: z.object({
+      /** `available`, or the refusal that says why not. */
+      card: z.enum(['available', 'cardOff', 'cardSellerNotReady', 'cardBelowMinimum']),
+      cash: z.boolean(),
+      transfer: z.boolean(),
+      /** The picture is at `GET /api/requests/<id>/payment-code`. */
+      hasPaymentCode: z.boolean(),
+    }),
+  },
+  /** A person's record and what others said, newest first, from `month` back. */
+  person: {
+    input: z.object({ userId: userIdSchema, month: monthSchema.optional() }),
+    output: z.object({
+      card: personCardSchema,
+      ratings: z.array(
+        z.object({ stars: z.number(), comment: z.string().optional(), createdAt: instantSchema }),
+      ),
+      earlierMonth: monthSchema.optional(),
+    }),
+  },
+  /** One page of the caller's sales: the latest month with any, from `month` back. */
+  history: {
+    input: z.object({ role: roleSchema, month: monthSchema.optional() }),
+    output: z.object({ sales: z.array(saleSchema), earlierMonth: monthSchema.optional() }),
+  },
+  receipt: {
+    input: z.object({ requestId: idSchema }),
+    output: saleSchema,
+  },
+  /** The caller's last twelve months, oldest first. Weights are in thousandths of a kilo. */
+  monthlyTotals: {
+    input: z.object({ role: roleSchema }),
+    output: z.object({
+      months: z.array(
+        z.object({
+          month: monthSchema,
+          sales: z.number(),
+          money: z.number(),
+          weight: z.number(),
+          co2Kg: z.number().optional(),
+        }),
+      ),
+    }),
+  },
+  guidePrices: {
+    input: pointSchema,
+    output: z.object({
+      prices: z.array(
+        z.object({
+          materialId: z.string(),
+          unitPrice: z.number(),
+          count: z.number(),
+          date: z.string(),
+        }),
+      ),
+    }),
+  },
+  /** Everything held about the caller. */
+  myData: { input: nothing, output: z.record(z.string(), z.unknown()) },
+};
+
+export type QueryName = keyof typeof queries;
+export type QueryInput<N extends QueryName> = z.output<(typeof queries)[N]['input']>;
+export type QueryOutput<N extends QueryName> = z.output<(typeof queries)[N]['output']>;

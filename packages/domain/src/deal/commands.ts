@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { idSchema, moneySchema, optionalText, requiredText } from '../fields';
+import { LIMITS } from '../limits';
+import { localWindowSchema } from '../time/window';
+import {
+  accessSchema,
+  billLineInputSchema,
+  interruptionReasonSchema,
+  itemSchema,
+  phraseSchema,
+  placeSchema,
+  ratesSchema,
+} from './parts';
+
+const onRequest = z.object({ requestId: idSchema });
+const reason = requiredText(LIMITS.textLength, 'reasonRequired');
+const partId = z.string().max(16);
+
+export const requestFormSchema = z.object({
+  photoIds: z
+    .array(idSchema, 'photoRequired')
+    .min(1, 'photoRequired')
+    .max(LIMITS.photosPerRequest)
+    .refine((ids) => new Set(ids).size === ids.length),
+  items: z.array(itemSchema, 'itemRequired').min(1, 'itemRequired').max(LIMITS.itemsPerRequest),
+  place: placeSchema,
+  access: accessSchema.default({}),
+  window: localWindowSchema,
+});
+export type RequestForm = z.infer<typeof requestFormSchema>;
+
+/** The commands that bring a request into being. Its id is made on the device. */
+export const openingCommands = {
+  publish: onRequest.extend(requestFormSchema.shape),
+  /** Publishes a copy of an expired or cancelled request. */
+  repost: onRequest.extend({ fromRequestId: idSchema, window: localWindowSchema }),
+};
+
+/** What a person can ask of an existing request. */
+export const dealCommands = {
+  edit: onRequest.extend(requestFormSchema.shape),
+  /** Sends a quote, or edits the caller's active one. */
+  quote: onRequest.extend({
+    /** The listing's `revision` that the buyer saw. */
+    listingRevision: z.int(),
+    price: moneySchema.min(1, 'priceRequired').optional(),
+    rates: ratesSchema.optional(),
+    message: optionalText(LIMITS.textLength),
+  }),
+  withdrawQuote: onRequest,
+  accept: onRequest.extend({ quoteId: partId, quoteRevision: z.int() }),
+  cancel: onRequest.extend({ reason: optionalText(LIMITS.textLength) }),
+  proposeTime: onRequest.extend({ window: localWindowSchema }),
+  answerTime: onRequest.extend({ proposalId: partId, agree: z.boolean() }),
+  startTravel: onRequest,
+  turnBack: onRequest.extend({ reason: interruptionReasonSchema }),
+  arrive: onRequest,
+  sendBill: onRequest.extend({
+    lines: z.array(billLineInputSchema).min(1, 'lineRequired').max(LIMITS.billLines),
+    scalePhotoId: idSchema.optional(),
+  }),
+  confirmBill: onRequest.extend({ billNumber: z.int() }),
+  disputeBill: onRequest.extend({ billNumber: z.int(), reason }),
+  proposeNoDeal: onRequest.extend({ reason }),
+  agreeNoDeal: onRequest,
+  withdrawNoDeal: onRequest,
+  startCardPayment: onRequest,
+  markPaid: onRequest.extend({ method: z.enum(['cash', 'transfer']) }),
+  answerPayment: onRequest.extend({ paymentId: partId, received: z.boolean() }),
+  rate: onRequest.extend({
+    stars: z.int('starsRequired').min(1, 'starsRequired').max(5, 'starsRequired'),
+    comment: optionalText(LIMITS.textLength),
+  }),
+  sendMessage: onRequest
+    .extend({ text: requiredText(LIMITS.textLength).optional(), phrase: phraseSchema.optional() })
+    .refine(({ text, phrase }) => !text !== !phrase, { error: 'required', path: ['text'] }),
+};
+
+export type DealAction = keyof typeof dealCommands;
+export type DealCommand<A extends DealAction = DealAction> = {
+  [K in A]: { type: K; commandId: string } & z.infer<(typeof dealCommands)[K]>;
+}[A];
+
+export type CardOutcome =
+  | { status: 'succeeded'; amount: number; currency: string }
+  | { status: 'declined'; reason?: string }
+  | { status: 'cancelled' };
+
+/** What the server itself asks of a deal. Repeating one changes nothing. */
+export type SystemCommand =
+  | { type: 'checkDeadlines' }
+  | { type: 'buyersTold'; count: number }
+  | { type: 'cardIntentCreated'; paymentId: string; providerRef: string }
+  | { type: 'cardUpdated'; paymentId: string; outcome: CardOutcome }
+  | { type: 'refund'; paymentId: string }
+  | { type: 'refunded'; paymentId: string }
+  | { type: 'close' }
+  /** The person was deleted or suspended. */
+  | { type: 'removeParty'; userId: string }
+  /** One of the two blocked the other. */
+  | { type: 'separate'; userIds: [string, string] }
+  | { type: 'forget'; userId: string };

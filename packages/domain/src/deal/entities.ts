@@ -1,0 +1,87 @@
+// The specification's entities, as a deal holds them. Documents add ids and an audience.
+import { z } from 'zod';
+import { instantSchema, roleSchema } from '../fields';
+import { personCardSchema } from '../person';
+import { windowSchema } from '../time/window';
+import {
+  billLineSchema,
+  cancellationSchema,
+  interruptionReasonSchema,
+  paymentMethodSchema,
+  phraseSchema,
+  ratesSchema,
+} from './parts';
+import { stageSchema, statusSchema } from './stages';
+
+export const quoteSchema = z.object({
+  id: z.string(),
+  /** Rises with each edit. Accept names the one that the seller saw. */
+  revision: z.number(),
+  buyer: personCardSchema,
+  price: z.number(),
+  rates: ratesSchema.optional(),
+  message: z.string().optional(),
+  status: z.enum(['active', 'withdrawn', 'accepted', 'rejected']),
+  distanceKm: z.number(),
+  createdAt: instantSchema,
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const billSchema = z.object({
+  /** 1 for the first version. Confirm and Dispute name the one that the seller saw. */
+  number: z.number(),
+  lines: z.array(billLineSchema),
+  total: z.number(),
+  scalePhotoId: z.string().optional(),
+  status: z.enum(['draft', 'sent', 'confirmed', 'disputed']),
+  disputeReason: z.string().optional(),
+  sentAt: instantSchema.optional(),
+});
+export type Bill = z.infer<typeof billSchema>;
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  method: paymentMethodSchema,
+  amount: z.number(),
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  failure: z.enum(['declined', 'notReceived', 'abandoned', 'wrongAmount']).optional(),
+  /** The card issuer's own words. */
+  declineReason: z.string().optional(),
+  providerRef: z.string().optional(),
+  /** Whether a card payment can still succeed: `unwanted` until Stripe confirms that it cannot. */
+  intent: z.enum(['open', 'unwanted', 'closed']).optional(),
+  refund: z.enum(['owed', 'done']).optional(),
+  createdAt: instantSchema,
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const ratingSchema = z.object({
+  by: roleSchema,
+  stars: z.number(),
+  comment: z.string().optional(),
+  createdAt: instantSchema,
+});
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  by: roleSchema,
+  text: z.string().optional(),
+  phrase: phraseSchema.optional(),
+  createdAt: instantSchema,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** Where a request stands, which both of its parties see. */
+export const progressSchema = z.object({
+  stage: stageSchema,
+  reachedAt: z.partialRecord(statusSchema, instantSchema),
+  window: windowSchema,
+  acceptedQuoteId: z.string().optional(),
+  timeProposal: z.object({ id: z.string(), by: roleSchema, window: windowSchema }).optional(),
+  noDeal: z.object({ by: roleSchema, reason: z.string(), at: instantSchema }).optional(),
+  interruptions: z.array(z.object({ reason: interruptionReasonSchema, at: instantSchema })),
+  cancellation: cancellationSchema.optional(),
+  buyersTold: z.number().optional(),
+});
+export type Progress = z.infer<typeof progressSchema>;

@@ -1,0 +1,26 @@
+import type { RateCard } from '../account/preferences';
+import { lineAmount, sum } from '../money/arithmetic';
+import type { Quote } from './entities';
+import type { Item, Rates } from './parts';
+
+export function priceOfRates(items: readonly Item[], rates: Rates): number {
+  return sum(items.map((item, index) => lineAmount(item.estQty, rates[index] ?? 0)));
+}
+
+/** The card's rate for each item: null for "not taking this", undefined where the card is silent. */
+export function ratesFromCard(
+  items: readonly Item[],
+  card: RateCard,
+): (number | null | undefined)[] {
+  return items.map((item) => {
+    const entry = card.find(({ materialId }) => materialId === item.materialId);
+    return entry?.unitPrice === null || entry?.unit === item.unit ? entry.unitPrice : undefined;
+  });
+}
+
+/** Highest price first; of equal prices, the earliest. */
+export function sortQuotes<Q extends Pick<Quote, 'price' | 'createdAt'>>(
+  quotes: readonly Q[],
+): Q[] {
+  return [...quotes].sort((a, b) => b.price - a.price || a.createdAt - b.createdAt);
+}

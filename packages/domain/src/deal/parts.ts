@@ -1,0 +1,101 @@
+// The pieces that commands, the deal and its documents have in common.
+import { z } from 'zod';
+import {
+  fitsUnit,
+  materialIdSchema,
+  moneySchema,
+  optionalText,
+  pointSchema,
+  quantitySchema,
+  requiredText,
+  unitSchema,
+} from '../fields';
+import { LIMITS } from '../limits';
+import { categorySchema } from '../materials';
+import { sum } from '../money/arithmetic';
+
+export const itemSchema = z
+  .object({
+    name: requiredText(LIMITS.nameLength),
+    category: categorySchema,
+    materialId: materialIdSchema.optional(),
+    estQty: quantitySchema,
+    unit: unitSchema,
+    /** The seller said "not sure", and `estQty` is a typical amount. */
+    isGuess: z.boolean().optional(),
+    note: optionalText(LIMITS.textLength),
+  })
+  .refine((item) => fitsUnit(item.estQty, item.unit), {
+    error: 'piecesNotWhole',
+    path: ['estQty'],
+  });
+export type Item = z.infer<typeof itemSchema>;
+
+/** What a collector needs to know about getting the junk out. */
+export const accessSchema = z.object({
+  floor: z.int().min(-9).max(200).optional(),
+  hasLift: z.boolean().optional(),
+  needsCarrying: z.boolean().optional(),
+});
+export type Access = z.infer<typeof accessSchema>;
+
+export const placeSchema = z.object(
+  {
+    ...pointSchema.shape,
+    /** Empty when geocoding failed, which is shown as "Pinned location". */
+    addressText: z.string().trim().max(LIMITS.addressLength),
+  },
+  'placeRequired',
+);
+export type Place = z.infer<typeof placeSchema>;
+
+/** A unit price for each item in order, or null for "not taking this". */
+export const ratesSchema = z.array(moneySchema.nullable()).max(LIMITS.itemsPerRequest);
+export type Rates = z.infer<typeof ratesSchema>;
+
+export const billLineInputSchema = z
+  .object({
+    name: requiredText(LIMITS.nameLength),
+    /** The index of the request's item that this line weighs. */
+    item: z.int().min(0).optional(),
+    materialId: materialIdSchema.optional(),
+    qty: quantitySchema,
+    unit: unitSchema,
+    unitPrice: moneySchema,
+    weighings: z.array(quantitySchema).max(LIMITS.weighingsPerLine).optional(),
+  })
+  .refine((line) => fitsUnit(line.qty, line.unit), { error: 'piecesNotWhole', path: ['qty'] })
+  .refine((line) => !line.weighings || sum(line.weighings) === line.qty, {
+    error: 'weighingsMismatch',
+    path: ['weighings'],
+  });
+export type BillLineInput = z.infer<typeof billLineInputSchema>;
+
+export const billLineSchema = z.object({ ...billLineInputSchema.shape, amount: z.number() });
+export type BillLine = z.infer<typeof billLineSchema>;
+
+export const paymentMethodSchema = z.enum(['card', 'cash', 'transfer']);
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+export const interruptionReasonSchema = z.enum(['cantCome', 'nobodyHome']);
+
+/** One-tap chat messages, which each side reads in their own language. */
+export const phraseSchema = z.enum([
+  'onMyWay',
+  'runningLate',
+  'atTheDoor',
+  'cannotFindYou',
+  'comingDown',
+  'pleaseWait',
+  'whenWillYouCome',
+  'yes',
+  'no',
+  'thanks',
+]);
+export type Phrase = z.infer<typeof phraseSchema>;
+
+export const cancellationSchema = z.object({
+  cause: z.enum(['seller', 'buyer', 'noShow', 'noDeal', 'unresolved', 'operator', 'partyLeft']),
+  reason: z.string().optional(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;

@@ -1,0 +1,162 @@
+// Every document that can reach a device.
+import { z } from 'zod';
+import { preferencesSchema } from './account/preferences';
+import {
+  billSchema,
+  messageSchema,
+  paymentSchema,
+  progressSchema,
+  quoteSchema,
+  ratingSchema,
+} from './deal/entities';
+import { accessSchema, itemSchema, placeSchema } from './deal/parts';
+import { statusSchema } from './deal/stages';
+import { eventSchema } from './events';
+import { instantSchema, pointSchema, roleSchema } from './fields';
+import { materialSchema } from './materials';
+import { personCardSchema, tallySchema } from './person';
+import { siteSchema } from './site';
+import { windowSchema } from './time/window';
+
+/** Photos of a person, rather than of a request, are uploaded under this in place of a request id. */
+export const PROFILE_PHOTOS = 'profile';
+export type PhotoSize = 'full' | 'thumb';
+
+export const documentId = {
+  user: (userId: string) => `user:${userId}`,
+  request: (requestId: string) => `request:${requestId}`,
+  listing: (requestId: string) => `listing:${requestId}`,
+  address: (requestId: string) => `address:${requestId}`,
+  contact: (requestId: string) => `contact:${requestId}`,
+  ping: (requestId: string) => `ping:${requestId}`,
+  summary: (requestId: string) => `summary:${requestId}`,
+  photo: (scope: string, photoId: string) => `photo:${scope}:${photoId}`,
+  part: (
+    type: 'item' | 'quote' | 'bill' | 'payment' | 'rating' | 'message',
+    requestId: string,
+    id: string | number,
+  ) => `${type}:${requestId}:${id}`,
+  catalogue: 'catalogue',
+  site: 'site',
+} as const;
+
+function document<const T extends string, S extends z.ZodRawShape>(type: T, shape: S) {
+  return z.object({ _id: z.string(), type: z.literal(type), version: z.number(), ...shape });
+}
+
+const ofRequest = { requestId: z.string() };
+
+/** What is for sale and when, with the coarse point in place of the address. */
+const advert = {
+  ...ofRequest,
+  ...pointSchema.shape,
+  sellerId: z.string(),
+  seller: personCardSchema,
+  photos: z.array(z.string()),
+  access: accessSchema,
+  window: windowSchema,
+  currency: z.string(),
+  createdAt: instantSchema,
+};
+
+export const standingSchema = z.enum(['active', 'suspended', 'deleting']);
+export type Standing = z.infer<typeof standingSchema>;
+
+const userDocument = document('user', {
+  ...preferencesSchema.omit({ area: true }).shape,
+  id: z.string(),
+  standing: standingSchema,
+  roles: z.array(roleSchema),
+  buyerRadiusKm: z.number(),
+  homeLat: z.number().optional(),
+  homeLng: z.number().optional(),
+  /** 0 while `ratingCount` is 0. */
+  ratingAvg: z.number(),
+  ratingCount: z.number(),
+  tally: tallySchema,
+  verified: z.boolean(),
+  isOperator: z.boolean(),
+  payouts: z.enum(['none', 'started', 'ready']),
+  paymentCodePhotoId: z.string().optional(),
+  blocked: z.array(z.object({ id: z.string(), name: z.string() })),
+  /** Those whose listings the app leaves out: blocked, or blocking. */
+  hiddenPeople: z.array(z.string()),
+  deletionRequestedAt: instantSchema.optional(),
+  createdAt: instantSchema,
+});
+
+const requestDocument = document('request', {
+  ...advert,
+  ...progressSchema.shape,
+  status: statusSchema,
+  itemCount: z.number(),
+  buyer: personCardSchema.optional(),
+  ratedBy: z.array(roleSchema),
+  awaitsReceipt: z.boolean(),
+  updatedAt: instantSchema,
+});
+
+export const locationPingSchema = z.object({
+  _id: z.string(),
+  type: z.literal('locationPing'),
+  ...ofRequest,
+  ...pointSchema.shape,
+  buyerId: z.string(),
+  at: instantSchema,
+});
+
+export const documentSchema = z.discriminatedUnion('type', [
+  userDocument,
+  requestDocument,
+  document('listing', { ...advert, revision: z.number(), items: z.array(itemSchema) }),
+  document('requestItem', { ...ofRequest, ...itemSchema.shape, index: z.number() }),
+  document('address', { ...ofRequest, ...placeSchema.shape }),
+  document('contact', {
+    ...ofRequest,
+    doorCode: z.string(),
+    handles: z.partialRecord(roleSchema, z.string()),
+  }),
+  document('photo', { ownerId: z.string() }),
+  document('quote', {
+    ...ofRequest,
+    ...quoteSchema.shape,
+    buyerId: z.string(),
+    currency: z.string(),
+    /** Lets a buyer recognise the request once its listing has gone. */
+    about: z.object({ window: windowSchema, items: z.array(itemSchema) }),
+  }),
+  document('bill', {
+    ...ofRequest,
+    ...billSchema.shape,
+    buyerId: z.string(),
+    sellerId: z.string(),
+    currency: z.string(),
+  }),
+  document('payment', {
+    ...ofRequest,
+    ...paymentSchema.shape,
+    billId: z.string(),
+    currency: z.string(),
+  }),
+  document('rating', {
+    ...ofRequest,
+    ...ratingSchema.shape,
+    fromUserId: z.string(),
+    toUserId: z.string(),
+  }),
+  document('message', { ...ofRequest, ...messageSchema.shape }),
+  document('notification', {
+    ...ofRequest,
+    userId: z.string(),
+    event: eventSchema,
+    read: z.boolean(),
+    createdAt: instantSchema,
+  }),
+  document('catalogue', { materials: z.array(materialSchema) }),
+  document('site', siteSchema.shape),
+  locationPingSchema,
+]);
+
+export type MarketDocument = z.infer<typeof documentSchema>;
+export type DocumentType = MarketDocument['type'];
+export type Doc<T extends DocumentType> = Extract<MarketDocument, { type: T }>;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import type { RefusalCode } from './refusal';
+
+/** Made on the device, so that a retry names the same thing. */
+export const idSchema = z.string().regex(/^[a-zA-Z0-9]{8,40}$/);
+export const userIdSchema = z.string().regex(/^[\w.-]{1,128}$/);
+export const materialIdSchema = z.string().regex(/^[a-zA-Z0-9]{1,40}$/);
+
+/** Milliseconds since 1970, by the server's clock. */
+export const instantSchema = z.number();
+
+/** Minor units. */
+export const moneySchema = z.int().min(0, 'amountNegative').max(LIMITS.money, 'amountTooLarge');
+
+/** Thousandths of a kilo or of a piece. */
+export const quantitySchema = z.int().min(1, 'quantityZero').max(LIMITS.quantity, 'amountTooLarge');
+
+export const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+export const unitSchema = z.enum(['kg', 'piece']);
+export type Unit = z.infer<typeof unitSchema>;
+
+export const roleSchema = z.enum(['seller', 'buyer']);
+export type Role = z.infer<typeof roleSchema>;
+
+export function optionalText(maxLength: number): z.ZodOptional<z.ZodString> {
+  return z.string().trim().max(maxLength).optional();
+}
+
+export function requiredText(maxLength: number, missing: RefusalCode = 'required'): z.ZodString {
+  // Pasted text can consist of nothing but invisible characters.
+  return z
+    .string(missing)
+    .trim()
+    .max(maxLength)
+    .regex(/[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/, missing);
+}
+
+export function fitsUnit(thousandths: number, unit: Unit): boolean {
+  return unit === 'kg' || thousandths % 1000 === 0;
+}

@@ -1,0 +1,31 @@
+/** Stated limits, set above what people really bring. */
+export const LIMITS = {
+  photosPerRequest: 8,
+  itemsPerRequest: 20,
+  billLines: 50,
+  weighingsPerLine: 30,
+  quotesPerRequest: 100,
+  messagesPerPerson: 200,
+  /** How often one person may repeat any other command on one request. */
+  repeatsPerPerson: 20,
+  openRequests: 20,
+  requestsPerDay: 10,
+  daysAhead: 60,
+  windowHours: 12,
+  radiusKm: { min: 1, max: 20 },
+  savedAddresses: 5,
+  blockedPeople: 500,
+  devices: 10,
+  materials: 500,
+  /** In minor units. */
+  money: 1_000_000_000_000,
+  /** In thousandths: 100 tonnes, or 100,000 pieces. */
+  quantity: 100_000_000,
+  nameLength: 80,
+  addressLength: 300,
+  textLength: 500,
+  photoBytes: 20 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  unusedPhotos: 60,
+  bodyBytes: 64 * 1024,
+} as const;

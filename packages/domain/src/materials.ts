@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import {
+  materialIdSchema,
+  moneySchema,
+  optionalText,
+  quantitySchema,
+  type Unit,
+  unitSchema,
+} from './fields';
+import { LIMITS } from './limits';
+
+export const categorySchema = z.enum([
+  'paper',
+  'plastic',
+  'metal',
+  'glass',
+  'electronics',
+  'other',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const materialSchema = z.object({
+  id: materialIdSchema,
+  category: categorySchema,
+  unit: unitSchema,
+  /** Stands in for an amount of "not sure". */
+  typicalQty: quantitySchema,
+  /** Set by the operator. A built-in material without it is named in the reader's language. */
+  name: optionalText(LIMITS.nameLength),
+  /** Kilos of CO2e avoided by recycling one kilo. */
+  co2PerKg: z.number().min(0).max(100).optional(),
+  referencePrice: z.object({ unitPrice: moneySchema, date: z.iso.date() }).optional(),
+  /** No longer offered, but still named on old receipts. */
+  hidden: z.boolean().optional(),
+});
+export type Material = z.infer<typeof materialSchema>;
+
+// CO2 factors are computed from the US EPA's WARM v15 (recycling only, US conditions).
+const BUILT_IN = {
+  newspaper: ['paper', 'kg', 10, 2.99],
+  cardboard: ['paper', 'kg', 10, 3.46],
+  mixedPaper: ['paper', 'kg', 5, 3.91],
+  books: ['paper', 'kg', 10],
+  petBottles: ['plastic', 'kg', 3, 1.14],
+  hdpe: ['plastic', 'kg', 3, 0.84],
+  mixedPlastic: ['plastic', 'kg', 3, 1.02],
+  aluminiumCans: ['metal', 'kg', 2, 10.06],
+  steelCans: ['metal', 'kg', 3, 2.02],
+  iron: ['metal', 'kg', 15],
+  copper: ['metal', 'kg', 1, 4.95],
+  glassBottles: ['glass', 'kg', 10, 0.3],
+  fridge: ['electronics', 'piece', 1],
+  washingMachine: ['electronics', 'piece', 1],
+  television: ['electronics', 'piece', 1],
+  smallElectronics: ['electronics', 'kg', 2, 0.87],
+  batteries: ['other', 'piece', 1],
+  clothes: ['other', 'kg', 5],
+} satisfies Record<string, [Category, Unit, typical: number, co2PerKg?: number]>;
+
+export type BuiltInMaterialId = keyof typeof BUILT_IN;
+
+/** How an item in free text counts in filters and totals. */
+export const OTHER_MATERIAL = 'other';
+
+/** What a new installation's catalogue starts with. */
+export const BUILT_IN_MATERIALS: Material[] = Object.entries(BUILT_IN).map(
+  ([id, [category, unit, typical, co2PerKg]]) => ({
+    id,
+    category,
+    unit,
+    typicalQty: typical * 1000,
+    ...(co2PerKg && { co2PerKg }),
+  }),
+);
+
+export function isBuiltInMaterial(id: string): id is BuiltInMaterialId {
+  return Object.hasOwn(BUILT_IN, id);
+}

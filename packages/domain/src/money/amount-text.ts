@@ -1,0 +1,123 @@
+import { LIMITS } from '../limits';
+import { describeRefusal, ok, type Refusal, type Result, refuse } from '../refusal';
+import { currencyDigits, currencySigns } from './currencies';
+import { decimalMark } from './decimal-mark';
+
+/** `reason` is the refusal in English. */
+export type Parsed = { ok: true; value: number } | (Refusal & { reason: string });
+
+interface Scale {
+  places: number;
+  max: number;
+}
+
+interface Digits {
+  whole: string;
+  fraction: string;
+}
+
+const QUANTITY: Scale = { places: 3, max: LIMITS.quantity };
+const LONGEST_TEXT = 64;
+
+/** The zero of each script: Arabic, Persian, the Indic scripts, Thai, Lao, Tibetan, Burmese, Khmer, full width. */
+const ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0, 0xff10,
+];
+const ARABIC_DECIMAL_MARK = '\u066b';
+
+/** Reads a price as people type it, into minor units. */
+export function parseMoney(text: string, currency: string, locale: string): Parsed {
+  const scale = { places: currencyDigits(currency), max: LIMITS.money };
+  return withReason(parseAmount(withoutSign(text, currencySigns(currency)), scale, locale));
+}
+
+/** Reads a weight or a count as people type it, into thousandths. */
+export function parseQuantity(text: string, locale: string): Parsed {
+  const result = parseAmount(withoutSign(text, []), QUANTITY, locale);
+  return withReason(result.ok && result.value === 0 ? refuse('quantityZero') : result);
+}
+
+/** Text for a field, which `parseMoney` reads back exactly. */
+export function moneyText(minorUnits: number, currency: string, locale: string): string {
+  return amountText(minorUnits, currencyDigits(currency), locale);
+}
+
+/** Text for a field, which `parseQuantity` reads back exactly. */
+export function quantityText(thousandths: number, locale: string): string {
+  return amountText(thousandths, QUANTITY.places, locale).replace(/[.,]?0{0,3}$/, '');
+}
+
+function amountText(value: number, places: number, locale: string): string {
+  if (places === 0) return String(value);
+  const digits = String(value).padStart(places + 1, '0');
+  return digits.slice(0, -places) + decimalMark(locale) + digits.slice(-places);
+}
+
+function withReason(result: Result<number>): Parsed {
+  return result.ok ? result : { ...result, reason: describeRefusal(result) };
+}
+
+function withoutSign(typed: string, signs: string[]): string {
+  const text = typed.replace(/[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g, '').trim();
+  const lower = text.toLowerCase();
+  for (const sign of signs) {
+    if (lower.startsWith(sign.toLowerCase())) return text.slice(sign.length).trim();
+    if (lower.endsWith(sign.toLowerCase())) return text.slice(0, -sign.length).trim();
+  }
+  return text;
+}
+
+function parseAmount(typed: string, scale: Scale, locale: string): Result<number> {
+  if (typed === '') return refuse('amountEmpty');
+  if (typed.length > LONGEST_TEXT) return refuse('textTooLong', { max: LONGEST_TEXT });
+  const text = Array.from(typed, plainCharacter).join('');
+  if (/^[-\u2212\u2013]/.test(text)) return refuse('amountNegative');
+  if (!/^[\d .,\u066b]+$/.test(text) || !/\d/.test(text)) {
+    return refuse('amountNotNumber', { text: typed });
+  }
+  const digits = splitDigits(text, scale.places, decimalMark(locale));
+  if (!digits) return refuse('amountSeparators', { text: typed });
+  return digits.ok ? toInteger(digits.value, scale) : digits;
+}
+
+function plainCharacter(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+  if (zero) return String(code - zero);
+  if (/[\s'\u2019\u066c]/.test(character)) return ' ';
+  if (/[\uff0c\u060c]/.test(character)) return ',';
+  return character === '\uff0e' ? '.' : character;
+}
+
+function splitDigits(text: string, places: number, mark: string): Result<Digits> | undefined {
+  const doubtful = /^(\d+)([.,])(\d{3})$/.exec(text);
+  if (doubtful) {
+    const [, whole = '', separator, fraction = ''] = doubtful;
+    if (separator === mark && places === 3) return ok({ whole, fraction });
+    if (separator !== mark && places < 3) return ungroup(text, '');
+    return refuse('amountAmbiguous', {
+      whole: whole + fraction,
+      fraction: whole + mark + fraction.slice(0, Math.max(places, 2)),
+    });
+  }
+  // The last separator is the decimal mark, unless it occurs more than once.
+  const [, whole = '', separator, fraction = ''] = /^(.*)([.,\u066b])(\d*)$/.exec(text) ?? [];
+  const isDecimal = separator === ARABIC_DECIMAL_MARK || (separator && !whole.includes(separator));
+  return isDecimal ? ungroup(whole, fraction) : ungroup(text, '');
+}
+
+function ungroup(whole: string, fraction: string): Result<Digits> | undefined {
+  const inThrees = /^[1-9]\d{0,2}([ .,])\d{3}(\1\d{3})*$/;
+  const inLakhs = /^[1-9]\d?(,\d\d)+,\d{3}$/;
+  if (!/^\d*$/.test(whole) && !inThrees.test(whole) && !inLakhs.test(whole)) return undefined;
+  return ok({ whole: whole.replace(/\D/g, ''), fraction });
+}
+
+function toInteger({ whole, fraction }: Digits, { places, max }: Scale): Result<number> {
+  if (/[1-9]/.test(fraction.slice(places))) {
+    return places === 0 ? refuse('amountNotWhole') : refuse('amountTooPrecise', { max: places });
+  }
+  const value = Number(whole + fraction.slice(0, places).padEnd(places, '0'));
+  return value > max ? refuse('amountTooLarge') : ok(value);
+}

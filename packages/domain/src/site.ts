@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { requiredText } from './fields';
+import { LIMITS } from './limits';
+
+/** What the operator publishes to everyone signed in. */
+export const siteSchema = z.object({
+  /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
+  cashAllowed: z.boolean(),
+  contact: z.string().trim().max(LIMITS.textLength),
+  /** Empty means the app's own notice. */
+  privacyNotice: z.string().trim().max(20_000),
+  /** Shown above the app's own answers. An entry without a language is shown to everyone. */
+  faq: z
+    .array(
+      z.object({
+        question: requiredText(200),
+        answer: requiredText(2000),
+        language: z.string().max(3).optional(),
+      }),
+    )
+    .max(100),
+});
+export type Site = z.infer<typeof siteSchema>;
+
+export const DEFAULT_SITE: Site = { cashAllowed: true, contact: '', privacyNotice: '', faq: [] };

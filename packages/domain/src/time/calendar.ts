@@ -1,0 +1,34 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** What a clock on the wall shows: `YYYY-MM-DD` and `HH:MM`. */
+export function wallClock(
+  instant: number,
+  utcOffsetMinutes: number,
+): { date: string; time: string } {
+  const iso = new Date(instant + utcOffsetMinutes * MINUTE).toISOString();
+  return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
+}
+
+export function instantOf(date: string, time: string, utcOffsetMinutes: number): number {
+  return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE;
+}
+
+export function addDays(date: string, days: number): string {
+  return wallClock(instantOf(date, '00:00', 0) + days * DAY, 0).date;
+}
+
+/** The UTC day as `YYYYMMDD`. */
+export function dayKey(instant: number): string {
+  return wallClock(instant, 0).date.replace(/-/g, '');
+}
+
+/** `YYYYMM` for a date given as `YYYY-MM-DD`. */
+export function monthKey(date: string): string {
+  return date.slice(0, 4) + date.slice(5, 7);
+}
+
+export function previousMonth(month: string): string {
+  return monthKey(addDays(`${month.slice(0, 4)}-${month.slice(4)}-01`, -1));
+}
