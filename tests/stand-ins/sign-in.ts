@@ -1,0 +1,69 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
+import { sendScript, startStandIn } from './stand-in';
+
+const GOOGLE_CLIENT_ID = '1234-standin.apps.googleusercontent.com';
+const APPLE_CLIENT_ID = 'org.example.market';
+
+const AVATAR = `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96">
+  <rect width="96" height="96" fill="#3b6ea5"/><circle cx="48" cy="38" r="18" fill="#fff"/>
+  <circle cx="48" cy="98" r="34" fill="#fff"/></svg>`;
+
+async function newKey() {
+  const { privateKey, publicKey } = await generateKeyPair('RS256');
+  const jwk = { ...(await exportJWK(publicKey)), kid: randomUUID(), alg: 'RS256', use: 'sig' };
+  return { privateKey, jwk };
+}
+
+/** Google's subjects are 21 digits. */
+export function googleSubject(name: string) {
+  const digest = createHash('sha256').update(name).digest('hex');
+  return `1${BigInt(`0x${digest}`).toString().slice(0, 20)}`;
+}
+
+/** Signs ID tokens, and publishes only its current key. */
+async function signer(audience: string) {
+  let key = await newKey();
+  return {
+    keys: async () => ({ keys: [key.jwk] }),
+    async rotateKey() {
+      key = await newKey();
+    },
+    sign(claims: JWTPayload) {
+      const iat = Math.floor(Date.now() / 1000);
+      return new SignJWT({ aud: audience, iat, exp: iat + 3600, ...claims })
+        .setProtectedHeader({ alg: 'RS256', kid: key.jwk.kid, typ: 'JWT' })
+        .sign(key.privateKey);
+    },
+  };
+}
+
+export async function startGoogle() {
+  const { keys, rotateKey, sign } = await signer(GOOGLE_CLIENT_ID);
+
+  function idToken(name: string, claims: JWTPayload = {}): Promise<string> {
+    const { url } = standIn;
+    const person = { sub: googleSubject(name), name, picture: `${url}/avatar.svg` };
+    return sign({ iss: url, email: 'someone@example.org', ...person, ...claims });
+  }
+
+  const standIn = await startStandIn((app) => {
+    app.get('/oauth2/v3/certs', keys);
+    app.get('/avatar.svg', (_request, reply) => reply.type('image/svg+xml').send(AVATAR));
+    app.get('/gsi/client', (_request, reply) => sendScript(reply, './google.browser.js'));
+    app.post('/gsi/issue', async ({ call: { params } }) => ({
+      credential: await idToken(params.name, { aud: params.client_id }),
+    }));
+  });
+  return { ...standIn, idToken, rotateKey, env: { GOOGLE_URL: standIn.url, GOOGLE_CLIENT_ID } };
+}
+
+export async function startApple() {
+  const { keys, sign } = await signer(APPLE_CLIENT_ID);
+  const standIn = await startStandIn((app) => app.get('/auth/keys', keys));
+  return {
+    ...standIn,
+    idToken: (sub: string) => sign({ iss: standIn.url, sub }),
+    env: { APPLE_URL: standIn.url, APPLE_CLIENT_ID },
+  };
+}
