@@ -1,0 +1,87 @@
+import { slices } from '../slices';
+import { type Document, type Store, type Stored, StoreUnavailableError } from '../store';
+import { formatCursor, parseCursor } from './cursor';
+import { bodyOf, type Revision } from './documents';
+import type { Engine } from './engine';
+import { explain } from './writer';
+
+/** Long jobs are cut up, so that other people's commands run in between. */
+const WRITES_PER_TRANSACTION = 200;
+const DEFAULT_PAGE_SIZE = 1000;
+
+export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
+  function putIfNewer(document: Document): void {
+    const previous = documents.get(document._id);
+    if (previous && stored(previous).version >= document.version) return;
+    documents.put(document, previous);
+  }
+
+  async function writeEach<T>(items: T[], write: (item: T) => void): Promise<void> {
+    for (const slice of slices(items, WRITES_PER_TRANSACTION)) {
+      await writer.write(() => {
+        for (const item of slice) write(item);
+      });
+    }
+  }
+
+  return {
+    async get<D extends Document>(id: string) {
+      const revision = documents.get(id);
+      return revision && stored<D>(revision);
+    },
+
+    async getMany<D extends Document>(ids: string[]) {
+      return ids.flatMap((id) => documents.get(id) ?? []).map(stored<D>);
+    },
+
+    commit: (document, rev, derived = []) =>
+      writer.write(() => {
+        const previous = documents.get(document._id);
+        if (previous?.rev !== rev) return undefined;
+        const committed = { rev: documents.put(document, previous), complete: true };
+        for (const each of derived) putIfNewer(each);
+        return committed;
+      }),
+
+    putNewer: (all) => writeEach(all, putIfNewer),
+
+    remove: (ids) => writeEach(ids, documents.remove),
+
+    async changes<D extends Document>(
+      channels: string[],
+      { since = '0', limit = DEFAULT_PAGE_SIZE } = {},
+    ) {
+      const rights = { current: new Map(channels.map((name) => [name, 0])), ended: [] };
+      const { rows, last } = feed(rights, { since: parseCursor(since), limit, activeOnly: true });
+      return {
+        documents: rows.flatMap((row) => row.revision ?? []).map(stored<D>),
+        cursor: formatCursor(last),
+        more: rows.length === limit,
+      };
+    },
+
+    createWithAttachments: (document, attachments) =>
+      writer.write(() => {
+        if (documents.get(document._id)) return false;
+        documents.put(document, undefined, { attachments });
+        return true;
+      }),
+
+    getAttachment: async (id, name) => documents.attachment(id, name),
+
+    // Slots are blanked as they are given up, so only the write-ahead log still holds the past.
+    async scrub() {
+      writer.flush();
+      try {
+        if (sql.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0) return;
+      } catch (error) {
+        throw explain(error);
+      }
+      throw new StoreUnavailableError('Erased data stays in the log while a backup reads it.');
+    },
+  };
+}
+
+function stored<D extends Document>(revision: Revision): Stored<D> {
+  return bodyOf(revision) as unknown as Stored<D>;
+}

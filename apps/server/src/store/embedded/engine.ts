@@ -1,0 +1,55 @@
+import { type Access, createAccess } from './access';
+import { createChannelLog } from './channel-log';
+import { createDocuments, type Documents } from './documents';
+import { createFeed, type Feed } from './feed';
+import { type Connection, openDataFolder } from './format';
+import { Listeners } from './listeners';
+import { createSessionTable, type SessionTable } from './session-table';
+import { Writer } from './writer';
+
+/** An app that was away for longer cannot learn what left its feed, and must sync afresh. */
+const REMOVALS_KEPT_MS = 60 * 24 * 60 * 60 * 1000;
+const SWEPT_PER_TRANSACTION = 200;
+
+/** The parts of the embedded database, under both the store and the REST routes. */
+export interface Engine {
+  sql: Connection;
+  writer: Writer;
+  listeners: Listeners;
+  access: Access;
+  documents: Documents;
+  sessions: SessionTable;
+  feed: Feed;
+  now(): number;
+  /** Clears away expired documents and sessions, and old records of removal. */
+  sweep(): Promise<void>;
+  close(): void;
+}
+
+export function openEngine(dataDir: string, now: () => number): Engine {
+  const { sql, close: closeFolder } = openDataFolder(dataDir);
+  const writer = new Writer(sql);
+  const listeners = new Listeners(writer);
+  const channels = createChannelLog(sql, writer, listeners);
+  const access = createAccess(sql, writer, listeners);
+  const documents = createDocuments({ sql, writer, channels, access, now });
+  const sessions = createSessionTable({ sql, writer, listeners, now });
+  const feed = createFeed(channels, documents, () => writer.seq);
+
+  const sweepSome = () =>
+    documents.removeExpired(SWEPT_PER_TRANSACTION) +
+    sessions.removeExpired(SWEPT_PER_TRANSACTION) +
+    channels.forgetRemovals(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION) +
+    access.forgetEnded(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION);
+
+  async function sweep(): Promise<void> {
+    while (sql.open && (await writer.write(sweepSome)) > 0);
+  }
+
+  function close(): void {
+    writer.flush();
+    closeFolder();
+  }
+
+  return { sql, writer, listeners, access, documents, sessions, feed, now, sweep, close };
+}

@@ -1,0 +1,115 @@
+import { canRead, type Period, type Rights } from './access';
+import type { ChannelLog, Removal } from './channel-log';
+import { comparePositions, type Position, seenUpTo } from './cursor';
+import type { Documents, Revision } from './documents';
+
+export interface FeedQuery {
+  since: Position;
+  limit: number;
+  /** Narrows the feed to those of these channels that the reader has. */
+  channels?: string[];
+  activeOnly?: boolean;
+  revocations?: boolean;
+}
+
+interface Candidate extends Position {
+  id: string;
+  /** The channels that the document left with this change. */
+  removed?: string[];
+  removal?: Removal;
+  revoked?: true;
+}
+
+export interface FeedRow extends Candidate {
+  rev: string;
+  /** Present only if the reader may read the document now. */
+  revision?: Revision;
+}
+
+export interface FeedPage {
+  rows: FeedRow[];
+  last: Position;
+}
+
+export type Feed = (rights: Rights, query: FeedQuery) => FeedPage;
+
+/** Merges a reader's channels into one feed, with back-fill and revocation. */
+export function createFeed(log: ChannelLog, documents: Documents, head: () => number): Feed {
+  function* members(channel: string, granted: number, since: Position): Iterable<Candidate> {
+    for (const { id, seq } of log.members(channel, seenUpTo(since, granted))) {
+      yield { id, seq, at: Math.max(seq, granted) };
+    }
+  }
+
+  function* removals(period: Period, since: Position): Iterable<Candidate> {
+    const { channel } = period;
+    const after = Math.max(period.since, seenUpTo(since, 0));
+    for (const removal of log.removals(channel, after, period.until)) {
+      const { id, seq } = removal;
+      if (documents.peek(id)?.channels.has(channel)) continue;
+      yield { id, seq, at: seq, removal, removed: [channel] };
+    }
+  }
+
+  function* revocations(period: Period, since: Position, rights: Rights): Iterable<Candidate> {
+    const { channel, until } = period;
+    const isLost = (id: string) => {
+      const revision = documents.peek(id);
+      return !revision || !canRead(rights, revision);
+    };
+    for (const { id, seq, at, removal } of removals(period, since)) {
+      if (isLost(id)) yield { id, seq, at, removal, revoked: true };
+    }
+    for (const { id, seq } of log.heldAt(channel, until, seenUpTo(since, until))) {
+      if (isLost(id)) yield { id, seq, at: until, revoked: true };
+    }
+  }
+
+  function* sources(rights: Rights, query: FeedQuery): Iterable<Iterable<Candidate>> {
+    const { since } = query;
+    const wanted = query.channels && new Set(query.channels);
+    for (const [channel, granted] of rights.current) {
+      if (wanted?.has(channel) === false) continue;
+      if (!log.changedAfter(channel, seenUpTo(since, granted))) continue;
+      yield members(channel, granted, since);
+      if (query.activeOnly) continue;
+      yield removals({ channel, since: granted, until: Number.MAX_SAFE_INTEGER }, since);
+    }
+    for (const period of query.revocations ? rights.ended : []) {
+      const isNews = period.since <= since.at && period.until > seenUpTo(since, 0);
+      if (isNews && wanted?.has(period.channel) !== false) yield revocations(period, since, rights);
+    }
+  }
+
+  function toRow(candidate: Candidate, rights: Rights): FeedRow {
+    const { removal } = candidate;
+    const revision = removal?.deleted ? undefined : documents.peek(candidate.id);
+    if (revision && canRead(rights, revision)) return { ...candidate, rev: revision.rev, revision };
+    return { ...candidate, rev: removal?.rev ?? revision?.rev ?? '' };
+  }
+
+  return (rights, query) => {
+    const page = merge(sources(rights, query), query.limit);
+    const end = { at: head(), seq: head() };
+    return {
+      rows: page.map((candidate) => toRow(candidate, rights)),
+      last: page[query.limit - 1] ?? end,
+    };
+  };
+}
+
+/** The first `limit` positions of ordered sources. One change seen in two channels is one row. */
+function merge(sources: Iterable<Iterable<Candidate>>, limit: number): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const source of sources) {
+    const full = candidates.length + limit;
+    for (const candidate of source) if (candidates.push(candidate) === full) break;
+  }
+  const merged: Candidate[] = [];
+  for (const candidate of candidates.sort(comparePositions)) {
+    const last = merged.at(-1);
+    if (!last || comparePositions(last, candidate) !== 0) merged.push(candidate);
+    else if (candidate.removed) last.removed = [...(last.removed ?? []), ...candidate.removed];
+  }
+  return merged.slice(0, limit);
+}

@@ -1,0 +1,36 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyReply } from 'fastify';
+import { formatCursor } from '../cursor';
+import type { FeedPage, FeedRow } from '../feed';
+
+/** Compressing a wake-up's few rows would cost more time than sending them. */
+const COMPRESS_FROM_LENGTH = 4096;
+
+const compress = promisify(gzip);
+
+export async function sendChanges(
+  reply: FastifyReply,
+  page: FeedPage,
+  includeDocs: boolean,
+): Promise<FastifyReply> {
+  const rows = page.rows.map((row) => rowJson(row, includeDocs));
+  const json = `{"results":[${rows.join(',')}],"last_seq":"${formatCursor(page.last)}"}`;
+  reply.type('application/json');
+  const worthIt = json.length >= COMPRESS_FROM_LENGTH;
+  if (worthIt && reply.request.headers['accept-encoding']?.includes('gzip')) {
+    return reply.header('content-encoding', 'gzip').send(await compress(json));
+  }
+  return reply.send(json);
+}
+
+function rowJson(row: FeedRow, includeDocs: boolean): string {
+  const { id, rev, removed, revoked } = row;
+  const deleted = row.removal?.deleted ? true : undefined;
+  const seq = row.at === row.seq ? row.seq : formatCursor(row);
+  const head = JSON.stringify({ seq, id, deleted, removed, revoked, changes: [{ rev }] });
+  if (!includeDocs) return head;
+  const stub = deleted ? { _deleted: true } : { _removed: true };
+  const doc = row.revision?.json ?? JSON.stringify({ _id: id, _rev: rev, ...stub });
+  return `${head.slice(0, -1)},"doc":${doc}}`;
+}

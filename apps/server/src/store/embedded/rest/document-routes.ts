@@ -1,0 +1,70 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { attachmentHeaders } from '../../attachment-headers';
+import { RestError } from '../../rest-error';
+import { canRead, type Rights } from '../access';
+import type { Revision } from '../documents';
+import type { Engine } from '../engine';
+import { ForbiddenWrite } from '../routing';
+import type { Gate } from './gate';
+
+interface DocumentRequest {
+  Params: { id: string; name: string };
+  Querystring: { rev?: string };
+}
+
+const documentBody = z.looseObject({ _rev: z.string().optional() });
+
+export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Gate): void {
+  const { documents, access, writer } = engine;
+
+  function read(id: string, rev: string | undefined, rights: Rights): Revision {
+    const revision = documents.get(id);
+    if (!revision || (rev && rev !== revision.rev)) throw new RestError(404, 'missing');
+    if (!canRead(rights, revision)) throw new RestError(403, 'forbidden');
+    return revision;
+  }
+
+  // Refusals are returned, since a throw would undo the transaction that other writes share.
+  function put(document: { _id: string }, rev: string | undefined, userId: string) {
+    const previous = documents.get(document._id);
+    if (previous?.rev !== rev) {
+      return new RestError(409, rev ? 'Document revision conflict' : 'Document exists');
+    }
+    const hasAccess = (channel: string) => access.of(userId).current.has(channel);
+    try {
+      return documents.put(document, previous, { person: { userId, hasAccess } });
+    } catch (error) {
+      if (error instanceof ForbiddenWrite) return new RestError(403, error.message);
+      throw error;
+    }
+  }
+
+  app.get<DocumentRequest>('/:id', async (request, reply) => {
+    const { rights } = gate.admit(request, reply);
+    const { json, rev } = read(request.params.id, request.query.rev, rights);
+    return reply.type('application/json').header('etag', `"${rev}"`).send(json);
+  });
+
+  app.get<DocumentRequest>('/:id/:name', async (request, reply) => {
+    const { id, name } = request.params;
+    read(id, request.query.rev, gate.admit(request, reply).rights);
+    const attachment = documents.attachment(id, name);
+    if (!attachment) throw new RestError(404, 'missing attachment');
+    return reply.headers(attachmentHeaders(attachment.contentType)).send(attachment.data);
+  });
+
+  app.put<DocumentRequest>('/:id', async (request, reply) => {
+    const { userId } = gate.admit(request, reply);
+    await gate.countWrite(userId);
+    const { id } = request.params;
+    const body = documentBody.parse(request.body);
+    if (body._id !== undefined && body._id !== id) {
+      throw new RestError(400, 'The document ID in the body does not match the one in the path');
+    }
+    const parent = request.query.rev ?? body._rev;
+    const rev = await writer.write(() => put({ ...body, _id: id }, parent, userId));
+    if (rev instanceof RestError) throw rev;
+    return reply.code(201).send({ id, ok: true, rev });
+  });
+}
