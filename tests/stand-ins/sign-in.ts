@@ -5,9 +5,8 @@ import { sendScript, startStandIn } from './stand-in';
 const GOOGLE_CLIENT_ID = '1234-standin.apps.googleusercontent.com';
 const APPLE_CLIENT_ID = 'org.example.market';
 
-const AVATAR = `<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96">
-  <rect width="96" height="96" fill="#3b6ea5"/><circle cx="48" cy="38" r="18" fill="#fff"/>
-  <circle cx="48" cy="98" r="34" fill="#fff"/></svg>`;
+/** Not served by anything: a browser test answers it with a route of its own. */
+export const GOOGLE_PICTURE = 'https://lh3.googleusercontent.com/a/stand-in=s96-c';
 
 async function newKey() {
   const { privateKey, publicKey } = await generateKeyPair('RS256');
@@ -42,14 +41,12 @@ export async function startGoogle() {
   const { keys, rotateKey, sign } = await signer(GOOGLE_CLIENT_ID);
 
   function idToken(name: string, claims: JWTPayload = {}): Promise<string> {
-    const { url } = standIn;
-    const person = { sub: googleSubject(name), name, picture: `${url}/avatar.svg` };
-    return sign({ iss: url, email: 'someone@example.org', ...person, ...claims });
+    const person = { sub: googleSubject(name), name, picture: GOOGLE_PICTURE };
+    return sign({ iss: standIn.url, email: 'someone@example.org', ...person, ...claims });
   }
 
   const standIn = await startStandIn((app) => {
     app.get('/oauth2/v3/certs', keys);
-    app.get('/avatar.svg', (_request, reply) => reply.type('image/svg+xml').send(AVATAR));
     app.get('/gsi/client', (_request, reply) => sendScript(reply, './google.browser.js'));
     app.post('/gsi/issue', async ({ call: { params } }) => ({
       credential: await idToken(params.name, { aud: params.client_id }),

@@ -49,7 +49,7 @@ export function identitySources(settings: IdentitySettings): PolicySources {
     styleSrc: [`${library}style`],
     frameSrc: [library],
     connectSrc: [library],
-    imgSrc: [settings.GOOGLE_URL ?? 'https://*.googleusercontent.com'],
+    imgSrc: ['https://*.googleusercontent.com'],
   };
 }
 

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { LIMITS } from '@junk-market/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
@@ -6,9 +7,8 @@ import type { IdentityProvider } from '../../store/database';
 import { ALGORITHM, loadSigningKey, type SigningKey } from './try-out-key';
 
 const CLIENT_ID = 'junk-market';
-const NAME_LIMIT = 60;
 
-const tokenRequest = z.object({ name: z.string().trim().min(1).max(NAME_LIMIT) });
+const tokenRequest = z.object({ name: z.string().trim().min(1).max(LIMITS.nameLength) });
 
 function issuerAt(origin: string): string {
   return `${origin}/try-out`;
@@ -65,7 +65,7 @@ export const tryOutRoutes: FastifyPluginAsync<TryOutOptions> = async (app, { ori
   app.post('/try-out/token', async (request, reply) => {
     const body = tokenRequest.safeParse(request.body);
     if (!body.success) {
-      const reason = `Give a name of 1 to ${NAME_LIMIT} characters`;
+      const reason = `Give a name of 1 to ${LIMITS.nameLength} characters`;
       return reply.code(400).send({ error: 'invalid_request', reason });
     }
     const { privateKey, publicJwk } = await signingKey();

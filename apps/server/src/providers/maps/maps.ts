@@ -6,11 +6,10 @@ export interface Place {
   point: Point;
 }
 
-/** Either it has its point already, or `find` turns its text and key into a place. */
+/** `find` turns its text and key into a place. */
 export interface Suggestion {
   text: string;
-  key?: string;
-  point?: Point;
+  key: string;
 }
 
 export interface PlaceQuery {

@@ -1,4 +1,4 @@
-import type { Point } from '@junk-market/domain';
+import { type Point, pointSchema } from '@junk-market/domain';
 import { z } from 'zod';
 import { fetchJson, passed } from '../service';
 import { type Basemap, type Geocoder, type Place, type PlaceQuery, SUGGESTION_COUNT } from './maps';
@@ -47,8 +47,14 @@ export function photonGeocoder(url: string): Geocoder {
   }
 
   return {
-    suggest: search,
-    find: async (query) => (await search(query))[0],
+    // Photon's suggestions come with their points, so the key is the point and picking is free.
+    suggest: async (query) =>
+      (await search(query)).map(({ text, point }) => ({ text, key: `${point.lat},${point.lng}` })),
+    async find(query) {
+      const [lat, lng] = query.key?.split(',').map(Number) ?? [];
+      const picked = pointSchema.safeParse({ lat, lng }).data;
+      return picked ? { text: query.text, point: picked } : (await search(query))[0];
+    },
     addressAt: async (point, language) =>
       (await ask('/reverse', language, coordinates(point)))[0]?.text,
     async check() {
