@@ -20,7 +20,8 @@ export type Report = z.infer<typeof reportSchema>;
 export const commands = {
   register: registerSchema,
   ...accountCommands,
-  startPayouts: z.object({}),
+  /** Stripe needs an email address to open an account. It is passed on and not kept. */
+  startPayouts: z.object({ email: z.email().max(254).optional() }),
   report: reportSchema,
   ...openingCommands,
   ...dealCommands,

@@ -1,0 +1,194 @@
+import {
+  type CommandInput,
+  type CommandName,
+  type CommandReply,
+  type Doc,
+  documentId,
+  type PhotoSize,
+  type QueryInput,
+  type QueryName,
+  type QueryOutput,
+  queries,
+  type Result,
+} from '@junk-market/domain';
+import { z } from 'zod';
+import type { Cache } from './cache';
+import { Connection, type Status } from './connection';
+import { LocationSharing, markRead } from './direct-writes';
+import { clockOf, type Environment, type KeyValueStore } from './environment';
+import { Functions } from './functions';
+import { Replica } from './replica';
+import { type Session, sessionHeaders, signOut } from './session';
+import { Sync } from './sync';
+
+const SAVE_DELAY_MS = 400;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface PhotoUpload {
+  /** A request's id, or `PROFILE_PHOTOS`. */
+  scope: string;
+  photoId: string;
+  body: unknown;
+  onProgress?(fraction: number): void;
+}
+
+export interface ImageSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+/** One signed-in person's view of the marketplace. It opens at once, on what the device has kept. */
+export class MarketClient {
+  readonly userId: string;
+  readonly cache: Cache;
+  readonly location: LocationSharing;
+  /** For drafts. It is this account's alone, and is wiped at sign-out. */
+  readonly store: KeyValueStore;
+  private readonly connection: Connection;
+  private readonly replica: Replica;
+  private readonly sync: Sync;
+  private readonly functions: Functions;
+  private readonly listeners = new Set<() => void>();
+  private saveDue = false;
+
+  /** `renewToken` fetches a fresh ID token without troubling the person, if it can. */
+  constructor(
+    private readonly environment: Environment,
+    session: Session,
+    renewToken?: () => Promise<string | undefined>,
+  ) {
+    this.userId = session.userId;
+    this.store = environment.accountStore(session.userId);
+    this.connection = new Connection({
+      environment,
+      session,
+      renewToken,
+      onChange: () => this.notify(),
+    });
+    this.replica = new Replica(this.store, () => {
+      this.notify();
+      void this.saveSoon();
+    });
+    this.cache = this.replica.cache;
+    this.sync = new Sync(this.connection, this.replica, clockOf(environment));
+    this.functions = new Functions(this.connection, this.cache, environment.newId);
+    this.location = new LocationSharing(this.connection, this.cache);
+  }
+
+  get status(): Status {
+    return this.connection.status;
+  }
+
+  get hasSynced(): boolean {
+    return this.replica.hasSynced;
+  }
+
+  /** Absent before registering, and while suspended. */
+  get user(): Doc<'user'> | undefined {
+    return this.cache.get('user', documentId.user(this.userId));
+  }
+
+  /** Hears every change of the cache or the status. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  now(): number {
+    return this.connection.now();
+  }
+
+  /** Follows the feed. Call it again on reconnecting, on return to the foreground, or to refresh. */
+  async start(): Promise<void> {
+    await this.sync.start();
+    await this.location.flush();
+  }
+
+  /** Stops following the feed, as when the app goes to the background. */
+  pause(): void {
+    this.sync.stop();
+    this.save();
+  }
+
+  /** The device knows that it has no network, sooner than a request can find out. */
+  noticeOffline(): void {
+    this.connection.update({ network: 'offline' });
+  }
+
+  /** Brings the cache up to date once, without following the feed. */
+  catchUp(): Promise<boolean> {
+    return this.sync.catchUp();
+  }
+
+  send<N extends CommandName>(name: N, input: CommandInput<N>): Promise<Result<CommandReply>> {
+    return this.functions.send(name, input);
+  }
+
+  query<N extends QueryName>(name: N, input: QueryInput<N>): Promise<Result<QueryOutput<N>>> {
+    const output: z.ZodType = queries[name].output;
+    return this.post(`/api/queries/${name}`, input, output as z.ZodType<QueryOutput<N>>);
+  }
+
+  /** Any server function that is safe to repeat. */
+  post<T>(url: string, data: unknown, output: z.ZodType<T>): Promise<Result<T>> {
+    return this.functions.call({ method: 'POST', url, data }, output);
+  }
+
+  uploadPhoto({ scope, photoId, body, onProgress }: PhotoUpload): Promise<Result<unknown>> {
+    return this.functions.call(
+      {
+        method: 'PUT',
+        url: `/api/photos/${scope}/${photoId}`,
+        data: body,
+        headers: { 'Content-Type': 'image/jpeg' },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+      },
+      z.unknown(),
+    );
+  }
+
+  photoSource(scope: string, photoId: string, size: PhotoSize): ImageSource {
+    const uri = `${this.connection.documentUrl(documentId.photo(scope, photoId))}/${size}`;
+    return { uri, headers: sessionHeaders(this.connection.session) };
+  }
+
+  /** A picture that a server function serves, by its path. */
+  imageSource(path: string): ImageSource {
+    return {
+      uri: this.environment.serverUrl + path,
+      headers: sessionHeaders(this.connection.session),
+    };
+  }
+
+  markRead(entries: readonly Doc<'notification'>[]): Promise<void> {
+    return markRead(this.connection, this.cache, entries);
+  }
+
+  /** Stops for good, and leaves the device's data for the next start. */
+  close(): void {
+    this.save();
+    this.connection.close();
+  }
+
+  signOut(): Promise<void> {
+    this.connection.close();
+    return signOut(this.environment);
+  }
+
+  private notify(): void {
+    for (const listener of this.listeners) listener();
+  }
+
+  private async saveSoon(): Promise<void> {
+    if (this.saveDue) return;
+    this.saveDue = true;
+    await clockOf(this.environment).sleep(SAVE_DELAY_MS, this.connection.closed);
+    this.save();
+  }
+
+  private save(): void {
+    if (this.saveDue && this.connection.isCurrent()) this.replica.save();
+    this.saveDue = false;
+  }
+}

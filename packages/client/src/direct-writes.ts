@@ -1,0 +1,93 @@
+// The two things that the app writes to the database itself.
+import { type Doc, documentId, MINUTE, type Point } from '@junk-market/domain';
+import type { Cache } from './cache';
+import { fetchDocument } from './changes';
+import type { Connection } from './connection';
+
+/** A little under 30 s, so that a device that reports every 30 s is never skipped. */
+const SHORTEST_PING_GAP = 25_000;
+const OLDEST_PING = 2 * MINUTE;
+
+export async function markRead(
+  connection: Connection,
+  cache: Cache,
+  entries: readonly Doc<'notification'>[],
+): Promise<void> {
+  const unread = entries.filter((entry) => !entry.read);
+  cache.apply(unread.map((entry) => ({ ...entry, read: true })));
+  for (const { _id } of unread) {
+    const url = connection.documentUrl(_id);
+    const stored = await connection.sendPatiently({ url });
+    if (!stored) return;
+    if (stored.status !== 200) continue;
+    await connection.sendPatiently({
+      method: 'PUT',
+      url,
+      data: { ...(stored.data as object), read: true },
+    });
+  }
+}
+
+/** Shares the buyer's position with the one job that they are travelling to. */
+export class LocationSharing {
+  /** Only the latest position is worth sending. */
+  private queued: (Point & { at: number }) | undefined;
+  private sent: { requestId: string; at: number; rev: string | undefined } | undefined;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly cache: Cache,
+  ) {}
+
+  /** The job that they set out for last. Tracking should run exactly while there is one. */
+  job(): Doc<'request'> | undefined {
+    return this.cache
+      .ofType('request')
+      .filter(
+        ({ stage, buyer }) =>
+          stage === 'travelling' && buyer?.id === this.connection.session.userId,
+      )
+      .sort((a, b) => (b.reachedAt.travelling ?? 0) - (a.reachedAt.travelling ?? 0))[0];
+  }
+
+  /** Resolves to whether tracking should go on. It needs no feed, so it works in a background task. */
+  async report({ lat, lng }: Point, ageMs = 0): Promise<boolean> {
+    this.queued = { lat, lng, at: Math.round(this.connection.now() - ageMs) };
+    await this.flush();
+    return this.connection.isCurrent() && this.job() !== undefined;
+  }
+
+  async flush(): Promise<void> {
+    const { queued } = this;
+    const requestId = this.job()?.requestId;
+    if (!queued || !requestId || this.connection.now() - queued.at > OLDEST_PING) return;
+    const last = this.sent?.requestId === requestId ? this.sent : undefined;
+    if (last && queued.at - last.at < SHORTEST_PING_GAP) return;
+
+    const url = this.connection.documentUrl(documentId.ping(requestId));
+    const ping = {
+      type: 'locationPing',
+      requestId,
+      buyerId: this.connection.session.userId,
+      ...queued,
+    };
+    const put = (_rev: string | undefined) =>
+      this.connection.send({ method: 'PUT', url, data: { ...ping, _rev } });
+    let reply = await put(last?.rev);
+    if (reply?.status === 409) {
+      const stored = await this.connection.send({ url });
+      reply = await put((stored?.data as { _rev?: string } | undefined)?._rev);
+    }
+    if (reply?.status === 201)
+      this.sent = { requestId, at: queued.at, rev: (reply.data as { rev: string }).rev };
+    else if (reply?.status === 403 || reply?.status === 409) await this.rereadJob(requestId);
+  }
+
+  // A refused ping is how a phone in a pocket learns that the seller has cancelled.
+  private async rereadJob(requestId: string): Promise<void> {
+    const id = documentId.request(requestId);
+    const request = await fetchDocument(this.connection, id);
+    if (request === 'gone') this.cache.apply([], [id]);
+    else if (request) this.cache.apply([request]);
+  }
+}

@@ -1,0 +1,6 @@
+export type { Cache } from './cache';
+export * from './client';
+export type { Status } from './connection';
+export type { Clock, Environment, KeyValueStore } from './environment';
+export * from './session';
+export * from './views';

@@ -1,0 +1,70 @@
+import { DAY, HOUR, type MarketDocument } from '@junk-market/domain';
+import { Cache } from './cache';
+import type { Changes } from './changes';
+import { type KeyValueStore, readStored } from './environment';
+
+/** Change the number with the documents' shapes: the app then starts from an empty cache. */
+const STORAGE_KEY = 'replica.1';
+
+/** The database forgets deletions after about this long, so an older cursor could miss some. */
+const CURSOR_LIFETIME = 3 * DAY;
+
+interface Position {
+  epoch: string;
+  cursor: string;
+  at: number;
+}
+
+interface Snapshot {
+  position?: Position;
+  documents: MarketDocument[];
+}
+
+/** The cache and its place in the feed, saved as one value so that they can never disagree. */
+export class Replica {
+  readonly cache: Cache;
+  private position: Position | undefined;
+  private savedAt = 0;
+  private loaded = false;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly onChange: () => void,
+  ) {
+    const snapshot = readStored<Snapshot>(store, STORAGE_KEY);
+    this.position = snapshot?.position;
+    this.cache = new Cache(() => this.loaded && onChange());
+    this.cache.apply(snapshot?.documents ?? []);
+    this.savedAt = this.position?.at ?? 0;
+    this.loaded = true;
+  }
+
+  /** False until the first sync, when an empty list does not yet mean that there is nothing. */
+  get hasSynced(): boolean {
+    return this.position !== undefined;
+  }
+
+  /** Undefined when the replica must be fetched afresh. */
+  cursorFor(epoch: string, now: number): string | undefined {
+    const { position } = this;
+    return position?.epoch === epoch && now - position.at < CURSOR_LIFETIME
+      ? position.cursor
+      : undefined;
+  }
+
+  advance(
+    { documents, removedIds, cursor }: Changes,
+    from: { epoch: string; at: number; afresh: boolean },
+  ): void {
+    this.position = { epoch: from.epoch, cursor, at: from.at };
+    this.cache.apply(documents, from.afresh ? this.cache.all().map(({ _id }) => _id) : removedIds);
+    // An idle device moves its cursor too, which is worth a save only now and then.
+    if (from.afresh || from.at - this.savedAt > HOUR) this.onChange();
+  }
+
+  save(): void {
+    this.savedAt = this.position?.at ?? 0;
+    const snapshot: Snapshot = { position: this.position, documents: this.cache.all() };
+    this.store.set(STORAGE_KEY, JSON.stringify(snapshot));
+  }
+}

@@ -1,0 +1,66 @@
+import { fetchChanges } from './changes';
+import type { Connection } from './connection';
+import type { Clock } from './environment';
+import { backoffMs } from './http';
+import type { Replica } from './replica';
+
+/** Keeps the replica up to date, and decides whether the app is online. */
+export class Sync {
+  private running: AbortController | undefined;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly replica: Replica,
+    private readonly clock: Clock,
+  ) {
+    connection.closed.addEventListener('abort', () => this.stop());
+  }
+
+  /** Also restarts: after a sleep or a change of network, a held poll may be dead without knowing. */
+  start(): Promise<void> {
+    this.stop();
+    this.running = new AbortController();
+    const { signal } = this.running;
+    return new Promise(
+      (firstTryOver) => void this.follow(signal, firstTryOver).finally(firstTryOver),
+    );
+  }
+
+  stop(): void {
+    this.running?.abort();
+    this.running = undefined;
+  }
+
+  /** Fetches what has changed, without waiting for more. Resolves to whether it could. */
+  async catchUp(signal: AbortSignal = this.connection.closed): Promise<boolean> {
+    const reached =
+      (await this.connection.refreshConfig(signal)) && (await this.pull(false, signal));
+    if (reached) this.connection.update({ network: 'online' });
+    return !!reached;
+  }
+
+  private async follow(signal: AbortSignal, firstTryOver: () => void): Promise<void> {
+    let failures = 0;
+    while (
+      !signal.aborted &&
+      this.connection.status.session === 'active' &&
+      this.connection.isCurrent()
+    ) {
+      const reached = await this.catchUp(signal);
+      if (!reached && !signal.aborted) this.connection.update({ network: 'offline' });
+      firstTryOver();
+      if (reached) while (await this.pull(true, signal)) failures = 0;
+      await this.clock.sleep(backoffMs(failures++), signal);
+    }
+  }
+
+  private async pull(wait: boolean, signal: AbortSignal): Promise<boolean> {
+    const epoch = this.connection.status.config?.epoch ?? '';
+    const since = this.replica.cursorFor(epoch, this.connection.now());
+    const afresh = since === undefined;
+    const changes = await fetchChanges(this.connection, { since, wait: wait && !afresh, signal });
+    if (!changes || signal.aborted) return false;
+    this.replica.advance(changes, { epoch, at: this.connection.now(), afresh });
+    return changes.more ? this.pull(false, signal) : true;
+  }
+}
