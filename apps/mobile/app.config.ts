@@ -1,10 +1,97 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
-export default {
-  name: 'Junk Market',
+// Each setting is described in docs/phones.md.
+const { env } = process;
+const appId = env.APP_ID ?? 'org.example.junkmarket';
+const server = env.EXPO_PUBLIC_SERVER_URL ? new URL(env.EXPO_PUBLIC_SERVER_URL) : undefined;
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+
+if (env.EAS_BUILD && env.EAS_BUILD_PROFILE !== 'development' && !linkHost) {
+  throw new Error("Set EXPO_PUBLIC_SERVER_URL to your server's https address: see docs/phones.md.");
+}
+
+const AMBER = '#FFC53D';
+
+const permission = (name: string) => `android.permission.${name}`;
+
+/** Google's iOS library returns to the app through its client id, written backwards. */
+function googleSignInPlugin(): NonNullable<ExpoConfig['plugins']> {
+  const iosUrlScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  return iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : [];
+}
+
+const config: ExpoConfig = {
+  name: env.APP_NAME ?? 'Junk Market',
   slug: 'junk-market',
+  version: '0.1.0',
   scheme: 'junkmarket',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false } }]],
-} satisfies ExpoConfig;
+  extra: { eas: { projectId: env.EAS_PROJECT_ID } },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  ios: {
+    bundleIdentifier: appId,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    infoPlist: {
+      NSCameraUsageDescription:
+        'Take photos of what you are selling, or of the scale when you write a bill.',
+      NSPhotoLibraryUsageDescription:
+        'Choose photos of what you are selling, or the picture of your payment code.',
+    },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: AMBER },
+    // The storage key never leaves the phone, so a restored copy could not be read.
+    allowBackup: false,
+    permissions: ['CAMERA', 'POST_NOTIFICATIONS'].map(permission),
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'ACCESS_WIFI_STATE'].map(permission),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost },
+          },
+        ]
+      : [],
+  },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    ['expo-localization', { supportsRTL: true }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'default' }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: AMBER },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location sets a pickup place or your working area. While you travel to a pickup, ' +
+          'its seller sees where you are, even when the screen is locked.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    ['@stripe/stripe-react-native', { enableGooglePay: false }],
+    '@rnmapbox/maps',
+    ...googleSignInPlugin(),
+  ],
+};
+
+// expo-task-manager adds the `fetch` mode to every app. Changes made here run after a plugin's.
+export default withInfoPlist(config, (native) => {
+  const modes = native.modResults.UIBackgroundModes as string[];
+  native.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+  return native;
+});

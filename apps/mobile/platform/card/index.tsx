@@ -1,0 +1,30 @@
+import {
+  initPaymentSheet,
+  initStripe,
+  PaymentSheetError,
+  presentPaymentSheet,
+} from '@stripe/stripe-react-native';
+import type { CardPayment, CardResult, CardSetup } from './types';
+
+export type { CardPayment, CardResult, CardSetup };
+
+async function payWithSheet(setup: CardSetup): Promise<CardResult> {
+  await initStripe({ publishableKey: setup.publishableKey });
+  const prepared = await initPaymentSheet({
+    paymentIntentClientSecret: setup.clientSecret,
+    merchantDisplayName: setup.merchantName,
+  });
+  const { error } = prepared.error ? prepared : await presentPaymentSheet();
+  if (!error) return { status: 'paid' };
+  if (error.code === PaymentSheetError.Canceled) return { status: 'cancelled' };
+  return { status: 'refused', reason: error.localizedMessage ?? error.message };
+}
+
+/** Takes a card for one PaymentIntent. `paid` is Stripe's word to the device, not the server's. */
+export function useCardPayment(setup: CardSetup): CardPayment {
+  return {
+    form: null,
+    state: 'ready',
+    pay: () => payWithSheet(setup).catch(() => ({ status: 'refused' })),
+  };
+}

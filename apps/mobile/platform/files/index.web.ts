@@ -1,0 +1,52 @@
+import { chooseFiles } from '../browser/choose-files';
+import type { Page, PickedText, TextFile } from './types';
+
+/** Safari reads a download's address some time after the click. */
+const DOWNLOAD_GRACE_MS = 60_000;
+
+export async function saveFile({ name, mimeType, text }: TextFile): Promise<boolean> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+  return true;
+}
+
+export async function sharePage({ name, html }: Page): Promise<boolean> {
+  const page = { name: `${name}.html`, mimeType: 'text/html', text: html };
+  try {
+    await navigator.share({ files: [new File([html], page.name, { type: page.mimeType })] });
+    return true;
+  } catch (error) {
+    const dismissed = error instanceof DOMException && error.name === 'AbortError';
+    // Many desktop browsers have no share sheet.
+    return dismissed || saveFile(page);
+  }
+}
+
+export function printPage(html: string): Promise<boolean> {
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true });
+  // No `allow-scripts`: whatever the page holds, nothing in it runs.
+  frame.sandbox.add('allow-modals', 'allow-same-origin');
+  return new Promise((resolve) => {
+    frame.onload = () => {
+      const page = frame.contentWindow;
+      page?.addEventListener('afterprint', () => frame.remove());
+      page?.print();
+      resolve(page !== null);
+    };
+    document.body.append(frame);
+  });
+}
+
+export async function pickTextFile(): Promise<PickedText> {
+  const [file] = await chooseFiles({ accept: '.csv,text/*' });
+  if (!file) return { status: 'cancelled' };
+  try {
+    return { status: 'picked', name: file.name, text: await file.text() };
+  } catch {
+    return { status: 'failed' };
+  }
+}
+
+/** A download belongs to the person, and the page keeps no copy. */
+export async function forgetSharedFiles(): Promise<void> {}

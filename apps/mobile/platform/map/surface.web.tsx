@@ -1,0 +1,186 @@
+import type * as MapLibre from 'maplibre-gl';
+import {
+  createContext,
+  type KeyboardEvent,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import { fromLngLat, MAX_ZOOM, MIN_ZOOM, toLngLat } from './geometry';
+import { SHAPE_PAINT } from './shapes';
+import type { MarkerProps, SurfaceProps } from './types';
+
+interface Engine {
+  library: typeof MapLibre;
+  map: MapLibre.Map;
+}
+
+const EngineContext = createContext<Engine | undefined>(undefined);
+
+const SHAPES = 'shapes';
+const KEY_STEP_PX = 12;
+const ARROWS: Record<string, [x: number, y: number]> = {
+  ArrowLeft: [-KEY_STEP_PX, 0],
+  ArrowRight: [KEY_STEP_PX, 0],
+  ArrowUp: [0, -KEY_STEP_PX],
+  ArrowDown: [0, KEY_STEP_PX],
+};
+
+// MapLibre's style sheet would load with every page, so the few rules it needs are set here.
+const PINNED = { position: 'absolute', top: '0', left: '0' } as const;
+
+function createMap(library: typeof MapLibre, container: HTMLElement, props: SurfaceProps) {
+  const map = new library.Map({
+    container,
+    center: toLngLat(props.initialCamera.centre),
+    zoom: props.initialCamera.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    boxZoom: false,
+    // The wheel scrolls the page that the map lies on.
+    scrollZoom: false,
+    locale: { 'Map.Title': props.label },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  Object.assign(map.getCanvas().style, PINNED, { outlineOffset: '-3px' });
+  map.getCanvasContainer().style.touchAction = 'none';
+  return map;
+}
+
+function addShapes(map: MapLibre.Map, data: SurfaceProps['shapes']): void {
+  const { colour, fill, width } = SHAPE_PAINT;
+  const fills = { 'fill-color': colour, 'fill-opacity': fill };
+  const lines = { 'line-color': colour, 'line-width': width };
+  map.addSource(SHAPES, { type: 'geojson', data });
+  map.addLayer({ id: 'shape-fills', type: 'fill', source: SHAPES, paint: fills });
+  map.addLayer({ id: 'shape-lines', type: 'line', source: SHAPES, paint: lines });
+}
+
+function listen(map: MapLibre.Map, latest: () => SurfaceProps): void {
+  const canvas = map.getCanvas();
+  const centre = () => fromLngLat(map.getCenter().toArray());
+  map.on('style.load', () => addShapes(map, latest().shapes));
+  // Once the shapes are there the style has loaded, and an error is about a single tile.
+  map.on('error', () => map.getSource(SHAPES) || latest().onStyleFailed());
+  map.on('movestart', ({ originalEvent }) => originalEvent && latest().onGesture());
+  map.on('moveend', () => latest().onCamera({ centre: centre(), zoom: map.getZoom() }));
+  map.on('click', ({ lngLat, originalEvent }) => {
+    if (originalEvent.target === canvas) latest().onPress?.(fromLngLat(lngLat.toArray()));
+  });
+  canvas.addEventListener('keydown', ({ key }) => key === 'Enter' && latest().onPress?.(centre()));
+}
+
+export function Surface(props: SurfaceProps): ReactNode {
+  const { mapStyle, shapes } = props;
+  const [container, setContainer] = useState<HTMLDivElement | null>(null);
+  const [engine, setEngine] = useState<Engine>();
+  const latest = useEffectEvent(() => props);
+  const map = engine?.map;
+
+  useEffect(() => {
+    if (!container) return;
+    let current = true;
+    const opened = import('maplibre-gl')
+      .then((library) => {
+        if (!current) return undefined;
+        const made = createMap(library, container, latest());
+        listen(made, () => latest());
+        setEngine({ library, map: made });
+        return made;
+      })
+      .catch(() => latest().onUnavailable());
+    return () => {
+      current = false;
+      void opened.then((made) => made?.remove());
+    };
+  }, [container]);
+
+  useEffect(() => {
+    map?.setStyle(mapStyle as string | MapLibre.StyleSpecification, { diff: false });
+  }, [map, mapStyle]);
+
+  useEffect(() => {
+    void map?.getSource<MapLibre.GeoJSONSource>(SHAPES)?.setData(shapes);
+  }, [map, shapes]);
+
+  // MapLibre itself jumps instead of easing when the browser asks for reduced motion.
+  useImperativeHandle(props.ref, () => ({
+    moveTo: ({ centre, zoom }) => map?.easeTo({ center: toLngLat(centre), zoom, duration: 300 }),
+  }));
+
+  return (
+    <div ref={setContainer} style={{ position: 'absolute', inset: 0, overflow: 'clip' }}>
+      {engine && <EngineContext value={engine}>{props.children}</EngineContext>}
+    </div>
+  );
+}
+
+function useMarker({ point, anchor, onMove }: MarkerProps, engine?: Engine) {
+  const [marker, setMarker] = useState<MapLibre.Marker>();
+  const draggable = onMove !== undefined;
+  const latest = useEffectEvent(() => ({ point, onMove }));
+
+  useEffect(() => {
+    if (!engine) return;
+    const element = document.createElement('div');
+    Object.assign(element.style, PINNED);
+    const made = new engine.library.Marker({ element, anchor, draggable })
+      .setLngLat(toLngLat(latest().point))
+      .addTo(engine.map);
+    // The role and the name belong to the face inside, not to MapLibre's wrapper.
+    element.removeAttribute('role');
+    element.removeAttribute('aria-label');
+    made.on('dragend', () => latest().onMove?.(fromLngLat(made.getLngLat().toArray())));
+    setMarker(made);
+    return () => void made.remove();
+  }, [engine, anchor, draggable]);
+
+  useEffect(() => {
+    marker?.setLngLat([point.lng, point.lat]);
+  }, [marker, point.lng, point.lat]);
+  return marker;
+}
+
+export function Marker(props: MarkerProps): ReactNode {
+  const { point, label, onPress, onMove, children } = props;
+  const engine = use(EngineContext);
+  const marker = useMarker(props, engine);
+  if (!engine || !marker) return null;
+
+  const moveByKey = (event: KeyboardEvent) => {
+    const step = ARROWS[event.key];
+    if (!step || !onMove) return;
+    // Caught on the way down, or the map would pan as well.
+    event.stopPropagation();
+    event.preventDefault();
+    const { x, y } = engine.map.project(toLngLat(point));
+    onMove(fromLngLat(engine.map.unproject([x + step[0], y + step[1]]).toArray()));
+  };
+  const position = { 'data-lat': point.lat, 'data-lng': point.lng };
+  const face =
+    onPress || onMove ? (
+      <button
+        {...position}
+        type="button"
+        aria-label={label}
+        onClick={onPress}
+        onKeyDownCapture={moveByKey}
+        style={{ all: 'unset', outline: 'revert', display: 'block', cursor: 'pointer' }}
+      >
+        {children}
+      </button>
+    ) : (
+      <div {...position} role="img" aria-label={label}>
+        {children}
+      </div>
+    );
+  return createPortal(face, marker.getElement());
+}

@@ -1,0 +1,73 @@
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Point } from '../types';
+import { clamp, fitCamera, isInView, MAX_ZOOM, MIN_ZOOM, ringOf } from './geometry';
+import type { Camera, MapViewProps, Size, SurfaceHandle } from './types';
+
+interface CameraControl {
+  surface: RefObject<SurfaceHandle | null>;
+  camera: Camera;
+  onCamera(camera: Camera): void;
+  /** Stops following the content, so that the view stays as the person left it. */
+  hold(): void;
+  /** Notes that the pin's next move is the person's own, which leaves the view as it is. */
+  holdForPin(): void;
+  moveTo(camera: Camera): void;
+  zoomBy(steps: number): void;
+  recentre(): void;
+}
+
+function contentOf({ pin, live, pins = [], circle, around }: MapViewProps): Point[] {
+  const places = [pin, live, ...pins].flatMap((place) => (place ? [place.point] : []));
+  const points = circle ? [...places, ...ringOf(circle)] : places;
+  return points.length === 0 && around ? [around] : points;
+}
+
+/** Keeps the content in view until the person takes over. */
+export function useCamera(props: MapViewProps, size: Size): CameraControl {
+  const surface = useRef<SurfaceHandle>(null);
+  const following = useRef(true);
+  const placedByHand = useRef(false);
+  const fit = fitCamera(contentOf(props), size);
+  const [camera, setCamera] = useState(fit);
+
+  const show = (next: Camera) => {
+    setCamera(next);
+    surface.current?.moveTo(next);
+  };
+  const hold = () => {
+    following.current = false;
+  };
+  const moveTo = (next: Camera) => {
+    hold();
+    show(next);
+  };
+
+  // A searched address or a new radius must come into view, wherever the person had panned to.
+  const pinPoint = props.pin?.point;
+  const subject = JSON.stringify([pinPoint, props.circle?.radiusKm]);
+  const onSubjectChange = useEffectEvent((_subject: string) => {
+    following.current = !(placedByHand.current && pinPoint && isInView(pinPoint, camera, size));
+    placedByHand.current = false;
+  });
+  useEffect(() => onSubjectChange(subject), [subject]);
+
+  const follow = useEffectEvent((_change: string) => following.current && show(fit));
+  const change = JSON.stringify([subject, fit]);
+  useEffect(() => void follow(change), [change]);
+
+  return {
+    surface,
+    camera,
+    onCamera: setCamera,
+    hold,
+    holdForPin() {
+      placedByHand.current = true;
+    },
+    moveTo,
+    zoomBy: (steps) => moveTo({ ...camera, zoom: clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM) }),
+    recentre() {
+      following.current = true;
+      show(fit);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { chooseFiles } from '../browser/choose-files';
+import {
+  type Captured,
+  JPEG_QUALITY,
+  LONGEST_SIDE,
+  type PhotoRequest,
+  type Unreadable,
+} from './types';
+
+/** Decoding turns the picture upright, and drawing it leaves its metadata behind. */
+async function shrink(file: File): Promise<ArrayBuffer> {
+  const bitmap = await createImageBitmap(file);
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(bitmap.width, bitmap.height));
+  const width = Math.ceil(bitmap.width * scale);
+  const height = Math.ceil(bitmap.height * scale);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser gave no canvas to draw on.');
+  // JPEG has no transparency, and a payment QR code on a clear ground would turn black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return (await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY })).arrayBuffer();
+}
+
+function whyUnreadable(file: File): Unreadable {
+  return /[./]hei[cf]\b/i.test(`${file.type} ${file.name}`) ? 'heic' : 'not-an-image';
+}
+
+export async function capturePhotos({ source, limit }: PhotoRequest): Promise<Captured> {
+  const camera = source === 'camera';
+  const files = await chooseFiles({ accept: 'image/*', camera, multiple: !camera && limit > 1 });
+  if (files.length === 0) return { status: 'cancelled' };
+  const jpegs: ArrayBuffer[] = [];
+  const unreadable: Unreadable[] = [];
+  // One at a time: a decoded 12-megapixel photo takes 48 MB.
+  for (const file of files.slice(0, limit)) {
+    try {
+      jpegs.push(await shrink(file));
+    } catch {
+      unreadable.push(whyUnreadable(file));
+    }
+  }
+  return { status: 'picked', jpegs, unreadable };
+}

@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PictureProps } from './types';
+
+export function Picture({ uri, cookie, label, fit = 'cover', style }: PictureProps): ReactNode {
+  return (
+    <View style={[{ overflow: 'hidden' }, style]}>
+      {uri && (
+        <Image
+          source={{ uri, headers: cookie ? { Cookie: cookie } : undefined }}
+          recyclingKey={uri}
+          contentFit={fit}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+export async function forgetPictures(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}

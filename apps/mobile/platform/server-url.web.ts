@@ -1,0 +1,3 @@
+export function serverUrl(): string {
+  return window.location.origin;
+}

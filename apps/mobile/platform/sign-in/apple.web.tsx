@@ -1,0 +1,3 @@
+import type * as Phone from './apple';
+
+export const AppleButton: typeof Phone.AppleButton = () => null;
