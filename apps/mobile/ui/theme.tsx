@@ -63,15 +63,18 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Makes a hook for a style sheet that is built once per theme, however many rows use it. */
+/** A style sheet that is built once per theme, however many rows use it. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
-): () => Styles {
+): (theme: Theme) => Styles {
   const sheets = new WeakMap<Theme, Styles>();
-  return function useStyles() {
-    const theme = useTheme();
+  return (theme) => {
     const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
     sheets.set(theme, sheet);
     return sheet;
   };
+}
+
+export function useStyles<Styles>(themed: (theme: Theme) => Styles): Styles {
+  return themed(useTheme());
 }

@@ -1,0 +1,10 @@
+import type { Language } from './languages';
+
+export function deviceLocales(): readonly string[] {
+  return navigator.languages;
+}
+
+export function applyDirection({ code, rtl }: Language): void {
+  document.documentElement.lang = code;
+  document.documentElement.dir = rtl ? 'rtl' : 'ltr';
+}

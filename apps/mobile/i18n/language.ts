@@ -1,0 +1,89 @@
+import { type BackendModule, createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { deviceStore } from '@/platform/storage';
+import { applyDirection, deviceLocales } from './device';
+import { common } from './en/common';
+import { signIn } from './en/sign-in';
+import { fillIn } from './fill-in';
+import { createFormat, type Format } from './format';
+import { ENGLISH, findLanguage, type Language } from './languages';
+
+const KEY = 'language';
+const locales = deviceLocales();
+const formats = new Map<string, Format>();
+
+/** The app's one translator. Outside React, `i18n.t` knows only the namespaces already loaded. */
+export const i18n = createInstance();
+
+const codeOf = (locale: string) => locale.split('-')[0];
+const languageOf = (code: string) => findLanguage(code) ?? ENGLISH;
+
+function startingLanguage(): Language {
+  const wishes = [deviceStore.getString(KEY), ...locales.map(codeOf)];
+  return wishes.map(findLanguage).find(Boolean) ?? ENGLISH;
+}
+
+/** Formats follow the language, in the device's region for it when it has one. */
+export function formatFor(code: string): Format {
+  const format =
+    formats.get(code) ??
+    createFormat(
+      locales.find((locale) => codeOf(locale) === code) ?? code,
+      i18n.getFixedT(code, 'common', 'format'),
+    );
+  formats.set(code, format);
+  return format;
+}
+
+/** One download brings all of a language, so that no later screen waits for its words. */
+async function load(language: Language, part: 'loadApp' | 'loadOperator'): Promise<void> {
+  for (const [namespace, words] of Object.entries(await language[part]())) {
+    i18n.addResourceBundle(language.code, namespace, words, false, true, { silent: true });
+  }
+}
+
+const catalogues: BackendModule = {
+  type: 'backend',
+  init() {},
+  read(code, namespace, done) {
+    load(languageOf(code), namespace === 'operator' ? 'loadOperator' : 'loadApp').then(
+      () => done(null, i18n.getResourceBundle(code, namespace)),
+      (error: Error) => done(error, true),
+    );
+  },
+};
+
+const onePassFormat = {
+  type: 'i18nFormat' as const,
+  parse: (message: string, values: Record<string, unknown>, code: string) =>
+    fillIn(message, values, { rtl: languageOf(code).rtl, number: formatFor(code).number }),
+};
+
+i18n.on('languageChanged', (code) => applyDirection(languageOf(code)));
+
+void i18n
+  .use(catalogues)
+  .use(onePassFormat)
+  .use(initReactI18next)
+  .init({
+    lng: startingLanguage().code,
+    // The type check holds every language complete, so nobody downloads a second one.
+    fallbackLng: false,
+    ns: 'common',
+    defaultNS: 'common',
+    resources: { en: { common, signIn } },
+    partialBundledLanguages: true,
+    initAsync: false,
+  });
+
+/** Rejects, and changes nothing, when the language cannot be downloaded. */
+export async function setLanguage(code: string): Promise<void> {
+  const language = languageOf(code);
+  await load(language, 'loadApp');
+  deviceStore.set(KEY, language.code);
+  await i18n.changeLanguage(language.code);
+}
+
+export function useLanguage(): Language {
+  return languageOf(useTranslation().i18n.language);
+}

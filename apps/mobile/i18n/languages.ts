@@ -1,0 +1,26 @@
+import type { Catalogue, Translation } from './catalogue';
+
+type AppNamespace = Exclude<keyof Catalogue, 'operator'>;
+
+export interface Language {
+  code: string;
+  /** In the language itself, so that its readers can find it. */
+  name: string;
+  rtl: boolean;
+  loadApp(): Promise<{ [Namespace in AppNamespace]: Translation<Namespace> }>;
+  loadOperator(): Promise<{ operator: Translation<'operator'> }>;
+}
+
+export const ENGLISH: Language = {
+  code: 'en',
+  name: 'English',
+  rtl: false,
+  loadApp: () => import('./en'),
+  loadOperator: () => import('./en/operator'),
+};
+
+export const LANGUAGES: readonly Language[] = [ENGLISH];
+
+export function findLanguage(code: string | null | undefined): Language | undefined {
+  return LANGUAGES.find((language) => language.code === code);
+}

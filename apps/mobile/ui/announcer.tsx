@@ -1,0 +1,90 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './icon';
+import { Text } from './text';
+import { themedStyles, useStyles } from './theme';
+import { sizes, space } from './tokens';
+
+interface Message {
+  text: string;
+  visible: boolean;
+}
+
+const SHOWN_MS = 5000;
+let show: ((message: Message) => void) | undefined;
+
+function tell(message: Message): void {
+  AccessibilityInfo.announceForAccessibility(message.text);
+  show?.(message);
+}
+
+/** Confirms a success for a few seconds. A failure belongs in a Banner, which stays. */
+export function toast(text: string): void {
+  tell({ text, visible: true });
+}
+
+/** Tells a screen reader of a change, and shows nothing. */
+export function announce(text: string): void {
+  tell({ text, visible: false });
+}
+
+/** Speaks an alert on phones, where the role alone is silent. */
+export function useSpokenAlert(text: string | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
+export function Announcer(): ReactNode {
+  const styles = useStyles(themed);
+  const { top } = useSafeAreaInsets();
+  const [message, setMessage] = useState<Message>();
+  useEffect(() => {
+    show = setMessage;
+  }, []);
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => setMessage(undefined), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+  return (
+    <View role="status" style={[styles.layer, { top: top + space.sm }]}>
+      {message?.visible && (
+        <View style={styles.toast}>
+          <Icon icon={CircleCheck} tone="digits" />
+          <Text bold tone="onDisplay">
+            {message.text}
+          </Text>
+        </View>
+      )}
+      {message?.visible === false && Platform.OS === 'web' && (
+        <Text style={styles.unseen}>{message.text}</Text>
+      )}
+    </View>
+  );
+}
+
+const themed = themedStyles(({ colors }) => ({
+  layer: {
+    position: 'absolute',
+    start: space.sm,
+    end: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    width: '100%',
+    maxWidth: sizes.column,
+    padding: space.md,
+    borderRadius: sizes.corner,
+    borderWidth: sizes.stroke,
+    borderColor: colors.rule,
+    backgroundColor: colors.display,
+  },
+  unseen: { opacity: 0 },
+}));

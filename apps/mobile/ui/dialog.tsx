@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from './banner';
+import { Button, type ButtonProps } from './button';
+import { Stack } from './layout';
+import { Slip } from './slip';
+import { Text } from './text';
+import { themedStyles, useTheme } from './theme';
+import { space } from './tokens';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string | undefined;
+  /** Called by the closing button, Escape and Android's back. */
+  onClose: () => void;
+  /** "Cancel" beside a `confirm`, otherwise "Close". */
+  closeLabel?: string | undefined;
+  /** The dialog's main button; primary unless it says otherwise. */
+  confirm?: ButtonProps | undefined;
+  /** Why the last try failed. */
+  error?: string | undefined;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  onClose,
+  closeLabel,
+  confirm,
+  error,
+  children,
+}: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const styles = themed(theme);
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={theme.reducedMotion ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <View style={[styles.sheet, { marginTop: top, marginBottom: bottom }]}>
+            <Slip gap="lg">
+              <Text variant="heading">{title}</Text>
+              {message ? <Text>{message}</Text> : null}
+              {children}
+              <Banner kind="error" message={error} />
+              <Stack gap="sm">
+                {confirm && <Button variant="primary" {...confirm} />}
+                <Button label={closeLabel ?? t(confirm ? 'cancel' : 'close')} onPress={onClose} />
+              </Stack>
+            </Slip>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const themed = themedStyles(({ colors, cramped, textScale }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: cramped ? space.sm : space.lg,
+  },
+  sheet: { width: '100%', maxWidth: 480 * textScale },
+}));

@@ -1,0 +1,45 @@
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Button } from './button';
+import { Icon } from './icon';
+import { UiRoot } from './root';
+import { Screen } from './screen';
+import { EmptyState, ErrorState } from './states';
+import { space } from './tokens';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  const goHome = () => router.replace('/');
+  return (
+    <Screen
+      title={t('appName')}
+      actions={<Button variant="primary" icon={House} label={t('goHome')} onPress={goHome} />}
+    >
+      <EmptyState
+        picture={<Icon icon={SearchX} size="large" />}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+      />
+    </Screen>
+  );
+}
+
+/** Stands in for the whole app after an error in drawing it, so it brings its own root. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  // A script that failed to download is fetched again only by a reload.
+  const restart = Platform.OS === 'web' ? () => location.reload() : retry;
+  return (
+    <UiRoot>
+      <ScrollView role="main" contentContainerStyle={styles.page}>
+        <ErrorState message={t('crashed')} onRetry={restart} />
+      </ScrollView>
+    </UiRoot>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, padding: space.lg } });

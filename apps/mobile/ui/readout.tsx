@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Figure, Text } from './text';
+import { themedStyles, useTheme } from './theme';
+import { sizes, space } from './tokens';
+import { fontSize } from './typography';
+
+interface ReadoutProps {
+  /** Which way the money goes, or what the figure is: "You receive". */
+  label: string;
+  value: string;
+  note?: string | undefined;
+}
+
+const DIGIT_WIDTH_EM = 0.64;
+/** The margins of the screen, a slip and the panel, on both sides. */
+const MARGINS = 6 * space.lg;
+
+/** The scale's display. The figure shrinks rather than break over two lines. */
+export function Readout({ label, value, note }: ReadoutProps): ReactNode {
+  const theme = useTheme();
+  const room = Math.min(useWindowDimensions().width, sizes.column) - MARGINS;
+  const fitting = Math.floor(room / (Math.max(value.length, 1) * DIGIT_WIDTH_EM));
+  const size = Math.min(fontSize('readout', theme.textScale), fitting);
+  return (
+    <View accessible style={themed(theme).panel}>
+      <Text bold tone="onDisplay">
+        {label}
+      </Text>
+      <Figure tone="digits" align="end" style={{ fontSize: size, lineHeight: size * 1.3 }}>
+        {value}
+      </Figure>
+      {note ? (
+        <Text variant="caption" tone="onDisplay" align="end">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const themed = themedStyles(({ colors }) => ({
+  panel: {
+    backgroundColor: colors.display,
+    borderColor: colors.rule,
+    borderWidth: sizes.stroke,
+    borderRadius: sizes.corner * 2,
+    paddingHorizontal: space.lg - sizes.stroke,
+    paddingVertical: space.md,
+  },
+}));

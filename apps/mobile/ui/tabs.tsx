@@ -1,0 +1,147 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from './badge';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { themedStyles, useStyles, useTheme } from './theme';
+import { sizes, space } from './tokens';
+import { Touchable } from './touchable';
+import { typeStyle } from './typography';
+
+export interface Tab {
+  /** The route's file name in the layout's folder. */
+  name: string;
+  label: string;
+  icon: Glyph;
+  badge?: number | undefined;
+}
+
+function TabButton(props: { tab: Tab; current: boolean; onPress: () => void }): ReactNode {
+  const { tab, current, onPress } = props;
+  const { t } = useTranslation();
+  const styles = useStyles(themed);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={current}
+      aria-label={tab.badge ? t('tabWithNews', { label: tab.label, count: tab.badge }) : tab.label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.key, current && styles.currentKey]}>
+        <Icon icon={tab.icon} tone={current ? 'onDigits' : 'faded'} />
+        <View aria-hidden style={styles.badge}>
+          <Badge count={tab.badge} />
+        </View>
+      </View>
+      <Text bold={current} tone={current ? 'ink' : 'faded'} align="center" style={styles.label}>
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface TabBarProps {
+  tabs: readonly Tab[];
+  current: string | undefined;
+  onOpen: (name: string) => void;
+}
+
+function TabBar({ tabs, current, onOpen }: TabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const styles = themed(theme);
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('mainMenu')}
+      style={
+        theme.wide ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }]
+      }
+    >
+      {theme.wide && (
+        <Text plain variant="heading" style={styles.brand}>
+          {t('appName')}
+        </Text>
+      )}
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            current={tab.name === current}
+            onPress={() => onOpen(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  const styles = themed(theme);
+  const insets = useSafeAreaInsets();
+  // A browser's Tab key would otherwise walk through the tabs that lie behind this one.
+  const behind = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <SafeAreaInsetsContext value={theme.wide ? insets : { ...insets, bottom: 0 }}>
+      <View style={behind ? styles.behind : styles.scene}>{children}</View>
+    </SafeAreaInsetsContext>
+  );
+}
+
+/** A layout's tabs: a bar on a phone, a side rail on a wide screen. Unlisted routes get no tab. */
+export function TabNavigator({ tabs }: { tabs: readonly Tab[] }): ReactNode {
+  const { wide, rtl } = useTheme();
+  const railSide = rtl ? 'right' : 'left';
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? railSide : 'bottom' }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          current={state.routes[state.index]?.name}
+          onOpen={(name) => navigation.navigate(name)}
+        />
+      )}
+    />
+  );
+}
+
+/** Four labels share a phone's width, so like the system's own tab bars they grow only a little. */
+const MAX_BAR_TEXT_SCALE = 1.1;
+
+const themed = themedStyles(({ colors, wide, textScale }) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.paper },
+  rail: {
+    width: sizes.rail * textScale,
+    borderEndWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+  },
+  brand: { padding: space.lg, flexShrink: 0 },
+  tabs: wide ? { gap: space.xs, paddingHorizontal: space.lg } : { flexDirection: 'row' },
+  tab: wide
+    ? { flexDirection: 'row', alignItems: 'center', gap: space.md }
+    : { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+  key: {
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: sizes.corner,
+    borderWidth: sizes.stroke,
+    borderColor: 'transparent',
+  },
+  currentKey: { borderColor: colors.onDigits, backgroundColor: colors.digits },
+  badge: { position: 'absolute', top: -space.sm, end: -space.sm },
+  label: wide ? {} : typeStyle('caption', Math.min(textScale, MAX_BAR_TEXT_SCALE)),
+  scene: { flex: 1 },
+  behind: { display: 'none' },
+}));

@@ -1,0 +1,96 @@
+import { type ReactNode, type Ref, useId } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { Field, type FieldProps } from './field';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { themedStyles, useTheme } from './theme';
+import { sizes, space } from './tokens';
+import { figureStyle, fontSize } from './typography';
+
+interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inputMode'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  keypad?: 'text' | 'decimal' | 'numeric' | 'email' | 'search' | 'url';
+  icon?: Glyph;
+  /** A currency sign or a unit, inside the field's outline. */
+  prefix?: string | undefined;
+  suffix?: string | undefined;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  keypad = 'text',
+  icon,
+  prefix,
+  suffix,
+  ...input
+}: TextFieldProps): ReactNode {
+  const theme = useTheme();
+  const styles = themed(theme);
+  const notesId = useId();
+  const figures = keypad === 'decimal' || keypad === 'numeric';
+  const described = {
+    'aria-invalid': Boolean(error),
+    'aria-describedby': error || hint ? notesId : undefined,
+  };
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error} notesId={notesId}>
+      <View style={[styles.outline, error ? styles.invalid : null]}>
+        {icon && (
+          <View style={styles.before}>
+            <Icon icon={icon} tone="faded" />
+          </View>
+        )}
+        {prefix ? (
+          <Text tone="faded" style={styles.before}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...described}
+          inputMode={keypad}
+          allowFontScaling={false}
+          placeholderTextColor={theme.colors.faded}
+          keyboardAppearance={theme.scheme}
+          {...input}
+          style={[styles.input, figures && figureStyle, input.multiline && styles.multiline]}
+        />
+        {suffix ? (
+          <Text tone="faded" style={styles.after}>
+            {suffix}
+          </Text>
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+const themed = themedStyles(({ colors, textScale }) => ({
+  outline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: sizes.stroke,
+    borderRadius: sizes.corner,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+  },
+  invalid: { borderColor: colors.red },
+  input: {
+    flex: 1,
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    fontSize: fontSize('body', textScale),
+    color: colors.ink,
+  },
+  multiline: { minHeight: 96 * textScale, textAlignVertical: 'top' },
+  before: { paddingStart: space.md },
+  after: { paddingEnd: space.md },
+}));

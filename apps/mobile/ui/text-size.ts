@@ -1,0 +1,25 @@
+import { useSyncExternalStore } from 'react';
+import { deviceStore } from '@/platform/storage';
+import { TEXT_SIZES, type TextSize } from './tokens';
+
+const KEY = 'textSize';
+const listeners = new Set<() => void>();
+
+function storedTextSize(): TextSize {
+  const stored = Number(deviceStore.getString(KEY));
+  return TEXT_SIZES.find((size) => size === stored) ?? 1;
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function setTextSize(size: TextSize): void {
+  deviceStore.set(KEY, String(size));
+  for (const listener of listeners) listener();
+}
+
+export function useTextSize(): TextSize {
+  return useSyncExternalStore(subscribe, storedTextSize);
+}

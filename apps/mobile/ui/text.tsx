@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { themedStyles, useTheme } from './theme';
+import type { ColorName, TextVariant } from './tokens';
+import { alignTo, figureStyle, typeStyle } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  /** `title` and `heading` are headings to a screen reader, unless `plain`. */
+  variant?: TextVariant;
+  tone?: ColorName;
+  bold?: boolean;
+  struck?: boolean;
+  plain?: boolean;
+  align?: 'start' | 'center' | 'end';
+  /** Takes the free space of its row. */
+  grow?: boolean;
+}
+
+const HEADINGS: Partial<Record<TextVariant, object>> = {
+  title: { role: 'heading', 'aria-level': 1 },
+  heading: { role: 'heading', 'aria-level': 2 },
+};
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  align = 'start',
+  bold,
+  struck,
+  plain,
+  grow,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  const styles = themed(theme);
+  return (
+    <NativeText
+      // The theme has already applied the phone's font scale.
+      allowFontScaling={false}
+      {...(plain ? undefined : HEADINGS[variant])}
+      {...rest}
+      style={[
+        styles[variant],
+        styles[align],
+        bold && styles.bold,
+        struck && styles.struck,
+        grow && styles.grow,
+        { color: theme.colors[tone] },
+        style,
+      ]}
+    />
+  );
+}
+
+/** Money, weights, times and codes, in the ticket's typewriter face. */
+export function Figure({ style, ...rest }: TextProps): ReactNode {
+  return <Text plain {...rest} style={[figureStyle, style]} />;
+}
+
+const themed = themedStyles((theme) => ({
+  caption: typeStyle('caption', theme.textScale),
+  body: typeStyle('body', theme.textScale),
+  heading: { ...typeStyle('heading', theme.textScale), fontWeight: '700' },
+  title: { ...typeStyle('title', theme.textScale), fontWeight: '800' },
+  readout: typeStyle('readout', theme.textScale),
+  start: { ...alignTo('start', theme), flexShrink: 1, maxWidth: '100%' },
+  end: { ...alignTo('end', theme), flexShrink: 1, maxWidth: '100%' },
+  center: { textAlign: 'center', flexShrink: 1, maxWidth: '100%' },
+  bold: { fontWeight: '700' },
+  struck: { textDecorationLine: 'line-through' },
+  grow: { flex: 1 },
+}));
