@@ -1,0 +1,29 @@
+import type { RateCard } from '../account/preferences';
+import { ratesFromCard } from './offers';
+import type { BillLineInput, Item, Rates } from './parts';
+
+/** A bill line that may still lack its amount or its price. */
+export type OpenLine = Omit<BillLineInput, 'qty' | 'unitPrice'> &
+  Partial<Pick<BillLineInput, 'qty' | 'unitPrice'>>;
+
+/**
+ * A line for each item that the buyer takes, at the quoted rate or else their card's.
+ * Pieces are counted already. Weights are left to the scale, so that no estimate passes for one.
+ */
+export function startingLines(
+  items: readonly Item[],
+  quotedRates: Rates | undefined,
+  card: RateCard,
+): OpenLine[] {
+  const rates = quotedRates ?? ratesFromCard(items, card);
+  return items
+    .map(({ name, materialId, unit, estQty }, item) => ({
+      name,
+      item,
+      materialId,
+      unit,
+      qty: unit === 'piece' ? estQty : undefined,
+      unitPrice: rates[item] ?? undefined,
+    }))
+    .filter(({ item }) => quotedRates?.[item] !== null);
+}
