@@ -1,1 +1,4 @@
-export const buying = {} as const;
+export const buying = {
+  unit: { kg: 'kg', piece: 'pieces' },
+  perUnit: { kg: '/ kg', piece: 'each' },
+} as const;
