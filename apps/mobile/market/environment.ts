@@ -1,0 +1,13 @@
+import type { Environment } from '@junk-market/client';
+import { Platform } from 'react-native';
+import { randomId } from '@/platform/random';
+import { serverUrl } from '@/platform/server-url';
+import { accountStore, deviceStore } from '@/platform/storage';
+
+export const environment: Environment = {
+  serverUrl: serverUrl(),
+  isBrowser: Platform.OS === 'web',
+  deviceStore,
+  accountStore,
+  newId: randomId,
+};
