@@ -26,6 +26,6 @@ export const LIMITS = {
   textLength: 500,
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 64_000_000,
-  unusedPhotos: 60,
+  unusedPhotos: 100,
   bodyBytes: 64 * 1024,
 } as const;

@@ -1,0 +1,55 @@
+import type { Standing } from '../documents';
+import type { PersonCard, Tally } from '../person';
+import type { Preferences } from './preferences';
+
+/** All that is held about one person outside their deals. Only the server holds it. */
+export interface Account {
+  id: string;
+  preferences: Preferences;
+  /** The map cells that their working area touches. */
+  cells: string[];
+  tally: Tally;
+  /** Credits whose deals may still try to repeat them. */
+  credited: string[];
+  /** Those of the last 24 hours. */
+  recentRequests: { requestId: string; at: number }[];
+  recentCommandIds: string[];
+  blocked: { id: string; name: string }[];
+  blockedBy: string[];
+  /** Push tokens, oldest first. */
+  devices: string[];
+  payout?: { accountId: string; ready: boolean };
+  paymentCodePhotoId?: string;
+  verified: boolean;
+  isOperator: boolean;
+  suspended: boolean;
+  deletionRequestedAt?: number;
+  createdAt: number;
+}
+
+export function standingOf(account: Account): Standing {
+  if (account.suspended) return 'suspended';
+  return account.deletionRequestedAt === undefined ? 'active' : 'deleting';
+}
+
+export function cardOf({ id, preferences, verified, tally }: Account): PersonCard {
+  return { id, name: preferences.displayName, avatarUrl: preferences.avatarUrl, verified, tally };
+}
+
+export function hasBlocked(account: Account, userId: string): boolean {
+  return account.blocked.some(({ id }) => id === userId);
+}
+
+/** Those whom the person has blocked, or who have blocked them. */
+export function hiddenPeople({ blocked, blockedBy }: Account): string[] {
+  return [...new Set([...blocked.map(({ id }) => id), ...blockedBy])].sort();
+}
+
+export function canDealWith(actor: Account, other: Account | undefined): boolean {
+  return (
+    !!other &&
+    standingOf(other) === 'active' &&
+    !hasBlocked(actor, other.id) &&
+    !hasBlocked(other, actor.id)
+  );
+}

@@ -1,0 +1,104 @@
+import { channel, index } from '../access/channels';
+import type { Grant } from '../access/routing';
+import type { Projected, Unstamped } from '../decision';
+import { type Doc, documentId, PROFILE_PHOTOS } from '../documents';
+import { ratingAverage } from '../person';
+import { type Account, hiddenPeople, standingOf } from './account';
+import type { WorkingArea } from './preferences';
+
+const DEFAULT_RADIUS_KM = 5;
+
+/** The little that finding nearby buyers must read of each. Server only. */
+export interface BuyerArea extends WorkingArea {
+  _id: string;
+  type: 'buyerArea';
+  version: number;
+  userId: string;
+  wantedMaterials: string[];
+}
+
+export function projectAccount(account: Account): Projected[] {
+  return [...buyerArea(account), ...paymentCode(account), user(account)];
+}
+
+/** Someone being deleted keeps their own channel, to settle what they owe or are owed. */
+export function accountGrants(account: Account): Grant[] {
+  const standing = standingOf(account);
+  if (standing === 'suspended') return [];
+  const areas = standing === 'active' ? account.cells.map(channel.area) : [];
+  return [{ userId: account.id, channels: [channel.user(account.id), ...areas] }];
+}
+
+export function accountIndexes({ isOperator, deletionRequestedAt }: Account): string[] {
+  return [
+    ...(isOperator ? [index.operators] : []),
+    ...(deletionRequestedAt ? [index.queue('deletions')] : []),
+  ];
+}
+
+function buyerArea(account: Account): Unstamped<BuyerArea>[] {
+  const { area, paused, wantedMaterials } = account.preferences;
+  if (!area || paused || standingOf(account) !== 'active') return [];
+  const audience = account.cells.map(index.buyers);
+  return [
+    {
+      _id: `buyerArea:${account.id}`,
+      type: 'buyerArea',
+      audience,
+      userId: account.id,
+      ...area,
+      wantedMaterials,
+    },
+  ];
+}
+
+function paymentCode({ id, paymentCodePhotoId }: Account): Unstamped<Doc<'photo'>>[] {
+  if (!paymentCodePhotoId) return [];
+  return [
+    {
+      _id: documentId.photo(PROFILE_PHOTOS, paymentCodePhotoId),
+      type: 'photo',
+      audience: [channel.user(id)],
+      ownerId: id,
+    },
+  ];
+}
+
+function user(account: Account): Unstamped<Doc<'user'>> {
+  const {
+    id,
+    tally,
+    payout,
+    verified,
+    isOperator,
+    paymentCodePhotoId,
+    blocked,
+    deletionRequestedAt,
+    createdAt,
+  } = account;
+  const { area, ...preferences } = account.preferences;
+  const started = payout ? 'started' : 'none';
+  return {
+    _id: documentId.user(id),
+    type: 'user',
+    audience: [channel.user(id)],
+    id,
+    ...preferences,
+    standing: standingOf(account),
+    roles: area ? ['seller', 'buyer'] : ['seller'],
+    buyerRadiusKm: area?.radiusKm ?? DEFAULT_RADIUS_KM,
+    homeLat: area?.home.lat,
+    homeLng: area?.home.lng,
+    ratingAvg: ratingAverage(tally) ?? 0,
+    ratingCount: tally.ratingCount,
+    tally,
+    verified,
+    isOperator,
+    payouts: payout?.ready ? 'ready' : started,
+    paymentCodePhotoId,
+    blocked,
+    hiddenPeople: hiddenPeople(account),
+    deletionRequestedAt,
+    createdAt,
+  };
+}

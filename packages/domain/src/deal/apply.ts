@@ -1,0 +1,76 @@
+import type { Decision, Effect } from '../decision';
+import { addTally } from '../person';
+import { MINUTE } from '../time/calendar';
+import { type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
+import type { Payment } from './entities';
+import { AT_THE_DOOR, ENDED, statusOf } from './stages';
+import { tallyOf } from './tally';
+
+/** Adds a step to a decision, with all that follows from any step whatever caused it. */
+export function apply(decision: Decision<Deal>, step: Step, entry: LogEntry): Decision<Deal> {
+  const before = decision.state;
+  const changed = { ...before, ...step.changes };
+  const logged = { ...changed, log: [...changed.log, entry] };
+  const state = logged.stage === before.stage ? logged : enterStage(logged, entry.at);
+  return {
+    state,
+    notices: [...(decision.notices ?? []), ...(step.notices ?? [])],
+    effects: [
+      ...(decision.effects ?? []),
+      ...(step.effects ?? []),
+      ...cardEffects(before, state),
+      ...credits(before, state),
+    ],
+  };
+}
+
+function enterStage(deal: Deal, at: number): Deal {
+  const { stage } = deal;
+  const status = statusOf(stage);
+  // A dispute does not restart the clock that runs from arrival, but each journey is a new one.
+  const reached = stage === 'travelling' ? at : (deal.reachedAt[status] ?? at);
+  return {
+    ...deal,
+    reachedAt: { ...deal.reachedAt, [status]: reached },
+    timeProposal: undefined,
+    noDeal: AT_THE_DOOR.includes(stage) ? deal.noDeal : undefined,
+    payments:
+      stage === 'billConfirmed'
+        ? deal.payments
+        : deal.payments.map((payment) => giveUp(payment, ENDED.includes(stage))),
+    archived: false,
+    updatedAt: at,
+  };
+}
+
+/** A card is wanted only while the bill waits to be paid, and a cash claim until the deal ends. */
+function giveUp(payment: Payment, dealEnded: boolean): Payment {
+  const abandoned = {
+    ...payment,
+    status: 'failed',
+    failure: payment.failure ?? 'abandoned',
+  } as const;
+  if (payment.intent === 'open') return { ...abandoned, intent: 'unwanted' };
+  return dealEnded && payment.status === 'pending' ? abandoned : payment;
+}
+
+function cardEffects(before: Deal, after: Deal): Effect[] {
+  return after.payments.flatMap(({ id: paymentId, intent, refund }): Effect[] => {
+    const earlier = before.payments.find(({ id }) => id === paymentId);
+    if (refund === 'owed' && earlier?.refund !== 'owed') return [{ kind: 'refund', paymentId }];
+    if (intent === earlier?.intent || intent === 'closed') return [];
+    // The webhook normally comes first; asking is for when it does not.
+    return [{ kind: 'watchIntent', paymentId, ...(intent === 'open' && { delayMs: MINUTE }) }];
+  });
+}
+
+function credits(before: Deal, after: Deal): Effect[] {
+  if (!ENDED.includes(before.stage) && !ENDED.includes(after.stage)) return [];
+  return (['seller', 'buyer'] as const).flatMap((role) => {
+    const delta = addTally(tallyOf(after, role), tallyOf(before, role), -1);
+    if (Object.values(delta).every((count) => count === 0)) return [];
+    return idsOf(personIn(after, role)).map(
+      (userId): Effect => ({ kind: 'credit', userId, delta }),
+    );
+  });
+}

@@ -1,0 +1,132 @@
+import type { MarketEvent, Notice } from '../events';
+import { DAY, HOUR } from '../time/calendar';
+import { type Deal, type Step, tell } from './deal';
+import { AT_THE_DOOR, ENDED, MONEY_OWED, OPEN, type Stage, statusOf } from './stages';
+import { cancelDeal, endInNoDeal, expireDeal } from './steps/exits';
+
+/** How long an ended request, and an inbox entry, stay on the devices. */
+export const KEPT_ON_DEVICES = 14 * DAY;
+
+const BEFORE_ARRIVAL: readonly Stage[] = ['accepted', 'travelling'];
+const AFTER_ARRIVAL: readonly Stage[] = [...AT_THE_DOOR, ...MONEY_OWED];
+
+interface Timer {
+  name: string;
+  stages: readonly Stage[];
+  at(deal: Deal): number | undefined;
+  fire(deal: Deal, at: number): Step;
+}
+
+function after(start: number | undefined, wait: number): number | undefined {
+  return start === undefined ? undefined : start + wait;
+}
+
+/** Fires once for each time that `at` gives, so a new pickup time sets it again. */
+function reminder(
+  event: MarketEvent,
+  { stages, at, whom }: Pick<Timer, 'stages' | 'at'> & { whom?: (deal: Deal) => Notice[] },
+): Timer {
+  return {
+    name: event,
+    stages,
+    at(deal) {
+      const time = at(deal);
+      if (time === undefined || deal.reminded.includes(`${event}@${time}`)) return undefined;
+      // Whoever has just acted needs no reminder of a moment that had already come.
+      return time > (deal.log.findLast(({ by }) => by !== undefined)?.at ?? 0) ? time : undefined;
+    },
+    fire: (deal, time) => ({
+      changes: { reminded: [...deal.reminded, `${event}@${time}`] },
+      notices: whom?.(deal) ?? tell(deal, 'both', event),
+    }),
+  };
+}
+
+function yetToRate(deal: Deal): Notice[] {
+  const roles = (['seller', 'buyer'] as const).filter(
+    (role) => !deal.ratings.some(({ by }) => by === role),
+  );
+  return roles.flatMap((role) => tell(deal, role, 'rating.due'));
+}
+
+function archive(deal: Deal): Step {
+  const bills = deal.bills.map((bill) => ({ ...bill, scalePhotoId: undefined }));
+  return { changes: { archived: true, photoIds: [], bills } };
+}
+
+// No timer ever confirms a bill or a payment.
+const TIMERS: Timer[] = [
+  reminder('quote.waiting', {
+    stages: ['quoted'],
+    at: ({ window }) => window.startsAt,
+    whom: (deal) => tell(deal, 'seller', 'quote.waiting'),
+  }),
+  { name: 'expired', stages: OPEN, at: ({ window }) => window.endsAt, fire: expireDeal },
+  reminder('job.soon', { stages: ['accepted'], at: ({ window }) => window.startsAt - HOUR }),
+  reminder('job.overdue', { stages: BEFORE_ARRIVAL, at: ({ window }) => window.endsAt }),
+  {
+    name: 'noShow',
+    stages: BEFORE_ARRIVAL,
+    at: ({ window }) => window.endsAt + DAY,
+    fire: (deal) => cancelDeal(deal, { cause: 'noShow' }),
+  },
+  {
+    name: 'noDeal',
+    stages: AT_THE_DOOR,
+    at: ({ noDeal }) => after(noDeal?.at, HOUR),
+    fire: (deal) => endInNoDeal(deal),
+  },
+  reminder('job.stuck', {
+    stages: AFTER_ARRIVAL,
+    at: ({ reachedAt }) => after(reachedAt.arrived, 2 * DAY),
+  }),
+  {
+    name: 'unresolved',
+    stages: AFTER_ARRIVAL,
+    at: ({ reachedAt }) => after(reachedAt.arrived, 14 * DAY),
+    fire: (deal) => cancelDeal(deal, { cause: 'unresolved' }),
+  },
+  reminder('rating.due', {
+    stages: ['paid'],
+    at: ({ reachedAt }) => after(reachedAt.paid, DAY),
+    whom: yetToRate,
+  }),
+  {
+    name: 'completed',
+    stages: ['paid'],
+    at: ({ reachedAt }) => after(reachedAt.paid, 2 * DAY),
+    fire: (deal) => ({
+      changes: { stage: 'completed' },
+      notices: tell(deal, 'both', 'job.completed'),
+    }),
+  },
+  {
+    name: 'archived',
+    stages: ENDED,
+    at: (deal) =>
+      deal.archived ? undefined : after(deal.reachedAt[statusOf(deal.stage)], KEPT_ON_DEVICES),
+    fire: archive,
+  },
+];
+
+export interface Deadline {
+  name: string;
+  at: number;
+  fire(): Step;
+}
+
+export function nextDeadline(deal: Deal): Deadline | undefined {
+  let next: Deadline | undefined;
+  for (const { name, stages, at: timeOf, fire } of TIMERS) {
+    const at = stages.includes(deal.stage) ? timeOf(deal) : undefined;
+    if (at !== undefined && (!next || at < next.at))
+      next = { name, at, fire: () => fire(deal, at) };
+  }
+  return next;
+}
+
+export function isStuck(deal: Deal): boolean {
+  return (
+    AFTER_ARRIVAL.includes(deal.stage) && deal.reminded.some((key) => key.startsWith('job.stuck'))
+  );
+}

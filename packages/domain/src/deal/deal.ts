@@ -1,0 +1,147 @@
+import type { Account } from '../account/account';
+import type { Effect } from '../decision';
+import type { MarketEvent, Notice } from '../events';
+import type { Role } from '../fields';
+import type { Point } from '../geo/distance';
+import { FORGOTTEN, type PersonCard } from '../person';
+import type { Result } from '../refusal';
+import type { LocalWindow, PickupWindow } from '../time/window';
+import type { DealAction, DealCommand } from './commands';
+import type { Bill, Message, Payment, Progress, Quote, Rating } from './entities';
+import type { Access, Item, Place } from './parts';
+import type { Party, Situation } from './transitions';
+
+export interface LogEntry {
+  /** A command, or the deadline that passed. */
+  type: string;
+  at: number;
+  /** Absent when the server acted. */
+  by?: string;
+  commandId?: string;
+}
+
+/** One request with all that followed from it. Only the server holds it. */
+export interface Deal extends Progress {
+  id: string;
+  currency: string;
+  seller: PersonCard;
+  /** Rises with each edit. */
+  revision: number;
+  photoIds: string[];
+  items: Item[];
+  place: Place;
+  access: Access;
+  /** The window as buyers nearby saw it, whatever the two parties agree later. */
+  listedWindow: PickupWindow;
+  /** The map cells of the coarse point, finest first. */
+  cells: string[];
+  quotes: Quote[];
+  bills: Bill[];
+  payments: Payment[];
+  ratings: Rating[];
+  messages: Message[];
+  doorCode: string;
+  handles: Partial<Record<Role, string>>;
+  /** Parties who were suspended or deleted while money was owed. They lose the shared address. */
+  lockedOut: string[];
+  /** The reminders already sent. */
+  reminded: string[];
+  /** Its documents have left the devices, and its photos are deleted. */
+  archived: boolean;
+  log: LogEntry[];
+  createdAt: number;
+  /** The last edit or change of stage. */
+  updatedAt: number;
+}
+
+/** Time zones and map cells need tables too heavy for the app, so the server supplies them. */
+export interface Atlas {
+  resolveWindow(window: LocalWindow, place: Point): Result<PickupWindow>;
+  cellsOf(point: Point): string[];
+  /** The cells of one size that a circle touches. */
+  cover(centre: Point, radiusKm: number): string[];
+}
+
+/** All that deciding may know of the world outside the deal. */
+export interface Facts {
+  now: number;
+  actor: Account;
+  /** The account that `counterpartOf` names, if it still exists. */
+  counterpart?: Account;
+  cashAllowed: boolean;
+  atlas: Atlas;
+}
+
+export interface Step {
+  changes: Partial<Deal>;
+  notices?: Notice[];
+  effects?: Effect[];
+}
+
+/** Each is called only once the transition table has allowed the command. */
+export type Steps<A extends DealAction> = {
+  [K in A]: (deal: Deal, command: DealCommand<K>, facts: Facts) => Result<Step>;
+};
+
+export function acceptedQuote(deal: Deal): Quote | undefined {
+  return deal.quotes.find(({ id }) => id === deal.acceptedQuoteId);
+}
+
+export function personIn(deal: Deal, role: Role): PersonCard | undefined {
+  return role === 'seller' ? deal.seller : acceptedQuote(deal)?.buyer;
+}
+
+export function partyOf(deal: Deal, userId: string): Party {
+  if (deal.seller.id === userId) return 'seller';
+  return personIn(deal, 'buyer')?.id === userId ? 'buyer' : 'bidder';
+}
+
+/** For commands that the table allows only to the two parties. */
+export function roleOf(deal: Deal, { id }: { id: string }): Role {
+  return deal.seller.id === id ? 'seller' : 'buyer';
+}
+
+/** The ids of those people who are present and not purged. */
+export function idsOf(...people: (PersonCard | undefined)[]): string[] {
+  return people.flatMap((person) => (person && person.id !== FORGOTTEN.id ? [person.id] : []));
+}
+
+export function partyIds(deal: Deal): string[] {
+  return idsOf(deal.seller, personIn(deal, 'buyer'));
+}
+
+export function tell(deal: Deal, whom: Role | 'both', event: MarketEvent): Notice[] {
+  const userIds = whom === 'both' ? partyIds(deal) : idsOf(personIn(deal, whom));
+  return userIds.map((userId) => ({ userId, event }));
+}
+
+export function confirmedBill(deal: Deal): Bill | undefined {
+  return deal.bills.find(({ status }) => status === 'confirmed');
+}
+
+/** A cash payment or transfer that the seller has yet to answer. */
+export function openClaim(deal: Deal): Payment | undefined {
+  return deal.payments.find(({ method, status }) => method !== 'card' && status === 'pending');
+}
+
+export function situationOf(
+  deal: Deal,
+): Required<Pick<Situation, 'ratedBy' | 'awaitsReceipt'>> & Situation {
+  const { stage, timeProposal, noDeal } = deal;
+  return {
+    stage,
+    timeProposal,
+    noDeal,
+    ratedBy: deal.ratings.map(({ by }) => by),
+    awaitsReceipt: !!openClaim(deal),
+  };
+}
+
+/** The id for a quote, payment, message or proposal: the number of the change that makes it. */
+export function nextPartId(deal: Deal): string {
+  return String(deal.log.length + 1);
+}
+
+export function amend<T>(list: readonly T[], target: T, changes: Partial<T>): T[] {
+  return list.map((entry) => (entry === target ? { ...entry, ...changes } : entry));
+}

@@ -1,0 +1,243 @@
+import { channel, index } from '../access/channels';
+import type { Grant } from '../access/routing';
+import type { Projected, Unstamped } from '../decision';
+import { type Doc, documentId, type MarketDocument } from '../documents';
+import { coarsePoint, type Point } from '../geo/distance';
+import { isStuck } from './deadlines';
+import { confirmedBill, type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
+import type { Bill } from './entities';
+import { ENDED, LIVE, OPEN, statusOf } from './stages';
+import { summaryOf } from './summary';
+import { otherRole } from './transitions';
+
+type Derived = Unstamped<MarketDocument>;
+
+/** What the documents of one deal have in common. */
+interface View {
+  deal: Deal;
+  requestId: string;
+  coarse: Point;
+  buyerId: string;
+  /** The channels of the seller and, once there is one, the buyer. */
+  parties: string[];
+  /** The channels of the buyers nearby, while the request is open. */
+  nearby: string[];
+}
+
+/** Every document that follows from a deal. The Request is last, and is written last. */
+export function project(deal: Deal): Projected[] {
+  const coarse = coarsePoint(deal.place);
+  const summary = summaryOf(deal, coarse);
+  if (deal.archived) return [summary];
+  const view: View = {
+    deal,
+    requestId: deal.id,
+    coarse,
+    buyerId: personIn(deal, 'buyer')?.id ?? '',
+    parties: partyIds(deal).map(channel.user),
+    nearby: OPEN.includes(deal.stage) ? deal.cells.map(channel.area) : [],
+  };
+  const parts = [photos, listing, items, shared, quotes, bills, payments, ratings, messages];
+  return [summary, ...parts.flatMap((documents) => documents(view)), request(view)];
+}
+
+/** The indexes that hold the deal itself. */
+export function dealIndexes(deal: Deal): string[] {
+  const people = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
+  const indexes = people.map(ENDED.includes(deal.stage) ? index.past : index.live);
+  return needsOperator(deal) ? [...indexes, index.queue('deals')] : indexes;
+}
+
+function needsOperator(deal: Deal): boolean {
+  if (deal.payments.some(({ failure, refund }) => failure === 'wrongAmount' && !refund))
+    return true;
+  if (deal.stage === 'cancelled') return !deal.archived && confirmedBill(deal) !== undefined;
+  const contested =
+    deal.bills.at(-1)?.status === 'disputed' || deal.payments.at(-1)?.failure === 'notReceived';
+  return isStuck(deal) || (contested && LIVE.includes(deal.stage));
+}
+
+function advert({ deal, requestId, coarse }: View) {
+  const { seller, photoIds, access, window, currency, createdAt } = deal;
+  return {
+    requestId,
+    ...coarse,
+    sellerId: seller.id,
+    seller,
+    photos: photoIds,
+    access,
+    window,
+    currency,
+    createdAt,
+  };
+}
+
+function photos({ deal, requestId, buyerId, parties, nearby }: View): Derived[] {
+  const photo = (photoId: string, ownerId: string): Derived => ({
+    _id: documentId.photo(requestId, photoId),
+    type: 'photo',
+    audience: [...parties, ...nearby],
+    ownerId,
+  });
+  const ofScale = new Set(deal.bills.flatMap(({ scalePhotoId }) => scalePhotoId ?? []));
+  return [
+    ...deal.photoIds.map((id) => photo(id, deal.seller.id)),
+    ...[...ofScale].map((id) => photo(id, buyerId)),
+  ];
+}
+
+function listing(view: View): Derived[] {
+  const { deal, requestId, nearby } = view;
+  if (nearby.length === 0) return [];
+  return [
+    {
+      _id: documentId.listing(requestId),
+      type: 'listing',
+      audience: nearby,
+      ...advert(view),
+      revision: deal.revision,
+      items: deal.items,
+    },
+  ];
+}
+
+function items({ deal, requestId, parties }: View): Derived[] {
+  return deal.items.map((item, position) => ({
+    _id: documentId.part('item', requestId, position),
+    type: 'requestItem',
+    audience: parties,
+    requestId,
+    index: position,
+    ...item,
+  }));
+}
+
+/** What the buyer may see only while the job is live. */
+function shared({ deal, requestId }: View): Derived[] {
+  const job = channel.request(requestId);
+  const audience = [...idsOf(deal.seller).map(channel.user), job];
+  const address: Derived = {
+    _id: documentId.address(requestId),
+    type: 'address',
+    audience,
+    requestId,
+    ...deal.place,
+  };
+  if (!LIVE.includes(deal.stage)) return [address];
+  const { doorCode, handles } = deal;
+  return [
+    address,
+    {
+      _id: documentId.contact(requestId),
+      type: 'contact',
+      audience: [job],
+      requestId,
+      doorCode,
+      handles,
+    },
+  ];
+}
+
+function quotes({ deal, requestId }: View): Derived[] {
+  const about = { window: deal.listedWindow, items: deal.items };
+  return deal.quotes.map((quote) => ({
+    _id: documentId.part('quote', requestId, quote.id),
+    type: 'quote',
+    audience: idsOf(deal.seller, quote.buyer).map(channel.user),
+    requestId,
+    ...quote,
+    buyerId: quote.buyer.id,
+    currency: deal.currency,
+    about,
+  }));
+}
+
+function bills({ deal, requestId, buyerId, parties }: View): Derived[] {
+  const document = (bill: Bill, audience: string[]): Derived => ({
+    _id: documentId.part('bill', requestId, bill.number),
+    type: 'bill',
+    audience,
+    requestId,
+    ...bill,
+    buyerId,
+    sellerId: deal.seller.id,
+    currency: deal.currency,
+  });
+  const sent = deal.bills.map((bill) => document(bill, parties));
+  const last = deal.bills.at(-1);
+  if (deal.stage !== 'arrived' || last?.status !== 'disputed') return sent;
+  const draft: Bill = { ...last, number: last.number + 1, status: 'draft', sentAt: undefined };
+  return [...sent, document(draft, [channel.user(buyerId)])];
+}
+
+function payments({ deal, requestId, parties }: View): Derived[] {
+  return deal.payments.map((payment) => ({
+    _id: documentId.part('payment', requestId, payment.id),
+    type: 'payment',
+    audience: parties,
+    requestId,
+    ...payment,
+    billId: documentId.part('bill', requestId, deal.bills.length),
+    currency: deal.currency,
+  }));
+}
+
+function ratings({ deal, requestId, parties }: View): Derived[] {
+  return deal.ratings.map((rating) => {
+    const author = personIn(deal, rating.by);
+    return {
+      _id: documentId.part('rating', requestId, rating.by),
+      type: 'rating',
+      audience: deal.stage === 'completed' ? parties : idsOf(author).map(channel.user),
+      requestId,
+      ...rating,
+      fromUserId: author?.id ?? '',
+      toUserId: personIn(deal, otherRole(rating.by))?.id ?? '',
+    };
+  });
+}
+
+function messages({ deal, requestId, parties }: View): Derived[] {
+  return deal.messages.map((message) => ({
+    _id: documentId.part('message', requestId, message.id),
+    type: 'message',
+    audience: parties,
+    requestId,
+    ...message,
+  }));
+}
+
+function request(view: View): Unstamped<Doc<'request'>> {
+  const { deal, requestId, parties } = view;
+  const { reachedAt, acceptedQuoteId, interruptions, cancellation, buyersTold } = deal;
+  return {
+    _id: documentId.request(requestId),
+    type: 'request',
+    audience: parties,
+    grants: grants(view),
+    ...advert(view),
+    ...situationOf(deal),
+    status: statusOf(deal.stage),
+    reachedAt,
+    acceptedQuoteId,
+    interruptions,
+    cancellation,
+    buyersTold,
+    itemCount: deal.items.length,
+    buyer: personIn(deal, 'buyer'),
+    updatedAt: deal.updatedAt,
+  };
+}
+
+function grants({ deal, requestId, buyerId }: View): Grant[] {
+  if (!LIVE.includes(deal.stage)) return [];
+  return partyIds(deal)
+    .filter((userId) => !deal.lockedOut.includes(userId))
+    .map((userId) => {
+      const travels = userId === buyerId && deal.stage === 'travelling';
+      return {
+        userId,
+        channels: [channel.request(requestId), ...(travels ? [channel.travel(requestId)] : [])],
+      };
+    });
+}

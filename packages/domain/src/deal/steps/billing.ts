@@ -1,0 +1,52 @@
+import { LIMITS } from '../../limits';
+import { ok, refuse } from '../../refusal';
+import { priceBill } from '../bill-review';
+import { amend, type Deal, type Steps, tell } from '../deal';
+import type { Bill } from '../entities';
+
+function sentBill(deal: Deal, billNumber: number): Bill | undefined {
+  return deal.bills.find(({ number, status }) => number === billNumber && status === 'sent');
+}
+
+export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
+  sendBill(deal, { lines, scalePhotoId }, { now }) {
+    const priced = priceBill(lines);
+    if (priced.total > LIMITS.money) return refuse('amountTooLarge', undefined, 'lines');
+    const bill: Bill = {
+      number: deal.bills.length + 1,
+      ...priced,
+      scalePhotoId,
+      status: 'sent',
+      sentAt: now,
+    };
+    return ok({
+      changes: { stage: 'billSent', bills: [...deal.bills, bill] },
+      notices: tell(deal, 'seller', 'bill.sent'),
+    });
+  },
+
+  confirmBill(deal, { billNumber }) {
+    const bill = sentBill(deal, billNumber);
+    if (!bill) return refuse('changed');
+    const isDonation = bill.total === 0;
+    return ok({
+      changes: {
+        stage: isDonation ? 'paid' : 'billConfirmed',
+        bills: amend(deal.bills, bill, { status: 'confirmed' }),
+      },
+      notices: tell(deal, 'buyer', isDonation ? 'payment.done' : 'bill.confirmed'),
+    });
+  },
+
+  disputeBill(deal, { billNumber, reason }) {
+    const bill = sentBill(deal, billNumber);
+    if (!bill) return refuse('changed');
+    return ok({
+      changes: {
+        stage: 'arrived',
+        bills: amend(deal.bills, bill, { status: 'disputed', disputeReason: reason }),
+      },
+      notices: tell(deal, 'buyer', 'bill.disputed'),
+    });
+  },
+};

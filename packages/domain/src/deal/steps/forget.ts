@@ -1,0 +1,46 @@
+import { coarsePoint } from '../../geo/distance';
+import { FORGOTTEN } from '../../person';
+import { type Deal, partyOf, type Step } from '../deal';
+
+/**
+ * Takes a purged person out of a deal. The other party keeps the figures of their receipt. What
+ * either of them wrote goes too, since it can name the person or their street.
+ */
+export function forget(deal: Deal, userId: string): Step | undefined {
+  if (!deal.log.some(({ by }) => by === userId)) return undefined;
+  const party = partyOf(deal, userId);
+  const log = deal.log.map((entry) =>
+    entry.by === userId ? { ...entry, by: FORGOTTEN.id } : entry,
+  );
+  if (party === 'bidder') {
+    return { changes: { log, quotes: deal.quotes.filter(({ buyer }) => buyer.id !== userId) } };
+  }
+  const shared: Partial<Deal> = {
+    log,
+    messages: [],
+    handles: {},
+    lockedOut: deal.lockedOut.filter((id) => id !== userId),
+    ratings: deal.ratings.map((rating) => ({ ...rating, comment: undefined })),
+    cancellation: deal.cancellation && { cause: deal.cancellation.cause },
+    bills: deal.bills.map((bill) => ({
+      ...bill,
+      disputeReason: undefined,
+      scalePhotoId: undefined,
+    })),
+    quotes: deal.quotes.map((quote) => {
+      if (quote.buyer.id === userId) return { ...quote, buyer: FORGOTTEN, message: undefined };
+      return party === 'seller' ? { ...quote, message: undefined } : quote;
+    }),
+  };
+  if (party === 'buyer') return { changes: shared };
+  return {
+    changes: {
+      ...shared,
+      seller: FORGOTTEN,
+      photoIds: [],
+      place: { ...coarsePoint(deal.place), addressText: '' },
+      access: {},
+      items: deal.items.map((item) => ({ ...item, note: undefined })),
+    },
+  };
+}

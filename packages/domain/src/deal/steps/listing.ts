@@ -1,0 +1,83 @@
+import { cardOf } from '../../account/account';
+import type { Decision, Effect } from '../../decision';
+import { coarsePoint, type Point } from '../../geo/distance';
+import { ok, type Result } from '../../refusal';
+import { type LocalWindow, type PickupWindow, windowFault } from '../../time/window';
+import type { RequestForm } from '../commands';
+import type { Deal, Facts, Steps } from '../deal';
+
+export interface Opening {
+  requestId: string;
+  commandId: string;
+  form: RequestForm;
+  currency: string;
+  doorCode: string;
+}
+
+export function checkedWindow(
+  local: LocalWindow,
+  place: Point,
+  { atlas, now }: Facts,
+): Result<PickupWindow> {
+  const window = atlas.resolveWindow(local, place);
+  return (window.ok && windowFault(window.value, now)) || window;
+}
+
+function listed(form: RequestForm, facts: Facts) {
+  const { photoIds, items, place, access } = form;
+  const window = checkedWindow(form.window, place, facts);
+  if (!window.ok) return window;
+  const cells = facts.atlas.cellsOf(coarsePoint(place));
+  return ok({
+    photoIds,
+    items,
+    place,
+    access,
+    cells,
+    window: window.value,
+    listedWindow: window.value,
+    seller: cardOf(facts.actor),
+    updatedAt: facts.now,
+  });
+}
+
+export function openDeal(
+  { requestId, commandId, form, currency, doorCode }: Opening,
+  facts: Facts,
+): Result<Decision<Deal>> {
+  const listing = listed(form, facts);
+  if (!listing.ok) return listing;
+  const state: Deal = {
+    id: requestId,
+    ...listing.value,
+    currency,
+    doorCode,
+    stage: 'open',
+    reachedAt: { open: facts.now },
+    revision: 1,
+    quotes: [],
+    bills: [],
+    payments: [],
+    ratings: [],
+    messages: [],
+    interruptions: [],
+    handles: {},
+    lockedOut: [],
+    reminded: [],
+    archived: false,
+    log: [{ type: 'publish', at: facts.now, by: facts.actor.id, commandId }],
+    createdAt: facts.now,
+  };
+  return ok({ state, effects: [{ kind: 'announce' }, { kind: 'pushNearby' }] });
+}
+
+export const listingSteps: Steps<'edit'> = {
+  edit(deal, form, facts) {
+    const listing = listed(form, facts);
+    if (!listing.ok) return listing;
+    const { place, cells, items } = deal;
+    // Those newly in reach get an inbox entry but no push, or editing could buzz a whole city.
+    const effects: Effect[] = [{ kind: 'announce', before: { place, cells, items } }];
+    return ok({ changes: { ...listing.value, revision: deal.revision + 1 }, effects });
+  },
+};

@@ -1,0 +1,127 @@
+import type { Account } from '../../account/account';
+import { ok, refuse } from '../../refusal';
+import type { CardOutcome } from '../commands';
+import {
+  amend,
+  confirmedBill,
+  type Deal,
+  nextPartId,
+  openClaim,
+  type Step,
+  type Steps,
+  tell,
+} from '../deal';
+import type { Payment } from '../entities';
+import type { PaymentMethod } from '../parts';
+
+/** Where cash is banned, a transfer is always offered, since a card may not be. */
+export function offeredMethods(
+  cashAllowed: boolean,
+  seller: Account | undefined,
+): { cash: boolean; transfer: boolean } {
+  return { cash: cashAllowed, transfer: !cashAllowed || seller?.paymentCodePhotoId !== undefined };
+}
+
+/** The payment that the seller keeps. */
+export function keptPayment(deal: Deal): Payment | undefined {
+  return deal.payments.find(({ status, refund }) => status === 'succeeded' && !refund);
+}
+
+function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
+  return {
+    id: nextPartId(deal),
+    method,
+    amount: confirmedBill(deal)?.total ?? 0,
+    status: 'pending',
+    createdAt: now,
+  };
+}
+
+function recordSuccess(deal: Deal, payment: Payment): Step {
+  const success = { status: 'succeeded', failure: undefined, declineReason: undefined } as const;
+  const changes = payment.method === 'card' ? ({ ...success, intent: 'closed' } as const) : success;
+  const earlier = keptPayment(deal);
+  // Of two payments of one bill, the one that a card can give back is refunded.
+  if (earlier && payment.method === 'card') {
+    return { changes: { payments: amend(deal.payments, payment, { ...changes, refund: 'owed' }) } };
+  }
+  const payments = amend(deal.payments, payment, changes);
+  if (earlier) return { changes: { payments: amend(payments, earlier, { refund: 'owed' }) } };
+  return {
+    changes: {
+      payments,
+      stage: deal.stage === 'completed' ? 'completed' : 'paid',
+      cancellation: undefined,
+    },
+    notices: tell(deal, 'both', 'payment.done'),
+  };
+}
+
+/** Outcomes repeat and come in any order. A success is never downgraded, and a late one counts. */
+export function recordCardOutcome(
+  deal: Deal,
+  payment: Payment,
+  outcome: CardOutcome,
+): Step | undefined {
+  if (payment.status === 'succeeded' || payment.failure === 'wrongAmount') return undefined;
+  const fail = (changes: Partial<Payment>) => ({
+    payments: amend(deal.payments, payment, { status: 'failed', ...changes }),
+  });
+  switch (outcome.status) {
+    case 'succeeded':
+      return outcome.amount === payment.amount && outcome.currency === deal.currency
+        ? recordSuccess(deal, payment)
+        : {
+            changes: fail({ failure: 'wrongAmount', intent: 'closed' }),
+            notices: tell(deal, 'buyer', 'payment.failed'),
+          };
+    case 'declined':
+      if (payment.status === 'failed') return undefined;
+      return {
+        changes: fail({ failure: 'declined', declineReason: outcome.reason }),
+        notices: tell(deal, 'buyer', 'payment.failed'),
+      };
+    case 'cancelled':
+      if (payment.intent === 'closed') return undefined;
+      return { changes: fail({ failure: payment.failure ?? 'abandoned', intent: 'closed' }) };
+  }
+}
+
+export function isRefundable({ method, status, failure, refund }: Payment): boolean {
+  return method === 'card' && !refund && (status === 'succeeded' || failure === 'wrongAmount');
+}
+
+export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPayment'> = {
+  // A declined intent takes another card, so a bill has at most one that is open.
+  startCardPayment(deal, _command, { now }) {
+    if (deal.payments.some(({ intent }) => intent === 'open')) return ok({ changes: {} });
+    return ok({
+      changes: {
+        payments: [...deal.payments, { ...newPayment(deal, 'card', now), intent: 'open' }],
+      },
+    });
+  },
+
+  markPaid(deal, { method }, { now, cashAllowed, counterpart }) {
+    if (!offeredMethods(cashAllowed, counterpart)[method]) return refuse(`${method}Off`);
+    return ok({
+      changes: {
+        stage: 'paymentClaimed',
+        payments: [...deal.payments, newPayment(deal, method, now)],
+      },
+      notices: tell(deal, 'seller', 'payment.claimed'),
+    });
+  },
+
+  answerPayment(deal, { paymentId, received }) {
+    const claim = openClaim(deal);
+    if (claim?.id !== paymentId) return refuse('changed');
+    if (received) return ok(recordSuccess(deal, claim));
+    const payments = amend(deal.payments, claim, { status: 'failed', failure: 'notReceived' });
+    if (deal.stage === 'paid') return ok({ changes: { payments } });
+    return ok({
+      changes: { payments, stage: 'billConfirmed' },
+      notices: tell(deal, 'buyer', 'payment.failed'),
+    });
+  },
+};

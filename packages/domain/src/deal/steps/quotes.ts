@@ -1,0 +1,90 @@
+import { canDealWith, cardOf } from '../../account/account';
+import type { MarketEvent, Notice } from '../../events';
+import { shownDistanceKm } from '../../geo/distance';
+import { LIMITS } from '../../limits';
+import { ok, type Result, refuse } from '../../refusal';
+import type { DealCommand } from '../commands';
+import { amend, type Deal, nextPartId, type Step, type Steps, tell } from '../deal';
+import type { Quote } from '../entities';
+import { priceOfRates } from '../offers';
+
+const isActive = ({ status }: Quote): boolean => status === 'active';
+
+function priceOf({ price, rates }: DealCommand<'quote'>, deal: Deal): Result<number> {
+  if (rates && (price !== undefined || rates.length !== deal.items.length)) {
+    return refuse('priceOrRates', undefined, 'rates');
+  }
+  const total = rates ? priceOfRates(deal.items, rates) : price;
+  if (!total) return refuse('priceRequired', undefined, 'price');
+  return total > LIMITS.money ? refuse('amountTooLarge', undefined, 'price') : ok(total);
+}
+
+export function withdrawQuoteOf(deal: Deal, buyerId: string): Step | undefined {
+  const quote = deal.quotes.find(
+    (candidate) => isActive(candidate) && candidate.buyer.id === buyerId,
+  );
+  if (!quote) return undefined;
+  const quotes = amend(deal.quotes, quote, { status: 'withdrawn' });
+  return { changes: { quotes, stage: quotes.some(isActive) ? 'quoted' : 'open' } };
+}
+
+/** Turns down every quote that is still active, and tells its buyer why. */
+export function rejectQuotes(
+  quotes: readonly Quote[],
+  event: MarketEvent,
+): { quotes: Quote[]; notices: Notice[] } {
+  return {
+    quotes: quotes.map((quote) => (isActive(quote) ? { ...quote, status: 'rejected' } : quote)),
+    notices: quotes.filter(isActive).map(({ buyer }) => ({ userId: buyer.id, event })),
+  };
+}
+
+export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
+  quote(deal, command, { actor, counterpart, now }) {
+    const { area } = actor.preferences;
+    if (!area) return refuse('areaRequired');
+    if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
+    if (command.listingRevision !== deal.revision) return refuse('changed');
+    const price = priceOf(command, deal);
+    if (!price.ok) return price;
+    const earlier = deal.quotes.find(({ buyer }) => buyer.id === actor.id);
+    if (!earlier && deal.quotes.length >= LIMITS.quotesPerRequest) {
+      return refuse('tooManyQuotes', { max: LIMITS.quotesPerRequest });
+    }
+    const quote: Quote = {
+      id: earlier?.id ?? nextPartId(deal),
+      revision: (earlier?.revision ?? 0) + 1,
+      buyer: cardOf(actor),
+      price: price.value,
+      rates: command.rates,
+      message: command.message || undefined,
+      status: 'active',
+      distanceKm: shownDistanceKm(area.home, deal.place),
+      // A quote that is raised to match a rival's does not go ahead of it.
+      createdAt:
+        earlier?.status === 'active' && earlier.price === price.value ? earlier.createdAt : now,
+    };
+    const quotes = earlier ? amend(deal.quotes, earlier, quote) : [...deal.quotes, quote];
+    return ok({ changes: { quotes, stage: 'quoted' }, notices: tell(deal, 'seller', 'quote.new') });
+  },
+
+  withdrawQuote(deal, _command, { actor }) {
+    const step = withdrawQuoteOf(deal, actor.id);
+    return step ? ok(step) : refuse('changed');
+  },
+
+  accept(deal, { quoteId, quoteRevision }, { actor, counterpart }) {
+    const quote = deal.quotes.find(({ id }) => id === quoteId);
+    if (!quote || !isActive(quote) || quote.revision !== quoteRevision) return refuse('changed');
+    if (!canDealWith(actor, counterpart)) return refuse('changed');
+    const { quotes, notices } = rejectQuotes(
+      amend(deal.quotes, quote, { status: 'accepted' }),
+      'quote.rejected',
+    );
+    const handles = { seller: actor.preferences.contact, buyer: counterpart?.preferences.contact };
+    return ok({
+      changes: { stage: 'accepted', acceptedQuoteId: quoteId, quotes, handles },
+      notices: [{ userId: quote.buyer.id, event: 'quote.accepted' }, ...notices],
+    });
+  },
+};

@@ -1,0 +1,26 @@
+import { canDealWith } from '../../account/account';
+import { ok, refuse } from '../../refusal';
+import { nextPartId, roleOf, type Steps, tell } from '../deal';
+import { otherRole } from '../transitions';
+
+export const socialSteps: Steps<'rate' | 'sendMessage'> = {
+  rate(deal, { stars, comment }, { actor, now }) {
+    const by = roleOf(deal, actor);
+    const ratings = [...deal.ratings, { by, stars, comment: comment || undefined, createdAt: now }];
+    if (deal.stage === 'completed' || ratings.length < 2) return ok({ changes: { ratings } });
+    return ok({
+      changes: { ratings, stage: 'completed' },
+      notices: tell(deal, otherRole(by), 'job.completed'),
+    });
+  },
+
+  sendMessage(deal, { text, phrase }, { actor, counterpart, now }) {
+    if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
+    const by = roleOf(deal, actor);
+    const message = { id: nextPartId(deal), by, text, phrase, createdAt: now };
+    return ok({
+      changes: { messages: [...deal.messages, message] },
+      notices: tell(deal, otherRole(by), 'message.new'),
+    });
+  },
+};

@@ -1,0 +1,44 @@
+import type { Routed } from './access/routing';
+import type { Item } from './deal/parts';
+import type { Notice } from './events';
+import type { Point } from './geo/distance';
+import type { Tally } from './person';
+
+/** What decides who hears of a request. */
+export interface Reach {
+  place: Point;
+  cells: string[];
+  items: Item[];
+}
+
+/** Work that a change leaves for the worker. Doing any of it twice is harmless. */
+export type Effect = { delayMs?: number } & (
+  | { kind: 'announce'; before?: Reach }
+  | { kind: 'pushNearby' }
+  | { kind: 'push'; notices: Notice[] }
+  | { kind: 'credit'; userId: string; delta: Tally }
+  /** Follows a card payment until it can no longer change, and cancels it once it is unwanted. */
+  | { kind: 'watchIntent'; paymentId: string }
+  | { kind: 'refund'; paymentId: string }
+  | { kind: 'syncDevices' }
+  | { kind: 'forgetSubscriber' }
+  | { kind: 'endSessions' }
+  | { kind: 'leaveDeals' }
+  | { kind: 'mirrorBlock'; userId: string }
+  | { kind: 'purge' }
+);
+
+/** The next state, which is the same object if nothing changed. */
+export interface Decision<State> {
+  state: State;
+  notices?: Notice[];
+  effects?: Effect[];
+}
+
+/** A derived document, before it is stamped with its source's version. */
+export interface Projected extends Routed {
+  _id: string;
+  type: string;
+}
+
+export type Unstamped<D> = D extends unknown ? Omit<D, 'version'> & Routed : never;

@@ -1,0 +1,12 @@
+// What only server functions use, kept apart so that the app's bundle never holds it.
+export * from './account/account';
+export * from './account/decide';
+export * from './account/project';
+export * from './deal/deadlines';
+export * from './deal/deal';
+export * from './deal/decide';
+export * from './deal/project';
+export { openDeal } from './deal/steps/listing';
+export { isRefundable, offeredMethods } from './deal/steps/payments';
+export * from './deal/summary';
+export * from './decision';
