@@ -9,5 +9,6 @@ export { history } from './history';
 export { inbox } from './inbox';
 export { job } from './job';
 export { market } from './market';
+export { pickers } from './pickers';
 export { selling } from './selling';
 export { signIn } from './sign-in';

@@ -15,8 +15,11 @@ const PARTS_OF_DAY = [
 
 const DAYS = ['today', 'tomorrow'] as const;
 
+type PartOfDay = (typeof PARTS_OF_DAY)[number]['part'];
+
 export interface WindowPreset {
-  name: `${(typeof DAYS)[number]}.${(typeof PARTS_OF_DAY)[number]['part']}`;
+  name: `${(typeof DAYS)[number]}.${PartOfDay}`;
+  part: PartOfDay;
   window: LocalWindow;
 }
 
@@ -26,6 +29,7 @@ export function windowPresets(now: number, utcOffsetMinutes: number): WindowPres
   return DAYS.flatMap((day, daysAhead) =>
     PARTS_OF_DAY.map(({ part, ...times }) => ({
       name: `${day}.${part}` as const,
+      part,
       window: { pickupDate: addDays(date, daysAhead), ...times },
     })),
   ).filter(({ window }) => !windowFault(spanAtOffset(window, utcOffsetMinutes), now));
