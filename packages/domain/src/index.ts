@@ -17,6 +17,7 @@ export * from './deal/parts';
 export * from './deal/sale';
 export * from './deal/stages';
 export * from './deal/transitions';
+export * from './deal/workday';
 export * from './documents';
 export * from './events';
 export * from './fields';

@@ -1,0 +1,81 @@
+import type { Doc } from '../documents';
+import type { Point } from '../geo/distance';
+import { planRound } from '../geo/round';
+import { sum } from '../money/arithmetic';
+import { wallClock } from '../time/calendar';
+import { utcOffsetOf } from '../time/window';
+import type { Bill, Quote } from './entities';
+import { AT_THE_DOOR, MONEY_OWED, SOLD, type Stage } from './stages';
+
+/** As much of a collector's job as their day depends on. */
+export interface Pickup {
+  request: Pick<Doc<'request'>, 'stage' | 'window' | 'reachedAt' | 'ratedBy' | 'lat' | 'lng'>;
+  acceptedQuote?: Pick<Quote, 'price'>;
+  bill?: Pick<Bill, 'total' | 'lines'>;
+}
+
+export interface Workday<P> {
+  /** What is under way, and then the rest of today in driving order. */
+  round: P[];
+  /** Visited, and still waiting for a bill, a payment or the collector's rating. */
+  toFinish: P[];
+  later: P[];
+  /** What is still to be paid today: each bill's total, or its quote until there is one. */
+  cashToBring: number;
+  /** Of the sales paid today. The weight is in thousandths of a kilo. */
+  bought: { jobs: number; weight: number; money: number };
+}
+
+const ON_SITE: readonly Stage[] = [...AT_THE_DOOR, 'billConfirmed'];
+
+/** "Today" is read on the clocks of each pickup place. */
+export function planWorkday<P extends Pickup>(
+  pickups: readonly P[],
+  home: Point,
+  now: number,
+): Workday<P> {
+  const dateAt = ({ request }: P, instant: number) =>
+    wallClock(instant, utcOffsetOf(request.window)).date;
+  const reachedToday = (pickup: P, status: 'arrived' | 'paid') =>
+    dateAt(pickup, pickup.request.reachedAt[status] ?? 0) === dateAt(pickup, now);
+  const inStage = (stages: readonly Stage[]) =>
+    pickups.filter(({ request }) => stages.includes(request.stage));
+  const isDue = (pickup: P) => pickup.request.window.pickupDate <= dateAt(pickup, now);
+
+  const visited = pickups.filter((pickup) => reachedToday(pickup, 'arrived')).sort(latestFirst);
+  const travelling = inStage(['travelling']);
+  const onSite = visited.filter(({ request }) => ON_SITE.includes(request.stage));
+  const from = (travelling[0] ?? visited[0])?.request ?? home;
+  const due = inStage(['accepted']).filter(isDue);
+  const stops = due.map((pickup) => ({ ...pickup.request, pickup }));
+  const route = planRound(stops, { from, at: now }).map(({ pickup }) => pickup);
+  return {
+    round: [...travelling, ...onSite, ...route],
+    toFinish: [
+      ...inStage([...AT_THE_DOOR, ...MONEY_OWED]).filter((pickup) => !onSite.includes(pickup)),
+      ...inStage(['paid']).filter(({ request }) => !request.ratedBy.includes('buyer')),
+    ],
+    later: inStage(['accepted'])
+      .filter((pickup) => !isDue(pickup))
+      .sort((a, b) => a.request.window.startsAt - b.request.window.startsAt),
+    cashToBring: sum([...due, ...travelling, ...inStage(ON_SITE)].map(amountToPay)),
+    bought: totalsOf(inStage(SOLD).filter((pickup) => reachedToday(pickup, 'paid'))),
+  };
+}
+
+export function amountToPay({ bill, acceptedQuote }: Pickup): number {
+  return bill?.total ?? acceptedQuote?.price ?? 0;
+}
+
+function latestFirst(a: Pickup, b: Pickup): number {
+  return (b.request.reachedAt.arrived ?? 0) - (a.request.reachedAt.arrived ?? 0);
+}
+
+function totalsOf(sales: readonly Pickup[]): Workday<Pickup>['bought'] {
+  const lines = sales.flatMap(({ bill }) => bill?.lines ?? []);
+  return {
+    jobs: sales.length,
+    weight: sum(lines.filter(({ unit }) => unit === 'kg').map(({ qty }) => qty)),
+    money: sum(sales.map(amountToPay)),
+  };
+}
