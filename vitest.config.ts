@@ -9,6 +9,7 @@ const SUITES = [
   'acceptance',
   'a11y',
   'install',
+  'phone-build',
 ];
 
 export default defineConfig({

@@ -51,8 +51,7 @@ export async function currentPosition(): Promise<Located> {
   });
 }
 
-/** Asks for permission if need be. Call it while the app is on screen; twice does no harm. */
-export async function startTracking({ title, body }: TrackingNotice): Promise<TrackingStart> {
+async function start({ title, body }: TrackingNotice): Promise<TrackingStart> {
   if (!(await requestLocation())) return 'denied';
   if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
   try {
@@ -72,8 +71,26 @@ export async function startTracking({ title, body }: TrackingNotice): Promise<Tr
   }
 }
 
-export async function stopTracking(): Promise<void> {
+async function stop(): Promise<void> {
   if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
     await Location.stopLocationUpdatesAsync(TASK);
   }
+}
+
+let lastSwitch: Promise<unknown> = Promise.resolve();
+
+/** A stop that overtook a slow start would leave the phone sharing its location. */
+function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+  const result = lastSwitch.then(step, step);
+  lastSwitch = result;
+  return result;
+}
+
+/** Asks for permission if need be. Call it while the app is on screen; twice does no harm. */
+export function startTracking(notice: TrackingNotice): Promise<TrackingStart> {
+  return inTurn(() => start(notice));
+}
+
+export function stopTracking(): Promise<void> {
+  return inTurn(stop);
 }

@@ -8,7 +8,7 @@ const MAX_LATITUDE = 85;
 const RADIANS = Math.PI / 180;
 const CIRCLE_CORNERS = 72;
 /** Room around fitted content for a marker and the buttons. */
-const FIT_MARGIN_PX = 64;
+const FIT_MARGIN_PX = 80;
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;

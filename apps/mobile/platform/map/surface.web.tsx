@@ -117,21 +117,26 @@ export function Surface(props: SurfaceProps): ReactNode {
   }));
 
   return (
-    <div ref={setContainer} style={{ position: 'absolute', inset: 0, overflow: 'clip' }}>
+    <div
+      ref={setContainer}
+      style={{ position: 'absolute', inset: 0, overflow: 'clip', isolation: 'isolate' }}
+    >
       {engine && <EngineContext value={engine}>{props.children}</EngineContext>}
     </div>
   );
 }
 
-function useMarker({ point, anchor, onMove }: MarkerProps, engine?: Engine) {
+function useMarker({ point, anchor, onPress, onMove }: MarkerProps, engine?: Engine) {
   const [marker, setMarker] = useState<MapLibre.Marker>();
   const draggable = onMove !== undefined;
+  const pressable = onPress !== undefined;
   const latest = useEffectEvent(() => ({ point, onMove }));
 
   useEffect(() => {
     if (!engine) return;
     const element = document.createElement('div');
-    Object.assign(element.style, PINNED);
+    // A marker that only shows a place must not cover one that can be pressed.
+    Object.assign(element.style, PINNED, { zIndex: pressable || draggable ? '1' : '0' });
     const made = new engine.library.Marker({ element, anchor, draggable })
       .setLngLat(toLngLat(latest().point))
       .addTo(engine.map);
@@ -141,7 +146,7 @@ function useMarker({ point, anchor, onMove }: MarkerProps, engine?: Engine) {
     made.on('dragend', () => latest().onMove?.(fromLngLat(made.getLngLat().toArray())));
     setMarker(made);
     return () => void made.remove();
-  }, [engine, anchor, draggable]);
+  }, [engine, anchor, draggable, pressable]);
 
   useEffect(() => {
     marker?.setLngLat([point.lng, point.lat]);

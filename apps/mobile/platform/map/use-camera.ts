@@ -16,8 +16,18 @@ interface CameraControl {
   recentre(): void;
 }
 
-function contentOf({ pin, live, pins = [], circle, around }: MapViewProps): Point[] {
-  const places = [pin, live, ...pins].flatMap((place) => (place ? [place.point] : []));
+/** The live marker's last two points, so that all of its glide between them is in view. */
+function useTrail(point: Point | undefined): Point[] {
+  const [trail, setTrail] = useState(point ? [point] : []);
+  const last = trail.at(-1);
+  if (point?.lat !== last?.lat || point?.lng !== last?.lng) {
+    setTrail(point ? [last ?? point, point] : []);
+  }
+  return trail;
+}
+
+function contentOf({ pin, pins = [], circle, around }: MapViewProps, trail: Point[]): Point[] {
+  const places = [...trail, ...[pin, ...pins].flatMap((place) => (place ? [place.point] : []))];
   const points = circle ? [...places, ...ringOf(circle)] : places;
   return points.length === 0 && around ? [around] : points;
 }
@@ -27,7 +37,7 @@ export function useCamera(props: MapViewProps, size: Size): CameraControl {
   const surface = useRef<SurfaceHandle>(null);
   const following = useRef(true);
   const placedByHand = useRef(false);
-  const fit = fitCamera(contentOf(props), size);
+  const fit = fitCamera(contentOf(props, useTrail(props.live?.point)), size);
   const [camera, setCamera] = useState(fit);
 
   const show = (next: Camera) => {

@@ -58,8 +58,6 @@ function read({ path }: Image): Promise<ArrayBuffer> {
 export async function capturePhotos(request: PhotoRequest): Promise<Captured> {
   try {
     const jpegs = await Promise.all((await pick(request)).map(read));
-    // The picker's own copies belong to no account, so a sign-out would miss them.
-    await Picker.clean().catch(() => undefined);
     return { status: 'picked', jpegs, unreadable: [] };
   } catch (error) {
     const code = errorCode(error);
@@ -67,5 +65,8 @@ export async function capturePhotos(request: PhotoRequest): Promise<Captured> {
       return { status: 'picked', jpegs: [], unreadable: ['not-an-image'] };
     }
     return REJECTIONS.get(code) ?? { status: 'failed', cause: 'unknown' };
+  } finally {
+    // The picker's own copies belong to no account, so a sign-out would miss them.
+    await Picker.clean().catch(() => undefined);
   }
 }

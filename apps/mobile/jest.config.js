@@ -1,0 +1,44 @@
+const path = require('node:path');
+
+/** Each has a replacement in tests/phone/modules, named as the last part of its name. */
+const NATIVE_MODULES = [
+  '@react-native-community/datetimepicker',
+  '@react-native-community/netinfo',
+  '@react-native-google-signin/google-signin',
+  '@rnmapbox/maps',
+  '@stripe/stripe-react-native',
+  'expo-apple-authentication',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-image',
+  'expo-location',
+  'expo-notifications',
+  'expo-print',
+  'expo-secure-store',
+  'expo-sharing',
+  'expo-speech',
+  'expo-task-manager',
+  'react-native-image-crop-picker',
+  'react-native-mmkv',
+];
+
+const replacements = NATIVE_MODULES.map((name) => [
+  `^${name}$`,
+  `<rootDir>/tests/phone/modules/${path.basename(name)}`,
+]);
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+  moduleNameMapper: {
+    ...Object.fromEntries(replacements),
+    '^@/(.*)$': '<rootDir>/$1',
+    '^axios$': '<rootDir>/tests/phone/axios.js',
+    // Jest cannot load the ES modules that this package offers to React Native.
+    '^lucide-react-native/icons/(.*)$': `<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js`,
+  },
+});
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(project) };

@@ -1,0 +1,85 @@
+// What happens to the phone, or on its system screens. Each call lets the app react before it returns.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { LocationObject } from 'expo-location';
+import type { NotificationResponse } from 'expo-notifications';
+import { type AppStateStatus, Platform } from 'react-native';
+import { locationObject } from './native';
+import { appProcess, phone } from './state';
+
+type Point = { lat: number; lng: number };
+
+function tell<Value>(listeners: Set<(value: Value) => unknown>, value: Value): Promise<void> {
+  return act(async () => {
+    await Promise.all([...listeners].map((listener) => listener(value)));
+  });
+}
+
+/** While it is offline, axios fails too. */
+export function setOnline(online: boolean): Promise<void> {
+  phone.online = online;
+  return tell(appProcess.onNetwork, undefined);
+}
+
+export function setAppState(state: AppStateStatus): Promise<void> {
+  return tell(appProcess.onAppState, state);
+}
+
+/** Moves the phone, and runs each location task that is on, as the system does with no screen. */
+export async function travelTo(point: Point, at?: number): Promise<void> {
+  phone.location.point = point;
+  const data: { locations: LocationObject[] } = { locations: [locationObject(point, at)] };
+  for (const taskName of [...phone.location.updates.keys()]) {
+    const task = appProcess.tasks.get(taskName);
+    if (!task) throw new Error(`The task "${taskName}" is on, but the app has not defined it.`);
+    await act(() => task({ data, error: null, executionInfo: { taskName, eventId: '1' } }));
+  }
+}
+
+let pushCount = 0;
+
+/** Called before the app is rendered, this is the tap that starts it. */
+export function tapPush(data: Record<string, unknown>): Promise<void> {
+  pushCount += 1;
+  const blank = { title: null, subtitle: null, body: null, categoryIdentifier: null, sound: null };
+  const request = { identifier: `push-${pushCount}`, content: { ...blank, data }, trigger: null };
+  const response: NotificationResponse = {
+    actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
+    notification: { date: Date.now(), request },
+  };
+  phone.push.lastTap = response;
+  return tell(appProcess.onPushTap, response);
+}
+
+export function changePushToken(deviceToken: string): Promise<void> {
+  phone.push.deviceToken = deviceToken;
+  return tell(appProcess.onPushToken, undefined);
+}
+
+/** Chooses a date or a time in the field with this label, in the way of each system. */
+export async function chooseDateTime(label: string, date: Date): Promise<void> {
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  if (Platform.OS === 'ios') {
+    return fireEvent(screen.getByLabelText(label), 'valueChange', event, date);
+  }
+  fireEvent.press(screen.getByRole('button', { name: label }));
+  await act(async () => phone.dateDialog?.onValueChange?.(event, date));
+  phone.dateDialog = undefined;
+}
+
+/** Jest lays nothing out, and a map waits for its size. */
+export async function layOutMaps(): Promise<void> {
+  const layout = { x: 0, y: 0, width: 358, height: 400 };
+  for (const map of await screen.findAllByTestId('map')) {
+    await act(async () => fireEvent(map, 'layout', { nativeEvent: { layout } }));
+  }
+}
+
+const at = ({ lat, lng }: Point) => ({ geometry: { type: 'Point', coordinates: [lng, lat] } });
+
+export function tapMap(point: Point): void {
+  fireEvent(screen.getByTestId('mapbox'), 'press', at(point));
+}
+
+export function dragPin(point: Point): void {
+  fireEvent(screen.getByTestId('mapbox-annotation'), 'dragEnd', at(point));
+}

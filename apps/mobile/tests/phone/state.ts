@@ -1,0 +1,109 @@
+import type { AndroidNativeProps } from '@react-native-community/datetimepicker';
+import type { PresentPaymentSheetResult } from '@stripe/stripe-react-native';
+import type { LocationTaskOptions } from 'expo-location';
+import type { NotificationResponse } from 'expo-notifications';
+import type { SecureStoreOptions } from 'expo-secure-store';
+import type { TaskManagerTaskExecutor } from 'expo-task-manager';
+import type { AppStateStatus } from 'react-native';
+import type { Options, PickerErrorCode } from 'react-native-image-crop-picker';
+
+/** A system permission: where it stands, and what the person will answer when asked. */
+export interface Consent {
+  status: 'undetermined' | 'granted' | 'denied';
+  answer: 'granted' | 'denied';
+  timesAsked: number;
+}
+
+/** What the person does in a picker: chooses these pictures, fails this way, or never returns. */
+export type PickerOutcome = Uint8Array[] | PickerErrorCode | 'stays-open';
+export type SignInOutcome = { idToken: string | null } | 'cancels' | 'fails';
+
+const consent = (): Consent => ({ status: 'undetermined', answer: 'granted', timesAsked: 0 });
+
+function newPhone() {
+  return {
+    online: true,
+    diskFull: false,
+    /** By URI. */
+    files: new Map<string, Uint8Array<ArrayBuffer>>(),
+    stores: new Map<string, { encryptionKey?: string; values: Map<string, string> }>(),
+    keychain: new Map<string, { value: string; options?: SecureStoreOptions }>(),
+    /** URIs in the image loader's cache. */
+    cachedPictures: new Set<string>(),
+    picker: {
+      /** Each opening of the camera or the gallery takes the first. With none left, it is cancelled. */
+      outcomes: [] as PickerOutcome[],
+      cancelsCrop: false,
+      opened: [] as { screen: 'camera' | 'gallery' | 'cropper'; options: Options }[],
+    },
+    location: {
+      consent: consent(),
+      switchedOn: true,
+      /** With none, a fix never comes. */
+      point: { lat: 13.7563, lng: 100.5018 } as { lat: number; lng: number } | undefined,
+      /** The running updates, by task name. Like the real ones, they outlive the app. */
+      updates: new Map<string, LocationTaskOptions | undefined>(),
+    },
+    push: {
+      consent: consent(),
+      deviceToken: 'device-1',
+      channels: new Map<string, string | null>(),
+      lastTap: null as NotificationResponse | null,
+      inTray: 0,
+    },
+    google: { outcome: 'cancels' as SignInOutcome, remembered: false, playServices: true },
+    apple: { outcome: 'cancels' as SignInOutcome },
+    stripe: {
+      /** What happens in the payment sheet. By default the person closes it. */
+      sheet: undefined as
+        | ((clientSecret: string) => Promise<PresentPaymentSheetResult>)
+        | undefined,
+    },
+    mapbox: { token: null as string | null, telemetry: true },
+    /** Android's date or time dialog, while it is open. */
+    dateDialog: undefined as AndroidNativeProps | undefined,
+    /** The URI of the file that the person picks. With none, they cancel. */
+    chosenFile: undefined as string | undefined,
+    printing: 'prints' as 'prints' | 'cancels' | 'fails',
+    hasVoice: true,
+    printed: [] as string[],
+    shared: [] as { uri: string; mimeType?: string }[],
+    spoken: [] as { text: string; language?: string }[],
+    openedUrls: [] as string[],
+    settingsOpened: 0,
+  };
+}
+
+function newProcess() {
+  return {
+    tasks: new Map<string, TaskManagerTaskExecutor>(),
+    onNetwork: new Set<() => void>(),
+    onAppState: new Set<(state: AppStateStatus) => void>(),
+    onPushTap: new Set<(response: NotificationResponse) => void>(),
+    onPushToken: new Set<() => unknown>(),
+  };
+}
+
+// On the global object, so that it outlives `jest.resetModules()` as a phone outlives its app.
+const home: typeof globalThis & {
+  phone?: ReturnType<typeof newPhone>;
+  appProcess?: ReturnType<typeof newProcess>;
+} = globalThis;
+home.phone ??= newPhone();
+home.appProcess ??= newProcess();
+
+/** The simulated phone. A test sets what the person will do, and reads what the app did. */
+export const phone = home.phone;
+/** What the running app has registered with the phone. */
+export const appProcess = home.appProcess;
+
+/** The keychain stays, as on a real iPhone: a store opened at import still holds its key. */
+export function resetPhone(): void {
+  Object.assign(phone, newPhone(), { keychain: phone.keychain });
+}
+
+/** Kills the app. Modules required after this start afresh, on what the phone has kept. */
+export function killApp(): void {
+  Object.assign(appProcess, newProcess());
+  jest.resetModules();
+}

@@ -1,0 +1,101 @@
+import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { DateTimeField } from '@/platform/date-time-field';
+import { pickTextFile, printPage, saveFile, sharePage } from '@/platform/files';
+import { onForegroundChange } from '@/platform/foreground';
+import { openLink, openNavigation, openSettings } from '@/platform/links';
+import { onNetworkChange } from '@/platform/network';
+import { serverUrl } from '@/platform/server-url';
+import { speak } from '@/platform/speech';
+import { chooseDateTime, setAppState, setOnline } from '../phone/events';
+import { phone } from '../phone/state';
+
+test.each([
+  ['date', '2027-01-31', new Date(2027, 1, 1, 23, 59), '2027-02-01'],
+  ['time', '18:30', new Date(2027, 1, 1, 0, 5), '00:05'],
+])('a %s is given as it reads on the picker', async (mode, value, chosen, reading) => {
+  const onChange = jest.fn();
+  render(<DateTimeField {...{ mode, value, onChange }} label="When" shown={value} language="en" />);
+  await chooseDateTime('When', chosen);
+  expect(onChange.mock.calls).toEqual([[reading]]);
+});
+
+test('the network is reported at once and at each change', async () => {
+  const listener = jest.fn();
+  const unsubscribe = onNetworkChange(listener);
+  await setOnline(false);
+  unsubscribe();
+  await setOnline(true);
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
+test('a system dialog does not count as leaving the foreground', async () => {
+  const listener = jest.fn();
+  const unsubscribe = onForegroundChange(listener);
+  for (const state of ['inactive', 'background', 'active']) await setAppState(state);
+  unsubscribe();
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});
+
+test('speech says whether it could speak', async () => {
+  expect(await speak('ยี่สิบบาท', 'th')).toBe(true);
+  phone.hasVoice = false;
+  expect(await speak('twenty', 'en')).toBe(false);
+  expect(phone.spoken).toEqual([{ text: 'ยี่สิบบาท', language: 'th' }]);
+});
+
+test("navigation opens the system's maps app, and Settings opens", async () => {
+  await openNavigation({ lat: 13.75, lng: -100.5 });
+  await openSettings();
+  const host = Platform.OS === 'ios' ? 'maps.apple.com' : 'google.com/maps/dir';
+  expect(phone.openedUrls).toEqual([expect.stringMatching(`${host}.*=13.75,-100.5$`)]);
+  expect(phone.settingsOpened).toBe(1);
+});
+
+test('a link that is no page, email or call is not opened', async () => {
+  expect(await openLink('javascript:alert(1)')).toBe(false);
+  expect(phone.openedUrls).toEqual([]);
+});
+
+test('a receipt is shared as a PDF under its own name, also a second time', async () => {
+  const receipt = { name: 'receipt', html: '<p>24.50</p>' };
+  expect([await sharePage(receipt), await sharePage(receipt)]).toEqual([true, true]);
+  expect(phone.shared[1]).toEqual({
+    uri: 'file:///cache/shared/receipt.pdf',
+    mimeType: 'application/pdf',
+  });
+});
+
+test.each([
+  ['prints', true],
+  ['cancels', true],
+  ['fails', false],
+])('a print dialog that %s gives %s', async (outcome, result) => {
+  phone.printing = outcome;
+  expect(await printPage('<p>24.50</p>')).toBe(result);
+});
+
+test('a file that cannot be written is a failure, and nothing is shared', async () => {
+  phone.diskFull = true;
+  expect(await saveFile({ name: 'a.csv', mimeType: 'text/csv', text: 'a' })).toBe(false);
+  expect(phone.shared).toEqual([]);
+});
+
+test('picking a text file can be cancelled, fail or succeed', async () => {
+  expect(await pickTextFile()).toEqual({ status: 'cancelled' });
+  phone.chosenFile = 'content://downloads/prices.csv';
+  expect(await pickTextFile()).toEqual({ status: 'failed' });
+  phone.files.set(phone.chosenFile, Buffer.from('ทองแดง,250'));
+  expect(await pickTextFile()).toEqual({
+    status: 'picked',
+    name: 'prices.csv',
+    text: 'ทองแดง,250',
+  });
+});
+
+test("the server's address is a setting, and its absence is named", () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = 'https://market.test/';
+  expect(serverUrl()).toBe('https://market.test');
+  process.env.EXPO_PUBLIC_SERVER_URL = '';
+  expect(serverUrl).toThrow('EXPO_PUBLIC_SERVER_URL');
+});
