@@ -12,6 +12,7 @@ export * from './deal/bill-start';
 export * from './deal/commands';
 export * from './deal/comparison';
 export * from './deal/entities';
+export * from './deal/hitch';
 export * from './deal/offers';
 export * from './deal/parts';
 export * from './deal/sale';

@@ -1,0 +1,33 @@
+import type { Job } from '@junk-market/client';
+import type { Stage } from '@junk-market/domain';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '@/ui/fact';
+import { Row, Stack } from '@/ui/layout';
+import { Figure, Text } from '@/ui/text';
+
+const UNTIL_LET_IN: readonly Stage[] = ['accepted', 'travelling', 'arrived'];
+
+/** Nothing once the two have met. */
+export function DoorCode({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('job');
+  const { contact, request, role, bill } = job;
+  if (!contact || bill || !UNTIL_LET_IN.includes(request.stage)) return null;
+  const digitByDigit = [...contact.doorCode].join(' ');
+  return (
+    <Stack gap="xs" role="group" aria-label={t('doorCode.title')}>
+      <Row justify="between">
+        <Fact icon={KeyRound} bold>
+          {t('doorCode.title')}
+        </Fact>
+        <Figure variant="readout" role="img" aria-label={digitByDigit}>
+          {contact.doorCode}
+        </Figure>
+      </Row>
+      <Text variant="caption" tone="faded">
+        {t(`doorCode.${role}`)}
+      </Text>
+    </Stack>
+  );
+}
