@@ -24,6 +24,8 @@ export interface ChannelPage<D extends Document> {
   more: boolean;
 }
 
+export const DEFAULT_PAGE_SIZE = 1000;
+
 export interface Attachment {
   contentType: string;
   data: Buffer;
@@ -81,7 +83,7 @@ export interface Store {
 export interface Sessions {
   /** The user behind the value of a `SyncGatewaySession` cookie. */
   identify(sessionId: string): Promise<string | undefined>;
-  /** Ends every session of a user, held long polls included. */
+  /** Ends every session of a user. On a gateway, a long poll already held may answer once more. */
   revoke(userId: string): Promise<void>;
   /** Ends their sessions and forgets the database user. */
   removeUser(userId: string): Promise<void>;

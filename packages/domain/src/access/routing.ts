@@ -42,7 +42,9 @@ export function route(doc: RawDocument, oldDoc: RawDocument | null, api: SyncApi
     return;
   }
   api.channel(doc.audience ?? []);
-  for (const grant of doc.grants ?? []) api.access(grant.userId, grant.channels);
+  doc.grants?.forEach((grant) => {
+    api.access(grant.userId, grant.channels);
+  });
   if (doc.expiresAt) api.expiry(Math.ceil(doc.expiresAt / 1000));
 }
 
@@ -77,7 +79,7 @@ function checkReadMark(doc: RawDocument, oldDoc: RawDocument, api: SyncApi): voi
     .every(
       (field) => field === 'read' || JSON.stringify(doc[field]) === JSON.stringify(oldDoc[field]),
     );
-  if (!onlyReadChanged || typeof doc.read !== 'boolean') api.forbid('only `read` may change');
+  if (!onlyReadChanged || typeof doc.read !== 'boolean') api.forbid('only the read mark may change');
 }
 
 function bodyFields(doc: RawDocument): string[] {

@@ -1,8 +1,8 @@
 import { channel } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
+import type { Routing } from '../apply-rules';
 import type { Connection } from './format';
 import { type Listeners, personTopic } from './listeners';
-import type { Routing } from './routing';
 import type { Writer } from './writer';
 
 /** A stretch of changes during which a person could read a channel. */

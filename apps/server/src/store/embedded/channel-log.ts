@@ -38,9 +38,8 @@ export function createChannelLog(sql: Connection, writer: Writer, listeners: Lis
   const members = sql.prepare<[string, number], Member>(
     'SELECT id, seq FROM members WHERE channel = ? AND seq > ? ORDER BY seq',
   );
-  const removals = sql.prepare<[string, number, number], Removal>(
-    `SELECT id, seq, rev, deleted FROM removals
-     WHERE channel = ? AND seq > ? AND seq < ? ORDER BY seq`,
+  const removals = sql.prepare<[string, number], Removal>(
+    'SELECT id, seq, rev, deleted FROM removals WHERE channel = ? AND seq > ? ORDER BY seq',
   );
   const heldAt = sql.prepare<{ channel: string; at: number; after: number }, Member>(
     `SELECT id, joined AS seq FROM (
@@ -93,8 +92,8 @@ export function createChannelLog(sql: Connection, writer: Writer, listeners: Lis
 
     members: (channel: string, after: number): Iterable<Member> => members.iterate(channel, after),
 
-    removals: (channel: string, after: number, before: number): Iterable<Removal> =>
-      removals.iterate(channel, after, before),
+    removals: (channel: string, after: number): Iterable<Removal> =>
+      removals.iterate(channel, after),
 
     /** What the channel held just before change `at`. Here `seq` is when each had joined. */
     heldAt: (channel: string, at: number, after: number): Iterable<Member> =>

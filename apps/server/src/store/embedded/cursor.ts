@@ -7,8 +7,6 @@ export interface Position {
   seq: number;
 }
 
-export const CURSOR_PATTERN = /^(\d{1,15}:)?\d{1,15}$/;
-
 export function parseCursor(cursor: string): Position {
   const [at = 0, seq = at] = cursor.split(':').map(Number);
   return { at, seq };

@@ -1,12 +1,12 @@
 import type { RawDocument } from '@junk-market/domain';
 import { dequal } from 'dequal';
 import { LRUCache } from 'lru-cache';
+import { applyRules, type Person, type Routing } from '../apply-rules';
 import type { Attachment } from '../store';
 import type { Access } from './access';
 import { createAttachments } from './attachments';
 import type { ChannelLog, Placement } from './channel-log';
 import type { Connection } from './format';
-import { applyRules, type Person, type Routing } from './routing';
 import { createSlots, type Slot } from './slots';
 import type { Writer } from './writer';
 

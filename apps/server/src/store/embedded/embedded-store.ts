@@ -1,5 +1,11 @@
 import { slices } from '../slices';
-import { type Document, type Store, type Stored, StoreUnavailableError } from '../store';
+import {
+  DEFAULT_PAGE_SIZE,
+  type Document,
+  type Store,
+  type Stored,
+  StoreUnavailableError,
+} from '../store';
 import { formatCursor, parseCursor } from './cursor';
 import { bodyOf, type Revision } from './documents';
 import type { Engine } from './engine';
@@ -7,7 +13,6 @@ import { explain } from './writer';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
 const WRITES_PER_TRANSACTION = 200;
-const DEFAULT_PAGE_SIZE = 1000;
 
 export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
   function putIfNewer(document: Document): void {

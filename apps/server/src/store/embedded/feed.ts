@@ -10,6 +10,8 @@ export interface FeedQuery {
   channels?: string[];
   activeOnly?: boolean;
   revocations?: boolean;
+  /** As on Sync Gateway, a person's feed opens with a row about them, which has no document. */
+  ownRowId?: string;
 }
 
 interface Candidate extends Position {
@@ -21,7 +23,7 @@ interface Candidate extends Position {
 }
 
 export interface FeedRow extends Candidate {
-  rev: string;
+  rev?: string;
   /** Present only if the reader may read the document now. */
   revision?: Revision;
 }
@@ -41,13 +43,11 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
     }
   }
 
-  function* removals(period: Period, since: Position): Iterable<Candidate> {
-    const { channel } = period;
-    const after = Math.max(period.since, seenUpTo(since, 0));
-    for (const removal of log.removals(channel, after, period.until)) {
+  function* removals(channel: string, granted: number, since: Position): Iterable<Candidate> {
+    for (const removal of log.removals(channel, Math.max(granted, seenUpTo(since, 0)))) {
       const { id, seq } = removal;
-      if (documents.peek(id)?.channels.has(channel)) continue;
-      yield { id, seq, at: seq, removal, removed: [channel] };
+      const hasReturned = documents.peek(id)?.channels.has(channel);
+      if (!hasReturned) yield { id, seq, at: seq, removal, removed: [channel] };
     }
   }
 
@@ -57,8 +57,10 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
       const revision = documents.peek(id);
       return !revision || !canRead(rights, revision);
     };
-    for (const { id, seq, at, removal } of removals(period, since)) {
-      if (isLost(id)) yield { id, seq, at, removal, revoked: true };
+    for (const removal of log.removals(channel, Math.max(period.since, seenUpTo(since, 0)))) {
+      const { id, seq } = removal;
+      if (seq >= until) break;
+      if (isLost(id)) yield { id, seq, at: seq, removal, revoked: true };
     }
     for (const { id, seq } of log.heldAt(channel, until, seenUpTo(since, until))) {
       if (isLost(id)) yield { id, seq, at: until, revoked: true };
@@ -67,16 +69,16 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
 
   function* sources(rights: Rights, query: FeedQuery): Iterable<Iterable<Candidate>> {
     const { since } = query;
+    if (query.ownRowId && since.at === 0) yield [{ id: query.ownRowId, at: 1, seq: 1 }];
     const wanted = query.channels && new Set(query.channels);
     for (const [channel, granted] of rights.current) {
       if (wanted?.has(channel) === false) continue;
       if (!log.changedAfter(channel, seenUpTo(since, granted))) continue;
       yield members(channel, granted, since);
-      if (query.activeOnly) continue;
-      yield removals({ channel, since: granted, until: Number.MAX_SAFE_INTEGER }, since);
+      if (!query.activeOnly) yield removals(channel, granted, since);
     }
     for (const period of query.revocations ? rights.ended : []) {
-      const isNews = period.since <= since.at && period.until > seenUpTo(since, 0);
+      const isNews = since.at > 0 && period.until > seenUpTo(since, 0);
       if (isNews && wanted?.has(period.channel) !== false) yield revocations(period, since, rights);
     }
   }
@@ -85,7 +87,7 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
     const { removal } = candidate;
     const revision = removal?.deleted ? undefined : documents.peek(candidate.id);
     if (revision && canRead(rights, revision)) return { ...candidate, rev: revision.rev, revision };
-    return { ...candidate, rev: removal?.rev ?? revision?.rev ?? '' };
+    return { ...candidate, rev: removal?.rev ?? revision?.rev };
   }
 
   return (rights, query) => {

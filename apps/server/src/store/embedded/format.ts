@@ -13,7 +13,7 @@ export class DataFolderError extends Error {}
 /** Entry n takes the stored format from version n to n + 1. Released entries never change. */
 const MIGRATIONS = [
   `CREATE TABLE sequence (head INTEGER NOT NULL) STRICT;
-   INSERT INTO sequence VALUES (0);
+   INSERT INTO sequence VALUES (1); -- change 1 is each reader's own row in their feed
 
    CREATE TABLE slots (slot INTEGER PRIMARY KEY, bytes BLOB NOT NULL) STRICT;
    CREATE TABLE free_slots (

@@ -1,11 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { SESSION_LIFETIME_MS } from '../session-cookie';
 import type { Connection } from './format';
 import { DATABASE_LIMITS } from './limits';
 import { type Listeners, personTopic } from './listeners';
 import type { Writer } from './writer';
-
-export const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
 export interface Session {
   userId: string;

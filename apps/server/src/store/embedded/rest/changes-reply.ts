@@ -28,8 +28,15 @@ function rowJson(row: FeedRow, includeDocs: boolean): string {
   const { id, rev, removed, revoked } = row;
   const deleted = row.removal?.deleted ? true : undefined;
   const seq = row.at === row.seq ? row.seq : formatCursor(row);
-  const head = JSON.stringify({ seq, id, deleted, removed, revoked, changes: [{ rev }] });
-  if (!includeDocs) return head;
+  const head = JSON.stringify({
+    seq,
+    id,
+    deleted,
+    removed,
+    revoked,
+    changes: rev ? [{ rev }] : [],
+  });
+  if (!includeDocs || !rev) return head;
   const stub = deleted ? { _deleted: true } : { _removed: true };
   const doc = row.revision?.json ?? JSON.stringify({ _id: id, _rev: rev, ...stub });
   return `${head.slice(0, -1)},"doc":${doc}}`;

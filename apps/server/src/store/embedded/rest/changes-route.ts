@@ -1,48 +1,25 @@
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
-import { CURSOR_PATTERN, parseCursor } from '../cursor';
+import { changesParameters } from '../../changes-parameters';
+import { parseCursor } from '../cursor';
 import type { Engine } from '../engine';
 import type { FeedQuery } from '../feed';
-import { DATABASE_LIMITS } from '../limits';
 import { personTopic } from '../listeners';
 import { sendChanges } from './changes-reply';
 import type { Gate } from './gate';
 import { HeldPolls } from './held-polls';
 
-const DEFAULT_TIMEOUT_MS = 300_000;
-const LONGEST_TIMEOUT_MS = 900_000;
-
-const flag = z.stringbool().default(false);
-/** As on Sync Gateway, zero asks for the most there is. */
-const upTo = (most: number) =>
-  z.coerce
-    .number()
-    .int()
-    .nonnegative()
-    .transform((value) => Math.min(value || most, most));
-
-const parameters = z
-  .object({
-    feed: z.enum(['normal', 'longpoll']).default('normal'),
-    since: z.string().regex(CURSOR_PATTERN, 'Invalid sequence').default('0'),
-    limit: upTo(DATABASE_LIMITS.rowsPerReply).default(DATABASE_LIMITS.rowsPerReply),
-    timeout: upTo(LONGEST_TIMEOUT_MS).default(DEFAULT_TIMEOUT_MS),
-    filter: z.literal('sync_gateway/bychannel').optional(),
-    channels: z.string().optional(),
-    include_docs: flag,
-    active_only: flag,
-    revocations: flag,
-  })
-  .refine(({ filter, channels }) => !filter || channels, "Missing 'channels' filter parameter");
-
-export function toFeedQuery(query: unknown): FeedQuery & { waitMs: number; includeDocs: boolean } {
-  const given = parameters.parse(query);
+function toFeedQuery(
+  query: unknown,
+  userId: string,
+): FeedQuery & { waitMs: number; includeDocs: boolean } {
+  const given = changesParameters.parse(query);
   return {
     since: parseCursor(given.since),
     limit: given.limit,
     channels: given.filter && given.channels?.split(','),
     activeOnly: given.active_only,
     revocations: given.revocations,
+    ownRowId: personTopic(userId),
     includeDocs: given.include_docs,
     waitMs: given.feed === 'longpoll' ? given.timeout : 0,
   };
@@ -54,7 +31,7 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate
 
   app.get('/_changes', async (request, reply) => {
     let { userId, rights } = gate.admit(request, reply);
-    const query = toFeedQuery(request.query);
+    const query = toFeedQuery(request.query, userId);
     const deadline = performance.now() + query.waitMs;
     let page = engine.feed(rights, query);
     while (page.rows.length === 0 && query.waitMs > 0) {

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { ForbiddenWrite } from '../../apply-rules';
 import { attachmentHeaders } from '../../attachment-headers';
 import { RestError } from '../../rest-error';
 import { canRead, type Rights } from '../access';
 import type { Revision } from '../documents';
 import type { Engine } from '../engine';
-import { ForbiddenWrite } from '../routing';
 import type { Gate } from './gate';
 
 interface DocumentRequest {

@@ -1,11 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { RestError } from '../../rest-error';
-import { readSessionCookie, sessionCookie } from '../../session-cookie';
+import { readSessionCookie, SESSION_LIFETIME_MS, sessionCookie } from '../../session-cookie';
 import type { Rights } from '../access';
 import type { Engine } from '../engine';
 import { DATABASE_LIMITS } from '../limits';
-import { SESSION_LIFETIME_MS } from '../session-table';
 
 const RENEW_WITH_LESS_THAN_MS = SESSION_LIFETIME_MS * 0.9;
 
@@ -21,7 +20,7 @@ export interface Gate {
   /** As `identify`, but refuses a caller without a session. */
   admit(request: FastifyRequest, reply: FastifyReply): Caller;
   countWrite(userId: string): Promise<void>;
-  setCookie(reply: FastifyReply, sessionId: string, lifetimeMs: number): void;
+  setCookie(reply: FastifyReply, sessionId: string): void;
 }
 
 export function createGate(engine: Engine, secureCookies: boolean): Gate {
@@ -29,9 +28,9 @@ export function createGate(engine: Engine, secureCookies: boolean): Gate {
   const { writesPerMinute } = DATABASE_LIMITS;
   const writes = new RateLimiterMemory({ points: writesPerMinute, duration: 60 });
 
-  function setCookie(reply: FastifyReply, sessionId: string, lifetimeMs: number): void {
+  function setCookie(reply: FastifyReply, sessionId: string): void {
     reply.removeHeader('set-cookie');
-    reply.header('set-cookie', sessionCookie(sessionId, lifetimeMs, secureCookies));
+    reply.header('set-cookie', sessionCookie(sessionId, secureCookies));
   }
 
   function identify(request: FastifyRequest, reply: FastifyReply): Caller | undefined {
@@ -39,7 +38,7 @@ export function createGate(engine: Engine, secureCookies: boolean): Gate {
     const session = sessionId && sessions.find(sessionId);
     if (!session) return undefined;
     if (session.expiresAt - now() < RENEW_WITH_LESS_THAN_MS) {
-      setCookie(reply, sessionId, SESSION_LIFETIME_MS);
+      setCookie(reply, sessionId);
       // Reading goes on when the disk is full; the next request tries again.
       writer
         .write(() => sessions.renew(sessionId))

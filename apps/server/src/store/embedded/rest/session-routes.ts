@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import { RestError } from '../../rest-error';
 import type { Engine } from '../engine';
 import type { VerifyIdToken } from '../id-tokens';
-import { SESSION_LIFETIME_MS } from '../session-table';
 import type { Gate } from './gate';
 
 export function addSessionRoutes(
@@ -26,14 +25,14 @@ export function addSessionRoutes(
     const userId = token && (await verifyIdToken(token));
     if (!userId) throw new RestError(401, 'Invalid login');
     await gate.countWrite(userId);
-    gate.setCookie(reply, await writer.write(() => sessions.create(userId)), SESSION_LIFETIME_MS);
+    gate.setCookie(reply, await writer.write(() => sessions.create(userId)));
     return describe(userId);
   });
 
   app.delete('/_session', async (request, reply) => {
     const { sessionId, userId } = gate.admit(request, reply);
     await writer.write(() => sessions.end(sessionId, userId));
-    gate.setCookie(reply, '', 0);
+    gate.setCookie(reply, '');
     return reply.send();
   });
 }

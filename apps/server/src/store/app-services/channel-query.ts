@@ -1,0 +1,59 @@
+import { applyRules } from '../apply-rules';
+import { type ChannelPage, DEFAULT_PAGE_SIZE, type Document, type Stored } from '../store';
+import { readAll } from './bulk';
+import type { Gateway } from './gateway';
+
+/** Room in each reply for rows about documents that have left. */
+const SPARE_ROWS = 200;
+
+interface Row {
+  id: string;
+  seq: number | string;
+  deleted?: boolean;
+  removed?: string[];
+}
+
+/** Asks the feed only which documents may be in the channels, then reads them as they are now. */
+export async function queryChannels(
+  gateway: Gateway,
+  channels: string[],
+  { since = '0', limit = DEFAULT_PAGE_SIZE } = {},
+): Promise<ChannelPage<Document>> {
+  const { ids, cursor, more } = await findCandidates(gateway, channels, { since, limit });
+  const isInChannels = (document: Stored) =>
+    applyRules({ ...document }, 0).channels.some((name) => channels.includes(name));
+  const found = await readAll(gateway, ids);
+  return { documents: [...found.values()].filter(isInChannels), cursor, more };
+}
+
+// `active_only` is not used, because with a limit it loses rows before 3.3.7, 4.0.7 and 4.1.1.
+async function findCandidates(
+  gateway: Gateway,
+  channels: string[],
+  { since, limit }: { since: string; limit: number },
+) {
+  const ids = new Set<string>();
+  let cursor = since;
+  // A failing feed cuts its reply short without saying so, so only an empty one ends the search.
+  while (channels.length > 0) {
+    const { data } = await gateway.sendWithRetries<{ results: Row[]; last_seq: string }>({
+      method: 'POST',
+      url: '/_changes',
+      data: {
+        filter: 'sync_gateway/bychannel',
+        channels: channels.join(','),
+        since: cursor,
+        limit: limit - ids.size + SPARE_ROWS,
+        request_plus: true,
+      },
+    });
+    for (const { id, seq, deleted, removed } of data.results) {
+      const hasLeft = deleted || channels.every((name) => removed?.includes(name));
+      if (!hasLeft && !id.startsWith('_')) ids.add(id);
+      if (ids.size === limit) return { ids: [...ids], cursor: String(seq), more: true };
+    }
+    if (data.results.length === 0 || data.last_seq === cursor) break;
+    cursor = data.last_seq;
+  }
+  return { ids: [...ids], cursor, more: false };
+}

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, onTestFinished, test } from 'vitest';
+import { formatCursor, parseCursor } from '../../apps/server/src/store/embedded/cursor';
+import { doc, openEmbedded, scratchFolder, unique } from './harness';
+
+const channels = fc.subarray(['a', 'b', 'c']);
+const action = fc.oneof(
+  fc.record({ write: fc.nat(4), audience: channels }),
+  fc.record({ remove: fc.nat(4) }),
+  fc.record({ grantor: fc.nat(1), granted: channels }),
+  fc.record({ readPage: fc.integer({ min: 1, max: 3 }) }),
+);
+
+const RETURNS_AFTER_REVOCATION = [
+  { grantor: 0, granted: ['c'] },
+  { write: 0, audience: ['c'] },
+  { readPage: 3 },
+  { remove: 0 },
+  { grantor: 0, granted: [] },
+  { write: 0, audience: ['c'] },
+];
+
+test('however writes, grants and pages interleave, a reader ends with exactly what they may see', async () => {
+  const { store, engine, close } = openEmbedded(scratchFolder());
+  onTestFinished(close);
+  engine.sql.pragma('synchronous = OFF');
+
+  const converges = fc.asyncProperty(
+    fc.array(action, { maxLength: 40, size: 'max' }),
+    async (actions) => {
+      const userId = unique('reader');
+      const own = (name: string | number) => `${userId}.${name}`;
+      const written = new Map<string, { audience: string[]; version: number }>();
+      const grantors: string[][] = [];
+      const held = new Map<string, number>();
+      let cursor = '0';
+      const mayRead = (id: string) =>
+        written.get(id)?.audience.some((name) => grantors.flat().includes(name));
+
+      function readPage(limit: number) {
+        const query = { since: parseCursor(cursor), limit, revocations: true };
+        const { rows, last } = engine.feed(engine.access.of(userId), query);
+        for (const { id, revision } of rows) {
+          expect(Boolean(revision)).toBe(Boolean(revision && mayRead(id)));
+          if (revision) held.set(id, JSON.parse(revision.json).version);
+          else held.delete(id);
+        }
+        cursor = formatCursor(last);
+        return rows.length;
+      }
+
+      for (const [version, step] of actions.entries()) {
+        if ('readPage' in step) readPage(step.readPage);
+        else if ('remove' in step) {
+          written.delete(own(step.remove));
+          await store.remove([own(step.remove)]);
+        } else if ('write' in step) {
+          written.set(own(step.write), { audience: step.audience, version });
+          await store.putNewer([doc(own(step.write), step.audience.map(own), { version })]);
+        } else {
+          grantors[step.grantor] = step.granted;
+          const grants = [{ userId, channels: step.granted.map(own) }];
+          await store.putNewer([doc(own(`grant${step.grantor}`), [], { version, grants })]);
+        }
+      }
+      while (readPage(2) > 0);
+      const readable = [...written].filter(([id]) => mayRead(id));
+      expect(held).toEqual(new Map(readable.map(([id, { version }]) => [id, version])));
+    },
+  );
+  await fc.assert(converges, { seed: 1, numRuns: 300, examples: [[RETURNS_AFTER_REVOCATION]] });
+});

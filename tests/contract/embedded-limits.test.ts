@@ -1,0 +1,114 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { MOST_ROWS_PER_REPLY } from '../../apps/server/src/store/changes-parameters';
+import { DATABASE_LIMITS } from '../../apps/server/src/store/embedded/limits';
+import {
+  doc,
+  type Issuer,
+  openEmbedded,
+  type Person,
+  scratchFolder,
+  serve,
+  signIn,
+  startIssuer,
+} from './harness';
+
+const DAY = 24 * 60 * 60 * 1000;
+
+let issuer: Issuer;
+beforeAll(async () => {
+  issuer = await startIssuer();
+});
+afterAll(() => issuer.close());
+
+async function start(provider = issuer.provider) {
+  const clock = { ahead: 0 };
+  const database = openEmbedded(scratchFolder(), [provider], () => Date.now() + clock.ahead);
+  const { url, close } = await serve(database);
+  onTestFinished(() => close().then(database.close));
+  return { ...database, clock, stop: close, signIn: (id?: string) => signIn(url, issuer, id) };
+}
+
+/** Fills the person's allowance of polls. One more is refused, which shows that all are held. */
+async function holdPolls({ http, changes }: Person) {
+  const params = { feed: 'longpoll', since: (await changes()).last };
+  const polls = Array.from({ length: DATABASE_LIMITS.heldPolls + 1 }, () =>
+    http.get('/_changes', { params }).then(({ status }) => status),
+  );
+  expect(await Promise.race(polls)).toBe(429);
+  return { statuses: async () => (await Promise.all(polls)).filter((status) => status !== 429) };
+}
+
+const all = (status: number) => Array(DATABASE_LIMITS.heldPolls).fill(status);
+
+test("one person's held polls are limited, and free their places when answered", async () => {
+  const db = await start();
+  const person = await db.signIn();
+  for (const id of ['first', 'second']) {
+    const polls = await holdPolls(person);
+    await db.store.putNewer([doc(id, ['!'])]);
+    expect(await polls.statuses()).toEqual(all(200));
+  }
+});
+
+test.each(['revoke', 'removeUser'] as const)('%s ends held polls at once', async (end) => {
+  const db = await start();
+  const person = await db.signIn();
+  const polls = await holdPolls(person);
+  await db.sessions[end](person.userId);
+  expect(await polls.statuses()).toEqual(all(401));
+});
+
+test('stopping the server answers held polls', async () => {
+  const db = await start();
+  const polls = await holdPolls(await db.signIn());
+  await db.stop();
+  expect(await polls.statuses()).toEqual(all(200));
+});
+
+test("one person's writes are limited, and nobody else's", async () => {
+  const db = await start();
+  const [busy, other] = [await db.signIn(), await db.signIn()];
+  // Signing in was their first write.
+  for (let n = 1; n < DATABASE_LIMITS.writesPerMinute; n++) {
+    expect((await busy.http.put('/note', {})).status).toBe(403);
+  }
+  const { status, data } = await busy.http.put('/note', {});
+  expect([status, data.reason]).toEqual([429, 'One person may write 600 times a minute']);
+  expect((await other.http.put('/note', {})).status).toBe(403);
+});
+
+test('a reply holds a bounded number of rows, and its cursor leads to the rest', async () => {
+  const db = await start();
+  const person = await db.signIn();
+  await db.store.putNewer(Array.from({ length: 1200 }, (_, n) => doc(`n${n}`, ['!'])));
+  expect((await person.pull({ limit: 5000 })).length).toBeLessThanOrEqual(MOST_ROWS_PER_REPLY);
+  await person.pull();
+  expect(person.held.size).toBe(1200);
+});
+
+test('one session too many ends the one unused for longest', async () => {
+  const db = await start();
+  const oldest = await db.signIn();
+  db.clock.ahead = 1000;
+  for (let n = 1; n < DATABASE_LIMITS.sessions; n++) await db.signIn(oldest.userId);
+  expect(await db.sessions.identify(oldest.sessionId)).toBe(oldest.userId);
+  await db.signIn(oldest.userId);
+  expect(await db.sessions.identify(oldest.sessionId)).toBeUndefined();
+});
+
+test('a session in use is renewed, and an idle one ends', async () => {
+  const db = await start();
+  const [active, idle] = [await db.signIn(), await db.signIn()];
+  db.clock.ahead = 20 * DAY;
+  expect((await active.http.get('/_changes')).headers['set-cookie']).toEqual([active.setCookie]);
+  await db.engine.sweep();
+  db.clock.ahead = 40 * DAY;
+  expect((await active.http.get('/_changes')).status).toBe(200);
+  expect((await idle.http.get('/_changes')).status).toBe(401);
+});
+
+test("a provider whose keys cannot be fetched is an outage, not the person's mistake", async () => {
+  const db = await start({ ...issuer.provider, jwksUrl: `${issuer.provider.jwksUrl}/gone` });
+  const { login } = await db.signIn();
+  expect([login.status, login.data.reason]).toEqual([503, expect.stringContaining('keys')]);
+});

@@ -1,0 +1,154 @@
+import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import fc from 'fast-check';
+import { expect, onTestFinished, test } from 'vitest';
+import { DATABASE_FILE, FORMAT_VERSION } from '../../apps/server/src/store/embedded/format';
+import { StoreUnavailableError } from '../../apps/server/src/store/store';
+import { doc, erased, openEmbedded, scratchFolder } from './harness';
+
+const DAY = 24 * 60 * 60 * 1000;
+
+function open(dataDir = scratchFolder(), now = Date.now) {
+  const database = openEmbedded(dataDir, [], now);
+  onTestFinished(database.close);
+  return { ...database, dataDir };
+}
+
+const everyByteIn = (folder: string) =>
+  readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'latin1'))
+    .join('');
+
+test('documents, cursors and sessions outlast a restart', async () => {
+  const first = open();
+  const committed = await first.store.commit(doc('a', ['c']), undefined);
+  const { cursor } = await first.store.changes(['c']);
+  const sessionId = await first.engine.writer.write(() => first.engine.sessions.create('ann'));
+  await first.close();
+
+  const { store, sessions, dataDir } = open(first.dataDir);
+  await store.putNewer([doc('b', ['c'])]);
+  expect((await store.get('a'))?._rev).toBe(committed?.rev);
+  expect((await store.changes(['c'], { since: cursor })).documents).toMatchObject([{ _id: 'b' }]);
+  expect(await sessions.identify(sessionId)).toBe('ann');
+  expect(everyByteIn(dataDir)).not.toContain(sessionId);
+});
+
+test('a folder in use is refused until its server stops', async () => {
+  const { dataDir, close } = open();
+  expect(() => open(dataDir)).toThrow(/Another server is already using/);
+  await close();
+  expect(() => open(dataDir)).not.toThrow();
+});
+
+test('data from a newer version is refused, and left as it was', async () => {
+  const { dataDir, close } = open();
+  await close();
+  const sql = new Sqlite(join(dataDir, DATABASE_FILE));
+  sql.pragma(`user_version = ${FORMAT_VERSION + 1}`);
+  sql.close();
+  const before = everyByteIn(dataDir);
+  expect(() => open(dataDir)).toThrow(/written by a newer version/);
+  expect(everyByteIn(dataDir) === before).toBe(true);
+});
+
+test('a file that is not a database is refused with the reason', () => {
+  const dataDir = scratchFolder();
+  writeFileSync(join(dataDir, DATABASE_FILE), 'a shopping list '.repeat(100));
+  expect(() => open(dataDir)).toThrow(/cannot be opened: file is not a database/);
+});
+
+test('a write that finds no room names the cause, applies nothing, and works once there is', async () => {
+  const { store, engine } = open();
+  const first = await store.commit(doc('deal', ['c']), undefined);
+  const next = () =>
+    store.commit(doc('deal', ['d'], { version: 2 }), first?.rev, [
+      doc('bill', ['c'], { text: 'x'.repeat(50_000) }),
+    ]);
+
+  engine.sql.pragma('max_page_count = 1');
+  await expect(next()).rejects.toThrow(StoreUnavailableError);
+  await expect(next()).rejects.toThrow(/disk is full/);
+  expect((await store.changes(['c', 'd'])).documents).toMatchObject([{ _id: 'deal', version: 1 }]);
+
+  engine.sql.pragma('max_page_count = 100000');
+  expect(await next()).toMatchObject({ complete: true });
+});
+
+test('a write that fails does not fail those sharing its transaction', async () => {
+  const { store } = open();
+  const results = await Promise.allSettled([
+    store.commit(doc('before', []), undefined),
+    store.commit(doc('broken', []), undefined, [doc('unwritable', [], { amount: 1n })]),
+    store.commit(doc('after', []), undefined),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  const found = await store.getMany(['before', 'broken', 'after']);
+  expect(found.map(({ _id }) => _id)).toEqual(['before', 'after']);
+});
+
+test('after a scrub, the folder holds no byte of anything overwritten, erased or removed', async () => {
+  const { store, dataDir } = open();
+  const step = fc.record({
+    n: fc.nat(300),
+    action: fc.constantFrom('write', 'write', 'write', 'photo', 'erase', 'remove'),
+    repeats: fc.oneof(fc.integer({ min: 1, max: 60 }), fc.integer({ min: 1, max: 600 })),
+  });
+  const live = new Map<string, string>();
+  const steps = fc.sample(step, { numRuns: 4000, seed: 1 });
+  await Promise.all(
+    steps.map(({ n, action, repeats }, version) => {
+      const secret = `secret${randomBytes(6).toString('hex')}`;
+      const text = secret.repeat(repeats);
+      const id = action === 'photo' ? `note:${n}:${version}` : `note:${n}`;
+      live.delete(id);
+      if (action === 'erase') return store.putNewer([erased(id, version)]);
+      if (action === 'remove') return store.remove([id]);
+      if (action === 'write') {
+        live.set(id, secret);
+        return store.putNewer([doc(id, [`c${n % 7}`], { version, text })]);
+      }
+      const full = { contentType: 'image/jpeg', data: Buffer.from(text) };
+      return store
+        .createWithAttachments(doc(id, []), { full })
+        .then(() => (n % 2 ? store.remove([id]) : store.putNewer([erased(id, 2)])));
+    }),
+  );
+  await store.scrub();
+  const onDisk = new Set(everyByteIn(dataDir).match(/secret[0-9a-f]{12}/g));
+  const kept = new Set(live.values());
+  expect([...onDisk].filter((secret) => !kept.has(secret))).toEqual([]);
+  expect(onDisk.size).toBeGreaterThan(100);
+});
+
+test('the sweep clears expired documents and sessions, then the records of their removal', async () => {
+  let now = 1_800_000_000_000;
+  const { store, engine, sessions } = open(scratchFolder(), () => now);
+  const count = (table: string) =>
+    engine.sql.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
+  const grants = [{ userId: 'ann', channels: ['c'] }];
+  const inbox = Array.from({ length: 450 }, (_, n) =>
+    doc(`n${n}`, ['c'], { expiresAt: now + DAY }),
+  );
+  await store.putNewer([
+    ...inbox,
+    doc('job', [], { grants, expiresAt: now + DAY }),
+    doc('kept', ['c']),
+  ]);
+  const sessionId = await engine.writer.write(() => engine.sessions.create('ann'));
+
+  await engine.sweep();
+  expect(count('documents')).toBe(452);
+  now += DAY;
+  await engine.sweep();
+  expect((await store.changes(['c'])).documents).toMatchObject([{ _id: 'kept' }]);
+  expect(await sessions.identify(sessionId)).toBe('ann');
+  expect(['removals', 'access', 'sessions'].map(count)).toEqual([450, 1, 1]);
+
+  now += 61 * DAY;
+  expect(await sessions.identify(sessionId)).toBeUndefined();
+  await engine.sweep();
+  expect(['removals', 'access', 'sessions'].map(count)).toEqual([0, 0, 0]);
+});
