@@ -6,6 +6,7 @@ import { themedStyles, useStyles, useTheme } from '@/ui/theme';
 import { sizes, space } from '@/ui/tokens';
 import type { Point } from '../types';
 import { MapButtons, MapScale } from './controls';
+import { SourceCredits } from './credits';
 import { LiveMarker, Pins, PlacePin } from './markers';
 import { circleShape, gridShape, plainStyle } from './shapes';
 import { Surface } from './surface';
@@ -65,6 +66,7 @@ function SizedMap(props: SizedMapProps): ReactNode {
   const { colors } = useTheme();
   const view = useCamera(props, size);
   const { camera } = view;
+  const [credits, setCredits] = useState('');
   const plain = useMemo(() => plainStyle(colors), [colors]);
   const shapes = useMemo<FeatureCollection>(
     () => ({
@@ -93,6 +95,7 @@ function SizedMap(props: SizedMapProps): ReactNode {
         onCamera={view.onCamera}
         onGesture={view.hold}
         onPress={placePin}
+        onCredits={setCredits}
         onStyleFailed={props.onStyleFailed}
         onUnavailable={props.onUnavailable}
       >
@@ -110,6 +113,7 @@ function SizedMap(props: SizedMapProps): ReactNode {
         {live && <LiveMarker {...live} />}
       </Surface>
       <MapScale camera={camera} labels={labels} />
+      {credits ? <SourceCredits credits={credits} /> : null}
       <MapButtons labels={labels} onZoom={view.zoomBy} onRecentre={view.recentre} />
     </>
   );

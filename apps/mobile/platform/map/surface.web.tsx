@@ -64,12 +64,24 @@ function addShapes(map: MapLibre.Map, data: SurfaceProps['shapes']): void {
   map.addLayer({ id: 'shape-lines', type: 'line', source: SHAPES, paint: lines });
 }
 
+/** Credits come as HTML. A parsed document runs and loads nothing. */
+function creditsOf(map: MapLibre.Map): string {
+  const credits = Object.keys(map.getStyle().sources).flatMap(
+    (id) => map.getSource(id)?.attribution || [],
+  );
+  const html = [...new Set(credits)].join(' · ');
+  return new DOMParser().parseFromString(html, 'text/html').body.textContent ?? '';
+}
+
 function listen(map: MapLibre.Map, latest: () => SurfaceProps): void {
   const canvas = map.getCanvas();
   const centre = () => fromLngLat(map.getCenter().toArray());
   map.on('style.load', () => addShapes(map, latest().shapes));
   // Once the shapes are there the style has loaded, and an error is about a single tile.
   map.on('error', () => map.getSource(SHAPES) || latest().onStyleFailed());
+  map.on('sourcedata', ({ sourceDataType }) => {
+    if (sourceDataType === 'metadata') latest().onCredits(creditsOf(map));
+  });
   map.on('movestart', ({ originalEvent }) => originalEvent && latest().onGesture());
   map.on('moveend', () => latest().onCamera({ centre: centre(), zoom: map.getZoom() }));
   map.on('click', ({ lngLat, originalEvent }) => {

@@ -80,6 +80,8 @@ export interface SurfaceProps {
   /** The person panned or zoomed by hand. */
   onGesture(): void;
   onPress?(point: Point): void;
+  /** The credits that the style's sources carry. Mapbox shows them itself, and never calls this. */
+  onCredits(credits: string): void;
   onStyleFailed(): void;
   onUnavailable(): void;
   children: ReactNode;
