@@ -32,6 +32,7 @@ const themed = themedStyles(({ colors }) => ({
     start: 0,
     end: sizes.target + space.lg,
     maxHeight: '100%',
+    borderTopEndRadius: sizes.corner,
     backgroundColor: colors.paper,
   },
   words: { padding: space.sm },
