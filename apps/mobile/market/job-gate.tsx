@@ -10,8 +10,9 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { EmptyState, LoadingState } from '@/ui/states';
-import { useClient, useOnline } from './client';
+import { useClient, useOnline, useUser } from './client';
 import { useJob } from './documents';
+import { FIRST_TAB } from './first-tab';
 
 /** The `[id]` of the screen's route. */
 export function useRouteId(): string {
@@ -23,6 +24,7 @@ export function MissingRequest({ title }: { title: string }): ReactNode {
   const { t } = useTranslation(['market', 'common']);
   const client = useClient();
   const online = useOnline();
+  const { activeRole } = useUser();
   const [asked, setAsked] = useState(false);
   useEffect(() => {
     if (online) void client.start().then(() => setAsked(true));
@@ -36,7 +38,7 @@ export function MissingRequest({ title }: { title: string }): ReactNode {
     );
   }
   const state = online ? 'gone' : 'notKept';
-  const goHome = () => router.dismissTo('/start');
+  const goHome = () => router.dismissTo(FIRST_TAB[activeRole]);
   return (
     <Screen
       title={title}

@@ -26,9 +26,11 @@ export async function unwrap<T>(asking: Promise<Result<T>>): Promise<T> {
 export function useServerQuery<N extends QueryName>(
   name: N,
   input: QueryInput<N> | undefined,
+  caching?: { gcTime?: number; staleTime?: number },
 ): ServerQuery<QueryOutput<N>> {
   const client = useClient();
   const { data, isLoading, error, refetch } = useQuery({
+    ...caching,
     queryKey: [name, input],
     queryFn: input ? () => unwrap(client.query(name, input)) : skipToken,
   });

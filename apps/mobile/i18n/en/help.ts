@@ -1,1 +1,184 @@
-export const help = {} as const;
+export const help = {
+  title: 'Help',
+  search: 'Search help',
+  found_one: '{{count}} answer found',
+  found_other: '{{count}} answers found',
+  nothing: {
+    title: 'No answer has those words',
+    message: 'Try one simple word, such as “money” or “cancel”.',
+  },
+  topic: {
+    operator: 'From this market',
+    seller: 'Selling',
+    buyer: 'Collecting',
+    everyone: 'For everyone',
+  },
+  contact: {
+    title: 'Ask a person',
+    none: 'The people who run this market have not given a way to reach them yet.',
+    write: 'Write to them',
+  },
+  // `words` are never shown: they are what else a person might type when looking for the answer.
+  faq: {
+    sell: {
+      question: 'How do I sell my junk?',
+      answer:
+        'On Home, tap New request. Take a photo, tap the pictures of what you have, and choose the place and time. Collectors nearby send you prices. Accept one, and that collector comes, weighs and pays you.',
+      words: 'start begin post publish scrap rubbish',
+    },
+    cost: {
+      question: 'Do I have to pay anything?',
+      answer:
+        'No. The collector pays you. A seller never needs to send money or tell anyone a bank password or PIN. If someone asks, report them.',
+      words: 'free fee charge cost commission scam',
+    },
+    weight: {
+      question: 'I do not know how much it weighs',
+      answer:
+        'Guess, or tap Not sure. The collector weighs it at your door, and the bill uses that weight.',
+      words: 'amount kilo kg estimate quantity',
+    },
+    choose: {
+      question: 'Which quote should I choose?',
+      answer:
+        'The highest price is first. Also look at the stars, how often that collector turned up, and how often they paid what they quoted. Nobody comes until you accept.',
+      words: 'best offer price compare rating trust',
+    },
+    noQuotes: {
+      question: 'Nobody has sent a quote',
+      answer:
+        'Your request stays open until its pickup time ends, and you can then post it again. A clear photo, a longer time window and a bigger pile all help.',
+      words: 'no offers waiting expired',
+    },
+    door: {
+      question: 'How do I know who is at my door?',
+      answer:
+        'You and your collector see the same four-digit code. Ask them to say it before you open. You do not have to let anyone in: the junk can be weighed outside.',
+      words: 'safe safety stranger alone code',
+    },
+    cheated: {
+      question: 'The bill is lower than the quote. Am I being cheated?',
+      answer:
+        'A quote is a guide, and the bill uses the real weight. The app warns you when a rate has dropped, or a weight is far from your estimate. See that the scale starts at zero. If the bill is wrong, tap Dispute. If you cannot agree, tap No deal and keep your junk.',
+      words: 'wrong short weight less money cheat unfair',
+    },
+    paid: {
+      question: 'How do I get paid?',
+      answer:
+        'After you confirm the bill, the collector pays in cash where that is allowed, to your QR code, or by card if you have set that up. Tap Received only when the money is in your hand or in your own bank app. A picture on the collector’s phone is no proof.',
+      words: 'money payment transfer screenshot',
+    },
+    late: {
+      question: 'The collector has not come',
+      answer:
+        'Open the request and send a message. Once they set out, you see them on the map. You can cancel until they arrive, then post the request again.',
+      words: 'late waiting where no show',
+    },
+    heavy: {
+      question: 'What about a fridge, batteries or heavy things?',
+      answer:
+        'Tap Needs carrying and give your floor. Do not lift them yourself. Leave a fridge whole, because its gas must be taken out safely. Do not open batteries. Erase old phones and computers first.',
+      words: 'stairs lift carry dangerous washing machine television',
+    },
+    address: {
+      question: 'Who can see my address?',
+      answer:
+        'Only the collector whose quote you accept, until the sale is paid or cancelled. Other collectors see your name, your photos and a spot within about 300 metres.',
+      words: 'private privacy home location phone number',
+    },
+    findWork: {
+      question: 'How do I find work?',
+      answer:
+        'Open Nearby. Tap a request. Send your price. If the seller picks you, the job is in Today.',
+      words: 'start job buy quote offer',
+    },
+    emptyFeed: {
+      question: 'I see no requests',
+      answer:
+        'Open Profile. Make “How far you go” bigger. Turn off Pause. Check that you have not left out some materials in Nearby.',
+      words: 'empty nothing area radius distance filter',
+    },
+    rateCard: {
+      question: 'Must I type my prices every time?',
+      answer:
+        'No. Open Profile, then Rate card. Put in your price for each material once. Quotes and bills then use those prices.',
+      words: 'rates kilo fast quick',
+    },
+    atTheDoor: {
+      question: 'What do I do at the pickup?',
+      answer:
+        'Tap Start travel when you leave. Tap Arrived at the door, and say the four-digit code. Weigh. Send the bill. When the seller confirms it, pay.',
+      words: 'steps scale weight cash money',
+    },
+    cannotCome: {
+      question: 'I cannot come, or nobody is home',
+      answer:
+        'Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can’t come” or “Nobody home”. Sellers see how often you turn up.',
+      words: 'late broken sick closed',
+    },
+    worse: {
+      question: 'The junk is not like the photo',
+      answer:
+        'Bill only what you take, at its real weight. Tell the seller why. If you cannot agree, tap No deal. You pay nothing until a bill is confirmed.',
+      words: 'wet dirty different less dispute',
+    },
+    tracking: {
+      question: 'Who sees where I am?',
+      answer:
+        'Only the seller you are going to. It starts when you tap Start travel. It stops when you tap Arrived or turn back.',
+      words: 'location gps map battery private',
+    },
+    change: {
+      question: 'Can I cancel or change the time?',
+      answer:
+        'Yes. A seller can cancel until the collector arrives. A collector can cancel until they set out. After a quote is accepted, either of you can ask for a new time.',
+      words: 'mistake edit stop reschedule day',
+    },
+    offline: {
+      question: 'Does it work without internet?',
+      answer:
+        'You can see what was already loaded, and write a request or a bill. To publish, quote, accept or pay, you need internet.',
+      words: 'offline signal network data wifi',
+    },
+    reading: {
+      question: 'The words are too small, or in the wrong language',
+      answer:
+        'Open Profile, then “Language and text size”. Quotes, bills and these answers can also be read aloud: tap the loudspeaker.',
+      words: 'bigger large font eyes see read listen speak',
+    },
+    trouble: {
+      question: 'Someone was rude or dishonest',
+      answer:
+        'Tap their name, then report or block them. The people who run this market get your report. If you are in danger, call the police first.',
+      words: 'abuse complain complaint unsafe cheat',
+    },
+    leave: {
+      question: 'How do I delete my account?',
+      answer:
+        'Open Profile, then My data. You can download your data there too. You are hidden at once, and your data is erased within 30 days.',
+      words: 'remove close erase copy privacy',
+    },
+  },
+  privacy: {
+    kept: {
+      title: 'What is kept',
+      text: 'Your sign-in id, name and picture, your contact if you give one, your settings and saved addresses, and your requests, photos, quotes, bills, payments, messages and ratings. They are kept so that the market can work, until you delete your account.',
+    },
+    seen: {
+      title: 'Who sees it',
+      text: 'Collectors nearby see a request’s photos and items, the seller’s name and record, and a spot within about 300 metres. Only the chosen collector gets the address, until the sale is paid or cancelled. The people who run this market can look at a sale to settle a problem.',
+    },
+    location: {
+      title: 'Your location',
+      text: 'A collector’s position goes to one seller, from Start travel until they arrive or turn back. No other user sees where a collector starts from. The place hidden inside a photo is removed.',
+    },
+    services: {
+      title: 'Other companies',
+      text: 'Google or Apple signs you in. Where this market uses them, Stripe handles cards and payouts, Novu and Expo deliver notifications, Couchbase holds the database, and a map service gets the addresses you search for and the map areas you look at. The app has no adverts.',
+    },
+    rights: {
+      title: 'Your copy, and deleting',
+      text: 'Sign in, in the app or in a browser, and open Profile, then My data. There you can download your data or have it deleted. You are hidden at once, and it is erased within 30 days. The people you dealt with keep their receipts, without your name.',
+    },
+  },
+} as const;

@@ -1,1 +1,26 @@
-export const signIn = {} as const;
+export const signIn = {
+  tagline: 'Sell your junk to the collector who offers the most.',
+  steps: {
+    photo: 'Take a photo',
+    quotes: 'Pick a price',
+    paid: 'Get paid at your door',
+  },
+  google: 'Sign in with Google',
+  busy: 'Signing in…',
+  failed: "Can't sign in, try again",
+  expired: 'Sign in again to go on. Your drafts are kept.',
+  language: 'Language',
+  languageFailed: 'That language could not be downloaded. Check your connection and try again.',
+  privacy: 'Privacy and contact',
+  tryOut: {
+    title: 'Try-out mode',
+    about: 'This copy runs on your computer only. Anyone can sign in under any name.',
+    samples: 'Be a sample person',
+    seller: 'Seller',
+    buyer: 'Collector',
+    name: 'Or type any name',
+    nameMissing: 'Type a name first',
+    signIn: 'Sign in',
+    secondWindow: 'Play the other side in a second window',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { DisplayScreen as default } from '@/features/account/display-screen';

@@ -1,0 +1,1 @@
+export { OpenScreen as default } from '@/features/inbox/open-screen';

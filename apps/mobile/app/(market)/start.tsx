@@ -1,0 +1,1 @@
+export { ToFirstTab as default } from '@/features/shell/role-tabs';

@@ -1,0 +1,1 @@
+export { FrontDoor as default } from '@/features/sign-in/front-door';

@@ -1,0 +1,91 @@
+import { Redirect, useSegments } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ConfigContext,
+  UserContext,
+  useClient,
+  useClientValue,
+  useConfig,
+  useOnline,
+} from '@/market/client';
+import { OperatorContact } from '@/market/operator-contact';
+import { useRefusalText } from '@/market/refusal-text';
+import { useServerQuery } from '@/market/server-query';
+import { Icon } from '@/ui/icon';
+import { Screen } from '@/ui/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { SignOutButton } from './sign-out';
+
+const WelcomeScreen = lazy(async () => ({
+  default: (await import('./welcome-screen')).WelcomeScreen,
+}));
+
+/** The tabs, which say that the account is being deleted, and the two screens that settle money. */
+const OPEN_WHILE_DELETING = ['(tabs)', 'pay', 'review'];
+
+/** Draws its children once there is an account. Until then the address stays, so a link survives. */
+export function AccountGate({ children }: { children: ReactNode }): ReactNode {
+  const config = useClientValue(({ status }) => status.config);
+  const hasSynced = useClientValue((client) => client.hasSynced);
+  const user = useClientValue((client) => client.user);
+  if (!config || !hasSynced) return <Opening />;
+  return (
+    <ConfigContext value={config}>
+      {user && user.standing !== 'suspended' ? (
+        <UserContext value={user}>
+          {children}
+          {user.standing === 'deleting' && <KeepToSettling />}
+        </UserContext>
+      ) : (
+        <WithoutAccount />
+      )}
+    </ConfigContext>
+  );
+}
+
+function KeepToSettling(): ReactNode {
+  const [, section = '']: string[] = useSegments();
+  return OPEN_WHILE_DELETING.includes(section) ? null : <Redirect href="/profile" />;
+}
+
+function WithoutAccount(): ReactNode {
+  // An answer kept from before registering would show Welcome to someone who is suspended later.
+  const { data, refusal, retry } = useServerQuery('me', {}, { gcTime: 0 });
+  const refusalText = useRefusalText();
+  if (data?.standing === 'suspended') return <SuspendedScreen />;
+  if (data?.standing !== 'new') return <Opening failure={refusalText(refusal)} onRetry={retry} />;
+  return (
+    <Suspense fallback={<Opening />}>
+      <WelcomeScreen />
+    </Suspense>
+  );
+}
+
+function Opening({ failure, onRetry }: { failure?: string; onRetry?(): void }): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const cause = useOnline() ? failure : t('offline');
+  const retry = () => client.start().then(onRetry);
+  return (
+    <Screen title={t('appName')} actions={cause && <SignOutButton />}>
+      {cause ? <ErrorState message={cause} onRetry={retry} /> : <LoadingState />}
+    </Screen>
+  );
+}
+
+function SuspendedScreen(): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const { operator } = useConfig();
+  return (
+    <Screen title={t('common:appName')} actions={<SignOutButton />}>
+      <EmptyState
+        picture={<Icon icon={Ban} tone="red" size="large" />}
+        title={t('suspended.title')}
+        message={t('suspended.message')}
+      />
+      <OperatorContact contact={operator.contact} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { placeSchema, type WorkingArea } from '@junk-market/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { PlacePicker } from '@/market/place-picker';
+import { Text } from '@/ui/text';
+import { RadiusStepper } from './fields';
+
+export const areaDraftSchema = z.object({ home: placeSchema.optional(), radiusKm: z.number() });
+export type AreaDraft = z.infer<typeof areaDraftSchema>;
+
+/** Only the point leaves the device: the address is shown just to help place it. */
+export function areaOf({ home, radiusKm }: AreaDraft): WorkingArea | undefined {
+  return home && { home: { lat: home.lat, lng: home.lng }, radiusKm };
+}
+
+interface AreaFieldsProps {
+  value: AreaDraft;
+  /** Only what changed, since an address arrives some time after its point. */
+  onChange(change: Partial<AreaDraft>): void;
+}
+
+export function AreaFields({ value, onChange }: AreaFieldsProps): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'area' });
+  return (
+    <>
+      <PlacePicker
+        label={t('home')}
+        value={value.home}
+        radiusKm={value.radiusKm}
+        onChange={(home) => onChange({ home })}
+      />
+      <RadiusStepper value={value.radiusKm} onChange={(radiusKm) => onChange({ radiusKm })} />
+      <Text variant="caption" tone="faded">
+        {t('about')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { workingAreaOf } from '@junk-market/client';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/market/client';
+import { CommandButton } from '@/market/command-button';
+import { toast } from '@/ui/announcer';
+import { goBack, Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { type AreaDraft, AreaFields, areaOf } from './area-fields';
+
+export function AreaScreen(): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const user = useUser();
+  const saved = workingAreaOf(user);
+  const [draft, setDraft] = useState<AreaDraft>({
+    home: saved && { ...saved.home, addressText: '' },
+    radiusKm: user.buyerRadiusKm,
+  });
+  const area = areaOf(draft);
+  const done = () => {
+    toast(t('area.saved'));
+    goBack('/profile');
+  };
+  return (
+    <Screen
+      title={t('area.title')}
+      back="/profile"
+      actions={
+        <CommandButton
+          command="updateProfile"
+          // Setting a first area is how a seller becomes a buyer.
+          input={saved ? { area } : { area, activeRole: 'buyer' }}
+          onDone={done}
+          disabledReason={area ? undefined : t('area.homeMissing')}
+          variant="primary"
+          icon={Check}
+          label={t('common:save')}
+        />
+      }
+    >
+      <Slip gap="lg">
+        <AreaFields
+          value={draft}
+          onChange={(change) => setDraft((last) => ({ ...last, ...change }))}
+        />
+      </Slip>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Job } from '@junk-market/client';
+import { DAY, MONEY_OWED } from '@junk-market/domain';
+import { router } from 'expo-router';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useUser } from '@/market/client';
+import { useJobs } from '@/market/documents';
+import { Icon } from '@/ui/icon';
+import { LinkRow } from '@/ui/rows';
+import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { SignOutButton } from './sign-out';
+
+const PURGED_WITHIN = 30 * DAY;
+
+export function UnlessDeleting({ children }: { children: ReactNode }): ReactNode {
+  const { deletionRequestedAt } = useUser();
+  return deletionRequestedAt === undefined ? (
+    children
+  ) : (
+    <DeletingScreen since={deletionRequestedAt} />
+  );
+}
+
+function DeletingScreen({ since }: { since: number }): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const format = useFormat();
+  const unsettled = useJobs().filter(
+    ({ request }) => MONEY_OWED.includes(request.stage) || request.awaitsReceipt,
+  );
+  return (
+    <Screen title={t('common:appName')} actions={<SignOutButton />}>
+      <EmptyState
+        picture={<Icon icon={UserRoundX} size="large" />}
+        title={t('deleting.title')}
+        message={t('deleting.message', { date: format.date(since + PURGED_WITHIN) })}
+      />
+      {unsettled.length > 0 && (
+        <Slip>
+          <Text variant="heading">{t('deleting.settle')}</Text>
+          {unsettled.map((job) => (
+            <UnsettledRow key={job.request.requestId} job={job} />
+          ))}
+        </Slip>
+      )}
+    </Screen>
+  );
+}
+
+function UnsettledRow({ job: { request, role, bill } }: { job: Job }): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'deleting' });
+  const amount = useFormat().money(bill?.total ?? 0, request.currency);
+  const selling = role === 'seller';
+  return (
+    <LinkRow
+      icon={HandCoins}
+      label={t(selling ? 'receive' : 'pay', { amount })}
+      hint={selling ? request.buyer?.name : request.seller.name}
+      onPress={() => router.push(`/${selling ? 'review' : 'pay'}/${request.requestId}`)}
+    />
+  );
+}

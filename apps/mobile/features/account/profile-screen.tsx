@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig, useUser } from '@/market/client';
+import { SecondWindowButton } from '@/market/second-window';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { LinkRow } from '@/ui/rows';
+import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { AlertSettings } from './alert-settings';
+import { ProfileCard } from './profile-card';
+import { RoleSettings } from './role-settings';
+import { SignOutButton } from './sign-out';
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation(['account', 'signIn']);
+  const { isOperator } = useUser();
+  const { tryOut } = useConfig();
+  const to = (path: string) => () => router.push(path);
+  return (
+    <Screen
+      title={t('tabs.profile')}
+      headerAction={
+        <Button icon={CircleQuestionMark} label={t('profile.help')} onPress={to('/help')} />
+      }
+    >
+      <ProfileCard />
+      <RoleSettings />
+      <Slip gap="none">
+        {isOperator && (
+          <LinkRow icon={Gauge} label={t('profile.console')} onPress={to('/operator')} />
+        )}
+        <LinkRow icon={ALargeSmall} label={t('display.title')} onPress={to('/display')} />
+        <LinkRow icon={Ban} label={t('blocked.title')} onPress={to('/blocked')} />
+        <LinkRow
+          icon={FolderLock}
+          label={t('myData.title')}
+          hint={t('myData.hint')}
+          onPress={to('/my-data')}
+        />
+      </Slip>
+      <AlertSettings />
+      {tryOut && (
+        <Banner
+          icon={FlaskConical}
+          title={t('signIn:tryOut.title')}
+          message={t('signIn:tryOut.about')}
+        >
+          <SecondWindowButton />
+        </Banner>
+      )}
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Camera from 'lucide-react-native/icons/camera';
+import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Flag from 'lucide-react-native/icons/flag';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import House from 'lucide-react-native/icons/house';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Scale from 'lucide-react-native/icons/scale';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Tags from 'lucide-react-native/icons/tags';
+import Truck from 'lucide-react-native/icons/truck';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Weight from 'lucide-react-native/icons/weight';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Catalogue } from '@/i18n/catalogue';
+import { useLanguage } from '@/i18n/language';
+import { useSite } from '@/market/documents';
+import type { Glyph } from '@/ui/icon';
+import type { Searchable } from './search';
+
+export type Topic = keyof Catalogue['help']['topic'];
+type Question = keyof Catalogue['help']['faq'];
+
+export interface Answer extends Searchable {
+  id: string;
+  topic: Topic;
+  icon: Glyph;
+}
+
+const QUESTIONS: Record<Question, [Topic, Glyph]> = {
+  sell: ['seller', Camera],
+  cost: ['seller', Coins],
+  weight: ['seller', Weight],
+  choose: ['seller', Tags],
+  noQuotes: ['seller', Hourglass],
+  door: ['seller', DoorOpen],
+  cheated: ['seller', Scale],
+  paid: ['seller', HandCoins],
+  late: ['seller', Clock],
+  heavy: ['seller', Refrigerator],
+  address: ['seller', House],
+  findWork: ['buyer', MapPin],
+  emptyFeed: ['buyer', SearchX],
+  rateCard: ['buyer', Tags],
+  atTheDoor: ['buyer', Truck],
+  cannotCome: ['buyer', DoorClosed],
+  worse: ['buyer', ImageOff],
+  tracking: ['buyer', LocateFixed],
+  change: ['everyone', CalendarClock],
+  offline: ['everyone', WifiOff],
+  reading: ['everyone', ALargeSmall],
+  trouble: ['everyone', Flag],
+  leave: ['everyone', UserRoundX],
+};
+
+/** The operator's answers in the reader's language, then the app's own. */
+export function useAnswers(): Answer[] {
+  const { t } = useTranslation('help', { keyPrefix: 'faq' });
+  const { code } = useLanguage();
+  const { faq } = useSite();
+  return useMemo(() => {
+    const operators = faq
+      .filter(({ language }) => !language || language === code)
+      .map(
+        (entry, index): Answer => ({
+          ...entry,
+          id: String(index),
+          topic: 'operator',
+          icon: Megaphone,
+        }),
+      );
+    const own = (Object.keys(QUESTIONS) as Question[]).map((id): Answer => {
+      const [topic, icon] = QUESTIONS[id];
+      return {
+        id,
+        topic,
+        icon,
+        question: t(`${id}.question`),
+        answer: t(`${id}.answer`),
+        words: t(`${id}.words`),
+      };
+    });
+    return [...operators, ...own];
+  }, [faq, code, t]);
+}

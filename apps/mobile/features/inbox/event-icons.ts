@@ -1,0 +1,46 @@
+import type { MarketEvent } from '@junk-market/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Star from 'lucide-react-native/icons/star';
+import Tags from 'lucide-react-native/icons/tags';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
+import type { Glyph } from '@/ui/icon';
+
+export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
+  'request.nearby': MapPin,
+  'request.cancelled': CircleX,
+  'request.expired': CircleX,
+  'quote.new': Tags,
+  'quote.waiting': Tags,
+  'quote.accepted': CircleCheck,
+  'quote.rejected': CircleX,
+  'job.soon': CalendarClock,
+  'job.travelling': Truck,
+  'job.arrived': DoorOpen,
+  'job.cantCome': TriangleAlert,
+  'job.nobodyHome': TriangleAlert,
+  'job.overdue': TriangleAlert,
+  'job.stuck': TriangleAlert,
+  'job.completed': CircleCheck,
+  'time.proposed': CalendarClock,
+  'time.agreed': CalendarClock,
+  'time.declined': CalendarClock,
+  'noDeal.proposed': TriangleAlert,
+  'noDeal.withdrawn': CircleCheck,
+  'bill.sent': ReceiptText,
+  'bill.disputed': TriangleAlert,
+  'bill.confirmed': HandCoins,
+  'payment.claimed': HandCoins,
+  'payment.failed': TriangleAlert,
+  'payment.done': HandCoins,
+  'payment.refunded': HandCoins,
+  'rating.due': Star,
+  'message.new': MessageCircle,
+};

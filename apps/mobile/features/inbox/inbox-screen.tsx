@@ -1,0 +1,50 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient, useNow, useOnline, useUser } from '@/market/client';
+import { useDocuments } from '@/market/documents';
+import { Button } from '@/ui/button';
+import { ListScreen } from '@/ui/list-screen';
+import { EmptyInboxScene } from '@/ui/pictures/scenes';
+import { EmptyState } from '@/ui/states';
+import { InboxRow } from './inbox-row';
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation('inbox');
+  const client = useClient();
+  const online = useOnline();
+  const now = useNow();
+  const { activeRole } = useUser();
+  const held = useDocuments('notification');
+  const entries = useMemo(
+    () => [...held].reverse().sort((a, b) => b.createdAt - a.createdAt),
+    [held],
+  );
+  return (
+    <ListScreen
+      title={t('title')}
+      singleColumn
+      items={entries}
+      keyOf={({ _id }) => _id}
+      renderItem={(entry) => <InboxRow entry={entry} now={now} />}
+      onRefresh={() => client.start()}
+      header={
+        online &&
+        entries.some(({ read }) => !read) && (
+          <Button
+            icon={CheckCheck}
+            label={t('markAllRead')}
+            onPress={() => client.markRead(entries)}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          picture={<EmptyInboxScene />}
+          title={t('empty.title')}
+          message={t(`empty.${activeRole}`)}
+        />
+      }
+    />
+  );
+}

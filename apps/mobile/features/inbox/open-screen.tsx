@@ -1,0 +1,32 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient, useClientValue } from '@/market/client';
+import { MissingRequest } from '@/market/job-gate';
+import { Screen } from '@/ui/screen';
+import { LoadingState } from '@/ui/states';
+import { screenFor } from './destination';
+
+/** Where a push leads. It outruns the feed, so the screen is chosen only after a sync. */
+export function OpenScreen(): ReactNode {
+  const { t } = useTranslation('inbox');
+  const client = useClient();
+  const { id, event = '' } = useLocalSearchParams<{ id: string; event?: string }>();
+  const screen = useClientValue(({ cache, userId }) =>
+    screenFor(cache.ofRequest(id), userId, event),
+  );
+  const [synced, setSynced] = useState(false);
+  useEffect(() => void client.catchUp().then(() => setSynced(true)), [client]);
+
+  if (synced)
+    return screen ? (
+      <Redirect href={`/${screen}/${id}`} />
+    ) : (
+      <MissingRequest title={t('opening')} />
+    );
+  return (
+    <Screen title={t('opening')} back>
+      <LoadingState />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/language';
+import { useClient, useOnline } from '@/market/client';
+import { openSettings } from '@/platform/links';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ScreenNotice } from '@/ui/screen';
+import { useLocationSharing } from './use-location-sharing';
+import { usePush } from './use-push';
+
+/** Ties the account to the device's pushes, location and language, and says what is amiss. */
+export function OnDevice({ children }: { children: ReactNode }): ReactNode {
+  const online = useOnline();
+  const notSharing = useLocationSharing();
+  usePush();
+  usePushLanguage();
+  const notices = useMemo(
+    () => (
+      <>
+        {!online && <OfflineNotice />}
+        {notSharing && <NotSharingNotice />}
+      </>
+    ),
+    [online, notSharing],
+  );
+  return <ScreenNotice value={notices}>{children}</ScreenNotice>;
+}
+
+function usePushLanguage(): void {
+  const client = useClient();
+  const online = useOnline();
+  const { code } = useLanguage();
+  // The profile is read and not followed, or two devices in two languages would take turns for ever.
+  useEffect(() => {
+    if (online && client.user?.locale !== code) void client.send('updateProfile', { locale: code });
+  }, [client, online, code]);
+}
+
+function OfflineNotice(): ReactNode {
+  const { t } = useTranslation('market');
+  return <Banner icon={WifiOff} message={t('offline')} />;
+}
+
+function NotSharingNotice(): ReactNode {
+  const { t } = useTranslation('account');
+  return (
+    <Banner kind="warning" icon={MapPinOff} message={t('sharing.failing')}>
+      {openSettings && <Button label={t('openSettings')} onPress={openSettings} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,78 @@
+import type { MarketClient } from '@junk-market/client';
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, usePathname } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { activeClient, releaseClient } from '@/market/active-client';
+import { ClientContext, useClient, useClientValue, useOnline } from '@/market/client';
+import { onForegroundChange } from '@/platform/foreground';
+import { stopTracking } from '@/platform/location';
+import { onNetworkChange } from '@/platform/network';
+
+/** The client retries and knows when it is offline, so react-query does neither. */
+const QUERY_DEFAULTS = {
+  retry: false,
+  networkMode: 'always',
+  refetchOnReconnect: true,
+  refetchOnWindowFocus: false,
+} as const;
+
+/** Gives its children the signed-in person's client, or sends them to Sign-in and back. */
+export function SignedIn({ children }: { children: ReactNode }): ReactNode {
+  const [client] = useState(activeClient);
+  if (!client) return <ToSignIn />;
+  return (
+    <ClientContext value={client}>
+      <WhileActive>{children}</WhileActive>
+    </ClientContext>
+  );
+}
+
+function ToSignIn({ expired }: { expired?: boolean }): ReactNode {
+  const [next] = useState(usePathname());
+  return (
+    <Redirect href={{ pathname: '/sign-in', params: expired ? { next, expired: 1 } : { next } }} />
+  );
+}
+
+function WhileActive({ children }: { children: ReactNode }): ReactNode {
+  const client = useClient();
+  const online = useOnline();
+  const session = useClientValue(({ status }) => status.session);
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
+  );
+  useEffect(() => onlineManager.setOnline(online), [online]);
+  useEffect(() => {
+    if (session === 'active') return followDevice(client);
+    releaseClient();
+    void stopTracking();
+  }, [client, session]);
+
+  if (session === 'expired') return <ToSignIn expired />;
+  if (session === 'ended') return <Redirect href="/" />;
+  return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
+}
+
+/** Follows the feed only while the app is in front, which spares a prepaid phone's data. */
+function followDevice(client: MarketClient): () => void {
+  let inFront = true;
+  let hasNetwork = true;
+  const stopForeground = onForegroundChange((now) => {
+    inFront = now;
+    if (inFront) void client.start();
+    else client.pause();
+  });
+  // A server on this very computer answers with no network, so the feed keeps trying.
+  const stopNetwork = onNetworkChange((now) => {
+    if (now === hasNetwork) return;
+    hasNetwork = now;
+    if (!hasNetwork) client.noticeOffline();
+    if (inFront) void client.start();
+  });
+  void client.start();
+  return () => {
+    stopForeground();
+    stopNetwork();
+    client.pause();
+  };
+}

@@ -1,0 +1,53 @@
+import { idSchema } from '@junk-market/domain';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useClient, useClientValue, useConfig, useOnline, useUser } from '@/market/client';
+import { askForPush, registerDevice } from '@/market/push-device';
+import { onForegroundChange } from '@/platform/foreground';
+import { onPushTap, onPushTokenChange, pushPermission } from '@/platform/push';
+import { deviceStore } from '@/platform/storage';
+
+const ASKED_KEY = 'pushAsked';
+const pushSchema = z.object({ requestId: idSchema, type: z.string() });
+
+function openPush(data: unknown): void {
+  const push = pushSchema.safeParse(data).data;
+  if (push)
+    router.push({ pathname: '/open/[id]', params: { id: push.requestId, event: push.type } });
+}
+
+export function usePush(): void {
+  const { t } = useTranslation('account');
+  const client = useClient();
+  const online = useOnline();
+  const { roles, pushEnabled, standing } = useUser();
+  const available = useConfig().push && standing === 'active';
+  const hasPosted = useClientValue(({ cache }) => cache.ofType('request').length > 0);
+  // The question makes sense once a person is waiting to hear of quotes, or of requests.
+  const worthAsking = available && pushEnabled && (hasPosted || roles.includes('buyer'));
+
+  useEffect(() => onPushTap(openPush), []);
+
+  useEffect(() => {
+    if (!available || !online) return;
+    void registerDevice(client);
+    const stopTokens = onPushTokenChange((token) => void registerDevice(client, token));
+    // Permission may have been given in the phone's settings meanwhile.
+    const stopForeground = onForegroundChange((inFront) => inFront && registerDevice(client));
+    return () => {
+      stopTokens();
+      stopForeground();
+    };
+  }, [client, available, online]);
+
+  useEffect(() => {
+    if (!worthAsking) return;
+    void pushPermission().then((permission) => {
+      if (permission !== 'undetermined' || deviceStore.getString(ASKED_KEY)) return;
+      deviceStore.set(ASKED_KEY, 'yes');
+      return askForPush(client, t('alerts.channel'));
+    });
+  }, [client, worthAsking, t]);
+}

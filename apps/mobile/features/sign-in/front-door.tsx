@@ -1,0 +1,8 @@
+import { storedSession } from '@junk-market/client/session';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { environment } from '@/market/environment';
+
+export function FrontDoor(): ReactNode {
+  return <Redirect href={storedSession(environment) ? '/start' : '/sign-in'} />;
+}

@@ -1,0 +1,134 @@
+import { finishSignOut, storedSession } from '@junk-market/client/session';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Languages from 'lucide-react-native/icons/languages';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Tags from 'lucide-react-native/icons/tags';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/language';
+import { environment } from '@/market/environment';
+import type { Identity } from '@/market/identity';
+import { LanguageChoice } from '@/market/language-choice';
+import { usePublicConfig } from '@/market/public-config';
+import { AppleButton } from '@/platform/sign-in/apple';
+import { GoogleButton } from '@/platform/sign-in/google';
+import type { SignInResult } from '@/platform/sign-in/types';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+import { Fact } from '@/ui/fact';
+import { Row, Stack } from '@/ui/layout';
+import { ScaleScene } from '@/ui/pictures/scale-scene';
+import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { Spinner } from '@/ui/spinner';
+import { Text } from '@/ui/text';
+import { enter } from './enter';
+import { TryOut } from './try-out';
+
+/** `next` comes from a link that anyone can write, so it may only name a screen of this app. */
+const OWN_PATH = /^(\/[\w.-]+)+$/;
+
+export function SignInScreen(): ReactNode {
+  const { next = '', expired } = useLocalSearchParams<{ next?: string; expired?: string }>();
+  const [signedIn, setSignedIn] = useState(() => !expired && !!storedSession(environment));
+  if (signedIn) return <Redirect href={OWN_PATH.test(next) ? next : '/start'} />;
+  return <SignInForm expired={!!expired} onSignedIn={() => setSignedIn(true)} />;
+}
+
+function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): void }): ReactNode {
+  const { t } = useTranslation(['signIn', 'common']);
+  const { code } = useLanguage();
+  const { config, state, ask } = usePublicConfig();
+  const [step, setStep] = useState<'idle' | 'busy' | 'failed'>('idle');
+  useEffect(() => void finishSignOut(environment), []);
+
+  const through =
+    (provider: Identity['provider']) => async (attempt: SignInResult | Promise<SignInResult>) => {
+      setStep('busy');
+      const result = await attempt;
+      if (result.status === 'signed-in' && (await enter(provider, result))) onSignedIn();
+      else setStep(result.status === 'cancelled' ? 'idle' : 'failed');
+    };
+  const busy = step === 'busy';
+  const failed = step === 'failed' || (!config && state === 'unreachable');
+  const actions = (
+    <>
+      <Banner kind="error" message={failed ? t('failed') : undefined} />
+      {busy && <Waiting />}
+      {!config && (
+        <Button
+          variant="primary"
+          icon={RotateCw}
+          label={t(failed ? 'common:retry' : 'common:loading')}
+          busy={!failed}
+          onPress={ask}
+        />
+      )}
+      {config?.google && (
+        <GoogleButton
+          setup={config.google}
+          label={t('google')}
+          language={code}
+          onResult={through('google')}
+        />
+      )}
+      {config?.apple && <AppleButton onResult={through('apple')} />}
+    </>
+  );
+  const hasActions = failed || busy || !config || config.google || config.apple;
+  return (
+    <Screen
+      title={t('common:appName')}
+      headerAction={<LanguageButton />}
+      actions={hasActions && actions}
+    >
+      <Banner message={expired ? t('expired') : undefined} />
+      <Stack align="center" justify="center" grow>
+        <ScaleScene />
+        <Text variant="heading" align="center">
+          {t('tagline')}
+        </Text>
+      </Stack>
+      {config?.tryOut ? <TryOut busy={busy} onAttempt={through('try-out')} /> : <Steps />}
+      <Button variant="quiet" label={t('privacy')} onPress={() => router.push('/privacy')} />
+    </Screen>
+  );
+}
+
+function Waiting(): ReactNode {
+  const { t } = useTranslation('signIn');
+  return (
+    <Row role="status" justify="center">
+      <Spinner />
+      <Text>{t('busy')}</Text>
+    </Row>
+  );
+}
+
+function Steps(): ReactNode {
+  const { t } = useTranslation('signIn', { keyPrefix: 'steps' });
+  return (
+    <Slip>
+      <Fact icon={Camera}>{t('photo')}</Fact>
+      <Fact icon={Tags}>{t('quotes')}</Fact>
+      <Fact icon={HandCoins}>{t('paid')}</Fact>
+    </Slip>
+  );
+}
+
+function LanguageButton(): ReactNode {
+  const { t } = useTranslation('signIn');
+  const { name } = useLanguage();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button icon={Languages} label={name} onPress={() => setOpen(true)} />
+      <Dialog visible={open} title={t('language')} onClose={() => setOpen(false)}>
+        <LanguageChoice hideLabel />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { MarketClient, storedConfig, storedSession } from '@junk-market/client';
+import { renewGoogle } from '@/platform/sign-in/google';
+import { environment } from './environment';
+import { storedIdentity } from './identity';
+
+let current: MarketClient | undefined;
+
+async function renewToken(userId: string): Promise<string | undefined> {
+  const google = storedConfig(environment)?.google;
+  if (!google || storedIdentity(userId)?.provider !== 'google') return undefined;
+  const result = await renewGoogle(google);
+  return result.status === 'signed-in' ? result.idToken : undefined;
+}
+
+/** The one client of whoever is signed in, which the screens share with the background task. */
+export function activeClient(): MarketClient | undefined {
+  const session = storedSession(environment);
+  if (current?.userId !== session?.userId) releaseClient();
+  current ??= session && new MarketClient(environment, session, () => renewToken(session.userId));
+  return current;
+}
+
+/** A client holds one session, so the next sign-in needs a new one. */
+export function releaseClient(): void {
+  current?.close();
+  current = undefined;
+}

@@ -1,0 +1,22 @@
+import type { MarketClient } from '@junk-market/client';
+import { pushToken, requestPush } from '@/platform/push';
+
+const TOKEN_KEY = 'pushToken';
+
+/** Tells the server where to push, if this device may be pushed to. It never prompts. */
+export async function registerDevice(client: MarketClient, changedToken?: string): Promise<void> {
+  const token = changedToken ?? (await pushToken());
+  if (!token) return;
+  if (token !== client.store.getString(TOKEN_KEY)) await unregisterDevice(client);
+  const added = await client.send('addDevice', { token });
+  if (added.ok) client.store.set(TOKEN_KEY, token);
+}
+
+export async function unregisterDevice(client: MarketClient): Promise<void> {
+  const token = client.store.getString(TOKEN_KEY);
+  if (token) await client.send('removeDevice', { token });
+}
+
+export async function askForPush(client: MarketClient, channelName: string): Promise<void> {
+  if (await requestPush(channelName)) await registerDevice(client);
+}
