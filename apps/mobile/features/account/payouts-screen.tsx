@@ -30,6 +30,7 @@ export function PayoutsScreen(): ReactNode {
         <Fact icon={Banknote}>{t(cashAllowed ? 'cashOn' : 'cashOff')}</Fact>
       </Slip>
       <Slip>
+        <Text variant="heading">{t('code')}</Text>
         <PaymentCode />
       </Slip>
       <Slip>

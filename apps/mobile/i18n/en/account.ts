@@ -81,6 +81,7 @@ export const account = {
     cash: 'Cash',
     cashOn: 'Nothing to set up. The collector pays you at the door.',
     cashOff: 'Cash is not allowed in this market. The collector pays by transfer or card.',
+    code: 'My QR code',
     card: 'Card',
     cardOff: 'This market does not take cards.',
     email: 'Your email',
