@@ -112,7 +112,7 @@ export function PersonLine({ person, role }: PersonLineProps): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/person/${person.id}`)}>
       <Row wrap={false} gap="md" align="start">
-        {!cramped && <Avatar name={name} />}
+        {!cramped && <Avatar name={name} url={person.avatarUrl} />}
         <Stack gap="none" grow>
           <Row>
             <Text bold>{name}</Text>

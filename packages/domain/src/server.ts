@@ -10,3 +10,4 @@ export { openDeal } from './deal/steps/listing';
 export { isRefundable, offeredMethods } from './deal/steps/payments';
 export * from './deal/summary';
 export * from './decision';
+export * from './history/guide-price';

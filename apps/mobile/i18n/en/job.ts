@@ -100,7 +100,6 @@ export const job = {
   bill: {
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'Weighed as {{weighings}}',
-    total: 'Total',
     seller: 'You receive',
     buyer: 'You pay',
     donation: 'A donation: no money changes hands.',
@@ -241,7 +240,14 @@ export const job = {
     action: 'Rate {{name}}',
     see: 'See ratings',
     question: 'How was it with {{name}}?',
-    meaning: { 1: 'Bad', 2: 'Poor', 3: 'All right', 4: 'Good', 5: 'Very good' },
+    meaning: {
+      none: 'Tap a star',
+      bad: 'Bad',
+      poor: 'Poor',
+      fair: 'All right',
+      good: 'Good',
+      great: 'Very good',
+    },
     comment: 'Comment (optional)',
     commentHint: 'Others can read it, without your name.',
     hidden: 'Neither of you sees the other’s rating until both have rated, or 48 hours pass.',

@@ -2,18 +2,12 @@ import { z } from 'zod';
 import { placeSchema } from '../deal/parts';
 import { saleSchema } from '../deal/sale';
 import { standingSchema } from '../documents';
-import {
-  idSchema,
-  instantSchema,
-  pointSchema,
-  requiredText,
-  roleSchema,
-  userIdSchema,
-} from '../fields';
+import { idSchema, pointSchema, requiredText, roleSchema, userIdSchema } from '../fields';
 import { LIMITS } from '../limits';
 import { personCardSchema } from '../person';
 
 export const monthSchema = z.string().regex(/^20\d\d(0[1-9]|1[0-2])$/);
+const commentCursorSchema = z.object({ month: monthSchema, skip: z.int().min(0) });
 const nothing = z.object({});
 
 /** Each is `POST /api/queries/<name>`, so that no address or position stands in a URL. */
@@ -56,15 +50,15 @@ export const queries = {
       hasPaymentCode: z.boolean(),
     }),
   },
-  /** A person's record and what others said, newest first, from `month` back. */
+  /** A person's record and one page of what others said, newest first and without their names. */
   person: {
-    input: z.object({ userId: userIdSchema, month: monthSchema.optional() }),
+    input: z.object({ userId: userIdSchema, from: commentCursorSchema.optional() }),
     output: z.object({
       card: personCardSchema,
-      ratings: z.array(
-        z.object({ stars: z.number(), comment: z.string().optional(), createdAt: instantSchema }),
+      comments: z.array(
+        z.object({ stars: z.number(), comment: z.string(), by: roleSchema, month: monthSchema }),
       ),
-      earlierMonth: monthSchema.optional(),
+      next: commentCursorSchema.optional(),
     }),
   },
   /** One page of the caller's sales: the latest month with any, from `month` back. */
@@ -76,7 +70,7 @@ export const queries = {
     input: z.object({ requestId: idSchema }),
     output: saleSchema,
   },
-  /** The caller's last twelve months, oldest first. Weights are in thousandths of a kilo. */
+  /** Those of the caller's last twelve months that have sales, latest first. Weights are in grams. */
   monthlyTotals: {
     input: z.object({ role: roleSchema }),
     output: z.object({

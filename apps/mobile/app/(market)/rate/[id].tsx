@@ -1,0 +1,1 @@
+export { RateScreen as default } from '@/features/rating/rate-screen';

@@ -1,0 +1,65 @@
+import type { Job } from '@junk-market/client';
+import { can, OPEN } from '@junk-market/domain';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/market/client';
+import { useUnreadMessages } from '@/market/job-contact';
+import { JobGate } from '@/market/job-gate';
+import { otherParty, useOtherName } from '@/market/person-line';
+import { SafetyMenu } from '@/market/safety-menu';
+import { Banner } from '@/ui/banner';
+import { Icon } from '@/ui/icon';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Composer } from './composer';
+import { Messages } from './messages';
+import { Phrases } from './phrases';
+
+function Chat({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('job');
+  const client = useClient();
+  const { request, role, messages } = job;
+  const { requestId } = request;
+  const person = otherParty(job);
+  const name = useOtherName(job);
+  const unread = useUnreadMessages(requestId);
+  useEffect(() => {
+    if (unread.length > 0) void client.markRead(unread);
+  }, [client, unread]);
+
+  const open = can(request, role, 'sendMessage');
+  return (
+    <Screen
+      title={t('chat.title')}
+      subtitle={person && name}
+      back={`/open/${requestId}`}
+      followEnd
+      headerAction={
+        person?.id ? (
+          <SafetyMenu subject={{ kind: 'person', userId: person.id }} person={person} />
+        ) : null
+      }
+      actions={open && <Composer requestId={requestId} />}
+    >
+      {open && messages.length === 0 ? (
+        <EmptyState
+          picture={<Icon icon={MessageCircle} size="large" />}
+          title={t('chat.empty.title')}
+          message={t('chat.empty.message', { name })}
+        />
+      ) : null}
+      <Messages job={job} />
+      {open ? (
+        <Phrases requestId={requestId} role={role} />
+      ) : (
+        <Banner message={t(OPEN.includes(request.stage) ? 'chat.notYet' : 'chat.closed')} />
+      )}
+    </Screen>
+  );
+}
+
+export function ChatScreen(): ReactNode {
+  const { t } = useTranslation('job');
+  return <JobGate title={t('chat.title')}>{(job) => <Chat job={job} />}</JobGate>;
+}

@@ -1,0 +1,81 @@
+import type { Job } from '@junk-market/client';
+import type { Doc } from '@junk-market/domain';
+import Flag from 'lucide-react-native/icons/flag';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useNow } from '@/market/client';
+import { useOtherName } from '@/market/person-line';
+import { ReportDialog } from '@/market/report-dialog';
+import { announce } from '@/ui/announcer';
+import { Bubble } from '@/ui/bubble';
+import { IconButton } from '@/ui/button';
+import { Stack } from '@/ui/layout';
+
+interface MessageRowProps {
+  id: string;
+  text: string;
+  note: string;
+  mine: boolean;
+  /** A phrase is the app's own wording, so there is nothing in it to report. */
+  onReport: ((messageId: string) => void) | undefined;
+}
+
+const MessageRow = memo(function MessageRow({ id, onReport, ...bubble }: MessageRowProps) {
+  const { t } = useTranslation('job');
+  const report = onReport && (
+    <IconButton
+      variant="quiet"
+      icon={Flag}
+      label={t('safety.report.message')}
+      onPress={() => onReport(id)}
+    />
+  );
+  return <Bubble {...bubble} action={report} />;
+});
+
+/** The conversation. What the other party writes while it is open is announced. */
+export function Messages({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const now = useNow();
+  const name = useOtherName(job);
+  const [reportedId, setReportedId] = useState<string>();
+  const { messages, role, request } = job;
+  const textOf = ({ phrase, text = '' }: Doc<'message'>) =>
+    phrase ? t(`chat.phrase.${phrase}`) : text;
+
+  const latest = messages[messages.length - 1];
+  const heardId = useRef(latest?.id);
+  useEffect(() => {
+    if (!latest || latest.id === heardId.current) return;
+    heardId.current = latest.id;
+    if (latest.by !== role) announce(t('chat.heard', { name, text: textOf(latest) }));
+  });
+
+  if (messages.length === 0) return null;
+  return (
+    <Stack gap="sm" grow>
+      {messages.map((message) => {
+        const mine = message.by === role;
+        const time = format.dayAndTime(message.createdAt, now);
+        return (
+          <MessageRow
+            key={message.id}
+            id={message.id}
+            text={textOf(message)}
+            note={t('chat.note', { name: mine ? t('chat.you') : name, time })}
+            mine={mine}
+            onReport={mine || message.phrase ? undefined : setReportedId}
+          />
+        );
+      })}
+      {reportedId && (
+        <ReportDialog
+          subject={{ kind: 'message', requestId: request.requestId, messageId: reportedId }}
+          onClose={() => setReportedId(undefined)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,77 @@
+import { otherRole, type Sale } from '@junk-market/domain';
+import Printer from 'lucide-react-native/icons/printer';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BillSlip } from '@/market/bill-slip';
+import { useClient } from '@/market/client';
+import { useRouteId } from '@/market/job-gate';
+import { usePersonName } from '@/market/person-line';
+import { SaleRatings } from '@/market/rating-note';
+import { useRefusalText } from '@/market/refusal-text';
+import { useServerQuery } from '@/market/server-query';
+import { printPage, sharePage } from '@/platform/files';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Columns, Row, Stack } from '@/ui/layout';
+import { printedSlip } from '@/ui/printed-slip';
+import { Screen } from '@/ui/screen';
+import { ErrorState, LoadingState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useReceipt } from './receipt';
+
+function Receipt({ sale }: { sale: Sale }): ReactNode {
+  const { t } = useTranslation('history');
+  const role = sale.seller.id === useClient().userId ? 'seller' : 'buyer';
+  const name = usePersonName()(sale[otherRole(role)]);
+  const receipt = useReceipt(sale);
+  const [failed, setFailed] = useState(false);
+  const print = async () => setFailed(!(await printPage(printedSlip(receipt))));
+  const share = async () =>
+    setFailed(!(await sharePage({ name: `receipt-${sale.date}`, html: printedSlip(receipt) })));
+  return (
+    <Screen
+      title={receipt.title}
+      back
+      actions={
+        <>
+          <Banner kind="error" message={failed ? t('receipt.failed') : undefined} />
+          <Columns>
+            <Button icon={Printer} label={t('receipt.print')} onPress={print} />
+            <Button icon={Share2} label={t('receipt.share')} onPress={share} />
+          </Columns>
+        </>
+      }
+    >
+      <Banner kind="warning" message={receipt.total.detail} />
+      <BillSlip
+        bill={sale}
+        currency={sale.currency}
+        role={role}
+        totalLabel={t(`receipt.total.${role}`)}
+      >
+        <Stack gap="xs">
+          {receipt.facts.map(({ label, value }) => (
+            <Row key={label} accessible justify="between" gap="xs">
+              <Text tone="faded">{label}</Text>
+              <Text>{value}</Text>
+            </Row>
+          ))}
+        </Stack>
+      </BillSlip>
+      <SaleRatings ratings={sale.ratings} role={role} name={name} />
+    </Screen>
+  );
+}
+
+export function ReceiptScreen(): ReactNode {
+  const { t } = useTranslation('history');
+  const refusalText = useRefusalText();
+  const { data, refusal, retry } = useServerQuery('receipt', { requestId: useRouteId() });
+  if (data) return <Receipt sale={data} />;
+  return (
+    <Screen title={t('receipt.title')} back>
+      {refusal ? <ErrorState message={refusalText(refusal)} onRetry={retry} /> : <LoadingState />}
+    </Screen>
+  );
+}

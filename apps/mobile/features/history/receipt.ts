@@ -1,0 +1,47 @@
+import type { Sale } from '@junk-market/domain';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/language';
+import { useFormat } from '@/i18n/use-format';
+import { useLineWorking } from '@/market/bill-slip';
+import { useMaterials } from '@/market/materials';
+import { usePersonName } from '@/market/person-line';
+import type { PrintedSlip } from '@/ui/printed-slip';
+
+/** Enough of the request's id to tell two receipts apart, and short enough to read out. */
+const NUMBER_LENGTH = 8;
+
+/** A sale in the reader's language, worded for whoever it is shown to. */
+export function useReceipt(sale: Sale): PrintedSlip {
+  const { t } = useTranslation(['history', 'job', 'common']);
+  const format = useFormat();
+  const personName = usePersonName();
+  const { nameOf } = useMaterials();
+  const workingOf = useLineWorking(sale.currency);
+  const money = (amount: number) => format.money(amount, sale.currency);
+  const { method } = sale;
+  return {
+    language: useLanguage(),
+    title: t('receipt.title'),
+    issuer: t('common:appName'),
+    facts: [
+      { label: t('receipt.date'), value: format.date(sale.date) },
+      { label: t('job:role.seller'), value: personName(sale.seller) },
+      { label: t('job:role.buyer'), value: personName(sale.buyer) },
+      {
+        label: t('receipt.paidBy'),
+        value: t(method ? `receipt.method.${method}` : 'row.donation'),
+      },
+      { label: t('receipt.number'), value: sale.requestId.slice(0, NUMBER_LENGTH) },
+    ],
+    lines: sale.lines.map((line) => ({
+      label: nameOf(line),
+      detail: workingOf(line),
+      value: money(line.amount),
+    })),
+    total: {
+      label: t('receipt.printedTotal'),
+      value: money(sale.total),
+      detail: sale.refunded ? t('receipt.refunded') : undefined,
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { otherRole, type Role, type Sale } from '@junk-market/domain';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useItemSummary } from '@/market/item-list';
+import { usePersonName } from '@/market/person-line';
+import { Row, Stack } from '@/ui/layout';
+import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { Text } from '@/ui/text';
+
+interface SaleRowProps {
+  sale: Sale;
+  role: Role;
+}
+
+/** It opens the receipt. */
+export const SaleRow = memo(function SaleRow({ sale, role }: SaleRowProps): ReactNode {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const summaryOf = useItemSummary();
+  const name = usePersonName()(sale[otherRole(role)]);
+  const way = sale.total === 0 ? 'donation' : role;
+  return (
+    <Slip gap="sm" onPress={() => router.push(`/receipt/${sale.requestId}`)}>
+      <Row wrap={false} gap="md" stackWhenCramped>
+        <MaterialPicture name={sale.lines[0]?.materialId} size="medium" />
+        <Stack gap="none" grow>
+          <Text bold>{summaryOf(sale.lines)}</Text>
+          <Text variant="caption" tone="faded">
+            {t('pair', { first: format.date(sale.date), second: name })}
+          </Text>
+        </Stack>
+      </Row>
+      <LeaderRow
+        label={t(`row.${sale.refunded ? 'refunded' : way}`)}
+        value={format.money(sale.total, sale.currency)}
+      />
+    </Slip>
+  );
+});

@@ -1,0 +1,86 @@
+import type { QueryInput, QueryOutput } from '@junk-market/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import UserX from 'lucide-react-native/icons/user-x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useClient } from '@/market/client';
+import { useRouteId } from '@/market/job-gate';
+import { MoreButton } from '@/market/more-button';
+import { RatingNote } from '@/market/rating-note';
+import { useRefusalText } from '@/market/refusal-text';
+import { SafetyMenu } from '@/market/safety-menu';
+import { unwrap } from '@/market/server-query';
+import { Icon } from '@/ui/icon';
+import { ListScreen } from '@/ui/list-screen';
+import { Screen } from '@/ui/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { RecordSlip } from './record-slip';
+
+type Comment = QueryOutput<'person'>['comments'][number];
+
+const CommentRow = memo(function CommentRow({ comment }: { comment: Comment }) {
+  const { t } = useTranslation('history');
+  const month = useFormat().month(comment.month);
+  return <RatingNote caption={t(`record.by.${comment.by}`, { month })} rating={comment} />;
+});
+
+export function PersonScreen(): ReactNode {
+  const { t } = useTranslation('history');
+  const refusalText = useRefusalText();
+  const client = useClient();
+  const userId = useRouteId();
+  const record = useInfiniteQuery({
+    queryKey: ['person', userId],
+    queryFn: ({ pageParam }) => unwrap(client.query('person', { userId, from: pageParam })),
+    initialPageParam: undefined as QueryInput<'person'>['from'],
+    getNextPageParam: ({ next }) => next,
+    staleTime: 0,
+  });
+  const { data, error, refetch } = record;
+  const card = data?.pages[0]?.card;
+  const frame = { title: t('record.title'), back: true };
+
+  if (error?.code === 'notFound') {
+    return (
+      <Screen {...frame}>
+        <EmptyState
+          picture={<Icon icon={UserX} size="large" />}
+          title={t('record.gone.title')}
+          message={t('record.gone.message')}
+        />
+      </Screen>
+    );
+  }
+  if (!card) {
+    return (
+      <Screen {...frame}>
+        {error ? <ErrorState message={refusalText(error)} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      {...frame}
+      singleColumn
+      headerAction={
+        userId !== client.userId && (
+          <SafetyMenu subject={{ kind: 'person', userId }} person={card} />
+        )
+      }
+      header={
+        <>
+          <RecordSlip card={card} />
+          <Text variant="heading">{t('record.comments')}</Text>
+        </>
+      }
+      items={data.pages.flatMap(({ comments }) => comments).map((comment, at) => ({ comment, at }))}
+      keyOf={({ at }) => String(at)}
+      renderItem={({ comment }) => <CommentRow comment={comment} />}
+      empty={<Text tone="faded">{t('record.noComments')}</Text>}
+      footer={<MoreButton label={t('record.earlier')} pages={record} />}
+      onRefresh={refetch}
+    />
+  );
+}

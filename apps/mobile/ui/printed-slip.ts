@@ -1,0 +1,52 @@
+import escapeHtml from 'escape-html';
+import { fontSizes, palettes, sizes, space } from './tokens';
+
+export interface PrintedRow {
+  label: string;
+  value: string;
+  detail?: string;
+}
+
+export interface PrintedSlip {
+  language: { code: string; rtl: boolean };
+  title: string;
+  issuer: string;
+  facts: readonly PrintedRow[];
+  lines: readonly PrintedRow[];
+  total: PrintedRow;
+}
+
+const { ink, faded, rule, paper } = palettes.light;
+
+const STYLE = `
+body { max-width: ${sizes.column}px; margin: auto; padding: ${space.xl}px; color: ${ink};
+  background: ${paper}; font: ${fontSizes.body}px/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
+h1, p { margin: 0; text-align: center }
+table { width: 100%; margin-top: ${space.lg}px; padding-top: ${space.md}px; border-top: 1px dashed ${rule} }
+tr { break-inside: avoid }
+th, td { padding: ${space.xs}px 0; vertical-align: top; text-align: end }
+th { font-weight: inherit; text-align: start }
+small { display: block; color: ${faded}; font-weight: normal }
+table:last-child { font-size: ${fontSizes.heading}px; font-weight: bold }`;
+
+const text = (words: string) => `<bdi>${escapeHtml(words)}</bdi>`;
+
+function row({ label, value, detail }: PrintedRow): string {
+  const small = detail ? `<small>${text(detail)}</small>` : '';
+  return `<tr><th scope="row">${text(label)}${small}</th><td>${text(value)}</td></tr>`;
+}
+
+/** A slip as a page of its own, to print or send. All that it is given stays text. */
+export function printedSlip({ language, title, issuer, facts, lines, total }: PrintedSlip): string {
+  const tables = [facts, lines, [total]].map((rows) => `<table>${rows.map(row).join('')}</table>`);
+  return `<!doctype html>
+<html lang="${escapeHtml(language.code)}" dir="${language.rtl ? 'rtl' : 'ltr'}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(title)}</title>
+<style>${STYLE}</style>
+</head>
+<body><h1>${text(title)}</h1><p>${text(issuer)}</p>${tables.join('')}</body>
+</html>`;
+}
