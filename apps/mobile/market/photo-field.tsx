@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeptPhoto } from '@/platform/photos';
 import { Banner } from '@/ui/banner';
@@ -64,6 +64,19 @@ export function PhotoField({
   );
 }
 
+interface PickedThumbProps extends Pick<ComponentProps<typeof Photo>, 'label' | 'size'> {
+  scope: string;
+  photo: PickedPhoto;
+}
+
+/** From the device's copy, or from the server where the device has none. */
+export function PickedThumb({ scope, photo, ...look }: PickedThumbProps): ReactNode {
+  const client = useClient();
+  const kept = useKeptPhoto(client.userId, photo.id);
+  const sent = photo.uploaded ? client.photoSource(scope, photo.id, 'thumb') : undefined;
+  return <Photo uri={kept ?? sent?.uri} cookie={sent?.headers.Cookie} {...look} />;
+}
+
 interface NumberedPhoto {
   photo: PickedPhoto;
   number: number;
@@ -73,16 +86,9 @@ interface NumberedPhoto {
 function Cell(props: NumberedPhoto & { scope: string; onRemove(): void }): ReactNode {
   const { photo, number, scope, onRemove } = props;
   const { t } = useTranslation('pickers');
-  const client = useClient();
-  const kept = useKeptPhoto(client.userId, photo.id);
-  const sent = photo.uploaded ? client.photoSource(scope, photo.id, 'thumb') : undefined;
   return (
     <Stack gap="xs">
-      <Photo
-        uri={kept ?? sent?.uri}
-        cookie={sent?.headers.Cookie}
-        label={t('photos.numbered', { number })}
-      />
+      <PickedThumb scope={scope} photo={photo} label={t('photos.numbered', { number })} />
       <UploadState {...props} />
       <Button
         variant="quiet"

@@ -12,9 +12,13 @@ export function allUploaded(photos: readonly PickedPhoto[]): boolean {
   return photos.every(({ uploaded }) => uploaded);
 }
 
-/** The server drops photos that nothing uses. Marked so, one is sent again from the device's copy. */
+/**
+ * The server drops photos that nothing uses, and names only the first that it misses. That one and
+ * those taken after it are sent again from the device's copies.
+ */
 export function markMissing(photos: readonly PickedPhoto[], id: string | undefined): PickedPhoto[] {
-  return photos.map((photo) => (photo.id === id ? { id, uploaded: false } : photo));
+  const first = photos.findIndex((photo) => photo.id === id);
+  return photos.map((photo, at) => (at < first ? photo : { ...photo, uploaded: false }));
 }
 
 /** Frees the device's copies, once their form has been sent or thrown away. */

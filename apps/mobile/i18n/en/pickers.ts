@@ -54,6 +54,7 @@ export const pickers = {
     until: 'Until',
     endsNextDay: 'Ends on the next day',
   },
+  reason: { why: 'Why?', ownWords: 'Or in your own words' },
   paymentCode: {
     label: 'My payment code',
     about:

@@ -1,0 +1,47 @@
+import type { Job } from '@junk-market/client';
+import type { SavedAddress, Unit } from '@junk-market/domain';
+import type { NamedMaterial } from '@/market/materials';
+import type { DraftItem, RequestDraft } from '@/market/request-drafts';
+import { randomId } from '@/platform/random';
+
+export type ChangeDraft = (update: (draft: RequestDraft) => Partial<RequestDraft>) => void;
+
+export interface StepProps {
+  draft: RequestDraft;
+  onChange: ChangeDraft;
+  /** What is wrong with a field, named by its dotted path in the request. */
+  errorOf(field: string): string | undefined;
+}
+
+const ONE = 1000;
+
+export function blankDraft(address: SavedAddress | undefined): RequestDraft {
+  return { isEdit: false, photos: [], items: [], access: {}, ...address };
+}
+
+export function draftOfJob({ request, items, address }: Job): RequestDraft {
+  const { pickupDate, windowStart, windowEnd } = request.window;
+  return {
+    isEdit: true,
+    photos: request.photos.map((id) => ({ id, uploaded: true })),
+    items: items.map((item) => ({ ...item, key: item._id })),
+    place: address && { lat: address.lat, lng: address.lng, addressText: address.addressText },
+    access: request.access,
+    window: { pickupDate, windowStart, windowEnd },
+  };
+}
+
+/** A weight starts as "not sure", so that one tap makes a whole item. Pieces can be counted. */
+export function itemOfMaterial({ id, name, category, unit, typicalQty }: NamedMaterial): DraftItem {
+  const amount = { unit, estQty: typicalQty, isGuess: unit === 'kg' };
+  return { key: randomId(), materialId: id, name, category, ...amount };
+}
+
+export function freeTextItem(): DraftItem {
+  return { key: randomId(), name: '', category: 'other', unit: 'piece', estQty: ONE };
+}
+
+/** Changes the unit, and keeps the stepper on an amount that the new one allows. */
+export function inUnit({ estQty }: DraftItem, unit: Unit): Partial<DraftItem> {
+  return { unit, estQty: unit === 'piece' ? Math.ceil(estQty / ONE) * ONE : estQty };
+}

@@ -1,0 +1,141 @@
+import { categorySchema, fitsUnit, LIMITS, type Point, unitSchema } from '@junk-market/domain';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { QuantityField } from '@/market/amount-fields';
+import { GuidePrice } from '@/market/guide-price';
+import { useMaterials } from '@/market/materials';
+import type { DraftItem } from '@/market/request-drafts';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { Choice } from '@/ui/choice';
+import { Row } from '@/ui/layout';
+import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { Disclosure } from '@/ui/rows';
+import { Slip } from '@/ui/slip';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { inUnit } from './draft';
+import { amountOf } from './faults';
+
+const STEPS = {
+  kg: [0.5, 1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 300, 500],
+  piece: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 15, 20, 30, 50, 100],
+};
+
+interface ItemProps {
+  item: DraftItem;
+  onChange(change: Partial<DraftItem>): void;
+  errorOf(field: keyof DraftItem): string | undefined;
+}
+
+interface ItemSlipProps extends ItemProps {
+  number: number;
+  place: Point | undefined;
+  onRemove(): void;
+}
+
+export function ItemSlip({ number, place, onRemove, ...props }: ItemSlipProps): ReactNode {
+  const { item, onChange } = props;
+  const { t } = useTranslation('compose', { keyPrefix: 'items' });
+  const name = useMaterials().nameOf(item).trim() || t('unnamed', { number });
+  return (
+    <Slip accessibilityLabel={name}>
+      <Row wrap={false} gap="md" stackWhenCramped>
+        <MaterialPicture name={item.materialId} size="medium" />
+        <Text variant="heading" plain grow>
+          {name}
+        </Text>
+        <Button
+          variant="quiet"
+          label={t('remove')}
+          accessibilityLabel={t('removeNamed', { name })}
+          onPress={onRemove}
+        />
+      </Row>
+      <GuidePrice point={place} materialId={item.materialId} />
+      {!item.materialId && <OwnWords {...props} />}
+      <Amount {...props} name={name} />
+      <Disclosure label={t('more')} initiallyOpen={Boolean(item.note || item.typedQty)}>
+        <QuantityField
+          label={t('exact')}
+          unit={item.unit}
+          value={item.typedQty ?? ''}
+          onChangeText={(typedQty) => onChange({ typedQty, isGuess: false })}
+        />
+        <TextField
+          label={t('note')}
+          multiline
+          maxLength={LIMITS.textLength}
+          value={item.note ?? ''}
+          onChangeText={(note) => onChange({ note })}
+        />
+      </Disclosure>
+    </Slip>
+  );
+}
+
+function OwnWords({ item, onChange, errorOf }: ItemProps): ReactNode {
+  const { t } = useTranslation('compose', { keyPrefix: 'items' });
+  const { categoryName } = useMaterials();
+  return (
+    <>
+      <TextField
+        label={t('name')}
+        autoFocus={item.name === ''}
+        value={item.name}
+        onChangeText={(name) => onChange({ name })}
+        error={errorOf('name')}
+      />
+      <Choice
+        label={t('category')}
+        value={item.category}
+        onChange={(category) => onChange({ category })}
+        options={categorySchema.options.map((value) => ({ value, label: categoryName(value) }))}
+      />
+      <Choice
+        label={t('unit')}
+        value={item.unit}
+        onChange={(unit) => onChange(inUnit(item, unit))}
+        options={unitSchema.options.map((value) => ({ value, label: t(value) }))}
+      />
+    </>
+  );
+}
+
+function Amount({ item, name, onChange, errorOf }: ItemProps & { name: string }): ReactNode {
+  const { t } = useTranslation('compose', { keyPrefix: 'items' });
+  const format = useFormat();
+  const material = useMaterials().find(item.materialId);
+  const typed = amountOf(item, format.locale);
+  const set = (estQty: number, isGuess: boolean) =>
+    onChange({ estQty, isGuess, typedQty: undefined });
+  const write = (value: number) => format.quantity(value, item.unit);
+  return (
+    <>
+      <Stepper
+        label={name}
+        hideLabel
+        error={errorOf('estQty')}
+        value={typed.ok && fitsUnit(typed.value, item.unit) ? typed.value : item.estQty}
+        steps={STEPS[item.unit].map((whole) => whole * 1000)}
+        format={(value) =>
+          item.isGuess && value === item.estQty
+            ? t('about', { amount: write(value) })
+            : write(value)
+        }
+        onChange={(estQty) => set(estQty, false)}
+      />
+      <Chip
+        label={t('notSure')}
+        icon={CircleQuestionMark}
+        selected={Boolean(item.isGuess)}
+        onPress={() =>
+          item.isGuess ? set(item.estQty, false) : set(material?.typicalQty ?? item.estQty, true)
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,150 @@
+import { LIMITS, type Refusal } from '@junk-market/domain';
+import Save from 'lucide-react-native/icons/save';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOnline } from '@/market/client';
+import { PhotoField } from '@/market/photo-field';
+import { allUploaded, markMissing } from '@/market/picked-photos';
+import { useRefusalText } from '@/market/refusal-text';
+import type { RequestDraft } from '@/market/request-drafts';
+import { WindowPicker } from '@/market/window-picker';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Columns, Section } from '@/ui/layout';
+import { Screen, type ScreenHandle } from '@/ui/screen';
+import { DiscardButton } from './discard-button';
+import type { ChangeDraft } from './draft';
+import { AmountsStep, MaterialsStep } from './item-steps';
+import { PlaceStep } from './place-step';
+import { type Submission, useSubmission } from './use-submission';
+
+/** In the order of the page, each with the fields whose faults it shows. */
+const STEPS = [
+  { name: 'photos', fields: /^photoIds/ },
+  { name: 'materials', fields: /^items$/ },
+  { name: 'items', fields: /^items\./ },
+  { name: 'place', fields: /^place/ },
+  { name: 'when', fields: /^window/ },
+] as const;
+
+interface RequestFormProps {
+  requestId: string;
+  draft: RequestDraft;
+  /** The device has no room for the draft. */
+  unsaved: boolean;
+  onChange: ChangeDraft;
+  onSent(): void;
+  onSaveDraft(): void;
+  onDiscard(): void;
+}
+
+export function RequestForm(props: RequestFormProps): ReactNode {
+  const { requestId, draft, unsaved, onChange, onSent, onDiscard } = props;
+  const { t } = useTranslation('compose');
+  const submission = useSubmission(requestId, draft);
+  const { errorOf, utcOffsetMinutes } = submission;
+  const screen = useRef<ScreenHandle>(null);
+  const stepViews = useRef<(View | null)[]>([]);
+
+  const showFirst = (faults: Refusal[]) => {
+    const at = STEPS.findIndex(({ fields }) => faults.some(({ field = '' }) => fields.test(field)));
+    const view = stepViews.current[at];
+    if (view) screen.current?.reveal(view);
+  };
+  const submit = async () => {
+    const faults = await submission.submit();
+    const [first] = faults;
+    if (!first) return onSent();
+    if (first.code === 'photoMissing') {
+      const missing = draft.photos.find((_, index) => first.field === `photoIds.${index}`);
+      onChange(({ photos }) => ({ photos: markMissing(photos, missing?.id) }));
+    }
+    showFirst(faults);
+  };
+
+  const step = { draft, onChange, errorOf };
+  const bodies = {
+    photos: (
+      <PhotoField
+        label={t('photos.title')}
+        hideLabel
+        hint={draft.photos.length === 0 ? t('photos.hint') : undefined}
+        error={errorOf('photoIds')}
+        scope={requestId}
+        limit={LIMITS.photosPerRequest}
+        photos={draft.photos}
+        onChange={(update) => onChange(({ photos }) => ({ photos: update(photos) }))}
+      />
+    ),
+    materials: <MaterialsStep {...step} />,
+    items: <AmountsStep {...step} />,
+    place: <PlaceStep {...step} />,
+    when: (
+      <WindowPicker
+        hideLabel
+        value={draft.window}
+        onChange={(window) => onChange(() => ({ window }))}
+        utcOffsetMinutes={utcOffsetMinutes}
+        error={errorOf('window')}
+      />
+    ),
+  };
+  return (
+    <Screen
+      ref={screen}
+      title={t(draft.isEdit ? 'editTitle' : 'newTitle')}
+      back="/home"
+      actions={<Actions {...props} submission={submission} onSubmit={submit} />}
+    >
+      <Banner kind="warning" message={unsaved ? t('unsaved') : undefined} />
+      {STEPS.map(({ name }, index) => (
+        <View
+          key={name}
+          ref={(view) => {
+            stepViews.current[index] = view;
+          }}
+        >
+          <Section title={t('step', { number: index + 1, title: t(`${name}.title`) })}>
+            {bodies[name]}
+          </Section>
+        </View>
+      ))}
+      <DiscardButton isEdit={draft.isEdit} onDiscard={onDiscard} />
+    </Screen>
+  );
+}
+
+interface ActionsProps extends Pick<RequestFormProps, 'draft' | 'onSaveDraft'> {
+  submission: Submission;
+  onSubmit(): void;
+}
+
+function Actions({ draft, submission, onSubmit, onSaveDraft }: ActionsProps): ReactNode {
+  const { t } = useTranslation(['compose', 'common']);
+  const refusalText = useRefusalText();
+  const online = useOnline();
+  const { busy, refusal } = submission;
+  const heldForPhotos = allUploaded(draft.photos) ? undefined : t('photos.notUp');
+  return (
+    <>
+      {refusal?.code === 'photoMissing' ? (
+        <Banner message={t('photos.sentAgain')} />
+      ) : (
+        <Banner kind="error" message={refusalText(refusal)} />
+      )}
+      <Columns>
+        {!draft.isEdit && <Button icon={Save} label={t('saveDraft')} onPress={onSaveDraft} />}
+        <Button
+          variant="primary"
+          icon={Send}
+          label={t(draft.isEdit ? 'saveChanges' : 'publish')}
+          busy={busy}
+          disabledReason={online ? heldForPhotos : t('common:offline')}
+          onPress={onSubmit}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Job } from '@junk-market/client';
+import { can, type DealAction, ENDED, OPEN } from '@junk-market/domain';
+import { useEffect, useMemo } from 'react';
+import { useJobs } from '@/market/documents';
+import { type RequestDraft, useRequestDrafts } from '@/market/request-drafts';
+
+export type HomeRow = { id: string; job: Job } | { id: string; draft: RequestDraft };
+
+/** What only the seller can move on, the most pressing first. */
+const AWAITED: DealAction[] = [
+  'answerPayment',
+  'confirmBill',
+  'agreeNoDeal',
+  'answerTime',
+  'accept',
+];
+
+const ORDER: ((job: Job) => boolean)[] = [
+  ...AWAITED.map((action) => (job: Job) => can(job.request, 'seller', action)),
+  ({ request }) => request.stage === 'arrived' || request.stage === 'travelling',
+  ({ request }) => can(request, 'seller', 'rate'),
+  ({ request }) => !ENDED.includes(request.stage),
+  () => true,
+];
+
+const rankOf = (job: Job) => ORDER.findIndex((applies) => applies(job));
+
+/** A draft whose request exists was published, though its reply may have been lost. */
+function isSpent(draft: RequestDraft, job: Job | undefined): boolean {
+  return job !== undefined && !(draft.isEdit && OPEN.includes(job.request.stage));
+}
+
+/** What needs the seller, then what waits on others, then drafts, then what is over. */
+export function useHomeRows(): HomeRow[] {
+  const allJobs = useJobs();
+  const { drafts, discard } = useRequestDrafts();
+  const { rows, spent } = useMemo(() => {
+    const jobs = allJobs.filter(({ role }) => role === 'seller');
+    const jobRows = jobs
+      .sort((a, b) => rankOf(a) - rankOf(b))
+      .map((job) => ({ id: job.request.requestId, job }));
+    const kept = Object.entries(drafts).map(([id, draft]) => ({ id, draft }));
+    const spent = kept.filter(({ id, draft }) =>
+      isSpent(draft, jobRows.find((row) => row.id === id)?.job),
+    );
+    const isOver = ({ job }: { job: Job }) => ENDED.includes(job.request.stage);
+    const rows = [
+      ...jobRows.filter((row) => !isOver(row)),
+      ...kept.filter((row) => !row.draft.isEdit && !spent.includes(row)),
+      ...jobRows.filter(isOver),
+    ];
+    return { rows, spent };
+  }, [allJobs, drafts]);
+  useEffect(() => {
+    for (const { id } of spent) discard(id);
+  }, [spent, discard]);
+  return rows;
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/market/client';
+import { randomId } from '@/platform/random';
+import { Button } from '@/ui/button';
+import { ListScreen } from '@/ui/list-screen';
+import { EmptyHomeScene } from '@/ui/pictures/scenes';
+import { EmptyState } from '@/ui/states';
+import { type HomeRow, useHomeRows } from './home-rows';
+import { DraftSlip, RequestSlip } from './home-slips';
+
+function renderRow(row: HomeRow): ReactElement {
+  return 'job' in row ? <RequestSlip job={row.job} /> : <DraftSlip {...row} />;
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'home' });
+  const client = useClient();
+  return (
+    <ListScreen
+      title={t('title')}
+      items={useHomeRows()}
+      keyOf={({ id }) => id}
+      renderItem={renderRow}
+      onRefresh={() => client.start()}
+      empty={
+        <EmptyState picture={<EmptyHomeScene />} title={t('empty')} message={t('emptyHint')} />
+      }
+      actions={
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={t('newRequest')}
+          onPress={() => router.push(`/compose/${randomId()}`)}
+        />
+      }
+    />
+  );
+}

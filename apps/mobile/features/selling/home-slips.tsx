@@ -1,0 +1,83 @@
+import type { Job } from '@junk-market/client';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useItemSummary } from '@/market/item-list';
+import { JobProgress, StatusStamp, useNextStep } from '@/market/job-status';
+import { PickedThumb } from '@/market/photo-field';
+import { RequestThumb } from '@/market/photo-strip';
+import { WindowFact } from '@/market/pickup-facts';
+import type { RequestDraft } from '@/market/request-drafts';
+import { Row, Stack } from '@/ui/layout';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { Stamp } from '@/ui/stamp';
+import { Text } from '@/ui/text';
+import { useMoneyDue } from './money-due';
+import { openQuotes } from './open-quotes';
+
+function Lead({ picture, stamp, title }: Record<'picture' | 'stamp' | 'title', ReactNode>) {
+  return (
+    <Row wrap={false} gap="md" align="start" stackWhenCramped>
+      {picture}
+      <Stack gap="xs" grow>
+        {stamp}
+        <Text variant="heading" plain>
+          {title}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+export const RequestSlip = memo(function RequestSlip({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('selling');
+  const format = useFormat();
+  const { request, items } = job;
+  const { requestId, photos, currency } = request;
+  const due = useMoneyDue(job);
+  const offers = openQuotes(job);
+  const [best] = offers;
+  return (
+    <Slip onPress={() => router.push(`/request/${requestId}`)}>
+      <Lead
+        picture={<RequestThumb scope={requestId} photoId={photos[0]} />}
+        stamp={<StatusStamp job={job} />}
+        title={useItemSummary()(items)}
+      />
+      <WindowFact window={request.window} />
+      <JobProgress job={job} />
+      <Text>{useNextStep(job)}</Text>
+      {best && (
+        <LeaderRow
+          strong
+          label={t('home.quotes', { count: offers.length })}
+          value={format.money(best.price, currency)}
+        />
+      )}
+      {due && <LeaderRow strong {...due} />}
+    </Slip>
+  );
+});
+
+interface DraftSlipProps {
+  id: string;
+  draft: RequestDraft;
+}
+
+export const DraftSlip = memo(function DraftSlip({ id, draft }: DraftSlipProps): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'home' });
+  const summary = useItemSummary()(draft.items.filter(({ name }) => name.trim()));
+  const [photo] = draft.photos;
+  return (
+    <Slip onPress={() => router.push(`/compose/${id}`)}>
+      <Lead
+        picture={photo && <PickedThumb scope={id} photo={photo} size="thumb" label="" />}
+        stamp={<Stamp label={t('draft')} icon={Pencil} tone="faded" />}
+        title={summary || t('untitled')}
+      />
+      <Text>{t('draftHint')}</Text>
+    </Slip>
+  );
+});

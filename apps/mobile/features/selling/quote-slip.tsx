@@ -1,0 +1,53 @@
+import type { Doc } from '@junk-market/domain';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '@/market/client';
+import { PersonLine } from '@/market/person-line';
+import { Button } from '@/ui/button';
+import { Fact } from '@/ui/fact';
+import { Row } from '@/ui/layout';
+import { Rule, Slip } from '@/ui/slip';
+import { Figure, Text } from '@/ui/text';
+import { useQuoteWords } from './quote-words';
+
+interface QuoteSlipProps {
+  quote: Doc<'quote'>;
+  isFirst: boolean;
+  onAccept(quote: Doc<'quote'>): void;
+}
+
+export const QuoteSlip = memo(function QuoteSlip(props: QuoteSlipProps): ReactNode {
+  const { quote, isFirst, onAccept } = props;
+  const { t } = useTranslation(['selling', 'common']);
+  const online = useOnline();
+  const { name, price, distance, leaves } = useQuoteWords()(quote);
+  return (
+    <Slip accessibilityLabel={t('quotes.from', { name })}>
+      <Row justify="between">
+        <Text>{t('quotes.youReceive')}</Text>
+        <Figure variant="title">{price}</Figure>
+      </Row>
+      {leaves && (
+        <Fact icon={Ban} tone="red" bold>
+          {leaves}
+        </Fact>
+      )}
+      <Rule />
+      <PersonLine person={quote.buyer} role="buyer" />
+      <Fact icon={MapPin}>{distance}</Fact>
+      {quote.message ? <Fact icon={MessageSquare}>{quote.message}</Fact> : null}
+      <Button
+        variant={isFirst ? 'primary' : 'secondary'}
+        icon={Check}
+        label={t('quotes.accept')}
+        accessibilityLabel={t('quotes.acceptNamed', { name, price })}
+        disabledReason={online ? undefined : t('common:offline')}
+        onPress={() => onAccept(quote)}
+      />
+    </Slip>
+  );
+});

@@ -1,0 +1,41 @@
+import { type Doc, ratingAverage } from '@junk-market/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useMaterials } from '@/market/materials';
+import { usePersonName } from '@/market/person-line';
+
+export interface QuoteWords {
+  name: string;
+  price: string;
+  distance: string;
+  /** What the buyer would leave behind. */
+  leaves: string | undefined;
+  spoken: string;
+}
+
+export function useQuoteWords(): (quote: Doc<'quote'>) => QuoteWords {
+  const { t } = useTranslation(['selling', 'job']);
+  const format = useFormat();
+  const personName = usePersonName();
+  const { nameOf } = useMaterials();
+  return ({ buyer, rates, about, distanceKm, message, ...quote }) => {
+    const name = personName(buyer);
+    const price = format.money(quote.price, quote.currency);
+    const distance =
+      distanceKm > 0
+        ? t('quotes.away', { distance: format.distance(distanceKm) })
+        : t('quotes.veryNear');
+    const left = about.items.filter((_, index) => rates?.[index] === null).map(nameOf);
+    const items = left.join(t('job:items.separator'));
+    const leaves = items ? t('quotes.leaves', { items }) : undefined;
+    const stars = ratingAverage(buyer.tally);
+    const rating = stars
+      ? t('quotes.spoken.rated', { stars, count: buyer.tally.ratingCount })
+      : t('quotes.spoken.unrated');
+    const phrases = [distance, leaves, message].flatMap((words) =>
+      words ? t('sentence', { words }) : [],
+    );
+    const spoken = [t('quotes.spoken.offer', { name, price }), rating, ...phrases].join(' ');
+    return { name, price, distance, leaves, spoken };
+  };
+}

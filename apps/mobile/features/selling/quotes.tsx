@@ -1,0 +1,81 @@
+import type { Job } from '@junk-market/client';
+import type { Doc } from '@junk-market/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReadAloud } from '@/market/read-aloud';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { Text } from '@/ui/text';
+import { AcceptDialog } from './accept-dialog';
+import { Comparison } from './comparison';
+import { openQuotes } from './open-quotes';
+import { QuoteSlip } from './quote-slip';
+import { useQuoteWords } from './quote-words';
+
+const SHOWN_AT_FIRST = 6;
+
+/** The choice between quotes. Its dialog outlives the list, so that a lost race is told. */
+export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'quotes' });
+  const wordsOf = useQuoteWords();
+  const [seen, setSeen] = useState<Doc<'quote'>>();
+  const [showAll, setShowAll] = useState(false);
+  const quotes = openQuotes(job);
+  const count = quotes.length;
+  const shown = showAll ? quotes : quotes.slice(0, SHOWN_AT_FIRST);
+  const spoken = [t('spoken.count', { count }), ...shown.map((quote) => wordsOf(quote).spoken)];
+  return (
+    <>
+      {count > 0 && (
+        <Section title={t('title')}>
+          <Text tone="faded">{t('order')}</Text>
+          <ReadAloud text={spoken.join(' ')} />
+          {shown.map((quote, index) => (
+            <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
+          ))}
+          {shown.length < count && (
+            <Button label={t('showAll', { count })} onPress={() => setShowAll(true)} />
+          )}
+        </Section>
+      )}
+      <Comparison items={job.items} quotes={shown} />
+      {seen && (
+        <AcceptDialog
+          job={job}
+          seen={seen}
+          onAccepted={onAccepted}
+          onClose={() => setSeen(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The quote that was accepted, and the best of those that were not. */
+export function DecidedQuotes({ job: { quotes, acceptedQuote } }: { job: Job }): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'quotes' });
+  const wordsOf = useQuoteWords();
+  if (!acceptedQuote) return null;
+  const others = quotes.filter((quote) => quote !== acceptedQuote);
+  return (
+    <Section title={t('title')}>
+      <Slip accessibilityLabel={t('title')}>
+        {[acceptedQuote, ...others].slice(0, SHOWN_AT_FIRST).map((quote) => {
+          const { name, price } = wordsOf(quote);
+          const accepted = quote === acceptedQuote;
+          return (
+            <LeaderRow
+              key={quote.id}
+              label={name}
+              value={price}
+              strong={accepted}
+              tone={accepted ? 'ink' : 'faded'}
+              detail={t(accepted ? 'status.accepted' : 'status.rejected')}
+            />
+          );
+        })}
+      </Slip>
+    </Section>
+  );
+}

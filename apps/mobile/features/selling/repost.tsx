@@ -1,0 +1,74 @@
+import { type Doc, type LocalWindow, nextFittingWindow, utcOffsetOf } from '@junk-market/domain';
+import { router } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '@/market/client';
+import { CommandButton } from '@/market/command-button';
+import { useJob } from '@/market/documents';
+import { useWindowText } from '@/market/pickup-facts';
+import { WindowPicker } from '@/market/window-picker';
+import { randomId } from '@/platform/random';
+import { toast } from '@/ui/announcer';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+import { Row, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+/** Posts an ended request again in one tap, for the time that it shows. */
+export function Repost({ request }: { request: Doc<'request'> }): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'repost' });
+  const windowText = useWindowText();
+  const now = useNow();
+  const [requestId] = useState(randomId);
+  const [chosen, setChosen] = useState<LocalWindow>();
+  const [choosing, setChoosing] = useState(false);
+  const window = chosen ?? nextFittingWindow(request.window, now);
+
+  // Waits for the copy and not for the reply, which can be lost.
+  const posted = useJob(requestId) !== undefined;
+  useEffect(() => {
+    if (!posted) return;
+    toast(t('done'));
+    router.replace(`/request/${requestId}`);
+  }, [posted, requestId, t]);
+
+  return (
+    <>
+      <Row wrap={false} stackWhenCramped>
+        <Stack gap="none" grow>
+          <Text variant="caption" tone="faded">
+            {t('time')}
+          </Text>
+          <Text bold>{windowText(window)}</Text>
+        </Stack>
+        <Button
+          variant="quiet"
+          label={t('change')}
+          accessibilityLabel={t('changeTime')}
+          onPress={() => setChoosing(true)}
+        />
+      </Row>
+      <CommandButton
+        command="repost"
+        input={{ requestId, fromRequestId: request.requestId, window }}
+        variant="primary"
+        icon={RotateCw}
+        label={t('action')}
+      />
+      <Dialog
+        visible={choosing}
+        title={t('time')}
+        closeLabel={t('useTime')}
+        onClose={() => setChoosing(false)}
+      >
+        <WindowPicker
+          hideLabel
+          value={window}
+          onChange={setChosen}
+          utcOffsetMinutes={utcOffsetOf(request.window)}
+        />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import type { Job } from '@junk-market/client';
+import { can, type Doc, SOLD } from '@junk-market/domain';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { BillSlip } from '@/market/bill-slip';
+import { CommandButton } from '@/market/command-button';
+import { JobGate } from '@/market/job-gate';
+import { JobNotices } from '@/market/job-notices';
+import { useOtherName } from '@/market/person-line';
+import { PhotoStrip } from '@/market/photo-strip';
+import { ReadAloud } from '@/market/read-aloud';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Fact } from '@/ui/fact';
+import { Icon } from '@/ui/icon';
+import { Columns, Section } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { LeaderRow } from '@/ui/slip';
+import { EmptyState } from '@/ui/states';
+import { BillChanges } from './bill-changes';
+import { useBillFindings } from './bill-findings';
+import { DisputeDialog } from './dispute-dialog';
+
+export function ReviewScreen(): ReactNode {
+  const { t } = useTranslation('selling');
+  return (
+    <JobGate title={t('review.title')} only="seller">
+      {(job) => <Review job={job} />}
+    </JobGate>
+  );
+}
+
+function Review({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('selling');
+  const name = useOtherName(job);
+  const [disputing, setDisputing] = useState(false);
+  const { request, acceptedQuote } = job;
+  const [bill, earlier] = job.bills.filter(({ status }) => status !== 'draft').reverse();
+  const detail = `/request/${request.requestId}` as const;
+  const toDetail = () => router.dismissTo(detail);
+  const answers = bill && can(request, 'seller', 'confirmBill') && (
+    <Columns>
+      <Button
+        variant="danger"
+        icon={Hand}
+        label={t('dispute.action')}
+        onPress={() => setDisputing(true)}
+      />
+      <CommandButton
+        command="confirmBill"
+        input={{ requestId: request.requestId, billNumber: bill.number }}
+        variant="primary"
+        icon={Check}
+        label={t(bill.total === 0 ? 'review.confirmDonation' : 'review.confirm')}
+        onDone={toDetail}
+      />
+    </Columns>
+  );
+  return (
+    <Screen
+      title={t('review.title')}
+      subtitle={bill && t('review.from', { name })}
+      back={detail}
+      actions={answers || <Button label={t('request.see')} onPress={toDetail} />}
+    >
+      <JobNotices job={job} />
+      {bill?.status === 'disputed' && bill.disputeReason && (
+        <Banner
+          title={t('review.disputed')}
+          message={t('review.changes.youSaid', { reason: bill.disputeReason })}
+        />
+      )}
+      {bill?.status === 'sent' && earlier && <BillChanges disputed={earlier} bill={bill} />}
+      {bill && acceptedQuote ? (
+        <CheckedBill job={job} bill={bill} quote={acceptedQuote} />
+      ) : (
+        <EmptyState
+          picture={<Icon icon={ReceiptText} size="large" />}
+          title={t('review.none')}
+          message={t('review.noneHint')}
+        />
+      )}
+      {bill && (
+        <DisputeDialog
+          visible={disputing}
+          bill={bill}
+          buyerName={name}
+          onDone={toDetail}
+          onClose={() => setDisputing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface CheckedBillProps {
+  job: Job;
+  bill: Doc<'bill'>;
+  quote: Doc<'quote'>;
+}
+
+function CheckedBill({ job, bill, quote }: CheckedBillProps): ReactNode {
+  const { t } = useTranslation('selling');
+  const format = useFormat();
+  const { warnings, flags, spoken } = useBillFindings(job, bill, quote);
+  const count = flags.filter((ofLine) => ofLine.length > 0).length;
+  return (
+    <>
+      {bill.status === 'sent' && (
+        <>
+          {warnings.map((warning) => (
+            <Banner key={warning.title} kind="warning" {...warning} />
+          ))}
+          {count > 0 && <Banner kind="warning" message={t('review.flagged', { count })} />}
+          {count + warnings.length === 0 && <Banner kind="success" message={t('review.allWell')} />}
+        </>
+      )}
+      <ReadAloud text={spoken} />
+      <BillSlip
+        bill={bill}
+        currency={bill.currency}
+        role={job.role}
+        totalLabel={SOLD.includes(job.request.stage) ? t('payment.done') : undefined}
+        note={(_, index) =>
+          flags[index]?.map((flag) => (
+            <Fact key={flag} icon={TriangleAlert} tone="red" bold>
+              {flag}
+            </Fact>
+          ))
+        }
+      >
+        <LeaderRow label={t('review.quoted')} value={format.money(quote.price, quote.currency)} />
+      </BillSlip>
+      {bill.scalePhotoId && (
+        <Section title={t('review.scale')}>
+          <PhotoStrip scope={bill.requestId} photoIds={[bill.scalePhotoId]} />
+        </Section>
+      )}
+    </>
+  );
+}
