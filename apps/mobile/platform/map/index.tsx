@@ -34,7 +34,7 @@ export function MapView(props: MapViewProps): ReactNode {
     );
   }
   return (
-    <View style={[styles.frame, props.style]}>
+    <View style={[styles.frame, styles.roomy, props.style]}>
       <View style={styles.map} onLayout={measure} testID="map">
         {size && (
           <SizedMap
@@ -127,6 +127,8 @@ const themed = themedStyles(({ colors }) => ({
     borderRadius: sizes.corner,
     backgroundColor: colors.paper,
   },
+  // Four buttons stand along one edge, above a line of credit.
+  roomy: { minHeight: 4 * (sizes.target + space.sm) + space.xl },
   map: { flex: 1 },
   panel: { padding: space.lg },
   credit: { paddingHorizontal: space.sm },
