@@ -1,5 +1,5 @@
 import { channel, index } from '../access/channels';
-import type { Grant } from '../access/routing';
+import type { Grant, Routed } from '../access/routing';
 import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, PROFILE_PHOTOS } from '../documents';
 import { ratingAverage } from '../person';
@@ -9,7 +9,7 @@ import type { WorkingArea } from './preferences';
 const DEFAULT_RADIUS_KM = 5;
 
 /** The little that finding nearby buyers must read of each. Server only. */
-export interface BuyerArea extends WorkingArea {
+export interface BuyerArea extends WorkingArea, Routed {
   _id: string;
   type: 'buyerArea';
   version: number;

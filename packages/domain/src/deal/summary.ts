@@ -1,4 +1,5 @@
 import { index } from '../access/channels';
+import type { Routed } from '../access/routing';
 import type { Unstamped } from '../decision';
 import { documentId } from '../documents';
 import type { Point } from '../geo/distance';
@@ -10,7 +11,7 @@ import { SOLD } from './stages';
 import { keptPayment } from './steps/payments';
 
 /** A request in brief, for history, guide prices and the operator's charts. Server only. */
-export interface Summary extends Point {
+export interface Summary extends Point, Routed {
   _id: string;
   type: 'summary';
   version: number;

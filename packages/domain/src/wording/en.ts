@@ -6,6 +6,10 @@ export const wording = {
     tooMany: 'Too many: at most {{max}}',
     outOfRange: '{{field}} is out of range',
     invalidField: '{{field}} is missing or not valid',
+    bodyTooLarge: 'That is too much to send at once: at most {{kilobytes}} kB',
+    crossSite: 'This request came from another site, so it was refused',
+    tryOutIsLocal:
+      'Try-out mode answers only on this computer, at localhost. Set PUBLIC_URL for real service',
     malformedBody: 'The request could not be read: {{cause}}',
 
     amountEmpty: 'Enter a number',

@@ -7,6 +7,7 @@ import type { IdentityProvider } from '../../store/database';
 import { ALGORITHM, loadSigningKey, type SigningKey } from './try-out-key';
 
 const CLIENT_ID = 'junk-market';
+const USER_PREFIX = 'tryout';
 
 const tokenRequest = z.object({ name: z.string().trim().min(1).max(LIMITS.nameLength) });
 
@@ -18,6 +19,11 @@ function subjectOf(name: string): string {
   return createHash('sha256').update(name.normalize().toLowerCase()).digest('hex').slice(0, 20);
 }
 
+/** The id that signing in under a name gives. */
+export function tryOutUserId(name: string): string {
+  return `${USER_PREFIX}_${subjectOf(name)}`;
+}
+
 /** Try-out mode's provider, as served by `tryOutRoutes` at `origin`. */
 export function tryOutProvider(origin: string): IdentityProvider {
   const issuer = issuerAt(origin);
@@ -26,7 +32,7 @@ export function tryOutProvider(origin: string): IdentityProvider {
     issuers: [issuer],
     clientId: CLIENT_ID,
     jwksUrl: `${issuer}/keys`,
-    userPrefix: 'tryout',
+    userPrefix: USER_PREFIX,
   };
 }
 

@@ -1,0 +1,52 @@
+import {
+  type AccountCommand,
+  type Command,
+  ok,
+  PROFILE_PHOTOS,
+  type Result,
+  refuse,
+} from '@junk-market/domain';
+import { type Account, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
+import { atlas } from '../atlas';
+import type { Market } from '../market';
+import { type Reply, replyTo } from './caller';
+import { missingPhoto } from './photos';
+
+/** Registering again, as a retry or a second device does, gives the profile that exists. */
+export async function register(
+  market: Market,
+  userId: string,
+  command: Command<'register'>,
+): Promise<Result<Reply>> {
+  const { type: _type, commandId: _commandId, ...form } = command;
+  const result = await market.accounts.change(userId, (account, now) => {
+    if (!account) return openAccount(userId, form, { now, atlas });
+    return standingOf(account) === 'suspended' ? refuse('suspended') : ok({ state: account });
+  });
+  return replyTo(userId, result);
+}
+
+export async function accountCommand(
+  market: Market,
+  { id }: Account,
+  command: AccountCommand,
+): Promise<Result<Reply>> {
+  const result = await market.accounts.change(id, async (account, now) => {
+    if (!account) return refuse('profileRequired');
+    const target =
+      command.type === 'block' ? await market.accounts.read(command.userId) : undefined;
+    const decided = decideAccount(account, command, { now, atlas, target });
+    if (
+      !decided.ok ||
+      decided.value.state === account ||
+      command.type !== 'setPaymentCode' ||
+      !command.photoId
+    )
+      return decided;
+    return (
+      (await missingPhoto(market, { scope: PROFILE_PHOTOS, ownerId: id }, [command.photoId])) ??
+      decided
+    );
+  });
+  return replyTo(id, result);
+}

@@ -1,0 +1,65 @@
+import {
+  type Command,
+  type CommandName,
+  channel,
+  ok,
+  type QueryInput,
+  type QueryName,
+  type QueryOutput,
+  type Result,
+  refuse,
+  SETTLING_ACTIONS,
+} from '@junk-market/domain';
+import { type Account, standingOf } from '@junk-market/domain/server';
+import type { Outcome } from '../ledger/ledger';
+import type { Market } from '../market';
+import type { Document } from '../store/store';
+
+export interface Reply {
+  documents: Document[];
+  clientSecret?: string;
+  url?: string;
+}
+
+export type CommandHandler<N extends CommandName> = (
+  market: Market,
+  actor: Account,
+  command: Command<N>,
+) => Promise<Result<Reply>>;
+
+export type QueryHandler<N extends QueryName, Caller = Account> = (
+  market: Market,
+  caller: Caller,
+  input: QueryInput<N>,
+) => Promise<Result<QueryOutput<N>>>;
+
+const WHILE_DELETING = [
+  ...SETTLING_ACTIONS,
+  'paymentOptions',
+  'paymentCode',
+  'myData',
+  'requestDeletion',
+  'removeDevice',
+];
+
+/** The caller's account, if its standing lets it call the named function. */
+export async function admit(
+  { accounts }: Market,
+  userId: string,
+  functionName: string,
+): Promise<Result<Account>> {
+  const account = await accounts.read(userId);
+  if (!account) return refuse('profileRequired');
+  const standing = standingOf(account);
+  if (standing === 'suspended') return refuse('suspended');
+  return standing === 'deleting' && !WHILE_DELETING.includes(functionName)
+    ? refuse('beingDeleted')
+    : ok(account);
+}
+
+/** Of the documents that a change wrote, those in the caller's own channel. */
+export function replyTo(userId: string, result: Result<Outcome<unknown>>): Result<Reply> {
+  if (!result.ok) return result;
+  const own = channel.user(userId);
+  return ok({ documents: result.value.documents.filter(({ audience }) => audience.includes(own)) });
+}

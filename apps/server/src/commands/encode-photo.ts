@@ -1,0 +1,48 @@
+import { LIMITS, ok, type PhotoSize, type Refusal, type Result, refuse } from '@junk-market/domain';
+import pLimit from 'p-limit';
+import type { Attachment } from '../store/store';
+
+const FULL_EDGE = 1280;
+const THUMB_EDGE = 240;
+
+/** Leaves cores and memory for everyone else's commands. */
+const twoAtATime = pLimit(2);
+
+export function photoTooLarge(): Refusal {
+  return refuse('photoTooLarge', {
+    megabytes: LIMITS.photoBytes / 1024 / 1024,
+    megapixels: LIMITS.photoPixels / 1e6,
+  });
+}
+
+/** Upright, without metadata, and in two sizes. Nothing of the uploaded file itself is kept. */
+export function encodePhoto(bytes: Buffer): Promise<Result<Record<PhotoSize, Attachment>>> {
+  return twoAtATime(async () => {
+    const { default: sharp } = await import('sharp');
+    sharp.cache(false);
+    const header = await sharp(bytes, { limitInputPixels: false })
+      .metadata()
+      .catch(() => undefined);
+    if (header?.compression === 'hevc') return refuse('photoHeic');
+    // An SVG is a program for the decoder rather than a photo.
+    if (!header || header.format === 'svg') return refuse('photoUnreadable');
+    if (header.width * header.height > LIMITS.photoPixels) return photoTooLarge();
+    try {
+      const fit = { fit: 'inside', withoutEnlargement: true } as const;
+      const upright = sharp(bytes, { autoOrient: true, failOn: 'error' }).flatten({
+        background: 'white',
+      });
+      const full = await upright.resize(FULL_EDGE, FULL_EDGE, fit).jpeg({ quality: 75 }).toBuffer();
+      const thumb = await sharp(full)
+        .resize(THUMB_EDGE, THUMB_EDGE, fit)
+        .webp({ quality: 60 })
+        .toBuffer();
+      return ok({
+        full: { contentType: 'image/jpeg', data: full },
+        thumb: { contentType: 'image/webp', data: thumb },
+      });
+    } catch {
+      return refuse('photoUnreadable');
+    }
+  });
+}

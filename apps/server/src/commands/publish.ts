@@ -1,0 +1,87 @@
+import { randomInt } from 'node:crypto';
+import {
+  LIMITS,
+  OPEN,
+  ok,
+  type Refusal,
+  type RequestForm,
+  type Result,
+  refuse,
+} from '@junk-market/domain';
+import { type Account, isDone, openDeal } from '@junk-market/domain/server';
+import { atlas } from '../atlas';
+import type { Market } from '../market';
+import { liveDealsOf } from '../workers/departures';
+import { type CommandHandler, type Reply, replyTo } from './caller';
+import { copyPhotos, missingPhoto } from './photos';
+
+interface Publication {
+  requestId: string;
+  commandId: string;
+  form: RequestForm;
+  /** Resolves to a refusal if the photos are not in place. */
+  readyPhotos(): Promise<Refusal | undefined>;
+}
+
+export const publish: CommandHandler<'publish'> = (market, actor, command) => {
+  const { requestId, commandId, photoIds } = command;
+  const readyPhotos = () => missingPhoto(market, { scope: requestId, ownerId: actor.id }, photoIds);
+  return open(market, actor, { requestId, commandId, form: command, readyPhotos });
+};
+
+export const repost: CommandHandler<'repost'> = async (
+  market,
+  actor,
+  { requestId, commandId, fromRequestId, window },
+) => {
+  const earlier = await market.deals.read(fromRequestId);
+  if (earlier?.seller.id !== actor.id || earlier.archived) return refuse('notFound');
+  if (earlier.stage !== 'cancelled' && earlier.stage !== 'expired') return refuse('changed');
+  if (earlier.cancellation?.cause === 'operator') return refuse('notAllowed');
+  const { photoIds, items, place, access } = earlier;
+  const album = { scope: requestId, ownerId: actor.id };
+  const readyPhotos = async () => {
+    await copyPhotos(market, { from: fromRequestId, to: album }, photoIds);
+    return missingPhoto(market, album, photoIds);
+  };
+  return open(market, actor, {
+    requestId,
+    commandId,
+    form: { photoIds, items, place, access, window },
+    readyPhotos,
+  });
+};
+
+async function open(
+  market: Market,
+  actor: Account,
+  publication: Publication,
+): Promise<Result<Reply>> {
+  const { requestId, commandId, form, readyPhotos } = publication;
+  const result = await market.deals.change(requestId, async (deal, now) => {
+    if (deal) return isDone(deal, actor.id, commandId) ? ok({ state: deal }) : refuse('changed');
+    const doorCode = String(randomInt(10_000)).padStart(4, '0');
+    const opening = { requestId, commandId, form, doorCode, currency: market.settings.CURRENCY };
+    const opened = openDeal(opening, { now, actor, atlas, cashAllowed: true });
+    if (!opened.ok) return opened;
+    const refusal = (await tooManyOpen(market, actor)) ?? (await readyPhotos());
+    if (refusal) return refusal;
+    const address = { place: form.place, access: form.access };
+    const counted = await market.tellAccount(actor.id, {
+      type: 'countRequest',
+      requestId,
+      address,
+    });
+    return counted.ok ? opened : counted;
+  });
+  return replyTo(actor.id, result);
+}
+
+async function tooManyOpen(market: Market, { id }: Account): Promise<Refusal | undefined> {
+  const open = (await liveDealsOf(market, id)).filter(
+    ({ seller, stage }) => seller.id === id && OPEN.includes(stage),
+  );
+  return open.length < LIMITS.openRequests
+    ? undefined
+    : refuse('tooManyOpenRequests', { max: LIMITS.openRequests });
+}

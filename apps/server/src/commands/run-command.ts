@@ -1,0 +1,50 @@
+import {
+  accountCommands,
+  type Command,
+  type CommandName,
+  check,
+  commands,
+  dealCommands,
+  idSchema,
+  type Result,
+} from '@junk-market/domain';
+import { z } from 'zod';
+import type { Market } from '../market';
+import { accountCommand, register } from './account';
+import { admit, type CommandHandler, type Reply } from './caller';
+import { dealCommand } from './deal';
+import { publish, repost } from './publish';
+import { report } from './report';
+
+type Name = Exclude<CommandName, 'register'>;
+
+function each<N extends Name, H>(schemas: Record<N, unknown>, handler: H): Record<N, H> {
+  return Object.fromEntries(Object.keys(schemas).map((name) => [name, handler])) as Record<N, H>;
+}
+
+const HANDLERS: { [N in Name]?: CommandHandler<N> } = {
+  ...each(accountCommands, accountCommand),
+  ...each(dealCommands, dealCommand),
+  publish,
+  repost,
+  report,
+};
+
+const envelopeSchema = z.object({ commandId: idSchema });
+
+/** Everything that happens to a command after its caller has been identified. */
+export async function runCommand(
+  market: Market,
+  { userId, name, body }: { userId: string; name: CommandName; body: unknown },
+): Promise<Result<Reply>> {
+  const envelope = check(envelopeSchema, body);
+  if (!envelope.ok) return envelope;
+  const input = check<object>(commands[name], body);
+  if (!input.ok) return input;
+  const command = { ...input.value, ...envelope.value, type: name };
+  if (name === 'register') return register(market, userId, command as Command<'register'>);
+  const actor = await admit(market, userId, name);
+  return actor.ok
+    ? (HANDLERS[name] as CommandHandler<Name>)(market, actor.value, command as Command<Name>)
+    : actor;
+}

@@ -1,0 +1,66 @@
+import {
+  describeRefusal,
+  type Refusal,
+  type RefusalCode,
+  type Result,
+  refuse,
+} from '@junk-market/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { StoreUnavailableError } from '../store/store';
+
+/** Any other refusal is a fault in the input: 400. */
+const STATUS: Partial<Record<RefusalCode, number>> = {
+  signInRequired: 401,
+  notAllowed: 403,
+  crossSite: 403,
+  tryOutIsLocal: 403,
+  ownRequest: 403,
+  unreachablePerson: 403,
+  profileRequired: 403,
+  suspended: 403,
+  beingDeleted: 403,
+  notFound: 404,
+  changed: 409,
+  alreadyRated: 409,
+  cardUnderWay: 409,
+  photoTooLarge: 413,
+  bodyTooLarge: 413,
+  rateLimited: 429,
+  tooManyRequestsToday: 429,
+  serverFault: 500,
+  serviceDown: 502,
+  storeUnavailable: 503,
+};
+
+export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
+  const { code, field, params } = refusal;
+  return reply
+    .code(STATUS[code] ?? 400)
+    .send({ code, message: describeRefusal(refusal), field, params });
+}
+
+export function answer(reply: FastifyReply, result: Result<unknown>): FastifyReply {
+  return result.ok ? reply.send(result.value) : sendRefusal(reply, result);
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  if (error.statusCode === 413) {
+    return sendRefusal(
+      reply,
+      refuse('bodyTooLarge', { kilobytes: request.routeOptions.bodyLimit / 1024 }),
+    );
+  }
+  if (error.code?.startsWith('FST_') && (error.statusCode ?? 500) < 500) {
+    return sendRefusal(reply, refuse('malformedBody', { cause: error.message }));
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const unavailable = error instanceof StoreUnavailableError;
+  return sendRefusal(
+    reply,
+    unavailable ? refuse('storeUnavailable', { cause: error.message }) : refuse('serverFault'),
+  );
+}

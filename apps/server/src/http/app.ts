@@ -1,0 +1,56 @@
+import type { Server } from 'node:http';
+import { LIMITS } from '@junk-market/domain';
+import fastify, { type FastifyInstance, LogController } from 'fastify';
+import type { Installation } from '../installation';
+import type { Market } from '../market';
+import { tryOutRoutes } from '../providers/identity/try-out';
+import type { Database } from '../store/database';
+import { sampleRoutes } from '../try-out/samples';
+import { answerError } from './answers';
+import { configRoutes } from './config';
+import { functionRoutes } from './functions';
+import { noCrossSiteWrites, onlyThisComputer } from './guards';
+import { photoRoutes } from './photos';
+import { webAppRoutes } from './web-app';
+
+interface Parts {
+  market: Market;
+  database: Database;
+  installation: Installation;
+  webDir: string;
+  server: Server;
+}
+
+export async function createApp({
+  market,
+  database,
+  installation,
+  webDir,
+  server,
+}: Parts): Promise<FastifyInstance> {
+  const { settings, origin, log } = market;
+  const app = fastify({
+    serverFactory: () => server,
+    loggerInstance: log,
+    // A URL can hold a document's id, and a child logger for each request costs more than it tells.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    bodyLimit: LIMITS.bodyBytes,
+    routerOptions: { maxParamLength: 250 },
+  });
+  app.decorateRequest('userId', '');
+  app.setErrorHandler(answerError);
+  app.addHook('onRequest', noCrossSiteWrites(settings.PUBLIC_URL));
+  if (installation.tryOut) {
+    app.addHook('onRequest', onlyThisComputer);
+    app.register(tryOutRoutes, { origin, dataDir: settings.DATA_DIR });
+    app.register(sampleRoutes, { market });
+  }
+  app.register(database.routes, { prefix: '/market' });
+  app.register(configRoutes, { market, installation, databaseUrl: database.directUrl });
+  app.register(functionRoutes, { market });
+  app.register(photoRoutes, { market });
+  app.register(webAppRoutes, { settings, root: webDir });
+  await app.ready();
+  return app;
+}

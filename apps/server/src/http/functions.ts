@@ -1,0 +1,25 @@
+import { type CommandName, commands, type QueryName, queries } from '@junk-market/domain';
+import type { FastifyPluginAsync } from 'fastify';
+import { runCommand } from '../commands/run-command';
+import type { Market } from '../market';
+import { runQuery } from '../queries/run-query';
+import { answer } from './answers';
+import { door, RATES } from './door';
+
+export const functionRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  const commandDoor = door(market.sessions, RATES.commands);
+  const reportDoor = door(market.sessions, RATES.reports);
+  for (const name of Object.keys(commands) as CommandName[]) {
+    const onRequest = name === 'report' ? reportDoor : commandDoor;
+    app.post(`/api/commands/${name}`, { onRequest }, async ({ userId, body }, reply) =>
+      answer(reply, await runCommand(market, { userId, name, body })),
+    );
+  }
+
+  const queryDoor = door(market.sessions, RATES.queries);
+  for (const name of Object.keys(queries) as QueryName[]) {
+    app.post(`/api/queries/${name}`, { onRequest: queryDoor }, async ({ userId, body }, reply) =>
+      answer(reply, await runQuery(market, { userId, name, body })),
+    );
+  }
+};

@@ -1,0 +1,29 @@
+import { refuse } from '@junk-market/domain';
+import type { onRequestHookHandler } from 'fastify';
+import { sendRefusal } from './answers';
+
+const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
+const PROXY_HEADERS = [
+  'forwarded',
+  'via',
+  'x-forwarded-for',
+  'x-forwarded-host',
+  'x-forwarded-proto',
+  'x-real-ip',
+];
+
+/** In try-out mode anyone signs in as anyone, so only this computer may reach it. */
+export const onlyThisComputer: onRequestHookHandler = ({ headers }, reply, done) => {
+  if (LOOPBACK_HOST.test(headers.host ?? '') && !PROXY_HEADERS.some((name) => name in headers))
+    done();
+  else sendRefusal(reply, refuse('tryOutIsLocal'));
+};
+
+/** A browser names the page behind each write. Phones and webhooks name none, and carry no ambient cookie. */
+export function noCrossSiteWrites(publicUrl: string | undefined): onRequestHookHandler {
+  return ({ method, headers: { origin, host } }, reply, done) => {
+    const reads = method === 'GET' || method === 'HEAD';
+    if (reads || origin === undefined || origin === (publicUrl ?? `http://${host}`)) done();
+    else sendRefusal(reply, refuse('crossSite'));
+  };
+}

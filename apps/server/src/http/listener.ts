@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SetupError } from '../settings';
+
+/** Longer than a proxy keeps an idle connection, or it would send on one that has just closed. */
+const KEEP_ALIVE_MS = 125_000;
+/** Room for every phone to reconnect at once after a restart. */
+const BACKLOG = 4096;
+const LONGEST_DRAIN_MS = 10_000;
+
+export interface Listener {
+  server: Server;
+  port: number;
+  serve(handler: RequestListener): void;
+  /** Takes no new connection, and resolves once the requests under way are answered. */
+  drain(): Promise<void>;
+}
+
+/** Binds before the app is built, since the try-out provider's address holds the port. */
+export async function listen(host: string, port: number): Promise<Listener> {
+  const starting: RequestListener = (_request, response) =>
+    void response.writeHead(503, { 'retry-after': '1' }).end();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, starting);
+  await once(server.listen({ host, port, backlog: BACKLOG }), 'listening').catch((error: Error) => {
+    throw new SetupError(`PORT: cannot listen on ${host}:${port} (${error.message})`);
+  });
+  return {
+    server,
+    port: (server.address() as AddressInfo).port,
+    serve: (handler) => void server.off('request', starting).on('request', handler),
+    async drain() {
+      const sweeping = setInterval(() => server.closeIdleConnections(), 20);
+      const impatient = setTimeout(() => server.closeAllConnections(), LONGEST_DRAIN_MS);
+      await new Promise((closed) => server.close(closed));
+      clearInterval(sweeping);
+      clearTimeout(impatient);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { check, idSchema, LIMITS, PROFILE_PHOTOS, refuse } from '@junk-market/domain';
+import type { FastifyError, FastifyPluginAsync } from 'fastify';
+import { z } from 'zod';
+import { admit } from '../commands/caller';
+import { photoTooLarge } from '../commands/encode-photo';
+import { uploadPhoto } from '../commands/photos';
+import type { Market } from '../market';
+import { paymentCode } from '../queries/payment-code';
+import { answer, answerError, sendRefusal } from './answers';
+import { door, RATES } from './door';
+
+const photoPath = z.object({
+  scope: z.union([idSchema, z.literal(PROFILE_PHOTOS)]),
+  photoId: idSchema,
+});
+
+export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  app.addHook('onRequest', door(market.sessions, RATES.photos));
+  // The bytes say what the picture is; the type that a phone declares is often wrong.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  app.setErrorHandler<FastifyError>((error, request, reply) =>
+    error.statusCode === 413
+      ? sendRefusal(reply, photoTooLarge())
+      : answerError(error, request, reply),
+  );
+
+  app.put<{ Body?: Buffer }>(
+    '/api/photos/:scope/:photoId',
+    { bodyLimit: LIMITS.photoBytes },
+    async ({ userId, params, body }, reply) => {
+      const path = check(photoPath, params);
+      if (!path.ok) return sendRefusal(reply, path);
+      const owner = await admit(market, userId, 'uploadPhoto');
+      if (!owner.ok) return sendRefusal(reply, owner);
+      if (!body?.length) return sendRefusal(reply, refuse('photoUnreadable'));
+      const { scope, photoId } = path.value;
+      return answer(
+        reply,
+        await uploadPhoto(market, { album: { scope, ownerId: userId }, photoId }, body),
+      );
+    },
+  );
+
+  app.get<{ Params: { requestId: string } }>(
+    '/api/requests/:requestId/payment-code',
+    async ({ userId, params }, reply) => {
+      const caller = await admit(market, userId, 'paymentCode');
+      const picture = caller.ok
+        ? await paymentCode(market, caller.value, params.requestId)
+        : caller;
+      if (!picture.ok) return sendRefusal(reply, picture);
+      return reply
+        .type(picture.value.contentType)
+        .header('cache-control', 'no-store')
+        .send(picture.value.data);
+    },
+  );
+};

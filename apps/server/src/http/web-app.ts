@@ -1,0 +1,65 @@
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import { refuse } from '@junk-market/domain';
+import type { FastifyPluginAsync } from 'fastify';
+import { policySources } from '../providers/settings';
+import type { Settings } from '../settings';
+import { sendRefusal } from './answers';
+
+/** The names of the build's scripts and assets hold a hash of their content. */
+const HASHED = /[.-][0-9a-f]{32}\./;
+
+/** Only pages carry the long security headers, which would double the cost of an idle long poll. */
+export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string }> = async (
+  app,
+  { settings, root },
+) => {
+  const sources = policySources(settings);
+  const self = "'self'";
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [self],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        formAction: [self],
+        scriptSrc: [self, ...sources.scriptSrc],
+        // React Native for Web writes its styles inline.
+        styleSrc: [self, "'unsafe-inline'", ...sources.styleSrc],
+        imgSrc: [self, 'data:', 'blob:', ...sources.imgSrc],
+        connectSrc: [self, 'data:', 'blob:', ...sources.connectSrc],
+        frameSrc: [self, ...sources.frameSrc],
+        workerSrc: [self, 'blob:'],
+      },
+    },
+    // Google's sign-in needs its pop-up, and to know which site opened it.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:')
+      ? { includeSubDomains: false }
+      : false,
+  });
+  await app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders: (reply, path) => {
+      reply.header(
+        'cache-control',
+        HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+
+  // Every screen's address opens the one page.
+  app.setNotFoundHandler(({ method, url, headers }, reply) => {
+    const isScreen =
+      method === 'GET' &&
+      !/^\/(api|_expo|assets)\//.test(url) &&
+      headers.accept?.includes('text/html');
+    return isScreen ? reply.sendFile('index.html') : sendRefusal(reply, refuse('notFound'));
+  });
+};

@@ -1,0 +1,87 @@
+import { isCurrency, pointSchema } from '@junk-market/domain';
+import { z } from 'zod';
+import { providerProblems, providerSettings } from './providers/settings';
+
+const point = z
+  .string()
+  .transform((text) => {
+    const [lat, lng] = text.split(',').map(Number.parseFloat);
+    return { lat, lng };
+  })
+  .refine(
+    (parts) => pointSchema.safeParse(parts).success,
+    'must be latitude,longitude, such as 13.75,100.5',
+  )
+  .pipe(pointSchema);
+
+export const settingsSchema = z.object({
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an address such as https://market.example.org',
+      abort: true,
+    })
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
+    .transform((url) => new URL(url).origin)
+    .optional()
+    .describe('The address that people open. Without it the server runs in try-out mode.'),
+  CURRENCY: z
+    .string()
+    .toUpperCase()
+    .refine(isCurrency, 'must be an ISO 4217 code, such as THB')
+    .optional()
+    .describe('The one currency of the installation. Try-out mode defaults to USD.'),
+  PORT: z.coerce
+    .number('must be a number')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000)
+    .describe('Where the server listens.'),
+  LISTEN_ADDRESS: z
+    .string()
+    .default('127.0.0.1')
+    .describe('The interface to listen on. Try-out mode listens on loopback whatever this says.'),
+  DATA_DIR: z
+    .string()
+    .optional()
+    .describe('The embedded database’s folder: `data/service`, or `data/try-out` in try-out mode.'),
+  MAP_CENTRE: point
+    .prefault('13.7563,100.5018')
+    .describe('Where a map opens for someone new, as latitude,longitude.'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+    .describe('How much is logged.'),
+  WEB_DIR: z.string().optional().describe('Serves another build of the web app.'),
+  ...providerSettings.shape,
+});
+
+export type Settings = z.output<typeof settingsSchema> & { DATA_DIR: string; CURRENCY: string };
+
+/** The server cannot start as it is set up. The message says what to change. */
+export class SetupError extends Error {}
+
+/** Names every setting that is wrong, at once. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  const problems = parsed.success
+    ? [...serviceProblems(parsed.data), ...providerProblems(parsed.data)]
+    : parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  if (!parsed.success || problems.length > 0) throw new SetupError(problems.join('\n'));
+  const { PUBLIC_URL, DATA_DIR, CURRENCY = 'USD' } = parsed.data;
+  return {
+    ...parsed.data,
+    CURRENCY,
+    DATA_DIR: DATA_DIR ?? (PUBLIC_URL ? 'data/service' : 'data/try-out'),
+  };
+}
+
+function serviceProblems(settings: z.output<typeof settingsSchema>): string[] {
+  if (!settings.PUBLIC_URL) return [];
+  const missing = (['GOOGLE_CLIENT_ID', 'CURRENCY'] as const).filter((name) => !settings[name]);
+  return missing.map((name) => `${name}: is needed for real service, since PUBLIC_URL is set`);
+}

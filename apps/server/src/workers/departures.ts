@@ -1,0 +1,43 @@
+// What follows when a person leaves, is suspended, or blocks another.
+import { index, type SystemCommand } from '@junk-market/domain';
+import { type Deal, hasBlocked, standingOf } from '@junk-market/domain/server';
+import type { Entry } from '../ledger/entry';
+import type { Market } from '../market';
+import { readChannels } from '../store/read-channels';
+import type { Handler } from './effects';
+
+export async function liveDealsOf({ store }: Market, userId: string): Promise<Deal[]> {
+  const entries = await readChannels<Entry<Deal>>(store, [index.live(userId)]);
+  return entries.map(({ state }) => state);
+}
+
+async function tellLiveDeals(
+  market: Market,
+  userId: string,
+  command: SystemCommand,
+): Promise<void> {
+  for (const { id } of await liveDealsOf(market, userId)) await market.tellDeal(id, command);
+}
+
+export const leaveDeals: Handler<'leaveDeals'> = async (market, { id }) => {
+  const account = await market.accounts.read(id);
+  if (!account || standingOf(account) === 'active') return;
+  await tellLiveDeals(market, id, { type: 'removeParty', userId: id });
+};
+
+export const endSessions: Handler<'endSessions'> = async ({ accounts, sessions }, { id }) => {
+  if ((await accounts.read(id))?.suspended) await sessions.revoke(id);
+  return undefined;
+};
+
+/** Copies the block as it stands now, so the order in which a block and an unblock run is free. */
+export const mirrorBlock: Handler<'mirrorBlock'> = async (market, { id, effect: { userId } }) => {
+  const isBlocked = async (): Promise<boolean> => {
+    const account = await market.accounts.read(id);
+    return !!account && hasBlocked(account, userId);
+  };
+  const blocked = await isBlocked();
+  await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
+  if (blocked) await tellLiveDeals(market, id, { type: 'separate', userIds: [id, userId] });
+  return blocked === (await isBlocked()) ? undefined : 'later';
+};

@@ -1,0 +1,59 @@
+import { channel, DAY, index, MONEY_OWED } from '@junk-market/domain';
+import { type Account, type Deal, hiddenPeople, partyOf } from '@junk-market/domain/server';
+import type { Entry } from '../ledger/entry';
+import type { Market } from '../market';
+import { readChannels } from '../store/read-channels';
+import type { Document } from '../store/store';
+import type { Handler } from './effects';
+
+/** The purge waits for money and for outside services, but never so long as to pass 30 days. */
+const LONGEST_WAIT = 28 * DAY;
+
+/** Every step can be repeated, and the account that holds this debt goes last. */
+export const purge: Handler<'purge'> = async (market, { id, key }) => {
+  const { accounts, store, sessions, debts } = market;
+  const entry = await accounts.entry(id);
+  const requestedAt = entry?.state.deletionRequestedAt;
+  if (!entry || requestedAt === undefined) return;
+
+  const held = await readChannels(store, [index.live(id), index.past(id)]);
+  const deals = held.filter(isDeal).map(({ state }) => state);
+  const otherDebts = debts.remaining(entry.owed.debts).some((debt) => debt.key !== key);
+  const mustWait =
+    otherDebts || deals.some((deal) => partyOf(deal, id) !== 'bidder' && hasMoneyUnderWay(deal));
+  if (mustWait && market.now() < requestedAt + LONGEST_WAIT) return 'later';
+
+  await sessions.removeUser(id);
+  await forgetEverywhere(market, entry.state, deals);
+  // What is left in their channels belongs to no record: inbox entries, unused photos, reports.
+  const left = await readChannels(store, [channel.user(id), index.uploads(id)]);
+  const loose = left.filter(
+    ({ type, audience }) => type === 'notification' || audience.includes(index.uploads(id)),
+  );
+  await store.remove(
+    [...loose, ...held.filter((document) => !isDeal(document))].map(({ _id }) => _id),
+  );
+  await accounts.erase(id);
+  await store.scrub();
+};
+
+async function forgetEverywhere(market: Market, account: Account, deals: Deal[]): Promise<void> {
+  const userId = account.id;
+  for (const { id } of deals) {
+    await market.tellDeal(id, { type: 'removeParty', userId });
+    await market.tellDeal(id, { type: 'forget', userId });
+  }
+  for (const other of hiddenPeople(account))
+    await market.tellAccount(other, { type: 'forgetPerson', userId });
+}
+
+function isDeal(document: Document): document is Entry<Deal> & { _rev: string } {
+  return document.type === 'deal';
+}
+
+function hasMoneyUnderWay({ stage, payments }: Deal): boolean {
+  return (
+    MONEY_OWED.includes(stage) ||
+    payments.some(({ intent, refund }) => (intent && intent !== 'closed') || refund === 'owed')
+  );
+}

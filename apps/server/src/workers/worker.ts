@@ -1,0 +1,60 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ok, refuse } from '@junk-market/domain';
+import pLimit from 'p-limit';
+import type { Market } from '../market';
+import { type Due, Schedule } from './schedule';
+
+const ROUND_EVERY_MS = 1000;
+const RECORDS_AT_ONCE = 32;
+
+/** Passes deadlines and settles debts that were left. Every server runs one, and none leads. */
+export class Worker {
+  private readonly schedule: Schedule;
+  private readonly oneAtATime = pLimit(1);
+  private readonly stopping = new AbortController();
+
+  constructor(private readonly market: Market) {
+    this.schedule = new Schedule(market.store);
+  }
+
+  async start(): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      await this.round().catch((err: unknown) =>
+        this.market.log.error({ err }, 'The worker could not read what is due'),
+      );
+      await sleep(ROUND_EVERY_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  /** Visits each record that is due now. The debts that it starts go on after it. */
+  round(): Promise<void> {
+    return this.oneAtATime(async () => {
+      const due = await this.schedule.dueAt(this.market.now());
+      const limit = pLimit(RECORDS_AT_ONCE);
+      await Promise.all(due.map((record) => limit(() => this.visit(record))));
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.stopping.abort();
+    await this.oneAtATime(() => this.market.debts.idle());
+  }
+
+  private async visit(due: Due): Promise<void> {
+    const { deals, accounts, tellDeal, log, now } = this.market;
+    if (this.stopping.signal.aborted) return;
+    try {
+      // A change that changes nothing still writes what is owed, and strikes off what is done.
+      if (due.type === 'deal') await tellDeal(due.id, { type: 'checkDeadlines' });
+      else await accounts.change(due.id, (state) => (state ? ok({ state }) : refuse('notFound')));
+      this.schedule.visited(
+        due,
+        await (due.type === 'deal' ? deals : accounts).collect(due.id),
+        now(),
+      );
+    } catch (err) {
+      log.error({ err, record: due.type }, 'A record that is due could not be settled');
+    }
+  }
+}

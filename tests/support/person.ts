@@ -1,0 +1,123 @@
+import { randomBytes } from 'node:crypto';
+
+export const newId = () => randomBytes(10).toString('hex');
+
+/** Someone who talks to the server over plain HTTP, with no client in between. */
+export class Person {
+  /** `site` is anything with a `url`, which may change when a server restarts. */
+  constructor(
+    public site: { url: string },
+    public id: string,
+    public name: string,
+    public cookie: string,
+  ) {}
+
+  static async withToken(site, idToken, name) {
+    const reply = await fetch(`${site.url}/market/_session`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${idToken}` },
+    });
+    if (!reply.ok) throw new Error(`Sign-in answered ${reply.status}: ${await reply.text()}`);
+    const cookie = reply.headers.getSetCookie()[0].split(';')[0];
+    return new Person(site, (await reply.json()).userCtx.name, name, cookie);
+  }
+
+  /** Through try-out mode's provider. */
+  static async signIn(site, name) {
+    const { body } = await new Person(site, '', name, '').call('POST', '/try-out/token', { name });
+    return Person.withToken(site, body.idToken, name);
+  }
+
+  /** Resolves to `{ status, headers, body }` whatever the status. A Buffer is sent as it is. */
+  async call(method, path, data?, headers = {}) {
+    const isJson = data !== undefined && !Buffer.isBuffer(data);
+    const reply = await fetch(this.site.url + path, {
+      method,
+      headers: {
+        cookie: this.cookie,
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: isJson ? JSON.stringify(data) : data,
+    });
+    const bytes = Buffer.from(await reply.arrayBuffer());
+    const parses = bytes.length > 0 && reply.headers.get('content-type')?.includes('json');
+    return {
+      status: reply.status,
+      headers: reply.headers,
+      body: parses ? JSON.parse(bytes.toString()) : bytes,
+    };
+  }
+
+  /** A command that may be refused. */
+  attempt(name, input = {}) {
+    return this.call('POST', `/api/commands/${name}`, { commandId: newId(), ...input });
+  }
+
+  /** A command that must succeed. */
+  async send(name, input = {}) {
+    return bodyOf(name, await this.attempt(name, input));
+  }
+
+  async query(name, input = {}) {
+    return bodyOf(name, await this.call('POST', `/api/queries/${name}`, input));
+  }
+
+  /** Resolves to the photo's id. */
+  async upload(scope, bytes, photoId = newId()) {
+    bodyOf(
+      'upload',
+      await this.call('PUT', `/api/photos/${scope}/${photoId}`, bytes, {
+        'content-type': 'image/jpeg',
+      }),
+    );
+    return photoId;
+  }
+
+  async get(id) {
+    return bodyOf(id, await this.call('GET', `/market/${id}`));
+  }
+
+  /** The raw feed. */
+  async changes(since = 0) {
+    return bodyOf(
+      '_changes',
+      await this.call('GET', `/market/_changes?include_docs=true&revocations=true&since=${since}`),
+    );
+  }
+
+  /** What their feed holds now: of one type, and of one request, if given. */
+  async documents(type?, requestId?) {
+    const { results } = await this.changes();
+    return results
+      .map((row) => row.doc)
+      .filter(
+        (doc) =>
+          doc?.type && (!type || doc.type === type) && (!requestId || doc.requestId === requestId),
+      );
+  }
+
+  /** The events in their inbox, oldest first. */
+  async inbox(requestId?) {
+    return (await this.documents('notification', requestId)).map(({ event }) => event);
+  }
+
+  async ping(requestId, { lat, lng }, at = Date.now()) {
+    const path = `/market/ping:${requestId}`;
+    const { _rev } = (await this.call('GET', path)).body;
+    return this.call('PUT', path, {
+      type: 'locationPing',
+      requestId,
+      buyerId: this.id,
+      lat,
+      lng,
+      at,
+      _rev,
+    });
+  }
+}
+
+function bodyOf(what, { status, body }) {
+  if (status >= 300) throw new Error(`${what} answered ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
