@@ -1,0 +1,77 @@
+import { newId, Person } from '../person';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, quote, saleAt } from '../sale';
+import type { Stop, Tour } from './tour';
+
+async function busySeller(server) {
+  const seller = await newSeller(server, 'Malee Srisuk', { contact: 'LINE: malee74' });
+  await saleAt(server, 'completed', { seller });
+  const requestId = await publish(seller, { items: [NEWSPAPER, FRIDGE] });
+  await quote(await newBuyer(server, 'Amina'), requestId);
+  await server.settle();
+  return seller;
+}
+
+async function blocker(server) {
+  const seller = await newSeller(server);
+  await seller.send('block', { userId: (await newBuyer(server, 'Somchai Wattana')).id });
+  return seller;
+}
+
+async function suspended(server) {
+  const seller = await newSeller(server);
+  await server.market.tellAccount(seller.id, { type: 'setSuspended', suspended: true });
+  await server.settle();
+  return seller;
+}
+
+async function leavingWithMoneyOwed(server) {
+  const { seller } = await saleAt(server, 'paymentClaimed');
+  await seller.send('requestDeletion');
+  await server.settle();
+  return seller;
+}
+
+const collector = (server) => newBuyer(server, 'Ravi Kumar');
+
+/** `landmark` is something that only the loaded screen has. */
+function stop(name, who, path, landmark): Stop {
+  return {
+    name,
+    async reach({ server, open, visit }) {
+      const page = who ? await open(await who(server), path) : await visit(path);
+      await page.locator(landmark).first().waitFor();
+      return page;
+    },
+  };
+}
+
+const newcomer = (server) => Person.signIn(server, newId());
+
+export const shellTour: Tour = [
+  stop('sign-in', undefined, '/sign-in', 'input'),
+  stop('privacy', undefined, '/privacy', 'h2'),
+  stop('welcome', newcomer, '/', '[role=radio]'),
+  {
+    name: 'welcome-buyer',
+    async reach({ server, open }) {
+      const page = await open(await newcomer(server));
+      await page.getByRole('textbox').first().fill('Ravi Kumar');
+      await page.getByRole('radio').last().click();
+      await page.getByTestId('map').locator('canvas').click();
+      return page;
+    },
+  },
+  stop('inbox', busySeller, '/inbox', 'main button'),
+  stop('inbox-empty', newSeller, '/inbox', 'h2'),
+  stop('profile-seller', busySeller, '/profile', '[role=switch]'),
+  stop('profile-buyer', collector, '/profile', '[role=switch]'),
+  stop('working-area', collector, '/area', '[data-lat]'),
+  stop('getting-paid', newSeller, '/payouts', 'h2'),
+  stop('display', newSeller, '/display', '[role=radio]'),
+  stop('blocked', blocker, '/blocked', 'text=Somchai'),
+  stop('my-data', newSeller, '/my-data', 'h2'),
+  stop('help', newSeller, '/help', 'input'),
+  stop('request-gone', newSeller, `/open/${newId()}`, 'h2'),
+  stop('suspended', suspended, '/', 'h2'),
+  stop('deleting', leavingWithMoneyOwed, '/', 'h2'),
+];
