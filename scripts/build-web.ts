@@ -40,7 +40,7 @@ async function exportApp(): Promise<Chunk[]> {
   }
 }
 
-/** Hands the shared chunk to apps/mobile/bundling/async-require.js, which loads it on first need. */
+/** Hands the shared chunk to apps/mobile/bundling/shared-chunk.js, which loads it on first need. */
 async function deferSharedChunk(chunks: Chunk[]): Promise<void> {
   const shared = chunks.find(({ kind }) => kind === 'shared');
   if (!shared) return;

@@ -19,6 +19,6 @@ registerRoute(
   new CacheFirst({ cacheName: 'on-demand', plugins: [new ExpirationPlugin({ maxEntries: 40 })] }),
 );
 
-// A new release takes over at once, and is what the next start shows.
-self.skipWaiting();
+// A new release waits for the next start: an open page still needs the old one's chunks.
+self.addEventListener('message', ({ data }) => data === 'take-over' && self.skipWaiting());
 clientsClaim();

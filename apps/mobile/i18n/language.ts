@@ -56,7 +56,10 @@ const catalogues: BackendModule = {
 const onePassFormat = {
   type: 'i18nFormat' as const,
   parse: (message: string, values: Record<string, unknown>, code: string) =>
-    fillIn(message, values, { rtl: languageOf(code).rtl, number: formatFor(code).number }),
+    fillIn(message, values, {
+      rtl: languageOf(code).rtl,
+      number: (value) => formatFor(code).number(value, 3),
+    }),
 };
 
 i18n.on('languageChanged', (code) => applyDirection(languageOf(code)));

@@ -2,14 +2,15 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from './icon';
+import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { themedStyles, useStyles } from './theme';
 import { sizes, space } from './tokens';
 
 interface Message {
   text: string;
-  visible: boolean;
+  /** Without one, the message is only spoken. */
+  icon?: Glyph;
 }
 
 const SHOWN_MS = 5000;
@@ -20,14 +21,14 @@ function tell(message: Message): void {
   show?.(message);
 }
 
-/** Confirms a success for a few seconds. A failure belongs in a Banner, which stays. */
-export function toast(text: string): void {
-  tell({ text, visible: true });
+/** Shows news for a few seconds. A failure belongs in a Banner, which stays. */
+export function toast(text: string, icon: Glyph = CircleCheck): void {
+  tell({ text, icon });
 }
 
 /** Tells a screen reader of a change, and shows nothing. */
 export function announce(text: string): void {
-  tell({ text, visible: false });
+  tell({ text });
 }
 
 /** Speaks an alert on phones, where the role alone is silent. */
@@ -51,15 +52,15 @@ export function Announcer(): ReactNode {
   }, [message]);
   return (
     <View role="status" style={[styles.layer, { top: top + space.sm }]}>
-      {message?.visible && (
+      {message?.icon && (
         <View style={styles.toast}>
-          <Icon icon={CircleCheck} tone="digits" />
+          <Icon icon={message.icon} tone="digits" />
           <Text bold tone="onDisplay">
             {message.text}
           </Text>
         </View>
       )}
-      {message?.visible === false && Platform.OS === 'web' && (
+      {message && !message.icon && Platform.OS === 'web' && (
         <Text style={styles.unseen}>{message.text}</Text>
       )}
     </View>

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '@/platform/picture';
 import { Text } from './text';
 import { themedStyles, useStyles } from './theme';
 import { sizes } from './tokens';
 import { typeStyle } from './typography';
 
-/** A person's initial on a brass tag. It is decoration: show the name beside it. */
-export function Avatar({ name, large }: { name: string; large?: boolean }): ReactNode {
+interface AvatarProps {
+  name: string;
+  url?: string | undefined;
+  large?: boolean;
+}
+
+/** A person's picture, over their initial on a brass tag. It is decoration: show the name beside it. */
+export function Avatar({ name, url, large }: AvatarProps): ReactNode {
   const styles = useStyles(themed);
   const [initial = ''] = name.trim();
   return (
@@ -14,6 +21,7 @@ export function Avatar({ name, large }: { name: string; large?: boolean }): Reac
       <Text bold tone="onDigits" style={typeStyle(large ? 'title' : 'heading', 1)}>
         {initial.toUpperCase()}
       </Text>
+      {url ? <Picture uri={url} label="" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
@@ -24,6 +32,7 @@ const themed = themedStyles(({ colors }) => ({
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: 32,
     borderWidth: sizes.stroke,
     borderColor: colors.onDigits,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from './text';
 import { themedStyles, useStyles } from './theme';
@@ -9,10 +10,11 @@ const MOST = 99;
 
 /** A count of new things; nothing at zero. */
 export function Badge({ count = 0 }: { count?: number | undefined }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles(themed);
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View accessible role="img" aria-label={t('newCount', { count })} style={styles.badge}>
       <Figure tone="paper" align="center" style={styles.count}>
         {count > MOST ? `${MOST}+` : count}
       </Figure>

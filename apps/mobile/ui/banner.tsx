@@ -10,6 +10,7 @@ import { Row, Stack } from './layout';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { sizes, space } from './tokens';
+import { typeStyle } from './typography';
 
 const KINDS = {
   info: { tone: 'carbon', icon: Info, role: 'status' },
@@ -30,13 +31,16 @@ interface BannerProps {
 
 export function Banner({ message, title, kind = 'info', icon, children }: BannerProps): ReactNode {
   const theme = useTheme();
+  const styles = themed(theme);
   const { tone, role, icon: usualIcon } = KINDS[kind];
   useSpokenAlert(kind === 'error' ? message : undefined);
   if (!message) return null;
   return (
-    <View role={role} style={[themed(theme).banner, { borderColor: theme.colors[tone] }]}>
+    <View role={role} style={[styles.banner, { borderColor: theme.colors[tone] }]}>
       <Row wrap={false} gap="md" align="start" stackWhenCramped>
-        <Icon icon={icon ?? usualIcon} tone={tone} />
+        <View style={styles.firstLine}>
+          <Icon icon={icon ?? usualIcon} tone={tone} />
+        </View>
         <Stack gap="none" grow>
           {title ? (
             <Text bold tone={tone}>
@@ -51,7 +55,12 @@ export function Banner({ message, title, kind = 'info', icon, children }: Banner
   );
 }
 
-const themed = themedStyles(({ colors }) => ({
+const themed = themedStyles(({ colors, textScale }) => ({
+  firstLine: {
+    height: typeStyle('body', textScale).lineHeight,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+  },
   banner: {
     gap: space.sm,
     padding: space.md,

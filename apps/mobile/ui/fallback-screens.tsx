@@ -3,9 +3,10 @@ import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Icon } from './icon';
+import { startAgain } from './page';
 import { UiRoot } from './root';
 import { Screen } from './screen';
 import { EmptyState, ErrorState } from './states';
@@ -31,12 +32,10 @@ export function NotFoundScreen(): ReactNode {
 /** Stands in for the whole app after an error in drawing it, so it brings its own root. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
-  // A script that failed to download is fetched again only by a reload.
-  const restart = Platform.OS === 'web' ? () => location.reload() : retry;
   return (
     <UiRoot>
       <ScrollView role="main" contentContainerStyle={styles.page}>
-        <ErrorState message={t('crashed')} onRetry={restart} />
+        <ErrorState message={t('crashed')} onRetry={() => startAgain(retry)} />
       </ScrollView>
     </UiRoot>
   );

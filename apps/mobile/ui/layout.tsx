@@ -43,13 +43,7 @@ interface RowProps extends StackProps {
 /** Children from start to end, wrapping when they run out of room. */
 export function Row({ wrap = true, stackWhenCramped, style, ...rest }: RowProps): ReactNode {
   const { cramped } = useTheme();
-  if (stackWhenCramped && cramped) {
-    return (
-      <Stack gap={rest.gap ?? 'sm'} style={style}>
-        {rest.children}
-      </Stack>
-    );
-  }
+  if (stackWhenCramped && cramped) return <Stack gap="sm" {...rest} align="fill" style={style} />;
   return (
     <Stack gap="sm" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]} />
   );

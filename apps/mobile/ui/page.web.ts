@@ -17,3 +17,8 @@ export function usePage(title: string, page: RefObject<View | null>): void {
     }
   }, [shown, page]);
 }
+
+/** A script that failed to download is fetched again only by a reload. */
+export function startAgain(_redraw: () => void): void {
+  location.reload();
+}

@@ -71,7 +71,7 @@ export function ToggleRow({ value, onChange, disabled, ...words }: ToggleRowProp
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, styles.toggle]}
     >
       <Words {...words} />
       <View style={[styles.track, value && styles.trackOn, disabled && styles.trackOff]}>
@@ -107,10 +107,11 @@ export function Disclosure({
   );
 }
 
-const themed = themedStyles(({ colors, textScale }) => {
+const themed = themedStyles(({ colors, textScale, cramped }) => {
   const knob = 14 + 10 * textScale;
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+    toggle: cramped ? { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs } : {},
     track: {
       width: knob + 32,
       padding: 2,

@@ -1,11 +1,13 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 
 export { goBack, ScreenNotice } from './screen-frame';
 
 export interface ScreenHandle {
   scrollToTop(): void;
+  /** Scrolls to a part of the page, such as the first field with an error. */
+  reveal(view: View): void;
 }
 
 interface ScreenProps extends FrameProps {
@@ -18,8 +20,13 @@ interface ScreenProps extends FrameProps {
 /** A titled page whose children scroll, 16 dp apart. */
 export function Screen({ followEnd, ref, children, ...frame }: ScreenProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
+    scrollToTop: () => scrollTo(0),
+    reveal(view) {
+      if (content.current) view.measureLayout(content.current, (_, y) => scrollTo(y));
+    },
   }));
   const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
   return (
@@ -29,14 +36,18 @@ export function Screen({ followEnd, ref, children, ...frame }: ScreenProps): Rea
           ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyle}
+          contentContainerStyle={styles.fill}
           onContentSizeChange={followEnd ? showEnd : undefined}
         >
-          {before}
-          {children}
-          {after}
+          <View ref={content} collapsable={false} style={contentStyle}>
+            {before}
+            {children}
+            {after}
+          </View>
         </ScrollView>
       )}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

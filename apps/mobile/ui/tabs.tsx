@@ -22,25 +22,19 @@ export interface Tab {
 
 function TabButton(props: { tab: Tab; current: boolean; onPress: () => void }): ReactNode {
   const { tab, current, onPress } = props;
-  const { t } = useTranslation();
   const styles = useStyles(themed);
   return (
-    <Touchable
-      role="tab"
-      aria-selected={current}
-      aria-label={tab.badge ? t('tabWithNews', { label: tab.label, count: tab.badge }) : tab.label}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <View style={[styles.key, current && styles.currentKey]}>
-        <Icon icon={tab.icon} tone={current ? 'onDigits' : 'faded'} />
-        <View aria-hidden style={styles.badge}>
-          <Badge count={tab.badge} />
-        </View>
-      </View>
+    <Touchable role="tab" aria-selected={current} onPress={onPress} style={styles.tab}>
+      {/* The label comes first for screen readers, and is drawn after the icon. */}
       <Text bold={current} tone={current ? 'ink' : 'faded'} align="center" style={styles.label}>
         {tab.label}
       </Text>
+      <View style={[styles.key, current && styles.currentKey]}>
+        <Icon icon={tab.icon} tone={current ? 'onDigits' : 'faded'} />
+        <View style={styles.badge}>
+          <Badge count={tab.badge} />
+        </View>
+      </View>
     </Touchable>
   );
 }
@@ -130,8 +124,20 @@ const themed = themedStyles(({ colors, wide, textScale }) => ({
   brand: { padding: space.lg, flexShrink: 0 },
   tabs: wide ? { gap: space.xs, paddingHorizontal: space.lg } : { flexDirection: 'row' },
   tab: wide
-    ? { flexDirection: 'row', alignItems: 'center', gap: space.md }
-    : { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+    ? {
+        flexDirection: 'row-reverse',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        gap: space.md,
+      }
+    : {
+        flex: 1,
+        flexDirection: 'column-reverse',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        paddingTop: space.sm,
+        paddingBottom: space.xs,
+      },
   key: {
     paddingHorizontal: space.md,
     paddingVertical: 2,
@@ -140,7 +146,7 @@ const themed = themedStyles(({ colors, wide, textScale }) => ({
     borderColor: 'transparent',
   },
   currentKey: { borderColor: colors.onDigits, backgroundColor: colors.digits },
-  badge: { position: 'absolute', top: -space.sm, end: -space.sm },
+  badge: { position: 'absolute', top: -6, end: -space.sm },
   label: wide ? {} : typeStyle('caption', Math.min(textScale, MAX_BAR_TEXT_SCALE)),
   scene: { flex: 1 },
   behind: { display: 'none' },

@@ -58,15 +58,18 @@ export function Figure({ style, ...rest }: TextProps): ReactNode {
   return <Text plain {...rest} style={[figureStyle, style]} />;
 }
 
+/** Text wraps, if need be within a word, rather than push out of its row. */
+const FITTING = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 const themed = themedStyles((theme) => ({
   caption: typeStyle('caption', theme.textScale),
   body: typeStyle('body', theme.textScale),
   heading: { ...typeStyle('heading', theme.textScale), fontWeight: '700' },
   title: { ...typeStyle('title', theme.textScale), fontWeight: '800' },
   readout: typeStyle('readout', theme.textScale),
-  start: { ...alignTo('start', theme), flexShrink: 1, maxWidth: '100%' },
-  end: { ...alignTo('end', theme), flexShrink: 1, maxWidth: '100%' },
-  center: { textAlign: 'center', flexShrink: 1, maxWidth: '100%' },
+  start: { ...alignTo('start', theme), ...FITTING },
+  end: { ...alignTo('end', theme), ...FITTING },
+  center: { textAlign: 'center', ...FITTING },
   bold: { fontWeight: '700' },
   struck: { textDecorationLine: 'line-through' },
   grow: { flex: 1 },

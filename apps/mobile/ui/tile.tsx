@@ -43,6 +43,12 @@ export function Tile(props: TileProps): ReactNode {
 }
 
 const themed = themedStyles(({ colors }) => ({
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: space.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: space.sm,
+  },
   tick: { position: 'absolute', top: 0, end: 0, padding: 3, backgroundColor: colors.onDigits },
 }));

@@ -37,7 +37,7 @@ const SCALE: Shapes = [
   [box(124, 22, 90, 44, 6), amber],
   [box(131, 28, 76, 26, 3), black],
   [
-    'M149 33v16M157 33h9v8h-9v8h9M172 49h.1M187 33h-9v8h9v8h-9M194 41v8M200 43l-5 3 5 3',
+    'M141 33v16M147 33h9v8h-9v8h9M161 49h.1M175 33h-9v8h9v8h-9M184 36v11M189 40l-5 4 5 3M200 46h-6v-6h6v10h-6',
     none,
     amber,
   ],

@@ -1,0 +1,38 @@
+// Expo puts every module that two lazy chunks share into one chunk, and loads it at start.
+// The web build turns its script tag into a <meta>, and this `import()` loads it when it is
+// first needed, which is after sign-in.
+const asyncRequire = require('expo/internal/async-require-module');
+
+let shared = document.querySelector('meta[name="shared-chunk"]');
+let loading;
+
+function loadShared() {
+  loading ??= new Promise((resolve, reject) => {
+    const script = Object.assign(document.createElement('script'), { src: shared.content });
+    script.onload = () => {
+      shared = undefined;
+      resolve();
+    };
+    script.onerror = () => {
+      loading = undefined;
+      reject(new Error(`${script.src} could not be loaded`));
+    };
+    document.head.append(script);
+  });
+  return loading;
+}
+
+function requireAfterShared(id, paths, name) {
+  const load = () => asyncRequire(id, paths, name);
+  const path = paths?.[id];
+  if (!shared || shared.dataset.needlessFor.split(' ').includes(path)) return load();
+  if (path) return loadShared().then(load);
+  // A module with no chunk of its own is in the entry, or else in the shared chunk.
+  try {
+    return load();
+  } catch {
+    return loadShared().then(load);
+  }
+}
+
+module.exports = Object.assign(requireAfterShared, asyncRequire);
