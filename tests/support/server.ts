@@ -1,27 +1,34 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
+import { identityProviders } from '../../apps/server/src/providers/identity/identity';
 import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
 
-const WEB_DIR = process.env.WEB_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const WEB_DIR =
+  process.env.WEB_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server, in this process, on a fresh data folder and a clock that a test can move on. */
-export async function startTestServer({ env = {} } = {}) {
+export async function startTestServer({ env = {}, webDir = WEB_DIR } = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'junk-market-'));
   const logs = [];
   const log = pino({ level: 'info' }, { write: (line) => logs.push(JSON.parse(line)) });
   let skipped = 0;
   const now = () => Date.now() + skipped;
+  const gateway = process.env.TEST_GATEWAY_URL ? await onRealGateway(env) : undefined;
   const start = (PORT) =>
-    startServer(readSettings({ MAP_PROVIDER: 'none', PORT, ...env, DATA_DIR: dataDir }), {
-      webDir: WEB_DIR,
-      now,
-      log,
-    });
-  let running = await start('0');
+    startServer(
+      readSettings({ MAP_PROVIDER: 'none', PORT, ...gateway?.env, ...env, DATA_DIR: dataDir }),
+      {
+        webDir,
+        now,
+        log,
+      },
+    );
+  let running = await start(gateway?.port ?? '0');
 
   const server = {
     url: running.url,
@@ -51,14 +58,24 @@ export async function startTestServer({ env = {} } = {}) {
     /** Comes back at the same address. `meanwhile` runs while it is down. */
     async restart(meanwhile = async () => {}) {
       await running.close();
+      // Lets this process's own HTTP client see that its kept connections have closed.
+      await setTimeout(20);
       await meanwhile();
       running = await start(new URL(server.url).port);
     },
 
     async close() {
       await running.close();
+      await gateway?.close();
       if (!env.DATA_DIR) rmSync(dataDir, { recursive: true });
     },
   };
   return server;
+}
+
+async function onRealGateway(env) {
+  const { freePort, gatewayEnv, startTryOutGateway } = await import('./gateway');
+  const port = await freePort();
+  const gateway = await startTryOutGateway([port], identityProviders(env));
+  return { port, env: gatewayEnv(gateway), close: gateway.close };
 }
