@@ -28,6 +28,11 @@ export class Person {
     return Person.withToken(site, body.idToken, name);
   }
 
+  /** For after the clock has been moved past the end of their session. */
+  async signInAgain() {
+    this.cookie = (await Person.signIn(this.site, this.name)).cookie;
+  }
+
   /** Resolves to `{ status, headers, body }` whatever the status. A Buffer is sent as it is. */
   async call(method, path, data?, headers = {}) {
     const isJson = data !== undefined && !Buffer.isBuffer(data);
@@ -82,7 +87,10 @@ export class Person {
   async changes(since = 0) {
     return bodyOf(
       '_changes',
-      await this.call('GET', `/market/_changes?include_docs=true&revocations=true&since=${since}`),
+      await this.call(
+        'GET',
+        `/market/_changes?include_docs=true&revocations=true&request_plus=true&since=${since}`,
+      ),
     );
   }
 

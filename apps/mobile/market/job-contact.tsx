@@ -1,9 +1,9 @@
 import type { Job } from '@junk-market/client';
-import { can, type Doc, otherRole } from '@junk-market/domain';
+import { can, otherRole } from '@junk-market/domain';
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
@@ -11,23 +11,14 @@ import { Stack } from '@/ui/layout';
 import { useDocuments } from './documents';
 import { otherParty, PersonLine } from './person-line';
 
-/** The inbox entries of a chat's unread messages. */
-export function useUnreadMessages(requestId: string): Doc<'notification'>[] {
-  const entries = useDocuments('notification');
-  return useMemo(
-    () =>
-      entries.filter(
-        (entry) => entry.requestId === requestId && entry.event === 'message.new' && !entry.read,
-      ),
-    [entries, requestId],
-  );
-}
-
 /** Nothing where there is neither anything to read nor anyone to write to. */
 export function ChatButton({ job, primary }: { job: Job; primary?: boolean }): ReactNode {
   const { t } = useTranslation('job');
   const { request, role, messages } = job;
-  const count = useUnreadMessages(request.requestId).length;
+  const count = useDocuments('notification').filter(
+    ({ requestId, event, read }) =>
+      requestId === request.requestId && event === 'message.new' && !read,
+  ).length;
   if (messages.length === 0 && !can(request, role, 'sendMessage')) return null;
   return (
     <Button

@@ -14,11 +14,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/ui/button';
-import { Choice } from '@/ui/choice';
 import { TextField } from '@/ui/text-field';
 import { useNow } from './client';
 import { CommandDialog } from './command-button';
 import { useOtherName } from './person-line';
+import { ReasonField } from './reason-field';
 import { WindowPicker } from './window-picker';
 
 const USUAL_REASONS = ['price', 'weight', 'items'] as const;
@@ -93,19 +93,7 @@ function NoDealDialog({ job, onClose }: ExitDialogProps): ReactNode {
       confirm={{ label: t('noDeal.send'), variant: 'danger' }}
       onClose={onClose}
     >
-      <Choice<string>
-        layout="rows"
-        label={t('noDeal.reason')}
-        options={usual.map((label) => ({ value: label, label }))}
-        value={reason}
-        onChange={setReason}
-      />
-      <TextField
-        label={t('noDeal.ownReason')}
-        value={reason}
-        onChangeText={setReason}
-        maxLength={LIMITS.textLength}
-      />
+      <ReasonField usual={usual} value={reason} onChange={setReason} />
     </CommandDialog>
   );
 }

@@ -5,6 +5,7 @@ import {
   DEFAULT_SITE,
   type Doc,
   documentId,
+  type Material,
   type Routed,
   type Site,
 } from '@junk-market/domain';
@@ -79,4 +80,8 @@ export async function openInstallation(
 
 export async function readSite(store: Store): Promise<Site> {
   return (await store.get<Doc<'site'> & Routed>(documentId.site)) ?? DEFAULT_SITE;
+}
+
+export async function readMaterials(store: Store): Promise<Material[]> {
+  return (await store.get<Doc<'catalogue'> & Routed>(documentId.catalogue))?.materials ?? [];
 }

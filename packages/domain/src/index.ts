@@ -26,6 +26,7 @@ export * from './geo/distance';
 export * from './geo/driving';
 export * from './geo/round';
 export * from './geo/sighting';
+export * from './history/months';
 export * from './history/totals';
 export * from './limits';
 export * from './materials';

@@ -1,10 +1,8 @@
 import type { Job } from '@junk-market/client';
 import { can, OPEN } from '@junk-market/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { useUnreadMessages } from '@/market/job-contact';
 import { JobGate } from '@/market/job-gate';
 import { otherParty, useOtherName } from '@/market/person-line';
 import { SafetyMenu } from '@/market/safety-menu';
@@ -18,16 +16,10 @@ import { Phrases } from './phrases';
 
 function Chat({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('job');
-  const client = useClient();
   const { request, role, messages } = job;
   const { requestId } = request;
   const person = otherParty(job);
   const name = useOtherName(job);
-  const unread = useUnreadMessages(requestId);
-  useEffect(() => {
-    if (unread.length > 0) void client.markRead(unread);
-  }, [client, unread]);
-
   const open = can(request, role, 'sendMessage');
   return (
     <Screen

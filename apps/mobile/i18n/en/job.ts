@@ -156,8 +156,6 @@ export const job = {
     action: 'No deal',
     title: 'End the sale with no deal?',
     message: 'It ends when {{name}} agrees, or in an hour if no bill is confirmed.',
-    reason: 'Why?',
-    ownReason: 'Or in your own words',
     usual: {
       price: 'We cannot agree on the price',
       weight: 'We cannot agree on the weight',

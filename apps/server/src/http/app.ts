@@ -43,7 +43,7 @@ export async function createApp({
   app.addHook('onRequest', noCrossSiteWrites(settings.PUBLIC_URL));
   if (installation.tryOut) {
     app.addHook('onRequest', onlyThisComputer);
-    app.register(tryOutRoutes, { origin, dataDir: settings.DATA_DIR });
+    app.register(tryOutRoutes, { origin, dataDir: settings.DATA_DIR, now: market.now });
     app.register(sampleRoutes, { market });
   }
   app.register(database.routes, { prefix: '/market' });

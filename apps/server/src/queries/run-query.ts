@@ -10,6 +10,10 @@ import { standingOf } from '@junk-market/domain/server';
 import { utcOffsetAt } from '../atlas';
 import { admit, type QueryHandler } from '../commands/caller';
 import type { Market } from '../market';
+import { guidePrices } from './guide-prices';
+import { history, monthlyTotals, receipt } from './history';
+import { myData } from './my-data';
+import { person } from './person';
 
 /** These need a session but no profile, since the first screen after sign-in uses them. */
 const BEFORE_REGISTERING: { [N in QueryName]?: QueryHandler<N, string> } = {
@@ -20,7 +24,14 @@ const BEFORE_REGISTERING: { [N in QueryName]?: QueryHandler<N, string> } = {
   clockAt: async ({ now }, _userId, point) => ok({ utcOffsetMinutes: utcOffsetAt(point, now()) }),
 };
 
-const HANDLERS: { [N in QueryName]?: QueryHandler<N> } = {};
+const HANDLERS: { [N in QueryName]?: QueryHandler<N> } = {
+  history,
+  monthlyTotals,
+  receipt,
+  person,
+  guidePrices,
+  myData,
+};
 
 export async function runQuery(
   market: Market,

@@ -80,6 +80,7 @@ export const queries = {
           sales: z.number(),
           money: z.number(),
           weight: z.number(),
+          pieces: z.number(),
           co2Kg: z.number().optional(),
         }),
       ),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../time/calendar';
-import { guidePrices, guideSpan } from './guide-price';
+import { guidePricesOf, guideSpan } from './guide-price';
 
 const NOW = Date.parse('2027-01-05T12:00:00Z');
 const { endsAt } = guideSpan(NOW);
@@ -22,7 +22,7 @@ function salesAt(rates, { paidAt = endsAt - DAY, sellers = 99, buyers = 3 } = {}
 }
 
 const guide = (sales, now = NOW) =>
-  guidePrices(sales, [{ id: 'copper', unit: 'kg' }], guideSpan(now));
+  guidePricesOf(sales, [{ id: 'copper', unit: 'kg' }], guideSpan(now));
 const FIVE = [1, 810, 835, 890, 99_000];
 
 test('the price leaves out the extremes and is rounded, and is dated by its period', () => {

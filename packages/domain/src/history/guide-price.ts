@@ -34,7 +34,7 @@ export function guideSpan(now: number): Span {
 }
 
 /** For each material, from the latest period that has enough people behind it. */
-export function guidePrices(
+export function guidePricesOf(
   sales: readonly Sold[],
   materials: readonly Priced[],
   span: Span,

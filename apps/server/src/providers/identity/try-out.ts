@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { LIMITS } from '@junk-market/domain';
+import { HOUR, LIMITS } from '@junk-market/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
@@ -40,10 +40,13 @@ interface TryOutOptions {
   /** Where this server listens, such as `http://127.0.0.1:3000`. */
   origin: string;
   dataDir: string;
+  /** The clock by which the database judges a token. */
+  now?: () => number;
 }
 
 /** A local OpenID provider that vouches for any name. */
-export const tryOutRoutes: FastifyPluginAsync<TryOutOptions> = async (app, { origin, dataDir }) => {
+export const tryOutRoutes: FastifyPluginAsync<TryOutOptions> = async (app, options) => {
+  const { origin, dataDir, now = Date.now } = options;
   const issuer = issuerAt(origin);
   let loading: Promise<SigningKey> | undefined;
 
@@ -80,8 +83,8 @@ export const tryOutRoutes: FastifyPluginAsync<TryOutOptions> = async (app, { ori
       .setIssuer(issuer)
       .setAudience(CLIENT_ID)
       .setSubject(subjectOf(body.data.name))
-      .setIssuedAt()
-      .setExpirationTime('1h')
+      .setIssuedAt(new Date(now()))
+      .setExpirationTime(new Date(now() + HOUR))
       .sign(privateKey);
     return { idToken };
   });

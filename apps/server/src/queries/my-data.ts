@@ -1,0 +1,62 @@
+import { channel, type Doc, documentId, index, ok } from '@junk-market/domain';
+import { type Account, type Deal, project } from '@junk-market/domain/server';
+import type { QueryHandler } from '../commands/caller';
+import type { FiledReport } from '../commands/report';
+import type { Entry } from '../ledger/entry';
+import type { Market } from '../market';
+import { readChannels } from '../store/read-channels';
+import type { Document } from '../store/store';
+
+/** How a document is stored and routed, which says nothing of the person and can name others. */
+const ENVELOPE = ['_id', '_rev', '_attachments', 'version', 'audience', 'grants', 'expiresAt'];
+
+function contentOf(document: object): object {
+  return Object.fromEntries(Object.entries(document).filter(([key]) => !ENVELOPE.includes(key)));
+}
+
+/** Without who has blocked them, which is those people's own business. */
+function profileOf({ blockedBy, cells, credited, recentCommandIds, ...own }: Account): object {
+  return own;
+}
+
+/** What their devices were sent of a request, also after it has left them, and what they did. */
+function partIn(deal: Deal, userId: string): object {
+  const documents = project({ ...deal, archived: false }).filter(
+    ({ type, audience }) => type !== 'photo' && audience.includes(channel.user(userId)),
+  );
+  return {
+    requestId: deal.id,
+    documents: documents.map(contentOf),
+    actions: deal.log.filter(({ by }) => by === userId).map(({ type, at }) => ({ type, at })),
+  };
+}
+
+async function positionsOf({ store }: Market, deals: Deal[], userId: string): Promise<object[]> {
+  const ids = deals.map(({ id }) => documentId.ping(id));
+  const pings = await store.getMany<Doc<'locationPing'> & Document>(ids);
+  return pings.filter(({ buyerId }) => buyerId === userId).map(contentOf);
+}
+
+export const myData: QueryHandler<'myData'> = async (market, caller) => {
+  const { store, origin, now } = market;
+  const { id } = caller;
+  const held = await readChannels<Entry<Deal> | FiledReport>(store, [
+    index.live(id),
+    index.past(id),
+  ]);
+  const deals = held.flatMap((entry) => ('state' in entry ? [entry.state] : []));
+  const own = await readChannels<Document & { ownerId?: string }>(store, [channel.user(id)]);
+  return ok({
+    exportedAt: now(),
+    profile: profileOf(caller),
+    requests: deals.map((deal) => partIn(deal, id)),
+    lastPositions: await positionsOf(market, deals, id),
+    photos: own
+      .filter(({ type, ownerId }) => type === 'photo' && ownerId === id)
+      .map(({ _id }) => `${origin}/market/${_id}/full`),
+    inbox: own.filter(({ type }) => type === 'notification').map(contentOf),
+    reports: held
+      .flatMap((entry) => ('reporterId' in entry && entry.reporterId === id ? [entry] : []))
+      .map(({ subject, reason, note, createdAt }) => ({ subject, reason, note, createdAt })),
+  });
+};

@@ -1,0 +1,18 @@
+import { DAY, monthKey, previousMonth, wallClock } from '../time/calendar';
+
+const monthAt = (instant: number) => monthKey(wallClock(instant, 0).date);
+
+/** Latest first, every month that some place's calendar shows between two instants. */
+export function monthsAround(from: number, to: number): string[] {
+  const first = monthAt(from - DAY);
+  const months = [];
+  for (let month = monthAt(to + DAY); month >= first; month = previousMonth(month)) {
+    months.push(month);
+  }
+  return months;
+}
+
+/** The same month of the year before. */
+export function monthYearBefore(instant: number): string {
+  return String(Number(monthAt(instant)) - 100);
+}
