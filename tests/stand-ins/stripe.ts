@@ -55,6 +55,10 @@ function serverApi(app: FastifyInstance, ledger: Ledger, links: Map<string, Call
     links.set(link, { account: ledger.account(account).id, ...use_case.account_onboarding });
     return { object: 'v2.core.account_link', account, url: `http://${request.host}/setup/${link}` };
   });
+  route('POST', '/v1/accounts/:id/login_links', (_params, id, { host }) => ({
+    object: 'login_link',
+    url: `http://${host}/express/${ledger.account(id).id}`,
+  }));
   route('POST', '/v1/payment_intents', (params) => ledger.createIntent(params));
   route('GET', '/v1/payment_intents/:id', (_params, id) => ledger.intent(id));
   route('POST', '/v1/payment_intents/:id/cancel', (_params, id) => ledger.cancel(id));
@@ -73,6 +77,21 @@ function browserPages(app: FastifyInstance, ledger: Ledger, links: Map<string, C
     const { last_payment_error: decline } = intent;
     if (decline) throw new StripeRefusal(402, { message: 'Declined', ...decline });
     return intent;
+  });
+
+  app.get<WithId>('/express/:id', async ({ params }, reply) => {
+    const rows = [...ledger.intents.values()]
+      .filter((intent) => intent.transfer_data.destination === params.id)
+      .map(
+        ({ id, amount, currency, status }) =>
+          `<tr><td>${[id, amount, currency, status].join('<td>')}`,
+      );
+    const head = '<tr><th>Payment<th>Minor units<th>Currency<th>Status';
+    return sendPage(
+      reply,
+      'Stripe stand-in: payments to you',
+      `<table>${head}${rows.join('')}</table>`,
+    );
   });
 
   function linkOf(id: string) {

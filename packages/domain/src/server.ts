@@ -11,3 +11,4 @@ export { isRefundable, offeredMethods } from './deal/steps/payments';
 export * from './deal/summary';
 export * from './decision';
 export * from './history/guide-price';
+export * from './wording/translations';

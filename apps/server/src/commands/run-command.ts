@@ -12,7 +12,10 @@ import { z } from 'zod';
 import type { Market } from '../market';
 import { accountCommand, register } from './account';
 import { admit, type CommandHandler, type Reply } from './caller';
+import { markPaid, startCardPayment } from './card-payments';
+import { checkPayouts, startPayouts } from './card-payouts';
 import { dealCommand } from './deal';
+import { addDevice } from './devices';
 import { publish, repost } from './publish';
 import { report } from './report';
 
@@ -22,9 +25,14 @@ function each<N extends Name, H>(schemas: Record<N, unknown>, handler: H): Recor
   return Object.fromEntries(Object.keys(schemas).map((name) => [name, handler])) as Record<N, H>;
 }
 
-const HANDLERS: { [N in Name]?: CommandHandler<N> } = {
+const HANDLERS: { [N in Name]: CommandHandler<N> } = {
   ...each(accountCommands, accountCommand),
   ...each(dealCommands, dealCommand),
+  addDevice,
+  startCardPayment,
+  markPaid,
+  startPayouts,
+  checkPayouts,
   publish,
   repost,
   report,

@@ -6,6 +6,7 @@ import {
   refuse,
 } from '@junk-market/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ServiceError } from '../providers/service';
 import { StoreUnavailableError } from '../store/store';
 
 /** Any other refusal is a fault in the input: 400. */
@@ -56,6 +57,10 @@ export function answerError(
   }
   if (error.code?.startsWith('FST_') && (error.statusCode ?? 500) < 500) {
     return sendRefusal(reply, refuse('malformedBody', { cause: error.message }));
+  }
+  if (error instanceof ServiceError) {
+    request.log.warn({ route: request.routeOptions.url }, error.message);
+    return sendRefusal(reply, refuse('serviceDown', { service: error.service }));
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   const unavailable = error instanceof StoreUnavailableError;

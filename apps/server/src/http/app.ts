@@ -10,7 +10,9 @@ import { answerError } from './answers';
 import { configRoutes } from './config';
 import { functionRoutes } from './functions';
 import { noCrossSiteWrites, onlyThisComputer } from './guards';
+import { mapStyleRoutes } from './map-style';
 import { photoRoutes } from './photos';
+import { stripeWebhookRoutes } from './stripe-webhook';
 import { webAppRoutes } from './web-app';
 
 interface Parts {
@@ -50,6 +52,8 @@ export async function createApp({
   app.register(configRoutes, { market, installation, databaseUrl: database.directUrl });
   app.register(functionRoutes, { market });
   app.register(photoRoutes, { market });
+  app.register(stripeWebhookRoutes, { market });
+  app.register(mapStyleRoutes, { market });
   app.register(webAppRoutes, { settings, root: webDir });
   await app.ready();
   return app;

@@ -2,6 +2,9 @@ import type { ServerConfig } from '@junk-market/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import { INSTALLATION_ID, type Installation, readSite } from '../installation';
 import type { Market } from '../market';
+import { stripeConfig } from '../providers/cards/settings';
+import { googleConfig } from '../providers/identity/identity';
+import { MAP_STYLE_PATH } from './map-style';
 
 interface Options {
   market: Market;
@@ -24,9 +27,13 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       epoch: installation.epoch,
       databaseUrl,
       mapCentre: settings.MAP_CENTRE,
+      mapStyleUrl: providers.maps && MAP_STYLE_PATH,
+      mapAttribution: providers.maps?.basemap.attribution,
       addressSearch: providers.maps !== undefined,
       push: providers.push !== undefined,
+      google: googleConfig(settings),
       apple: settings.APPLE_CLIENT_ID !== undefined,
+      stripe: stripeConfig(settings),
       operator: { contact, privacyNotice },
       now: market.now(),
     };

@@ -13,7 +13,13 @@ declare module 'fastify' {
 }
 
 /** Calls a minute for one person. Many people share one mobile address, so addresses are not counted. */
-export const RATES = { commands: 300, queries: 300, photos: 60, reports: 5 } as const;
+export const RATES = {
+  commands: 300,
+  queries: 300,
+  photos: 60,
+  reports: 5,
+  addresses: 30,
+} as const;
 
 /** Identifies and counts the caller before any of the body is read. */
 export function door(sessions: Sessions, perMinute: number): onRequestAsyncHookHandler {

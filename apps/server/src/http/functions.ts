@@ -17,8 +17,11 @@ export const functionRoutes: FastifyPluginAsync<{ market: Market }> = async (app
   }
 
   const queryDoor = door(market.sessions, RATES.queries);
+  // Esri bills each of these, while suggestions are free.
+  const addressDoor = door(market.sessions, RATES.addresses);
   for (const name of Object.keys(queries) as QueryName[]) {
-    app.post(`/api/queries/${name}`, { onRequest: queryDoor }, async ({ userId, body }, reply) =>
+    const onRequest = name === 'findPlace' || name === 'describePoint' ? addressDoor : queryDoor;
+    app.post(`/api/queries/${name}`, { onRequest }, async ({ userId, body }, reply) =>
       answer(reply, await runQuery(market, { userId, name, body })),
     );
   }

@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 
 /** How long any one call to an outside service may take. */
@@ -5,9 +6,20 @@ export const CALL_TIMEOUT_MS = 8000;
 
 /** An outside service failed or refused. The message holds no key, address or position. */
 export class ServiceError extends Error {
-  constructor(service: string, reason: string) {
+  constructor(
+    readonly service: string,
+    reason: string,
+  ) {
     super(`${service}: ${reason}`);
   }
+}
+
+/** For `catch`, where the work can go on without the service. */
+export function logged(log: FastifyBaseLogger): (error: unknown) => undefined {
+  return (error) => {
+    if (!(error instanceof ServiceError)) throw error;
+    log.warn(error.message);
+  };
 }
 
 /** One line of `doctor`'s report. A failed one says what to fix. */

@@ -13,18 +13,26 @@ import type { Market } from '../market';
 import { guidePrices } from './guide-prices';
 import { history, monthlyTotals, receipt } from './history';
 import { myData } from './my-data';
+import { paymentOptions } from './payment-options';
 import { person } from './person';
+import { describePoint, findPlace, suggestPlaces } from './places';
 
 /** These need a session but no profile, since the first screen after sign-in uses them. */
-const BEFORE_REGISTERING: { [N in QueryName]?: QueryHandler<N, string> } = {
+const BEFORE_REGISTERING = {
   async me({ accounts }, userId) {
     const account = await accounts.read(userId);
     return ok({ userId, standing: account ? standingOf(account) : 'new' });
   },
   clockAt: async ({ now }, _userId, point) => ok({ utcOffsetMinutes: utcOffsetAt(point, now()) }),
-};
+  suggestPlaces,
+  findPlace,
+  describePoint,
+} satisfies { [N in QueryName]?: QueryHandler<N, string> };
 
-const HANDLERS: { [N in QueryName]?: QueryHandler<N> } = {
+type OpenName = keyof typeof BEFORE_REGISTERING;
+
+const HANDLERS: { [N in Exclude<QueryName, OpenName>]: QueryHandler<N> } = {
+  paymentOptions,
   history,
   monthlyTotals,
   receipt,
@@ -33,14 +41,23 @@ const HANDLERS: { [N in QueryName]?: QueryHandler<N> } = {
   myData,
 };
 
+function isOpen(name: QueryName): name is OpenName {
+  return name in BEFORE_REGISTERING;
+}
+
 export async function runQuery(
   market: Market,
   { userId, name, body }: { userId: string; name: QueryName; body: unknown },
 ): Promise<Result<unknown>> {
   const input = check<QueryInput<QueryName>>(queries[name].input, body);
   if (!input.ok) return input;
-  const open = BEFORE_REGISTERING[name] as QueryHandler<QueryName, string> | undefined;
-  if (open) return open(market, userId, input.value);
+  if (isOpen(name)) {
+    return (BEFORE_REGISTERING[name] as QueryHandler<QueryName, string>)(
+      market,
+      userId,
+      input.value,
+    );
+  }
   const caller = await admit(market, userId, name);
   return caller.ok
     ? (HANDLERS[name] as QueryHandler<QueryName>)(market, caller.value, input.value)

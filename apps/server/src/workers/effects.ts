@@ -3,9 +3,11 @@ import type { Debt } from '../ledger/entry';
 import type { Market } from '../market';
 import type { Providers } from '../providers/providers';
 import { announce } from './announce';
+import { refund, watchIntent } from './cards';
 import { credit } from './credit';
 import { endSessions, leaveDeals, mirrorBlock } from './departures';
 import { purge } from './purge';
+import { forgetSubscriber, push, pushNearby, syncDevices } from './push';
 
 /** `id` is the request or the person whose record holds the debt. */
 export type Task<K extends Effect['kind']> = {
@@ -19,13 +21,19 @@ export type Handler<K extends Effect['kind']> = (
   task: Task<K>,
 ) => Promise<'later' | undefined>;
 
-const HANDLERS: { [K in Effect['kind']]?: Handler<K> } = {
+const HANDLERS: { [K in Effect['kind']]: Handler<K> } = {
   announce,
   credit,
   endSessions,
   leaveDeals,
   mirrorBlock,
   purge,
+  watchIntent,
+  refund,
+  push,
+  pushNearby,
+  syncDevices,
+  forgetSubscriber,
 };
 
 const PUSH_EFFECTS: Effect['kind'][] = ['push', 'pushNearby', 'syncDevices', 'forgetSubscriber'];
@@ -40,12 +48,12 @@ export async function settleDebt(
 }
 
 /** With a push service, each notice owes a push. Without one, nothing is owed to it. */
-export function suitServices({
-  push,
-}: Providers): <State>(decision: Decision<State>) => Decision<State> {
+export function suitServices(
+  providers: Providers,
+): <State>(decision: Decision<State>) => Decision<State> {
   return (decision) => {
     const { notices = [], effects = [] } = decision;
-    if (!push)
+    if (!providers.push)
       return { ...decision, effects: effects.filter(({ kind }) => !PUSH_EFFECTS.includes(kind)) };
     return notices.length > 0
       ? { ...decision, effects: [...effects, { kind: 'push', notices }] }

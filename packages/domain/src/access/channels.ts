@@ -17,6 +17,8 @@ export const index = {
   /** Finished deals, and whatever else must go when the person's data is purged. */
   past: (userId: string) => `past.${userId}`,
   uploads: (userId: string) => `uploads.${userId}`,
+  /** The accounts that may hold a push token. A channel's name cannot hold its brackets. */
+  device: (token: string) => `device.${token.replace(/\W/g, '').slice(-64)}`,
   month: (month: string) => `month.${month}`,
   history: (month: string, userId: string) => `history.${month}.${userId}`,
   prices: (month: string, cell: string) => `prices.${month}.${cell}`,

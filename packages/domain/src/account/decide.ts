@@ -118,7 +118,7 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
         changes: { deletionRequestedAt: facts.now, devices: [] },
         effects: [
           ...twice({ kind: 'leaveDeals' }),
-          { kind: 'forgetSubscriber' },
+          ...twice({ kind: 'forgetSubscriber' }),
           { kind: 'purge', delayMs: PURGE_DELAY },
         ],
       });

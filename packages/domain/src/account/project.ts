@@ -29,8 +29,9 @@ export function accountGrants(account: Account): Grant[] {
   return [{ userId: account.id, channels: [channel.user(account.id), ...areas] }];
 }
 
-export function accountIndexes({ isOperator, deletionRequestedAt }: Account): string[] {
+export function accountIndexes({ devices, isOperator, deletionRequestedAt }: Account): string[] {
   return [
+    ...devices.map(index.device),
     ...(isOperator ? [index.operators] : []),
     ...(deletionRequestedAt ? [index.queue('deletions')] : []),
   ];

@@ -21,7 +21,8 @@ export const commands = {
   register: registerSchema,
   ...accountCommands,
   /** Stripe needs an email address to open an account. It is passed on and not kept. */
-  startPayouts: z.object({ email: z.email().max(254).optional() }),
+  startPayouts: z.object({ email: z.email('emailInvalid').max(254).optional() }),
+  checkPayouts: z.object({}),
   report: reportSchema,
   ...openingCommands,
   ...dealCommands,

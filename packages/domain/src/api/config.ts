@@ -10,6 +10,8 @@ export interface ServerConfig {
   mapCentre: { lat: number; lng: number };
   /** Absent when there are no tiles. */
   mapStyleUrl?: string;
+  /** What the map's provider requires to be always visible. */
+  mapAttribution?: string;
   addressSearch: boolean;
   push: boolean;
   google?: { clientId: string; scriptUrl: string };

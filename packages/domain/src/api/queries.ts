@@ -43,7 +43,13 @@ export const queries = {
     input: z.object({ requestId: idSchema }),
     output: z.object({
       /** `available`, or the refusal that says why not. */
-      card: z.enum(['available', 'cardOff', 'cardSellerNotReady', 'cardBelowMinimum']),
+      card: z.enum([
+        'available',
+        'cardOff',
+        'cardSellerNotReady',
+        'cardBelowMinimum',
+        'cardAmountUnsupported',
+      ]),
       cash: z.boolean(),
       transfer: z.boolean(),
       /** The picture is at `GET /api/requests/<id>/payment-code`. */

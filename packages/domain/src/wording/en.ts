@@ -58,6 +58,8 @@ export const wording = {
     cardOff: 'Card payment is not set up here',
     cardSellerNotReady: 'The seller cannot receive card payments yet',
     cardBelowMinimum: 'The total is too small for a card payment',
+    cardAmountUnsupported: 'A card cannot be charged exactly this total',
+    emailInvalid: 'Enter an email address, such as name@example.org',
     cardUnderWay: 'The card payment is still going through. Wait for its result',
 
     changed: 'Request already changed',

@@ -1,5 +1,7 @@
 import type { Finding } from '../service';
 
+export const WEBHOOK_PATH = '/webhooks/stripe';
+
 /** One attempt to take a bill's total from a card. Amounts are in our minor units. */
 export interface CardIntent {
   id: string;
@@ -22,7 +24,7 @@ export interface Charge {
   destination: string;
 }
 
-export type ChargeObstacle = 'belowMinimum' | 'amountUnsupported' | 'sellerNotReady';
+export type ChargeObstacle = 'cardBelowMinimum' | 'cardAmountUnsupported' | 'cardSellerNotReady';
 
 /** The charge can never succeed as asked, so trying again is no use. */
 export class ChargeRefusedError extends Error {
@@ -49,6 +51,8 @@ export interface Cards {
   account(accountId: string): Promise<PayoutAccount>;
   /** A single-use address where the seller gives their details, and then comes back. */
   onboardingLink(accountId: string, returnUrl: string): Promise<string>;
+  /** A single-use address where the seller sees their balance and changes their bank. */
+  dashboardLink(accountId: string): Promise<string>;
   createIntent(charge: Charge): Promise<CardIntent>;
   intent(intentId: string): Promise<CardIntent>;
   /** Resolves to how the intent ended up, which is `succeeded` if it was too late. */

@@ -1,3 +1,4 @@
+import type { ServerConfig } from '@junk-market/domain';
 import { z } from 'zod';
 import { baseUrl, type PolicySources } from '../service';
 
@@ -32,20 +33,23 @@ export function stripeProblems(settings: StripeSettings): string[] {
   if (!given) return [];
   const missing = REQUIRED.filter((name) => !settings[name]);
   if (missing.length > 0) {
-    return missing.map((name) => `${name} is missing: card payments need it beside ${given}`);
+    return missing.map((name) => `${name}: is needed for card payments, since ${given} is set`);
   }
   const [secretMode, publishableMode] = REQUIRED.map((name) => settings[name]?.split('_')[1]);
   return secretMode === publishableMode
     ? []
     : [
-        `STRIPE_PUBLISHABLE_KEY is a ${publishableMode} key, but STRIPE_SECRET_KEY is ${secretMode}`,
+        `STRIPE_PUBLISHABLE_KEY: is a ${publishableMode} key, but STRIPE_SECRET_KEY is ${secretMode}`,
       ];
 }
 
 const STRIPE_JS = 'https://js.stripe.com';
 
-export function stripeScriptUrl(settings: StripeSettings): string {
-  return `${settings.STRIPE_URL ?? STRIPE_JS}/endive/stripe.js`;
+export function stripeConfig(settings: StripeSettings): ServerConfig['stripe'] {
+  const { STRIPE_PUBLISHABLE_KEY: publishableKey, STRIPE_URL = STRIPE_JS } = settings;
+  return publishableKey
+    ? { publishableKey, scriptUrl: `${STRIPE_URL}/endive/stripe.js` }
+    : undefined;
 }
 
 export function stripeSources({ STRIPE_SECRET_KEY, STRIPE_URL }: StripeSettings): PolicySources {

@@ -22,7 +22,7 @@ describe('amounts in Stripe’s units', () => {
     ['THB', 1000],
     ['JPY', 50],
   ])('%s starts at %i', (currency, minimum) => {
-    expect(amountObstacle(minimum - 1, currency)).toBe('belowMinimum');
+    expect(amountObstacle(minimum - 1, currency)).toBe('cardBelowMinimum');
     expect(amountObstacle(minimum, currency)).toBeUndefined();
   });
 
@@ -30,6 +30,6 @@ describe('amounts in Stripe’s units', () => {
     ['MGA', 500_050],
     ['KWD', 1255],
   ])('%s %i is refused, not rounded', (currency, amount) => {
-    expect(amountObstacle(amount, currency)).toBe('amountUnsupported');
+    expect(amountObstacle(amount, currency)).toBe('cardAmountUnsupported');
   });
 });

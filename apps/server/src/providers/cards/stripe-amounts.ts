@@ -37,7 +37,7 @@ export function fromStripeAmount(amount: number, currency: string): number {
 /** Why a card cannot be charged exactly this amount. A bill is never rounded to fit. */
 export function amountObstacle(amount: number, currency: string): ChargeObstacle | undefined {
   const units = toStripeAmount(amount, currency);
-  if (units < (MINIMUMS[currency] ?? 1)) return 'belowMinimum';
+  if (units < (MINIMUMS[currency] ?? 1)) return 'cardBelowMinimum';
   const step = THREE_DECIMAL.includes(currency) ? 10 : 1;
-  return units % step === 0 ? undefined : 'amountUnsupported';
+  return units % step === 0 ? undefined : 'cardAmountUnsupported';
 }

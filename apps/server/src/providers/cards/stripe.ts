@@ -21,9 +21,9 @@ interface StripeOptions {
 }
 
 const OBSTACLES: Record<string, ChargeObstacle> = {
-  amount_too_small: 'belowMinimum',
-  amount_too_large: 'amountUnsupported',
-  insufficient_capabilities_for_transfer: 'sellerNotReady',
+  amount_too_small: 'cardBelowMinimum',
+  amount_too_large: 'cardAmountUnsupported',
+  insufficient_capabilities_for_transfer: 'cardSellerNotReady',
 };
 
 function addressOf(url: string | undefined): Stripe.StripeConfig {
@@ -87,7 +87,8 @@ class StripeCards implements Cards {
     this.stripe = new Stripe(secretKey, {
       ...addressOf(url),
       timeout: CALL_TIMEOUT_MS,
-      maxNetworkRetries: 1,
+      // The app and the worker try again, each at its own pace.
+      maxNetworkRetries: 0,
       telemetry: false,
     });
     this.readWebhook = webhookReader(this.stripe, {
@@ -133,6 +134,10 @@ class StripeCards implements Cards {
       },
     });
     return (await answered(link)).url;
+  }
+
+  async dashboardLink(accountId: string) {
+    return (await answered(this.stripe.accounts.createLoginLink(accountId))).url;
   }
 
   async createIntent({ requestId, paymentId, amount, currency, destination }: Charge) {

@@ -1,3 +1,4 @@
+import type { ServerConfig } from '@junk-market/domain';
 import { z } from 'zod';
 import type { IdentityProvider } from '../../store/database';
 import { type Finding, fetchJson, type PolicySources, passed } from '../service';
@@ -37,15 +38,16 @@ export function identityProviders(settings: IdentitySettings): IdentityProvider[
   ];
 }
 
-export function googleScriptUrl(settings: IdentitySettings): string {
-  return `${settings.GOOGLE_URL ?? GOOGLE_ACCOUNTS}/gsi/client`;
+export function googleConfig(settings: IdentitySettings): ServerConfig['google'] {
+  const { GOOGLE_CLIENT_ID: clientId, GOOGLE_URL = GOOGLE_ACCOUNTS } = settings;
+  return clientId ? { clientId, scriptUrl: `${GOOGLE_URL}/gsi/client` } : undefined;
 }
 
 export function identitySources(settings: IdentitySettings): PolicySources {
   if (!settings.GOOGLE_CLIENT_ID) return {};
   const library = `${settings.GOOGLE_URL ?? GOOGLE_ACCOUNTS}/gsi/`;
   return {
-    scriptSrc: [googleScriptUrl(settings)],
+    scriptSrc: [`${library}client`],
     styleSrc: [`${library}style`],
     frameSrc: [library],
     connectSrc: [library],

@@ -39,9 +39,10 @@ function forMapLibre(original: z.output<typeof style>, key: string): object {
 export function esriBasemap(key: string, styleName: string, url = ESRI_STYLES): Basemap {
   return {
     attribution: 'Powered by Esri',
-    async style(language) {
+    async style() {
       const address = new URL(`${url}/arcgis/rest/services/styles/v2/styles/${styleName}`);
-      address.search = new URLSearchParams({ token: key, language }).toString();
+      // Local names are the ones on the street signs.
+      address.search = new URLSearchParams({ token: key, language: 'local' }).toString();
       const result = await fetchJson('Esri', address, answer);
       if (typeof result !== 'number') return forMapLibre(result, key);
       throw new ServiceError('Esri', `error ${result}; check ESRI_BASEMAP_KEY and ESRI_STYLE`);

@@ -18,7 +18,8 @@ export interface PlaceQuery {
   key?: string;
   /** Places near it rank first. */
   near?: Point;
-  language: string;
+  /** Without one, places have their local names. */
+  language?: string;
 }
 
 export const SUGGESTION_COUNT = 5;
@@ -27,7 +28,7 @@ export interface Geocoder {
   /** For showing while someone types; not to be kept. */
   suggest(query: PlaceQuery): Promise<Suggestion[]>;
   find(query: PlaceQuery): Promise<Place | undefined>;
-  addressAt(point: Point, language: string): Promise<string | undefined>;
+  addressAt(point: Point, language: string | undefined): Promise<string | undefined>;
   check(): Promise<Finding>;
 }
 
@@ -35,7 +36,7 @@ export interface Basemap {
   /** Shown on the map, beside the credits of the style's own sources. */
   attribution: string;
   /** A MapLibre style that works as it is on phones and in the browser. */
-  style(language: string): Promise<object>;
+  style(): Promise<object>;
 }
 
 export interface Maps {

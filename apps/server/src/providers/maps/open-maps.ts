@@ -35,8 +35,8 @@ function coordinates(point: Point | undefined): Record<string, string> {
 }
 
 export function photonGeocoder(url: string): Geocoder {
-  async function ask(path: string, language: string, params: Record<string, string>) {
-    const lang = PHOTON_LANGUAGES.includes(language) ? language : 'default';
+  async function ask(path: string, language: string | undefined, params: Record<string, string>) {
+    const lang = PHOTON_LANGUAGES.find((known) => known === language) ?? 'default';
     const address = new URL(`${url}${path}?${new URLSearchParams({ ...params, lang })}`);
     const { features } = await fetchJson('Photon', address, collection);
     return features.map(toPlace).filter((place) => place.text);

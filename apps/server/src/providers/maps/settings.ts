@@ -42,13 +42,11 @@ export function mapProblems(settings: MapSettings): string[] {
   if (mapProvider(settings) !== 'esri') return [];
   const { ESRI_API_KEY, ESRI_BASEMAP_KEY } = settings;
   if (ESRI_API_KEY && ESRI_API_KEY === ESRI_BASEMAP_KEY) {
-    return [
-      'ESRI_BASEMAP_KEY must differ from ESRI_API_KEY: anyone could read it and run up a bill',
-    ];
+    return ['ESRI_BASEMAP_KEY: must differ from ESRI_API_KEY, since it reaches every device'];
   }
   return [
-    ...(ESRI_API_KEY ? [] : ['ESRI_API_KEY is missing: Esri’s address search needs it']),
-    ...(ESRI_BASEMAP_KEY ? [] : ['ESRI_BASEMAP_KEY is missing: Esri’s map needs its own key']),
+    ...(ESRI_API_KEY ? [] : ['ESRI_API_KEY: is needed for Esri’s address search']),
+    ...(ESRI_BASEMAP_KEY ? [] : ['ESRI_BASEMAP_KEY: is needed for Esri’s map']),
   ];
 }
 

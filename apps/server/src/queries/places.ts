@@ -1,0 +1,46 @@
+import { LIMITS, ok, type Point } from '@junk-market/domain';
+import type { QueryHandler } from '../commands/caller';
+import type { Market } from '../market';
+import { logged } from '../providers/service';
+
+/** Undefined before registering, which gives each place its local name. */
+async function languageOf({ accounts }: Market, userId: string): Promise<string | undefined> {
+  return (await accounts.read(userId))?.preferences.locale.split('-')[0];
+}
+
+/** About a kilometre is enough to rank results, and the search service need not learn more. */
+function roughly({ lat, lng }: Point): Point {
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+}
+
+function fitted(address: string): string {
+  return address.slice(0, LIMITS.addressLength);
+}
+
+export const suggestPlaces: QueryHandler<'suggestPlaces', string> = async (
+  market,
+  userId,
+  { text, near = market.settings.MAP_CENTRE },
+) => {
+  const query = { text, near: roughly(near), language: await languageOf(market, userId) };
+  const found = (await market.providers.maps?.geocoder.suggest(query)) ?? [];
+  return ok({ suggestions: found.map(({ text, key }) => ({ text: fitted(text), key })) });
+};
+
+export const findPlace: QueryHandler<'findPlace', string> = async (market, userId, input) => {
+  const near = roughly(market.settings.MAP_CENTRE);
+  const query = { ...input, near, language: await languageOf(market, userId) };
+  const found = await market.providers.maps?.geocoder.find(query);
+  return ok({ place: found && { ...found.point, addressText: fitted(found.text) } });
+};
+
+export const describePoint: QueryHandler<'describePoint', string> = async (
+  market,
+  userId,
+  point,
+) => {
+  const address = await market.providers.maps?.geocoder
+    .addressAt(point, await languageOf(market, userId))
+    .catch(logged(market.log));
+  return ok({ addressText: fitted(address ?? '') });
+};
