@@ -3,7 +3,6 @@ import { newId } from '../support/person';
 import {
   ADDRESS,
   acceptance,
-  CENTRE,
   newBuyer,
   newSeller,
   north,
@@ -87,11 +86,17 @@ describe('a whole sale', () => {
 });
 
 describe("a buyer's raw changes feed", () => {
-  const exactPlace = [ADDRESS, String(CENTRE.lat), String(CENTRE.lng)];
+  const place = { lat: 13.756789, lng: 100.501234, addressText: ADDRESS };
+  const exactPlace = Object.values(place).map(String);
   const rawFeed = async (person) => JSON.stringify(await person.changes());
 
   test("holds no exact address before acceptance, and never a rival's quote", async () => {
-    const { seller, buyer, requestId, quote: winning } = await saleAt(server, 'quoted');
+    const {
+      seller,
+      buyer,
+      requestId,
+      quote: winning,
+    } = await saleAt(server, 'quoted', { form: { place } });
     const rival = await newBuyer(server, 'Rival Amina');
     await quote(rival, requestId, { price: 98_765, message: 'rival words' });
     await server.settle();

@@ -50,8 +50,13 @@ export async function startTestServer({ env = {}, webDir = WEB_DIR } = {}) {
       } while (running.market.debts.busy);
     },
 
-    async advance(ms) {
+    /** Moves the clock on, and lets the worker find out in its own time. */
+    skip(ms) {
       skipped += ms;
+    },
+
+    async advance(ms) {
+      server.skip(ms);
       await server.settle();
     },
 

@@ -1,4 +1,4 @@
-import { channel, DAY, index, MONEY_OWED } from '@junk-market/domain';
+import { channel, DAY, documentId, index, MONEY_OWED } from '@junk-market/domain';
 import { type Account, type Deal, hiddenPeople, partyOf } from '@junk-market/domain/server';
 import type { Entry } from '../ledger/entry';
 import type { Market } from '../market';
@@ -39,8 +39,10 @@ export const purge: Handler<'purge'> = async (market, { id, key }) => {
 
 async function forgetEverywhere(market: Market, account: Account, deals: Deal[]): Promise<void> {
   const userId = account.id;
-  for (const { id } of deals) {
+  for (const deal of deals) {
+    const { id } = deal;
     await market.tellDeal(id, { type: 'removeParty', userId });
+    if (partyOf(deal, userId) !== 'bidder') await market.store.remove([documentId.ping(id)]);
     await market.tellDeal(id, { type: 'forget', userId });
   }
   for (const other of hiddenPeople(account))

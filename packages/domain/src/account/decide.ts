@@ -11,7 +11,7 @@ import { feedRadiusKm, type Preferences, type SavedAddress } from './preferences
 
 const REMEMBERED_COMMANDS = 20;
 
-/** Long enough for location pings to expire and for the other parties to read why a job ended. */
+/** Long enough for every index to have caught up, and for the other parties to see who has left. */
 const PURGE_DELAY = DAY;
 
 export interface AccountFacts {

@@ -1,14 +1,12 @@
 import type { MarketEvent, Notice } from '../events';
 import { DAY, HOUR } from '../time/calendar';
 import { type Deal, type Step, tell } from './deal';
-import { AT_THE_DOOR, ENDED, MONEY_OWED, OPEN, type Stage, statusOf } from './stages';
+import { AFTER_ARRIVAL, BEFORE_ARRIVAL, WAITS } from './hitch';
+import { AT_THE_DOOR, ENDED, OPEN, type Stage, statusOf } from './stages';
 import { cancelDeal, endInNoDeal, expireDeal } from './steps/exits';
 
 /** How long an ended request, and an inbox entry, stay on the devices. */
 export const KEPT_ON_DEVICES = 14 * DAY;
-
-const BEFORE_ARRIVAL: readonly Stage[] = ['accepted', 'travelling'];
-const AFTER_ARRIVAL: readonly Stage[] = [...AT_THE_DOOR, ...MONEY_OWED];
 
 interface Timer {
   name: string;
@@ -67,23 +65,23 @@ const TIMERS: Timer[] = [
   {
     name: 'noShow',
     stages: BEFORE_ARRIVAL,
-    at: ({ window }) => window.endsAt + DAY,
+    at: ({ window }) => window.endsAt + WAITS.noShow,
     fire: (deal) => cancelDeal(deal, { cause: 'noShow' }),
   },
   {
     name: 'noDeal',
     stages: AT_THE_DOOR,
-    at: ({ noDeal }) => after(noDeal?.at, HOUR),
+    at: ({ noDeal }) => after(noDeal?.at, WAITS.noDeal),
     fire: (deal) => endInNoDeal(deal),
   },
   reminder('job.stuck', {
     stages: AFTER_ARRIVAL,
-    at: ({ reachedAt }) => after(reachedAt.arrived, 2 * DAY),
+    at: ({ reachedAt }) => after(reachedAt.arrived, WAITS.stuck),
   }),
   {
     name: 'unresolved',
     stages: AFTER_ARRIVAL,
-    at: ({ reachedAt }) => after(reachedAt.arrived, 14 * DAY),
+    at: ({ reachedAt }) => after(reachedAt.arrived, WAITS.unresolved),
     fire: (deal) => cancelDeal(deal, { cause: 'unresolved' }),
   },
   reminder('rating.due', {

@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { moneyText, parseMoney, parseQuantity, quantityText } from './amount-text';
+import { lineAmount } from './arithmetic';
+import { currencyDigits } from './currencies';
+
+const SEEDED = { seed: 20270105, numRuns: 1000 };
+const LOCALES = [
+  'en',
+  'en-IN',
+  'th',
+  'hi',
+  'es',
+  'es-MX',
+  'pt-BR',
+  'ar',
+  'ar-EG',
+  'ar-MA',
+  'de',
+  'de-CH',
+  'fr',
+  'vi',
+];
+const locales = fc.constantFrom(...LOCALES);
+const currencies = fc.constantFrom('USD', 'THB', 'VND', 'KWD', 'IDR');
+
+describe('amounts as people type them', () => {
+  test.each(LOCALES)('either decimal mark is read in %s', (locale) => {
+    for (const [quantity, price] of [
+      ['2,5', '8,00'],
+      ['2.5', '8.00'],
+    ]) {
+      expect(
+        lineAmount(parseQuantity(quantity, locale).value, parseMoney(price, 'USD', locale).value),
+      ).toBe(2000);
+    }
+  });
+
+  test.each([
+    ['๑๕๐', 'THB', 'th', 15_000],
+    ['150 บาท', 'THB', 'th', 15_000],
+    [' $1,250.50 ', 'USD', 'en', 125_050],
+    ['R$ 1.250,50', 'BRL', 'pt-BR', 125_050],
+    ['1\u202f250,50\u00a0€', 'EUR', 'fr', 125_050],
+    ["1'250.50 chf", 'CHF', 'de-CH', 125_050],
+    ['₹1,25,000', 'INR', 'hi', 12_500_000],
+    ['१५०.५', 'INR', 'hi', 15_050],
+    ['\u200f١٬٢٥٠٫٥٠', 'EGP', 'ar', 125_050],
+    ['１２０', 'JPY', 'ja', 120],
+    ['1,500', 'USD', 'en', 150_000],
+    ['1.500', 'EUR', 'es', 150_000],
+    ['3,500', 'VND', 'en', 3500],
+    ['1.500', 'KWD', 'en', 1500],
+    ['.5', 'USD', 'en', 50],
+    ['5.', 'USD', 'en', 500],
+    ['0', 'USD', 'en', 0],
+  ])('the price "%s" in %s, %s is %i', (text, currency, locale, value) => {
+    expect(parseMoney(text, currency, locale)).toEqual({ ok: true, value });
+  });
+
+  test('one separator before three digits is read only where it can mean one thing', () => {
+    expect(parseQuantity('1.255', 'en')).toEqual({ ok: true, value: 1255 });
+    expect(parseQuantity('1,255', 'de')).toEqual({ ok: true, value: 1255 });
+    expect(parseQuantity('1,255', 'en').reason).toContain('1255 or 1.255');
+    expect(parseQuantity('1.255', 'de').reason).toContain('1255 or 1,255');
+    expect(parseMoney('1.500', 'USD', 'en').reason).toContain('1500 or 1.50');
+    expect(parseMoney('1,500', 'KWD', 'en').code).toBe('amountAmbiguous');
+  });
+
+  test.each([
+    ['', 'amountEmpty'],
+    ['12abc', 'amountNotNumber'],
+    ['1e3', 'amountNotNumber'],
+    ['€5', 'amountNotNumber'],
+    ['.', 'amountNotNumber'],
+    ['-5', 'amountNegative'],
+    ['$-5', 'amountNegative'],
+    ['1.2.3', 'amountSeparators'],
+    ['1 2', 'amountSeparators'],
+    ['12,34.5', 'amountSeparators'],
+    ['0,500', 'amountSeparators'],
+    ['1.2345', 'amountTooPrecise'],
+    ['99999999999999999999', 'amountTooLarge'],
+  ])('the price "%s" is refused as %s', (text, code) => {
+    expect(parseMoney(text, 'USD', 'en')).toMatchObject({ ok: false, code });
+  });
+
+  test('a quantity is above zero, with at most three decimals', () => {
+    expect(parseQuantity('0.0001', 'en').reason).toBe('Use at most 3 decimal places');
+    expect(parseQuantity('0.0', 'en').code).toBe('quantityZero');
+  });
+});
+
+describe('for any amount', () => {
+  test("a field's text reads back exactly", () => {
+    const amounts = fc.integer({ min: 1, max: 100_000_000 });
+    fc.assert(
+      fc.property(amounts, currencies, locales, (value, currency, locale) => {
+        expect(parseMoney(moneyText(value, currency, locale), currency, locale).value).toBe(value);
+        expect(parseQuantity(quantityText(value, locale), locale).value).toBe(value);
+      }),
+      SEEDED,
+    );
+  });
+
+  test('what Intl writes, with its grouping and digits, reads back exactly', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 0, max: 2e9 }),
+        currencies,
+        locales,
+        (value, currency, locale) => {
+          const digits = currencyDigits(currency);
+          const text = new Intl.NumberFormat(locale, { minimumFractionDigits: digits }).format(
+            value / 10 ** digits,
+          );
+          expect(parseMoney(text, currency, locale), text).toEqual({ ok: true, value });
+        },
+      ),
+      SEEDED,
+    );
+  });
+
+  test('text is read whole or refused, never in part', () => {
+    const text = fc.string({ unit: fc.constantFrom(...'0123456789.,- ex'), maxLength: 9 });
+    const significant = (digits) => digits.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+    fc.assert(
+      fc.property(text, locales, (typed, locale) => {
+        const parsed = parseMoney(typed, 'USD', locale);
+        if (!parsed.ok) return void expect(parsed.reason).not.toMatch(/undefined|^$/);
+        expect(typed).not.toMatch(/[-ex]/);
+        expect(significant(String(parsed.value))).toBe(significant(typed));
+      }),
+      { ...SEEDED, numRuns: 5000 },
+    );
+  });
+});

@@ -1,0 +1,26 @@
+// Bundles the server into dist/. The two native modules stay outside it.
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import { compileSyncFunction } from './sync-function';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const outdir = process.env.SERVER_DIR ?? `${root}dist`;
+
+await rm(`${outdir}/chunks`, { recursive: true, force: true });
+await build({
+  entryPoints: { 'junk-market': `${root}apps/server/src/main.ts` },
+  outdir,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // An SDK stays in a file of its own, which is read only if its service is configured.
+  splitting: true,
+  chunkNames: 'chunks/[name]-[hash]',
+  external: ['better-sqlite3', 'sharp'],
+  define: { SYNC_FUNCTION: JSON.stringify(compileSyncFunction()) },
+  banner: {
+    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+  },
+});

@@ -1,0 +1,135 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY, HOUR, PROFILE_PHOTOS } from '@junk-market/domain';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { samplePhoto } from '../../apps/server/src/try-out/sample-photos';
+import { newId, Person } from '../support/person';
+import { NEWSPAPER, newBuyer, newSeller, north, publish, saleAt } from '../support/sale';
+import { startTestServer } from '../support/server';
+
+let server;
+beforeEach(async () => {
+  server = await startTestServer();
+});
+afterEach(() => server.close());
+
+const statusFor = async (person, requestId) => (await person.get(`request:${requestId}`)).status;
+
+function foundOnDisk(needles) {
+  const files = readdirSync(server.dataDir).map((name) => readFileSync(join(server.dataDir, name)));
+  return Object.keys(needles).filter((name) =>
+    files.some((bytes) => bytes.includes(needles[name])),
+  );
+}
+
+async function middleOfPhoto(owner, scope, photoId) {
+  const { body } = await owner.call('GET', `/market/photo:${scope}:${photoId}/full`);
+  return body.subarray(6000, 6048);
+}
+
+test('asking for deletion cancels open requests, withdraws quotes and tells the other party', async () => {
+  const leaver = await newBuyer(server, 'Leaver');
+  const selling = await saleAt(server, 'quoted', { seller: leaver });
+  const bidding = await saleAt(server, 'quoted', { buyer: leaver });
+  const working = await saleAt(server, 'travelling', { buyer: leaver });
+  await leaver.send('requestDeletion');
+  await server.settle();
+
+  expect(await selling.buyer.documents('listing', selling.requestId)).toEqual([]);
+  expect(await bidding.seller.documents('quote')).toMatchObject([{ status: 'withdrawn' }]);
+  expect(await statusFor(working.seller, working.requestId)).toBe('cancelled');
+  expect(await working.seller.inbox()).toContain('request.cancelled');
+  expect(await leaver.documents('listing')).toEqual([]);
+  expect((await leaver.attempt('updateProfile', { paused: false })).body.code).toBe('beingDeleted');
+});
+
+test('money under way is settled before the purge', async () => {
+  const { seller, buyer, requestId, paymentId } = await saleAt(server, 'paymentClaimed');
+  await seller.send('requestDeletion');
+  await server.advance(3 * DAY);
+  await seller.send('answerPayment', { requestId, paymentId, received: true });
+  await server.advance(2 * HOUR);
+
+  expect(await statusFor(buyer, requestId)).toBe('paid');
+  expect((await seller.attempt('requestDeletion')).status).toBe(401);
+});
+
+test('after a purge that was due while the server was down, no byte of the person is left', async () => {
+  const login = newId();
+  const leaver = await Person.signIn(server, login);
+  const area = { home: { lat: 13.7612345, lng: 100.5054321 }, radiusKm: 5 };
+  await leaver.send('register', {
+    displayName: 'Zanzibar Quillfeather',
+    contact: 'line:zq1953',
+    activeRole: 'buyer',
+    locale: 'en',
+    area,
+  });
+
+  const requestId = newId();
+  const photoId = await leaver.upload(requestId, await samplePhoto('fridge'));
+  const place = { ...north(0.123), addressText: '77 Marigold Crescent' };
+  const form = {
+    requestId,
+    photoIds: [photoId],
+    place,
+    items: [{ ...NEWSPAPER, note: 'behind the blue gate' }],
+  };
+  const sold = await saleAt(server, 'paid', { seller: leaver, form });
+  await leaver.send('sendMessage', { requestId, text: 'the key is under the mat' });
+  await sold.buyer.send('sendMessage', { requestId, text: 'thank you, Zanzibar Quillfeather' });
+  await sold.buyer.send('rate', { requestId, stars: 5, comment: 'Zanzibar Quillfeather was kind' });
+
+  const travelled = await saleAt(server, 'travelling', { buyer: leaver });
+  await leaver.ping(travelled.requestId, { lat: 13.7598765, lng: 100.5 }, server.now());
+  await saleAt(server, 'quoted', {
+    buyer: leaver,
+    offer: { price: 100, message: 'I bring my own cart' },
+  });
+  await publish(leaver, { place });
+  const codeId = await leaver.upload(PROFILE_PHOTOS, await samplePhoto('bottles'));
+  await leaver.send('setPaymentCode', { photoId: codeId });
+  const blocker = await newSeller(server);
+  await blocker.send('block', { userId: leaver.id });
+  await leaver.send('report', {
+    subject: { kind: 'person', userId: blocker.id },
+    reason: 'other',
+    note: 'shouted at my dog',
+  });
+  await server.settle();
+
+  const needles = {
+    name: 'Zanzibar Quillfeather',
+    contact: 'zq1953',
+    home: '13.7612345',
+    address: 'Marigold Crescent',
+    point: String(place.lat),
+    ping: '13.7598765',
+    note: 'blue gate',
+    message: 'under the mat',
+    quote: 'my own cart',
+    report: 'at my dog',
+    photo: await middleOfPhoto(leaver, requestId, photoId),
+    paymentCode: await middleOfPhoto(leaver, PROFILE_PHOTOS, codeId),
+  };
+  expect(foundOnDisk(needles)).toEqual(Object.keys(needles));
+
+  await leaver.send('requestDeletion');
+  await server.restart(() => server.skip(DAY));
+  await server.settle();
+  await server.advance(HOUR);
+
+  expect(foundOnDisk(needles)).toEqual([]);
+  expect(await sold.buyer.query('receipt', { requestId })).toMatchObject({
+    total: 15_000,
+    seller: { id: '', name: '' },
+  });
+
+  const returner = await Person.signIn(server, login);
+  await returner.send('register', { displayName: 'New', activeRole: 'seller', locale: 'en' });
+  expect((await returner.documents()).map(({ type }) => type).sort()).toEqual([
+    'catalogue',
+    'site',
+    'user',
+  ]);
+});

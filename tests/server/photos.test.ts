@@ -1,0 +1,85 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { newId } from '../support/person';
+import { newBuyer, newSeller, PHOTO, publish, requestForm } from '../support/sale';
+import { startTestServer } from '../support/server';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+test('a photo saved on its side with GPS tags is stored upright, without metadata', async () => {
+  const fromPhone = await sharp(PHOTO)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '13/1 45/1 22/1' } })
+    .toBuffer();
+  expect(await sharp(fromPhone).metadata()).toMatchObject({
+    orientation: 6,
+    width: 800,
+    exif: expect.anything(),
+  });
+  const [seller, scope] = [await newSeller(server), newId()];
+  const photoId = await seller.upload(scope, fromPhone);
+
+  for (const [size, width, height] of [
+    ['full', 600, 800],
+    ['thumb', 180, 240],
+  ]) {
+    const stored = await sharp(
+      (await seller.call('GET', `/market/photo:${scope}:${photoId}/${size}`)).body,
+    ).metadata();
+    expect(stored).toMatchObject({ width, height });
+    expect([stored.exif, stored.orientation, stored.xmp]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
+  }
+});
+
+test.each([
+  ['text', Buffer.from('<script>alert(1)</script>')],
+  ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+  ['a JPEG cut short', PHOTO.subarray(0, 3000)],
+  ['nothing', Buffer.alloc(0)],
+])('%s is refused as a photo, with the cause', async (_, bytes) => {
+  const reply = await (await newSeller(server)).call(
+    'PUT',
+    `/api/photos/${newId()}/${newId()}`,
+    bytes,
+    { 'content-type': 'image/jpeg' },
+  );
+  expect(reply).toMatchObject({ status: 400, body: { code: 'photoUnreadable' } });
+});
+
+test("a request needs a photo, and each must be the seller's own upload", async () => {
+  const [seller, other] = [await newSeller(server), await newSeller(server)];
+  const form = await requestForm(seller);
+  const foreign = await other.upload(form.requestId, PHOTO);
+
+  expect((await seller.attempt('publish', { ...form, photoIds: [] })).body.message).toBe(
+    'Add at least one photo',
+  );
+  for (const photoId of [foreign, newId()]) {
+    const { body } = await seller.attempt('publish', {
+      ...form,
+      photoIds: [...form.photoIds, photoId],
+    });
+    expect(body).toMatchObject({ code: 'photoMissing', field: 'photoIds.1' });
+  }
+});
+
+test('a photo is private until published, and again once the request is cancelled', async () => {
+  const [seller, buyer, requestId] = [await newSeller(server), await newBuyer(server), newId()];
+  const photoId = await seller.upload(requestId, PHOTO);
+  const status = async () =>
+    (await buyer.call('GET', `/market/photo:${requestId}:${photoId}/thumb`)).status;
+
+  expect(await status()).toBe(403);
+  await publish(seller, { requestId, photoIds: [photoId] });
+  expect(await status()).toBe(200);
+  await seller.send('cancel', { requestId });
+  expect(await status()).toBe(403);
+});
