@@ -1,13 +1,5 @@
 import type { Job } from '@junk-market/client';
-import {
-  can,
-  type DealAction,
-  type Hitch,
-  hitchOf,
-  LIMITS,
-  type LocalWindow,
-  utcOffsetOf,
-} from '@junk-market/domain';
+import { can, type DealAction, LIMITS, type LocalWindow, utcOffsetOf } from '@junk-market/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hand from 'lucide-react-native/icons/hand';
@@ -15,8 +7,8 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/ui/button';
 import { TextField } from '@/ui/text-field';
-import { useNow } from './client';
 import { CommandDialog } from './command-button';
+import { useHitch } from './hitch';
 import { useOtherName } from './person-line';
 import { ReasonField } from './reason-field';
 import { WindowPicker } from './window-picker';
@@ -126,13 +118,6 @@ export function NewTimeButton({ job }: { job: Job }): ReactNode {
       label={t('newTime.action')}
     />
   );
-}
-
-/** A hitch counts as answered while a new time is on the table. */
-export function useHitch({ request, acceptedQuote }: Job): Hitch | undefined {
-  const now = useNow();
-  if (request.timeProposal) return undefined;
-  return hitchOf(request, acceptedQuote?.about.window ?? request.window, now);
 }
 
 /** The ways off the usual path that are open to this party now. */

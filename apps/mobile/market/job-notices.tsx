@@ -11,7 +11,8 @@ import { Columns } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useNow } from './client';
 import { CommandButton } from './command-button';
-import { NewTimeButton, useHitch } from './job-exits';
+import { useHitch } from './hitch';
+import { NewTimeButton } from './job-exits';
 import { useOtherName } from './person-line';
 import { useWindowText } from './pickup-facts';
 
@@ -25,11 +26,9 @@ function WhyItEnded({ job: { request, role } }: OfJob): ReactNode {
   if (stage === 'expired') return <Banner message={t('ended.expired')} />;
   if (stage !== 'cancelled' || !cancellation) return null;
   const { cause, reason } = cancellation;
-  return (
-    <Banner message={t(cause === role ? 'ended.byYou' : `ended.${cause}`)}>
-      {reason ? <Text>{t('ended.reason', { reason })}</Text> : null}
-    </Banner>
-  );
+  const what = t(cause === role ? 'ended.byYou' : `ended.${cause}`);
+  if (!reason) return <Banner message={what} />;
+  return <Banner title={what} message={t('ended.reason', { reason })} />;
 }
 
 function ProposedTime({ job }: OfJob): ReactNode {

@@ -18,6 +18,7 @@ import { Progress } from '@/ui/progress';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
+import { useHitch } from './hitch';
 import { useOtherName } from './person-line';
 
 const ICONS: Record<Status, Glyph> = {
@@ -51,7 +52,9 @@ function stepOf({ request, role, bill }: Job): Stage | 'disputed' | 'rated' {
 /** Where the job stands and what happens next, in a sentence. */
 export function useNextStep(job: Job): string {
   const { t } = useTranslation('job');
-  return t(`next.${job.role}.${stepOf(job)}`, { name: useOtherName(job) });
+  const name = useOtherName(job);
+  const heldUp = useHitch(job) && job.request.stage === 'accepted';
+  return t(`next.${job.role}.${heldUp ? 'heldUp' : stepOf(job)}`, { name });
 }
 
 export function StatusStamp({ job }: { job: Job }): ReactNode {

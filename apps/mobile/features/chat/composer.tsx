@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useOnline } from '@/market/client';
 import { useCommand } from '@/market/command';
-import { useDraft } from '@/market/draft';
+import { type Draft, useDraft } from '@/market/draft';
 import { useRefusalText } from '@/market/refusal-text';
 import { IconButton } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
@@ -12,11 +12,16 @@ import { TextField } from '@/ui/text-field';
 
 const draftSchema = z.object({ text: z.string() });
 
+/** What is typed and not yet sent, which survives leaving the chat. */
+export function useUnsent(requestId: string): Draft<z.infer<typeof draftSchema>> {
+  return useDraft(`chat.${requestId}`, draftSchema);
+}
+
 export function Composer({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation('job');
   const online = useOnline();
   const refusalText = useRefusalText();
-  const { draft, save } = useDraft(`chat.${requestId}`, draftSchema);
+  const { draft, save } = useUnsent(requestId);
   const { send, refusal } = useCommand('sendMessage');
   const text = draft?.text ?? '';
   const blank = text.trim() === '';

@@ -18,6 +18,7 @@ import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import type { Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { useUnsent } from './composer';
 
 const ICONS: Record<Phrase, Glyph> = {
   onMyWay: Truck,
@@ -42,6 +43,8 @@ export function Phrases({ requestId, role }: { requestId: string; role: Role }):
   const online = useOnline();
   const refusalText = useRefusalText();
   const { send, refusal } = useCommand('sendMessage');
+  // While someone types, the keyboard leaves room only for the conversation.
+  if (useUnsent(requestId).draft?.text) return null;
   return (
     <>
       <Row role="group" aria-label={t('chat.phrases')}>

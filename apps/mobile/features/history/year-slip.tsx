@@ -33,7 +33,7 @@ export function YearSlip({ role }: { role: Role }): ReactNode {
     // An estimate earns one decimal place.
     co2Kg: (value) => format.quantity(Number(value.toFixed(1)) * GRAMS_PER_KG, 'kg'),
   };
-  const nameOf = (measure: Measure) => t(`measure.${measure === 'money' ? role : measure}`);
+  const nameOf = (measure: Measure) => t(`measure.${measure}`);
   const totalOf = (key: Exclude<keyof Month, 'month'>) => sum(months.map((one) => one[key] ?? 0));
   const hasCo2 = months.some(({ co2Kg }) => co2Kg !== undefined);
   const measures: Measure[] = hasCo2 ? ['weight', 'money', 'co2Kg'] : ['weight', 'money'];
@@ -52,13 +52,13 @@ export function YearSlip({ role }: { role: Role }): ReactNode {
       />
       <LeaderRow
         leading={<Icon icon={Recycle} tone="green" />}
-        label={nameOf('weight')}
+        label={t('recycled')}
         value={write.weight(totalOf('weight'))}
       />
       {hasCo2 && (
         <LeaderRow
           leading={<Icon icon={Leaf} tone="green" />}
-          label={nameOf('co2Kg')}
+          label={t('co2Avoided')}
           value={write.co2Kg(totalOf('co2Kg'))}
         />
       )}

@@ -9,7 +9,9 @@ export const history = {
   money: { seller: 'You earned', buyer: 'You paid' },
   sales_one: '{{count}} sale',
   sales_other: '{{count}} sales',
-  measure: { weight: 'Recycled', co2Kg: 'CO₂ avoided', seller: 'Earned', buyer: 'Paid' },
+  recycled: 'Recycled',
+  co2Avoided: 'CO₂ avoided',
+  measure: { weight: 'Kilos', money: 'Money', co2Kg: 'CO₂' },
   byMonth: 'By month',
   co2Source:
     'CO₂ is an estimate from the US EPA’s WARM v15. Materials with no factor there are left out.',

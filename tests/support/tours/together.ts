@@ -1,0 +1,119 @@
+import { DAY } from '@junk-market/domain';
+import { newBuyer, newSeller, saleAt, tomorrow } from '../sale';
+import type { Stop, Tour } from './tour';
+
+const kilos = (name, materialId, kg, unitPrice) => ({
+  name,
+  materialId,
+  qty: kg * 1000,
+  unit: 'kg',
+  unitPrice,
+});
+
+const BILLS = [
+  [kilos('Newspaper', 'newspaper', 28.5, 500), kilos('Drink cans', 'aluminiumCans', 2.2, 4200)],
+  [kilos('Cardboard', 'cardboard', 41, 400)],
+  [
+    { name: 'Fridge', materialId: 'fridge', qty: 1000, unit: 'piece', unitPrice: 80_000 },
+    kilos('Plastic bottles', 'petBottles', 6, 900),
+    kilos('Old bicycle', undefined, 12, 750),
+  ],
+];
+
+const COMMENTS = [
+  'On time, and he showed me the scale for every bag.',
+  'Carried everything down three floors.',
+  'A little late, but paid what he quoted.',
+];
+
+/** Two people who have dealt in each of three months. The clock ends where it began. */
+async function regulars(server) {
+  await server.advance(-BILLS.length * 25 * DAY);
+  const [seller, buyer] = [await newSeller(server), await newBuyer(server)];
+  let requestId = '';
+  for (const [at, lines] of BILLS.entries()) {
+    await server.advance(25 * DAY);
+    await Promise.all([seller.signInAgain(), buyer.signInAgain()]);
+    ({ requestId } = await saleAt(server, 'paid', { seller, buyer, lines }));
+    await seller.send('rate', { requestId, stars: at === 2 ? 4 : 5, comment: COMMENTS[at] });
+    await buyer.send('rate', { requestId, stars: 5, comment: 'Everything was sorted and ready.' });
+  }
+  await server.market.tellAccount(buyer.id, { type: 'setVerified', verified: true });
+  await server.settle();
+  return { seller, buyer, requestId };
+}
+
+/** `arrange` gives who looks and where. The page is ready once it holds an element of `role`. */
+function stop(name, role, arrange): Stop {
+  return {
+    name,
+    async reach({ server, open }) {
+      const [person, path] = await arrange(server);
+      const page = await open(person, path);
+      await page.getByRole(role).first().waitFor();
+      return page;
+    },
+  };
+}
+
+export const togetherTour: Tour = [
+  stop('chat-empty', 'textbox', async (server) => {
+    const { seller, requestId } = await saleAt(server, 'accepted');
+    return [seller, `/chat/${requestId}`];
+  }),
+  stop('chat', 'textbox', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+    await buyer.send('sendMessage', { requestId, phrase: 'onMyWay' });
+    await seller.send('sendMessage', {
+      requestId,
+      text: 'It is the green gate behind the temple.',
+    });
+    await buyer.send('sendMessage', { requestId, phrase: 'thanks' });
+    return [buyer, `/chat/${requestId}`];
+  }),
+  stop('rate', 'radiogroup', async (server) => {
+    const { seller, requestId } = await saleAt(server, 'paid');
+    return [seller, `/rate/${requestId}`];
+  }),
+  stop('rated', 'group', async (server) => {
+    const { seller, requestId } = await regulars(server);
+    return [seller, `/rate/${requestId}`];
+  }),
+  stop('record', 'group', async (server) => {
+    const { seller, buyer } = await regulars(server);
+    return [seller, `/person/${buyer.id}`];
+  }),
+  stop('receipt', 'listitem', async (server) => {
+    const { seller, requestId } = await regulars(server);
+    return [seller, `/receipt/${requestId}`];
+  }),
+  stop('history-empty', 'tablist', async (server) => [await newSeller(server), '/history']),
+  stop('history-seller', 'radiogroup', async (server) => [
+    (await regulars(server)).seller,
+    '/history',
+  ]),
+  stop('history-buyer', 'radiogroup', async (server) => [
+    (await regulars(server)).buyer,
+    '/history',
+  ]),
+  stop('new-time', 'progressbar', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+    await buyer.send('proposeTime', { requestId, window: tomorrow(server, '14:00', '16:00') });
+    return [seller, `/request/${requestId}`];
+  }),
+  stop('cannot-come', 'progressbar', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+    await buyer.send('turnBack', { requestId, reason: 'cantCome' });
+    return [seller, `/request/${requestId}`];
+  }),
+  stop('no-deal', 'progressbar', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'arrived');
+    await buyer.send('proposeNoDeal', { requestId, reason: 'The paper is wet' });
+    return [seller, `/request/${requestId}`];
+  }),
+  stop('cancelled', 'listitem', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+    await buyer.send('cancel', { requestId, reason: 'My cart has a flat tyre' });
+    return [seller, `/request/${requestId}`];
+  }),
+];
