@@ -21,7 +21,7 @@ async function suspended(server) {
   const seller = await newSeller(server);
   await server.market.tellAccount(seller.id, { type: 'setSuspended', suspended: true });
   await server.settle();
-  return seller;
+  return Person.signIn(server, seller.name);
 }
 
 async function leavingWithMoneyOwed(server) {

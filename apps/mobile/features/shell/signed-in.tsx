@@ -4,6 +4,7 @@ import { Redirect, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { activeClient, releaseClient } from '@/market/active-client';
 import { ClientContext, useClient, useClientValue, useOnline } from '@/market/client';
+import { signOut } from '@/market/sign-out';
 import { onForegroundChange } from '@/platform/foreground';
 import { stopTracking } from '@/platform/location';
 import { onNetworkChange } from '@/platform/network';
@@ -38,16 +39,20 @@ function WhileActive({ children }: { children: ReactNode }): ReactNode {
   const client = useClient();
   const online = useOnline();
   const session = useClientValue(({ status }) => status.session);
+  // The purge of a deleted account ends its sessions, and the device's copy must go with it.
+  const purged = session === 'expired' && client.user?.standing === 'deleting';
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
   );
   useEffect(() => onlineManager.setOnline(online), [online]);
   useEffect(() => {
     if (session === 'active') return followDevice(client);
+    if (purged) return void signOut(client);
     releaseClient();
     void stopTracking();
-  }, [client, session]);
+  }, [client, session, purged]);
 
+  if (purged) return null;
   if (session === 'expired') return <ToSignIn expired />;
   if (session === 'ended') return <Redirect href="/" />;
   return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;

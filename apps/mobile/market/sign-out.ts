@@ -1,0 +1,32 @@
+import type { MarketClient } from '@junk-market/client';
+import { router } from 'expo-router';
+import { stopTracking } from '@/platform/location';
+import { signOutOfGoogle } from '@/platform/sign-in/google';
+import { wipeAccount } from '@/platform/wipe';
+import { releaseClient } from './active-client';
+import { storedIdentity } from './identity';
+import { unregisterDevice } from './push-device';
+
+/** How long a slow server may hold up a sign-out. */
+const PATIENCE_MS = 3000;
+
+function briefly(work: Promise<unknown>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    void work.finally(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Leaves nothing of the account on the device, with a network or without. */
+export async function signOut(client: MarketClient): Promise<void> {
+  const google = client.status.config?.google;
+  if (google && storedIdentity(client.userId)?.provider === 'google') void signOutOfGoogle(google);
+  await briefly(unregisterDevice(client));
+  const ending = client.signOut();
+  releaseClient();
+  await Promise.allSettled([briefly(ending), stopTracking(), wipeAccount(client.userId)]);
+  router.replace('/sign-in');
+}
