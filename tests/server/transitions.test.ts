@@ -58,6 +58,7 @@ function stateOf(deal) {
     ratedBy.toSorted(),
     awaitsReceipt,
     intent,
+    lastOf(deal.bills).total === 0,
   ]);
 }
 
