@@ -7,7 +7,11 @@ export function withEntries(card: RateCard, entries: RateCard): RateCard {
 }
 
 /** What a quote's rates would add to a card or change on it. Free-text items have no place there. */
-export function newCardEntries(items: readonly Item[], rates: Rates, card: RateCard): RateCard {
+export function newCardEntries(
+  items: readonly Item[],
+  rates: readonly (Rates[number] | undefined)[],
+  card: RateCard,
+): RateCard {
   const entries = items.flatMap(({ materialId, unit }, index) => {
     const unitPrice = rates[index];
     return materialId && unitPrice !== undefined ? [{ materialId, unit, unitPrice }] : [];

@@ -9,13 +9,19 @@ export function priceOfRates(items: readonly Item[], rates: Rates): number {
 
 /** The card's rate for each item: null for "not taking this", undefined where the card is silent. */
 export function ratesFromCard(
-  items: readonly Item[],
+  items: readonly Pick<Item, 'materialId' | 'unit'>[],
   card: RateCard,
 ): (number | null | undefined)[] {
   return items.map((item) => {
     const entry = card.find(({ materialId }) => materialId === item.materialId);
     return entry?.unitPrice === null || entry?.unit === item.unit ? entry.unitPrice : undefined;
   });
+}
+
+/** What the card alone would offer. Undefined where it is silent on any item. */
+export function priceFromCard(items: readonly Item[], card: RateCard): number | undefined {
+  const rates = ratesFromCard(items, card);
+  return rates.every((rate) => rate !== undefined) ? priceOfRates(items, rates) : undefined;
 }
 
 /** Highest price first; of equal prices, the earliest. */

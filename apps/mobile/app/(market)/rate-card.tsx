@@ -1,0 +1,1 @@
+export { RateCardScreen as default } from '@/features/buying/rate-card-screen';

@@ -1,0 +1,45 @@
+import { LIMITS, ratesFromCard } from '@junk-market/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/market/client';
+import { MaterialTiles } from '@/market/material-tiles';
+import { type NamedMaterial, useMaterials } from '@/market/materials';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Dialog } from '@/ui/dialog';
+import { Stack } from '@/ui/layout';
+import type { BillForm } from './use-bill-form';
+
+export function AddLines({ form }: { form: BillForm }): ReactNode {
+  const { t } = useTranslation('billing', { keyPrefix: 'bill' });
+  const { nameOf } = useMaterials();
+  const { rateCard } = useUser();
+  const [picking, setPicking] = useState(false);
+  if (form.lines.length >= LIMITS.billLines) {
+    return <Banner message={t('full', { max: LIMITS.billLines })} />;
+  }
+  const addMaterial = ({ id: materialId, name, unit }: NamedMaterial) => {
+    const [rate] = ratesFromCard([{ materialId, unit }], rateCard);
+    setPicking(false);
+    form.add({ name, materialId, unit, unitPrice: rate ?? undefined });
+  };
+  return (
+    <Stack gap="sm">
+      {form.leftOut.map((line) => (
+        <Button
+          key={line.item}
+          icon={Plus}
+          label={t('putBack', { name: nameOf(line) })}
+          onPress={() => form.add(line)}
+        />
+      ))}
+      <Button icon={Shapes} label={t('addByPicture')} onPress={() => setPicking(true)} />
+      <Button icon={Plus} label={t('addLine')} onPress={() => form.add({ name: '', unit: 'kg' })} />
+      <Dialog visible={picking} title={t('addByPicture')} onClose={() => setPicking(false)}>
+        <MaterialTiles label={t('addByPicture')} selected={[]} onToggle={addMaterial} />
+      </Dialog>
+    </Stack>
+  );
+}

@@ -1,0 +1,124 @@
+import type { Job } from '@junk-market/client';
+import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useOnline } from '@/market/client';
+import { CommandButton } from '@/market/command-button';
+import { DisputeNotice } from '@/market/dispute-notice';
+import { JobGate } from '@/market/job-gate';
+import { JobNotices } from '@/market/job-notices';
+import { useOtherName } from '@/market/person-line';
+import { PhotoField } from '@/market/photo-field';
+import { allUploaded } from '@/market/picked-photos';
+import { toast } from '@/ui/announcer';
+import { Banner } from '@/ui/banner';
+import { Screen } from '@/ui/screen';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { AddLines } from './add-lines';
+import { BackToJob } from './back-to-job';
+import type { DraftLine } from './bill-draft';
+import { LineSlip } from './line-slip';
+import { type BillForm, useBillForm } from './use-bill-form';
+
+/** A bill may be begun before Arrived has reached the server, which takes a signal. */
+function isWritable({ request }: Job): boolean {
+  return BEFORE_ARRIVAL.includes(request.stage) || can(request, 'buyer', 'sendBill');
+}
+
+export function BillScreen(): ReactNode {
+  const { t } = useTranslation('billing');
+  return (
+    <JobGate title={t('bill.title')} only="buyer">
+      {(job) =>
+        isWritable(job) ? <BillEditor job={job} /> : <BackToJob requestId={job.request.requestId} />
+      }
+    </JobGate>
+  );
+}
+
+function BillEditor({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('billing', { keyPrefix: 'bill' });
+  const online = useOnline();
+  const form = useBillForm(job);
+  const { requestId, currency } = job.request;
+  const firstFaulty = form.lines.find((line) => !form.read(line).input);
+  const quotedRate = ({ item = -1, unit }: DraftLine) =>
+    job.items[item]?.unit === unit ? (job.acceptedQuote?.rates?.[item] ?? undefined) : undefined;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={useOtherName(job)}
+      back={`/job/${requestId}`}
+      actions={<SendBar job={job} form={form} />}
+    >
+      <JobNotices job={job} />
+      <DisputeNotice job={job} />
+      {form.unsaved && <Banner kind="warning" message={t('unsaved')} />}
+      {!online && !form.unsaved && <Banner message={t('kept')} />}
+      {form.lines.map((line, index) => (
+        <LineSlip
+          key={line.key}
+          line={line}
+          reading={form.read(line)}
+          number={index + 1}
+          currency={currency}
+          quotedRate={quotedRate(line)}
+          tries={form.read(line).input ? 0 : form.tries}
+          isFirstFaulty={line === firstFaulty}
+          isNew={line.key === form.newestKey}
+          onReplace={form.replace}
+        />
+      ))}
+      <AddLines form={form} />
+      <Slip>
+        <PhotoField
+          label={t('scalePhoto')}
+          scope={requestId}
+          limit={1}
+          photos={form.photos}
+          onChange={form.changePhotos}
+        />
+      </Slip>
+    </Screen>
+  );
+}
+
+function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): ReactNode {
+  const { t } = useTranslation(['billing', 'buying', 'wording']);
+  const format = useFormat();
+  const { requestId, currency } = request;
+  const obstacle = () => {
+    if (!can(request, 'buyer', 'sendBill')) return t('bill.notThereYet');
+    return allUploaded(form.photos) ? undefined : t('wording:refusal.photoMissing');
+  };
+  const finish = () => {
+    form.finish();
+    toast(t('bill.sent'));
+  };
+  return (
+    <>
+      <LeaderRow strong label={t('bill.total')} value={format.money(form.total, currency)} />
+      {can(request, 'buyer', 'arrive') && (
+        <CommandButton
+          command="arrive"
+          input={{ requestId }}
+          icon={MapPinCheck}
+          label={t('buying:job.arrived')}
+        />
+      )}
+      <CommandButton
+        command="sendBill"
+        input={form.prepare}
+        onDone={finish}
+        onRefused={form.noteRefusal}
+        variant="primary"
+        icon={Send}
+        label={t('bill.send')}
+        disabledReason={obstacle()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Job } from '@junk-market/client';
+import { amountToPay, can, MONEY_OWED, SOLD } from '@junk-market/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { ChatButton } from '@/market/job-contact';
+import { JobGate } from '@/market/job-gate';
+import { JobNotices } from '@/market/job-notices';
+import { JobStatus } from '@/market/job-status';
+import { useOtherName } from '@/market/person-line';
+import { SaleLinks } from '@/market/sale-links';
+import { Banner } from '@/ui/banner';
+import { SuccessScene } from '@/ui/pictures/scenes';
+import { Readout } from '@/ui/readout';
+import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { EmptyState } from '@/ui/states';
+import { BackToJob } from './back-to-job';
+import { PaymentChoice } from './payment-choice';
+
+export function PaymentScreen(): ReactNode {
+  const { t } = useTranslation('billing');
+  return (
+    <JobGate title={t('payment.title')} only="buyer">
+      {(job) =>
+        [...MONEY_OWED, ...SOLD].includes(job.request.stage) ? (
+          <Payment job={job} />
+        ) : (
+          <BackToJob requestId={job.request.requestId} />
+        )
+      }
+    </JobGate>
+  );
+}
+
+function Payment({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('billing', { keyPrefix: 'payment' });
+  const format = useFormat();
+  const name = useOtherName(job);
+  const { request, payments } = job;
+  const paid = SOLD.includes(request.stage);
+  const method = payments.find(({ status, refund }) => status === 'succeeded' && !refund)?.method;
+  return (
+    <Screen
+      title={t('title')}
+      back={`/job/${request.requestId}`}
+      actions={paid && <SaleLinks job={job} />}
+    >
+      <JobNotices job={job} />
+      <Slip>
+        <JobStatus job={job} />
+        <Readout
+          label={t(paid ? 'youPaid' : 'youPay')}
+          value={format.money(amountToPay(job), request.currency)}
+          note={t('to', { name })}
+        />
+      </Slip>
+      {can(request, 'buyer', 'markPaid') && <PaymentChoice job={job} />}
+      {request.stage === 'paymentClaimed' && <ChatButton job={job} />}
+      {paid && payments.some(({ refund }) => refund) && <Banner message={t('refunded')} />}
+      {paid && <EmptyState picture={<SuccessScene />} title={t(`done.${method ?? 'donation'}`)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Job } from '@junk-market/client';
+import { BEFORE_ARRIVAL, LIVE, SOLD } from '@junk-market/domain';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BillSlip } from '@/market/bill-slip';
+import { DisputeNotice } from '@/market/dispute-notice';
+import { DoorCode } from '@/market/door-code';
+import { JobContact } from '@/market/job-contact';
+import { JobExits } from '@/market/job-exits';
+import { JobGate } from '@/market/job-gate';
+import { JobNotices } from '@/market/job-notices';
+import { JobStatus } from '@/market/job-status';
+import { JobTimeline } from '@/market/job-timeline';
+import { MarketMap } from '@/market/market-map';
+import { PhotoStrip } from '@/market/photo-strip';
+import { AccessFacts, WindowFact } from '@/market/pickup-facts';
+import { SafetyMenu } from '@/market/safety-menu';
+import { Fact } from '@/ui/fact';
+import { Disclosure } from '@/ui/rows';
+import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
+import { JobStep } from './job-step';
+import { NavigateButton } from './navigate-button';
+import { QuoteSummary } from './quote-summary';
+import { TurnBack } from './turn-back';
+
+export function JobScreen(): ReactNode {
+  const { t } = useTranslation('buying');
+  return (
+    <JobGate title={t('job.title')} only="buyer">
+      {(job) => <JobDetail job={job} />}
+    </JobGate>
+  );
+}
+
+function JobDetail({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('buying');
+  const { request, acceptedQuote, bill } = job;
+  const { requestId, stage, seller, currency } = request;
+  const sold = SOLD.includes(stage);
+  const billStands = bill?.status === 'sent' || bill?.status === 'confirmed';
+  return (
+    <Screen
+      title={t('job.title')}
+      back="/today"
+      headerAction={<SafetyMenu subject={{ kind: 'request', requestId }} person={seller} />}
+      actions={(sold || LIVE.includes(stage)) && <JobStep job={job} />}
+    >
+      <JobNotices job={job} />
+      <DisputeNotice job={job} />
+      <Slip>
+        <JobStatus job={job} />
+      </Slip>
+      {billStands && (
+        <BillSlip
+          bill={bill}
+          currency={currency}
+          role="buyer"
+          totalLabel={sold ? t('today.paid') : undefined}
+        />
+      )}
+      <Whereabouts job={job} />
+      <Slip>
+        <JobContact job={job} withoutChat={stage === 'billSent'} />
+      </Slip>
+      <Slip>
+        <PhotoStrip scope={requestId} photoIds={request.photos} />
+        {acceptedQuote && <QuoteSummary quote={acceptedQuote} />}
+        <Disclosure icon={ListChecks} label={t('job.timeline')}>
+          <JobTimeline job={job} />
+        </Disclosure>
+      </Slip>
+      <TurnBack job={job} />
+      <JobExits job={job} />
+    </Screen>
+  );
+}
+
+function Whereabouts({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('buying', { keyPrefix: 'job' });
+  const { request, address } = job;
+  const label = t('pickupPoint');
+  return (
+    <Slip gap="sm">
+      {address && (
+        <Fact icon={MapPin} bold>
+          {address.addressText || t('pinned')}
+        </Fact>
+      )}
+      <WindowFact window={request.window} />
+      <AccessFacts access={request.access} />
+      <NavigateButton job={job} />
+      {address && BEFORE_ARRIVAL.includes(request.stage) && (
+        <Disclosure icon={MapIcon} label={t('map')}>
+          <MarketMap label={label} pin={{ point: address, label }} />
+        </Disclosure>
+      )}
+      <DoorCode job={job} />
+    </Slip>
+  );
+}

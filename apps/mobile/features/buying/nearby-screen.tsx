@@ -1,0 +1,97 @@
+import { feedOf, workingAreaOf } from '@junk-market/client';
+import { router } from 'expo-router';
+import Radar from 'lucide-react-native/icons/radar';
+import Tags from 'lucide-react-native/icons/tags';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useClient, useNow, useUser } from '@/market/client';
+import { CommandButton } from '@/market/command-button';
+import { useDocuments } from '@/market/documents';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ListScreen } from '@/ui/list-screen';
+import { EmptyFeedScene } from '@/ui/pictures/scenes';
+import { EmptyState } from '@/ui/states';
+import { FeedControls } from './feed-controls';
+import { FeedMap } from './feed-map';
+import { FeedRow } from './feed-row';
+import { useMyQuotes } from './my-quotes';
+
+export function NearbyScreen(): ReactNode {
+  const { t } = useTranslation('buying');
+  const format = useFormat();
+  const client = useClient();
+  const user = useUser();
+  const now = useNow();
+  const listings = useDocuments('listing');
+  const quotes = useMyQuotes();
+  const feed = useMemo(() => feedOf(listings, user, now), [listings, user, now]);
+  const area = useMemo(() => workingAreaOf(user), [user]);
+  const [mapShown, setMapShown] = useState(false);
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const picked = feed.filter(({ listing }) => pickedIds.includes(listing.requestId));
+
+  const pick = (ids: string[]) =>
+    ids.length === 1 ? router.push(`/listing/${ids[0]}`) : setPickedIds(ids);
+  const quotedPrice = (requestId: string) => {
+    const quote = quotes.get(requestId);
+    return quote?.status === 'active' ? quote.price : undefined;
+  };
+  const header = (
+    <>
+      <FeedControls mapShown={mapShown} onToggleMap={() => setMapShown(!mapShown)} />
+      {mapShown && area && <FeedMap feed={feed} area={area} onPick={pick} />}
+      {picked.length > 0 && (
+        <Banner message={t('feed.picked', { count: picked.length })}>
+          <Button label={t('feed.showAll')} onPress={() => setPickedIds([])} />
+        </Banner>
+      )}
+    </>
+  );
+  return (
+    <ListScreen
+      title={t('feed.title')}
+      subtitle={t('feed.count', {
+        count: feed.length,
+        radius: format.distance(user.buyerRadiusKm),
+      })}
+      headerAction={
+        <Button icon={Tags} label={t('rateCard.title')} onPress={() => router.push('/rate-card')} />
+      }
+      header={header}
+      items={picked.length > 0 ? picked : feed}
+      keyOf={({ listing }) => listing.requestId}
+      renderItem={(entry) => (
+        <FeedRow
+          {...entry}
+          quotedPrice={quotedPrice(entry.listing.requestId)}
+          rateCard={user.rateCard}
+        />
+      )}
+      empty={<EmptyFeed filtered={user.wantedMaterials.length > 0} />}
+      onRefresh={() => client.start()}
+    />
+  );
+}
+
+function EmptyFeed({ filtered }: { filtered: boolean }): ReactNode {
+  const { t } = useTranslation('buying', { keyPrefix: 'feed' });
+  return (
+    <EmptyState
+      picture={<EmptyFeedScene />}
+      title={t('empty')}
+      message={t(filtered ? 'emptyFiltered' : 'emptyHint')}
+    >
+      {filtered ? (
+        <CommandButton
+          command="updateProfile"
+          input={{ wantedMaterials: [] }}
+          label={t('showAll')}
+        />
+      ) : (
+        <Button icon={Radar} label={t('widen')} onPress={() => router.push('/area')} />
+      )}
+    </EmptyState>
+  );
+}

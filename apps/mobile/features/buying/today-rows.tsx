@@ -1,0 +1,72 @@
+import type { Job } from '@junk-market/client';
+import { amountToPay, type Doc } from '@junk-market/domain';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useItemSummary } from '@/market/item-list';
+import { StatusStamp, useNextStep } from '@/market/job-status';
+import { useOtherName } from '@/market/person-line';
+import { WindowFact } from '@/market/pickup-facts';
+import { Fact } from '@/ui/fact';
+import { Row, Stack } from '@/ui/layout';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { Stamp } from '@/ui/stamp';
+import { Figure, Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+import { ItemPictures } from './item-pictures';
+import { JobStep } from './job-step';
+import { NavigateButton } from './navigate-button';
+
+interface JobRowProps {
+  job: Job;
+  /** Its place in today's round, from 1. The first stop carries its next step. */
+  stop?: number | undefined;
+}
+
+export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNode {
+  const { t } = useTranslation('buying');
+  const format = useFormat();
+  const name = useOtherName(job);
+  const nextStep = useNextStep(job);
+  const { request, address, items } = job;
+  const summary = useItemSummary()(items);
+  return (
+    <Slip accessibilityLabel={stop ? t('today.stop', { number: stop }) : summary} gap="sm">
+      <Touchable onPress={() => router.push(`/job/${request.requestId}`)}>
+        <Stack gap="sm">
+          <Row justify="between">
+            <Row wrap={false} gap="md">
+              {stop ? <Figure variant="title">{format.number(stop)}</Figure> : null}
+              <Text bold>{name}</Text>
+            </Row>
+            <StatusStamp job={job} />
+          </Row>
+          {job.bill ? <Text>{nextStep}</Text> : <WindowFact window={request.window} />}
+          {address && <Fact icon={MapPin}>{address.addressText || t('job.pinned')}</Fact>}
+          <ItemPictures items={items} />
+          <LeaderRow label={summary} value={format.money(amountToPay(job), request.currency)} />
+        </Stack>
+      </Touchable>
+      {stop ? <NavigateButton job={job} /> : null}
+      {stop === 1 && <JobStep job={job} />}
+    </Slip>
+  );
+});
+
+export const QuoteRow = memo(function QuoteRow({ quote }: { quote: Doc<'quote'> }): ReactNode {
+  const { t } = useTranslation('buying');
+  const format = useFormat();
+  const { requestId, about, price, currency } = quote;
+  const summary = useItemSummary()(about.items);
+  return (
+    <Slip gap="sm" onPress={() => router.push(`/listing/${requestId}`)}>
+      <Stamp label={t('feed.quoted')} icon={Check} tone="carbon" />
+      <WindowFact window={about.window} />
+      <ItemPictures items={about.items} />
+      <LeaderRow label={summary} value={format.money(price, currency)} />
+    </Slip>
+  );
+});

@@ -1,0 +1,73 @@
+import { type CommandInput, type Doc, newCardEntries, withEntries } from '@junk-market/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAmountText } from '@/market/amount-fields';
+import { useClient, useUser } from '@/market/client';
+import { useDraft } from '@/market/draft';
+import { toast } from '@/ui/announcer';
+import {
+  type QuoteDraft,
+  type QuoteReading,
+  quoteDraftSchema,
+  readDraft,
+  startingDraft,
+} from './quote-draft';
+
+export interface QuoteForm {
+  draft: QuoteDraft;
+  reading: QuoteReading;
+  /** False while a sent quote stands and is not being edited. */
+  open: boolean;
+  /** The seller edited the request after this quote was begun. */
+  outdated: boolean;
+  /** Some rate differs from the rate card. */
+  hasNewRates: boolean;
+  /** How often Send has met a fault. */
+  tries: number;
+  change(part: Partial<QuoteDraft>): void;
+  discard(): void;
+  prepare(): CommandInput<'quote'> | undefined;
+  finish(): Promise<void>;
+}
+
+export function useQuoteForm(listing: Doc<'listing'>, quote: Doc<'quote'> | undefined): QuoteForm {
+  const { requestId, revision, items, currency } = listing;
+  const { t } = useTranslation('buying');
+  const client = useClient();
+  const card = useUser().rateCard;
+  const text = useAmountText(currency);
+  const { draft: kept, save, discard } = useDraft(`quote.${requestId}`, quoteDraftSchema);
+  const [tries, setTries] = useState(0);
+
+  const start = startingDraft({ listing, quote, card }, text);
+  const outdated = kept !== undefined && kept.revision !== revision;
+  const draft = outdated ? { ...kept, revision, rates: start.rates } : (kept ?? start);
+  const reading = readDraft(draft, listing, text);
+  const { total, rates, rateFaults, priceFault } = reading;
+  const typedRates = rates?.map((rate, index) => (rateFaults[index] ? undefined : rate));
+  const entries = newCardEntries(items, typedRates ?? [], card);
+
+  return {
+    draft,
+    reading,
+    open: !quote || kept !== undefined,
+    outdated,
+    hasNewRates: entries.length > 0,
+    tries,
+    change: (part) => save({ ...draft, ...part }),
+    discard,
+    prepare() {
+      if (priceFault || rateFaults.some(Boolean)) return void setTries(tries + 1);
+      const offer = rates ? { rates } : { price: total };
+      return { requestId, listingRevision: revision, ...offer, message: draft.message };
+    },
+    async finish() {
+      discard();
+      toast(t('listing.sent'));
+      if (!draft.keepRates || entries.length === 0) return;
+      const saved = await client.send('updateProfile', { rateCard: withEntries(card, entries) });
+      if (!saved.ok) toast(t('listing.ratesNotKept'), CircleAlert);
+    },
+  };
+}
