@@ -1,5 +1,4 @@
 import { LIMITS, type Refusal } from '@junk-market/domain';
-import Save from 'lucide-react-native/icons/save';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import type { RequestDraft } from '@/market/request-drafts';
 import { WindowPicker } from '@/market/window-picker';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Columns, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { Screen, type ScreenHandle } from '@/ui/screen';
 import { DiscardButton } from './discard-button';
 import type { ChangeDraft } from './draft';
@@ -41,7 +40,7 @@ interface RequestFormProps {
 }
 
 export function RequestForm(props: RequestFormProps): ReactNode {
-  const { requestId, draft, unsaved, onChange, onSent, onDiscard } = props;
+  const { requestId, draft, unsaved, onChange, onSent, onSaveDraft, onDiscard } = props;
   const { t } = useTranslation('compose');
   const submission = useSubmission(requestId, draft);
   const { errorOf, utcOffsetMinutes } = submission;
@@ -96,7 +95,10 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       ref={screen}
       title={t(draft.isEdit ? 'editTitle' : 'newTitle')}
       back="/home"
-      actions={<Actions {...props} submission={submission} onSubmit={submit} />}
+      headerAction={
+        !draft.isEdit && <Button variant="quiet" label={t('saveDraft')} onPress={onSaveDraft} />
+      }
+      actions={<Actions draft={draft} submission={submission} onSubmit={submit} />}
     >
       <Banner kind="warning" message={unsaved ? t('unsaved') : undefined} />
       {STEPS.map(({ name }, index) => (
@@ -116,12 +118,13 @@ export function RequestForm(props: RequestFormProps): ReactNode {
   );
 }
 
-interface ActionsProps extends Pick<RequestFormProps, 'draft' | 'onSaveDraft'> {
+interface ActionsProps {
+  draft: RequestDraft;
   submission: Submission;
   onSubmit(): void;
 }
 
-function Actions({ draft, submission, onSubmit, onSaveDraft }: ActionsProps): ReactNode {
+function Actions({ draft, submission, onSubmit }: ActionsProps): ReactNode {
   const { t } = useTranslation(['compose', 'common']);
   const refusalText = useRefusalText();
   const online = useOnline();
@@ -134,17 +137,14 @@ function Actions({ draft, submission, onSubmit, onSaveDraft }: ActionsProps): Re
       ) : (
         <Banner kind="error" message={refusalText(refusal)} />
       )}
-      <Columns>
-        {!draft.isEdit && <Button icon={Save} label={t('saveDraft')} onPress={onSaveDraft} />}
-        <Button
-          variant="primary"
-          icon={Send}
-          label={t(draft.isEdit ? 'saveChanges' : 'publish')}
-          busy={busy}
-          disabledReason={online ? heldForPhotos : t('common:offline')}
-          onPress={onSubmit}
-        />
-      </Columns>
+      <Button
+        variant="primary"
+        icon={Send}
+        label={t(draft.isEdit ? 'saveChanges' : 'publish')}
+        busy={busy}
+        disabledReason={online ? heldForPhotos : t('common:offline')}
+        onPress={onSubmit}
+      />
     </>
   );
 }

@@ -19,12 +19,12 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Icon } from '@/ui/icon';
-import { Columns, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { LeaderRow } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
 import { BillChanges } from './bill-changes';
-import { useBillFindings } from './bill-findings';
+import { type BillFindings, useBillFindings } from './bill-findings';
 import { DisputeDialog } from './dispute-dialog';
 
 export function ReviewScreen(): ReactNode {
@@ -45,13 +45,7 @@ function Review({ job }: { job: Job }): ReactNode {
   const detail = `/request/${request.requestId}` as const;
   const toDetail = () => router.dismissTo(detail);
   const answers = bill && can(request, 'seller', 'confirmBill') && (
-    <Columns>
-      <Button
-        variant="danger"
-        icon={Hand}
-        label={t('dispute.action')}
-        onPress={() => setDisputing(true)}
-      />
+    <>
       <CommandButton
         command="confirmBill"
         input={{ requestId: request.requestId, billNumber: bill.number }}
@@ -60,7 +54,13 @@ function Review({ job }: { job: Job }): ReactNode {
         label={t(bill.total === 0 ? 'review.confirmDonation' : 'review.confirm')}
         onDone={toDetail}
       />
-    </Columns>
+      <Button
+        variant="danger"
+        icon={Hand}
+        label={t('dispute.action')}
+        onPress={() => setDisputing(true)}
+      />
+    </>
   );
   return (
     <Screen
@@ -108,27 +108,18 @@ interface CheckedBillProps {
 function CheckedBill({ job, bill, quote }: CheckedBillProps): ReactNode {
   const { t } = useTranslation('selling');
   const format = useFormat();
-  const { warnings, flags, spoken } = useBillFindings(job, bill, quote);
-  const count = flags.filter((ofLine) => ofLine.length > 0).length;
+  const findings = useBillFindings(job, bill, quote);
   return (
     <>
-      {bill.status === 'sent' && (
-        <>
-          {warnings.map((warning) => (
-            <Banner key={warning.title} kind="warning" {...warning} />
-          ))}
-          {count > 0 && <Banner kind="warning" message={t('review.flagged', { count })} />}
-          {count + warnings.length === 0 && <Banner kind="success" message={t('review.allWell')} />}
-        </>
-      )}
-      <ReadAloud text={spoken} />
+      {bill.status === 'sent' && <Verdict {...findings} />}
+      <ReadAloud text={findings.spoken} />
       <BillSlip
         bill={bill}
         currency={bill.currency}
         role={job.role}
         totalLabel={SOLD.includes(job.request.stage) ? t('payment.done') : undefined}
         note={(_, index) =>
-          flags[index]?.map((flag) => (
+          findings.flags[index]?.map((flag) => (
             <Fact key={flag} icon={TriangleAlert} tone="red" bold>
               {flag}
             </Fact>
@@ -144,4 +135,15 @@ function CheckedBill({ job, bill, quote }: CheckedBillProps): ReactNode {
       )}
     </>
   );
+}
+
+/** Stands above the bill, since Confirm is in reach before a long bill has been scrolled through. */
+function Verdict({ warnings, flags }: BillFindings): ReactNode {
+  const { t } = useTranslation('selling', { keyPrefix: 'review' });
+  const count = flags.filter((ofLine) => ofLine.length > 0).length;
+  if (warnings.length > 0) {
+    return warnings.map((warning) => <Banner key={warning.title} kind="warning" {...warning} />);
+  }
+  if (count > 0) return <Banner kind="warning" message={t('flagged', { count })} />;
+  return <Banner kind="success" message={t('allWell')} />;
 }

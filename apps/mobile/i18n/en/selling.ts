@@ -100,7 +100,7 @@ export const selling = {
     eta: 'Arrives in about',
     nearlyThere: '{{name}} is almost at your door.',
     lastSeen: 'Last seen {{ago}}',
-    lastSeenHint: 'Their phone has stopped sending its position. They may still be on the way.',
+    lastSeenHint: 'No newer position has come. They may still be on the way.',
     noPosition: 'Waiting for the position of {{name}}.',
     notTravelling: 'You see the collector on the map only while they travel to you.',
   },
