@@ -36,7 +36,8 @@ function contentOf({ pin, pins = [], circle, around }: MapViewProps, trail: Poin
 export function useCamera(props: MapViewProps, size: Size): CameraControl {
   const surface = useRef<SurfaceHandle>(null);
   const following = useRef(true);
-  const placedByHand = useRef(false);
+  /** The radius that was drawn when the person moved the pin. */
+  const placedByHand = useRef<{ radiusKm: number | undefined }>(undefined);
   const fit = fitCamera(contentOf(props, useTrail(props.live?.point)), size);
   const [camera, setCamera] = useState(fit);
 
@@ -54,10 +55,12 @@ export function useCamera(props: MapViewProps, size: Size): CameraControl {
 
   // A searched address or a new radius must come into view, wherever the person had panned to.
   const pinPoint = props.pin?.point;
-  const subject = JSON.stringify([pinPoint, props.circle?.radiusKm]);
+  const radiusKm = props.circle?.radiusKm;
+  const subject = JSON.stringify([pinPoint, radiusKm]);
   const onSubjectChange = useEffectEvent((_subject: string) => {
-    following.current = !(placedByHand.current && pinPoint && isInView(pinPoint, camera, size));
-    placedByHand.current = false;
+    const onlyPinMoved = placedByHand.current && placedByHand.current.radiusKm === radiusKm;
+    following.current = !(onlyPinMoved && pinPoint && isInView(pinPoint, camera, size));
+    placedByHand.current = undefined;
   });
   useEffect(() => onSubjectChange(subject), [subject]);
 
@@ -71,7 +74,7 @@ export function useCamera(props: MapViewProps, size: Size): CameraControl {
     onCamera: setCamera,
     hold,
     holdForPin() {
-      placedByHand.current = true;
+      placedByHand.current = { radiusKm };
     },
     moveTo,
     zoomBy: (steps) => moveTo({ ...camera, zoom: clamp(camera.zoom + steps, MIN_ZOOM, MAX_ZOOM) }),
