@@ -18,19 +18,16 @@ export interface Draft<T> extends Held<T> {
 
 /** One stored value, shared by every screen that shows it. */
 class Slot<T extends object> {
-  held: Held<T>;
+  held: Held<T> = { draft: undefined, unsaved: false };
+  private text: string | undefined;
   private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly client: MarketClient,
     private readonly key: string,
-    schema: z.ZodType<T>,
+    private readonly schema: z.ZodType<T>,
   ) {
-    const text = client.store.getString(key);
-    this.held = {
-      draft: text ? schema.safeParse(JSON.parse(text)).data : undefined,
-      unsaved: false,
-    };
+    this.load();
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -42,13 +39,24 @@ class Slot<T extends object> {
     const { store, userId } = this.client;
     // An upload that ends after a sign-out must not put the draft back.
     if (storedSession(environment)?.userId !== userId) return;
+    // Another tab may have saved since.
+    this.load();
     const draft = typeof next === 'function' ? next(this.held.draft) : next;
-    const stored = draft ? store.set(this.key, JSON.stringify(draft)) : store.remove(this.key);
+    this.text = draft && JSON.stringify(draft);
+    const stored = this.text ? store.set(this.key, this.text) : store.remove(this.key);
     this.held = { draft, unsaved: draft !== undefined && stored === false };
     for (const listener of this.listeners) listener();
   };
 
   readonly discard = (): void => this.save(() => undefined);
+
+  private load(): void {
+    const text = this.client.store.getString(this.key);
+    if (text === this.text) return;
+    this.text = text;
+    const draft = text ? this.schema.safeParse(JSON.parse(text)).data : undefined;
+    this.held = { draft, unsaved: false };
+  }
 }
 
 const slotsByClient = new WeakMap<MarketClient, Map<string, unknown>>();

@@ -19,7 +19,7 @@ interface MarketMapProps
 export function MarketMap({ label, size = 'regular', around, ...map }: MarketMapProps): ReactNode {
   const { t } = useTranslation('market', { keyPrefix: 'map' });
   const format = useFormat();
-  const { mapStyleUrl, mapCentre } = useConfig();
+  const { mapStyleUrl, mapAttribution, mapCentre } = useConfig();
   const { height } = useWindowDimensions();
   const labels = useMemo<MapLabels>(
     () => ({
@@ -39,6 +39,7 @@ export function MarketMap({ label, size = 'regular', around, ...map }: MarketMap
       {...map}
       labels={labels}
       mapStyle={mapStyleUrl && new URL(mapStyleUrl, environment.serverUrl).href}
+      attribution={mapAttribution}
       around={around ?? mapCentre}
       style={{ height: Math.round(height * SHARE[size]) }}
     />

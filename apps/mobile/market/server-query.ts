@@ -26,7 +26,7 @@ export async function unwrap<T>(asking: Promise<Result<T>>): Promise<T> {
 export function useServerQuery<N extends QueryName>(
   name: N,
   input: QueryInput<N> | undefined,
-  caching?: { gcTime?: number; staleTime?: number },
+  caching?: { gcTime: number },
 ): ServerQuery<QueryOutput<N>> {
   const client = useClient();
   const { data, isLoading, error, refetch } = useQuery({

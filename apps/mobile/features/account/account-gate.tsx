@@ -1,4 +1,3 @@
-import { Redirect, useSegments } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +15,12 @@ import { useServerQuery } from '@/market/server-query';
 import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { KeepToSettling } from './deleting-screen';
 import { SignOutButton } from './sign-out';
 
 const WelcomeScreen = lazy(async () => ({
   default: (await import('./welcome-screen')).WelcomeScreen,
 }));
-
-/** The tabs, which say that the account is being deleted, and the two screens that settle money. */
-const OPEN_WHILE_DELETING = ['(tabs)', 'pay', 'review'];
 
 /** Draws its children once there is an account. Until then the address stays, so a link survives. */
 export function AccountGate({ children }: { children: ReactNode }): ReactNode {
@@ -43,11 +40,6 @@ export function AccountGate({ children }: { children: ReactNode }): ReactNode {
       )}
     </ConfigContext>
   );
-}
-
-function KeepToSettling(): ReactNode {
-  const [, section = '']: string[] = useSegments();
-  return OPEN_WHILE_DELETING.includes(section) ? null : <Redirect href="/profile" />;
 }
 
 function WithoutAccount(): ReactNode {

@@ -1,6 +1,6 @@
 import type { Job } from '@junk-market/client';
 import { DAY, MONEY_OWED } from '@junk-market/domain';
-import { router } from 'expo-router';
+import { Redirect, router, usePathname, useSegments } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
@@ -18,6 +18,25 @@ import { SignOutButton } from './sign-out';
 
 const PURGED_WITHIN = 30 * DAY;
 
+function useUnsettledJobs(): Job[] {
+  return useJobs().filter(
+    ({ request }) => MONEY_OWED.includes(request.stage) || request.awaitsReceipt,
+  );
+}
+
+function settlingPath({ role, request }: Job): string {
+  return `/${role === 'seller' ? 'request' : 'pay'}/${request.requestId}`;
+}
+
+/** Leads back to the tabs from every screen but those that settle money. */
+export function KeepToSettling(): ReactNode {
+  const path = usePathname();
+  const segments: string[] = useSegments();
+  const settling = useUnsettledJobs().some((job) => settlingPath(job) === path);
+  return settling || segments.includes('(tabs)') ? null : <Redirect href="/profile" />;
+}
+
+/** Takes the place of the tabs while the account is being deleted. */
 export function UnlessDeleting({ children }: { children: ReactNode }): ReactNode {
   const { deletionRequestedAt } = useUser();
   return deletionRequestedAt === undefined ? (
@@ -30,9 +49,7 @@ export function UnlessDeleting({ children }: { children: ReactNode }): ReactNode
 function DeletingScreen({ since }: { since: number }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const format = useFormat();
-  const unsettled = useJobs().filter(
-    ({ request }) => MONEY_OWED.includes(request.stage) || request.awaitsReceipt,
-  );
+  const unsettled = useUnsettledJobs();
   return (
     <Screen title={t('common:appName')} actions={<SignOutButton />}>
       <EmptyState
@@ -52,7 +69,8 @@ function DeletingScreen({ since }: { since: number }): ReactNode {
   );
 }
 
-function UnsettledRow({ job: { request, role, bill } }: { job: Job }): ReactNode {
+function UnsettledRow({ job }: { job: Job }): ReactNode {
+  const { request, role, bill } = job;
   const { t } = useTranslation('account', { keyPrefix: 'deleting' });
   const amount = useFormat().money(bill?.total ?? 0, request.currency);
   const selling = role === 'seller';
@@ -61,7 +79,7 @@ function UnsettledRow({ job: { request, role, bill } }: { job: Job }): ReactNode
       icon={HandCoins}
       label={t(selling ? 'receive' : 'pay', { amount })}
       hint={selling ? request.buyer?.name : request.seller.name}
-      onPress={() => router.push(`/${selling ? 'review' : 'pay'}/${request.requestId}`)}
+      onPress={() => router.push(settlingPath(job))}
     />
   );
 }

@@ -3,13 +3,14 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfig, useUser } from '@/market/client';
+import { useClient, useConfig, useUser } from '@/market/client';
 import { CommandButton } from '@/market/command-button';
 import { useSite } from '@/market/documents';
 import { PaymentCode } from '@/market/payment-code';
 import { useRefusalText } from '@/market/refusal-text';
+import { onForegroundChange } from '@/platform/foreground';
 import { openLink } from '@/platform/links';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
@@ -41,6 +42,17 @@ export function PayoutsScreen(): ReactNode {
   );
 }
 
+/** A person may be back from Stripe before its webhook has told the server. */
+function useStripeCheck(waiting: boolean): void {
+  const client = useClient();
+  useEffect(() => {
+    if (!waiting) return;
+    const check = () => void client.send('checkPayouts', {});
+    check();
+    return onForegroundChange((inFront) => inFront && check());
+  }, [client, waiting]);
+}
+
 function CardPayouts(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'payouts' });
   const { payouts } = useUser();
@@ -48,6 +60,7 @@ function CardPayouts(): ReactNode {
   const [email, setEmail] = useState('');
   const [emailFault, setEmailFault] = useState<Refusal>();
   const [stripePage, setStripePage] = useState<string>();
+  useStripeCheck(payouts === 'started');
   const visit = ({ url }: CommandReply) => {
     setStripePage(url);
     if (url) void openLink(url);

@@ -8,7 +8,7 @@ function screenOfJob({ request, role }: Job, event: string): string {
     if (MONEY_OWED.includes(request.stage)) return 'pay';
     return event === 'bill.disputed' && can(request, role, 'sendBill') ? 'bill' : 'job';
   }
-  if (can(request, role, 'confirmBill') || can(request, role, 'answerPayment')) return 'review';
+  if (can(request, role, 'confirmBill')) return 'review';
   return request.stage === 'travelling' ? 'tracking' : 'request';
 }
 
