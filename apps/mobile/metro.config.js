@@ -2,7 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withChunkReport } = require('./bundling/chunk-report');
 
 /** Modules that a library always imports and this app never uses, by the file that imports them. */
-const UNUSED = [{ importer: /[\\/]zod[\\/]/, request: /\/locales\/index\.c?js$/ }];
+const UNUSED = [
+  { importer: /[\\/]zod[\\/]/, request: /\/(locales\/index|from-json-schema)\.c?js$/ },
+];
 
 const config = getDefaultConfig(__dirname);
 

@@ -16,18 +16,16 @@ export async function buildServiceWorker(webDir: string, chunks: Chunk[]): Promi
     const bytes = await readFile(join(webDir, url));
     return { url, revision: createHash('sha256').update(bytes).digest('hex').slice(0, 16) };
   };
-  const precache = [
-    ...(await Promise.all(SHELL.map(withRevision))),
-    // A chunk's name holds its hash, so the browser's own copy serves and nothing downloads twice.
-    ...chunks
-      .filter(({ origin }) => !ON_DEMAND.test(origin))
-      .map(({ url }) => ({ url, revision: null })),
-  ];
+  const release = {
+    shell: await Promise.all(SHELL.map(withRevision)),
+    scripts: chunks.filter(({ origin }) => !ON_DEMAND.test(origin)).map(({ url }) => url),
+    scriptCount: chunks.length,
+  };
   await build({
     entryPoints: [fileURLToPath(SOURCE)],
     outfile: join(webDir, 'sw.js'),
     bundle: true,
     minify: true,
-    define: { 'self.PRECACHE': JSON.stringify(precache), 'process.env.NODE_ENV': '"production"' },
+    define: { 'self.RELEASE': JSON.stringify(release), 'process.env.NODE_ENV': '"production"' },
   });
 }

@@ -14,16 +14,7 @@ async function keepOfflineCopy(): Promise<void> {
   active?.postMessage({ type: 'CACHE_URLS', payload: { urlsToCache: loadedScripts() } });
 }
 
-/** Changes to a release that was downloaded last time, before anything can have been typed. */
-async function startNewRelease(): Promise<void> {
-  const waiting = (await navigator.serviceWorker.getRegistration())?.waiting;
-  if (!waiting) return;
-  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-  waiting.postMessage('take-over');
-}
-
 if (!__DEV__ && 'serviceWorker' in navigator) {
   // Where a browser refuses, as in a private window, the app simply needs the network to open.
-  startNewRelease().catch(() => {});
   addEventListener('load', () => setTimeout(() => keepOfflineCopy().catch(() => {}), SETTLE_MS));
 }

@@ -8,17 +8,31 @@ import { CacheFirst } from 'workbox-strategies';
 
 const SERVER_PATHS = /^\/(api|market|try-out|healthz|metrics|webhooks|\.well-known)([/?]|$)/;
 
-precacheAndRoute(self.PRECACHE);
+// The build fills this in.
+const { shell, scripts, scriptCount } = self.RELEASE;
+
+precacheAndRoute(shell);
 
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [SERVER_PATHS] }),
 );
 
+// Scripts outlive their release, since a page that is still open may yet ask for one.
+const keptScripts = new CacheFirst({
+  cacheName: 'scripts',
+  plugins: [new ExpirationPlugin({ maxEntries: 3 * scriptCount })],
+});
+
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/_expo/static/'),
-  new CacheFirst({ cacheName: 'on-demand', plugins: [new ExpirationPlugin({ maxEntries: 40 })] }),
+  keptScripts,
 );
 
-// A new release waits for the next start: an open page still needs the old one's chunks.
-self.addEventListener('message', ({ data }) => data === 'take-over' && self.skipWaiting());
+self.addEventListener('install', (event) => {
+  const keep = (request) => Promise.all(keptScripts.handleAll({ event, request }));
+  event.waitUntil(Promise.all(scripts.map(keep)));
+});
+
+// A new release takes over once downloaded, and is what the next start shows.
+self.skipWaiting();
 clientsClaim();

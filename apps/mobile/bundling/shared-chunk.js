@@ -35,4 +35,13 @@ function requireAfterShared(id, paths, name) {
   }
 }
 
-module.exports = Object.assign(requireAfterShared, asyncRequire);
+// At start the router imports every layout and drops the promises, which would download all of
+// the above. So a layout's download begins only when something waits for it.
+function requireOnDemand(id, paths, name) {
+  const load = () => requireAfterShared(id, paths, name);
+  if (!shared || !paths?.[id]?.includes('/_layout-')) return load();
+  // biome-ignore lint/suspicious/noThenProperty: a promise would start the download at once
+  return { then: (resolve, reject) => load().then(resolve, reject) };
+}
+
+module.exports = Object.assign(requireOnDemand, asyncRequire);

@@ -74,6 +74,11 @@ it.each(['{{to}}', '{{x}}', '$t(back)', '<b>x</b>', '$& $1'])('keeps %s as text'
   expect(i18n.t('format.range', { from, to: 'noon' })).toBe(`${from}–noon`);
 });
 
+it('does not download English beside another language', async () => {
+  const { i18n } = await start('he');
+  expect(i18n.hasResourceBundle('en', 'wording')).toBe(false);
+});
+
 it('isolates a name inside a right-to-left sentence', async () => {
   const { i18n } = await start('he');
   expect(i18n.t('more', { label: 'Ana' })).toBe('עוד: \u2068Ana\u2069');

@@ -70,8 +70,8 @@ void i18n
   .use(initReactI18next)
   .init({
     lng: startingLanguage().code,
-    // The type check holds every language complete, so nobody downloads a second one.
-    fallbackLng: false,
+    // The type check holds every language complete, so this serves only when a download fails.
+    fallbackLng: ENGLISH.code,
     ns: 'common',
     defaultNS: 'common',
     resources: { en: { common, signIn } },

@@ -14,6 +14,8 @@ interface Message {
 }
 
 const SHOWN_MS = 5000;
+/** Clears an action bar that stands on a tab bar. */
+const ABOVE_BARS = 156;
 let show: ((message: Message) => void) | undefined;
 
 function tell(message: Message): void {
@@ -40,7 +42,7 @@ export function useSpokenAlert(text: string | undefined): void {
 
 export function Announcer(): ReactNode {
   const styles = useStyles(themed);
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const [message, setMessage] = useState<Message>();
   useEffect(() => {
     show = setMessage;
@@ -51,7 +53,7 @@ export function Announcer(): ReactNode {
     return () => clearTimeout(timer);
   }, [message]);
   return (
-    <View role="status" style={[styles.layer, { top: top + space.sm }]}>
+    <View role="status" style={[styles.layer, { bottom: bottom + ABOVE_BARS }]}>
       {message?.icon && (
         <View style={styles.toast}>
           <Icon icon={message.icon} tone="digits" />

@@ -92,12 +92,11 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 
 /** A layout's tabs: a bar on a phone, a side rail on a wide screen. Unlisted routes get no tab. */
 export function TabNavigator({ tabs }: { tabs: readonly Tab[] }): ReactNode {
-  const { wide, rtl } = useTheme();
-  const railSide = rtl ? 'right' : 'left';
+  const { wide } = useTheme();
   return (
     <Tabs
       backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? railSide : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
         <TabBar

@@ -71,7 +71,7 @@ export function TextField({
   );
 }
 
-const themed = themedStyles(({ colors, textScale }) => ({
+const themed = themedStyles(({ colors, textScale, rtl }) => ({
   outline: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,6 +89,7 @@ const themed = themedStyles(({ colors, textScale }) => ({
     paddingVertical: space.sm,
     fontSize: fontSize('body', textScale),
     color: colors.ink,
+    textAlign: rtl ? 'right' : 'left',
   },
   multiline: { minHeight: 96 * textScale, textAlignVertical: 'top' },
   before: { paddingStart: space.md },
