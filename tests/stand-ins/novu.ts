@@ -4,6 +4,7 @@ import { type Call, escapeHtml, sendPage, startStandIn } from './stand-in';
 const SECRET_KEY = 'novu-standin';
 const WORKFLOW_LIMIT = 20;
 const RECIPIENT_LIMIT = 100;
+const TRIGGERS_PER_SECOND = 60;
 
 export interface SentPush {
   workflow: string;
@@ -40,8 +41,21 @@ function pushOf({ name, payload, overrides }: Call['params'], userId: string, to
 
 function triggerRoute(app: FastifyInstance, { workflows, subscribers, pushes }: State) {
   const transactions = new Set<string>();
+  let allowance = TRIGGERS_PER_SECOND;
+  let countedAt = Date.now();
+
+  /** A token bucket, as Novu's is. */
+  function withinRate() {
+    const earned = ((Date.now() - countedAt) / 1000) * TRIGGERS_PER_SECOND;
+    allowance = Math.min(TRIGGERS_PER_SECOND, allowance + earned);
+    countedAt = Date.now();
+    if (allowance < 1) return false;
+    allowance -= 1;
+    return true;
+  }
 
   app.post('/v1/events/trigger', async ({ call: { params } }, reply) => {
+    if (!withinRate()) return refuse(reply.header('retry-after', 1), 429, 'Rate limit exceeded');
     const { name, transactionId } = params;
     const recipients: string[] = [params.to].flat();
     const workflow = workflows.get(name);

@@ -79,6 +79,14 @@ export class Ledger {
   account = (id: string) => found(this.accounts, id);
   intent = (id: string) => found(this.intents, id);
 
+  accountOf(userId: string) {
+    return [...this.accounts.values()].find(({ metadata }) => metadata.userId === userId);
+  }
+
+  intentsOf(requestId: string) {
+    return [...this.intents.values()].filter(({ metadata }) => metadata.requestId === requestId);
+  }
+
   createAccount({ contact_email: email, identity, configuration, metadata }: Call['params']) {
     if (!email) throw invalid('invalid_fields', 'A recipient must have a contact email.');
     if (!identity?.country) throw invalid('identity_country_required', 'A country is required.');

@@ -8,7 +8,7 @@ export const CALL_TIMEOUT_MS = 8000;
 export class ServiceError extends Error {
   constructor(
     readonly service: string,
-    reason: string,
+    readonly reason: string,
   ) {
     super(`${service}: ${reason}`);
   }

@@ -6,6 +6,8 @@ import { type Geocoder, SUGGESTION_COUNT } from './maps';
 
 const ESRI_GEOCODING = 'https://geocode-api.arcgis.com';
 
+const NO_ADDRESS_THERE = 400;
+
 const REFUSALS: Record<number, string> = {
   403: 'ESRI_API_KEY lacks the privilege "Geocode (stored)"',
   498: 'ESRI_API_KEY is wrong or has expired',
@@ -19,7 +21,7 @@ function codeOf(error: unknown): number | undefined {
 
 /** The SDK's errors carry the request, key and address included, so they stop here. */
 function explain(error: Error): never {
-  const fallback = error instanceof ArcGISRequestError ? `error ${error.code}` : 'no answer';
+  const fallback = error instanceof ArcGISRequestError ? `error ${error.code}` : 'no usable answer';
   throw new ServiceError('Esri', REFUSALS[codeOf(error) ?? 0] ?? fallback);
 }
 
@@ -41,28 +43,32 @@ export function esriGeocoder(key: string, url = ESRI_GEOCODING): Geocoder {
 
   // What `find` and `addressAt` return is saved with a request, which Esri bills as `forStorage`.
   const geocoder: Geocoder = {
-    async suggest({ text, near, language }) {
+    suggest({ text, near, language }) {
       const params = { ...biasTo(near), langCode: language, maxSuggestions: SUGGESTION_COUNT };
-      const { suggestions } = await suggest(text, options(params)).catch(explain);
-      return suggestions
-        .filter((suggestion) => !suggestion.isCollection)
-        .map((suggestion) => ({ text: suggestion.text, key: suggestion.magicKey }));
+      return suggest(text, options(params))
+        .then(({ suggestions }) =>
+          suggestions
+            .filter((suggestion) => !suggestion.isCollection)
+            .map((suggestion) => ({ text: suggestion.text, key: suggestion.magicKey })),
+        )
+        .catch(explain);
     },
 
-    async find({ text, key, near, language }) {
+    find({ text, key, near, language }) {
       const params = { ...biasTo(near), langCode: language, maxLocations: 1, forStorage: true };
-      const request = { ...options(params), singleLine: text, magicKey: key };
-      const [best] = (await geocode(request).catch(explain)).candidates;
-      return best && { text: best.address, point: { lat: best.location.y, lng: best.location.x } };
+      return geocode({ ...options(params), singleLine: text, magicKey: key })
+        .then(
+          ({ candidates: [best] }) =>
+            best && { text: best.address, point: { lat: best.location.y, lng: best.location.x } },
+        )
+        .catch(explain);
     },
 
-    async addressAt({ lat, lng }, language) {
+    addressAt({ lat, lng }, language) {
       // As a pair: given an object, the SDK drops a latitude of zero.
-      const request = options({ langCode: language, forStorage: true });
-      const found = await reverseGeocode([lng, lat], request).catch((error) =>
-        codeOf(error) === 400 ? undefined : explain(error),
-      );
-      return found?.address.Match_addr || undefined;
+      return reverseGeocode([lng, lat], options({ langCode: language, forStorage: true }))
+        .then(({ address }): string | undefined => address.Match_addr)
+        .catch((error) => (codeOf(error) === NO_ADDRESS_THERE ? undefined : explain(error)));
     },
 
     async check() {
