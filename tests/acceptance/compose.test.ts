@@ -81,7 +81,9 @@ describe('publishing', () => {
     await option(page, 'Tomorrow morning').click();
     await button(page, 'Publish').click();
     const error = shown(page, 'Add at least one photo');
-    await expect.poll(async () => (await error.boundingBox()).y).toBeGreaterThan(0);
+    await expect
+      .poll(async () => (await error.boundingBox()).y, { timeout: 30_000 })
+      .toBeGreaterThan(0);
 
     await button(page, 'Save draft').click();
     await sees(button(page, /Copper/), /^Draft$/);

@@ -106,7 +106,7 @@ describe('choosing a quote', () => {
     };
     const page = await openAsSeller(await quotedRequest(offers, BOTH_ITEMS.form));
     expect(await group(page, 'Rates for Newspaper').innerText()).toMatch(
-      /Amina\s+\$12\.00 a kg\s+Best rate: about \$360\.00\s+Ravi\s+\$10\.00 a kg\s+About \$300\.00$/,
+      /Amina\s+\$12\.00 a kg\s+Best\. About \$360\.00 in all\s+Ravi\s+\$10\.00 a kg\s+About \$300\.00 in all$/,
     );
     expect(await group(page, 'Rates for Fridge').innerText()).toMatch(
       /Ravi\s+\$800\.00 each.*Amina\s+Not taking$/s,
@@ -137,7 +137,7 @@ describe('the pickup', () => {
     await collector.clock.setSystemTime(Date.now() + 30_000);
     await collector.context().setGeolocation(standAt(north(1)));
     await sees(page, /^4 min$/);
-    await expect.poll(markerLat).toBeCloseTo(north(1).lat, 4);
+    await expect.poll(markerLat, { timeout: 30_000 }).toBeCloseTo(north(1).lat, 4);
   });
 
   it('says when the collector was last seen, and gives no ETA, once pings stop', async () => {

@@ -9,20 +9,18 @@ interface MaterialTilesProps {
   label: string;
   selected: readonly (string | undefined)[];
   onToggle(material: NamedMaterial): void;
-  captionOf?(material: NamedMaterial): string | undefined;
   /** More tiles, after the catalogue's. */
   children?: ReactNode;
 }
 
 export function MaterialTiles(props: MaterialTilesProps): ReactNode {
-  const { label, selected, onToggle, captionOf, children } = props;
+  const { label, selected, onToggle, children } = props;
   return (
     <Grid label={label}>
       {useMaterials().offered.map((material) => (
         <Tile
           key={material.id}
           label={material.name}
-          caption={captionOf?.(material)}
           picture={<MaterialPicture name={material.id} />}
           selected={selected.includes(material.id)}
           onPress={() => onToggle(material)}

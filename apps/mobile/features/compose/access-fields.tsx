@@ -1,6 +1,6 @@
 import type { Access } from '@junk-market/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Weight from 'lucide-react-native/icons/weight';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -55,7 +55,7 @@ export function AccessFields({ access, onChange }: AccessFieldsProps): ReactNode
         />
       )}
       <ToggleRow
-        icon={Weight}
+        icon={Dumbbell}
         label={t('carrying')}
         hint={t('carryingHint')}
         value={needsCarrying}

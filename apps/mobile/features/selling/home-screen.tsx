@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { EmptyHomeScene } from '@/ui/pictures/scenes';
 import { EmptyState } from '@/ui/states';
+import { useTheme } from '@/ui/theme';
 import { type HomeRow, useHomeRows } from './home-rows';
 import { DraftSlip, RequestSlip } from './home-slips';
 
@@ -18,6 +19,15 @@ function renderRow(row: HomeRow): ReactElement {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'home' });
   const client = useClient();
+  const { cramped } = useTheme();
+  const newRequest = (
+    <Button
+      variant="primary"
+      icon={Plus}
+      label={t('newRequest')}
+      onPress={() => router.push(`/compose/${randomId()}`)}
+    />
+  );
   return (
     <ListScreen
       title={t('title')}
@@ -28,14 +38,9 @@ export function HomeScreen(): ReactNode {
       empty={
         <EmptyState picture={<EmptyHomeScene />} title={t('empty')} message={t('emptyHint')} />
       }
-      actions={
-        <Button
-          variant="primary"
-          icon={Plus}
-          label={t('newRequest')}
-          onPress={() => router.push(`/compose/${randomId()}`)}
-        />
-      }
+      // With very large text the action bar would come only after the whole list.
+      header={cramped && newRequest}
+      actions={!cramped && newRequest}
     />
   );
 }

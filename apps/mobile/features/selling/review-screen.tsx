@@ -26,6 +26,7 @@ import { EmptyState } from '@/ui/states';
 import { BillChanges } from './bill-changes';
 import { type BillFindings, useBillFindings } from './bill-findings';
 import { DisputeDialog } from './dispute-dialog';
+import { useMoneyDue } from './money-due';
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation('selling');
@@ -39,6 +40,7 @@ export function ReviewScreen(): ReactNode {
 function Review({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('selling');
   const name = useOtherName(job);
+  const due = useMoneyDue(job);
   const [disputing, setDisputing] = useState(false);
   const { request, acceptedQuote } = job;
   const [bill, earlier] = job.bills.filter(({ status }) => status !== 'draft').reverse();
@@ -62,10 +64,15 @@ function Review({ job }: { job: Job }): ReactNode {
       />
     </>
   );
+  // The header stays in view, so that Confirm is never pressed with the total scrolled away.
+  const subtitle =
+    answers && due
+      ? t('review.youReceiveFrom', { name, total: due.value })
+      : bill && t('review.from', { name });
   return (
     <Screen
       title={t('review.title')}
-      subtitle={bill && t('review.from', { name })}
+      subtitle={subtitle}
       back={detail}
       actions={answers || <Button label={t('request.see')} onPress={toDetail} />}
     >

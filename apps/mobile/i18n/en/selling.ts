@@ -52,8 +52,8 @@ export const selling = {
     title: 'Item by item',
     ratesFor: 'Rates for {{name}}',
     notTaking: 'Not taking',
-    amount: 'About {{amount}}',
-    bestAmount: 'Best rate: about {{amount}}',
+    amount: 'About {{amount}} in all',
+    bestAmount: 'Best. About {{amount}} in all',
     lumpSums: 'Quotes with one price for everything are not shown here.',
   },
   accept: {
@@ -107,6 +107,7 @@ export const selling = {
   review: {
     title: 'Check the bill',
     from: 'From {{name}}',
+    youReceiveFrom: 'You receive {{total}} from {{name}}',
     none: 'There is no bill yet',
     noneHint: 'The collector sends it after weighing your things.',
     quoted: 'The quote was',
