@@ -5,7 +5,7 @@ export const compose = {
   photos: {
     title: 'Photos',
     hint: 'One clear photo of the whole pile is enough.',
-    notUp: 'Wait until every photo is sent',
+    notUp: 'Every photo must be sent first',
     sentAgain:
       'The photos had waited too long, so they are being sent again. Then tap the button once more.',
   },
