@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSpokenAlert } from './announcer';
 import { Fact } from './fact';
 import { Stack } from './layout';
-import { Text } from './text';
+import { Hint, Text } from './text';
 
 export interface FieldProps {
   label: string;
@@ -42,11 +42,7 @@ export function Field({ label, hideLabel, hint, error, notesId, children }: Fram
       {hint || error ? (
         <Stack gap="xs" id={notesId}>
           <FieldError message={error} />
-          {hint ? (
-            <Text variant="caption" tone="faded">
-              {hint}
-            </Text>
-          ) : null}
+          <Hint text={hint} />
         </Stack>
       ) : null}
     </Stack>

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon } from './icon';
 import { Figure, Text } from './text';
 import { themedStyles, useStyles } from './theme';
@@ -14,20 +14,23 @@ interface ProgressProps {
   steps: number;
 }
 
+function progressBar(label: string, now: number, max: number): ViewProps {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': max,
+    'aria-valuenow': now,
+  };
+}
+
 /** Punched holes on a line, filled up to the present step. */
 export function Progress({ label, step, steps }: ProgressProps): ReactNode {
   const styles = useStyles(themed);
   const holes = Array.from({ length: steps }, (_, index) => index + 1);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={steps}
-      aria-valuenow={step}
-      style={styles.track}
-    >
+    <View {...progressBar(label, step, steps)} style={styles.track}>
       {holes.map((hole) => (
         <Fragment key={hole}>
           {hole > 1 && <View style={[styles.link, hole <= step && styles.linkPassed]} />}
@@ -45,15 +48,7 @@ export function Meter({ label, fraction }: { label: string; fraction: number }):
   const styles = useStyles(themed);
   const percent = Math.round(fraction * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.meter}
-    >
+    <View {...progressBar(label, percent, 100)} style={styles.meter}>
       <View style={[styles.level, { width: `${percent}%` }]} />
     </View>
   );

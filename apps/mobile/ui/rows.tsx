@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Badge } from './badge';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
-import { Text } from './text';
+import { Hint, Text } from './text';
 import { themedStyles, useStyles, useTheme } from './theme';
 import { sizes, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
@@ -26,11 +26,7 @@ function Words({ label, hint, icon, tone = 'ink' }: RowWords): ReactNode {
       {icon && !cramped && <Icon icon={icon} tone={tone} />}
       <Stack gap="none" grow>
         <Text tone={tone}>{label}</Text>
-        {hint ? (
-          <Text variant="caption" tone="faded">
-            {hint}
-          </Text>
-        ) : null}
+        <Hint text={hint} />
       </Stack>
     </>
   );

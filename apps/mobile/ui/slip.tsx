@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Figure, Text } from './text';
+import { Figure, Hint, Text } from './text';
 import { themedStyles, useStyles, useTheme } from './theme';
 import { type Space, sizes, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
@@ -100,11 +100,7 @@ export function LeaderRow({
             </Figure>
           </View>
         </View>
-        {detail ? (
-          <Text variant="caption" tone="faded">
-            {detail}
-          </Text>
-        ) : null}
+        <Hint text={detail} />
       </View>
     </View>
   );

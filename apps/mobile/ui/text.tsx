@@ -58,6 +58,15 @@ export function Figure({ style, ...rest }: TextProps): ReactNode {
   return <Text plain {...rest} style={[figureStyle, style]} />;
 }
 
+/** A quiet second line; nothing while `text` is empty. */
+export function Hint({ text }: { text: string | undefined }): ReactNode {
+  return text ? (
+    <Text variant="caption" tone="faded">
+      {text}
+    </Text>
+  ) : null;
+}
+
 /** Text wraps, if need be within a word, rather than push out of its row. */
 const FITTING = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
 
