@@ -112,13 +112,18 @@ export const LineSlip = memo(function LineSlip(props: LineSlipProps): ReactNode 
         {unit === 'kg' && weighings.length < LIMITS.weighingsPerLine && (
           <Button variant="quiet" icon={Plus} label={t('bill.weighMore')} onPress={weighMore} />
         )}
-        <Choice<Unit>
-          label={t('bill.unit')}
-          hideLabel
-          options={unitSchema.options.map((value) => ({ value, label: t(`buying:unit.${value}`) }))}
-          value={unit}
-          onChange={(next) => change({ unit: next })}
-        />
+        {!line.materialId && (
+          <Choice<Unit>
+            label={t('bill.unit')}
+            hideLabel
+            options={unitSchema.options.map((value) => ({
+              value,
+              label: t(`buying:unit.${value}`),
+            }))}
+            value={unit}
+            onChange={(next) => change({ unit: next })}
+          />
+        )}
       </Row>
       <LeaderRow
         label={reading.input ? workingOf({ ...reading.input, amount }) : t('bill.amount')}

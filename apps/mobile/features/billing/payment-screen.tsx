@@ -38,6 +38,7 @@ function Payment({ job }: { job: Job }): ReactNode {
   const format = useFormat();
   const name = useOtherName(job);
   const { request, payments } = job;
+  const due = can(request, 'buyer', 'markPaid');
   const paid = SOLD.includes(request.stage);
   const method = payments.find(({ status, refund }) => status === 'succeeded' && !refund)?.method;
   return (
@@ -50,12 +51,12 @@ function Payment({ job }: { job: Job }): ReactNode {
       <Slip>
         <JobStatus job={job} />
         <Readout
-          label={t(paid ? 'youPaid' : 'youPay')}
+          label={t(due ? 'youPay' : 'youPaid')}
           value={format.money(amountToPay(job), request.currency)}
           note={t('to', { name })}
         />
       </Slip>
-      {can(request, 'buyer', 'markPaid') && <PaymentChoice job={job} />}
+      {due && <PaymentChoice job={job} />}
       {request.stage === 'paymentClaimed' && <ChatButton job={job} />}
       {paid && payments.some(({ refund }) => refund) && <Banner message={t('refunded')} />}
       {paid && <EmptyState picture={<SuccessScene />} title={t(`done.${method ?? 'donation'}`)} />}

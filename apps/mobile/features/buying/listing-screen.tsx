@@ -1,11 +1,11 @@
-import type { Doc } from '@junk-market/domain';
+import type { Doc, MarketEvent } from '@junk-market/domain';
 import { Redirect, router } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow, useUser } from '@/market/client';
-import { useJob, useListing } from '@/market/documents';
+import { useDocuments, useJob, useListing } from '@/market/documents';
 import { MissingRequest, useRouteId } from '@/market/job-gate';
 import { WindowFact } from '@/market/pickup-facts';
 import { Button } from '@/ui/button';
@@ -17,6 +17,8 @@ import { Text } from '@/ui/text';
 import { useMyQuotes } from './my-quotes';
 import { OpenListing } from './open-listing';
 import { QuoteSummary } from './quote-summary';
+
+const ENDINGS: readonly MarketEvent[] = ['quote.rejected', 'request.cancelled', 'request.expired'];
 
 export function ListingScreen(): ReactNode {
   const { t } = useTranslation('buying');
@@ -45,18 +47,27 @@ export function ListingScreen(): ReactNode {
 }
 
 function ClosedListing({ quote }: { quote: Doc<'quote'> }): ReactNode {
-  const { t } = useTranslation('buying', { keyPrefix: 'listing' });
-  const outcome = quote.status === 'rejected' ? 'notChosen' : 'closed';
+  const { t } = useTranslation(['buying', 'wording']);
+  // A quote is rejected however its request ends. Only the inbox knows why.
+  const cause = useDocuments('notification').find(
+    ({ requestId, event }) => requestId === quote.requestId && ENDINGS.includes(event),
+  )?.event;
   const findMore = () => router.dismissTo('/nearby');
   return (
     <Screen
-      title={t('title')}
+      title={t('listing.title')}
       back="/nearby"
-      actions={<Button variant="primary" icon={MapPin} label={t('findMore')} onPress={findMore} />}
+      actions={
+        <Button variant="primary" icon={MapPin} label={t('listing.findMore')} onPress={findMore} />
+      }
     >
       <Slip>
-        <Stamp label={t(outcome)} icon={CircleX} tone="faded" />
-        <Text bold>{t(`${outcome}Message`)}</Text>
+        <Stamp
+          label={t(cause === 'quote.rejected' ? 'listing.notChosen' : 'listing.closed')}
+          icon={CircleX}
+          tone="faded"
+        />
+        <Text bold>{cause ? t(`wording:event.${cause}`) : t('listing.closedMessage')}</Text>
         <WindowFact window={quote.about.window} />
         <QuoteSummary quote={quote} />
       </Slip>

@@ -3,17 +3,14 @@ import { useMemo } from 'react';
 import { useClient } from '@/market/client';
 import { useDocuments } from '@/market/documents';
 
-/** My latest quote on each request, by the request's id. */
+/** My quote on each request, by the request's id. */
 export function useMyQuotes(): ReadonlyMap<string, Doc<'quote'>> {
   const { userId } = useClient();
   const quotes = useDocuments('quote');
   return useMemo(
     () =>
       new Map(
-        quotes
-          .filter(({ buyerId }) => buyerId === userId)
-          .sort((a, b) => Number(a.id) - Number(b.id))
-          .map((quote) => [quote.requestId, quote]),
+        quotes.filter(({ buyerId }) => buyerId === userId).map((quote) => [quote.requestId, quote]),
       ),
     [quotes, userId],
   );

@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { amountToPay, type Doc } from '@junk-market/domain';
+import { amountToPay, type Doc, SOLD, type Stage } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -20,6 +20,8 @@ import { ItemPictures } from './item-pictures';
 import { JobStep } from './job-step';
 import { NavigateButton } from './navigate-button';
 
+const HANDED_OVER: readonly Stage[] = ['paymentClaimed', ...SOLD];
+
 interface JobRowProps {
   job: Job;
   /** Its place in today's round, from 1. The first stop carries its next step. */
@@ -33,6 +35,8 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
   const nextStep = useNextStep(job);
   const { request, address, items } = job;
   const summary = useItemSummary()(items);
+  const toPay = job.bill ? 'youPay' : 'youPayAbout';
+  const amountLabel = HANDED_OVER.includes(request.stage) ? 'today.paid' : toPay;
   return (
     <Slip accessibilityLabel={stop ? t('today.stop', { number: stop }) : summary} gap="sm">
       <Touchable onPress={() => router.push(`/job/${request.requestId}`)}>
@@ -46,8 +50,13 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
           </Row>
           {job.bill ? <Text>{nextStep}</Text> : <WindowFact window={request.window} />}
           {address && <Fact icon={MapPin}>{address.addressText || t('job.pinned')}</Fact>}
-          <ItemPictures items={items} />
-          <LeaderRow label={summary} value={format.money(amountToPay(job), request.currency)} />
+          <Stack role="img" aria-label={summary}>
+            <ItemPictures items={items} />
+          </Stack>
+          <LeaderRow
+            label={t(amountLabel)}
+            value={format.money(amountToPay(job), request.currency)}
+          />
         </Stack>
       </Touchable>
       {stop ? <NavigateButton job={job} /> : null}

@@ -1,0 +1,97 @@
+import { PROFILE_PHOTOS } from '@junk-market/domain';
+import { CARDBOARD, collectorInTown, earlyInTheDay, RATE_CARD, windowIn } from '../collector';
+import { acceptance, FRIDGE, NEWSPAPER, newBuyer, PHOTO, quote } from '../sale';
+import type { Stop, Tour } from './tour';
+
+const CANS = { ...CARDBOARD, name: 'Cans', materialId: 'aluminiumCans', estQty: 2000 };
+const MIXED = {
+  items: [NEWSPAPER, { ...CARDBOARD, note: 'Flattened and tied' }, FRIDGE],
+  access: { floor: 2, hasLift: false, needsCarrying: true },
+};
+const BY_RATES = { ...MIXED, offer: { rates: [500, 400, 80_000] } };
+const WEIGHED = {
+  ...BY_RATES,
+  lines: [
+    { ...NEWSPAPER, item: 0, qty: 28_500, weighings: [16_000, 12_500], unitPrice: 500 },
+    { ...CARDBOARD, item: 1, qty: 9200, unitPrice: 400 },
+    { ...FRIDGE, item: 2, qty: 1000, unitPrice: 80_000 },
+  ],
+};
+const LOCATED = { permissions: ['geolocation'], geolocation: { latitude: 13.8, longitude: 100.5 } };
+
+/** `arrange` fills a collector's town and gives the path. The page is ready once it holds `role`. */
+function stop(name, role, arrange): Stop {
+  return {
+    name,
+    async reach({ server, open }) {
+      await earlyInTheDay(server);
+      const town = await collectorInTown(server, { rateCard: RATE_CARD });
+      const path = await arrange(town, server);
+      await server.settle();
+      const page = await open(town.buyer, path, LOCATED);
+      await page.getByRole(role).first().waitFor();
+      return page;
+    },
+  };
+}
+
+const jobAt = (screen, stage) => async (town) =>
+  `/${screen}/${(await town.job(stage, WEIGHED)).requestId}`;
+
+const disputed = (screen) => async (town) => {
+  const { seller, requestId } = await town.job('billSent', WEIGHED);
+  const reason = 'There was more cardboard than that';
+  await seller.send('disputeBill', { requestId, billNumber: 1, reason });
+  return `/${screen}/${requestId}`;
+};
+
+export const buyingTour: Tour = [
+  stop('nearby-empty', 'checkbox', async () => '/nearby'),
+  stop('nearby', 'checkbox', async (town) => {
+    await town.request(4, { items: [CANS, { ...CARDBOARD, isGuess: true }] });
+    await town.job('quoted', { km: 2 });
+    await town.request(1, MIXED);
+    return '/nearby';
+  }),
+  stop('quote-price', 'textbox', async (town) => {
+    return `/listing/${(await town.request(2, { items: [CANS] })).requestId}`;
+  }),
+  stop('quote-rates', 'textbox', async (town) => {
+    await town.job('accepted');
+    return `/listing/${(await town.request(2, MIXED)).requestId}`;
+  }),
+  stop('quote-sent', 'listitem', jobAt('listing', 'quoted')),
+  stop('quote-rejected', 'listitem', async (town, server) => {
+    const { seller, requestId } = await town.job('quoted', BY_RATES);
+    const rival = await newBuyer(server, 'Amina', { home: town.home });
+    await seller.send('accept', acceptance(await quote(rival, requestId, { price: 120_000 })));
+    return `/listing/${requestId}`;
+  }),
+  stop('rate-card', 'group', async () => '/rate-card'),
+  stop('today-empty', 'tablist', async () => '/today'),
+  stop('today', 'group', async (town, server) => {
+    await town.job('paid', { ...WEIGHED, name: 'Noor' });
+    await town.job('accepted', { ...BY_RATES, km: 1, window: windowIn(server, 40, 160) });
+    await town.job('accepted', {
+      name: 'Tomás',
+      addressText: '88 Canal Road',
+      window: windowIn(server, 120, 300),
+    });
+    await town.job('accepted', { name: 'Priya', addressText: '5 Temple Street', items: [CANS] });
+    await town.job('quoted', { items: [CARDBOARD] });
+    return '/today';
+  }),
+  stop('job-accepted', 'progressbar', jobAt('job', 'accepted')),
+  stop('job-travelling', 'progressbar', jobAt('job', 'travelling')),
+  stop('job-disputed', 'progressbar', disputed('job')),
+  stop('job-bill-sent', 'progressbar', jobAt('job', 'billSent')),
+  stop('bill', 'textbox', jobAt('bill', 'arrived')),
+  stop('bill-disputed', 'textbox', disputed('bill')),
+  stop('pay', 'progressbar', async (town) => {
+    const { seller, requestId } = await town.job('billConfirmed', WEIGHED);
+    await seller.send('setPaymentCode', { photoId: await seller.upload(PROFILE_PHOTOS, PHOTO) });
+    return `/pay/${requestId}`;
+  }),
+  stop('pay-waiting', 'progressbar', jobAt('pay', 'paymentClaimed')),
+  stop('paid', 'progressbar', jobAt('pay', 'paid')),
+];
