@@ -11,7 +11,7 @@ export interface RefusalText {
 export function useRefusalText(): RefusalText {
   const { t } = useTranslation('wording');
   return useCallback(
-    (refusal?: Refusal) => refusal && t(`refusal.${refusal.code}`, { replace: refusal.params }),
+    (refusal?: Refusal) => refusal && t(`refusal.${refusal.code}`, { ...refusal.params }),
     [t],
   ) as RefusalText;
 }

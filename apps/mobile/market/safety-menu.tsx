@@ -66,22 +66,17 @@ function BlockDialog({ person, onClose }: { person: PersonCard; onClose(): void 
   );
 }
 
-/** Report and Block: behind a flag for a screen's header, or `spread` out as buttons. */
-export function SafetyMenu({ spread, ...about }: SafetyProps & { spread?: boolean }): ReactNode {
+/** Report and Block, behind a flag for a screen's header. */
+export function SafetyMenu(about: SafetyProps): ReactNode {
   const { t } = useTranslation('job');
   const [step, setStep] = useState<Step>();
   const close = () => setStep(undefined);
-  const buttons = <SafetyButtons {...about} onChoose={setStep} />;
   const title = t('safety.menu');
   return (
     <>
-      {spread ? (
-        buttons
-      ) : (
-        <IconButton variant="quiet" icon={Flag} label={title} onPress={() => setStep('menu')} />
-      )}
+      <IconButton variant="quiet" icon={Flag} label={title} onPress={() => setStep('menu')} />
       <Dialog visible={step === 'menu'} title={title} onClose={close}>
-        {buttons}
+        <SafetyButtons {...about} onChoose={setStep} />
       </Dialog>
       {step === 'report' && <ReportDialog subject={about.subject} onClose={close} />}
       {step === 'block' && about.person && <BlockDialog person={about.person} onClose={close} />}

@@ -45,11 +45,12 @@ export function faultsOf(schema: z.ZodType, input: unknown): Refusal[] {
 // A schema names its own refusal by giving the code as its error message.
 function refusalOf(issue: z.core.$ZodIssue): Refusal {
   const field = issue.path.join('.') || 'input';
-  if (isRefusalCode(issue.message)) return refuse(issue.message, undefined, field);
+  // This comes first, since a schema's message for "missing" also lands on its other faults.
   if (issue.code === 'too_big' && issue.origin !== 'number') {
     const code = issue.origin === 'string' ? 'textTooLong' : 'tooMany';
     return refuse(code, { max: Number(issue.maximum) }, field);
   }
+  if (isRefusalCode(issue.message)) return refuse(issue.message, undefined, field);
   const outOfRange = issue.code === 'too_big' || issue.code === 'too_small';
   return refuse(outOfRange ? 'outOfRange' : 'invalidField', { field }, field);
 }
