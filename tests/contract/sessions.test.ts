@@ -43,9 +43,7 @@ onEveryDatabase((db) => {
     await db.signIn();
     await db.issuer.rotateKey();
     const token = await db.issuer.idToken(unique('person'));
-    await expect
-      .poll(async () => (await logIn(token)).status, { interval: 250, timeout: 20_000 })
-      .toBe(200);
+    await expect.poll(async () => (await logIn(token)).status, { interval: 250 }).toBe(200);
   });
 
   test.each([{}, { cookie: 'SyncGatewaySession=unknown' }])(

@@ -25,8 +25,8 @@ export interface GatewayFaults {
   failRow?(id: string, call: '_all_docs' | '_bulk_docs'): boolean;
   /** Acts on a call by a server function, then drops the connection before answering. */
   loseReply?(method: string, url: string): boolean;
-  /** Ends channel queries after this many rows, as if that were all. */
-  cutFeedsAt?: number;
+  /** Ends a channel query after its first row, as if that were all. */
+  cutFeed?(since: string): boolean;
 }
 
 interface Written {
@@ -87,7 +87,7 @@ export function everydayFaults(): GatewayFaults {
   let replies = 0;
   return {
     lagMs: 20,
-    cutFeedsAt: 3,
+    cutFeed: (since) => since === '0',
     failRow(id, call) {
       if (call === '_all_docs' || ++rows % 4 !== 0 || failedBefore.has(id)) return false;
       failedBefore.add(id);
@@ -167,7 +167,7 @@ function addChannelQuery(app: FastifyInstance, { writer, feed }: Engine, faults:
       const query = { since: parseCursor(since.replace(/^0::/, '')), limit };
       const rows = feed(rights, query)
         .rows.filter(({ seq }) => seq <= visible)
-        .slice(0, faults.cutFeedsAt)
+        .slice(0, faults.cutFeed?.(since) ? 1 : undefined)
         .map(({ id, seq, removed }) => ({ id, seq: `0::${seq}`, removed }));
       const ownRow = since === '0' ? [{ id: `_user/${SERVER_USER}`, seq: '0::0' }] : [];
       const results = [...ownRow, ...rows];

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { tryOutProvider } from '../../apps/server/src/providers/identity/try-out';
 import {
   createPrincipals,
   gatewayDatabase,
@@ -29,6 +32,24 @@ export async function startGateway(identityProviders: IdentityProvider[]): Promi
   return standIn;
 }
 
+/** A gateway must know a try-out provider's address before that server starts. */
+export async function freePort(): Promise<string> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return String(port);
+}
+
+/** A gateway that admits whoever signs in at the try-out servers that will listen on `ports`. */
+export function startTryOutGateway(ports: string[], others: IdentityProvider[] = []) {
+  const tryOut = ports.map((port) => ({
+    ...tryOutProvider(`http://127.0.0.1:${port}`),
+    name: port,
+  }));
+  return startGateway([...tryOut, ...others]);
+}
+
 /** The settings that put a server on a gateway. */
 export function gatewayEnv({ connection: { url, password, admin } }: TestGateway) {
   return {
@@ -47,7 +68,10 @@ async function createDatabase(identityProviders: IdentityProvider[]): Promise<Te
   const admin = { url: `${TEST_GATEWAY_ADMIN_URL}/${name}`, username: 'test', password: 'test' };
   const plan = {
     bucket: name,
-    identityProviders,
+    // A gateway fetches each provider's discovery page, and a test reaches only this computer.
+    identityProviders: identityProviders.filter(
+      ({ jwksUrl }) => new URL(jwksUrl).hostname === '127.0.0.1',
+    ),
     syncFunction: compileSyncFunction(),
     origin: 'http://127.0.0.1',
   };

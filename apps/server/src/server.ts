@@ -9,6 +9,8 @@ import { identityProviders } from './providers/identity/identity';
 import { tryOutProvider } from './providers/identity/try-out';
 import { loadProviders } from './providers/providers';
 import type { Settings } from './settings';
+import { openAppServices } from './store/app-services';
+import { appServicesConnection } from './store/app-services/settings';
 import type { Database } from './store/database';
 import { openEmbeddedDatabase } from './store/embedded';
 import { Worker } from './workers/worker';
@@ -82,13 +84,16 @@ async function openDatabase(
   { url, now, log }: Pick<Market, 'now' | 'log'> & { url: string },
 ): Promise<Database> {
   const { PUBLIC_URL, DATA_DIR } = settings;
+  const secureCookies = PUBLIC_URL?.startsWith('https:') ?? false;
+  const connection = appServicesConnection(settings);
+  if (connection) return openAppServices({ ...connection, secureCookies });
   return openEmbeddedDatabase({
     dataDir: DATA_DIR,
     identityProviders: [
       ...identityProviders(settings),
       ...(PUBLIC_URL ? [] : [tryOutProvider(url)]),
     ],
-    secureCookies: PUBLIC_URL?.startsWith('https:') ?? false,
+    secureCookies,
     now,
     log,
   });

@@ -1,6 +1,7 @@
 import { isCurrency, pointSchema } from '@junk-market/domain';
 import { z } from 'zod';
 import { providerProblems, providerSettings } from './providers/settings';
+import { appServicesProblems, appServicesSettings } from './store/app-services/settings';
 
 const point = z
   .string()
@@ -54,6 +55,7 @@ export const settingsSchema = z.object({
     .default('info')
     .describe('How much is logged.'),
   WEB_DIR: z.string().optional().describe('Serves another build of the web app.'),
+  ...appServicesSettings.shape,
   ...providerSettings.shape,
 });
 
@@ -69,7 +71,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
   );
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   const problems = parsed.success
-    ? [...serviceProblems(parsed.data), ...providerProblems(parsed.data)]
+    ? [
+        ...serviceProblems(parsed.data),
+        ...appServicesProblems(parsed.data),
+        ...providerProblems(parsed.data),
+      ]
     : parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
   if (!parsed.success || problems.length > 0) throw new SetupError(problems.join('\n'));
   const { PUBLIC_URL, DATA_DIR, CURRENCY = 'USD' } = parsed.data;

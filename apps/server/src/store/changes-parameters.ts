@@ -29,5 +29,7 @@ export const changesParameters = z
     include_docs: flag,
     active_only: flag,
     revocations: flag,
+    /** Asks a gateway to wait for earlier writes. The embedded feed never lags. */
+    request_plus: flag,
   })
   .refine(({ filter, channels }) => !filter || channels, "Missing 'channels' filter parameter");

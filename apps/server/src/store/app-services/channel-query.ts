@@ -34,8 +34,9 @@ async function findCandidates(
 ) {
   const ids = new Set<string>();
   let cursor = since;
-  // A failing feed cuts its reply short without saying so, so only an empty one ends the search.
-  while (channels.length > 0) {
+  // A failing feed cuts its reply short without saying so, so the end is believed only when seen twice.
+  for (let shortReplies = 0; shortReplies < 2 && channels.length > 0; ) {
+    const asked = limit - ids.size + SPARE_ROWS;
     const { data } = await gateway.sendWithRetries<{ results: Row[]; last_seq: string }>({
       method: 'POST',
       url: '/_changes',
@@ -43,7 +44,7 @@ async function findCandidates(
         filter: 'sync_gateway/bychannel',
         channels: channels.join(','),
         since: cursor,
-        limit: limit - ids.size + SPARE_ROWS,
+        limit: asked,
         request_plus: true,
       },
     });
@@ -52,7 +53,7 @@ async function findCandidates(
       if (!hasLeft && !id.startsWith('_')) ids.add(id);
       if (ids.size === limit) return { ids: [...ids], cursor: String(seq), more: true };
     }
-    if (data.results.length === 0 || data.last_seq === cursor) break;
+    shortReplies = data.results.length < asked ? shortReplies + 1 : 0;
     cursor = data.last_seq;
   }
   return { ids: [...ids], cursor, more: false };

@@ -1,6 +1,6 @@
 import { stringifyCookie } from 'cookie';
 import type { Database } from '../database';
-import { SESSION_COOKIE, type Sessions } from '../store';
+import { SESSION_COOKIE, type Sessions, type Store } from '../store';
 import { type AppServicesConnection, connect, pathOf, SERVER_USER } from './gateway';
 import { createGatewayStore } from './gateway-store';
 import { proxyRoutes } from './proxy';
@@ -11,14 +11,18 @@ export interface AppServicesOptions extends AppServicesConnection {
 
 /** Holds no state, so any number of servers can share one App Endpoint. */
 export function openAppServices(options: AppServicesOptions): Database {
-  const { url, password, secureCookies } = options;
+  const { url, secureCookies } = options;
   return {
-    store: createGatewayStore(connect({ url, username: SERVER_USER, password })),
+    store: connectAsServer(options),
     sessions: createSessions(options),
     routes: proxyRoutes(url, secureCookies),
     directUrl: url,
     async close() {},
   };
+}
+
+export function connectAsServer({ url, password }: AppServicesConnection): Store {
+  return createGatewayStore(connect({ url, username: SERVER_USER, password }));
 }
 
 function createSessions({ url, admin }: AppServicesConnection): Sessions {

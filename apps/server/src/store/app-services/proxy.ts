@@ -12,6 +12,7 @@ import { SESSION_COOKIE, StoreUnavailableError } from '../store';
 import { pathOf } from './gateway';
 
 const PATIENCE_MS = 20_000;
+const JSON_TYPE = 'application/json';
 
 interface Forwarded {
   path: string;
@@ -46,8 +47,10 @@ export function proxyRoutes(url: string, secureCookies: boolean): FastifyPluginA
       return forward(reply, { path: '/_session', authorization });
     });
 
-    app.get('/_changes', (request, reply) => {
-      const params = changesParameters.parse(request.query);
+    app.get<{ Querystring: { limit?: string } }>('/_changes', ({ query }, reply) => {
+      const given = changesParameters.parse(query);
+      // No limit is added, since some versions lose rows when one meets `active_only`.
+      const params = { ...given, limit: query.limit && given.limit };
       const waitMs = params.feed === 'longpoll' ? params.timeout : 0;
       return forward(reply, { path: '/_changes', params, waitMs });
     });
@@ -130,8 +133,6 @@ function createForwarder(baseURL: string, secureCookies: boolean) {
 
   return { forward, hangUpAll };
 }
-
-const JSON_TYPE = 'application/json';
 
 function callerHeaders({ headers }: FastifyRequest): Record<string, string | undefined> {
   const sessionId = readSessionCookie(headers.cookie);

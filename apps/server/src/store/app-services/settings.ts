@@ -31,7 +31,7 @@ const NEEDED_WITH_URL = [
 /** What is wrong with settings that are each valid alone. Every line starts with a name. */
 export function appServicesProblems(settings: AppServicesSettings): string[] {
   const missing = NEEDED_WITH_URL.filter((name) => settings.APP_SERVICES_URL && !settings[name]);
-  return missing.map((name) => `${name} is required when APP_SERVICES_URL is set`);
+  return missing.map((name) => `${name}: is needed, since APP_SERVICES_URL is set`);
 }
 
 /** Undefined when the installation uses the embedded database. */

@@ -39,6 +39,8 @@ export interface Documents {
   get(id: string): Revision | undefined;
   /** As `get`, for scans, which would push the busy documents out of the cache. */
   peek(id: string): Revision | undefined;
+  /** Every id, in order. */
+  ids(): string[];
   attachment(id: string, name: string): Attachment | undefined;
   /** Replaces `previous`, the current revision. Throws `ForbiddenWrite` before changing anything. */
   put(document: { _id: string }, previous: Revision | undefined, options?: PutOptions): string;
@@ -133,6 +135,7 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     put,
     remove,
     peek: (id) => cache.peek(id) ?? rows.load(id),
+    ids: () => rows.ids.all(),
     attachment: attachments.get,
     removeExpired(limit) {
       const ids = rows.expired.all(now(), limit);
@@ -161,6 +164,7 @@ function prepareRows(sql: Connection) {
 
   return {
     remove: sql.prepare('DELETE FROM documents WHERE id = ?'),
+    ids: sql.prepare<[], string>('SELECT id FROM documents ORDER BY id').pluck(),
     expired: sql
       .prepare<[number, number], string>('SELECT id FROM documents WHERE expires_at <= ? LIMIT ?')
       .pluck(),

@@ -1,0 +1,142 @@
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { moveCommand } from '../../apps/server/src/cli/move';
+import { endpointCommand } from '../../apps/server/src/cli/setup-endpoint';
+import { startServer } from '../../apps/server/src/server';
+import { readSettings } from '../../apps/server/src/settings';
+import { compileSyncFunction } from '../../scripts/sync-function';
+import { startStandIn } from '../stand-ins/stand-in';
+import { freePort, gatewayEnv, startTryOutGateway } from '../support/gateway';
+import { Person } from '../support/person';
+import { newBuyer, quote, saleAt } from '../support/sale';
+import { scratchFolder } from './harness';
+
+const syncFunction = compileSyncFunction();
+const APP_SERVICE = '/v4/organizations/o/projects/p/clusters/c/appservices/a';
+const SERVICE = {
+  PUBLIC_URL: 'https://market.example.org',
+  CURRENCY: 'THB',
+  GOOGLE_CLIENT_ID: '1234-web.apps.googleusercontent.com',
+  APP_SERVICES_PASSWORD: 'server-secret',
+  APP_SERVICES_ADMIN_PASSWORD: 'admin-secret',
+  CAPELLA_API_KEY: 'key',
+};
+
+beforeEach(() => void vi.stubGlobal('SYNC_FUNCTION', syncFunction));
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
+
+/** Resolves to what the command printed. */
+async function run(command: typeof moveCommand, line: string, env: Record<string, string>) {
+  for (const [name, value] of Object.entries(env)) vi.stubEnv(name, value);
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  log.mockClear();
+  await command().parseAsync(line.split(' ').filter(Boolean), { from: 'user' });
+  return log.mock.calls.join('\n');
+}
+
+/** Built from the request and response types of Couchbase's Terraform provider. */
+async function startCapella() {
+  const existing = new Set<string>();
+  let state = 'Offline';
+  const capella = await startStandIn((app) => {
+    for (const kind of ['appEndpoints', 'adminUsers', 'allowedcidrs']) {
+      app.post(`${APP_SERVICE}/${kind}`, async (_request, reply) => {
+        reply.code(existing.has(kind) ? 409 : 201);
+        existing.add(kind);
+        return {};
+      });
+    }
+    const endpoint = `${APP_SERVICE}/appEndpoints/market`;
+    app.put(endpoint, (_request, reply) => reply.code(204).send());
+    app.get(endpoint, async () => ({
+      state,
+      publicURL: 'wss://apps.example.org:4984/market',
+      adminURL: `${capella.url}/market`,
+    }));
+    app.post(`${endpoint}/activationStatus`, (_request, reply) => {
+      state = 'Online';
+      return reply.code(202).send();
+    });
+    app.put('/market/:kind/:name', (_request, reply) => reply.code(201).send());
+  });
+  onTestFinished(capella.close);
+  const ids = '--organization o --project p --cluster c --app-service a';
+  const line = `setup --bucket junk ${ids} --allow 203.0.113.7/32 --api-url ${capella.url}`;
+  return { ...capella, setUp: (env = SERVICE) => run(endpointCommand, line, env) };
+}
+
+test('endpoint setup creates the endpoint and its users, and a second run updates it', async () => {
+  const capella = await startCapella();
+  expect(await capella.setUp()).toContain('APP_SERVICES_URL=https://apps.example.org:4984/market');
+  const [created] = capella.callsTo('/appEndpoints');
+  expect(created).toMatchObject({
+    headers: { authorization: 'Bearer key' },
+    params: {
+      bucket: 'junk',
+      scopes: { _default: { collections: { _default: { accessControlFunction: syncFunction } } } },
+      cors: { origin: [SERVICE.PUBLIC_URL] },
+      oidc: [{ issuer: 'https://accounts.google.com', clientId: SERVICE.GOOGLE_CLIENT_ID }],
+    },
+  });
+  expect(capella.callsTo('/allowedcidrs')).toMatchObject([{ params: { cidr: '203.0.113.7/32' } }]);
+  expect(capella.callsTo('/_user/junk-market-server')).toMatchObject([
+    {
+      headers: { authorization: `Basic ${btoa('junk-market-admin:admin-secret')}` },
+      params: { password: 'server-secret', admin_roles: ['server'] },
+    },
+  ]);
+
+  await capella.setUp();
+  const updates = capella.callsTo('/appEndpoints/market').filter(({ method }) => method === 'PUT');
+  expect(updates.map(({ params }) => params)).toEqual([created?.params]);
+});
+
+test("endpoint setup names a missing setting before it starts, and passes on Capella's refusal", async () => {
+  const capella = await startCapella();
+  await expect(capella.setUp({ ...SERVICE, CAPELLA_API_KEY: '' })).rejects.toThrow(
+    /^CAPELLA_API_KEY/,
+  );
+  expect(capella.calls).toEqual([]);
+  capella.fail('/appEndpoints', { status: 422, body: { message: 'No such bucket.' } });
+  await expect(capella.setUp()).rejects.toThrow(/422 to POST \/appEndpoints. No such bucket/);
+});
+
+test('endpoint print gives the calls that configure a self-hosted gateway', async () => {
+  expect(JSON.parse(await run(endpointCommand, 'print --bucket junk', SERVICE))).toMatchObject([
+    { method: 'PUT', path: '/market/', body: { bucket: 'junk', sync: syncFunction } },
+    { method: 'PUT', path: '/market/_role/server' },
+    { method: 'PUT', path: '/market/_user/junk-market-server' },
+  ]);
+});
+
+test('move takes an open request to a gateway, where its sale goes on', async () => {
+  const [PORT, DATA_DIR] = [await freePort(), scratchFolder()];
+  const gateway = await startTryOutGateway([PORT]);
+  onTestFinished(gateway.close);
+  const embedded = { PORT, DATA_DIR, MAP_PROVIDER: 'none', LOG_LEVEL: 'silent' };
+  const moved = { ...embedded, ...gatewayEnv(gateway) };
+  const start = (env: typeof embedded) => startServer(readSettings(env), { webDir: DATA_DIR });
+  const epochOf = async (person: Person) => (await person.call('GET', '/api/config')).body.epoch;
+
+  const before = await start(embedded);
+  const { seller, requestId } = await saleAt(before, 'quoted');
+  const epoch = await epochOf(seller);
+  await expect(run(moveCommand, '', moved)).rejects.toThrow(/Another server is already using/);
+  await before.close();
+  expect(await run(moveCommand, '', moved)).toMatch(/verified \d+ documents and 2 attachments/);
+
+  const after = await start(moved);
+  onTestFinished(after.close);
+  const returning = await Person.signIn(after, seller.name);
+  await quote(await newBuyer(after), requestId);
+  expect(await epochOf(returning)).not.toBe(epoch);
+  await expect.poll(() => returning.documents('quote')).toHaveLength(2);
+  const [photo] = (await returning.get(`request:${requestId}`)).photos;
+  const thumb = await returning.call('GET', `/market/photo:${requestId}:${photo}/thumb`);
+  expect([thumb.status, thumb.headers.get('content-type')]).toEqual([
+    200,
+    expect.stringMatching(/^image/),
+  ]);
+});
