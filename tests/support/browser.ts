@@ -61,6 +61,14 @@ function isOutside(address: string): boolean {
   return /^(http|ws)s?:$/.test(protocol) && !LOOPBACK.includes(hostname);
 }
 
+const answeredLocally = new WeakMap<BrowserContext, string>();
+
+/** Answers one outside address from within the browser, so that asking for it is no fault. */
+export async function answerLocally(page: Page, url: string, body: Buffer): Promise<void> {
+  answeredLocally.set(page.context(), url);
+  await page.context().route(url, (route) => route.fulfill({ body }));
+}
+
 /** A fresh browser profile with a phone's screen. `options` override any of its settings. */
 export async function openPhone(browser: Browser, options?: BrowserContextOptions): Promise<Phone> {
   const context = await browser.newContext({
@@ -74,7 +82,9 @@ export async function openPhone(browser: Browser, options?: BrowserContextOption
   const faults: string[] = [];
   context.on('weberror', (event) => faults.push(`Page error: ${event.error().stack}`));
   context.on('request', (request) => {
-    if (isOutside(request.url())) faults.push(`Outside request: ${request.url()}`);
+    const url = request.url();
+    if (isOutside(url) && url !== answeredLocally.get(context))
+      faults.push(`Outside request: ${url}`);
   });
   const assertClean = () => {
     if (faults.length > 0) throw new Error(faults.splice(0).join('\n'));

@@ -21,14 +21,19 @@ export function CardCheckout({ setup, amount, onResult }: CardCheckoutProps): Re
   const online = useOnline();
   const { form, state, pay } = useCardPayment(setup);
   const [paying, setPaying] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const hasSheet = form === null;
   const submit = async () => {
+    setRefusal(undefined);
     setPaying(true);
     const result = await pay();
     setPaying(false);
-    onResult(result);
+    // The form stays, so that one wrong digit does not mean typing the whole card again.
+    if (result.status === 'refused' && !hasSheet) {
+      setRefusal(result.reason ?? t('payment.failure.unreached'));
+    } else onResult(result);
   };
   const openSheet = useEffectEvent(submit);
-  const hasSheet = form === null;
   useEffect(() => {
     if (hasSheet) void openSheet();
   }, [hasSheet]);
@@ -36,6 +41,7 @@ export function CardCheckout({ setup, amount, onResult }: CardCheckoutProps): Re
   return (
     <Slip>
       {form}
+      <Banner kind="error" title={t('payment.failed')} message={refusal} />
       {state === 'unavailable' ? (
         <Banner kind="error" message={t('payment.cardFormFailed')} />
       ) : (

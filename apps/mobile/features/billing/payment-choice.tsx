@@ -43,7 +43,8 @@ export function PaymentChoice({ job }: { job: Job }): ReactNode {
     setClientSecret(secret);
   };
   // The server hears of a success from Stripe, a moment after the device does.
-  if (card?.status === 'paid' && !failure) return <LoadingState label={t('cardGoingThrough')} />;
+  const rejected = job.payments.at(-1)?.failure === 'wrongAmount';
+  if (card?.status === 'paid' && !rejected) return <LoadingState label={t('cardGoingThrough')} />;
   if (clientSecret && stripe) {
     return (
       <CardCheckout

@@ -46,7 +46,8 @@ export const billing = {
     failure: {
       declined: 'The card was refused. Try again, or pay another way.',
       notReceived: '{{name}} did not receive the money. Check with them, then pay again.',
-      wrongAmount: 'The card was charged a wrong amount, which is refunded. Pay again.',
+      wrongAmount:
+        'The card was charged a wrong amount. Ask for a refund through Help, and pay again.',
       unreached: 'The card service did not answer. Try again, or pay another way.',
     },
     done: {
