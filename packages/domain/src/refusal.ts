@@ -46,7 +46,7 @@ export function faultsOf(schema: z.ZodType, input: unknown): Refusal[] {
 function refusalOf(issue: z.core.$ZodIssue): Refusal {
   const field = issue.path.join('.') || 'input';
   // This comes first, since a schema's message for "missing" also lands on its other faults.
-  if (issue.code === 'too_big' && issue.origin !== 'number') {
+  if (issue.code === 'too_big' && (issue.origin === 'string' || issue.origin === 'array')) {
     const code = issue.origin === 'string' ? 'textTooLong' : 'tooMany';
     return refuse(code, { max: Number(issue.maximum) }, field);
   }

@@ -62,7 +62,7 @@ export const togetherTour: Tour = [
     return [seller, `/chat/${requestId}`];
   }),
   stop('chat', 'textbox', async (server) => {
-    const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+    const { seller, buyer, requestId } = await saleAt(server, 'accepted');
     await buyer.send('sendMessage', { requestId, phrase: 'onMyWay' });
     await seller.send('sendMessage', {
       requestId,

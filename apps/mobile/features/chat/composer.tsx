@@ -18,7 +18,7 @@ export function useUnsent(requestId: string): Draft<z.infer<typeof draftSchema>>
 }
 
 export function Composer({ requestId }: { requestId: string }): ReactNode {
-  const { t } = useTranslation('job');
+  const { t } = useTranslation(['job', 'common']);
   const online = useOnline();
   const refusalText = useRefusalText();
   const { draft, save } = useUnsent(requestId);
@@ -42,6 +42,7 @@ export function Composer({ requestId }: { requestId: string }): ReactNode {
           placeholder={t('chat.field')}
           value={text}
           onChangeText={(typed) => save({ text: typed })}
+          hint={online ? undefined : t('common:offline')}
           error={refusalText(refusal)}
           enterKeyHint="send"
           blurOnSubmit={false}

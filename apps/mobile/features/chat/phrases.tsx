@@ -18,6 +18,8 @@ import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import type { Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { Disclosure } from '@/ui/rows';
+import { useTheme } from '@/ui/theme';
 import { useUnsent } from './composer';
 
 const ICONS: Record<Phrase, Glyph> = {
@@ -40,24 +42,29 @@ const OFFERED: Record<Role, readonly Phrase[]> = {
 
 export function Phrases({ requestId, role }: { requestId: string; role: Role }): ReactNode {
   const { t } = useTranslation('job');
+  // In very large text the phrases would push the last message off the screen.
+  const { cramped } = useTheme();
   const online = useOnline();
   const refusalText = useRefusalText();
   const { send, refusal } = useCommand('sendMessage');
   // While someone types, the keyboard leaves room only for the conversation.
   if (useUnsent(requestId).draft?.text) return null;
+  const chips = (
+    <Row role="group" aria-label={t('chat.phrases')}>
+      {OFFERED[role].map((phrase) => (
+        <Chip
+          key={phrase}
+          icon={ICONS[phrase]}
+          label={t(`chat.phrase.${phrase}`)}
+          disabled={!online}
+          onPress={() => send({ requestId, phrase })}
+        />
+      ))}
+    </Row>
+  );
   return (
     <>
-      <Row role="group" aria-label={t('chat.phrases')}>
-        {OFFERED[role].map((phrase) => (
-          <Chip
-            key={phrase}
-            icon={ICONS[phrase]}
-            label={t(`chat.phrase.${phrase}`)}
-            disabled={!online}
-            onPress={() => send({ requestId, phrase })}
-          />
-        ))}
-      </Row>
+      {cramped ? <Disclosure label={t('chat.phrases')}>{chips}</Disclosure> : chips}
       <Banner kind="error" message={refusalText(refusal)} />
     </>
   );

@@ -34,7 +34,9 @@ function Rated({ job }: { job: Job }): ReactNode {
     >
       <Stack align="center">
         <SuccessScene />
-        <Text variant="heading">{t('rating.thanks')}</Text>
+        <Text variant="heading" align="center">
+          {t('rating.thanks')}
+        </Text>
         <StatusStamp job={job} />
       </Stack>
       <SaleRatings ratings={ratings} role={role} name={name} />
