@@ -1,9 +1,10 @@
 import { HOUR, MINUTE } from '@junk-market/domain';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { CARDS } from '../stand-ins/stripe-ledger';
 import { signature, WEBHOOK_SECRET } from '../stand-ins/stripe-webhooks';
 import { newId } from '../support/person';
 import { newBuyer, newSeller, saleAt } from '../support/sale';
+import { startTestServer } from '../support/server';
 import { serverWithServices } from './harness';
 
 const { server, stripe, onboard, logText } = await serverWithServices();
@@ -362,4 +363,14 @@ describe('payout onboarding', () => {
       email,
     );
   });
+});
+
+it('without Stripe, a card is refused with the reason and cash still works', async () => {
+  const plain = await startTestServer();
+  onTestFinished(() => plain.close());
+  const { buyer, seller, requestId } = await saleAt(plain, 'billConfirmed');
+  expect((await buyer.query('paymentOptions', { requestId })).card).toBe('cardOff');
+  expect((await buyer.attempt('startCardPayment', { requestId })).body.code).toBe('cardOff');
+  expect((await seller.attempt('startPayouts')).body.code).toBe('cardOff');
+  expect((await buyer.attempt('markPaid', { requestId, method: 'cash' })).status).toBe(200);
 });

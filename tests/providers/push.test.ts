@@ -1,8 +1,15 @@
 import { EVENTS, HOUR, MINUTE } from '@junk-market/domain';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { addPhone } from '../stand-ins/services';
 import { ADDRESS, newBuyer, newSeller, north, publish, quote, saleAt } from '../support/sale';
 import { serverWithServices } from './harness';
+
+// A language of the test's own, so that a reworded translation cannot break it.
+vi.mock('../../packages/domain/src/wording/translations', async (original) => {
+  const { wordingIn } = await original();
+  const pirate = { event: { 'request.nearby': 'Loot ahoy' } };
+  return { wordingIn: (locale) => (locale === 'en-pirate' ? pirate : wordingIn(locale)) };
+});
 
 const { server, novu, logText } = await serverWithServices();
 
@@ -113,6 +120,17 @@ describe('a push', () => {
       expect(await eventsPushed(buyer, requestId)).toEqual([]);
       expect(await buyer.inbox(requestId)).toEqual(['request.nearby']);
     }
+  });
+
+  it('is in each recipient’s language, or in English if there is no translation', async () => {
+    const home = north(100);
+    const buyers = await Promise.all(
+      ['en-pirate', 'tlh'].map((locale) => withPhone(newBuyer(server, 'Ravi', { home, locale }))),
+    );
+    const place = { ...home, addressText: ADDRESS };
+    const requestId = await publish(await newSeller(server), { place });
+    expect(await pushesTo(buyers[0], requestId)).toMatchObject([{ body: 'Loot ahoy' }]);
+    expect(await pushesTo(buyers[1], requestId)).toMatchObject([{ body: 'New request near you' }]);
   });
 
   it('goes in batches of 100, which a second try does not repeat', async () => {

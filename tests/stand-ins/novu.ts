@@ -130,14 +130,13 @@ function workflowRoutes(app: FastifyInstance, { workflows, integrations }: State
   }));
 }
 
-function pushTable(pushes: SentPush[]) {
-  const rows = pushes.toReversed().map(({ userId, data, title, body }) => {
-    const cells = [userId, data.type ?? '', title, body].map(escapeHtml);
-    return `<tr><td>${cells.join('<td>')}`;
+function pushList(pushes: SentPush[]) {
+  const items = pushes.toReversed().map(({ tokens, data, body }) => {
+    const detail = escapeHtml(`${data.type} to ${tokens.join(', ')}`);
+    return `<li><b>${escapeHtml(body)}</b><br><small>${detail}</small>`;
   });
   return `<meta http-equiv="refresh" content="3">
-    <p>What would have reached a phone, newest first.</p>
-    <table><tr><th>To<th>Event<th>Title<th>Text${rows.join('')}</table>`;
+    <p>What would have reached a phone, newest first.</p><ol reversed>${items.join('')}</ol>`;
 }
 
 export async function startNovu() {
@@ -149,7 +148,7 @@ export async function startNovu() {
   };
   const standIn = await startStandIn((app) => {
     app.get('/', (_request, reply) =>
-      sendPage(reply, 'Novu stand-in: pushes sent', pushTable(state.pushes)),
+      sendPage(reply, 'Novu stand-in: pushes sent', pushList(state.pushes)),
     );
     app.register(async (api) => {
       api.addHook('preHandler', async ({ headers }, reply) => {

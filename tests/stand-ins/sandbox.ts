@@ -17,7 +17,7 @@ await services.connect(server);
 await fetch(`${server.url}/try-out/samples`, { method: 'POST' });
 
 const people = await Promise.all(SAMPLE_PEOPLE.map(({ name }) => Person.signIn(server, name)));
-await Promise.all(people.map((person) => addPhone(person)));
+await Promise.all(people.map((person) => addPhone(person, `ExponentPushToken[${person.name}]`)));
 const [seller, otherSeller, buyer] = people;
 await services.onboard(seller);
 await saleAt(server, 'billConfirmed', { seller, buyer });

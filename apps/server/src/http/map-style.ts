@@ -12,7 +12,6 @@ export const mapStyleRoutes: FastifyPluginAsync<{ market: Market }> = async (app
   const styles = new LRUCache<string, object>({
     max: 1,
     ttl: HOUR,
-    allowStaleOnFetchRejection: true,
     fetchMethod: () => basemap.style(),
   });
 
