@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@/market/client';
 import { CommandDialog } from '@/market/command-button';
 import { Avatar } from '@/ui/avatar';
-import { IconButton } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { LinkRow } from '@/ui/rows';
 import { Rule, Slip } from '@/ui/slip';
@@ -29,15 +28,17 @@ export function ProfileCard(): ReactNode {
           <Text variant="heading">{displayName}</Text>
           {contact ? <Text tone="faded">{contact}</Text> : null}
         </Stack>
-        <IconButton icon={Pencil} label={t('edit')} onPress={() => setEditing(true)} />
       </Row>
       <Rule />
-      <LinkRow
-        icon={Star}
-        label={t('record')}
-        hint={average ? t('rating', { average, count: tally.ratingCount }) : t('unrated')}
-        onPress={() => router.push(`/person/${id}`)}
-      />
+      <Stack gap="none">
+        <LinkRow icon={Pencil} label={t('edit')} onPress={() => setEditing(true)} />
+        <LinkRow
+          icon={Star}
+          label={t('record')}
+          hint={average ? t('rating', { average, count: tally.ratingCount }) : t('unrated')}
+          onPress={() => router.push(`/person/${id}`)}
+        />
+      </Stack>
       {editing && <DetailsDialog onClose={() => setEditing(false)} />}
     </Slip>
   );

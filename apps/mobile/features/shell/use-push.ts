@@ -1,5 +1,5 @@
 import { idSchema } from '@junk-market/domain';
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,6 +18,13 @@ function openPush(data: unknown): void {
     router.push({ pathname: '/open/[id]', params: { id: push.requestId, event: push.type } });
 }
 
+function usePushTaps(): void {
+  const [group, section]: string[] = useSegments();
+  // A tap that started the app waits for the first screen, whose redirect would replace its own.
+  const arrived = group === '(market)' && section !== undefined && section !== 'start';
+  useEffect(() => (arrived ? onPushTap(openPush) : undefined), [arrived]);
+}
+
 export function usePush(): void {
   const { t } = useTranslation('account');
   const client = useClient();
@@ -28,7 +35,7 @@ export function usePush(): void {
   // The question makes sense once a person is waiting to hear of quotes, or of requests.
   const worthAsking = available && pushEnabled && (hasPosted || roles.includes('buyer'));
 
-  useEffect(() => onPushTap(openPush), []);
+  usePushTaps();
 
   useEffect(() => {
     if (!available || !online) return;

@@ -113,7 +113,7 @@ export const help = {
     cannotCome: {
       question: 'I cannot come, or nobody is home',
       answer:
-        'Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can’t come” or “Nobody home”. Sellers see how often you turn up.',
+        "Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can't come” or “Nobody home”. Sellers see how often you turn up.",
       words: 'late broken sick closed',
     },
     worse: {
