@@ -53,6 +53,10 @@
       div:not([role]):focus-visible {
         outline-offset: -3px;
       }
+      [data-field]:focus-within {
+        outline: 3px solid var(--focus);
+      }
+      [data-field] > :focus-visible,
       main[tabindex]:focus-visible {
         outline: none;
       }

@@ -18,6 +18,9 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inp
   ref?: Ref<TextInput>;
 }
 
+/** The page's style sheet draws the focus ring around this outline, not the input within it. */
+const RINGED: object = { dataSet: { field: '' } };
+
 export function TextField({
   label,
   hideLabel,
@@ -39,7 +42,7 @@ export function TextField({
   };
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error} notesId={notesId}>
-      <View style={[styles.outline, error ? styles.invalid : null]}>
+      <View {...RINGED} style={[styles.outline, error ? styles.invalid : null]}>
         {icon && (
           <View style={styles.before}>
             <Icon icon={icon} tone="faded" />
