@@ -82,7 +82,7 @@ function Found({ query }: { query: string }): ReactNode {
 
 function Answers({ answers, openFirst }: { answers: Answer[]; openFirst?: boolean }): ReactNode {
   return (
-    <Slip gap="xs">
+    <Slip gap="sm">
       {answers.map(({ id, icon, question, answer }, index) => (
         <Fragment key={id}>
           {index > 0 && <Rule />}

@@ -60,7 +60,7 @@ export const help = {
       question: 'The bill is lower than the quote. Am I being cheated?',
       answer:
         'A quote is a guide, and the bill uses the real weight. The app warns you when a rate has dropped, or a weight is far from your estimate. See that the scale starts at zero. If the bill is wrong, tap Dispute. If you cannot agree, tap No deal and keep your junk.',
-      words: 'wrong short weight less money cheat unfair',
+      words: 'wrong short weight less cheat unfair',
     },
     paid: {
       question: 'How do I get paid?',
