@@ -43,6 +43,7 @@ test('a new time is declined, and another is agreed', async () => {
   await sale.buyer.send('turnBack', { requestId: sale.requestId, reason: 'nobodyHome' });
   const [seller, buyer] = await bothScreens(sale);
   await sees(seller, 'The collector found nobody home');
+  await sees(seller, /10:15\sAM–/);
 
   await proposeTime(buyer, 'Tomorrow morning');
   await sees(buyer, 'Waiting for Malee to agree');
@@ -56,7 +57,7 @@ test('a new time is declined, and another is agreed', async () => {
   await sees(seller, 'Ravi will come at the pickup time');
   await sees(buyer, 'Malee chose you');
   expect((await requestOf(sale)).window.windowStart).not.toBe('10:15');
-  expect(await shown(seller, '10:15').count()).toBe(0);
+  expect(await shown(seller, /10:15\sAM–/).count()).toBe(0);
   expect(await sale.buyer.inbox()).toEqual(
     expect.arrayContaining(['time.declined', 'time.proposed']),
   );
