@@ -1,7 +1,14 @@
 import { PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { type App, button, field, heading, sees, startApp } from '../support/app';
-import { CARDBOARD, collectorInTown, earlyInTheDay, windowIn } from '../support/collector';
+import { type App, button, field, group, heading, sees, startApp } from '../support/app';
+import {
+  CARDBOARD,
+  collectorInTown,
+  earlyInTheDay,
+  LOCATED,
+  RATE_CARD,
+  windowIn,
+} from '../support/collector';
 import { ADDRESS, FRIDGE, NEWSPAPER, north, PHOTO } from '../support/sale';
 
 let app: App;
@@ -12,12 +19,8 @@ beforeAll(async () => {
 afterEach(() => app.closePages());
 afterAll(() => app.close());
 
-const LOCATED = { permissions: ['geolocation'], geolocation: { latitude: 13.8, longitude: 100.5 } };
-
-const soon = (read) => expect.poll(read, { timeout: 30_000 });
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const stageOf = ({ seller, requestId }) =>
-  soon(async () => (await seller.get(`request:${requestId}`)).stage);
+  expect.poll(async () => (await seller.get(`request:${requestId}`)).stage);
 
 async function openJob(screen, stage, options?, device?) {
   const sale = await (await collectorInTown(app.server)).job(stage, options);
@@ -45,17 +48,14 @@ describe('the round', () => {
     });
     await button(group(page, 'Stop 1'), 'Navigate').click();
     const { lat, lng } = north(4, home);
-    await soon(() => page.evaluate(() => sessionStorage.opened)).toContain(`${lat},${lng}`);
+    await expect.poll(() => page.evaluate(() => sessionStorage.opened)).toContain(`${lat},${lng}`);
 
     await button(page, 'Start travel').click();
     await button(page, 'Arrived').waitFor();
     await sees(group(page, 'Bought today'), '30 kg');
-    await soon(() => page.getByRole('heading', { level: 2 }).allInnerTexts()).toEqual([
-      'To finish',
-      'Later',
-      'Quotes waiting',
-      'Bought today',
-    ]);
+    await expect
+      .poll(() => page.getByRole('heading', { level: 2 }).allInnerTexts())
+      .toEqual(['To finish', 'Later', 'Quotes waiting', 'Bought today']);
     await button(page, /Middle/).click();
     await sees(page, 'You are on the way to Urgent');
     expect(await button(page, 'Start travel').isDisabled()).toBe(true);
@@ -83,7 +83,7 @@ describe('the round', () => {
       await button(page, 'Start travel').click();
       await button(page, label).click();
       await button(page, 'Yes, tell them').click();
-      await soon(() => sale.seller.inbox()).toContain(event);
+      await expect.poll(() => sale.seller.inbox()).toContain(event);
       await stageOf(sale).toBe('accepted');
     }
   });
@@ -134,7 +134,7 @@ describe('the bill', () => {
     }
     await quantity.fill('1,15');
     await button(page, 'Send bill').click();
-    await soon(() => seller.documents('bill')).toMatchObject([{ total: 978 }]);
+    await expect.poll(() => seller.documents('bill')).toMatchObject([{ total: 978 }]);
   });
 
   test('needs only the weights, adds weighings, and comes back whole from a dispute', async () => {
@@ -168,9 +168,32 @@ describe('the bill', () => {
     await button(page, 'Correct the bill').click();
     await field(newspaper, 'Weighing 2').fill('14');
     await button(page, 'Send bill').click();
-    await soon(() => seller.documents('bill')).toContainEqual(
-      expect.objectContaining({ number: 2, total: 95_000, scalePhotoId: sent.scalePhotoId }),
-    );
+    await expect
+      .poll(() => seller.documents('bill'))
+      .toContainEqual(
+        expect.objectContaining({ number: 2, total: 95_000, scalePhotoId: sent.scalePhotoId }),
+      );
+  });
+
+  test('takes a line by its picture at the rate card, and puts a removed item back', async () => {
+    const { buyer, job } = await collectorInTown(app.server, { rateCard: RATE_CARD });
+    const { seller, requestId } = await job('arrived');
+    const page = await app.open(buyer, `/bill/${requestId}`);
+    await field(page, 'Quantity').fill('99');
+    await button(page, 'Remove Newspaper').click();
+    await button(page, 'Remove').click();
+    await button(page, 'Add by picture').click();
+    await page.getByRole('checkbox', { name: 'Cardboard' }).click();
+    await field(group(page, 'Cardboard'), 'Quantity').fill('10');
+    await button(page, 'Add Newspaper').click();
+    await field(group(page, 'Newspaper'), 'Quantity').fill('20');
+    await button(page, 'Send bill').click();
+    await expect
+      .poll(async () => (await seller.documents('bill'))[0]?.lines)
+      .toMatchObject([
+        { materialId: 'cardboard', amount: 4000 },
+        { item: 0, amount: 10_000 },
+      ]);
   });
 
   test('is written offline before Arrived has gone through, and outlives a restart', async () => {
@@ -188,7 +211,7 @@ describe('the bill', () => {
     await page.goto(address);
     await button(page, 'Arrived').click();
     await button(page, 'Send bill').click();
-    await soon(() => seller.documents('bill')).toMatchObject([{ total: 10_500 }]);
+    await expect.poll(() => seller.documents('bill')).toMatchObject([{ total: 10_500 }]);
   });
 });
 
@@ -219,7 +242,7 @@ describe('the payment', () => {
     const page = await app.open(buyer, `/pay/${requestId}`);
     await button(page, 'Pay by transfer').click();
     const code = page.getByRole('img', { name: 'Payment code of Malee' });
-    await soon(() => code.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+    await expect.poll(() => code.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
     await button(page, 'Mark paid by transfer').click();
     await sees(page, 'Waiting for Malee to confirm your payment');
     expect(await seller.documents('payment')).toMatchObject([{ method: 'transfer' }]);

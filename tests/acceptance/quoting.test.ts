@@ -1,7 +1,26 @@
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { type App, button, field, heading, sees, shown, startApp } from '../support/app';
+import {
+  type App,
+  button,
+  field,
+  group,
+  heading,
+  sees,
+  shown,
+  startApp,
+  tab,
+} from '../support/app';
 import { CARDBOARD, collectorInTown, RATE_CARD } from '../support/collector';
-import { acceptance, FRIDGE, NEWSPAPER, newBuyer, north, quote, tomorrow } from '../support/sale';
+import {
+  acceptance,
+  FRIDGE,
+  NEWSPAPER,
+  newBuyer,
+  north,
+  quote,
+  requestForm,
+  tomorrow,
+} from '../support/sale';
 
 let app: App;
 beforeAll(async () => {
@@ -10,9 +29,7 @@ beforeAll(async () => {
 afterEach(() => app.closePages());
 afterAll(() => app.close());
 
-const soon = (read) => expect.poll(read, { timeout: 30_000 });
-const group = (page, name) => page.getByRole('group', { name, exact: true });
-const quotesOf = (seller) => soon(() => seller.documents('quote'));
+const quotesOf = (seller) => expect.poll(() => seller.documents('quote'));
 
 test('check 3: Nearby notification', async () => {
   const { buyer: near, home, request } = await collectorInTown(app.server);
@@ -22,8 +39,8 @@ test('check 3: Nearby notification', async () => {
 
   await request(3);
   await sees(group(nearPage, 'Newspaper'), '3 km away');
-  await nearPage.getByRole('tab', { name: 'Inbox, 1 new' }).click();
-  await sees(nearPage, 'New request near you');
+  await tab(nearPage, 'Inbox').click();
+  await button(nearPage, /New request near you/).waitFor();
 
   expect(await far.inbox()).toEqual([]);
   await heading(await app.open(far), 'No requests near you').waitFor();
@@ -51,11 +68,11 @@ test('check 11: Offline state, and a stale feed after reconnecting', async () =>
   const { seller, requestId } = await request(3);
   const page = await app.open(buyer, '/nearby');
   await button(page, 'Quote').waitFor();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await tab(page, 'Today').click();
   await heading(page, 'Today').waitFor();
 
   await page.context().setOffline(true);
-  await page.getByRole('tab', { name: 'Nearby' }).click();
+  await tab(page, 'Nearby').click();
   await sees(page.getByRole('status'), 'You are offline');
   await sees(group(page, 'Newspaper'), 'You are offline');
   expect(await button(page, 'Quote').isDisabled()).toBe(true);
@@ -64,7 +81,7 @@ test('check 11: Offline state, and a stale feed after reconnecting', async () =>
   await request(2, { items: [FRIDGE] });
   await page.context().setOffline(false);
   await group(page, 'Newspaper').waitFor({ state: 'detached' });
-  await soon(() => button(group(page, 'Fridge'), 'Quote').isEnabled()).toBe(true);
+  await expect.poll(() => button(group(page, 'Fridge'), 'Quote').isEnabled()).toBe(true);
 });
 
 test('with a rate card a quote takes two taps, and no full photo or map is loaded', async () => {
@@ -152,15 +169,29 @@ test('rates per item add up, leave out "Not taking this", and go on the rate car
   await button(page, 'Send quote').click();
 
   await quotesOf(seller).toMatchObject([{ price: 20_100, rates: [500, 425, null] }]);
-  await soon(async () => (await buyer.documents('user'))[0].rateCard).toEqual([
-    { materialId: 'newspaper', unit: 'kg', unitPrice: 500 },
-    { materialId: 'cardboard', unit: 'kg', unitPrice: 425 },
-    { materialId: 'fridge', unit: 'piece', unitPrice: null },
-  ]);
+  await expect
+    .poll(async () => (await buyer.documents('user'))[0].rateCard)
+    .toEqual([
+      { materialId: 'newspaper', unit: 'kg', unitPrice: 500 },
+      { materialId: 'cardboard', unit: 'kg', unitPrice: 425 },
+      { materialId: 'fridge', unit: 'piece', unitPrice: null },
+    ]);
 
   await seller.send('cancel', { requestId });
   await button(page, 'See other requests').waitFor();
   await sees(page.getByRole('main'), 'The request was cancelled');
+});
+
+test('rates typed for items that the seller then changes are not sent for the new ones', async () => {
+  const { buyer, home, request } = await collectorInTown(app.server, { rateCard: RATE_CARD });
+  const { seller, requestId } = await request(0);
+  const page = await app.open(buyer, `/listing/${requestId}`);
+  await field(page, 'Rate for Newspaper').fill('7');
+  const place = { ...home, addressText: '' };
+  await seller.send('edit', await requestForm(seller, { requestId, place, items: [FRIDGE] }));
+  await sees(page, 'The seller changed this request');
+  await button(page, 'Send quote').click();
+  await quotesOf(seller).toMatchObject([{ rates: [80_000] }]);
 });
 
 test('a filter narrows the feed, and a paused collector is told of nothing', async () => {
@@ -175,10 +206,10 @@ test('a filter narrows the feed, and a paused collector is told of nothing', asy
   expect(await group(page, 'Newspaper').count()).toBe(0);
 
   await page.getByRole('checkbox', { name: 'Pause' }).click();
-  await soon(async () => (await buyer.documents('user'))[0].paused).toBe(true);
+  await expect.poll(async () => (await buyer.documents('user'))[0].paused).toBe(true);
   const whilePaused = await request(3, { items: [FRIDGE] });
   await button(page, 'Resume').click();
-  await soon(async () => (await buyer.documents('user'))[0].paused).toBe(false);
+  await expect.poll(async () => (await buyer.documents('user'))[0].paused).toBe(false);
   const afterwards = await request(4, { items: [FRIDGE] });
   expect(await buyer.inbox(whilePaused.requestId)).toEqual([]);
   expect(await buyer.inbox(afterwards.requestId)).toEqual(['request.nearby']);

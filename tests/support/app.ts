@@ -61,6 +61,9 @@ export const button = (within: Page | Locator, name: Name): Locator =>
 export const heading = (within: Page | Locator, name: Name): Locator =>
   within.getByRole('heading', { name, exact: true });
 
+export const group = (within: Page | Locator, name: Name): Locator =>
+  within.getByRole('group', { name, exact: true });
+
 export const field = (within: Page | Locator, name: Name): Locator =>
   within.getByLabel(name, { exact: true }).filter({ visible: true });
 

@@ -15,6 +15,12 @@ export const RATE_CARD = [
   { materialId: 'fridge', unit: 'piece', unitPrice: 80_000 },
 ];
 
+/** A device that allows its location. */
+export const LOCATED = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 13.8, longitude: 100.5 },
+};
+
 let towns = 0;
 
 /** A collector in a town of their own, so that their feed holds no other test's requests. */

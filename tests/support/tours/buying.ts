@@ -1,5 +1,12 @@
 import { PROFILE_PHOTOS } from '@junk-market/domain';
-import { CARDBOARD, collectorInTown, earlyInTheDay, RATE_CARD, windowIn } from '../collector';
+import {
+  CARDBOARD,
+  collectorInTown,
+  earlyInTheDay,
+  LOCATED,
+  RATE_CARD,
+  windowIn,
+} from '../collector';
 import { acceptance, FRIDGE, NEWSPAPER, newBuyer, PHOTO, quote } from '../sale';
 import type { Stop, Tour } from './tour';
 
@@ -17,7 +24,6 @@ const WEIGHED = {
     { ...FRIDGE, item: 2, qty: 1000, unitPrice: 80_000 },
   ],
 };
-const LOCATED = { permissions: ['geolocation'], geolocation: { latitude: 13.8, longitude: 100.5 } };
 
 /** `arrange` fills a collector's town and gives the path. The page is ready once it holds `role`. */
 function stop(name, role, arrange): Stop {
@@ -68,6 +74,7 @@ export const buyingTour: Tour = [
     return `/listing/${requestId}`;
   }),
   stop('rate-card', 'group', async () => '/rate-card'),
+  stop('filter', 'group', async () => '/filter'),
   stop('today-empty', 'tablist', async () => '/today'),
   stop('today', 'group', async (town, server) => {
     await town.job('paid', { ...WEIGHED, name: 'Noor' });

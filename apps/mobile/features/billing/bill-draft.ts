@@ -45,6 +45,11 @@ export function draftLineOf(line: OpenLine, key: string, text: AmountText): Draf
   };
 }
 
+/** Neither the request nor the catalogue names it. */
+export function isFreeText({ item, materialId }: DraftLine): boolean {
+  return item === undefined && materialId === undefined;
+}
+
 export interface LineReading {
   /** These three go by what can be read so far. */
   qty: number;

@@ -1,8 +1,8 @@
 import type { Job } from '@junk-market/client';
-import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
+import { BEFORE_ARRIVAL, can, LIMITS } from '@junk-market/domain';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useOnline } from '@/market/client';
@@ -22,6 +22,8 @@ import { BackToJob } from './back-to-job';
 import type { DraftLine } from './bill-draft';
 import { LineSlip } from './line-slip';
 import { type BillForm, useBillForm } from './use-bill-form';
+
+const FIRST_SCREENFUL = 3;
 
 /** A bill may be begun before Arrived has reached the server, which takes a signal. */
 function isWritable({ request }: Job): boolean {
@@ -44,6 +46,8 @@ function BillEditor({ job }: { job: Job }): ReactNode {
   const online = useOnline();
   const form = useBillForm(job);
   const { requestId, currency } = job.request;
+  // A long bill opens on its first screenful, and the rest is drawn without holding up a tap.
+  const drawn = useDeferredValue<number>(LIMITS.billLines, FIRST_SCREENFUL);
   const firstFaulty = form.lines.find((line) => !form.read(line).input);
   const quotedRate = ({ item = -1, unit }: DraftLine) =>
     job.items[item]?.unit === unit ? (job.acceptedQuote?.rates?.[item] ?? undefined) : undefined;
@@ -58,7 +62,7 @@ function BillEditor({ job }: { job: Job }): ReactNode {
       <DisputeNotice job={job} />
       {form.unsaved && <Banner kind="warning" message={t('unsaved')} />}
       {!online && !form.unsaved && <Banner message={t('kept')} />}
-      {form.lines.map((line, index) => (
+      {form.lines.slice(0, drawn).map((line, index) => (
         <LineSlip
           key={line.key}
           line={line}

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import Funnel from 'lucide-react-native/icons/funnel';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '@/market/preferences';
 import { useRefusalText } from '@/market/refusal-text';
@@ -10,7 +11,6 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { FilterDialog } from './filter-dialog';
 
 interface FeedControlsProps {
   mapShown: boolean;
@@ -21,7 +21,6 @@ export function FeedControls({ mapShown, onToggleMap }: FeedControlsProps): Reac
   const { t } = useTranslation('buying', { keyPrefix: 'feed' });
   const refusalText = useRefusalText();
   const { preferences, change, refusal } = usePreferences();
-  const [filtering, setFiltering] = useState(false);
   const { paused, wantedMaterials } = preferences;
   const count = wantedMaterials.length;
   const togglePause = () => change({ paused: !paused });
@@ -32,7 +31,7 @@ export function FeedControls({ mapShown, onToggleMap }: FeedControlsProps): Reac
         <Chip
           icon={Funnel}
           label={count > 0 ? t('filterOn', { count }) : t('filter')}
-          onPress={() => setFiltering(true)}
+          onPress={() => router.push('/filter')}
         />
         <Chip icon={Pause} label={t('pause')} selected={paused} onPress={togglePause} />
       </Row>
@@ -42,7 +41,6 @@ export function FeedControls({ mapShown, onToggleMap }: FeedControlsProps): Reac
           <Button icon={Play} label={t('resume')} onPress={togglePause} />
         </Banner>
       )}
-      {filtering && <FilterDialog onClose={() => setFiltering(false)} />}
     </>
   );
 }

@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { useAfterPause } from '@/market/after-pause';
 import { useOnline } from '@/market/client';
 import { CommandButton } from '@/market/command-button';
 import { ChatButton } from '@/market/job-contact';
@@ -20,6 +21,9 @@ export function JobStep({ job }: { job: Job }): ReactNode {
   const format = useFormat();
   const online = useOnline();
   const { requestId, stage, currency } = job.request;
+  // Arrived cannot be undone, and appears under the thumb that may tap Start travel twice.
+  const [firstStage] = useState(stage);
+  const justChanged = useAfterPause(stage) === undefined && stage !== firstStage;
   const may = (action: DealAction) => can(job.request, 'buyer', action);
   const writeBill = (
     <Button
@@ -40,6 +44,7 @@ export function JobStep({ job }: { job: Job }): ReactNode {
           variant="primary"
           icon={MapPinCheck}
           label={t('arrived')}
+          disabled={justChanged}
         />
         {/* With no signal at the door, the weighing need not wait. */}
         {!online && writeBill}

@@ -35,16 +35,6 @@ export function QuoteFields({ listing, form }: QuoteFieldsProps): ReactNode {
   const byRates = draft.mode === 'rates';
   return (
     <Slip accessibilityLabel={t('yourQuote')}>
-      <ItemList
-        items={listing.items}
-        note={(item, index) => (
-          <>
-            <GuidePrice point={listing} materialId={item.materialId} />
-            {byRates && <RateField listing={listing} form={form} item={item} index={index} />}
-          </>
-        )}
-      />
-      <Rule />
       <Choice<QuoteDraft['mode']>
         label={t('mode')}
         hideLabel
@@ -55,6 +45,16 @@ export function QuoteFields({ listing, form }: QuoteFieldsProps): ReactNode {
         value={draft.mode}
         onChange={(mode) => change({ mode })}
       />
+      <ItemList
+        items={listing.items}
+        note={(item, index) => (
+          <>
+            <GuidePrice point={listing} materialId={item.materialId} />
+            {byRates && <RateField listing={listing} form={form} item={item} index={index} />}
+          </>
+        )}
+      />
+      <Rule />
       {byRates ? (
         <FieldError message={priceError} />
       ) : (

@@ -1,27 +1,37 @@
 import { OTHER_MATERIAL } from '@junk-market/domain';
+import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@/market/client';
-import { CommandDialog } from '@/market/command-button';
+import { CommandButton } from '@/market/command-button';
 import { MaterialTiles } from '@/market/material-tiles';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 
 /** The filter belongs to the account, since it also decides what a collector is told of. */
-export function FilterDialog({ onClose }: { onClose(): void }): ReactNode {
+export function FilterScreen(): ReactNode {
   const { t } = useTranslation(['buying', 'common']);
   const [wanted, setWanted] = useState(useUser().wantedMaterials);
   const toggle = (id: string) =>
     setWanted(wanted.includes(id) ? wanted.filter((other) => other !== id) : [...wanted, id]);
   return (
-    <CommandDialog
-      command="updateProfile"
-      input={{ wantedMaterials: wanted }}
+    <Screen
       title={t('feed.filterTitle')}
-      message={t('feed.filterHint')}
-      confirm={{ label: t('common:save') }}
-      onClose={onClose}
+      back="/nearby"
+      actions={
+        <CommandButton
+          command="updateProfile"
+          input={{ wantedMaterials: wanted }}
+          onDone={() => goBack('/nearby')}
+          variant="primary"
+          icon={Check}
+          label={t('common:save')}
+        />
+      }
     >
+      <Text>{t('feed.filterHint')}</Text>
       <MaterialTiles label={t('feed.filter')} selected={wanted} onToggle={({ id }) => toggle(id)}>
         <Tile
           label={t('feed.otherThings')}
@@ -30,6 +40,6 @@ export function FilterDialog({ onClose }: { onClose(): void }): ReactNode {
           onPress={() => toggle(OTHER_MATERIAL)}
         />
       </MaterialTiles>
-    </CommandDialog>
+    </Screen>
   );
 }
