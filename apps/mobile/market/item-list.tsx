@@ -45,7 +45,7 @@ export function ItemList({ items, note }: ItemListProps): ReactNode {
     <Stack role="list">
       {items.map((item, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
-        <Row key={index} role="listitem" wrap={false} gap="md" align="start">
+        <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
           <MaterialPicture name={item.materialId} size="medium" />
           <Stack gap="none" grow>
             <Text bold>{nameOf(item)}</Text>
