@@ -11,6 +11,7 @@ import { configRoutes } from './config';
 import { functionRoutes } from './functions';
 import { noCrossSiteWrites, onlyThisComputer } from './guards';
 import { mapStyleRoutes } from './map-style';
+import { operatorRoutes } from './operator';
 import { photoRoutes } from './photos';
 import { stripeWebhookRoutes } from './stripe-webhook';
 import { webAppRoutes } from './web-app';
@@ -51,6 +52,7 @@ export async function createApp({
   app.register(database.routes, { prefix: '/market' });
   app.register(configRoutes, { market, installation, databaseUrl: database.directUrl });
   app.register(functionRoutes, { market });
+  app.register(operatorRoutes, { market });
   app.register(photoRoutes, { market });
   app.register(stripeWebhookRoutes, { market });
   app.register(mapStyleRoutes, { market });

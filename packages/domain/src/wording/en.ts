@@ -62,6 +62,27 @@ export const wording = {
     emailInvalid: 'Enter an email address, such as name@example.org',
     cardUnderWay: 'The card payment is still going through. Wait for its result',
 
+    editedMeanwhile: 'Another operator changed this meanwhile, so nothing was saved',
+    isOperator: 'This person is an operator. Remove them as one on the command line first',
+    materialNameTaken: 'Another material has this name',
+    materialUnitFixed: 'A material keeps its unit. Hide it and add a new one',
+    listNotUtf8: 'This is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8"',
+    listOpenQuote: 'A quotation mark is opened and never closed',
+    listNoHeader: 'No row has the headings "Material" and "Price"',
+    listTwoColumns: 'The columns "{{first}}" and "{{second}}" could both be meant. Remove one',
+    listPriceHeading:
+      'Prices must be in {{currency}} for one kg or piece, but the heading is "{{text}}". Change it to "Price"',
+    listTooManyCells:
+      'There are more cells than headings. Put a price with a comma in quotation marks',
+    listNoMaterial: 'The material is missing',
+    listOtherCurrency: 'Prices must be in {{currency}}, not "{{text}}"',
+    listUnknownUnit: 'The unit must be kg or piece, not "{{text}}"',
+    listUnknownMaterial: '"{{name}}" is not in the catalogue. Correct it, or add it there first',
+    listSoldByKg: '"{{name}}" is sold by the kg, not by the piece',
+    listSoldByPiece: '"{{name}}" is sold by the piece, not by the kg',
+    listTwoPrices: '"{{name}}" has another price in row {{other}}',
+    listEmpty: 'There is no price under the headings',
+
     changed: 'Request already changed',
     notFound: 'This is not here any more',
     notAllowed: 'You cannot do that',

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { check, describeRefusal, index, type Result } from '@junk-market/domain';
+import { reasonSchema } from '@junk-market/domain/operator/actions';
+import type { Account } from '@junk-market/domain/server';
+import type { Entry } from '../ledger/entry';
+import type { Market } from '../market';
+import { audited } from '../operator/audit';
+import { findPerson } from '../operator/cases';
+import { onPerson } from '../operator/moderation';
+import { SetupError } from '../settings';
+import { readChannels } from '../store/read-channels';
+
+interface Naming {
+  /** A user id, or in try-out mode a name. */
+  who: string;
+  reason?: string;
+}
+
+export function accepted<T>(result: Result<T>): T {
+  if (!result.ok) throw new SetupError(describeRefusal(result));
+  return result.value;
+}
+
+export function newCommandId(): string {
+  return randomUUID().replaceAll('-', '');
+}
+
+/** A name is its owner's own text, which must not steer the terminal. */
+export function printable(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ');
+}
+
+function describe({ id, preferences }: Account): string {
+  return `${printable(preferences.displayName)} (${id})`;
+}
+
+async function setOperator(market: Market, naming: Naming, operator: boolean): Promise<Account> {
+  const { who, reason = 'From the command line' } = naming;
+  const account = await findPerson(market, who.trim());
+  if (!account) {
+    throw new SetupError(
+      `Nobody here is "${who}". They must sign in once; Profile then shows their account ID.`,
+    );
+  }
+  const order = {
+    action: operator ? 'addOperator' : 'removeOperator',
+    commandId: newCommandId(),
+    reason: accepted(check(reasonSchema, reason)),
+  } as const;
+  const tell = () => market.tellAccount(account.id, { type: 'setOperator', operator });
+  accepted(await audited(market, order, () => onPerson(market, account.id, tell)));
+  return account;
+}
+
+export async function addOperator(market: Market, naming: Naming): Promise<string[]> {
+  const account = await setOperator(market, naming, true);
+  return [`${describe(account)} is an operator. The console opens from their Profile.`];
+}
+
+export async function removeOperator(market: Market, naming: Naming): Promise<string[]> {
+  return [`${describe(await setOperator(market, naming, false))} is no longer an operator.`];
+}
+
+export async function listOperators({ store }: Market): Promise<string[]> {
+  const operators = await readChannels<Entry<Account>>(store, [index.operators]);
+  return operators.length > 0
+    ? operators.map(({ state }) => describe(state))
+    : ['There is no operator yet.'];
+}

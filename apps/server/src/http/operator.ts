@@ -1,0 +1,50 @@
+import { check, documentId, idSchema, refuse } from '@junk-market/domain';
+import { type ActionName, operatorActions } from '@junk-market/domain/operator/actions';
+import { operatorViews, type ViewName } from '@junk-market/domain/operator/views';
+import type { FastifyPluginAsync } from 'fastify';
+import { z } from 'zod';
+import { admit } from '../commands/caller';
+import type { Market } from '../market';
+import { runAction, runView } from '../operator/run';
+import { attachmentHeaders } from '../store/attachment-headers';
+import { answer, sendRefusal } from './answers';
+import { door, RATES } from './door';
+
+/** The longest FAQ, before and after an edit, in a script of three bytes a letter. */
+const bodyLimit = 2 * 1024 * 1024;
+
+const photoPath = z.object({
+  requestId: idSchema,
+  photoId: idSchema,
+  size: z.enum(['full', 'thumb']),
+});
+
+export const operatorRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  app.addHook('onRequest', door(market.sessions, RATES.queries));
+  app.addHook('onRequest', async ({ userId }, reply) => {
+    const caller = await admit(market, userId, 'operator');
+    if (!caller.ok) return sendRefusal(reply, caller);
+    if (!caller.value.isOperator) return sendRefusal(reply, refuse('notAllowed'));
+  });
+
+  for (const name of Object.keys(operatorViews) as ViewName[]) {
+    app.post(`/api/operator/${name}`, { bodyLimit }, async ({ body }, reply) =>
+      answer(reply, await runView(market, name, body)),
+    );
+  }
+  for (const name of Object.keys(operatorActions) as ActionName[]) {
+    app.post(`/api/operator/${name}`, { bodyLimit }, async ({ userId, body }, reply) =>
+      answer(reply, await runAction(market, { operatorId: userId, name, body })),
+    );
+  }
+
+  app.get('/api/operator/photos/:requestId/:photoId/:size', async ({ params }, reply) => {
+    const path = check(photoPath, params);
+    if (!path.ok) return sendRefusal(reply, path);
+    const { requestId, photoId, size } = path.value;
+    const photo = await market.store.getAttachment(documentId.photo(requestId, photoId), size);
+    if (!photo) return sendRefusal(reply, refuse('notFound'));
+    const headers = { ...attachmentHeaders(photo.contentType), 'cache-control': 'no-store' };
+    return reply.headers(headers).send(photo.data);
+  });
+};

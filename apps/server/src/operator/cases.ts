@@ -1,0 +1,142 @@
+// The queues, and the file of one deal or one person.
+import { index, ok, refuse } from '@junk-market/domain';
+import type { DealRow, ReportRow } from '@junk-market/domain/operator/records';
+import { troubleOf } from '@junk-market/domain/operator/trouble';
+import {
+  type Account,
+  cardOf,
+  type Deal,
+  isRefundable,
+  personIn,
+} from '@junk-market/domain/server';
+import type { FiledReport } from '../commands/report';
+import type { Entry } from '../ledger/entry';
+import type { Market } from '../market';
+import { tryOutUserId } from '../providers/identity/try-out';
+import type { Document, Store } from '../store/store';
+import { logAbout } from './audit';
+import { namer, type View } from './handler';
+import { scan } from './scan';
+
+const QUEUE_ROWS = 50;
+const RECENT_ROWS = 20;
+
+function dealRow(deal: Deal): DealRow {
+  const { id, stage, items, seller, updatedAt } = deal;
+  const buyer = personIn(deal, 'buyer');
+  return { requestId: id, stage, trouble: troubleOf(deal), items, seller, buyer, updatedAt };
+}
+
+async function reportRows(market: Market, reports: FiledReport[]): Promise<ReportRow[]> {
+  const named = await namer(
+    market,
+    reports.flatMap(({ reporterId, reportedId }) => [reporterId, reportedId]),
+  );
+  const chats = await market.deals.readMany(
+    reports.flatMap(({ subject }) => (subject.kind === 'message' ? [subject.requestId] : [])),
+  );
+  const messageOf = ({ subject }: FiledReport) =>
+    subject.kind === 'message'
+      ? chats
+          .find(({ id }) => id === subject.requestId)
+          ?.messages.find(({ id }) => id === subject.messageId)?.text
+      : undefined;
+  return reports.map((report) => ({
+    ...report,
+    id: report._id,
+    reporter: named(report.reporterId),
+    reported: named(report.reportedId),
+    message: messageOf(report),
+    resolved: !report.audience.includes(index.queue('reports')),
+  }));
+}
+
+async function readQueue<D extends Document, Row>(
+  store: Store,
+  name: Parameters<typeof index.queue>[0],
+  rowOf: (document: D) => Row | Row[],
+): Promise<{ rows: Row[]; total: number }> {
+  const queue = { rows: [] as Row[], total: 0 };
+  await scan<D>(store, [index.queue(name)], (page) => {
+    const rows = page.flatMap(rowOf);
+    queue.rows.push(...rows.slice(0, QUEUE_ROWS - queue.rows.length));
+    queue.total += rows.length;
+  });
+  return queue;
+}
+
+export const queues: View<'queues'> = async (market) => {
+  const { store } = market;
+  const [reports, deals, deletions] = await Promise.all([
+    readQueue<FiledReport, FiledReport>(store, 'reports', (report) => report),
+    readQueue(store, 'deals', ({ state }: Entry<Deal>) =>
+      troubleOf(state) ? [dealRow(state)] : [],
+    ),
+    readQueue(store, 'deletions', ({ id, state }: Entry<Account>) => ({
+      id,
+      name: state.preferences.displayName,
+      requestedAt: state.deletionRequestedAt ?? 0,
+    })),
+  ]);
+  const rows = await reportRows(market, reports.rows);
+  return ok({ reports: { ...reports, rows }, deals, deletions });
+};
+
+/** By user id, or in try-out mode also by the name that they signed in under. */
+export async function findPerson(market: Market, text: string): Promise<Account | undefined> {
+  const ids = market.settings.PUBLIC_URL ? [text] : [text, tryOutUserId(text)];
+  return (await market.accounts.readMany(ids))[0];
+}
+
+export const find: View<'find'> = async (market, { text }) => {
+  const id = text
+    .replace(/[?#].*/, '')
+    .replace(/\/$/, '')
+    .replace(/.*\//, '');
+  if (await market.deals.read(id)) return ok({ found: { kind: 'deal', id } });
+  const account = await findPerson(market, id);
+  return ok({ found: account && { kind: 'person', id: account.id } });
+};
+
+export const deal: View<'deal'> = async (market, { requestId }) => {
+  const found = await market.deals.read(requestId);
+  if (!found) return refuse('notFound');
+  const people = [found.seller, ...found.quotes.map(({ buyer }) => buyer)];
+  const named = (id: string) => ({ id, name: people.find((one) => one.id === id)?.name ?? '' });
+  return ok({
+    ...found,
+    ...dealRow(found),
+    addressText: found.place.addressText,
+    payments: found.payments.map((payment) => ({ ...payment, refundable: isRefundable(payment) })),
+    history: found.log.map(({ type, at, by }) => ({
+      type,
+      at,
+      by: by === undefined ? undefined : named(by),
+    })),
+    log: await logAbout(market, requestId),
+  });
+};
+
+export const person: View<'person'> = async (market, { userId }) => {
+  const account = await market.accounts.read(userId);
+  if (!account) return refuse('notFound');
+  let deals: DealRow[] = [];
+  let reports: FiledReport[] = [];
+  const channels = [index.live(userId), index.past(userId)];
+  await scan<Entry<Deal> | FiledReport>(market.store, channels, (page) => {
+    for (const held of page) {
+      if ('state' in held) deals.push(dealRow(held.state));
+      else if (held.reportedId === userId) reports.push(held);
+    }
+    deals = deals.sort((a, b) => b.updatedAt - a.updatedAt).slice(0, RECENT_ROWS);
+    reports = reports.sort((a, b) => b.createdAt - a.createdAt).slice(0, RECENT_ROWS);
+  });
+  return ok({
+    ...account,
+    card: cardOf(account),
+    isBuyer: account.preferences.area !== undefined,
+    deals,
+    reports: await reportRows(market, reports),
+    log: await logAbout(market, userId),
+  });
+};

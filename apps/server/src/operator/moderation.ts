@@ -1,0 +1,118 @@
+// What an operator does to deals, people and reports.
+import {
+  type AccountCommand,
+  type AccountSystemCommand,
+  index,
+  LIVE,
+  OPEN,
+  ok,
+  type Result,
+  refuse,
+  type Stage,
+  type SystemCommand,
+} from '@junk-market/domain';
+import type { ActionInput, ActionName } from '@junk-market/domain/operator/actions';
+import { type Account, type Deal, decideForSystem, idsOf } from '@junk-market/domain/server';
+import { accountCommand } from '../commands/account';
+import type { FiledReport } from '../commands/report';
+import type { Market } from '../market';
+import type { Plan } from './audit';
+
+export type Planner<N extends ActionName> = (
+  market: Market,
+  input: ActionInput<N>,
+) => Promise<Result<Plan>>;
+
+interface DealChange {
+  requestId: string;
+  command: SystemCommand;
+  /** False if the deal had moved on, so that the operator would do something else than they saw. */
+  worked(before: Deal, after: Deal): boolean;
+}
+
+async function onDeal({ deals }: Market, change: DealChange): Promise<Result<Plan>> {
+  const { requestId, command, worked } = change;
+  const found = await deals.read(requestId);
+  if (!found) return refuse('notFound');
+  return ok({
+    subject: { requestId },
+    people: idsOf(found.seller, ...found.quotes.map(({ buyer }) => buyer)),
+    run: () =>
+      deals.change(requestId, (deal, now) => {
+        if (!deal) return refuse('notFound');
+        const decision = decideForSystem(deal, command, now);
+        return worked(deal, decision.state) ? ok(decision) : refuse('changed');
+      }),
+  });
+}
+
+function closing(stages: readonly Stage[]) {
+  return (market: Market, { requestId }: { requestId: string }) =>
+    onDeal(market, {
+      requestId,
+      command: { type: 'close' },
+      worked: ({ stage }, { cancellation }) =>
+        cancellation?.cause === 'operator' && [...stages, 'cancelled'].includes(stage),
+    });
+}
+
+export async function onPerson(
+  { accounts }: Market,
+  userId: string,
+  run: (account: Account) => Promise<Result<unknown>>,
+): Promise<Result<Plan>> {
+  const account = await accounts.read(userId);
+  if (!account) return refuse('notFound');
+  return ok({ subject: { userId }, people: [userId], run: () => run(account) });
+}
+
+function telling(command: AccountSystemCommand) {
+  return (market: Market, { userId }: { userId: string }) =>
+    onPerson(market, userId, () => market.tellAccount(userId, command));
+}
+
+export const moderation = {
+  closeDeal: closing([...OPEN, ...LIVE]),
+  removeListing: closing(OPEN),
+  refund: (market, { requestId, paymentId }) =>
+    onDeal(market, {
+      requestId,
+      command: { type: 'refund', paymentId },
+      worked: (_before, { payments }) =>
+        payments.some(({ id, refund }) => id === paymentId && refund),
+    }),
+
+  // Only the command line can shut an operator out, so that they cannot lock each other out.
+  suspend: (market, { userId }) =>
+    onPerson(market, userId, async ({ isOperator }) =>
+      isOperator
+        ? refuse('isOperator')
+        : market.tellAccount(userId, { type: 'setSuspended', suspended: true }),
+    ),
+  deleteAccount: (market, { userId, commandId }) =>
+    onPerson(market, userId, async (account) =>
+      account.isOperator
+        ? refuse('isOperator')
+        : accountCommand(market, account, { type: 'requestDeletion', commandId } as AccountCommand),
+    ),
+  reinstate: telling({ type: 'setSuspended', suspended: false }),
+  verify: telling({ type: 'setVerified', verified: true }),
+  unverify: telling({ type: 'setVerified', verified: false }),
+
+  async resolveReport({ store }, { reportId }) {
+    const stored = await store.get<FiledReport>(reportId);
+    if (!stored) return refuse('notFound');
+    const { _rev, ...report } = stored;
+    const { subject, reporterId, reportedId, version } = report;
+    const audience = report.audience.filter((name) => name !== index.queue('reports'));
+    return ok({
+      subject: {
+        userId: reportedId,
+        ...('requestId' in subject && { requestId: subject.requestId }),
+      },
+      people: [reporterId, reportedId],
+      // It can lose only to a colleague's resolving it or to a purge, and either ends the matter.
+      run: async () => ok(await store.commit({ ...report, audience, version: version + 1 }, _rev)),
+    });
+  },
+} satisfies { [N in ActionName]?: Planner<N> };

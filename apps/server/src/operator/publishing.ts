@@ -1,0 +1,86 @@
+// What an operator publishes to everyone: the catalogue and the site's settings.
+import {
+  documentId,
+  type Material,
+  ok,
+  type Result,
+  refuse,
+  type Site,
+  wallClock,
+} from '@junk-market/domain';
+import type { ActionName } from '@junk-market/domain/operator/actions';
+import { withMaterial, withPrices } from '@junk-market/domain/operator/catalogue';
+import { dequal } from 'dequal';
+import { utcOffsetAt } from '../atlas';
+import type { Market } from '../market';
+import type { Document, Stored } from '../store/store';
+import type { Plan } from './audit';
+import type { Planner } from './moderation';
+
+interface Published {
+  catalogue: { materials: Material[] };
+  site: Site;
+}
+type Edit<T extends keyof Published> = (present: Published[T]) => Result<Partial<Published[T]>>;
+
+/** Edits again whenever a colleague saves first, so that changes to different parts both stand. */
+async function publish<T extends keyof Published>(
+  market: Market,
+  type: T,
+  edit: Edit<T>,
+): Promise<Result<unknown>> {
+  const stored = await market.store.get<Published[T] & Document>(documentId[type]);
+  if (!stored) return refuse('notFound');
+  const changes = edit(stored);
+  if (!changes.ok) return changes;
+  const { _rev, ...present }: Stored = stored;
+  const next = { ...present, ...changes.value, version: present.version + 1 };
+  return (await market.store.commit(next, _rev)) ? ok(next) : publish(market, type, edit);
+}
+
+/** Finding the new value already there is no conflict: it is what a retry finds. */
+function overwrites<T>(present: T, { seen, value }: { seen?: T; value: T }): boolean {
+  return !dequal(present, seen) && !dequal(present, value);
+}
+
+async function onSite(market: Market, edit: Edit<'site'>): Promise<Result<Plan>> {
+  return ok({ run: () => publish(market, 'site', edit) });
+}
+
+function saving<K extends keyof Site>(field: K) {
+  return (market: Market, input: { seen: Site[K]; value: Site[K] }) =>
+    onSite(market, (site: Site) =>
+      overwrites(site[field], input) ? refuse('editedMeanwhile') : ok({ [field]: input.value }),
+    );
+}
+
+function today({ settings, now }: Market): string {
+  return wallClock(now(), utcOffsetAt(settings.MAP_CENTRE, now())).date;
+}
+
+export const publishing = {
+  saveMaterial: async (market, input) =>
+    ok({
+      subject: { materialId: input.value.id },
+      run: () =>
+        publish(market, 'catalogue', ({ materials }) => {
+          const present = materials.find(({ id }) => id === input.value.id);
+          if (overwrites(present, input)) return refuse('editedMeanwhile');
+          const next = withMaterial(materials, input.value);
+          return next.ok ? ok({ materials: next.value }) : next;
+        }),
+    }),
+  importPrices: async (market, { prices }) =>
+    ok({
+      run: () =>
+        publish(market, 'catalogue', ({ materials }) => {
+          const next = withPrices(materials, prices, today(market));
+          return next.ok ? ok({ materials: next.value }) : next;
+        }),
+    }),
+  allowCash: (market) => onSite(market, () => ok({ cashAllowed: true })),
+  banCash: (market) => onSite(market, () => ok({ cashAllowed: false })),
+  saveContact: saving('contact'),
+  saveNotice: saving('privacyNotice'),
+  saveFaq: saving('faq'),
+} satisfies { [N in ActionName]?: Planner<N> };

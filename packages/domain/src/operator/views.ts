@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { monthSchema } from '../api/queries';
+import { idSchema, requiredText, userIdSchema } from '../fields';
+import { LIMITS } from '../limits';
+import { isRefusalCode, type RefusalCode } from '../refusal';
+import { priceChangeSchema } from './actions';
+import { monthFiguresSchema } from './figures';
+import {
+  dealFileSchema,
+  dealRowSchema,
+  deletionRowSchema,
+  logRowSchema,
+  personFileSchema,
+  reportRowSchema,
+} from './records';
+
+/** Of a price list, in characters. */
+export const LONGEST_PRICE_LIST = 500_000;
+
+const nothing = z.object({});
+const csv = z.object({ text: z.string() });
+
+/** The rows that have waited longest, and the number of them all. */
+function queue<S extends z.ZodType>(row: S) {
+  return z.object({ rows: z.array(row), total: z.number() });
+}
+
+const problemSchema = z.object({
+  /** As a spreadsheet numbers it. Absent for a fault of the whole file. */
+  row: z.number().optional(),
+  code: z.custom<RefusalCode>((code) => typeof code === 'string' && isRefusalCode(code)),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+export type Problem = z.infer<typeof problemSchema>;
+
+/** What an operator can ask for. Views and actions are each `POST /api/operator/<name>`. */
+export const operatorViews = {
+  queues: {
+    input: nothing,
+    output: z.object({
+      reports: queue(reportRowSchema),
+      deals: queue(dealRowSchema),
+      deletions: queue(deletionRowSchema),
+    }),
+  },
+  /** Takes an id, or a link that ends in one. */
+  find: {
+    input: z.object({ text: requiredText(LIMITS.textLength) }),
+    output: z.object({
+      found: z.object({ kind: z.enum(['person', 'deal']), id: z.string() }).optional(),
+    }),
+  },
+  deal: { input: z.object({ requestId: idSchema }), output: dealFileSchema },
+  person: { input: z.object({ userId: userIdSchema }), output: personFileSchema },
+  /** One page, newest first: the latest month with any entry, from `month` back. */
+  log: {
+    input: z.object({ month: monthSchema.optional() }),
+    output: z.object({ rows: z.array(logRowSchema), earlierMonth: monthSchema.optional() }),
+  },
+  /** The twelve months that end with `until`, latest first. */
+  figures: {
+    input: z.object({ until: monthSchema }),
+    output: z.object({ months: z.array(monthFiguresSchema) }),
+  },
+  /** While there is any problem, there are no prices. */
+  previewPrices: {
+    input: z.object({ text: z.string().max(LONGEST_PRICE_LIST) }),
+    output: z.object({ prices: z.array(priceChangeSchema), problems: z.array(problemSchema) }),
+  },
+  exportMonths: { input: z.object({ until: monthSchema }), output: csv },
+  exportMaterials: { input: z.object({ until: monthSchema }), output: csv },
+  exportSales: { input: z.object({ month: monthSchema }), output: csv },
+  exportPrices: { input: nothing, output: csv },
+};
+
+export type ViewName = keyof typeof operatorViews;
+export type ViewInput<N extends ViewName> = z.output<(typeof operatorViews)[N]['input']>;
+export type ViewOutput<N extends ViewName> = z.output<(typeof operatorViews)[N]['output']>;
