@@ -100,6 +100,17 @@ onEveryDatabase((db) => {
     expect(await catchUp()).toMatchObject([{ id: a, removed: [a], doc: { version: 2 } }]);
   });
 
+  test('a document that leaves channels one by one has a row for each, and the last stands', async () => {
+    const { person, catchUp, a, b } = await reader();
+    await db.store.putNewer([doc(a, [a, b])]);
+    await catchUp();
+    await db.store.putNewer([doc(a, [b], { version: 2 })]);
+    await db.store.putNewer([erased(a, 3)]);
+    const removals = (await catchUp()).map(({ removed }) => removed);
+    expect(removals).toEqual([[a], [b]]);
+    expect(person.held.size).toBe(0);
+  });
+
   test('a grant wakes a long poll and back-fills the channel, without what had left it', async () => {
     const { person, catchUp } = await reader();
     const late = unique('late');

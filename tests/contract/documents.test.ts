@@ -73,6 +73,36 @@ onEveryDatabase((db) => {
     });
   });
 
+  test("the rest of a gateway's API neither changes nor reveals what the subset would not", async () => {
+    const [own, theirs] = [unique('photo:'), unique('address:')];
+    await db.store.createWithAttachments(doc(own, ['user.me']), { full: JPEG });
+    await db.store.putNewer([doc(theirs, ['user.other'], { text: 'private' })]);
+    const before = await db.store.getMany([own, theirs]);
+    const rev = before[0]?._rev ?? '';
+    const forged = { ...doc(own, ['!']), _rev: rev };
+    const replicated = {
+      ...forged,
+      _rev: '2-abc',
+      _revisions: { start: 2, ids: ['abc', rev.slice(2)] },
+    };
+
+    const replies = await Promise.all([
+      me.http.delete(`/${own}`, { params: { rev } }),
+      me.http.put(`/${own}/full`, 'replaced', { params: { rev } }),
+      me.http.delete(`/${own}/full`, { params: { rev } }),
+      me.http.post('/_bulk_docs', { docs: [forged] }),
+      me.http.post('/_bulk_docs', { docs: [replicated], new_edits: false }),
+      me.http.post('/_all_docs?include_docs=true', { keys: [theirs] }),
+      me.http.get('/_all_docs?include_docs=true'),
+      me.http.post('/_bulk_get', { docs: [{ id: theirs }] }),
+      me.http.get(`/${theirs}?open_revs=all`),
+      me.http.post('/_changes', { filter: '_doc_ids', doc_ids: [theirs], include_docs: true }),
+    ]);
+    expect(JSON.stringify(replies.map(({ data }) => data))).not.toContain('private');
+    expect(await db.store.getMany([own, theirs])).toEqual(before);
+    expect(await db.store.getAttachment(own, 'full')).toEqual(JPEG);
+  });
+
   test('a write names the current revision, in its body or its address', async () => {
     const buyer = await db.signIn();
     const requestId = unique('job');

@@ -111,6 +111,12 @@ onServedDatabases((db) => {
     await expect.poll(() => idsIn([a, b], { since: cursor })).toEqual([`${a}:both`]);
   });
 
+  test('a query that catches up sees every earlier write', async () => {
+    const channel = unique('live');
+    await db.store.putNewer([doc(`${channel}:1`, [channel]), doc(`${channel}:2`, [channel])]);
+    expect(await idsIn([channel], { catchUp: true })).toHaveLength(2);
+  });
+
   test('a channel is read in pages', async () => {
     const channel = unique('month');
     await db.store.putNewer(Array.from({ length: 7 }, (_, n) => doc(`${channel}:${n}`, [channel])));

@@ -158,10 +158,10 @@ function addChannelQuery(app: FastifyInstance, { writer, feed }: Engine, faults:
   const commits: { at: number; seq: number }[] = [];
   writer.onCommit(() => commits.push({ at: performance.now(), seq: writer.seq }));
 
-  app.post<{ Body: { channels: string; since: string; limit: number } }>(
+  app.post<{ Body: { channels: string; since: string; limit: number; request_plus: boolean } }>(
     '/_changes',
-    async ({ body: { channels, since, limit } }) => {
-      const horizon = performance.now() - (faults.lagMs ?? 0);
+    async ({ body: { channels, since, limit, request_plus } }) => {
+      const horizon = performance.now() - (request_plus ? 0 : (faults.lagMs ?? 0));
       const visible = commits.findLast(({ at }) => at <= horizon)?.seq ?? 0;
       const rights = { current: new Map(channels.split(',').map((name) => [name, 0])), ended: [] };
       const query = { since: parseCursor(since.replace(/^0::/, '')), limit };

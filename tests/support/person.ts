@@ -97,7 +97,9 @@ export class Person {
   /** What their feed holds now: of one type, and of one request, if given. */
   async documents(type?, requestId?) {
     const { results } = await this.changes();
+    // A document that has left a channel can come in several rows, and the last stands.
     return results
+      .filter((row) => row === results.findLast(({ id }) => id === row.id))
       .map((row) => row.doc)
       .filter(
         (doc) =>

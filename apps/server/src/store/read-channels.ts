@@ -6,7 +6,7 @@ export async function* pagesOf<D extends Document>(
   channels: string[],
 ): AsyncIterable<Stored<D>[]> {
   for (let since: string | undefined, more = true; more; ) {
-    const page = await store.changes<D>(channels, { since });
+    const page = await store.changes<D>(channels, { since, catchUp: since === undefined });
     yield page.documents;
     ({ cursor: since, more } = page);
   }

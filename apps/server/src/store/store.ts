@@ -16,6 +16,13 @@ export interface Committed {
   complete: boolean;
 }
 
+export interface PageRequest {
+  since?: string;
+  limit?: number;
+  /** Lets the channels catch up with earlier writes first, which can take a gateway 1.5 s. */
+  catchUp?: boolean;
+}
+
 export interface ChannelPage<D extends Document> {
   /** The documents now in the channels, oldest change first. */
   documents: Stored<D>[];
@@ -62,10 +69,7 @@ export interface Store {
   remove(ids: string[]): Promise<void>;
 
   /** May lag behind `get`: treat the documents as candidates, and read one again before acting. */
-  changes<D extends Document>(
-    channels: string[],
-    page?: { since?: string; limit?: number },
-  ): Promise<ChannelPage<D>>;
+  changes<D extends Document>(channels: string[], page?: PageRequest): Promise<ChannelPage<D>>;
 
   /** Creates a document with its attachments in one write. Resolves to false if the id is taken. */
   createWithAttachments(

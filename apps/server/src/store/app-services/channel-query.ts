@@ -1,5 +1,11 @@
 import { applyRules } from '../apply-rules';
-import { type ChannelPage, DEFAULT_PAGE_SIZE, type Document, type Stored } from '../store';
+import {
+  type ChannelPage,
+  DEFAULT_PAGE_SIZE,
+  type Document,
+  type PageRequest,
+  type Stored,
+} from '../store';
 import { readAll } from './bulk';
 import type { Gateway } from './gateway';
 
@@ -17,9 +23,9 @@ interface Row {
 export async function queryChannels(
   gateway: Gateway,
   channels: string[],
-  { since = '0', limit = DEFAULT_PAGE_SIZE } = {},
+  page: PageRequest,
 ): Promise<ChannelPage<Document>> {
-  const { ids, cursor, more } = await findCandidates(gateway, channels, { since, limit });
+  const { ids, cursor, more } = await findCandidates(gateway, channels, page);
   const isInChannels = (document: Stored) =>
     applyRules({ ...document }, 0).channels.some((name) => channels.includes(name));
   const found = await readAll(gateway, ids);
@@ -30,7 +36,7 @@ export async function queryChannels(
 async function findCandidates(
   gateway: Gateway,
   channels: string[],
-  { since, limit }: { since: string; limit: number },
+  { since = '0', limit = DEFAULT_PAGE_SIZE, catchUp = false }: PageRequest,
 ) {
   const ids = new Set<string>();
   let cursor = since;
@@ -45,7 +51,7 @@ async function findCandidates(
         channels: channels.join(','),
         since: cursor,
         limit: asked,
-        request_plus: true,
+        request_plus: catchUp && cursor === since,
       },
     });
     for (const { id, seq, deleted, removed } of data.results) {

@@ -126,7 +126,7 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     access.replace(previous.grants, [], seq, at);
     attachments.removeAll(id);
     slots.release(previous.slot);
-    rows.remove.run(id);
+    rows.remove.run(keyOf(id));
     cache.delete(id);
   }
 
@@ -135,10 +135,10 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     put,
     remove,
     peek: (id) => cache.peek(id) ?? rows.load(id),
-    ids: () => rows.ids.all(),
+    ids: () => rows.ids.all().map(idOf).sort(),
     attachment: attachments.get,
     removeExpired(limit) {
-      const ids = rows.expired.all(now(), limit);
+      const ids = rows.expired.all(now(), limit).map(idOf);
       for (const id of ids) remove(id);
       return ids.length;
     },
@@ -150,27 +150,39 @@ function nextRev(previous: Revision | undefined, seq: number): string {
   return `${Number.parseInt(previous?.rev ?? '0', 10) + 1}-${seq.toString(16)}`;
 }
 
+// `quote:abc:3` is kept as `abc:3:quote`, so that one request's rows share a page of the table and
+// a commit writes one page where it would write a dozen.
+function keyOf(id: string): string {
+  const colon = id.indexOf(':');
+  return colon < 0 ? id : `${id.slice(colon + 1)}:${id.slice(0, colon)}`;
+}
+
+function idOf(key: string): string {
+  const colon = key.lastIndexOf(':');
+  return colon < 0 ? key : `${key.slice(colon + 1)}:${key.slice(0, colon)}`;
+}
+
 function prepareRows(sql: Connection) {
   const COLUMNS = 'rev, seq, routing, expires_at, slot, size, length';
   const VALUES = '?, ?, ?, ?, ?, ?, ?';
   const writes = {
-    insert: sql.prepare(`INSERT INTO documents (${COLUMNS}, id) VALUES (${VALUES}, ?)`),
-    update: sql.prepare(`UPDATE documents SET (${COLUMNS}) = (${VALUES}) WHERE id = ?`),
+    insert: sql.prepare(`INSERT INTO documents (${COLUMNS}, key) VALUES (${VALUES}, ?)`),
+    update: sql.prepare(`UPDATE documents SET (${COLUMNS}) = (${VALUES}) WHERE key = ?`),
   };
   const select = sql.prepare<[string], Row>(
     `SELECT rev, seq, routing, slot, size, length, CAST(substr(bytes, 1, length) AS TEXT) AS json
-     FROM documents JOIN slots USING (slot) WHERE id = ?`,
+     FROM documents JOIN slots USING (slot) WHERE key = ?`,
   );
 
   return {
-    remove: sql.prepare('DELETE FROM documents WHERE id = ?'),
-    ids: sql.prepare<[], string>('SELECT id FROM documents ORDER BY id').pluck(),
+    remove: sql.prepare('DELETE FROM documents WHERE key = ?'),
+    ids: sql.prepare<[], string>('SELECT key FROM documents').pluck(),
     expired: sql
-      .prepare<[number, number], string>('SELECT id FROM documents WHERE expires_at <= ? LIMIT ?')
+      .prepare<[number, number], string>('SELECT key FROM documents WHERE expires_at <= ? LIMIT ?')
       .pluck(),
 
     load(id: string): Revision | undefined {
-      const row = select.get(id);
+      const row = select.get(keyOf(id));
       if (!row) return undefined;
       const { rev, seq, json, slot, size, length } = row;
       const [memberships, grants] = JSON.parse(row.routing);
@@ -181,7 +193,7 @@ function prepareRows(sql: Connection) {
     save(how: keyof typeof writes, id: string, revision: Revision, expiresAt: number | null): void {
       const { rev, seq, slot } = revision;
       const routing = JSON.stringify([[...revision.channels], revision.grants]);
-      writes[how].run(rev, seq, routing, expiresAt, slot.slot, slot.size, slot.length, id);
+      writes[how].run(rev, seq, routing, expiresAt, slot.slot, slot.size, slot.length, keyOf(id));
     },
   };
 }

@@ -21,9 +21,9 @@ const MIGRATIONS = [
    ) STRICT, WITHOUT ROWID;
 
    CREATE TABLE documents (
-     id TEXT NOT NULL UNIQUE, rev TEXT NOT NULL, seq INTEGER NOT NULL, routing TEXT NOT NULL,
+     key TEXT PRIMARY KEY, rev TEXT NOT NULL, seq INTEGER NOT NULL, routing TEXT NOT NULL,
      expires_at INTEGER, slot INTEGER NOT NULL, size INTEGER NOT NULL, length INTEGER NOT NULL
-   ) STRICT;
+   ) STRICT, WITHOUT ROWID;
    CREATE INDEX documents_by_expiry ON documents (expires_at) WHERE expires_at IS NOT NULL;
 
    CREATE TABLE attachments (
@@ -82,7 +82,7 @@ export function openDataFolder(dataDir: string): DataFolder {
 }
 
 // The system drops this lock when its process dies, and the database stays open to a backup.
-function lockFolder(dataDir: string): Connection {
+export function lockFolder(dataDir: string): Connection {
   const lock = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 });
   try {
     lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
@@ -102,8 +102,8 @@ function migrate(sql: Connection, dataDir: string): void {
         `reads up to ${FORMAT_VERSION}). Upgrade, or restore an earlier backup.`,
     );
   }
-  sql.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-            PRAGMA wal_autocheckpoint = 8000; PRAGMA temp_store = MEMORY`);
+  sql.exec(`PRAGMA page_size = ${process.env.PS ?? 4096}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
+            PRAGMA wal_autocheckpoint = ${process.env.AC ?? 8000}; PRAGMA temp_store = MEMORY`);
   if (version === FORMAT_VERSION) return;
   sql.transaction(() => {
     for (const migration of MIGRATIONS.slice(version)) sql.exec(migration);

@@ -1,5 +1,8 @@
 import type { Connection } from './format';
 
+const HEADROOM = 1.5;
+const MOST_SLACK = 2;
+
 export interface Slot {
   slot: number;
   size: number;
@@ -42,14 +45,14 @@ export function createSlots(sql: Connection): Slots {
 
   function write(content: Buffer | string, previous?: Slot): Slot {
     const length = Buffer.byteLength(content);
-    const size = sizeClass(length);
-    const bytes = padded(content, size);
-    if (previous?.size === size) {
-      overwrite.run(bytes, previous.slot);
-      return { slot: previous.slot, size, length };
+    if (previous && length <= previous.size && previous.size <= sizeClass(length) * MOST_SLACK) {
+      overwrite.run(padded(content, previous.size), previous.slot);
+      return { ...previous, length };
     }
     if (previous) release(previous);
-    return { slot: allocate(bytes), size, length };
+    // What has outgrown one slot, as a deal does, will go on growing.
+    const size = sizeClass(previous && length > previous.size ? length * HEADROOM : length);
+    return { slot: allocate(padded(content, size)), size, length };
   }
 
   return { write, release };
