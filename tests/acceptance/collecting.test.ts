@@ -30,10 +30,10 @@ async function openJob(screen, stage, options?, device?) {
 describe('the round', () => {
   test('Today orders the stops, counts the cash, and allows one journey at a time', async () => {
     const { buyer, home, job } = await collectorInTown(app.server);
-    const allDay = windowIn(app.server, 35, 480);
+    const allDay = windowIn(app.server, 47, 480);
     await job('accepted', { name: 'Near', km: 1, window: allDay });
     await job('accepted', { name: 'Middle', km: 2.5, window: allDay });
-    await job('accepted', { name: 'Urgent', km: 4, window: windowIn(app.server, 31, 62) });
+    await job('accepted', { name: 'Urgent', km: 4, window: windowIn(app.server, 34, 64) });
     await job('accepted', { name: 'Priya' });
     await job('paid', { name: 'Noor', km: 0 });
     await job('quoted', { items: [FRIDGE] });

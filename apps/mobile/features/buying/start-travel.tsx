@@ -12,7 +12,6 @@ import { openSettings } from '@/platform/links';
 import { locationPermission, requestLocation } from '@/platform/location';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
 import { usePickups } from './pickups';
 
 function useLocationPermission() {
@@ -44,15 +43,12 @@ export function StartTravel({ job }: { job: Job }): ReactNode {
           kind="warning"
           icon={MapPinOff}
           title={t('job.locationOff')}
-          message={t('job.locationWhy')}
+          message={t(openSettings ? 'job.locationWhy' : 'job.locationInBrowser')}
         >
           {openSettings ? (
             <Button icon={Settings} label={t('job.openSettings')} onPress={openSettings} />
           ) : (
-            <>
-              <Text>{t('job.locationInBrowser')}</Text>
-              <Button icon={RotateCw} label={t('common:retry')} onPress={ask} />
-            </>
+            <Button icon={RotateCw} label={t('common:retry')} onPress={ask} />
           )}
         </Banner>
       )}

@@ -98,9 +98,8 @@ export const buying = {
     startTravel: 'Start travel',
     oneJourney: 'You are on the way to {{name}}. Finish that trip first.',
     locationOff: 'Location is off',
-    locationWhy:
-      'To start, let the app use your location. The seller sees it only while you travel.',
-    locationInBrowser: "Allow location for this site in your browser's settings.",
+    locationWhy: 'Allow it to start. The seller sees it only while you travel.',
+    locationInBrowser: "To start, allow it for this site in your browser's settings.",
     openSettings: 'Open Settings',
     arrived: 'Arrived',
     createBill: 'Create bill',
