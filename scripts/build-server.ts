@@ -1,17 +1,21 @@
 // Bundles the server into dist/. The two native modules stay outside it.
 import { rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { writeNotices } from './notices';
 import { compileSyncFunction } from './sync-function';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
-const outdir = process.env.SERVER_DIR ?? `${root}dist`;
+const outdir = resolve(process.env.SERVER_DIR ?? `${root}dist`);
 
 await rm(`${outdir}/chunks`, { recursive: true, force: true });
-await build({
+const { metafile } = await build({
+  absWorkingDir: root,
   entryPoints: { 'junk-market': `${root}apps/server/src/main.ts` },
   outdir,
   bundle: true,
+  metafile: true,
   platform: 'node',
   target: 'node20',
   format: 'esm',
@@ -24,3 +28,7 @@ await build({
     js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
   },
 });
+await writeNotices(
+  outdir,
+  Object.keys(metafile.inputs).map((path) => join(root, path)),
+);

@@ -7,6 +7,7 @@ import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip, gzipSync } from 'node:zlib';
+import { writeNotices } from './notices';
 import { buildServiceWorker } from './web/build-service-worker';
 import type { Chunk } from './web/chunk';
 
@@ -71,9 +72,15 @@ async function gzippedKb(chunks: Chunk[]): Promise<number> {
 }
 
 const chunks = await exportApp();
-await copyFile(fromApp.resolve(FIGURE_FONT), join(webDir, 'figures.woff2'));
+const fontFile = fromApp.resolve(FIGURE_FONT);
+await copyFile(fontFile, join(webDir, 'figures.woff2'));
 await deferSharedChunk(chunks);
-await buildServiceWorker(webDir, chunks);
+const workerModules = await buildServiceWorker(webDir, chunks);
+await writeNotices(webDir, [
+  ...chunks.flatMap(({ modules }) => modules),
+  ...workerModules,
+  fontFile,
+]);
 if (!process.env.SKIP_COMPRESSION) await precompress();
 const startKb = await gzippedKb(chunks.filter(({ kind }) => kind === 'start'));
 console.log(`Built the web app in ${webDir}. It starts with ${startKb} kB of gzipped script.`);

@@ -11,7 +11,8 @@ const SOURCE = new URL('../../apps/mobile/bundling/service-worker.js', import.me
 const ON_DEMAND = /maplibre|platform\/map\/|operator|^i18n\/(?!en\/)/;
 const SHELL = ['/index.html', '/figures.woff2', '/manifest.webmanifest', '/icons/icon.svg'];
 
-export async function buildServiceWorker(webDir: string, chunks: Chunk[]): Promise<void> {
+/** Resolves to the paths of the modules in it. */
+export async function buildServiceWorker(webDir: string, chunks: Chunk[]): Promise<string[]> {
   const withRevision = async (url: string) => {
     const bytes = await readFile(join(webDir, url));
     return { url, revision: createHash('sha256').update(bytes).digest('hex').slice(0, 16) };
@@ -21,11 +22,13 @@ export async function buildServiceWorker(webDir: string, chunks: Chunk[]): Promi
     scripts: chunks.filter(({ origin }) => !ON_DEMAND.test(origin)).map(({ url }) => url),
     scriptCount: chunks.length,
   };
-  await build({
+  const { metafile } = await build({
     entryPoints: [fileURLToPath(SOURCE)],
     outfile: join(webDir, 'sw.js'),
     bundle: true,
     minify: true,
+    metafile: true,
     define: { 'self.RELEASE': JSON.stringify(release), 'process.env.NODE_ENV': '"production"' },
   });
+  return Object.keys(metafile.inputs);
 }

@@ -4,5 +4,7 @@ export interface Chunk {
   /** The module that it was made for, relative to apps/mobile. */
   origin: string;
   kind: 'start' | 'shared' | 'lazy';
+  /** The paths of the modules in it. */
+  modules: string[];
   needsShared: boolean;
 }

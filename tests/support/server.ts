@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
+import { createLog } from '../../apps/server/src/log';
 import { identityProviders } from '../../apps/server/src/providers/identity/identity';
 import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
@@ -15,7 +15,7 @@ export const WEB_DIR =
 export async function startTestServer({ env = {}, webDir = WEB_DIR } = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'junk-market-'));
   const logs = [];
-  const log = pino({ level: 'info' }, { write: (line) => logs.push(JSON.parse(line)) });
+  const log = createLog(env.LOG_LEVEL ?? 'info', { write: (line) => logs.push(JSON.parse(line)) });
   let skipped = 0;
   const now = () => Date.now() + skipped;
   const gateway = process.env.TEST_GATEWAY_URL ? await onRealGateway(env) : undefined;

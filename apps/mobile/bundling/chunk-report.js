@@ -23,6 +23,7 @@ function describeChunks(artifacts, graph, projectRoot) {
       url: `/${script.filename.replace(/^\//, '')}`,
       origin: relative(projectRoot, origin).replaceAll(sep, '/'),
       kind: script === shared ? 'shared' : script.metadata.isAsync ? 'lazy' : 'start',
+      modules: script.metadata.modulePaths,
       needsShared: staticImports(graph, origin).some((path) => sharedModules.has(path)),
     };
   });

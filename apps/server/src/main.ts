@@ -1,9 +1,23 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { startServer } from './server';
-import { readSettings } from './settings';
+import { loadEnvFile } from './cli/env-file';
+import { describeFailure } from './cli/failure';
 
-const server = await startServer(readSettings(process.env), {
-  webDir: fileURLToPath(new URL('web', import.meta.url)),
-});
-console.log(`Junk Market is running at ${server.market.origin}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+const webDir = fileURLToPath(new URL('web', import.meta.url));
+
+async function start(): Promise<void> {
+  const { serve } = await import('./cli/serve');
+  await serve(webDir);
+}
+
+try {
+  loadEnvFile();
+  // A server that is started plainly never loads the other commands.
+  if (process.argv.length === 2) await start();
+  else await (await import('./cli/program')).createProgram(start).parseAsync();
+} catch (error) {
+  const failure = describeFailure(error);
+  if (!failure) throw error;
+  console.error(failure.message);
+  process.exitCode = failure.exitCode;
+}

@@ -15,6 +15,9 @@ const point = z
   )
   .pipe(pointSchema);
 
+const PORT_RANGE = 'must be a whole number up to 65535';
+const port = z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE);
+
 export const settingsSchema = z.object({
   PUBLIC_URL: z
     .url({
@@ -32,13 +35,7 @@ export const settingsSchema = z.object({
     .refine(isCurrency, 'must be an ISO 4217 code, such as THB')
     .optional()
     .describe('The one currency of the installation. Try-out mode defaults to USD.'),
-  PORT: z.coerce
-    .number('must be a number')
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(3000)
-    .describe('Where the server listens.'),
+  PORT: port.default(3000).describe('Where the server listens.'),
   LISTEN_ADDRESS: z
     .string()
     .default('127.0.0.1')
@@ -51,9 +48,21 @@ export const settingsSchema = z.object({
     .prefault('13.7563,100.5018')
     .describe('Where a map opens for someone new, as latitude,longitude.'),
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
     .default('info')
-    .describe('How much is logged.'),
+    .describe('How much is logged: `debug`, `info`, `warn`, `error` or `silent`.'),
+  METRICS_PORT: port
+    .optional()
+    .describe('Turns on Prometheus metrics, at `/metrics` on this port of 127.0.0.1.'),
+  WELL_KNOWN_DIR: z
+    .string()
+    .optional()
+    .describe(
+      'A folder to serve at `/.well-known/`, such as the files that let links open the phone app.',
+    ),
   WEB_DIR: z.string().optional().describe('Serves another build of the web app.'),
   ...appServicesSettings.shape,
   ...providerSettings.shape,
@@ -67,20 +76,24 @@ export class SetupError extends Error {}
 /** Names every setting that is wrong, at once. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).flatMap(([name, value]) =>
-    value?.trim() ? [[name, value.trim()]] : [],
+    value?.trim() ? [[name, value.trim()] as const] : [],
   );
-  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
-  const problems = parsed.success
-    ? [
-        ...serviceProblems(parsed.data),
-        ...appServicesProblems(parsed.data),
-        ...providerProblems(parsed.data),
-      ]
-    : parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
-  if (!parsed.success || problems.length > 0) throw new SetupError(problems.join('\n'));
-  const { PUBLIC_URL, DATA_DIR, CURRENCY = 'USD' } = parsed.data;
+  const issues = settingsSchema.safeParse(Object.fromEntries(given)).error?.issues ?? [];
+  const malformed = new Map(issues.map(({ path, message }) => [path[0], message]));
+  // The rest must still agree with each other. A malformed one is not also called missing.
+  const settings = settingsSchema.parse(
+    Object.fromEntries(given.filter(([name]) => !malformed.has(name))),
+  );
+  const problems = [
+    ...[...malformed].map(([name, message]) => `${String(name)}: ${message}`),
+    ...[serviceProblems, appServicesProblems, providerProblems]
+      .flatMap((problemsOf) => problemsOf(settings))
+      .filter((line) => !malformed.has(line.slice(0, line.indexOf(':')))),
+  ];
+  if (problems.length > 0) throw new SetupError(problems.join('\n'));
+  const { PUBLIC_URL, DATA_DIR, CURRENCY = 'USD' } = settings;
   return {
-    ...parsed.data,
+    ...settings,
     CURRENCY,
     DATA_DIR: DATA_DIR ?? (PUBLIC_URL ? 'data/service' : 'data/try-out'),
   };

@@ -1,12 +1,10 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { Command } from 'commander';
 import { readSettings, SetupError } from '../settings';
 import { connectAsServer } from '../store/app-services';
 import { appServicesConnection } from '../store/app-services/settings';
 import { openEngine } from '../store/embedded/engine';
-import { DATABASE_FILE } from '../store/embedded/format';
 import { moveInstallation } from '../store/move';
+import { existingDatabase } from './data-folder';
 
 export function moveCommand(): Command {
   return new Command('move')
@@ -18,9 +16,7 @@ async function move(): Promise<void> {
   const settings = readSettings(process.env);
   const connection = appServicesConnection(settings);
   if (!connection) throw new SetupError('APP_SERVICES_URL: is needed, as the place to move to');
-  if (!existsSync(join(settings.DATA_DIR, DATABASE_FILE))) {
-    throw new SetupError(`DATA_DIR: there is no database in ${settings.DATA_DIR}`);
-  }
+  existingDatabase(settings);
   const source = openEngine(settings.DATA_DIR, Date.now);
   try {
     let shown = '';

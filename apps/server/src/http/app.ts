@@ -1,6 +1,7 @@
 import type { Server } from 'node:http';
+import { join, resolve } from 'node:path';
 import { LIMITS } from '@junk-market/domain';
-import fastify, { type FastifyInstance, LogController } from 'fastify';
+import fastify, { type FastifyInstance, LogController, type onResponseHookHandler } from 'fastify';
 import type { Installation } from '../installation';
 import type { Market } from '../market';
 import { tryOutRoutes } from '../providers/identity/try-out';
@@ -15,6 +16,7 @@ import { operatorRoutes } from './operator';
 import { photoRoutes } from './photos';
 import { stripeWebhookRoutes } from './stripe-webhook';
 import { webAppRoutes } from './web-app';
+import { wellKnownRoutes } from './well-known';
 
 interface Parts {
   market: Market;
@@ -22,6 +24,8 @@ interface Parts {
   installation: Installation;
   webDir: string;
   server: Server;
+  /** Absent unless metrics are on, so that they cost nothing otherwise. */
+  onResponse: onResponseHookHandler | undefined;
 }
 
 export async function createApp({
@@ -30,6 +34,7 @@ export async function createApp({
   installation,
   webDir,
   server,
+  onResponse,
 }: Parts): Promise<FastifyInstance> {
   const { settings, origin, log } = market;
   const app = fastify({
@@ -43,6 +48,7 @@ export async function createApp({
   });
   app.decorateRequest('userId', '');
   app.setErrorHandler(answerError);
+  if (onResponse) app.addHook('onResponse', onResponse);
   app.addHook('onRequest', noCrossSiteWrites(settings.PUBLIC_URL));
   if (installation.tryOut) {
     app.addHook('onRequest', onlyThisComputer);
@@ -56,6 +62,9 @@ export async function createApp({
   app.register(photoRoutes, { market });
   app.register(stripeWebhookRoutes, { market });
   app.register(mapStyleRoutes, { market });
+  app.register(wellKnownRoutes, {
+    root: resolve(settings.WELL_KNOWN_DIR ?? join(webDir, '.well-known')),
+  });
   app.register(webAppRoutes, { settings, root: webDir });
   await app.ready();
   return app;

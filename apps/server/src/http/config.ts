@@ -39,5 +39,11 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
     };
   });
 
+  let description: Promise<string> | undefined;
+  app.get('/api/openapi.json', async (_request, reply) => {
+    description ??= import('./openapi').then(({ describeApi }) => JSON.stringify(describeApi()));
+    return reply.type('application/json').send(await description);
+  });
+
   app.get('/healthz', async () => ({ ok: (await store.get(INSTALLATION_ID)) !== undefined }));
 };

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import { refuse } from '@junk-market/domain';
 import type { onRequestHookHandler } from 'fastify';
 import { sendRefusal } from './answers';
@@ -12,10 +13,13 @@ const PROXY_HEADERS = [
   'x-real-ip',
 ];
 
+export function isFromThisComputer(headers: IncomingHttpHeaders): boolean {
+  return LOOPBACK_HOST.test(headers.host ?? '') && !PROXY_HEADERS.some((name) => name in headers);
+}
+
 /** In try-out mode anyone signs in as anyone, so only this computer may reach it. */
 export const onlyThisComputer: onRequestHookHandler = ({ headers }, reply, done) => {
-  if (LOOPBACK_HOST.test(headers.host ?? '') && !PROXY_HEADERS.some((name) => name in headers))
-    done();
+  if (isFromThisComputer(headers)) done();
   else sendRefusal(reply, refuse('tryOutIsLocal'));
 };
 

@@ -58,7 +58,7 @@ export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string
   app.setNotFoundHandler(({ method, url, headers }, reply) => {
     const isScreen =
       method === 'GET' &&
-      !/^\/(api|_expo|assets)\//.test(url) &&
+      !/^\/(api|_expo|assets|\.well-known)\//.test(url) &&
       headers.accept?.includes('text/html');
     return isScreen ? reply.sendFile('index.html') : sendRefusal(reply, refuse('notFound'));
   });

@@ -3,6 +3,9 @@ import { SESSION_COOKIE } from './store';
 
 export const SESSION_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
+/** A page cannot drop the photos that the browser has cached for its account; only the server can. */
+export const SIGNED_OUT_HEADERS = { 'clear-site-data': '"cache"' };
+
 export function readSessionCookie(header: string | undefined): string | undefined {
   return header ? parseCookie(header)[SESSION_COOKIE] : undefined;
 }

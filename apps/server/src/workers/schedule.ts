@@ -20,6 +20,8 @@ export class Schedule {
   private readonly days: FollowedDay[] = [];
   private readonly entries = new Map<string, Due>();
 
+  private readAt: number | undefined;
+
   constructor(private readonly store: Store) {}
 
   /** Reads what has changed, and gives the records that may be due. */
@@ -27,7 +29,14 @@ export class Schedule {
     await this.followUpTo(now);
     for (const day of this.days) await this.read(day);
     await this.dropFinishedDay(now);
+    this.readAt = now;
     return [...this.entries.values()].filter(({ dueAt }) => dueAt <= now);
+  }
+
+  /** Everything that fell due before this instant is known to be done. Undefined until first read. */
+  get doneUntil(): number | undefined {
+    const { readAt, entries } = this;
+    return readAt && [...entries.values()].reduce((at, { dueAt }) => Math.min(at, dueAt), readAt);
   }
 
   /** A record that has moved to a later time comes back through that day's index. */

@@ -10,11 +10,18 @@ const RECORDS_AT_ONCE = 32;
 /** Passes deadlines and settles debts that were left. Every server runs one, and none leads. */
 export class Worker {
   private readonly schedule: Schedule;
+  private readonly createdAt: number;
   private readonly oneAtATime = pLimit(1);
   private readonly stopping = new AbortController();
 
   constructor(private readonly market: Market) {
     this.schedule = new Schedule(market.store);
+    this.createdAt = market.now();
+  }
+
+  /** About a second while all is well. It also grows while what is due cannot be read. */
+  get lagMs(): number {
+    return this.market.now() - (this.schedule.doneUntil ?? this.createdAt);
   }
 
   async start(): Promise<void> {

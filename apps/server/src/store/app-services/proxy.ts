@@ -7,7 +7,7 @@ import { attachmentHeaders } from '../attachment-headers';
 import { changesParameters } from '../changes-parameters';
 import { useRestConventions } from '../rest-conventions';
 import { RestError } from '../rest-error';
-import { readSessionCookie, sessionCookie } from '../session-cookie';
+import { readSessionCookie, SIGNED_OUT_HEADERS, sessionCookie } from '../session-cookie';
 import { SESSION_COOKIE, StoreUnavailableError } from '../store';
 import { pathOf } from './gateway';
 
@@ -120,6 +120,7 @@ function createForwarder(baseURL: string, secureCookies: boolean) {
     const cookies = headers['set-cookie']?.map((header) => parseSetCookie(header));
     const session = cookies?.findLast(({ name }) => name === SESSION_COOKIE);
     if (session) reply.header('set-cookie', sessionCookie(session.value ?? '', secureCookies));
+    if (reply.request.method === 'DELETE' && status === 200) reply.headers(SIGNED_OUT_HEADERS);
     if (headers['content-encoding']) reply.header('content-encoding', headers['content-encoding']);
     if (call.isAttachment && status === 200) {
       reply.headers(attachmentHeaders(String(headers['content-type'])));

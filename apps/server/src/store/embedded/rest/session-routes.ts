@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { RestError } from '../../rest-error';
+import { SIGNED_OUT_HEADERS } from '../../session-cookie';
 import type { Engine } from '../engine';
 import type { VerifyIdToken } from '../id-tokens';
 import type { Gate } from './gate';
@@ -33,6 +34,6 @@ export function addSessionRoutes(
     const { sessionId, userId } = gate.admit(request, reply);
     await writer.write(() => sessions.end(sessionId, userId));
     gate.setCookie(reply, '');
-    return reply.send();
+    return reply.headers(SIGNED_OUT_HEADERS).send();
   });
 }

@@ -1,0 +1,49 @@
+import { Command, Option } from 'commander';
+import { readSettings } from '../settings';
+import { checkPrices, loadPriceList } from './prices';
+import { runTask } from './run-task';
+
+interface Reasoned {
+  reason?: string;
+}
+
+function reasonOption(): Option {
+  return new Option('--reason <text>', 'why, for the operators’ log');
+}
+
+export function operatorsCommand(): Command {
+  const operators = new Command('operators').description('say who may open the console');
+  const change = (verb: string, name: 'addOperator' | 'removeOperator') =>
+    operators
+      .command(verb)
+      .argument('<who>', 'the account ID that their Profile shows')
+      .addOption(reasonOption())
+      .action((who: string, { reason }: Reasoned) => runTask({ name, args: { who, reason } }));
+
+  change('add', 'addOperator').description('make someone who has signed up an operator');
+  change('remove', 'removeOperator').description('take that away, at once');
+  operators
+    .command('list')
+    .description('print the operators')
+    .action(() => runTask({ name: 'listOperators', args: undefined }));
+  return operators;
+}
+
+export function pricesCommand(): Command {
+  const prices = new Command('prices').description('check or import a CSV of reference prices');
+  prices
+    .command('check <file>')
+    .description('print what is read from the file, and change nothing')
+    .action(async (file: string) => {
+      const currency = readSettings(process.env).CURRENCY;
+      console.log(checkPrices({ text: await loadPriceList(file), currency }).join('\n'));
+    });
+  prices
+    .command('import <file>')
+    .description('publish the file’s prices: all of them, or none if a row is wrong')
+    .addOption(reasonOption())
+    .action(async (file: string, { reason }: Reasoned) =>
+      runTask({ name: 'importPrices', args: { text: await loadPriceList(file), reason } }),
+    );
+  return prices;
+}

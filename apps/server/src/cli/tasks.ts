@@ -1,0 +1,15 @@
+import type { Market } from '../market';
+import { addOperator, listOperators, removeOperator } from './operators';
+import { importPrices } from './prices';
+
+/** What the command line may do to a market, wherever that is open. Each gives lines to print. */
+const TASKS = { addOperator, removeOperator, listOperators, importPrices };
+
+type Tasks = typeof TASKS;
+type Perform = (market: Market, args: unknown) => Promise<string[]>;
+
+export type Task = { [N in keyof Tasks]: { name: N; args: Parameters<Tasks[N]>[1] } }[keyof Tasks];
+
+export function performTask(market: Market, { name, args }: Task): Promise<string[]> {
+  return (TASKS[name] as Perform)(market, args);
+}

@@ -1,0 +1,57 @@
+import { type Installation, openInstallation } from './installation';
+import { createMarket, type Market } from './market';
+import { identityProviders } from './providers/identity/identity';
+import { tryOutProvider } from './providers/identity/try-out';
+import { loadProviders } from './providers/providers';
+import type { Settings } from './settings';
+import { appServicesConnection } from './store/app-services/settings';
+import type { Database } from './store/database';
+import { openEmbeddedDatabase } from './store/embedded';
+
+export interface OpenMarket {
+  market: Market;
+  database: Database;
+  installation: Installation;
+}
+
+interface Place extends Pick<Market, 'now' | 'log'> {
+  /** Where the server listens on this computer. */
+  url: string;
+}
+
+/** Picks the adapters that the settings ask for. The caller closes the database. */
+export async function openMarket(settings: Settings, place: Place): Promise<OpenMarket> {
+  const { url, now, log } = place;
+  const providers = await loadProviders(settings);
+  const database = await openDatabase(settings, place);
+  try {
+    const { store, sessions } = database;
+    const installation = await openInstallation(store, settings, now());
+    const origin = settings.PUBLIC_URL ?? url;
+    const market = createMarket({ settings, origin, store, sessions, providers, log, now });
+    return { market, database, installation };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+async function openDatabase(settings: Settings, { url, now, log }: Place): Promise<Database> {
+  const { PUBLIC_URL, DATA_DIR } = settings;
+  const secureCookies = PUBLIC_URL?.startsWith('https:') ?? false;
+  const connection = appServicesConnection(settings);
+  if (connection) {
+    const { openAppServices } = await import('./store/app-services');
+    return openAppServices({ ...connection, secureCookies });
+  }
+  return openEmbeddedDatabase({
+    dataDir: DATA_DIR,
+    identityProviders: [
+      ...identityProviders(settings),
+      ...(PUBLIC_URL ? [] : [tryOutProvider(url)]),
+    ],
+    secureCookies,
+    now,
+    log,
+  });
+}
