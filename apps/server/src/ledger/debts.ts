@@ -26,7 +26,7 @@ export class Debts {
   /** The debts that are left, with their next tries. Each is the same object unless it has been tried. */
   remaining(debts: readonly Debt[]): Debt[] {
     return debts.flatMap((debt) => {
-      const outcome = this.outcomes.get(debt.key);
+      const outcome = this.outcomes.peek(debt.key);
       if (outcome === 'done') return [];
       return outcome && outcome.attempts > debt.attempts ? { ...debt, ...outcome } : debt;
     });

@@ -1,4 +1,4 @@
-import { channel, type Grant, type Notice } from '@junk-market/domain';
+import { channel, type Doc, type Grant, type Notice } from '@junk-market/domain';
 import { type Effect, KEPT_ON_DEVICES, type Projected } from '@junk-market/domain/server';
 import type { Document } from '../store/store';
 
@@ -59,14 +59,18 @@ export function notificationId({
 }
 
 /** Its version never rises, so writing it again changes neither it nor its read mark. */
-export function notification(entry: InboxEntry): Document {
+export function notification(entry: InboxEntry): Document & Doc<'notification'> {
   const { requestId, userId, event, at } = entry;
-  const envelope = {
+  return {
     _id: notificationId(entry),
     type: 'notification',
     version: 1,
     audience: [channel.user(userId)],
+    expiresAt: at + KEPT_ON_DEVICES,
+    requestId,
+    userId,
+    event,
+    read: false,
+    createdAt: at,
   };
-  const content = { requestId, userId, event, read: false, createdAt: at };
-  return { ...envelope, expiresAt: at + KEPT_ON_DEVICES, ...content };
 }

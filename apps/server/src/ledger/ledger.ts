@@ -112,6 +112,7 @@ export class Ledger<State extends object> {
       before: stored?.state,
       decision,
       owed,
+      atomic: store.commitsAtomically,
       now,
     });
     const committed = await store.commit(entry, stored?._rev, derived);

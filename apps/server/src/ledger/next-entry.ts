@@ -14,6 +14,8 @@ export interface Draft<State> {
   decision: Decision<State>;
   /** What earlier commits still owe. */
   owed: Owed;
+  /** The documents will be written with the record itself, so they are never owed. */
+  atomic: boolean | undefined;
   now: number;
 }
 
@@ -53,7 +55,7 @@ export function nextEntry<State extends object>(
     dueAt: now + (effect.delayMs ?? GRACE_MS),
     attempts: 0,
   }));
-  const owed: Owed = {
+  const toWrite: Owed = {
     documentIds: [...new Set([...draft.owed.documentIds, ...changed])],
     inbox: [
       ...draft.owed.inbox,
@@ -61,6 +63,7 @@ export function nextEntry<State extends object>(
     ],
     debts: [...draft.owed.debts, ...debts],
   };
+  const owed = draft.atomic ? { documentIds: [], inbox: [], debts: toWrite.debts } : toWrite;
   const dueAt = dueAtOf(owed, kind.deadline?.(state), now);
   const audience =
     dueAt === undefined ? kind.indexes(state) : [...kind.indexes(state), index.due(dayKey(dueAt))];
@@ -77,7 +80,7 @@ export function nextEntry<State extends object>(
       owed,
       dueAt,
     },
-    derived: derivedDocuments(owed, projection, version),
+    derived: derivedDocuments(toWrite, projection, version),
     urgent: debts.filter(({ effect }) => !effect.delayMs),
   };
 }

@@ -43,6 +43,9 @@ export class StoreUnavailableError extends Error {}
 
 /** All that server functions need of a database. A write resolves only once it is durable. */
 export interface Store {
+  /** True if `commit` writes a document and its derived ones all together or not at all. */
+  commitsAtomically?: boolean;
+
   get<D extends Document>(id: string): Promise<Stored<D> | undefined>;
 
   /** Those of the documents that exist. */

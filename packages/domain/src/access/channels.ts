@@ -26,3 +26,8 @@ export const index = {
   operators: 'operators',
   audit: (month: string) => `audit.${month}`,
 } as const;
+
+/** Nothing follows these indexes from a cursor, so a store need not reorder them at each change. */
+export function isReadWhole(channelName: string): boolean {
+  return channelName.startsWith('live.') || channelName.startsWith('past.');
+}

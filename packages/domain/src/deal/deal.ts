@@ -103,7 +103,7 @@ export function roleOf(deal: Deal, { id }: { id: string }): Role {
 
 /** The ids of those people who are present and not purged. */
 export function idsOf(...people: (PersonCard | undefined)[]): string[] {
-  return people.flatMap((person) => (person && person.id !== FORGOTTEN.id ? [person.id] : []));
+  return people.map((person) => person?.id ?? FORGOTTEN.id).filter((id) => id !== FORGOTTEN.id);
 }
 
 export function partyIds(deal: Deal): string[] {

@@ -18,7 +18,7 @@ export function createAttachments(sql: Connection, slots: Slots): Attachments {
      FROM attachments JOIN slots USING (slot) WHERE id = ? AND name = ?`,
   );
   const remove = sql.prepare<[string], Slot>(
-    'DELETE FROM attachments WHERE id = ? RETURNING slot, size, length',
+    'DELETE FROM attachments WHERE id = ? RETURNING slot, size',
   );
 
   return {
@@ -27,7 +27,8 @@ export function createAttachments(sql: Connection, slots: Slots): Attachments {
     add(id, attachments) {
       const stubs: Stubs = {};
       for (const [name, { contentType, data }] of Object.entries(attachments)) {
-        const { slot, size, length } = slots.write(data);
+        const { slot, size } = slots.write(data);
+        const { length } = data;
         insert.run(id, name, contentType, slot, size, length);
         stubs[name] = { content_type: contentType, length, stub: true };
       }

@@ -1,3 +1,4 @@
+import { isReadWhole } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './format';
 import type { Listeners } from './listeners';
@@ -75,12 +76,15 @@ export function createChannelLog(sql: Connection, writer: Writer, listeners: Lis
         memberships.set(name, previous?.channels.get(name) ?? seq);
       }
       for (const [name, joined] of previous?.channels ?? []) {
-        leave.run(name, previous?.seq);
-        if (memberships.has(name)) continue;
+        const stays = memberships.has(name);
+        if (!isReadWhole(name)) leave.run(name, previous?.seq);
+        else if (!stays) leave.run(name, joined);
+        if (stays) continue;
         recordRemoval.run(name, seq, id, joined, rev, change.channels ? 0 : 1, at);
         touch(name, seq);
       }
       for (const [name, joined] of memberships) {
+        if (joined < seq && isReadWhole(name)) continue;
         join.run(name, seq, id, joined);
         touch(name, seq);
       }

@@ -1,33 +1,17 @@
 import type { RawDocument } from '@junk-market/domain';
 import { dequal } from 'dequal';
 import { LRUCache } from 'lru-cache';
-import { applyRules, type Person, type Routing } from '../apply-rules';
+import { applyRules, type Person } from '../apply-rules';
 import type { Attachment } from '../store';
 import type { Access } from './access';
 import { createAttachments } from './attachments';
-import type { ChannelLog, Placement } from './channel-log';
+import type { ChannelLog } from './channel-log';
 import type { Connection } from './format';
-import { createSlots, type Slot } from './slots';
+import { createRevisions, type Revision } from './revisions';
+import { createSlots } from './slots';
 import type { Writer } from './writer';
 
 const CACHED_JSON_BYTES = 4_000_000;
-
-/** The current revision of a document. No earlier one is kept. */
-export interface Revision extends Placement {
-  rev: string;
-  grants: Routing['grants'];
-  slot: Slot;
-  /** The whole document with `_id` and `_rev`, ready to splice into a reply. */
-  json: string;
-  parsed?: RawDocument;
-}
-
-interface Row extends Slot {
-  rev: string;
-  seq: number;
-  routing: string;
-  json: string;
-}
 
 interface PutOptions {
   /** Absent when a server function writes. */
@@ -64,7 +48,7 @@ export function bodyOf(revision: Revision): RawDocument {
 export function createDocuments({ sql, writer, channels, access, now }: Parts): Documents {
   const slots = createSlots(sql);
   const attachments = createAttachments(sql, slots);
-  const rows = prepareRows(sql);
+  const revisions = createRevisions(sql, slots);
   const cache = new LRUCache<string, Revision>({
     maxSize: CACHED_JSON_BYTES,
     sizeCalculation: (revision) => revision.slot.size,
@@ -74,7 +58,7 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
   function get(id: string): Revision | undefined {
     const cached = cache.get(id);
     if (cached) return cached;
-    const loaded = rows.load(id);
+    const loaded = revisions.load(id);
     if (loaded) cache.set(id, loaded);
     return loaded;
   }
@@ -100,19 +84,11 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     const stubs = stubsAfter(body, previous, options.attachments);
     body._rev = rev;
     if (stubs || body._attachments) body._attachments = stubs;
-    const json = JSON.stringify(body);
-    const revision: Revision = {
-      rev,
-      seq,
-      grants,
-      json,
-      parsed: body,
-      slot: slots.write(json, previous?.slot),
-      channels: channels.record({ id, seq, rev, at, channels: names }, previous),
-    };
+    const memberships = channels.record({ id, seq, rev, at, channels: names }, previous);
+    const content = { rev, seq, channels: memberships, grants, expiresAt };
+    const revision = revisions.save(id, content, body, previous);
     const granted = previous?.grants ?? [];
     if (!dequal(granted, grants)) access.replace(granted, grants, seq, at);
-    rows.save(previous ? 'update' : 'insert', id, revision, expiresAt);
     cache.set(id, revision);
     return rev;
   }
@@ -125,8 +101,7 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous);
     access.replace(previous.grants, [], seq, at);
     attachments.removeAll(id);
-    slots.release(previous.slot);
-    rows.remove.run(keyOf(id));
+    revisions.remove(id, previous);
     cache.delete(id);
   }
 
@@ -134,11 +109,11 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     get,
     put,
     remove,
-    peek: (id) => cache.peek(id) ?? rows.load(id),
-    ids: () => rows.ids.all().map(idOf).sort(),
+    peek: (id) => cache.peek(id) ?? revisions.load(id),
+    ids: revisions.ids,
     attachment: attachments.get,
     removeExpired(limit) {
-      const ids = rows.expired.all(now(), limit).map(idOf);
+      const ids = revisions.expired(now(), limit);
       for (const id of ids) remove(id);
       return ids.length;
     },
@@ -148,52 +123,4 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
 // The change's number keeps a revision unique even when a deleted id is used again.
 function nextRev(previous: Revision | undefined, seq: number): string {
   return `${Number.parseInt(previous?.rev ?? '0', 10) + 1}-${seq.toString(16)}`;
-}
-
-// `quote:abc:3` is kept as `abc:3:quote`, so that one request's rows share a page of the table and
-// a commit writes one page where it would write a dozen.
-function keyOf(id: string): string {
-  const colon = id.indexOf(':');
-  return colon < 0 ? id : `${id.slice(colon + 1)}:${id.slice(0, colon)}`;
-}
-
-function idOf(key: string): string {
-  const colon = key.lastIndexOf(':');
-  return colon < 0 ? key : `${key.slice(colon + 1)}:${key.slice(0, colon)}`;
-}
-
-function prepareRows(sql: Connection) {
-  const COLUMNS = 'rev, seq, routing, expires_at, slot, size, length';
-  const VALUES = '?, ?, ?, ?, ?, ?, ?';
-  const writes = {
-    insert: sql.prepare(`INSERT INTO documents (${COLUMNS}, key) VALUES (${VALUES}, ?)`),
-    update: sql.prepare(`UPDATE documents SET (${COLUMNS}) = (${VALUES}) WHERE key = ?`),
-  };
-  const select = sql.prepare<[string], Row>(
-    `SELECT rev, seq, routing, slot, size, length, CAST(substr(bytes, 1, length) AS TEXT) AS json
-     FROM documents JOIN slots USING (slot) WHERE key = ?`,
-  );
-
-  return {
-    remove: sql.prepare('DELETE FROM documents WHERE key = ?'),
-    ids: sql.prepare<[], string>('SELECT key FROM documents').pluck(),
-    expired: sql
-      .prepare<[number, number], string>('SELECT key FROM documents WHERE expires_at <= ? LIMIT ?')
-      .pluck(),
-
-    load(id: string): Revision | undefined {
-      const row = select.get(keyOf(id));
-      if (!row) return undefined;
-      const { rev, seq, json, slot, size, length } = row;
-      const [memberships, grants] = JSON.parse(row.routing);
-      const channels = new Map<string, number>(memberships);
-      return { rev, seq, grants, json, parsed: undefined, slot: { slot, size, length }, channels };
-    },
-
-    save(how: keyof typeof writes, id: string, revision: Revision, expiresAt: number | null): void {
-      const { rev, seq, slot } = revision;
-      const routing = JSON.stringify([[...revision.channels], revision.grants]);
-      writes[how].run(rev, seq, routing, expiresAt, slot.slot, slot.size, slot.length, keyOf(id));
-    },
-  };
 }

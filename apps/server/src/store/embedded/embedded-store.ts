@@ -7,8 +7,9 @@ import {
   StoreUnavailableError,
 } from '../store';
 import { formatCursor, parseCursor } from './cursor';
-import { bodyOf, type Revision } from './documents';
+import { bodyOf } from './documents';
 import type { Engine } from './engine';
+import type { Revision } from './revisions';
 import { explain } from './writer';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
@@ -30,6 +31,8 @@ export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): S
   }
 
   return {
+    commitsAtomically: true,
+
     async get<D extends Document>(id: string) {
       const revision = documents.get(id);
       return revision && stored<D>(revision);

@@ -1,7 +1,8 @@
 import { canRead, type Period, type Rights } from './access';
 import type { ChannelLog, Removal } from './channel-log';
 import { comparePositions, type Position, seenUpTo } from './cursor';
-import type { Documents, Revision } from './documents';
+import type { Documents } from './documents';
+import type { Revision } from './revisions';
 
 export interface FeedQuery {
   since: Position;

@@ -21,8 +21,7 @@ const MIGRATIONS = [
    ) STRICT, WITHOUT ROWID;
 
    CREATE TABLE documents (
-     key TEXT PRIMARY KEY, rev TEXT NOT NULL, seq INTEGER NOT NULL, routing TEXT NOT NULL,
-     expires_at INTEGER, slot INTEGER NOT NULL, size INTEGER NOT NULL, length INTEGER NOT NULL
+     key TEXT PRIMARY KEY, slot INTEGER NOT NULL, size INTEGER NOT NULL, expires_at INTEGER
    ) STRICT, WITHOUT ROWID;
    CREATE INDEX documents_by_expiry ON documents (expires_at) WHERE expires_at IS NOT NULL;
 
@@ -102,8 +101,8 @@ function migrate(sql: Connection, dataDir: string): void {
         `reads up to ${FORMAT_VERSION}). Upgrade, or restore an earlier backup.`,
     );
   }
-  sql.exec(`PRAGMA page_size = ${process.env.PS ?? 4096}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-            PRAGMA wal_autocheckpoint = ${process.env.AC ?? 8000}; PRAGMA temp_store = MEMORY`);
+  sql.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
+            PRAGMA wal_autocheckpoint = 8000; PRAGMA temp_store = MEMORY`);
   if (version === FORMAT_VERSION) return;
   sql.transaction(() => {
     for (const migration of MIGRATIONS.slice(version)) sql.exec(migration);

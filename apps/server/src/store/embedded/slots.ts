@@ -6,12 +6,10 @@ const MOST_SLACK = 2;
 export interface Slot {
   slot: number;
   size: number;
-  /** How many of its bytes are content. */
-  length: number;
 }
 
 export interface Slots {
-  /** Stores `content`, leaving nothing of what `previous` held. */
+  /** Stores `content`, in `previous` if it fits, and leaves nothing of what that held. */
   write(content: Buffer | string, previous?: Slot): Slot;
   release(slot: Slot): void;
 }
@@ -47,12 +45,12 @@ export function createSlots(sql: Connection): Slots {
     const length = Buffer.byteLength(content);
     if (previous && length <= previous.size && previous.size <= sizeClass(length) * MOST_SLACK) {
       overwrite.run(padded(content, previous.size), previous.slot);
-      return { ...previous, length };
+      return previous;
     }
     if (previous) release(previous);
     // What has outgrown one slot, as a deal does, will go on growing.
     const size = sizeClass(previous && length > previous.size ? length * HEADROOM : length);
-    return { slot: allocate(padded(content, size)), size, length };
+    return { slot: allocate(padded(content, size)), size };
   }
 
   return { write, release };

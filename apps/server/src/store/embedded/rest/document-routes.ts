@@ -4,8 +4,8 @@ import { ForbiddenWrite } from '../../apply-rules';
 import { attachmentHeaders } from '../../attachment-headers';
 import { RestError } from '../../rest-error';
 import { canRead, type Rights } from '../access';
-import type { Revision } from '../documents';
 import type { Engine } from '../engine';
+import type { Revision } from '../revisions';
 import type { Gate } from './gate';
 
 interface DocumentRequest {
@@ -41,14 +41,17 @@ export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Ga
   }
 
   app.get<DocumentRequest>('/:id', async (request, reply) => {
-    const { rights } = gate.admit(request, reply);
+    const { userId, rights } = gate.admit(request, reply);
+    gate.countReply(userId, reply);
     const { json, rev } = read(request.params.id, request.query.rev, rights);
     return reply.type('application/json').header('etag', `"${rev}"`).send(json);
   });
 
   app.get<DocumentRequest>('/:id/:name', async (request, reply) => {
     const { id, name } = request.params;
-    read(id, request.query.rev, gate.admit(request, reply).rights);
+    const { userId, rights } = gate.admit(request, reply);
+    gate.countReply(userId, reply);
+    read(id, request.query.rev, rights);
     const attachment = documents.attachment(id, name);
     if (!attachment) throw new RestError(404, 'missing attachment');
     return reply.headers(attachmentHeaders(attachment.contentType)).send(attachment.data);
@@ -58,7 +61,8 @@ export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Ga
     const { userId } = gate.admit(request, reply);
     await gate.countWrite(userId);
     const { id } = request.params;
-    const body = documentBody.parse(request.body);
+    // The rules pass over `_cv`, which is a gateway's own field, so it must not be stored.
+    const { _cv, ...body } = documentBody.parse(request.body);
     if (body._id !== undefined && body._id !== id) {
       throw new RestError(400, 'The document ID in the body does not match the one in the path');
     }
