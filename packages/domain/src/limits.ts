@@ -13,6 +13,8 @@ export const LIMITS = {
   daysAhead: 60,
   windowHours: 12,
   radiusKm: { min: 1, max: 20 },
+  /** Changes of a working area that alter its map cells. */
+  movesPerDay: 30,
   savedAddresses: 5,
   blockedPeople: 500,
   devices: 10,
@@ -27,5 +29,6 @@ export const LIMITS = {
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 64_000_000,
   unusedPhotos: 100,
-  bodyBytes: 64 * 1024,
+  bodyBytes: 128 * 1024,
+  bodyDepth: 16,
 } as const;

@@ -5,6 +5,9 @@ import type { Attachment } from '../store/store';
 const FULL_EDGE = 1280;
 const THUMB_EDGE = 240;
 
+/** The other decoders, such as SVG's and TIFF's, can be made to work for minutes on a small file. */
+const FORMATS = ['jpeg', 'png', 'webp'];
+
 /** Leaves cores and memory for everyone else's commands. */
 const twoAtATime = pLimit(2);
 
@@ -24,8 +27,7 @@ export function encodePhoto(bytes: Buffer): Promise<Result<Record<PhotoSize, Att
       .metadata()
       .catch(() => undefined);
     if (header?.compression === 'hevc') return refuse('photoHeic');
-    // An SVG is a program for the decoder rather than a photo.
-    if (!header || header.format === 'svg') return refuse('photoUnreadable');
+    if (!header || !FORMATS.includes(header.format)) return refuse('photoUnreadable');
     if (header.width * header.height > LIMITS.photoPixels) return photoTooLarge();
     try {
       const fit = { fit: 'inside', withoutEnlargement: true } as const;

@@ -8,7 +8,7 @@ import {
   type Result,
   refuse,
 } from '@junk-market/domain';
-import { type Account, isDone, openDeal } from '@junk-market/domain/server';
+import { type Account, decideAccountForSystem, isDone, openDeal } from '@junk-market/domain/server';
 import { atlas } from '../atlas';
 import type { Market } from '../market';
 import { liveDealsOf } from '../workers/departures';
@@ -64,14 +64,14 @@ async function open(
     const opening = { requestId, commandId, form, doorCode, currency: market.settings.CURRENCY };
     const opened = openDeal(opening, { now, actor, atlas, cashAllowed: true });
     if (!opened.ok) return opened;
+    const address = { place: form.place, access: form.access };
+    const count = { type: 'countRequest', requestId, address } as const;
+    // Tried out first, since a repost that is going to be refused must not copy its photos.
+    const allowed = decideAccountForSystem(actor, count, now);
+    if (!allowed.ok) return allowed;
     const refusal = (await tooManyOpen(market, actor)) ?? (await readyPhotos());
     if (refusal) return refusal;
-    const address = { place: form.place, access: form.access };
-    const counted = await market.tellAccount(actor.id, {
-      type: 'countRequest',
-      requestId,
-      address,
-    });
+    const counted = await market.tellAccount(actor.id, count);
     return counted.ok ? opened : counted;
   });
   return replyTo(actor.id, result);

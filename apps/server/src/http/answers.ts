@@ -27,6 +27,8 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   photoTooLarge: 413,
   bodyTooLarge: 413,
   rateLimited: 429,
+  tooOftenToday: 429,
+  tooMuchAtOnce: 429,
   tooManyRequestsToday: 429,
   serverFault: 500,
   serviceDown: 502,

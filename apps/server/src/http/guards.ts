@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { refuse } from '@junk-market/domain';
-import type { onRequestHookHandler } from 'fastify';
+import { LIMITS, refuse } from '@junk-market/domain';
+import type { onRequestHookHandler, preValidationHookHandler } from 'fastify';
 import { sendRefusal } from './answers';
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
@@ -22,6 +22,17 @@ export const onlyThisComputer: onRequestHookHandler = ({ headers }, reply, done)
   if (isFromThisComputer(headers)) done();
   else sendRefusal(reply, refuse('tryOutIsLocal'));
 };
+
+/** Whatever walks a body by recursion would otherwise run out of stack. */
+export const noDeepBodies: preValidationHookHandler = ({ body }, reply, done) => {
+  if (Buffer.isBuffer(body) || !isDeeperThan(LIMITS.bodyDepth, body)) done();
+  else sendRefusal(reply, refuse('bodyTooDeep', { max: LIMITS.bodyDepth }));
+};
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
+}
 
 /** A browser names the page behind each write. Phones and webhooks name none, and carry no ambient cookie. */
 export function noCrossSiteWrites(publicUrl: string | undefined): onRequestHookHandler {

@@ -9,6 +9,9 @@ const KEEP_ALIVE_MS = 125_000;
 const BACKLOG = 4096;
 const LONGEST_DRAIN_MS = 10_000;
 
+/** How long a request may take to arrive. A photo on a slow line needs most of `requestTimeout`. */
+export const PATIENCE_MS = { headersTimeout: 10_000, requestTimeout: 180_000 } as const;
+
 export interface Listener {
   server: Server;
   port: number;
@@ -21,7 +24,10 @@ export interface Listener {
 export async function listen(host: string, port: number): Promise<Listener> {
   const starting: RequestListener = (_request, response) =>
     void response.writeHead(503, { 'retry-after': '1' }).end();
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, starting);
+  const server = createServer(
+    { ...PATIENCE_MS, connectionsCheckingInterval: 1000, keepAliveTimeout: KEEP_ALIVE_MS },
+    starting,
+  );
   await once(server.listen({ host, port, backlog: BACKLOG }), 'listening').catch((error: Error) => {
     throw new SetupError(`PORT: cannot listen on ${host}:${port} (${error.message})`);
   });

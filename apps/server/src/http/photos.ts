@@ -6,16 +6,19 @@ import { photoTooLarge } from '../commands/encode-photo';
 import { uploadPhoto } from '../commands/photos';
 import type { Market } from '../market';
 import { paymentCode } from '../queries/payment-code';
+import { attachmentHeaders } from '../store/attachment-headers';
 import { answer, answerError, sendRefusal } from './answers';
 import { door, RATES } from './door';
+import { limitUploads } from './upload-places';
 
 const photoPath = z.object({
   scope: z.union([idSchema, z.literal(PROFILE_PHOTOS)]),
   photoId: idSchema,
 });
 
-export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+const uploadRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
   app.addHook('onRequest', door(market.sessions, RATES.photos));
+  limitUploads(app);
   // The bytes say what the picture is; the type that a phone declares is often wrong.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
@@ -41,9 +44,14 @@ export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, {
       );
     },
   );
+};
+
+export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  app.register(uploadRoutes, { market });
 
   app.get<{ Params: { requestId: string } }>(
     '/api/requests/:requestId/payment-code',
+    { onRequest: door(market.sessions, RATES.queries) },
     async ({ userId, params }, reply) => {
       const caller = await admit(market, userId, 'paymentCode');
       const picture = caller.ok
@@ -51,7 +59,7 @@ export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, {
         : caller;
       if (!picture.ok) return sendRefusal(reply, picture);
       return reply
-        .type(picture.value.contentType)
+        .headers(attachmentHeaders(picture.value.contentType))
         .header('cache-control', 'no-store')
         .send(picture.value.data);
     },

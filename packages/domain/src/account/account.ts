@@ -13,6 +13,8 @@ export interface Account {
   credited: string[];
   /** Those of the last 24 hours. */
   recentRequests: { requestId: string; at: number }[];
+  /** When their cells changed, in the 24 hours up to the latest change. */
+  recentMoves: number[];
   recentCommandIds: string[];
   blocked: { id: string; name: string }[];
   blockedBy: string[];

@@ -21,6 +21,7 @@ export interface AccountFacts {
   target?: Account;
 }
 
+type Chosen = Pick<Account, 'preferences' | 'cells'>;
 type Step = Result<{ changes: Partial<Account>; effects?: Effect[] }>;
 
 /** The second pass finds a deal that was being written, or not yet indexed, during the first. */
@@ -28,10 +29,7 @@ function twice(effect: Effect): Effect[] {
   return [effect, { ...effect, delayMs: MINUTE }];
 }
 
-function withPreferences(
-  preferences: Preferences,
-  atlas: Atlas,
-): Result<Pick<Account, 'preferences' | 'cells'>> {
+function withPreferences(preferences: Preferences, atlas: Atlas): Result<Chosen> {
   const { area, activeRole } = preferences;
   if (!area && activeRole === 'buyer') return refuse('areaRequired', undefined, 'area');
   return ok({ preferences, cells: area ? atlas.cover(area.home, feedRadiusKm(area)) : [] });
@@ -59,6 +57,7 @@ export function openAccount(
       tally: EMPTY_TALLY,
       credited: [],
       recentRequests: [],
+      recentMoves: [],
       recentCommandIds: [],
       blocked: [],
       blockedBy: [],
@@ -93,7 +92,7 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
     case 'updateProfile': {
       const { type: _type, commandId: _commandId, ...given } = command;
       const chosen = withPreferences({ ...account.preferences, ...given }, facts.atlas);
-      return chosen.ok ? ok({ changes: chosen.value }) : chosen;
+      return chosen.ok ? countMove(account, chosen.value, facts.now) : chosen;
     }
     case 'setPaymentCode':
       return ok({ changes: { paymentCodePhotoId: command.photoId ?? undefined } });
@@ -123,6 +122,15 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
         ],
       });
   }
+}
+
+/** The database remembers each cell that a person has left, and a move shows them new listings. */
+function countMove(account: Account, chosen: Chosen, now: number): Step {
+  if (chosen.cells.join() === account.cells.join()) return ok({ changes: chosen });
+  const recent = account.recentMoves.filter((at) => at > now - DAY);
+  return recent.length < LIMITS.movesPerDay
+    ? ok({ changes: { ...chosen, recentMoves: [...recent, now] } })
+    : refuse('tooOftenToday', { max: LIMITS.movesPerDay });
 }
 
 function block(account: Account, target: Account | undefined): Step {

@@ -7,6 +7,7 @@ export const wording = {
     outOfRange: '{{field}} is out of range',
     invalidField: '{{field}} is missing or not valid',
     bodyTooLarge: 'That is too much to send at once: at most {{kilobytes}} kB',
+    bodyTooDeep: 'The request is nested too deeply: at most {{max}} levels',
     crossSite: 'This request came from another site, so it was refused',
     tryOutIsLocal:
       'Try-out mode answers only on this computer, at localhost. Set PUBLIC_URL for real service',
@@ -93,6 +94,8 @@ export const wording = {
     suspended: 'Your account is suspended',
     beingDeleted: 'Your account is being deleted',
     rateLimited: 'Too many tries. Wait {{seconds}} seconds',
+    tooOftenToday: 'You can do this {{max}} times in 24 hours. Try again later',
+    tooMuchAtOnce: 'Too much is being sent at once. Try again in a moment',
     serviceDown: '{{service}} is not answering. Try again',
     storeUnavailable: 'The server cannot save right now: {{cause}}. Try again',
     serverFault: 'Something went wrong on the server. Try again',

@@ -42,6 +42,7 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate
       ({ rights } = gate.admit(request, reply));
       page = engine.feed(rights, query);
     }
+    if (page.rows.length > 0) gate.countReply(userId, reply);
     return sendChanges(reply, page, query.includeDocs);
   });
 }

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { AtOnce } from '../../../at-once';
 import { RestError } from '../../rest-error';
 import { readSessionCookie, SESSION_LIFETIME_MS, sessionCookie } from '../../session-cookie';
 import type { Rights } from '../access';
@@ -20,13 +21,16 @@ export interface Gate {
   /** As `identify`, but refuses a caller without a session. */
   admit(request: FastifyRequest, reply: FastifyReply): Caller;
   countWrite(userId: string): Promise<void>;
+  /** Refuses someone who leaves too many replies unread. */
+  countReply(userId: string, reply: FastifyReply): void;
   setCookie(reply: FastifyReply, sessionId: string): void;
 }
 
 export function createGate(engine: Engine, secureCookies: boolean): Gate {
   const { sessions, access, writer, now } = engine;
-  const { writesPerMinute } = DATABASE_LIMITS;
+  const { writesPerMinute, repliesAtOnce } = DATABASE_LIMITS;
   const writes = new RateLimiterMemory({ points: writesPerMinute, duration: 60 });
+  const unread = new AtOnce(repliesAtOnce);
 
   function setCookie(reply: FastifyReply, sessionId: string): void {
     reply.removeHeader('set-cookie');
@@ -55,6 +59,11 @@ export function createGate(engine: Engine, secureCookies: boolean): Gate {
       const caller = identify(request, reply);
       if (!caller) throw new RestError(401, 'Login required');
       return caller;
+    },
+
+    countReply(userId, reply) {
+      if (unread.enterUntilSent(userId, reply.raw)) return;
+      throw new RestError(429, `One person may leave ${repliesAtOnce} replies unread`);
     },
 
     async countWrite(userId) {
