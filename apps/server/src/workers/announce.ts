@@ -5,7 +5,7 @@ import type { Market } from '../market';
 import { readChannels } from '../store/read-channels';
 import type { Handler } from './effects';
 
-/** The ids of the buyers who are to hear of a request. */
+/** The ids of the buyers who are to hear of a request, in the order that the store keeps them. */
 export async function nearbyBuyers(
   market: Market,
   deal: Deal,
@@ -21,7 +21,8 @@ export async function nearbyBuyers(
       (area) => isWithinArea(area, reach.place) && wantsAny(area.wantedMaterials, reach.items),
     )
     .map(({ userId }) => userId)
-    .filter((userId) => !excluded.has(userId));
+    .filter((userId) => !excluded.has(userId))
+    .sort();
 }
 
 export const announce: Handler<'announce'> = async (market, { id, effect }) => {

@@ -1,5 +1,6 @@
 import { isReadWhole } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
+import { ChannelTail, type Member } from './channel-tail';
 import type { Connection } from './format';
 import type { Listeners } from './listeners';
 import type { Writer } from './writer';
@@ -10,11 +11,6 @@ export type Memberships = Map<string, number>;
 export interface Placement {
   seq: number;
   channels: Memberships;
-}
-
-export interface Member {
-  id: string;
-  seq: number;
 }
 
 export interface Removal extends Member {
@@ -29,12 +25,14 @@ interface Change extends Member {
   at: number;
 }
 
+const UNPLACED: Placement = { seq: 0, channels: new Map() };
+
 export type ChannelLog = ReturnType<typeof createChannelLog>;
 
 /** Which documents each channel holds and which have left it, both in order of change. */
 export function createChannelLog(sql: Connection, writer: Writer, listeners: Listeners) {
-  const join = sql.prepare('INSERT INTO members VALUES (?, ?, ?, ?)');
-  const leave = sql.prepare('DELETE FROM members WHERE channel = ? AND seq = ?');
+  const insert = sql.prepare('INSERT INTO members VALUES (?, ?, ?, ?)');
+  const remove = sql.prepare('DELETE FROM members WHERE channel = ? AND seq = ?');
   const recordRemoval = sql.prepare('INSERT INTO removals VALUES (?, ?, ?, ?, ?, ?, ?)');
   const members = sql.prepare<[string, number], Member>(
     'SELECT id, seq FROM members WHERE channel = ? AND seq > ? ORDER BY seq',
@@ -49,55 +47,69 @@ export function createChannelLog(sql: Connection, writer: Writer, listeners: Lis
      ) WHERE joined > :after AND joined < :at ORDER BY joined`,
   );
   const newest = sql
-    .prepare<{ channel: string }, number>(
-      `SELECT max(coalesce((SELECT max(seq) FROM members WHERE channel = :channel), 0),
-                  coalesce((SELECT max(seq) FROM removals WHERE channel = :channel), 0))`,
+    .prepare<{ channel: string }, [member: number | null, removal: number | null]>(
+      `SELECT (SELECT max(seq) FROM members WHERE channel = :channel),
+              (SELECT max(seq) FROM removals WHERE channel = :channel)`,
     )
-    .pluck();
+    .raw();
   const forget = sql.prepare('DELETE FROM removals WHERE removed_at < ? LIMIT ?');
 
-  const latest = new LRUCache<string, number>({
-    max: 50_000,
-    memoMethod: (channel) => newest.get({ channel }) ?? 0,
+  const tails = new LRUCache<string, ChannelTail>({
+    max: 30_000,
+    memoMethod(channel) {
+      const [member, removal] = newest.get({ channel }) ?? [];
+      return new ChannelTail(member ?? 0, removal ?? 0);
+    },
   });
-  writer.onRollback(() => latest.clear());
+  writer.onRollback(() => tails.clear());
 
-  function touch(channel: string, seq: number): void {
-    if (latest.has(channel)) latest.set(channel, seq);
+  // A poll asks after some twenty channels, and `peek` is far cheaper than keeping them in order of use.
+  const tailOf = (channel: string): ChannelTail => tails.peek(channel) ?? tails.memo(channel);
+
+  function join(channel: string, { id, seq }: Change, joined: number): void {
+    insert.run(channel, seq, id, joined);
+    tails.peek(channel)?.add({ id, seq });
+    listeners.touch(channel);
+  }
+
+  function vacate(channel: string, seq: number): void {
+    remove.run(channel, seq);
+    tails.peek(channel)?.drop(seq);
+  }
+
+  function leave(channel: string, { id, seq, rev, at, channels }: Change, joined: number): void {
+    recordRemoval.run(channel, seq, id, joined, rev, channels ? 0 : 1, at);
+    const tail = tails.peek(channel);
+    if (tail) tail.lastRemoval = seq;
     listeners.touch(channel);
   }
 
   return {
     /** Moves a document from its previous revision's channels to those of `change`. */
-    record(change: Change, previous?: Placement): Memberships {
-      const { id, seq, rev, at } = change;
+    record(change: Change, previous: Placement = UNPLACED): Memberships {
       const memberships: Memberships = new Map();
       for (const name of change.channels ?? []) {
-        memberships.set(name, previous?.channels.get(name) ?? seq);
+        memberships.set(name, previous.channels.get(name) ?? change.seq);
       }
-      for (const [name, joined] of previous?.channels ?? []) {
+      for (const [name, joined] of previous.channels) {
         const stays = memberships.has(name);
-        if (!isReadWhole(name)) leave.run(name, previous?.seq);
-        else if (!stays) leave.run(name, joined);
-        if (stays) continue;
-        recordRemoval.run(name, seq, id, joined, rev, change.channels ? 0 : 1, at);
-        touch(name, seq);
+        if (!isReadWhole(name)) vacate(name, previous.seq);
+        else if (!stays) vacate(name, joined);
+        if (!stays) leave(name, change, joined);
       }
       for (const [name, joined] of memberships) {
-        if (joined < seq && isReadWhole(name)) continue;
-        join.run(name, seq, id, joined);
-        touch(name, seq);
+        if (joined === change.seq || !isReadWhole(name)) join(name, change, joined);
       }
       return memberships;
     },
 
-    /** Spares a poll the queries of its quiet channels. */
-    changedAfter: (channel: string, seq: number): boolean => latest.memo(channel) > seq,
+    changedAfter: (channel: string, seq: number): boolean => tailOf(channel).lastChange > seq,
 
-    members: (channel: string, after: number): Iterable<Member> => members.iterate(channel, after),
+    members: (channel: string, after: number): Iterable<Member> =>
+      tailOf(channel).membersAfter(after) ?? members.iterate(channel, after),
 
     removals: (channel: string, after: number): Iterable<Removal> =>
-      removals.iterate(channel, after),
+      tailOf(channel).lastRemoval > after ? removals.iterate(channel, after) : [],
 
     /** What the channel held just before change `at`. Here `seq` is when each had joined. */
     heldAt: (channel: string, at: number, after: number): Iterable<Member> =>

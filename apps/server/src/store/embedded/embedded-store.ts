@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { slices } from '../slices';
 import {
   DEFAULT_PAGE_SIZE,
@@ -61,10 +62,13 @@ export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): S
     ) {
       const rights = { current: new Map(channels.map((name) => [name, 0])), ended: [] };
       const { rows, last } = feed(rights, { since: parseCursor(since), limit, activeOnly: true });
+      const more = rows.length === limit;
+      // Reading a long channel lets other people's commands run between its pages.
+      if (more) await nextTurn();
       return {
         documents: rows.flatMap((row) => row.revision ?? []).map(stored<D>),
         cursor: formatCursor(last),
-        more: rows.length === limit,
+        more,
       };
     },
 

@@ -85,10 +85,11 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
   }
 
   function toRow(candidate: Candidate, rights: Rights): FeedRow {
-    const { removal } = candidate;
-    const revision = removal?.deleted ? undefined : documents.peek(candidate.id);
-    if (revision && canRead(rights, revision)) return { ...candidate, rev: revision.rev, revision };
-    return { ...candidate, rev: removal?.rev ?? revision?.rev };
+    const { id, seq, at, removed, removal, revoked } = candidate;
+    const current = removal?.deleted ? undefined : documents.peek(id);
+    const revision = current && canRead(rights, current) ? current : undefined;
+    const rev = revision?.rev ?? removal?.rev ?? current?.rev;
+    return { id, seq, at, removed, removal, revoked, rev, revision };
   }
 
   return (rights, query) => {

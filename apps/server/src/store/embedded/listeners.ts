@@ -2,6 +2,12 @@ import type { Writer } from './writer';
 
 const WAKES_PER_TURN = 100;
 
+/**
+ * A topic with more listeners than one turn wakes is an area, and most of them are about to get an
+ * inbox entry for the same listing. Waiting for it gives each of them one reply in place of two.
+ */
+const CROWD_WAIT_MS = 750;
+
 type Wake = () => void;
 
 /** Stands among a poll's topics for the person's own grants and sessions. */
@@ -12,6 +18,7 @@ export class Listeners {
   private readonly byTopic = new Map<string, Set<Wake>>();
   private readonly touched = new Set<string>();
   private readonly due = new Set<Wake>();
+  private readonly crowdsWaiting = new Set<string>();
   private draining = false;
 
   constructor(writer: Writer) {
@@ -39,10 +46,25 @@ export class Listeners {
   }
 
   private collect(): void {
-    for (const topic of this.touched) {
-      for (const wake of this.byTopic.get(topic) ?? []) this.due.add(wake);
-    }
+    const topics = [...this.touched];
     this.touched.clear();
+    for (const topic of topics) {
+      if ((this.byTopic.get(topic)?.size ?? 0) > WAKES_PER_TURN) this.wakeLater(topic);
+      else this.wake(topic);
+    }
+  }
+
+  private wakeLater(topic: string): void {
+    if (this.crowdsWaiting.has(topic)) return;
+    this.crowdsWaiting.add(topic);
+    setTimeout(() => {
+      this.crowdsWaiting.delete(topic);
+      this.wake(topic);
+    }, CROWD_WAIT_MS).unref();
+  }
+
+  private wake(topic: string): void {
+    for (const wake of this.byTopic.get(topic) ?? []) this.due.add(wake);
     if (!this.draining) this.drain();
   }
 

@@ -37,7 +37,8 @@ function rowJson(row: FeedRow, includeDocs: boolean): string {
     changes: rev ? [{ rev }] : [],
   });
   if (!includeDocs || !rev) return head;
-  const stub = deleted ? { _deleted: true } : { _removed: true };
-  const doc = row.revision?.json ?? JSON.stringify({ _id: id, _rev: rev, ...stub });
+  const doc =
+    row.revision?.json ??
+    JSON.stringify({ _id: id, _rev: rev, [deleted ? '_deleted' : '_removed']: true });
   return `${head.slice(0, -1)},"doc":${doc}}`;
 }
