@@ -21,7 +21,7 @@ import type { Tone } from '@/ui/tokens';
 import { useHitch } from './hitch';
 import { useOtherName } from './person-line';
 
-const ICONS: Record<Status, Glyph> = {
+export const STATUS_ICONS: Record<Status, Glyph> = {
   open: Megaphone,
   accepted: CalendarCheck,
   travelling: Truck,
@@ -60,7 +60,7 @@ export function useNextStep(job: Job): string {
 export function StatusStamp({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('job');
   const { status } = job.request;
-  return <Stamp label={t(`status.${status}`)} icon={ICONS[status]} tone={toneOf(job)} />;
+  return <Stamp label={t(`status.${status}`)} icon={STATUS_ICONS[status]} tone={toneOf(job)} />;
 }
 
 /** Nothing for a request that was cancelled or expired. */

@@ -13,12 +13,19 @@ interface StoredPhotoProps extends Pick<ComponentProps<typeof Photo>, 'size'> {
   scope: string;
   photoId: string | undefined;
   label?: string;
+  /** Through the console, since an operator is not in the photo's audience. */
+  asOperator?: boolean;
 }
 
-function StoredPhoto({ scope, photoId, size, label = '' }: StoredPhotoProps): ReactNode {
+function StoredPhoto(props: StoredPhotoProps): ReactNode {
+  const { scope, photoId, size, label = '', asOperator } = props;
   const client = useClient();
   const download: PhotoSize = size === 'whole' ? 'full' : 'thumb';
-  const source = photoId ? client.photoSource(scope, photoId, download) : undefined;
+  const sourceOf = (id: string) =>
+    asOperator
+      ? client.imageSource(`/api/operator/photos/${scope}/${id}/${download}`)
+      : client.photoSource(scope, id, download);
+  const source = photoId ? sourceOf(photoId) : undefined;
   return <Photo uri={source?.uri} cookie={source?.headers.Cookie} label={label} size={size} />;
 }
 
@@ -27,13 +34,12 @@ export function RequestThumb(props: Pick<StoredPhotoProps, 'scope' | 'photoId'>)
   return <StoredPhoto {...props} size="thumb" />;
 }
 
-interface PhotoStripProps {
-  scope: string;
+interface PhotoStripProps extends Pick<StoredPhotoProps, 'scope' | 'asOperator'> {
   photoIds: readonly string[];
 }
 
 /** Thumbnails. A full picture is downloaded only when it is opened. */
-export function PhotoStrip({ scope, photoIds }: PhotoStripProps): ReactNode {
+export function PhotoStrip({ photoIds, ...album }: PhotoStripProps): ReactNode {
   const { t } = useTranslation('job');
   const [shown, setShown] = useState<number>();
   const total = photoIds.length;
@@ -45,13 +51,13 @@ export function PhotoStrip({ scope, photoIds }: PhotoStripProps): ReactNode {
       <Grid of="photos" label={t('photos.title')}>
         {photoIds.map((photoId, index) => (
           <Touchable key={photoId} aria-label={nameAt(index)} onPress={() => setShown(index)}>
-            <StoredPhoto scope={scope} photoId={photoId} />
+            <StoredPhoto {...album} photoId={photoId} />
           </Touchable>
         ))}
       </Grid>
       {shown !== undefined && (
         <Dialog visible title={nameAt(shown)} onClose={() => setShown(undefined)}>
-          <StoredPhoto scope={scope} photoId={photoIds[shown]} size="whole" label={nameAt(shown)} />
+          <StoredPhoto {...album} photoId={photoIds[shown]} size="whole" label={nameAt(shown)} />
           {total > 1 && (
             <Columns>
               <Button label={t('photos.previous')} onPress={() => turn(-1)} />

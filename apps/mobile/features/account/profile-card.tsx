@@ -39,6 +39,9 @@ export function ProfileCard(): ReactNode {
           onPress={() => router.push(`/person/${id}`)}
         />
       </Stack>
+      <Text selectable variant="caption" tone="faded">
+        {t('id', { id })}
+      </Text>
       {editing && <DetailsDialog onClose={() => setEditing(false)} />}
     </Slip>
   );

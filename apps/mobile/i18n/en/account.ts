@@ -36,6 +36,7 @@ export const account = {
   },
   profile: {
     edit: 'Change name or contact',
+    id: 'Account ID: {{id}}',
     record: 'My rating',
     rating_one: '{{average}} out of 5, from {{count}} rating',
     rating_other: '{{average}} out of 5, from {{count}} ratings',

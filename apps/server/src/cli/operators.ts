@@ -7,8 +7,8 @@ import type { Market } from '../market';
 import { audited } from '../operator/audit';
 import { findPerson } from '../operator/cases';
 import { onPerson } from '../operator/moderation';
-import { SetupError } from '../settings';
 import { readChannels } from '../store/read-channels';
+import { CommandError } from './failure';
 
 interface Naming {
   /** A user id, or in try-out mode a name. */
@@ -17,7 +17,7 @@ interface Naming {
 }
 
 export function accepted<T>(result: Result<T>): T {
-  if (!result.ok) throw new SetupError(describeRefusal(result));
+  if (!result.ok) throw new CommandError(describeRefusal(result));
   return result.value;
 }
 
@@ -38,7 +38,7 @@ async function setOperator(market: Market, naming: Naming, operator: boolean): P
   const { who, reason = 'From the command line' } = naming;
   const account = await findPerson(market, who.trim());
   if (!account) {
-    throw new SetupError(
+    throw new CommandError(
       `Nobody here is "${who}". They must sign in once; Profile then shows their account ID.`,
     );
   }

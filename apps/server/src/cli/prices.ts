@@ -8,15 +8,15 @@ import { readMaterials } from '../installation';
 import type { Market } from '../market';
 import { readPriceFile } from '../operator/price-file';
 import { runAction } from '../operator/run';
-import { SetupError } from '../settings';
+import { CommandError } from './failure';
 import { accepted, newCommandId, printable } from './operators';
 
 export async function loadPriceList(path: string): Promise<string> {
   const fail = ({ message }: Error): never => {
-    throw new SetupError(`${path} cannot be read: ${message}`);
+    throw new CommandError(`${path} cannot be read: ${message}`);
   };
   if ((await stat(path).catch(fail)).size > LONGEST_PRICE_LIST) {
-    throw new SetupError(`${path} is too large: at most ${LONGEST_PRICE_LIST / 1000} kB`);
+    throw new CommandError(`${path} is too large: at most ${LONGEST_PRICE_LIST / 1000} kB`);
   }
   return readFile(path, 'utf8').catch(fail);
 }
@@ -27,7 +27,7 @@ function pricesOf(list: PriceList, materials: readonly Material[]): PriceChange[
   const lines = problems.map(({ row, ...problem }) =>
     printable(`${row ? `Row ${row}: ` : ''}${describeRefusal({ ok: false, ...problem })}`),
   );
-  throw new SetupError([...lines, 'Nothing can be imported until this is put right.'].join('\n'));
+  throw new CommandError([...lines, 'Nothing can be imported until this is put right.'].join('\n'));
 }
 
 function table(prices: PriceChange[], materials: readonly Material[], currency: string): string[] {

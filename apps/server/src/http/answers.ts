@@ -22,6 +22,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   beingDeleted: 403,
   notFound: 404,
   changed: 409,
+  editedMeanwhile: 409,
   alreadyRated: 409,
   cardUnderWay: 409,
   photoTooLarge: 413,

@@ -65,22 +65,24 @@ export async function audited(
 
   const at = earlier?.at ?? now();
   const audience = [index.audit(monthOf(at))];
-  const entry = (outcome: Entry['outcome']): Entry => {
+  const note = noteOf(_id, order, plan.value);
+  const record = (outcome: Entry['outcome']) => {
     const version = VERSIONS[outcome];
-    return { _id, type: 'audit', version, audience, at, action, operatorId, outcome };
+    const entry: Entry = { _id, type: 'audit', version, audience, at, action, operatorId, outcome };
+    return store.putNewer([{ ...note, version }, entry]);
   };
-  await store.putNewer([noteOf(_id, order, plan.value), entry('begun')]);
+  await record('begun');
   const result = await plan.value.run();
-  await store.putNewer([entry(result.ok ? 'done' : 'refused')]);
+  await record(result.ok ? 'done' : 'refused');
   return result.ok ? ok({}) : result;
 }
 
-function noteOf(entryId: string, { reason, operatorId }: Order, plan: Plan): Note {
+function noteOf(entryId: string, { reason, operatorId }: Order, plan: Plan): Omit<Note, 'version'> {
   const { subject = {}, people = [] } = plan;
   const concerned = new Set([...people, operatorId].flatMap((id) => id ?? []));
   const subjects = [subject.userId, subject.requestId].flatMap((id) => id ?? []);
   const audience = [...[...concerned].map(index.past), ...subjects.map(about)];
-  return { _id: noteId(entryId), type: 'note', version: 1, audience, entryId, reason, ...subject };
+  return { _id: noteId(entryId), type: 'note', audience, entryId, reason, ...subject };
 }
 
 async function rowsOf(market: Market, entries: Entry[], notes: Note[]): Promise<LogRow[]> {

@@ -94,9 +94,10 @@ function readPrice(text: string, currency: string): Result<number> {
 function readRow(cells: Cells, header: Header, currency: string): Result<Omit<PriceRow, 'row'>> {
   const cell = (column: keyof Header['columns']) => cells[header.columns[column]] ?? '';
   // A decimal comma with no quotes around it cuts a price in two, and moves the rest along.
-  const extra = cells.slice(header.cells.length);
-  const isCut = extra.length > 0 && /^\d/.test(cells[header.columns.price + 1] ?? '');
-  if (isCut || extra.some((text) => text !== '')) return refuse('listTooManyCells');
+  const after = header.columns.price + 1;
+  const isOverlong = cells.length > header.cells.length;
+  const isCut = /^\d/.test(cells[after] ?? '') && (isOverlong || !header.cells[after]);
+  if (isCut || cells.slice(header.cells.length).some(Boolean)) return refuse('listTooManyCells');
   const name = cell('name');
   if (!name) return refuse('listNoMaterial');
   if (cell('currency') && !isSignOf(currency, cell('currency'))) {

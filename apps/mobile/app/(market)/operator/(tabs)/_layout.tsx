@@ -1,0 +1,1 @@
+export { ConsoleTabs as default } from '@/features/operator/routes';

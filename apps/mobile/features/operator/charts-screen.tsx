@@ -1,0 +1,103 @@
+import { monthKey, wallClock } from '@junk-market/domain';
+import { addMonths, type MonthFigures, monthsBack } from '@junk-market/domain/operator/figures';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useNow } from '@/market/client';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Columns, Section } from '@/ui/layout';
+import { CartScene } from '@/ui/pictures/scenes';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { ByMaterial, ByMonth, Totals, Unanswered } from './charts';
+import { leaveConsole, Panes } from './console-tabs';
+import { ExportButton } from './export-button';
+import { Loaded, useView } from './view';
+
+const WHOLE_YEAR = 'year';
+
+const isBusy = ({ requests, sales }: MonthFigures) => requests + sales > 0;
+
+function Year({ until, months }: { until: string; months: MonthFigures[] }): ReactNode {
+  const { t } = useTranslation('operator');
+  const format = useFormat();
+  const [period, setPeriod] = useState(WHOLE_YEAR);
+  const figures = useMemo(
+    () => addMonths(months.filter(({ month }) => period === WHOLE_YEAR || month === period)),
+    [months, period],
+  );
+  const busy = months.filter(isBusy);
+  const first = busy[busy.length - 1];
+  if (!first) {
+    const words = { title: t('charts.empty.title'), message: t('charts.empty.message') };
+    return <EmptyState picture={<CartScene />} {...words} />;
+  }
+  const periods = [
+    { value: WHOLE_YEAR, label: t('charts.wholeYear') },
+    ...busy.map(({ month }) => ({ value: month, label: format.month(month) })),
+  ];
+  return (
+    <Panes
+      first={
+        <>
+          <Choice
+            label={t('charts.period')}
+            options={periods}
+            value={period}
+            onChange={setPeriod}
+          />
+          <Totals figures={figures} />
+          <ByMaterial materials={figures.materials} />
+          <Unanswered places={figures.unanswered} />
+        </>
+      }
+      second={
+        <>
+          <ByMonth months={months.filter(({ month }) => month >= first.month)} />
+          <Section title={t('export.title')}>
+            <ExportButton view="exportMonths" input={{ until }} fileName={`months-${until}`} />
+            <ExportButton
+              view="exportMaterials"
+              input={{ until }}
+              fileName={`materials-${until}`}
+            />
+            {period === WHOLE_YEAR ? (
+              <Text tone="faded">{t('export.chooseMonth')}</Text>
+            ) : (
+              <ExportButton
+                view="exportSales"
+                input={{ month: period }}
+                fileName={`sales-${period}`}
+              />
+            )}
+          </Section>
+        </>
+      }
+    />
+  );
+}
+
+export function ChartsScreen(): ReactNode {
+  const { t } = useTranslation('operator');
+  const format = useFormat();
+  const now = useNow();
+  const [yearsBack, setYearsBack] = useState(0);
+  const thisMonth = monthKey(wallClock(now, -new Date(now).getTimezoneOffset()).date);
+  const [until = thisMonth, ...earlier] = monthsBack(thisMonth, 12 * (yearsBack + 1)).slice(-12);
+  const span = { from: format.month(earlier[10] ?? until), to: format.month(until) };
+  return (
+    <Screen broad title={t('tabs.charts')} subtitle={t('charts.span', span)} back={leaveConsole}>
+      <Loaded view={useView('figures', { until })}>
+        {({ months }) => <Year key={until} until={until} months={months} />}
+      </Loaded>
+      <Columns>
+        <Button label={t('charts.earlier')} onPress={() => setYearsBack(yearsBack + 1)} />
+        {yearsBack > 0 && (
+          <Button label={t('charts.later')} onPress={() => setYearsBack(yearsBack - 1)} />
+        )}
+      </Columns>
+    </Screen>
+  );
+}

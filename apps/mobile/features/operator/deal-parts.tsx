@@ -1,0 +1,138 @@
+import type { DealFile } from '@junk-market/domain/operator/records';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { BillSlip } from '@/market/bill-slip';
+import { usePersonName } from '@/market/person-line';
+import { PhotoStrip } from '@/market/photo-strip';
+import { Bubble } from '@/ui/bubble';
+import { Section } from '@/ui/layout';
+import { Timeline } from '@/ui/progress';
+import { LeaderRow, Slip } from '@/ui/slip';
+import { Stars } from '@/ui/stars';
+import { Text } from '@/ui/text';
+import { ActionButton } from './action';
+import { PersonLink } from './links';
+import { Listing } from './listing';
+
+interface Part {
+  deal: DealFile;
+}
+
+export function Quotes({ deal: { quotes, currency } }: Part): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  const format = useFormat();
+  return (
+    <Listing title={t('quotes')}>
+      {quotes.map(({ id, buyer, status, price, message }) => (
+        <Slip key={id} gap="xs">
+          <PersonLink person={buyer} />
+          <LeaderRow label={t(`quote.${status}`)} value={format.money(price, currency)} />
+          {message ? <Text tone="faded">{message}</Text> : null}
+        </Slip>
+      ))}
+    </Listing>
+  );
+}
+
+export function Bills({ deal: { requestId, bills, currency } }: Part): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  return bills.map((bill) => (
+    <Section key={bill.number} title={t(`bill.${bill.status}`, { number: bill.number })}>
+      <BillSlip bill={bill} currency={currency} role="seller" totalLabel={t('billTotal')}>
+        {bill.disputeReason ? <Text tone="red">{bill.disputeReason}</Text> : null}
+        {bill.scalePhotoId ? (
+          <PhotoStrip asOperator scope={requestId} photoIds={[bill.scalePhotoId]} />
+        ) : null}
+      </BillSlip>
+    </Section>
+  ));
+}
+
+export function Payments({ deal: { requestId, payments, currency } }: Part): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  const format = useFormat();
+  return (
+    <Listing title={t('payments')}>
+      {payments.map(({ id, method, amount, status, failure, refund, providerRef, refundable }) => (
+        <Slip key={id} gap="sm">
+          <LeaderRow
+            label={t(`method.${method}`)}
+            value={format.money(amount, currency)}
+            detail={refund ? t(`refund.${refund}`) : t(`payment.${failure ?? status}`)}
+          />
+          {providerRef ? (
+            <Text selectable variant="caption" tone="faded">
+              {t('atStripe', { id: providerRef })}
+            </Text>
+          ) : null}
+          {refundable && (
+            <ActionButton
+              action="refund"
+              icon={Undo2}
+              variant="danger"
+              input={{ requestId, paymentId: id }}
+            />
+          )}
+        </Slip>
+      ))}
+    </Listing>
+  );
+}
+
+/** The chat and the ratings. */
+export function Words({ deal }: Part): ReactNode {
+  const { t } = useTranslation(['operator', 'job']);
+  const format = useFormat();
+  const nameOf = usePersonName();
+  return (
+    <>
+      <Listing title={t('job:chat.title')}>
+        {deal.messages.map(({ id, by, text = '', phrase, createdAt }) => (
+          <Bubble
+            key={id}
+            mine={by === 'buyer'}
+            text={phrase ? t(`job:chat.phrase.${phrase}`) : text}
+            note={t('job:chat.note', {
+              name: nameOf(deal[by]),
+              time: format.dayAndTime(createdAt),
+            })}
+          />
+        ))}
+      </Listing>
+      <Listing title={t('deal.ratings')}>
+        {deal.ratings.map(({ by, stars, comment }) => (
+          <Slip key={by} gap="xs">
+            <Text bold>{t('deal.ratingBy', { name: nameOf(deal[by]) })}</Text>
+            <Stars value={stars} />
+            {comment ? <Text>{comment}</Text> : null}
+          </Slip>
+        ))}
+      </Listing>
+    </>
+  );
+}
+
+export function History({ deal }: Part): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  const format = useFormat();
+  const nameOf = usePersonName();
+  const steps = deal.history.map(({ type, at, by }, position) => {
+    // A reminder is logged under the name of its event, such as `job.soon`.
+    const step = t(`step.${type.includes('.') ? 'reminder' : type}`, { defaultValue: type });
+    return {
+      key: String(position),
+      label: by ? t('stepBy', { name: nameOf(by), step }) : step,
+      time: format.dayAndTime(at),
+      done: true,
+    };
+  });
+  return (
+    <Section title={t('history')}>
+      <Slip>
+        <Timeline steps={steps} />
+      </Slip>
+    </Section>
+  );
+}

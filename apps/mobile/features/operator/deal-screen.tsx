@@ -1,0 +1,84 @@
+import { LIVE, OPEN } from '@junk-market/domain';
+import type { DealFile } from '@junk-market/domain/operator/records';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemList } from '@/market/item-list';
+import { useRouteId } from '@/market/job-gate';
+import { PhotoStrip } from '@/market/photo-strip';
+import { WindowFact } from '@/market/pickup-facts';
+import { Fact } from '@/ui/fact';
+import { Stack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Rule, Slip } from '@/ui/slip';
+import { Text } from '@/ui/text';
+import { ActionButton } from './action';
+import { Panes } from './console-tabs';
+import { Bills, History, Payments, Quotes, Words } from './deal-parts';
+import { DealStatus } from './deal-slip';
+import { PersonLink } from './links';
+import { LogAbout } from './log-slip';
+import { Loaded, useView } from './view';
+
+function Overview({ deal }: { deal: DealFile }): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  const { requestId, stage, cancellation, buyer } = deal;
+  const said = cancellation?.reason ?? deal.noDeal?.reason;
+  return (
+    <Slip>
+      <DealStatus deal={deal} />
+      {cancellation && <Text>{t(`ended.${cancellation.cause}`)}</Text>}
+      {said ? <Text>{t('said', { reason: said })}</Text> : null}
+      <Stack gap="none">
+        <PersonLink person={deal.seller} hint={t('seller')} />
+        {buyer && <PersonLink person={buyer} hint={t('buyer')} />}
+      </Stack>
+      <Rule />
+      <PhotoStrip asOperator scope={requestId} photoIds={deal.photoIds} />
+      <ItemList items={deal.items} />
+      <WindowFact window={deal.window} />
+      {deal.addressText ? <Fact icon={MapPin}>{deal.addressText}</Fact> : null}
+      <Text selectable variant="caption" tone="faded">
+        {t('id', { id: requestId })}
+      </Text>
+      {[...OPEN, ...LIVE].includes(stage) && (
+        <ActionButton
+          action={OPEN.includes(stage) ? 'removeListing' : 'closeDeal'}
+          icon={CircleX}
+          variant="danger"
+          input={{ requestId }}
+        />
+      )}
+    </Slip>
+  );
+}
+
+export function DealScreen(): ReactNode {
+  const { t } = useTranslation('operator');
+  return (
+    <Screen broad title={t('deal.title')} back="/operator">
+      <Loaded view={useView('deal', { requestId: useRouteId() })}>
+        {(deal) => (
+          <Panes
+            first={
+              <>
+                <Overview deal={deal} />
+                <Payments deal={deal} />
+                <Bills deal={deal} />
+                <Quotes deal={deal} />
+              </>
+            }
+            second={
+              <>
+                <LogAbout rows={deal.log} without="requestId" />
+                <Words deal={deal} />
+                <History deal={deal} />
+              </>
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

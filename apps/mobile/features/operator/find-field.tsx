@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/market/client';
+import { useRefusalText } from '@/market/refusal-text';
+import { Button } from '@/ui/button';
+import { Slip } from '@/ui/slip';
+import { TextField } from '@/ui/text-field';
+import { openFile } from './links';
+import { ask } from './view';
+
+export function FindField(): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'find' });
+  const client = useClient();
+  const refusalText = useRefusalText();
+  const [text, setText] = useState('');
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+  const find = async () => {
+    setBusy(true);
+    const result = await ask(client, 'find', { text });
+    setBusy(false);
+    if (!result.ok) return setError(refusalText(result));
+    const { found } = result.value;
+    setError(found ? undefined : t('nothing'));
+    if (found) openFile(found.kind, found.id);
+  };
+  return (
+    <Slip>
+      <TextField
+        label={t('label')}
+        hint={t('hint')}
+        keypad="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={find}
+        error={error}
+      />
+      <Button icon={Search} label={t('action')} busy={busy} onPress={find} />
+    </Slip>
+  );
+}

@@ -1,0 +1,16 @@
+import { Children, type ReactNode } from 'react';
+import { Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+interface ListingProps {
+  title: string;
+  /** Said when there are no children. Without it, an empty section is left out. */
+  empty?: string;
+  children: ReactNode;
+}
+
+export function Listing({ title, empty, children }: ListingProps): ReactNode {
+  const filled = Children.toArray(children).length > 0;
+  if (!filled && !empty) return null;
+  return <Section title={title}>{filled ? children : <Text tone="faded">{empty}</Text>}</Section>;
+}

@@ -1,0 +1,43 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '@/market/client';
+import { MoreButton } from '@/market/more-button';
+import { useRefusalText } from '@/market/refusal-text';
+import { unwrap } from '@/market/server-query';
+import { ListScreen } from '@/ui/list-screen';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { leaveConsole } from './console-tabs';
+import { LogSlip } from './log-slip';
+import { ask, CONSOLE_KEY, useRefreshOnFocus } from './view';
+
+export function LogScreen(): ReactNode {
+  const { t } = useTranslation('operator');
+  const client = useClient();
+  const refusalText = useRefusalText();
+  useRefreshOnFocus('log');
+  const log = useInfiniteQuery({
+    queryKey: [CONSOLE_KEY, 'log'],
+    queryFn: ({ pageParam }) => unwrap(ask(client, 'log', { month: pageParam })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ earlierMonth }) => earlierMonth,
+  });
+  const settled = log.error ? (
+    <ErrorState message={refusalText(log.error)} onRetry={log.refetch} />
+  ) : (
+    <EmptyState title={t('log.empty')} />
+  );
+  return (
+    <ListScreen
+      singleColumn
+      title={t('tabs.log')}
+      back={leaveConsole}
+      items={log.data?.pages.flatMap(({ rows }) => rows) ?? []}
+      keyOf={({ id }) => id}
+      renderItem={(row) => <LogSlip row={row} />}
+      empty={log.isPending ? <LoadingState /> : settled}
+      footer={<MoreButton label={t('log.earlier')} pages={log} />}
+      onRefresh={log.refetch}
+    />
+  );
+}

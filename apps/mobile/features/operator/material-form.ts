@@ -1,0 +1,78 @@
+import {
+  categorySchema,
+  faultsOf,
+  type Material,
+  materialSchema,
+  type Parsed,
+  type Refusal,
+  unitSchema,
+} from '@junk-market/domain';
+import { withMaterial } from '@junk-market/domain/operator/catalogue';
+import { z } from 'zod';
+import type { AmountText } from '@/market/amount-fields';
+
+/** Its fields are named as the material's are, so that a refusal finds its place. */
+export const materialFormSchema = z.object({
+  name: z.string(),
+  category: categorySchema,
+  unit: unitSchema,
+  typicalQty: z.string(),
+  referencePrice: z.string(),
+  co2PerKg: z.string(),
+  hidden: z.boolean(),
+});
+export type MaterialForm = z.infer<typeof materialFormSchema>;
+
+export function formOf(material: Material | undefined, amounts: AmountText): MaterialForm {
+  const { name = '', category = 'other', unit = 'kg', typicalQty = 1000 } = material ?? {};
+  const { referencePrice, co2PerKg, hidden = false } = material ?? {};
+  return {
+    name,
+    category,
+    unit,
+    typicalQty: amounts.quantityText(typicalQty),
+    referencePrice: referencePrice ? amounts.moneyText(referencePrice.unitPrice) : '',
+    co2PerKg: co2PerKg ? amounts.quantityText(Math.round(co2PerKg * 1000)) : '',
+    hidden,
+  };
+}
+
+interface Context {
+  id: string;
+  catalogue: readonly Material[];
+  amounts: AmountText;
+  today: string;
+}
+
+/** The material is sound only if there are no faults. */
+export function readForm(
+  form: MaterialForm,
+  { id, catalogue, amounts, today }: Context,
+): { material: Material; faults: Refusal[] } {
+  const faults: Refusal[] = [];
+  const read = (field: string, parsed: Parsed) => {
+    if (parsed.ok) return parsed.value;
+    faults.push({ ...parsed, field });
+    return undefined;
+  };
+  const optional = (field: 'referencePrice' | 'co2PerKg', parse: (text: string) => Parsed) =>
+    form[field].trim() ? read(field, parse(form[field])) : undefined;
+
+  const unitPrice = optional('referencePrice', amounts.readMoney);
+  const co2 = optional('co2PerKg', amounts.readQuantity);
+  const before = catalogue.find((material) => material.id === id)?.referencePrice;
+  const date = before && before.unitPrice === unitPrice ? before.date : today;
+  const material: Material = {
+    id,
+    category: form.category,
+    unit: form.unit,
+    typicalQty: read('typicalQty', amounts.readQuantity(form.typicalQty)) ?? 1000,
+    name: form.name.trim() || undefined,
+    co2PerKg: co2 && co2 / 1000,
+    referencePrice: unitPrice === undefined ? undefined : { unitPrice, date },
+    hidden: form.hidden || undefined,
+  };
+  const fitted = withMaterial(catalogue, material);
+  faults.push(...faultsOf(materialSchema, material), ...(fitted.ok ? [] : [fitted]));
+  return { material, faults };
+}

@@ -1,0 +1,30 @@
+// Routes import only this file. Were they to import their screens, the bundler would put whatever
+// two of those share into the chunk that everyone downloads.
+import { Redirect } from 'expo-router';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { useUser } from '@/market/client';
+import { LoadingState } from '@/ui/states';
+import type { ConsoleProps } from './screens';
+
+const Console = lazy(async () => ({ default: (await import('./screens')).Console }));
+
+function ForOperators({ screen }: ConsoleProps): ReactNode {
+  if (!useUser().isOperator) return <Redirect href="/start" />;
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <Console screen={screen} />
+    </Suspense>
+  );
+}
+
+export const ChartsScreen = (): ReactNode => <ForOperators screen="charts" />;
+export const ConsoleTabs = (): ReactNode => <ForOperators screen="tabs" />;
+export const DealScreen = (): ReactNode => <ForOperators screen="deal" />;
+export const FaqScreen = (): ReactNode => <ForOperators screen="faq" />;
+export const ImportScreen = (): ReactNode => <ForOperators screen="import" />;
+export const LogScreen = (): ReactNode => <ForOperators screen="log" />;
+export const MaterialScreen = (): ReactNode => <ForOperators screen="material" />;
+export const PersonScreen = (): ReactNode => <ForOperators screen="person" />;
+export const PricesScreen = (): ReactNode => <ForOperators screen="prices" />;
+export const QueuesScreen = (): ReactNode => <ForOperators screen="queues" />;
+export const SettingsScreen = (): ReactNode => <ForOperators screen="settings" />;

@@ -1,0 +1,72 @@
+import type { MarketClient } from '@junk-market/client';
+import type { Result } from '@junk-market/domain';
+import {
+  operatorViews,
+  type ViewInput,
+  type ViewName,
+  type ViewOutput,
+} from '@junk-market/domain/operator/views';
+import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import type { z } from 'zod';
+import { useClient } from '@/market/client';
+import { useRefusalText } from '@/market/refusal-text';
+import { unwrap } from '@/market/server-query';
+import { Banner } from '@/ui/banner';
+import { ErrorState, LoadingState } from '@/ui/states';
+
+export const CONSOLE_KEY = 'operator';
+
+export function ask<N extends ViewName>(
+  client: MarketClient,
+  name: N,
+  input: ViewInput<N>,
+): Promise<Result<ViewOutput<N>>> {
+  const output: z.ZodType = operatorViews[name].output;
+  return client.post(`/api/operator/${name}`, input, output as z.ZodType<ViewOutput<N>>);
+}
+
+/** Screens stay mounted behind one another, and colleagues work meanwhile. */
+export function useRefreshOnFocus(name: ViewName): void {
+  const queries = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      const filter = { queryKey: [CONSOLE_KEY, name], type: 'active' } as const;
+      void queries.refetchQueries(filter, { cancelRefetch: false });
+    }, [queries, name]),
+  );
+}
+
+export function useView<N extends ViewName>(
+  name: N,
+  input: ViewInput<N>,
+  refetchInterval?: number,
+): UseQueryResult<ViewOutput<N>> {
+  const client = useClient();
+  useRefreshOnFocus(name);
+  return useQuery({
+    queryKey: [CONSOLE_KEY, name, input],
+    queryFn: () => unwrap(ask(client, name, input)),
+    refetchInterval,
+  });
+}
+
+interface LoadedProps<T> {
+  view: UseQueryResult<T>;
+  children(data: T): ReactNode;
+}
+
+/** An earlier answer stays on screen, under the reason why there is no newer one. */
+export function Loaded<T>({ view, children }: LoadedProps<T>): ReactNode {
+  const failure = useRefusalText()(view.error ?? undefined);
+  if (view.data === undefined) {
+    return failure ? <ErrorState message={failure} onRetry={view.refetch} /> : <LoadingState />;
+  }
+  return (
+    <>
+      <Banner kind="warning" message={failure} />
+      {children(view.data)}
+    </>
+  );
+}

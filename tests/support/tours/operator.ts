@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import { importPrices } from '../../../apps/server/src/cli/prices';
+import { newOperator, pastRequests } from '../operator';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, saleAt } from '../sale';
+import type { Stop, Tour } from './tour';
+
+const EXAMPLE = new URL('../../../docs/examples/prices.csv', import.meta.url);
+
+async function busyMarket(server) {
+  const operator = await newOperator(server);
+  const { seller, buyer, requestId } = await saleAt(server, 'billSent', {
+    seller: await newSeller(server, 'Malee Srisuk'),
+    buyer: await newBuyer(server, 'Somchai Wattana'),
+    form: { items: [NEWSPAPER, FRIDGE] },
+  });
+  await seller.send('disputeBill', { requestId, billNumber: 1, reason: 'The scale showed 42 kg' });
+  await seller.send('sendMessage', { requestId, text: 'Please weigh it again.' });
+  const { documents } = await buyer.send('sendMessage', { requestId, text: 'Take it or else.' });
+  const messageId = documents.find(({ type }) => type === 'message').id;
+  const subject = { kind: 'message', requestId, messageId };
+  await seller.send('report', { subject, reason: 'abuse', note: 'He would not leave my gate.' });
+  const leaver = await newSeller(server, 'Tomás');
+  const listing = await publish(leaver);
+  await operator.act('removeListing', { requestId: listing, reason: 'Gas cylinders are not junk' });
+  await operator.act('verify', { userId: buyer.id, reason: 'Showed his licence at the office' });
+  await leaver.send('requestDeletion');
+
+  await pastRequests(server, { count: 1400, days: 160 });
+  await importPrices(server.market, { text: readFileSync(EXAMPLE, 'utf8'), reason: 'New rates' });
+  const faq = [{ question: 'Do you take tyres?', answer: 'No. The depot on Mill Road does.' }];
+  await operator.act('saveFaq', { seen: [], value: faq, reason: 'Asked every week' });
+  await server.settle();
+  return { operator, requestId, buyerId: buyer.id };
+}
+
+const markets = new WeakMap();
+
+/** `landmark` is something that only the loaded screen has. */
+function stop(name, pathOf, landmark): Stop {
+  return {
+    name,
+    async reach({ server, open }) {
+      if (!markets.has(server)) markets.set(server, await busyMarket(server));
+      const market = markets.get(server);
+      await market.operator.signInAgain();
+      const page = await open(market.operator, `/operator${pathOf(market)}`);
+      await page.locator(landmark).filter({ visible: true }).first().waitFor();
+      return page;
+    },
+  };
+}
+
+function importing(name, buffer): Stop {
+  const { reach } = stop(name, () => '/import', 'h1');
+  return {
+    name,
+    async reach(app) {
+      const page = await reach(app);
+      const chooser = page.waitForEvent('filechooser');
+      await page.getByRole('button').last().click();
+      await (await chooser).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer });
+      await page.getByRole('heading', { name: 'prices.csv' }).waitFor();
+      return page;
+    },
+  };
+}
+
+export const operatorTour: Tour = [
+  stop('console-queues', () => '', 'input'),
+  stop('console-deal', ({ requestId }) => `/deal/${requestId}`, 'img'),
+  stop('console-person', ({ buyerId }) => `/person/${buyerId}`, 'h2'),
+  stop('console-charts', () => '/charts', '[role=listitem]'),
+  stop('console-prices', () => '/prices', 'main svg'),
+  stop('console-material', () => '/material/copper', 'input'),
+  importing('console-import', Buffer.from('Material;Price\nCopper;8,10\nBooks;0,07\nFridge;11')),
+  importing('console-import-refused', Buffer.from('Material,Price\nCopper,1.234\nBrass,4')),
+  stop('console-settings', () => '/settings', 'textarea'),
+  stop('console-faq', () => '/faq', 'textarea'),
+  stop('console-log', () => '/log', 'text=licence'),
+];
