@@ -4,6 +4,7 @@ import type { Settings } from './settings';
 import { StoreUnavailableError } from './store/store';
 
 const CAUSES_FOLLOWED = 3;
+const UNWRITTEN_BYTES_KEPT = 1024 * 1024;
 
 interface LoggedError {
   type: string;
@@ -16,9 +17,14 @@ interface LoggedError {
 /** One JSON object a line, on standard error unless a test takes them. */
 export function createLog(
   level: Settings['LOG_LEVEL'],
-  stream: DestinationStream = destination(2),
+  stream: DestinationStream = standardError(),
 ): Logger {
   return pino({ level, serializers: { err: (error) => describeError(error, 0) } }, stream);
+}
+
+// A full disk must not bring the server down through the line that reports it.
+function standardError(): DestinationStream {
+  return destination({ dest: 2, maxLength: UNWRITTEN_BYTES_KEPT }).on('error', () => undefined);
 }
 
 /**

@@ -11,7 +11,7 @@ async function start(): Promise<void> {
 }
 
 try {
-  loadEnvFile();
+  await loadEnvFile();
   // A server that is started plainly never loads the other commands.
   if (process.argv.length === 2) await start();
   else await (await import('./cli/program')).createProgram(start).parseAsync();

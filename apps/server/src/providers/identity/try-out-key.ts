@@ -1,5 +1,5 @@
-import { readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import {
   type CryptoKey,
   calculateJwkThumbprint,
@@ -19,6 +19,8 @@ export interface SigningKey {
 async function createKeyFile(path: string): Promise<string> {
   const { privateKey } = await generateKeyPair(ALGORITHM, { extractable: true });
   const text = JSON.stringify(await exportJWK(privateKey));
+  // On App Services, no database has made the folder.
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
   // The rename keeps a crash from leaving half a key behind.
   await writeFile(`${path}.new`, text, { mode: 0o600, flush: true });
   await rename(`${path}.new`, path);
