@@ -83,3 +83,14 @@ test('a photo is private until published, and again once the request is cancelle
   await seller.send('cancel', { requestId });
   expect(await status()).toBe(403);
 });
+
+test('a HEIC is refused by name, and a format that no phone saves is refused too', async () => {
+  // The two differ in their codec, which a reader of the header knows by the file's brand.
+  const avif = await sharp(PHOTO).resize(32).avif({ effort: 0 }).toBuffer();
+  const heic = Buffer.from(avif.toString('latin1').replace('ftypavif', 'ftypheic'), 'latin1');
+  const seller = await newSeller(server);
+  const codeFor = async (bytes) =>
+    (await seller.call('PUT', `/api/photos/${newId()}/${newId()}`, bytes)).body.code;
+  expect(await codeFor(heic)).toBe('photoHeic');
+  expect(await codeFor(await sharp(PHOTO).tiff().toBuffer())).toBe('photoUnreadable');
+});

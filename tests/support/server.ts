@@ -12,11 +12,11 @@ export const WEB_DIR =
   process.env.WEB_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server, in this process, on a fresh data folder and a clock that a test can move on. */
-export async function startTestServer({ env = {}, webDir = WEB_DIR } = {}) {
+export async function startTestServer({ env = {}, webDir = WEB_DIR, startsAt = Date.now() } = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'junk-market-'));
   const logs = [];
   const log = createLog(env.LOG_LEVEL ?? 'info', { write: (line) => logs.push(JSON.parse(line)) });
-  let skipped = 0;
+  let skipped = startsAt - Date.now();
   const now = () => Date.now() + skipped;
   const gateway = process.env.TEST_GATEWAY_URL ? await onRealGateway(env) : undefined;
   const start = (PORT) =>

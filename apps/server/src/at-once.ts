@@ -22,9 +22,11 @@ export class AtOnce {
 
   /** As `enter`, and leaves when the reply has gone out or its connection has closed. */
   enterUntilSent(key: string, reply: ServerResponse): boolean {
-    if (reply.destroyed) return true;
+    // A reply queued behind another on its connection is never told that this has closed.
+    const ending = reply.socket ? reply : reply.req;
+    if (ending.destroyed) return true;
     if (!this.enter(key)) return false;
-    reply.on('close', () => this.leave(key));
+    ending.on('close', () => this.leave(key));
     return true;
   }
 }

@@ -28,6 +28,8 @@ export const LIMITS = {
   textLength: 500,
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 64_000_000,
+  /** Of a PNG, a WebP or a progressive JPEG, which a decoder may have to hold whole. */
+  wholePhotoPixels: 16_000_000,
   unusedPhotos: 100,
   bodyBytes: 128 * 1024,
   bodyDepth: 16,

@@ -11,10 +11,10 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 /** Leaves cores and memory for everyone else's commands. */
 const twoAtATime = pLimit(2);
 
-export function photoTooLarge(): Refusal {
+export function photoTooLarge(pixels: number = LIMITS.photoPixels): Refusal {
   return refuse('photoTooLarge', {
     megabytes: LIMITS.photoBytes / 1024 / 1024,
-    megapixels: LIMITS.photoPixels / 1e6,
+    megapixels: pixels / 1e6,
   });
 }
 
@@ -28,7 +28,9 @@ export function encodePhoto(bytes: Buffer): Promise<Result<Record<PhotoSize, Att
       .catch(() => undefined);
     if (header?.compression === 'hevc') return refuse('photoHeic');
     if (!header || !FORMATS.includes(header.format)) return refuse('photoUnreadable');
-    if (header.width * header.height > LIMITS.photoPixels) return photoTooLarge();
+    const streams = header.format === 'jpeg' && !header.isProgressive;
+    const mostPixels = streams ? LIMITS.photoPixels : LIMITS.wholePhotoPixels;
+    if (header.width * header.height > mostPixels) return photoTooLarge(mostPixels);
     try {
       const fit = { fit: 'inside', withoutEnlargement: true } as const;
       const upright = sharp(bytes, { autoOrient: true, failOn: 'error' }).flatten({

@@ -67,6 +67,15 @@ describe('amounts as people type them', () => {
     expect(parseMoney('1,500', 'KWD', 'en').code).toBe('amountAmbiguous');
   });
 
+  test.each(['12abc', '1e3', '-5', '1.2.3'])('"%s" is no quantity either', (text) => {
+    expect(parseQuantity(text, 'en').code).toBe(parseMoney(text, 'USD', 'en').code);
+  });
+
+  test('a currency without decimals gains no factor of 100', () => {
+    const [quantity, price] = [parseQuantity('1.255', 'en'), parseMoney('3,500', 'VND', 'en')];
+    expect(moneyText(lineAmount(quantity.value, price.value), 'VND', 'en')).toBe('4393');
+  });
+
   test.each([
     ['', 'amountEmpty'],
     ['12abc', 'amountNotNumber'],
@@ -121,12 +130,28 @@ describe('for any amount', () => {
     );
   });
 
+  test('a quantity that Intl writes with its three decimals reads back exactly', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 100_000_000 }), locales, (value, locale) => {
+        const text = new Intl.NumberFormat(locale, { minimumFractionDigits: 3 }).format(
+          value / 1000,
+        );
+        expect(parseQuantity(text, locale), text).toEqual({ ok: true, value });
+      }),
+      SEEDED,
+    );
+  });
+
   test('text is read whole or refused, never in part', () => {
     const text = fc.string({ unit: fc.constantFrom(...'0123456789.,- ex'), maxLength: 9 });
     const significant = (digits) => digits.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+    const parsers = fc.constantFrom(
+      parseQuantity,
+      ...['USD', 'VND', 'KWD'].map((code) => (typed, locale) => parseMoney(typed, code, locale)),
+    );
     fc.assert(
-      fc.property(text, locales, (typed, locale) => {
-        const parsed = parseMoney(typed, 'USD', locale);
+      fc.property(text, locales, parsers, (typed, locale, parse) => {
+        const parsed = parse(typed, locale);
         if (!parsed.ok) return void expect(parsed.reason).not.toMatch(/undefined|^$/);
         expect(typed).not.toMatch(/[-ex]/);
         expect(significant(String(parsed.value))).toBe(significant(typed));

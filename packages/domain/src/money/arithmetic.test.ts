@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { priceBill } from '../deal/bill-review';
 import { LIMITS } from '../limits';
 import { isFarFrom, lineAmount } from './arithmetic';
 
@@ -24,6 +25,24 @@ test('an amount is within half a unit of the exact product, and a half goes up',
       return error > -500n && error <= 500n;
     }),
     { seed: 20270105, numRuns: 5000 },
+  );
+});
+
+test('a bill within the limit has its exact total, and one past it never looks within it', () => {
+  const line = fc.record({
+    qty: fc.oneof(fc.integer({ min: 1, max: 5000 }), fc.integer({ min: 1, max: LIMITS.quantity })),
+    unitPrice: fc.oneof(fc.nat(100_000), fc.integer({ min: 0, max: LIMITS.money })),
+  });
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1, maxLength: LIMITS.billLines }), (lines) => {
+      const exact = lines.reduce((total, { qty, unitPrice }) => {
+        const thousandths = BigInt(qty) * BigInt(unitPrice);
+        return total + thousandths / 1000n + (thousandths % 1000n >= 500n ? 1n : 0n);
+      }, 0n);
+      const { total } = priceBill(lines);
+      return exact <= LIMITS.money ? BigInt(total) === exact : total > LIMITS.money;
+    }),
+    { seed: 20270105, numRuns: 3000 },
   );
 });
 

@@ -1,0 +1,133 @@
+// Who may read and do what. `access.test.ts` tries everything in the product's registries against
+// it, so a new command or query fails until it has an input here, and a new type until it has a reader.
+import { dealCommands } from '@junk-market/domain';
+import { newId } from '../support/person';
+import { ADDRESS, acceptance, CENTRE, NEWSPAPER, tomorrow } from '../support/sale';
+
+const PUBLIC = ['catalogue', 'site'];
+const OWN = [...PUBLIC, 'own user', 'own notification'];
+const ADVERT = ['listing', 'photo'];
+const JOB = ['request', 'requestItem', 'photo', 'bill', 'payment', 'message'];
+const WHILE_LIVE = ['address', 'contact', 'locationPing'];
+
+const DEAL_COMMANDS = Object.keys(dealCommands);
+const all = (names, answer) => Object.fromEntries(names.map((name) => [name, answer]));
+
+/** These tell nothing about anyone else, and sign-up needs them. */
+const WITH_ANY_SESSION = all(
+  ['me', 'clockAt', 'suggestPlaces', 'findPlace', 'describePoint'],
+  'ok',
+);
+
+/** `otherwise` is the answer to every command and query that is not named. */
+const OUTSIDER = {
+  otherwise: 'ok',
+  ...all(DEAL_COMMANDS, 'notAllowed'),
+  ...all(['publish', 'quote', 'withdrawQuote'], 'changed'),
+  ...all(['repost', 'receipt', 'paymentOptions', 'paymentCode', 'report'], 'notFound'),
+  setPaymentCode: 'photoMissing',
+};
+const FORMER_BUYER = {
+  ...OUTSIDER,
+  ...all(DEAL_COMMANDS, 'changed'),
+  ...all(['edit', 'accept', 'confirmBill', 'disputeBill', 'answerPayment'], 'notAllowed'),
+  ...all(['paymentOptions', 'report'], 'ok'),
+};
+const NO_PROFILE = { otherwise: 'profileRequired', ...WITH_ANY_SESSION, register: 'ok' };
+const SIGNED_OUT = { otherwise: 'signInRequired' };
+
+/**
+ * `reads` lists every kind of document that the caller gets, of all that the database holds about the
+ * sale and its people. `calls` is left out for a live party: see tests/server/transitions.test.ts.
+ */
+export const ACCESS = {
+  'the seller, during the job': { reads: [...OWN, ...JOB, ...WHILE_LIVE, 'quote'] },
+  'the buyer, during the job': { reads: [...OWN, ...JOB, ...WHILE_LIVE, 'own quote'] },
+  'a signed-out caller': { reads: [], calls: SIGNED_OUT },
+  'someone with no profile': { reads: PUBLIC, calls: NO_PROFILE },
+  'a stranger, while it is open': {
+    reads: [...PUBLIC, 'own user'],
+    calls: { ...OUTSIDER, quote: 'areaRequired' },
+  },
+  'a stranger, during the job': { reads: [...PUBLIC, 'own user'], calls: OUTSIDER },
+  'a nearby buyer, while it is open': {
+    reads: [...OWN, ...ADVERT],
+    calls: { ...OUTSIDER, quote: 'ok', withdrawQuote: 'ok' },
+  },
+  'a nearby buyer, during the job': { reads: OWN, calls: OUTSIDER },
+  'a rejected buyer': { reads: [...OWN, 'own quote'], calls: OUTSIDER },
+  'the buyer, after the job': {
+    reads: [...OWN, ...JOB, 'own quote', 'rating'],
+    calls: { ...FORMER_BUYER, rate: 'alreadyRated', receipt: 'ok' },
+  },
+  // A channel cannot leave one reader out, so it is the app that hides the listing.
+  'a blocked buyer, while it is open': {
+    reads: [...OWN, ...ADVERT, 'own quote'],
+    calls: { ...OUTSIDER, quote: 'unreachablePerson' },
+  },
+  'the buyer, blocked during the job': {
+    reads: [...OWN, ...JOB.filter((type) => type !== 'payment'), 'own quote'],
+    calls: FORMER_BUYER,
+  },
+  'the buyer, suspended, with their old session': { reads: [], calls: SIGNED_OUT },
+  'the buyer, suspended, and signed in again': {
+    reads: PUBLIC,
+    calls: { otherwise: 'suspended', ...WITH_ANY_SESSION },
+  },
+  'the buyer, being deleted, with money to settle': {
+    reads: [...OWN, ...JOB, 'own quote'],
+    calls: {
+      otherwise: 'beingDeleted',
+      ...WITH_ANY_SESSION,
+      ...all(['register', 'removeDevice', 'requestDeletion', 'myData'], 'ok'),
+      ...all(['paymentOptions', 'paymentCode'], 'ok'),
+      ...all(['startCardPayment', 'markPaid'], 'changed'),
+      answerPayment: 'notAllowed',
+    },
+  },
+  'the buyer, deleted, with their old session': { reads: [], calls: SIGNED_OUT },
+  'the buyer, deleted, and signed in again': { reads: PUBLIC, calls: NO_PROFILE },
+};
+
+/** A valid input for each command and query, aimed at the sale wherever it can be. */
+export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId = '1', ...sale }) {
+  const window = tomorrow(seller.site);
+  const place = { ...CENTRE, addressText: ADDRESS };
+  const form = { requestId, photoIds: [photoId], items: [NEWSPAPER], place, window };
+  const on = (fields = {}) => ({ requestId, ...fields });
+  const bystander = { userId: sale.bystander.id };
+  return {
+    ...all(['me', 'myData', 'checkPayouts', 'requestDeletion'], {}),
+    ...all(['clockAt', 'describePoint', 'guidePrices'], CENTRE),
+    ...all(['suggestPlaces', 'findPlace'], { text: 'Market' }),
+    ...all(['history', 'monthlyTotals'], { role: 'seller' }),
+    ...all(['addDevice', 'removeDevice'], { token: 'ExponentPushToken[caller]' }),
+    ...all(['block', 'unblock'], bystander),
+    ...all(['publish', 'edit'], form),
+    ...all(['receipt', 'paymentOptions', 'withdrawQuote', 'cancel', 'startTravel', 'arrive'], on()),
+    ...all(['agreeNoDeal', 'withdrawNoDeal', 'startCardPayment'], on()),
+    person: { userId: seller.id },
+    register: { displayName: 'Caller', activeRole: 'seller', locale: 'en' },
+    updateProfile: { id: seller.id, displayName: 'Renamed', isOperator: true, verified: true },
+    setPaymentCode: { photoId: codeId },
+    startPayouts: { email: 'caller@example.org' },
+    report: {
+      subject: { kind: 'message', requestId, messageId: sale.messageId ?? '1' },
+      reason: 'spam',
+    },
+    repost: { requestId: newId(), fromRequestId: requestId, window },
+    quote: on({ listingRevision: 1, price: 100 }),
+    accept: acceptance(quote),
+    proposeTime: on({ window }),
+    answerTime: on({ proposalId: '1', agree: true }),
+    turnBack: on({ reason: 'cantCome' }),
+    sendBill: on({ lines: [{ name: 'Tin', qty: 1000, unit: 'kg', unitPrice: 100 }] }),
+    confirmBill: on({ billNumber: 1 }),
+    disputeBill: on({ billNumber: 1, reason: 'Too light' }),
+    proposeNoDeal: on({ reason: 'Too wet' }),
+    markPaid: on({ method: 'cash' }),
+    answerPayment: on({ paymentId, received: true }),
+    rate: on({ stars: 1 }),
+    sendMessage: on({ text: 'Hello' }),
+  };
+}
