@@ -36,13 +36,13 @@ async function hasLoadedConsole(page) {
 test('an ordinary account sees no way in, is turned back, and downloads none of it', async () => {
   const person = await newSeller(app.server);
   const page = await app.open(person, `/operator/person/${operator.id}`);
-  await heading(page, 'Home').waitFor();
+  await heading(page, 'My requests').waitFor();
   await tab(page, 'Profile').click();
   await sees(page, `Account ID: ${person.id}`);
   expect(await button(page, 'Operator console').count()).toBe(0);
   expect(await hasLoadedConsole(page)).toBe(false);
   await page.goto('/operator');
-  await heading(page, 'Home').waitFor();
+  await heading(page, 'My requests').waitFor();
   expect(await hasLoadedConsole(page)).toBe(false);
 });
 
@@ -75,6 +75,7 @@ test('an operator works through a report, and finds each step in the log', async
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await heading(page, 'Reports (0)').waitFor();
+  await button(page, 'Find a person or a deal').click();
   await field(page, 'Find a person or a deal').fill(buyer.id);
   await button(page, 'Find').click();
   await act(page, 'Mark as verified');
@@ -84,7 +85,7 @@ test('an operator works through a report, and finds each step in the log', async
   await tab(page, 'Log').click();
   for (const text of ['Dangerous goods', 'Wrong person', /^Pia · /]) await sees(page, text);
   await removeOperator(app.server.market, { who: colleague.id });
-  await heading(page, 'Home').waitFor();
+  await heading(page, 'My requests').waitFor();
 });
 
 test('a price list is previewed, refused with its row, and then imported', async () => {
@@ -147,6 +148,7 @@ test('the charts show a sale, and export it with a name that stays text', async 
   const wide = { viewport: { width: 1280, height: 800 }, timezoneId: 'Asia/Bangkok' };
   const page = await app.open(operator, '/operator/charts', wide);
   await shown(page.getByRole('list', { name: 'By material' }), '30 kg').waitFor();
+  await button(page, /^12 months/).click();
   await page.getByRole('radiogroup', { name: 'Period' }).getByRole('radio').nth(1).click();
   const download = page.waitForEvent('download');
   await button(page, 'Every sale of the month').click();

@@ -21,8 +21,8 @@ test.each(
     'tabs, ids and three places': 'price\tname\r0.250\taluminiumCans\r1,200.50\tfridge',
     'a mark, a title and empty rows':
       '\ufeff"Rates, May; 2027";;\n;;\n MATERIAL ;Unit;PRICE\n\ndrink CANS ;KG; 0,25\n;;\nFRIDGE;pcs;1200,5',
-    'signs, notes and a blank price':
-      'sep=,\n,Item,Price (USD),Note\n,Drink cans,$0.25,"clean,\ndry"\n,Books,,\n,Fridge,1200.5 USD,5" dent',
+    'signs, notes and a total':
+      'sep=,\n,Item,Price (USD),Note\n,Drink cans,$0.25,"clean,\ndry"\n,Total,1200.75,\n,Fridge,1200.5 USD,5" dent',
     'a repeated header and row':
       'Material,Price\nDrink cans,.25\nMaterial,Price\nFridge,1200.5\nFridge,1200.50',
   }),
@@ -65,7 +65,10 @@ test('three decimal places are a dinar’s own, and doubtful in a currency that 
   expect(() => read('Material;Price\nCopper;1.250', 'JPY')).toThrow('Row 2: Is that 1250');
 });
 
-test('a check, which has no catalogue, names the materials that are not built in', () => {
+test('a check, which has no catalogue, names blank prices and materials that are not built in', () => {
+  expect(read('Material,Price\nBooks,\nCopper,7').at(-1)).toBe(
+    'No price, so left as they are: Books',
+  );
   expect(read('Material,Price\nทองเหลือง,4').at(-1)).toMatch(/Not built in.*: ทองเหลือง$/);
 });
 

@@ -66,7 +66,7 @@ function importing(name, buffer): Stop {
 }
 
 export const operatorTour: Tour = [
-  stop('console-queues', () => '', 'input'),
+  stop('console-queues', () => '', 'h2'),
   stop('console-deal', ({ requestId }) => `/deal/${requestId}`, 'img'),
   stop('console-person', ({ buyerId }) => `/person/${buyerId}`, 'h2'),
   stop('console-charts', () => '/charts', '[role=listitem]'),

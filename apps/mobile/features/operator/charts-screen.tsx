@@ -1,5 +1,6 @@
 import { monthKey, wallClock } from '@junk-market/domain';
 import { addMonths, type MonthFigures, monthsBack } from '@junk-market/domain/operator/figures';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -7,12 +8,15 @@ import { useNow } from '@/market/client';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Columns, Section } from '@/ui/layout';
+import { Panes } from '@/ui/panes';
 import { CartScene } from '@/ui/pictures/scenes';
+import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
+import { Slip } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ByMaterial, ByMonth, Totals, Unanswered } from './charts';
-import { leaveConsole, Panes } from './console-tabs';
+import { leaveConsole } from './console-tabs';
 import { ExportButton } from './export-button';
 import { Loaded, useView } from './view';
 
@@ -42,12 +46,21 @@ function Year({ until, months }: { until: string; months: MonthFigures[] }): Rea
     <Panes
       first={
         <>
-          <Choice
-            label={t('charts.period')}
-            options={periods}
-            value={period}
-            onChange={setPeriod}
-          />
+          <Slip>
+            <Disclosure
+              icon={CalendarRange}
+              label={periods.find(({ value }) => value === period)?.label ?? ''}
+              hint={t('charts.period')}
+            >
+              <Choice
+                hideLabel
+                label={t('charts.period')}
+                options={periods}
+                value={period}
+                onChange={setPeriod}
+              />
+            </Disclosure>
+          </Slip>
           <Totals figures={figures} />
           <ByMaterial materials={figures.materials} />
           <Unanswered places={figures.unanswered} />

@@ -6,9 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns, Stack } from '@/ui/layout';
 import { TabNavigator } from '@/ui/tabs';
-import { useTheme } from '@/ui/theme';
 
 const TABS = [
   { name: 'index', word: 'queues', icon: Inbox },
@@ -27,15 +25,4 @@ export function ConsoleTabs(): ReactNode {
 
 export function leaveConsole(): void {
   router.dismissTo('/profile');
-}
-
-/** Side by side on a wide screen, and one under the other on a phone. */
-export function Panes({ first, second }: { first: ReactNode; second: ReactNode }): ReactNode {
-  const Frame = useTheme().wide ? Columns : Stack;
-  return (
-    <Frame>
-      <Stack gap="lg">{first}</Stack>
-      <Stack gap="lg">{second}</Stack>
-    </Frame>
-  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useClient } from '@/market/client';
 import { useRefusalText } from '@/market/refusal-text';
 import { Button } from '@/ui/button';
+import { Disclosure } from '@/ui/rows';
 import { Slip } from '@/ui/slip';
 import { TextField } from '@/ui/text-field';
 import { openFile } from './links';
@@ -27,18 +28,22 @@ export function FindField(): ReactNode {
   };
   return (
     <Slip>
-      <TextField
-        label={t('label')}
-        hint={t('hint')}
-        keypad="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={find}
-        error={error}
-      />
-      <Button icon={Search} label={t('action')} busy={busy} onPress={find} />
+      <Disclosure icon={Search} label={t('label')}>
+        <TextField
+          hideLabel
+          autoFocus
+          label={t('label')}
+          hint={t('hint')}
+          keypad="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={find}
+          error={error}
+        />
+        <Button label={t('action')} busy={busy} onPress={find} />
+      </Disclosure>
     </Slip>
   );
 }

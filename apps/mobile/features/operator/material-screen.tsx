@@ -31,7 +31,7 @@ interface FieldsProps {
 function Fields({ id, isNew, form, onChange, errorOf }: FieldsProps): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'material' });
   const { currency } = useConfig();
-  const { categoryName } = useMaterials();
+  const { categoryName, find } = useMaterials();
   const typed = (field: 'name' | 'referencePrice' | 'typicalQty' | 'co2PerKg') => ({
     label: t(`${field}.label`),
     hint: t(`${field}.hint`),
@@ -41,7 +41,10 @@ function Fields({ id, isNew, form, onChange, errorOf }: FieldsProps): ReactNode 
   });
   return (
     <Slip gap="lg">
-      <TextField {...typed('name')} {...(!isBuiltInMaterial(id) && { hint: undefined })} />
+      <TextField
+        {...typed('name')}
+        {...(isBuiltInMaterial(id) ? { placeholder: find(id)?.name } : { hint: undefined })}
+      />
       {isNew && (
         <Choice
           label={t('unit.label')}

@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useMaterials } from '@/market/materials';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Columns, Stack } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { LinkRow } from '@/ui/rows';
 import { Slip } from '@/ui/slip';
 import { LoadingState } from '@/ui/states';
+import { useTheme } from '@/ui/theme';
 import { NEW_MATERIAL, useCatalogue, useRateText } from './catalogue';
 import { leaveConsole } from './console-tabs';
 
@@ -41,19 +42,20 @@ const MaterialSlip = memo(function MaterialSlip({ material }: { material: Materi
 
 export function PricesScreen(): ReactNode {
   const { t } = useTranslation('operator');
+  const Buttons = useTheme().wide ? Columns : Stack;
   return (
     <ListScreen
       title={t('prices.title')}
       back={leaveConsole}
       header={
-        <Row stackWhenCramped>
+        <Buttons>
           <Button
             icon={Upload}
             label={t('import.title')}
             onPress={() => router.push('/operator/import')}
           />
           <Button icon={Plus} label={t('material.add')} onPress={() => edit(NEW_MATERIAL)} />
-        </Row>
+        </Buttons>
       }
       items={useCatalogue()}
       keyOf={({ id }) => id}

@@ -3,10 +3,11 @@ import type { ViewOutput } from '@junk-market/domain/operator/views';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
-import { leaveConsole, Panes } from './console-tabs';
+import { leaveConsole } from './console-tabs';
 import { DealSlip } from './deal-slip';
 import { FindField } from './find-field';
 import { PersonLink } from './links';
@@ -33,6 +34,7 @@ export function QueuesScreen(): ReactNode {
   const format = useFormat();
   return (
     <Screen broad title={t('tabs.queues')} back={leaveConsole}>
+      <FindField />
       <Loaded view={useView('queues', {}, MINUTE)}>
         {(queues) => (
           <Panes
@@ -60,7 +62,6 @@ export function QueuesScreen(): ReactNode {
                     </Slip>
                   ))}
                 </Queue>
-                <FindField />
               </>
             }
           />

@@ -9,12 +9,13 @@ import { z } from 'zod';
 import { useSite } from '@/market/documents';
 import { useRefusalText } from '@/market/refusal-text';
 import { Fact } from '@/ui/fact';
+import { Panes } from '@/ui/panes';
 import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { TextField } from '@/ui/text-field';
 import { ActionButton } from './action';
-import { leaveConsole, Panes } from './console-tabs';
+import { leaveConsole } from './console-tabs';
 import { EditNotice, useEdit } from './edit';
 
 const ACTIONS = { contact: 'saveContact', privacyNotice: 'saveNotice' } as const;

@@ -1,3 +1,5 @@
+import { materialNames } from '@junk-market/domain/wording/material-names';
+
 export const market = {
   offline: 'You are offline. This is what was saved on this device.',
   gone: {
@@ -7,6 +9,14 @@ export const market = {
   notKept: {
     title: 'This request is not on this device',
     message: 'It will open when you are back online.',
+  },
+  // In place of the refusals that give a developer a field's path or a cause in English.
+  refusal: {
+    outOfRange: 'This is too large or too small',
+    invalidField: 'Something is missing or not valid. Check it and try again',
+    malformedBody: 'The server could not read this. Try again',
+    serviceDown: 'A service that this needs is not answering. Try again',
+    storeUnavailable: 'The server cannot save right now. Try again',
   },
   map: {
     zoomIn: 'Zoom in',
@@ -25,24 +35,5 @@ export const market = {
     electronics: 'Electronics',
     other: 'Other',
   },
-  material: {
-    newspaper: 'Newspaper',
-    cardboard: 'Cardboard',
-    mixedPaper: 'Mixed paper',
-    books: 'Books',
-    petBottles: 'Plastic bottles',
-    hdpe: 'Plastic jugs',
-    mixedPlastic: 'Mixed plastic',
-    aluminiumCans: 'Drink cans',
-    steelCans: 'Food tins',
-    iron: 'Iron and steel',
-    copper: 'Copper',
-    glassBottles: 'Glass bottles',
-    fridge: 'Fridge',
-    washingMachine: 'Washing machine',
-    television: 'Television',
-    smallElectronics: 'Small electronics',
-    batteries: 'Batteries',
-    clothes: 'Clothes',
-  },
+  material: materialNames,
 } as const;

@@ -27,7 +27,7 @@ function pricesOf(list: PriceList, materials: readonly Material[]): PriceChange[
   const lines = problems.map(({ row, ...problem }) =>
     printable(`${row ? `Row ${row}: ` : ''}${describeRefusal({ ok: false, ...problem })}`),
   );
-  throw new CommandError([...lines, 'Nothing can be imported until this is put right.'].join('\n'));
+  throw new CommandError(['Nothing can be imported from this file.', ...lines].join('\n'));
 }
 
 function table(prices: PriceChange[], materials: readonly Material[], currency: string): string[] {
@@ -37,6 +37,11 @@ function table(prices: PriceChange[], materials: readonly Material[], currency: 
     const price = moneyText(unitPrice, currency, 'en').padStart(10);
     return `${names.get(materialId)?.padEnd(width)} ${price} ${currency} per ${unit}`;
   });
+}
+
+function remark(text: string, named: { name?: string }[]): string[] {
+  const names = printable(named.map(({ name }) => name).join(', '));
+  return names ? [`${text}: ${names}`] : [];
 }
 
 /** Needs no data, so it takes on trust a priced material that is not built in, and says so. */
@@ -50,11 +55,12 @@ export function checkPrices({ text, currency }: { text: string; currency: string
     });
   const materials = [...BUILT_IN_MATERIALS, ...own];
   const prices = pricesOf(list, materials);
-  const toAdd = printable(own.map(({ name }) => name).join(', '));
+  const blank = list.rows.filter(({ unitPrice }) => unitPrice === undefined);
   return [
     ...table(prices, materials, currency),
     `Prices read: ${prices.length}`,
-    ...(toAdd ? [`Not built in, so the catalogue must have them before an import: ${toAdd}`] : []),
+    ...remark('No price, so left as they are', blank),
+    ...remark('Not built in, so the catalogue must have them before an import', own),
   ];
 }
 

@@ -37,6 +37,8 @@ const HEADINGS = {
   currency: /^currency$/,
 };
 
+const TOTAL = /^(sub|grand)?totals?$/;
+
 const UNITS: [Unit, RegExp][] = [
   ['kg', /^(per)?(kg|kilo|kilogram)s?$/],
   ['piece', /^(per)?((piece|pc|item)s?|each|ea)$/],
@@ -110,9 +112,15 @@ function readRow(cells: Cells, header: Header, currency: string): Result<Omit<Pr
   return price.ok ? ok({ name, unit, unitPrice: price.value }) : price;
 }
 
-/** Whatever stands above the header is a title. Empty rows and other columns are passed over. */
+function holdsMaterial(cells: Cells, header: Header): boolean {
+  const repeatsHeader = bare(cells.join()) === bare(header.cells.join());
+  const first = cells.find(Boolean);
+  return first !== undefined && !TOTAL.test(bare(first)) && !repeatsHeader;
+}
+
+/** Whatever stands above the header is a title. Empty rows, totals and other columns are passed over. */
 export function readPriceList(table: readonly Cells[], currency: string): PriceList {
-  const trimmed = table.map((cells) => cells.map((cell) => cell.trim()));
+  const trimmed = table.map((cells) => cells.map((cell) => cell.normalize().trim()));
   const start = trimmed.findIndex(isHeader);
   if (start < 0) return { rows: [], problems: [{ code: 'listNoHeader' }] };
   const header = readHeader(trimmed[start] ?? [], currency);
@@ -120,8 +128,7 @@ export function readPriceList(table: readonly Cells[], currency: string): PriceL
 
   const list: PriceList = { rows: [], problems: [] };
   for (const [position, cells] of trimmed.entries()) {
-    const repeatsHeader = bare(cells.join()) === bare(header.value.cells.join());
-    if (position <= start || repeatsHeader || cells.every((cell) => cell === '')) continue;
+    if (position <= start || !holdsMaterial(cells, header.value)) continue;
     const read = readRow(cells, header.value, currency);
     if (read.ok) list.rows.push({ row: position + 1, ...read.value });
     else list.problems.push(problemAt(position + 1, read));
