@@ -3,8 +3,8 @@ import type { Grant } from '../access/routing';
 import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
-import { isStuck } from './deadlines';
-import { confirmedBill, type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
+import { troubleOf } from '../operator/trouble';
+import { type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
 import type { Bill } from './entities';
 import { ENDED, LIVE, OPEN, statusOf } from './stages';
 import { summaryOf } from './summary';
@@ -45,16 +45,7 @@ export function project(deal: Deal): Projected[] {
 export function dealIndexes(deal: Deal): string[] {
   const people = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
   const indexes = people.map(ENDED.includes(deal.stage) ? index.past : index.live);
-  return needsOperator(deal) ? [...indexes, index.queue('deals')] : indexes;
-}
-
-function needsOperator(deal: Deal): boolean {
-  if (deal.payments.some(({ failure, refund }) => failure === 'wrongAmount' && !refund))
-    return true;
-  if (deal.stage === 'cancelled') return !deal.archived && confirmedBill(deal) !== undefined;
-  const contested =
-    deal.bills.at(-1)?.status === 'disputed' || deal.payments.at(-1)?.failure === 'notReceived';
-  return isStuck(deal) || (contested && LIVE.includes(deal.stage));
+  return troubleOf(deal) ? [...indexes, index.queue('deals')] : indexes;
 }
 
 function advert({ deal, requestId, coarse }: View) {
