@@ -213,8 +213,8 @@ describe('the bill', () => {
     await sale.buyer.send('markPaid', { requestId: sale.requestId, method: 'transfer' });
     await sees(page, 'Look in your own bank app');
     await button(page, 'Received').click();
+    await expect.poll(() => statusOf(sale)).toBe('paid');
     await sees(page, 'You received');
-    expect(await statusOf(sale)).toBe('paid');
   });
 });
 

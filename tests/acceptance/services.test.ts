@@ -160,7 +160,7 @@ describe('Google sign-in', () => {
     const renewed = page.waitForResponse(
       (reply) => reply.url().endsWith('/_session') && reply.request().method() === 'POST',
     );
-    await server.market.sessions.revoke(userId);
+    await first.call('DELETE', '/market/_session');
     expect((await renewed).status()).toBe(200);
     await page.getByRole('checkbox', { name: 'Copper', checked: true }).waitFor();
     await button(page, 'Save draft').click();

@@ -6,12 +6,12 @@ import axios from 'axios';
 import Fastify from 'fastify';
 import type { JWTPayload } from 'jose';
 import { afterAll, beforeAll, describe, onTestFinished } from 'vitest';
+import { identityProviders } from '../../apps/server/src/providers/identity/identity';
 import { openAppServices } from '../../apps/server/src/store/app-services';
 import type { Database, IdentityProvider } from '../../apps/server/src/store/database';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
 import type { Document } from '../../apps/server/src/store/store';
 import { startGoogle } from '../stand-ins/sign-in';
-import { startStandIn } from '../stand-ins/stand-in';
 import { hasRealGateway, startGateway } from '../support/gateway';
 
 export const unique = (prefix: string) => `${prefix}${randomUUID().slice(0, 8)}`;
@@ -28,40 +28,24 @@ export function scratchFolder() {
   return folder;
 }
 
-export function openEmbedded(
-  dataDir: string,
-  identityProviders: IdentityProvider[] = [],
-  now = Date.now,
-) {
+export function openEmbedded(dataDir: string, providers: IdentityProvider[] = [], now = Date.now) {
   return openEmbeddedDatabase({
     dataDir,
-    identityProviders,
+    identityProviders: providers,
     secureCookies: false,
     now,
     log: console,
   });
 }
 
-/** The Google stand-in's keys under an issuer with discovery, which a real gateway insists on. */
 export async function startIssuer() {
-  const google = await startGoogle();
-  const jwksUrl = `${google.url}/oauth2/v3/certs`;
-  const issuer = await startStandIn((app) => {
-    app.get('/.well-known/openid-configuration', async () => ({
-      issuer: issuer.url,
-      authorization_endpoint: issuer.url,
-      jwks_uri: jwksUrl,
-      id_token_signing_alg_values_supported: ['RS256'],
-    }));
-  });
-  const clientId = google.env.GOOGLE_CLIENT_ID;
-  const provider: IdentityProvider = { name: 'test', issuers: [issuer.url], clientId, jwksUrl };
+  const { env, idToken, rotateKey, close } = await startGoogle();
   return {
-    provider,
-    rotateKey: google.rotateKey,
+    provider: identityProviders(env)[0],
     idToken: (sub: string, claims: JWTPayload = {}) =>
-      google.idToken(sub, { iss: issuer.url, sub, email: `${sub}@example.org`, ...claims }),
-    close: () => Promise.all([google.close(), issuer.close()]),
+      idToken(sub, { sub, email: `${sub}@example.org`, ...claims }),
+    rotateKey,
+    close,
   };
 }
 

@@ -27,6 +27,15 @@ onServedDatabases((db) => {
     expect((await http.request({ method, url, data })).status).toBe(404);
   });
 
+  test("signing out ends the session's held polls", async () => {
+    const { http, changes } = await db.signIn();
+    const params = { feed: 'longpoll', since: (await changes({ request_plus: true })).last };
+    const held = http.get('/_changes', { params });
+    await changes({ ...params, timeout: 50 });
+    await http.delete('/_session');
+    expect((await held).status).toBe(401);
+  });
+
   test('a password opens nothing', async () => {
     const credentials = { name: 'junk-market-server', password: 'stand-in' };
     const auth = { username: credentials.name, password: credentials.password };

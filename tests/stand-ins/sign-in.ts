@@ -46,6 +46,12 @@ export async function startGoogle() {
   }
 
   const standIn = await startStandIn((app) => {
+    app.get('/.well-known/openid-configuration', async () => ({
+      issuer: standIn.url,
+      authorization_endpoint: standIn.url,
+      jwks_uri: `${standIn.url}/oauth2/v3/certs`,
+      id_token_signing_alg_values_supported: ['RS256'],
+    }));
     app.get('/oauth2/v3/certs', keys);
     app.get('/gsi/client', (_request, reply) => sendScript(reply, './google.browser.js'));
     app.post('/gsi/issue', async ({ call: { params } }) => ({
