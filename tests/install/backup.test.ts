@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { MarketClient, signIn } from '@junk-market/client';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
+import { newDevice } from '../support/device';
 import { newId } from '../support/person';
 import { newBuyer, newSeller, north, publish, saleAt } from '../support/sale';
 import { newFolder, REAL_SERVICE, refusal } from './harness';
@@ -71,24 +72,8 @@ test('a backup taken under load restores every command acknowledged before it, a
   await seller.send('rate', { requestId, stars: 5 });
 });
 
-function memoryStore() {
-  const values = new Map();
-  return {
-    getString: (key) => values.get(key),
-    set: (key, value) => values.set(key, value),
-    remove: (key) => values.delete(key),
-    clear: () => values.clear(),
-  };
-}
-
 async function openApp(person) {
-  const environment = {
-    serverUrl: person.site.url,
-    isBrowser: false,
-    deviceStore: memoryStore(),
-    accountStore: memoryStore,
-    newId,
-  };
+  const environment = newDevice({ serverUrl: person.site.url, newId });
   const { body } = await person.call('POST', '/try-out/token', { name: person.name });
   const client = new MarketClient(environment, await signIn(environment, body.idToken));
   onTestFinished(() => client.close());

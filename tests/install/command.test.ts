@@ -60,6 +60,8 @@ describe('starting', () => {
     const folder = newFolder();
     writeFileSync(folder.path('data'), '');
     expect(await folder.run()).toEqual(refusal(1, /not a directory.*data/));
+    mkdirSync(folder.path('odd/market.lock'), { recursive: true });
+    expect(await folder.run([], { DATA_DIR: 'odd' })).toEqual(refusal(1, /may write to DATA_DIR/));
     mkdirSync(folder.path('.env'));
     expect(await folder.run()).toEqual(refusal(78, /\.env cannot be read/));
   });

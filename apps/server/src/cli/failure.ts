@@ -1,3 +1,4 @@
+import Sqlite from 'better-sqlite3';
 import { ServiceError } from '../providers/service';
 import { SetupError } from '../settings';
 import { DataFolderError } from '../store/embedded/format';
@@ -30,6 +31,10 @@ export function describeFailure(error: unknown): Failure | undefined {
   const { message } = error;
   if (error instanceof CommandError) return { message, exitCode: error.exitCode };
   if (error instanceof SetupError) return { message, exitCode: EXIT.settings };
+  if (error instanceof Sqlite.SqliteError) {
+    const advice = 'Check that this user may write to DATA_DIR, and that its disk has room.';
+    return { message: `The database failed: ${message}. ${advice}`, exitCode: EXIT.failed };
+  }
   const isExplained = 'syscall' in error || EXPLAINED.some((kind) => error instanceof kind);
   return isExplained ? { message, exitCode: EXIT.failed } : undefined;
 }
