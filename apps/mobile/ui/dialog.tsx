@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
+import { useDialogTurn } from './dialog-turn';
+import { useFieldInView } from './field-in-view';
 import { Stack } from './layout';
 import { Slip } from './slip';
 import { Text } from './text';
@@ -25,8 +27,11 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-export function Dialog({
-  visible,
+export function Dialog({ visible, ...dialog }: DialogProps): ReactNode {
+  return visible ? <OpenDialog {...dialog} /> : null;
+}
+
+function OpenDialog({
   title,
   message,
   onClose,
@@ -34,24 +39,37 @@ export function Dialog({
   confirm,
   error,
   children,
-}: DialogProps): ReactNode {
+}: Omit<DialogProps, 'visible'>): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = themed(theme);
   const { top, bottom } = useSafeAreaInsets();
-  if (!visible) return null;
+  const scroller = useRef<ScrollView>(null);
+  const sheet = useRef<View>(null);
+  const fieldInView = useFieldInView(scroller, sheet);
+  if (!useDialogTurn()) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       animationType={theme.reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View style={[styles.sheet, { marginTop: top, marginBottom: bottom }]}>
+        <ScrollView
+          ref={scroller}
+          {...fieldInView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.centre}
+        >
+          <View
+            ref={sheet}
+            collapsable={false}
+            style={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}
+          >
             <Slip gap="lg">
               <Text variant="heading">{title}</Text>
               {message ? <Text>{message}</Text> : null}

@@ -1,5 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFieldInView } from './field-in-view';
+import { Panes } from './panes';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 
 export { goBack, ScreenNotice } from './screen-frame';
@@ -11,14 +13,19 @@ export interface ScreenHandle {
 }
 
 interface ScreenProps extends FrameProps {
-  /** Keeps the end in view as content grows, as a chat does. */
+  /** Keeps the end in view as content grows or the keyboard opens, as a chat does. */
   followEnd?: boolean;
+  /**
+   * What the actions do not depend on. It stands beside the children on a wide screen, and after
+   * the actions when they scroll with the page.
+   */
+  details?: ReactNode;
   ref?: Ref<ScreenHandle>;
   children: ReactNode;
 }
 
 /** A titled page whose children scroll, 16 dp apart. */
-export function Screen({ followEnd, ref, children, ...frame }: ScreenProps): ReactNode {
+export function Screen({ followEnd, details, ref, children, ...frame }: ScreenProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
@@ -29,20 +36,35 @@ export function Screen({ followEnd, ref, children, ...frame }: ScreenProps): Rea
     },
   }));
   const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
+  const fieldInView = useFieldInView(scroller, content);
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame broad={Boolean(details)} {...frame}>
       {({ before, after, contentStyle }) => (
         <ScrollView
           ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.fill}
-          onContentSizeChange={followEnd ? showEnd : undefined}
+          {...(followEnd ? { onContentSizeChange: showEnd, onLayout: showEnd } : fieldInView)}
         >
           <View ref={content} collapsable={false} style={contentStyle}>
             {before}
-            {children}
-            {after}
+            {details ? (
+              <Panes
+                first={
+                  <>
+                    {children}
+                    {after}
+                  </>
+                }
+                second={details}
+              />
+            ) : (
+              <>
+                {children}
+                {after}
+              </>
+            )}
           </View>
         </ScrollView>
       )}

@@ -13,7 +13,7 @@ export function SourceCredits({ credits }: { credits: string }): ReactNode {
   return (
     <>
       {open && (
-        <ScrollView style={styles.sheet} contentContainerStyle={styles.words}>
+        <ScrollView nestedScrollEnabled style={styles.sheet} contentContainerStyle={styles.words}>
           <Text variant="caption">{credits}</Text>
         </ScrollView>
       )}

@@ -59,6 +59,8 @@ function MapboxSurface(props: Omit<SurfaceProps, 'onUnavailable'>): ReactNode {
       // Mapbox's terms require both. The foot of the map holds our scale and the style's credit.
       logoPosition={{ top: space.sm, left: space.sm }}
       attributionPosition={{ top: space.xxl, left: space.sm }}
+      // In a scrolling page, Android's default surface is not clipped and loses its drags to the page.
+      surfaceView={false}
       requestDisallowInterceptTouchEvent
       onPress={onPress && (({ geometry }) => onPress(fromLngLat(geometry.coordinates)))}
       onCameraChanged={({ gestures }) => gestures.isGestureActive && props.onGesture()}
