@@ -9,7 +9,7 @@ import { newFolder } from './server-process';
 
 const PROJECTIONS = { deal: project, account: projectAccount };
 /** Written beside a deal, and not derived from it. */
-const LOOSE_TYPES = ['notification', 'locationPing'];
+const LOOSE_TYPES = ['notification', 'locationPing', 'note'];
 
 export const asJson = (value) => JSON.parse(JSON.stringify(value));
 
@@ -29,7 +29,7 @@ export async function inspectCopy(server, inspect) {
     log: console,
   });
   try {
-    await inspect(database);
+    return await inspect(database);
   } finally {
     await database.close();
     rmSync(dataDir, { recursive: true });

@@ -1,0 +1,156 @@
+// Makes this version's kept data folder. A released version's folder is never made again.
+import assert from 'node:assert/strict';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { DAY, documentSchema, PROFILE_PHOTOS, stageSchema } from '@junk-market/domain';
+import { addOperator } from '../../apps/server/src/cli/operators';
+import { DATABASE_FILE } from '../../apps/server/src/store/embedded/format';
+import { HANDLERS } from '../../apps/server/src/workers/effects';
+import { version } from '../../package.json';
+import { addPhone, startServices } from '../stand-ins/services';
+import { CARDS } from '../stand-ins/stripe-ledger';
+import { newId } from '../support/person';
+import { CENTRE, newBuyer, newSeller, saleAt } from '../support/sale';
+import { startTestServer } from '../support/server';
+import { CONTENTS, contentsOf, DATABASE_COPY, KEPT_DIR } from './kept-folder';
+import { SMALL_PHOTO } from './photos';
+import { newFolder } from './server-process';
+
+const services = await startServices();
+const dataDir = newFolder();
+const env = { ...services.env, DATA_DIR: dataDir };
+const server = await startTestServer({ env, startsAt: Date.now() - 17 * DAY });
+await services.connect(server);
+const { ledger } = services.stripe;
+
+const buyer = await newBuyer(server, 'ราวี');
+const operator = await newSeller(server, 'Operator');
+const people = [buyer, operator];
+
+async function sale(stage, options = {}) {
+  const [seller, requestId] = [await newSeller(server), newId()];
+  people.push(seller);
+  const form = { requestId, photoIds: [await seller.upload(requestId, SMALL_PHOTO)] };
+  return saleAt(server, stage, { seller, buyer, form, ...options });
+}
+
+async function cardSale() {
+  const bill = await sale('billConfirmed');
+  await services.onboard(bill.seller);
+  await buyer.send('startCardPayment', { requestId: bill.requestId });
+  return bill;
+}
+
+async function paidByCard() {
+  const { requestId } = await cardSale();
+  ledger.pay(ledger.intentsOf(requestId)[0].id, CARDS.good);
+  await server.advance(2 * 60_000);
+  return { requestId, paymentId: (await server.market.deals.read(requestId)).payments[0].id };
+}
+
+const operate = async (name, input) => {
+  const body = { commandId: newId(), reason: 'Checked', ...input };
+  assert.equal((await operator.call('POST', `/api/operator/${name}`, body)).status, 200);
+};
+
+/** An archived sale, an expired request, and a person who has been purged. */
+async function addThePast() {
+  await addOperator(server.market, { who: operator.id });
+  await addPhone(buyer);
+  await sale('completed');
+  await server.advance(15 * DAY);
+  await sale('quoted');
+  await (await sale('completed')).seller.send('requestDeletion');
+  people.pop();
+  await server.advance(2 * DAY);
+}
+
+async function addThePresent() {
+  for (const stage of ['quoted', 'arrived', 'billSent', 'paymentClaimed', 'paid'])
+    await sale(stage);
+  await buyer.ping((await sale('travelling')).requestId, CENTRE, server.now());
+  const { seller, requestId } = await sale('accepted');
+  await seller.send('sendMessage', { requestId, text: 'ประตูสีเขียว' });
+  await seller.send('setPaymentCode', {
+    photoId: await seller.upload(PROFILE_PHOTOS, SMALL_PHOTO),
+  });
+  await seller.upload(newId(), SMALL_PHOTO);
+  await seller.send('report', { subject: { kind: 'person', userId: buyer.id }, reason: 'other' });
+  const [entry] = await seller.documents('notification');
+  await seller.call('PUT', `/market/${entry._id}`, { ...entry, read: true });
+  await operate('verify', { userId: buyer.id });
+  await operate('importPrices', {
+    prices: [{ materialId: 'newspaper', unit: 'kg', unitPrice: 5 }],
+  });
+  await server.settle();
+}
+
+/** Every kind of debt, committed by a server that then settles none, as if it had crashed. */
+async function addDebts() {
+  const payment = await paidByCard();
+  const [suspended, leaving] = [await sale('accepted'), await sale('accepted')];
+  const forgotten = await sale('completed');
+  await server.settle();
+  server.market.debts.start = () => {};
+  await operate('refund', payment);
+  await operate('suspend', { userId: suspended.seller.id });
+  await leaving.seller.send('requestDeletion');
+  await leaving.seller.attempt('removeDevice', { token: 'ExponentPushToken[old]' });
+  await operator.send('block', { userId: suspended.seller.id });
+  await server.market.tellDeal(forgotten.requestId, {
+    type: 'forget',
+    userId: forgotten.seller.id,
+  });
+  await cardSale();
+  await sale('open');
+  const { seller, requestId } = await sale('accepted');
+  await seller.send('cancel', { requestId });
+  await sale('completed');
+}
+
+function assertEveryKind(documents) {
+  const missing = (all, found) => all.filter((kind) => !found.includes(kind));
+  const types = documentSchema.options.map(({ shape }) => shape.type.value);
+  const debts = documents.flatMap(({ owed }) => owed?.debts ?? []);
+  const stages = documents.map(({ state }) => state?.stage);
+  assert.deepEqual(
+    [
+      ...missing(
+        types,
+        documents.map(({ type }) => type),
+      ),
+      ...missing(stageSchema.options, stages),
+      ...missing(
+        Object.keys(HANDLERS),
+        debts.map(({ effect }) => effect.kind),
+      ),
+    ],
+    [],
+    'The kept folder must have every type of document, stage and kind of debt',
+  );
+}
+
+await addThePast();
+const { last_seq: cursor } = await buyer.changes();
+await addThePresent();
+await addDebts();
+
+await server.close();
+await services.close();
+
+const made = {
+  madeAt: server.now(),
+  cursor,
+  people: people.map(({ id, name, cookie }) => ({ id, name, cookie })),
+  stripe: { accounts: [...ledger.accounts], intents: [...ledger.intents] },
+};
+const contents = { ...made, ...(await contentsOf(server, made)) };
+assertEveryKind(Object.values(contents.documents));
+
+const folder = join(KEPT_DIR, version);
+mkdirSync(folder, { recursive: true });
+writeFileSync(join(folder, DATABASE_COPY), gzipSync(readFileSync(join(dataDir, DATABASE_FILE))));
+writeFileSync(join(folder, CONTENTS), gzipSync(JSON.stringify(contents)));
+rmSync(dataDir, { recursive: true });
+console.log(`Kept ${Object.keys(contents.documents).length} documents in ${folder}`);

@@ -1,0 +1,81 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { DAY, ENDED, MINUTE } from '@junk-market/domain';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { DATABASE_FILE } from '../../apps/server/src/store/embedded/format';
+import { startServices } from '../stand-ins/services';
+import { acceptance, quote } from '../support/sale';
+import { startTestServer } from '../support/server';
+import { everyDocument, expectWhole } from './audit';
+import { CONTENTS, contentsOf, DATABASE_COPY, KEPT_DIR, personAt } from './kept-folder';
+import { newFolder } from './server-process';
+
+const LINES = [{ name: 'Paper', qty: 30_000, unit: 'kg', unitPrice: 500 }];
+
+/** The next move in each stage of an unfinished sale. */
+function movesOn({ id: requestId, quotes, payments }, seller, buyer) {
+  return {
+    open: () => quote(buyer, requestId),
+    quoted: () => seller.send('accept', acceptance({ requestId, ...quotes[0] })),
+    accepted: () => buyer.send('startTravel', { requestId }),
+    travelling: () => buyer.send('arrive', { requestId }),
+    arrived: () => buyer.send('sendBill', { requestId, lines: LINES }),
+    billSent: () => seller.send('confirmBill', { requestId, billNumber: 1 }),
+    billConfirmed: () => buyer.send('markPaid', { requestId, method: 'cash' }),
+    paymentClaimed: () =>
+      seller.send('answerPayment', { requestId, paymentId: payments.at(-1).id, received: true }),
+    paid: () =>
+      Promise.all([seller, buyer].map((one) => one.send('rate', { requestId, stars: 5 }))),
+  };
+}
+
+describe.each(readdirSync(KEPT_DIR))('the data folder of version %s', (version) => {
+  const unpack = (file) => gunzipSync(readFileSync(join(KEPT_DIR, version, file)));
+  const kept = JSON.parse(unpack(CONTENTS));
+  const folder = { dataDir: newFolder(), now: () => kept.madeAt };
+  writeFileSync(join(folder.dataDir, DATABASE_FILE), unpack(DATABASE_COPY));
+  afterAll(() => rmSync(folder.dataDir, { recursive: true }));
+
+  test('has every document, photo and session, and goes on with every feed', async () => {
+    const { documents, photos, feeds } = await contentsOf(folder, kept);
+    // A later version may add fields.
+    expect(documents).toMatchObject(kept.documents);
+    expect(photos).toEqual(kept.photos);
+    expect(feeds).toEqual(kept.feeds);
+  });
+
+  test('has its debts settled, and its live sales can be finished', async () => {
+    const services = await startServices();
+    const { ledger } = services.stripe;
+    for (const [id, account] of kept.stripe.accounts) ledger.accounts.set(id, account);
+    for (const [id, intent] of kept.stripe.intents) ledger.intents.set(id, intent);
+    const env = { ...services.env, DATA_DIR: folder.dataDir };
+    const server = await startTestServer({ env, startsAt: kept.madeAt });
+    onTestFinished(() => server.close().then(services.close));
+    await services.connect(server);
+    await server.advance(2 * MINUTE);
+    expect(ledger.refunds).toHaveLength(1);
+
+    const people = kept.people.map((each) => personAt(server, each));
+    const [buyer] = people;
+    const live = (await everyDocument(server.database)).filter(
+      ({ type, state }) => type === 'deal' && !ENDED.includes(state.stage),
+    );
+    expect(live.length).toBeGreaterThanOrEqual(9);
+    for (let { state: deal } of live) {
+      const seller = people.find(({ id }) => id === deal.seller.id);
+      while (deal.stage !== 'completed') {
+        await movesOn(deal, seller, buyer)[deal.stage]();
+        deal = await server.market.deals.read(deal.id);
+      }
+    }
+
+    for (const wait of [DAY, DAY, DAY]) await server.advance(wait);
+    const documents = await everyDocument(server.database);
+    expect(documents.flatMap(({ owed }) => owed?.debts ?? [])).toEqual([]);
+    const sold = documents.filter(({ state }) => state?.stage === 'completed');
+    expect((await buyer.get(`user:${buyer.id}`)).tally.jobsDone).toBe(sold.length);
+    await expectWhole(server.database);
+  });
+});
