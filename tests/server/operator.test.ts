@@ -31,7 +31,7 @@ const logOf = async (action) =>
     (row) => row.action === action && row.operator?.id === operator.id,
   );
 const isSuspended = async (userId) => (await server.market.accounts.read(userId)).suspended;
-const COPPER = BUILT_IN_MATERIALS.find(({ id }) => id === 'copper');
+const [IRON, COPPER] = BUILT_IN_MATERIALS.filter(({ id }) => id === 'iron' || id === 'copper');
 
 test('nobody but an operator reaches any view, action or photo', async () => {
   const { seller, requestId } = await saleAt(server, 'open');
@@ -279,10 +279,10 @@ test('two operators’ edits of different things both stand, and of one thing on
 });
 
 test.each([
-  [{ value: { ...COPPER, id: 'brass' } }, 'required'],
-  [{ value: { ...COPPER, id: 'brass', name: ' drink CANS' } }, 'materialNameTaken'],
-  [{ value: { ...COPPER, id: 'other', name: 'Brass' } }, 'invalidField'],
-  [{ seen: COPPER, value: { ...COPPER, unit: 'piece' } }, 'materialUnitFixed'],
+  [{ value: { ...IRON, id: 'lead' } }, 'required'],
+  [{ value: { ...IRON, id: 'lead', name: ' drink CANS' } }, 'materialNameTaken'],
+  [{ value: { ...IRON, id: 'other', name: 'Lead' } }, 'invalidField'],
+  [{ seen: IRON, value: { ...IRON, unit: 'piece' } }, 'materialUnitFixed'],
 ])('a material that would confuse the catalogue is refused: %#', async (input, code) => {
   expect((await operator.tryTo('saveMaterial', input)).body.code).toBe(code);
 });

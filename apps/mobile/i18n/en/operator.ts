@@ -1,5 +1,5 @@
 export const operator = {
-  tabs: { queues: 'Queues', charts: 'Charts', prices: 'Prices', settings: 'Settings', log: 'Log' },
+  tabs: { queues: 'Queues', charts: 'Charts', prices: 'Prices', settings: 'Setup', log: 'Log' },
   reason: { label: 'Reason', hint: 'It goes in the log with your name. Only operators read it.' },
   actionOn: '{{action}}: {{about}}',
   action: {

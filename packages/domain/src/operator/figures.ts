@@ -85,9 +85,9 @@ export function addMonths(months: readonly MonthFigures[]): Figures {
 }
 
 function median(values: readonly number[]): number | undefined {
-  const sorted = Float64Array.from(values).sort();
-  const middle = sorted.subarray((sorted.length - 1) >> 1, (sorted.length >> 1) + 1);
-  return sorted.length > 0 ? sum([...middle]) / middle.length : undefined;
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = sorted.slice(Math.ceil(sorted.length / 2) - 1, Math.floor(sorted.length / 2) + 1);
+  return sorted.length > 0 ? sum(middle) / middle.length : undefined;
 }
 
 /** Adds up one month a page at a time, and keeps none of the summaries. */
