@@ -56,11 +56,11 @@ export function newBuyer(
 }
 
 /** A valid `publish` input whose photo is uploaded. */
-export async function requestForm(seller, form = {}) {
+export async function requestForm(seller, { photo = PHOTO, ...form } = {}) {
   const requestId = form.requestId ?? newId();
   return {
     requestId,
-    photoIds: form.photoIds ?? [await seller.upload(requestId, PHOTO)],
+    photoIds: form.photoIds ?? [await seller.upload(requestId, photo)],
     items: [NEWSPAPER],
     place: { ...CENTRE, addressText: ADDRESS },
     window: tomorrow(seller.site),

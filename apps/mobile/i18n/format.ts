@@ -99,7 +99,9 @@ function calendarFormats(locale: string, t: Words) {
     formatter(options).format(Date.parse(date));
   const time = (value: number | string) => {
     const clock = typeof value === 'string' ? value : onDeviceClock(value).time;
-    return write(`2000-01-01T${clock}:00Z`, { hour: 'numeric', minute: '2-digit' });
+    const reading = write(`2000-01-01T${clock}:00Z`, { hour: 'numeric', minute: '2-digit' });
+    // "9:00" must not end a line without its "AM".
+    return reading.replace(/\s/g, '\u00a0');
   };
   const day = (value: Day, now = Date.now()) => {
     const [date, today] = [dateOf(value), dateOf(now)];

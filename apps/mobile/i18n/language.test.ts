@@ -8,6 +8,7 @@ vi.mock('@/platform/storage', () => ({
     set: (key, value) => device.stored.set(key, value),
   },
 }));
+vi.mock('@/platform/storage/other-windows', () => ({ onChangeElsewhere() {} }));
 vi.mock('./device', () => ({
   deviceLocales: () => device.locales,
   applyDirection({ rtl }) {

@@ -1,6 +1,7 @@
 import { type BackendModule, createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { deviceStore } from '@/platform/storage';
+import { onChangeElsewhere } from '@/platform/storage/other-windows';
 import { applyDirection, deviceLocales } from './device';
 import { common } from './en/common';
 import { signIn } from './en/sign-in';
@@ -78,6 +79,8 @@ void i18n
     partialBundledLanguages: true,
     initAsync: false,
   });
+
+onChangeElsewhere(KEY, () => void i18n.changeLanguage(startingLanguage().code));
 
 /** Rejects, and changes nothing, when the language cannot be downloaded. */
 export async function setLanguage(code: string): Promise<void> {

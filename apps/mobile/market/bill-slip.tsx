@@ -57,15 +57,16 @@ export function BillSlip(props: BillSlipProps): ReactNode {
       <Stack role="list">
         {bill.lines.map((line, index) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a line is known by its position
-          <Stack key={index} role="listitem" gap="xs">
+          <Stack key={index} role="listitem">
             <LeaderRow
               leading={<MaterialPicture name={line.materialId} size="medium" />}
               label={nameOf(line)}
               detail={workingOf(line)}
               value={format.money(line.amount, currency)}
-            />
-            <Weighings line={line} />
-            {note?.(line, index)}
+            >
+              <Weighings line={line} />
+              {note?.(line, index)}
+            </LeaderRow>
           </Stack>
         ))}
       </Stack>

@@ -47,10 +47,12 @@ export function ItemList({ items, note }: ItemListProps): ReactNode {
         // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
         <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
           <MaterialPicture name={item.materialId} size="medium" />
-          <Stack gap="none" grow>
-            <Text bold>{nameOf(item)}</Text>
-            <Text>{amountOf(item)}</Text>
-            {item.note ? <Text tone="faded">{item.note}</Text> : null}
+          <Stack gap="xs" grow>
+            <Stack gap="none">
+              <Text bold>{nameOf(item)}</Text>
+              <Text>{amountOf(item)}</Text>
+              {item.note ? <Text tone="faded">{item.note}</Text> : null}
+            </Stack>
             {note?.(item, index)}
           </Stack>
         </Row>

@@ -7,7 +7,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Fragment, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { EmptyState, LoadingState } from '@/ui/states';
 import { useClient, useOnline, useUser } from './client';
@@ -48,7 +47,7 @@ export function MissingRequest({ title }: { title: string }): ReactNode {
       }
     >
       <EmptyState
-        picture={<Icon icon={online ? SearchX : WifiOff} size="large" />}
+        icon={online ? SearchX : WifiOff}
         title={t(`${state}.title`)}
         message={t(`${state}.message`)}
       />

@@ -96,9 +96,12 @@ export function IconButton({
 const themed = themedStyles(({ colors, cramped }) => ({
   button: {
     flexDirection: 'row',
+    // A long label takes the whole width beneath its icon.
+    flexWrap: cramped ? 'wrap' : 'nowrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: cramped ? space.sm : space.md,
     paddingVertical: space.sm,
     borderRadius: sizes.corner,

@@ -1,7 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, type Selectable, selectionProps, selectionStyles } from './chip';
@@ -22,28 +20,25 @@ export interface Option<Value> {
   disabled?: boolean | undefined;
 }
 
-interface GroupProps<Value> extends FieldProps {
+interface ChoiceProps<Value> extends FieldProps {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
   options: readonly Option<Value>[];
   /** Chips for short labels; rows for sentences. */
   layout?: 'chips' | 'rows';
 }
 
-const MARKS = {
-  radio: { on: CircleCheck, off: Circle },
-  checkbox: { on: SquareCheck, off: Square },
-};
-
 function OptionRow(props: Selectable & Omit<Option<unknown>, 'value'>): ReactNode {
   const theme = useTheme();
   const { option, chosen, off } = selectionStyles(theme);
-  const { label, hint, icon, selected, disabled, role = 'checkbox' } = props;
+  const { label, hint, icon, selected, disabled } = props;
   const tone = selected ? 'onDigits' : 'ink';
   return (
     <Touchable
       {...selectionProps(props)}
       style={[option, styles.row, disabled && off, selected && chosen]}
     >
-      <Icon icon={MARKS[role][selected ? 'on' : 'off']} tone={tone} />
+      <Icon icon={selected ? CircleCheck : Circle} tone={tone} />
       <Stack gap="none" grow>
         <Text tone={tone} bold={selected || Boolean(hint)}>
           {label}
@@ -59,67 +54,30 @@ function OptionRow(props: Selectable & Omit<Option<unknown>, 'value'>): ReactNod
   );
 }
 
-interface OptionsProps<Value> extends GroupProps<Value> {
-  role: 'radio' | 'checkbox';
-  chosen: readonly Value[];
-  onPick: (value: Value) => void;
-}
-
-function Options<Value>({
+/** One of a few. */
+export function Choice<Value extends string | number | boolean>({
   options,
   layout = 'chips',
-  role,
-  chosen,
-  onPick,
+  value: chosen,
+  onChange,
   ...field
-}: OptionsProps<Value>): ReactNode {
+}: ChoiceProps<Value>): ReactNode {
   const [Group, Item] = layout === 'chips' ? [Row, Chip] : [Stack, OptionRow];
   return (
     <Field {...field}>
-      <Group gap="sm" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={field.label}>
+      <Group gap="sm" role="radiogroup" aria-label={field.label}>
         {options.map(({ value, ...option }) => (
           <Item
             key={String(value)}
             {...option}
-            role={role}
-            selected={chosen.includes(value)}
-            onPress={() => onPick(value)}
+            role="radio"
+            selected={value === chosen}
+            onPress={() => onChange(value)}
           />
         ))}
       </Group>
     </Field>
   );
-}
-
-interface ChoiceProps<Value> extends GroupProps<Value> {
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-}
-
-/** One of a few. */
-export function Choice<Value extends string | number | boolean>({
-  value,
-  onChange,
-  ...group
-}: ChoiceProps<Value>): ReactNode {
-  const chosen = value === undefined ? [] : [value];
-  return <Options {...group} role="radio" chosen={chosen} onPick={onChange} />;
-}
-
-interface MultiChoiceProps<Value> extends GroupProps<Value> {
-  values: readonly Value[];
-  onChange: (values: Value[]) => void;
-}
-
-/** Any of a few. */
-export function MultiChoice<Value extends string | number>({
-  values,
-  onChange,
-  ...group
-}: MultiChoiceProps<Value>): ReactNode {
-  const toggle = (value: Value) =>
-    onChange(values.includes(value) ? values.filter((kept) => kept !== value) : [...values, value]);
-  return <Options {...group} role="checkbox" chosen={values} onPick={toggle} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './button';
-import { Icon } from './icon';
 import { startAgain } from './page';
 import { UiRoot } from './root';
 import { Screen } from './screen';
@@ -20,11 +19,7 @@ export function NotFoundScreen(): ReactNode {
       title={t('appName')}
       actions={<Button variant="primary" icon={House} label={t('goHome')} onPress={goHome} />}
     >
-      <EmptyState
-        picture={<Icon icon={SearchX} size="large" />}
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-      />
+      <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
     </Screen>
   );
 }

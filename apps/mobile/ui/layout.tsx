@@ -1,14 +1,14 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useColumnWidth } from './panes';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { type Space, sizes, space } from './tokens';
+import { type Space, space } from './tokens';
 
-const ALIGN = { start: 'flex-start', center: 'center', end: 'flex-end', fill: 'stretch' } as const;
+const ALIGN = { start: 'flex-start', center: 'center', fill: 'stretch' } as const;
 const JUSTIFY = {
   start: 'flex-start',
   center: 'center',
-  end: 'flex-end',
   between: 'space-between',
 } as const;
 
@@ -74,7 +74,7 @@ interface GridProps {
 /** Equal cells, as many to a line as fit. */
 export function Grid({ label, of = 'tiles', children }: GridProps): ReactNode {
   const { textScale } = useTheme();
-  const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.lg;
+  const room = useColumnWidth();
   const count = Math.max(1, Math.floor(room / (CELL_WIDTH * (of === 'tiles' ? textScale : 1))));
   const cell = [styles.cell, { width: `${Math.floor(10_000 / count) / 100}%` as const }];
   return (

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useColumnWidth } from './panes';
 import { Figure, Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { sizes, space } from './tokens';
-import { fontSize } from './typography';
+import { figureWidth, fontSize } from './typography';
 
 interface ReadoutProps {
   /** Which way the money goes, or what the figure is: "You receive". */
@@ -12,15 +13,14 @@ interface ReadoutProps {
   note?: string | undefined;
 }
 
-const DIGIT_WIDTH_EM = 0.64;
-/** The margins of the screen, a slip and the panel, on both sides. */
-const MARGINS = 6 * space.lg;
+/** The margins of a slip and of the panel, on both sides. */
+const MARGINS = 4 * space.lg;
 
 /** The scale's display. The figure shrinks rather than break over two lines. */
 export function Readout({ label, value, note }: ReadoutProps): ReactNode {
   const theme = useTheme();
-  const room = Math.min(useWindowDimensions().width, sizes.column) - MARGINS;
-  const fitting = Math.floor(room / (Math.max(value.length, 1) * DIGIT_WIDTH_EM));
+  const room = useColumnWidth() - MARGINS;
+  const fitting = Math.floor(room / figureWidth(value, 1));
   const size = Math.min(fontSize('readout', theme.textScale), fitting);
   return (
     <View accessible style={themed(theme).panel}>

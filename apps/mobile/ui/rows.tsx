@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from './badge';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
 import { Hint, Text } from './text';
@@ -34,19 +33,17 @@ function Words({ label, hint, icon, tone = 'ink' }: RowWords): ReactNode {
 
 interface LinkRowProps extends RowWords {
   onPress: () => void;
-  badge?: number | undefined;
   /** An avatar or a picture in place of the icon. */
   leading?: ReactNode;
 }
 
 /** Leads to another screen. Its role is `button`. */
-export function LinkRow({ onPress, badge, leading, ...words }: LinkRowProps): ReactNode {
+export function LinkRow({ onPress, leading, ...words }: LinkRowProps): ReactNode {
   const styles = useStyles(themed);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {leading}
       <Words {...words} />
-      <Badge count={badge} />
       <Icon icon={ChevronRight} tone="faded" directional />
     </Touchable>
   );

@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { Stack } from './layout';
 import { usePage } from './page';
 import { Text } from './text';
-import { themedStyles, useStyles, useTheme } from './theme';
+import { themedStyles, useTheme } from './theme';
 import { sizes, space } from './tokens';
 
 /** What every screen beneath shows above its content, such as the offline banner. */
@@ -35,29 +35,37 @@ export function goBack(fallback: Href = '/'): void {
 
 function Header({ title, subtitle, back, headerAction }: FrameProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(themed);
+  const theme = useTheme();
+  const styles = themed(theme);
   const leave = () => {
     if (typeof back === 'function') back();
     else goBack(typeof back === 'boolean' ? undefined : back);
   };
+  const titleBelow = theme.cramped && Boolean(back);
+  const titles = (
+    <View style={styles.titles}>
+      <Text variant="title">{title}</Text>
+      {subtitle ? <Text tone="faded">{subtitle}</Text> : null}
+    </View>
+  );
   return (
     <View style={styles.header}>
-      {back ? (
-        <View style={styles.back}>
-          <IconButton
-            variant="quiet"
-            icon={ArrowLeft}
-            directional
-            label={t('back')}
-            onPress={leave}
-          />
-        </View>
-      ) : null}
-      <View style={styles.titles}>
-        <Text variant="title">{title}</Text>
-        {subtitle ? <Text tone="faded">{subtitle}</Text> : null}
+      <View style={styles.topLine}>
+        {back ? (
+          <View style={styles.back}>
+            <IconButton
+              variant="quiet"
+              icon={ArrowLeft}
+              directional
+              label={t('back')}
+              onPress={leave}
+            />
+          </View>
+        ) : null}
+        {!titleBelow && titles}
+        {headerAction}
       </View>
-      {headerAction}
+      {titleBelow && titles}
     </View>
   );
 }
@@ -124,12 +132,14 @@ const themed = themedStyles(({ colors, cramped, textScale }) => {
     column: { ...centred, maxWidth: sizes.column * textScale },
     twoColumns: { ...centred, maxWidth: sizes.twoColumns },
     content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs },
-    header: {
-      flexDirection: cramped ? 'column' : 'row',
-      alignItems: cramped ? 'flex-start' : 'center',
-      columnGap: space.xs,
-      minHeight: 64,
-      paddingVertical: space.sm,
+    header: { paddingTop: space.sm, paddingBottom: cramped ? 0 : space.sm },
+    topLine: {
+      flexDirection: 'row',
+      flexWrap: cramped ? 'wrap' : 'nowrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: space.xs,
+      minHeight: sizes.target,
     },
     back: { marginStart: -space.sm },
     titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { type Glyph, Icon } from './icon';
 import { Figure, Hint, Text } from './text';
 import { themedStyles, useStyles, useTheme } from './theme';
 import { type Space, sizes, space, type Tone } from './tokens';
@@ -15,18 +16,11 @@ interface SlipProps {
   onPress?: (() => void) | undefined;
   accessibilityLabel?: string | undefined;
   gap?: Space;
-  testID?: string;
   children: ReactNode;
 }
 
 /** A ticket of paper with a torn lower edge. */
-export function Slip({
-  onPress,
-  accessibilityLabel,
-  gap = 'md',
-  testID,
-  children,
-}: SlipProps): ReactNode {
+export function Slip({ onPress, accessibilityLabel, gap = 'md', children }: SlipProps): ReactNode {
   const theme = useTheme();
   const styles = themed(theme);
   const ticket = (
@@ -37,13 +31,12 @@ export function Slip({
       </Svg>
     </>
   );
-  const named = { testID, 'aria-label': accessibilityLabel };
   return onPress ? (
-    <Touchable {...named} onPress={onPress}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress}>
       {ticket}
     </Touchable>
   ) : (
-    <View {...named} role={accessibilityLabel ? 'group' : undefined}>
+    <View aria-label={accessibilityLabel} role={accessibilityLabel ? 'group' : undefined}>
       {ticket}
     </View>
   );
@@ -70,6 +63,10 @@ interface LeaderRowProps {
   tone?: Tone | undefined;
   /** A small picture before the label. */
   leading?: ReactNode;
+  /** In place of a picture; left out when the text is very large. */
+  icon?: Glyph;
+  /** Notes beneath the detail. */
+  children?: ReactNode;
 }
 
 /** A label, a dotted leader and a figure. */
@@ -80,12 +77,16 @@ export function LeaderRow({
   strong = false,
   tone = 'ink',
   leading,
+  icon,
+  children,
 }: LeaderRowProps): ReactNode {
-  const styles = useStyles(themed);
+  const theme = useTheme();
+  const styles = themed(theme);
   const variant = strong ? 'heading' : 'body';
   return (
     <View accessible style={styles.entry}>
       {leading}
+      {icon && !theme.cramped && <Icon icon={icon} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text plain variant={variant}>
@@ -101,6 +102,7 @@ export function LeaderRow({
           </View>
         </View>
         <Hint text={detail} />
+        {children}
       </View>
     </View>
   );

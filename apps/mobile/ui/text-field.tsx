@@ -5,7 +5,7 @@ import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { sizes, space } from './tokens';
-import { figureStyle, fontSize } from './typography';
+import { figureStyle, figureWidth, fontSize } from './typography';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inputMode'> {
   value: string;
@@ -36,6 +36,9 @@ export function TextField({
   const styles = themed(theme);
   const notesId = useId();
   const figures = keypad === 'decimal' || keypad === 'numeric';
+  // A unit moves to a second line rather than hide part of the figure.
+  const digitsWidth = figureWidth(input.value, fontSize('body', theme.textScale)) + 2 * space.sm;
+  const whole = figures && [styles.figures, { flexBasis: digitsWidth }];
   const described = {
     'aria-invalid': Boolean(error),
     'aria-describedby': error || hint ? notesId : undefined,
@@ -62,10 +65,10 @@ export function TextField({
           placeholderTextColor={theme.colors.faded}
           keyboardAppearance={theme.scheme}
           {...input}
-          style={[styles.input, figures && figureStyle, input.multiline && styles.multiline]}
+          style={[styles.input, whole, input.multiline && styles.multiline]}
         />
         {suffix ? (
-          <Text tone="faded" style={styles.after}>
+          <Text variant="caption" tone="faded" style={styles.after}>
             {suffix}
           </Text>
         ) : null}
@@ -77,6 +80,8 @@ export function TextField({
 const themed = themedStyles(({ colors, textScale, rtl }) => ({
   outline: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderWidth: sizes.stroke,
     borderRadius: sizes.corner,
@@ -85,7 +90,9 @@ const themed = themedStyles(({ colors, textScale, rtl }) => ({
   },
   invalid: { borderColor: colors.red },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minWidth: sizes.target,
     minHeight: sizes.target,
     paddingHorizontal: space.md,
@@ -94,6 +101,7 @@ const themed = themedStyles(({ colors, textScale, rtl }) => ({
     color: colors.ink,
     textAlign: rtl ? 'right' : 'left',
   },
+  figures: { ...figureStyle, paddingHorizontal: space.sm },
   multiline: { minHeight: 96 * textScale, textAlignVertical: 'top' },
   before: { paddingStart: space.md },
   after: { paddingEnd: space.md },

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { deviceStore } from '@/platform/storage';
+import { onChangeElsewhere } from '@/platform/storage/other-windows';
 import { TEXT_SIZES, type TextSize } from './tokens';
 
 const KEY = 'textSize';
@@ -15,9 +16,15 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
+function tellListeners(): void {
+  for (const listener of listeners) listener();
+}
+
+onChangeElsewhere(KEY, tellListeners);
+
 export function setTextSize(size: TextSize): void {
   deviceStore.set(KEY, String(size));
-  for (const listener of listeners) listener();
+  tellListeners();
 }
 
 export function useTextSize(): TextSize {

@@ -10,6 +10,12 @@ export const figureStyle: TextStyle = Platform.select({
   default: { fontFamily: FIGURE_FONT, fontWeight: 'normal' },
 });
 
+const FIGURE_WIDTH_EM = 0.64;
+
+export function figureWidth(figure: string, size: number): number {
+  return figure.length * FIGURE_WIDTH_EM * size;
+}
+
 /** Sizes above body grow by as much as body does, so that a title still fits a small phone. */
 export function fontSize(variant: TextVariant, textScale: number): number {
   const base = fontSizes[variant];

@@ -1,4 +1,5 @@
 import { PROFILE_PHOTOS } from '@junk-market/domain';
+import { samplePhoto } from '../../../apps/server/src/try-out/sample-photos';
 import {
   CARDBOARD,
   collectorInTown,
@@ -8,7 +9,7 @@ import {
   windowIn,
 } from '../collector';
 import { acceptance, FRIDGE, NEWSPAPER, newBuyer, PHOTO, quote } from '../sale';
-import type { Stop, Tour } from './tour';
+import { dialogAt, type Stop, type Tour } from './tour';
 
 const CANS = { ...CARDBOARD, name: 'Cans', materialId: 'aluminiumCans', estQty: 2000 };
 const MIXED = {
@@ -51,14 +52,39 @@ const disputed = (screen) => async (town) => {
   return `/${screen}/${requestId}`;
 };
 
+async function withPaymentCode(town) {
+  const { seller, requestId } = await town.job('billConfirmed', WEIGHED);
+  await seller.send('setPaymentCode', { photoId: await seller.upload(PROFILE_PHOTOS, PHOTO) });
+  return `/pay/${requestId}`;
+}
+
+const nearby = stop('nearby', 'checkbox', async (town) => {
+  await town.request(4, {
+    items: [CANS, { ...CARDBOARD, isGuess: true }],
+    photo: await samplePhoto('bottles'),
+  });
+  await town.job('quoted', {
+    km: 2,
+    items: [FRIDGE],
+    offer: { price: 80_000 },
+    photo: await samplePhoto('fridge'),
+  });
+  await town.request(1, MIXED);
+  return '/nearby';
+});
+
 export const buyingTour: Tour = [
   stop('nearby-empty', 'checkbox', async () => '/nearby'),
-  stop('nearby', 'checkbox', async (town) => {
-    await town.request(4, { items: [CANS, { ...CARDBOARD, isGuess: true }] });
-    await town.job('quoted', { km: 2 });
-    await town.request(1, MIXED);
-    return '/nearby';
-  }),
+  nearby,
+  {
+    name: 'nearby-map',
+    async reach(app) {
+      const page = await nearby.reach(app);
+      await page.getByRole('checkbox', { name: 'Map' }).click();
+      await page.locator('[data-lat]').first().waitFor();
+      return page;
+    },
+  },
   stop('quote-price', 'textbox', async (town) => {
     return `/listing/${(await town.request(2, { items: [CANS] })).requestId}`;
   }),
@@ -74,6 +100,10 @@ export const buyingTour: Tour = [
     return `/listing/${requestId}`;
   }),
   stop('rate-card', 'group', async () => '/rate-card'),
+  dialogAt(
+    stop('rate', 'group', async () => '/rate-card'),
+    /^Fridge/,
+  ),
   stop('filter', 'group', async () => '/filter'),
   stop('today-empty', 'tablist', async () => '/today'),
   stop('today', 'group', async (town, server) => {
@@ -89,16 +119,15 @@ export const buyingTour: Tour = [
     return '/today';
   }),
   stop('job-accepted', 'progressbar', jobAt('job', 'accepted')),
+  dialogAt(stop('new-time', 'progressbar', jobAt('job', 'accepted')), 'Propose a new time'),
+  dialogAt(stop('cancel', 'progressbar', jobAt('job', 'accepted')), 'Cancel job'),
   stop('job-travelling', 'progressbar', jobAt('job', 'travelling')),
   stop('job-disputed', 'progressbar', disputed('job')),
   stop('job-bill-sent', 'progressbar', jobAt('job', 'billSent')),
   stop('bill', 'textbox', jobAt('bill', 'arrived')),
   stop('bill-disputed', 'textbox', disputed('bill')),
-  stop('pay', 'progressbar', async (town) => {
-    const { seller, requestId } = await town.job('billConfirmed', WEIGHED);
-    await seller.send('setPaymentCode', { photoId: await seller.upload(PROFILE_PHOTOS, PHOTO) });
-    return `/pay/${requestId}`;
-  }),
+  stop('pay', 'progressbar', withPaymentCode),
+  dialogAt(stop('transfer', 'progressbar', withPaymentCode), 'Pay by transfer'),
   stop('pay-waiting', 'progressbar', jobAt('pay', 'paymentClaimed')),
   stop('paid', 'progressbar', jobAt('pay', 'paid')),
 ];

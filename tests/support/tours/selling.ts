@@ -11,7 +11,7 @@ import {
   quote,
   saleAt,
 } from '../sale';
-import type { Stop, Tour } from './tour';
+import { dialogAt, type Stop, type Tour } from './tour';
 
 const CANS = { ...NEWSPAPER, name: 'Drink cans', category: 'metal', materialId: 'aluminiumCans' };
 const BOTTLES = { ...NEWSPAPER, name: 'Bottles', category: 'plastic', materialId: 'petBottles' };
@@ -56,9 +56,7 @@ async function threeQuotes(server, seller?) {
 
 async function busyHome(server) {
   const seller = await newSeller(server);
-  const requestId = newId();
-  const photoIds = [await seller.upload(requestId, await samplePhoto('bottles'))];
-  await publish(seller, { requestId, photoIds, items: [BOTTLES] });
+  await publish(seller, { photo: await samplePhoto('bottles'), items: [BOTTLES] });
   await sale(server, 'completed', { seller });
   await sale(server, 'travelling', { seller, form: {}, offer: undefined });
   return threeQuotes(server, seller);
@@ -96,8 +94,8 @@ async function cancelled(server) {
 const newcomer = async (server) => ({ seller: await newSeller(server), requestId: newId() });
 const at = (stage) => (server) => sale(server, stage);
 
-/** `landmark` is something that only the loaded screen has. `opener` is pressed for a dialog. */
-function stop(name, setUp, route, landmark, opener?): Stop {
+/** `landmark` is something that only the loaded screen has. */
+function stop(name, setUp, route, landmark): Stop {
   return {
     name,
     async reach({ server, open }) {
@@ -105,7 +103,6 @@ function stop(name, setUp, route, landmark, opener?): Stop {
       await server.settle();
       const page = await open(seller, route.replace('[id]', requestId));
       await page.locator(landmark).first().waitFor();
-      if (opener) await page.locator(opener).click();
       return page;
     },
   };
@@ -116,7 +113,6 @@ const PIN = '[data-lat]';
 const LINE = '[role=listitem]';
 const LAST_BUTTON = 'main button >> nth=-1';
 const OTHER_MATERIAL_TILE = '[role=group]:has([role=checkbox]) >> role=button';
-const FIRST_ACCEPT = '[role=group][aria-label*=Ravi] button[aria-label*=Ravi]';
 
 export const sellingTour: Tour = [
   stop('home-empty', newcomer, '/home', 'h2'),
@@ -136,7 +132,7 @@ export const sellingTour: Tour = [
   stop('edit-request', at('open'), '/compose/[id]', '[role=checkbox]'),
   stop('request-open', at('open'), '/request/[id]', PIN),
   stop('request-quotes', threeQuotes, '/request/[id]', PIN),
-  stop('accept-dialog', threeQuotes, '/request/[id]', PIN, FIRST_ACCEPT),
+  dialogAt(stop('accept', threeQuotes, '/request/[id]', PIN), /^Accept/),
   stop('request-accepted', at('accepted'), '/request/[id]', PIN),
   stop('request-money-due', at('billConfirmed'), '/request/[id]', PIN),
   stop('request-cash-claimed', at('paymentClaimed'), '/request/[id]', PIN),
@@ -144,7 +140,8 @@ export const sellingTour: Tour = [
   stop('request-cancelled', cancelled, '/request/[id]', PIN),
   stop('tracking', onTheWay(0), '/tracking/[id]', PIN),
   stop('tracking-last-seen', onTheWay(3), '/tracking/[id]', PIN),
+  stop('bill-fair', at('billSent'), '/review/[id]', LINE),
   stop('bill-review', shortBill, '/review/[id]', LINE),
-  stop('dispute-dialog', shortBill, '/review/[id]', LINE, LAST_BUTTON),
+  dialogAt(stop('dispute', shortBill, '/review/[id]', LINE), 'Dispute'),
   stop('bill-corrected', correctedBill, '/review/[id]', LINE),
 ];

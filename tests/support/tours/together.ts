@@ -1,6 +1,6 @@
 import { DAY } from '@junk-market/domain';
 import { newBuyer, newSeller, saleAt, tomorrow } from '../sale';
-import type { Stop, Tour } from './tour';
+import { dialogAt, type Stop, type Tour } from './tour';
 
 const kilos = (name, materialId, kg, unitPrice) => ({
   name,
@@ -71,6 +71,14 @@ export const togetherTour: Tour = [
     await buyer.send('sendMessage', { requestId, phrase: 'thanks' });
     return [buyer, `/chat/${requestId}`];
   }),
+  dialogAt(
+    stop('report', 'textbox', async (server) => {
+      const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+      await buyer.send('sendMessage', { requestId, text: 'Take it or leave it.' });
+      return [seller, `/chat/${requestId}`];
+    }),
+    /^Report this/,
+  ),
   stop('rate', 'radiogroup', async (server) => {
     const { seller, requestId } = await saleAt(server, 'paid');
     return [seller, `/rate/${requestId}`];

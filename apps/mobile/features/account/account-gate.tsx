@@ -12,7 +12,6 @@ import {
 import { OperatorContact } from '@/market/operator-contact';
 import { useRefusalText } from '@/market/refusal-text';
 import { useServerQuery } from '@/market/server-query';
-import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { KeepToSettling } from './deleting-screen';
@@ -72,11 +71,7 @@ function SuspendedScreen(): ReactNode {
   const { operator } = useConfig();
   return (
     <Screen title={t('common:appName')} actions={<SignOutButton />}>
-      <EmptyState
-        picture={<Icon icon={Ban} tone="red" size="large" />}
-        title={t('suspended.title')}
-        message={t('suspended.message')}
-      />
+      <EmptyState icon={Ban} title={t('suspended.title')} message={t('suspended.message')} />
       <OperatorContact contact={operator.contact} />
     </Screen>
   );

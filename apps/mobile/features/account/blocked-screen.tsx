@@ -5,7 +5,6 @@ import { useUser } from '@/market/client';
 import { CommandButton } from '@/market/command-button';
 import { toast } from '@/ui/announcer';
 import { Avatar } from '@/ui/avatar';
-import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Slip } from '@/ui/slip';
@@ -23,13 +22,7 @@ export function BlockedScreen(): ReactNode {
       keyOf={({ id }) => id}
       renderItem={(person) => <BlockedRow {...person} />}
       header={blocked.length > 0 && <Text tone="faded">{t('about')}</Text>}
-      empty={
-        <EmptyState
-          picture={<Icon icon={ShieldCheck} size="large" />}
-          title={t('none')}
-          message={t('how')}
-        />
-      }
+      empty={<EmptyState icon={ShieldCheck} title={t('none')} message={t('how')} />}
     />
   );
 }

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useUser } from '@/market/client';
 import { useJobs } from '@/market/documents';
-import { Icon } from '@/ui/icon';
 import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -53,7 +52,7 @@ function DeletingScreen({ since }: { since: number }): ReactNode {
   return (
     <Screen title={t('common:appName')} actions={<SignOutButton />}>
       <EmptyState
-        picture={<Icon icon={UserRoundX} size="large" />}
+        icon={UserRoundX}
         title={t('deleting.title')}
         message={t('deleting.message', { date: format.date(since + PURGED_WITHIN) })}
       />

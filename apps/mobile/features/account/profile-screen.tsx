@@ -11,6 +11,7 @@ import { useConfig, useUser } from '@/market/client';
 import { SecondWindowButton } from '@/market/second-window';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Panes } from '@/ui/panes';
 import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -19,20 +20,37 @@ import { ProfileCard } from './profile-card';
 import { RoleSettings } from './role-settings';
 import { SignOutButton } from './sign-out';
 
+const to = (path: string) => () => router.push(path);
+
 export function ProfileScreen(): ReactNode {
-  const { t } = useTranslation(['account', 'signIn']);
-  const { isOperator } = useUser();
-  const { tryOut } = useConfig();
-  const to = (path: string) => () => router.push(path);
+  const { t } = useTranslation('account');
   return (
     <Screen
+      broad
       title={t('tabs.profile')}
       headerAction={
         <Button icon={CircleQuestionMark} label={t('profile.help')} onPress={to('/help')} />
       }
     >
-      <ProfileCard />
-      <RoleSettings />
+      <Panes
+        first={
+          <>
+            <ProfileCard />
+            <RoleSettings />
+          </>
+        }
+        second={<AppSettings />}
+      />
+    </Screen>
+  );
+}
+
+function AppSettings(): ReactNode {
+  const { t } = useTranslation(['account', 'signIn']);
+  const { isOperator } = useUser();
+  const { tryOut } = useConfig();
+  return (
+    <>
       <Slip gap="none">
         {isOperator && (
           <LinkRow icon={Gauge} label={t('profile.console')} onPress={to('/operator')} />
@@ -57,6 +75,6 @@ export function ProfileScreen(): ReactNode {
         </Banner>
       )}
       <SignOutButton />
-    </Screen>
+    </>
   );
 }

@@ -38,7 +38,7 @@ export function JobScreen(): ReactNode {
 
 function JobDetail({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('buying');
-  const { request, acceptedQuote, bill } = job;
+  const { request, bill } = job;
   const { requestId, stage, seller, currency } = request;
   const sold = SOLD.includes(stage);
   const billStands = bill?.status === 'sent' || bill?.status === 'confirmed';
@@ -48,6 +48,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
       back="/today"
       headerAction={<SafetyMenu subject={{ kind: 'request', requestId }} person={seller} />}
       actions={(sold || LIVE.includes(stage)) && <JobStep job={job} />}
+      details={<Particulars job={job} />}
     >
       <JobNotices job={job} />
       <DisputeNotice job={job} />
@@ -63,6 +64,16 @@ function JobDetail({ job }: { job: Job }): ReactNode {
         />
       )}
       <Whereabouts job={job} />
+    </Screen>
+  );
+}
+
+function Particulars({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('buying');
+  const { request, acceptedQuote } = job;
+  const { requestId, stage } = request;
+  return (
+    <>
       <Slip>
         <JobContact job={job} withoutChat={stage === 'billSent'} />
       </Slip>
@@ -75,7 +86,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
       </Slip>
       <TurnBack job={job} />
       <JobExits job={job} />
-    </Screen>
+    </>
   );
 }
 

@@ -18,6 +18,7 @@ import { toast } from '@/ui/announcer';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
+import { Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';
@@ -39,22 +40,29 @@ export function OpenListing({ listing, quote }: OpenListingProps): ReactNode {
   const { requestId, seller, window } = listing;
   const form = useQuoteForm(listing, quote);
   const edit = <Button icon={Pencil} label={t('edit')} onPress={() => form.change({})} />;
+  const particulars = <Particulars listing={listing} />;
   return (
     <Screen
       title={t('title')}
       back="/nearby"
+      broad
       headerAction={<SafetyMenu subject={{ kind: 'request', requestId }} person={seller} />}
       actions={form.open ? <SendBar form={form} currency={listing.currency} /> : edit}
     >
       {form.outdated && <Banner kind="warning" message={t('changed')} />}
       <OverlapWarning window={window} />
-      {quote && !form.open && <SentQuote quote={quote} />}
-      <Particulars listing={listing} />
-      {form.open && <QuoteFields listing={listing} form={form} />}
-      {quote && form.open && <Button label={t('keepOld')} onPress={form.discard} />}
-      <Slip>
-        <PersonLine person={seller} role="seller" />
-      </Slip>
+      <Panes
+        first={quote && !form.open ? <SentQuote quote={quote} /> : particulars}
+        second={
+          <>
+            {form.open ? <QuoteFields listing={listing} form={form} /> : particulars}
+            {quote && form.open && <Button label={t('keepOld')} onPress={form.discard} />}
+            <Slip>
+              <PersonLine person={seller} role="seller" />
+            </Slip>
+          </>
+        }
+      />
     </Screen>
   );
 }

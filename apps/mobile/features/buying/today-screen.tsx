@@ -67,7 +67,7 @@ export function TodayScreen(): ReactNode {
       headerAction={
         <Button icon={ChartColumn} label={t('history')} onPress={() => router.push('/history')} />
       }
-      header={
+      summary={
         day.cashToBring > 0 && (
           <Readout
             label={t(cashAllowed ? 'cashToBring' : 'toPay')}

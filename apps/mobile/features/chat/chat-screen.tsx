@@ -7,7 +7,6 @@ import { JobGate } from '@/market/job-gate';
 import { otherParty, useOtherName } from '@/market/person-line';
 import { SafetyMenu } from '@/market/safety-menu';
 import { Banner } from '@/ui/banner';
-import { Icon } from '@/ui/icon';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { Composer } from './composer';
@@ -36,7 +35,7 @@ function Chat({ job }: { job: Job }): ReactNode {
     >
       {open && messages.length === 0 ? (
         <EmptyState
-          picture={<Icon icon={MessageCircle} size="large" />}
+          icon={MessageCircle}
           title={t('chat.empty.title')}
           message={t('chat.empty.message', { name })}
         />

@@ -9,7 +9,6 @@ import { useRouteId } from '@/market/job-gate';
 import { useRequestDrafts } from '@/market/request-drafts';
 import { toast } from '@/ui/announcer';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { goBack, Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { blankDraft, type ChangeDraft, draftOfJob } from './draft';
@@ -77,11 +76,7 @@ function Locked({ id }: { id: string }): ReactNode {
       back="/home"
       actions={<Button variant="primary" label={t('locked.open')} onPress={open} />}
     >
-      <EmptyState
-        picture={<Icon icon={Lock} size="large" />}
-        title={t('locked.title')}
-        message={t('locked.message')}
-      />
+      <EmptyState icon={Lock} title={t('locked.title')} message={t('locked.message')} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { WindowPicker } from '@/market/window-picker';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
+import { Panes } from '@/ui/panes';
 import { Screen, type ScreenHandle } from '@/ui/screen';
 import { DiscardButton } from './discard-button';
 import type { ChangeDraft } from './draft';
@@ -90,8 +91,22 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       />
     ),
   };
+  const sections = STEPS.map(({ name }, index) => (
+    <View
+      key={name}
+      ref={(view) => {
+        stepViews.current[index] = view;
+      }}
+    >
+      <Section title={t('step', { number: index + 1, title: t(`${name}.title`) })}>
+        {bodies[name]}
+      </Section>
+    </View>
+  ));
+
   return (
     <Screen
+      broad
       ref={screen}
       title={t(draft.isEdit ? 'editTitle' : 'newTitle')}
       back="/home"
@@ -101,18 +116,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       actions={<Actions draft={draft} submission={submission} onSubmit={submit} />}
     >
       <Banner kind="warning" message={unsaved ? t('unsaved') : undefined} />
-      {STEPS.map(({ name }, index) => (
-        <View
-          key={name}
-          ref={(view) => {
-            stepViews.current[index] = view;
-          }}
-        >
-          <Section title={t('step', { number: index + 1, title: t(`${name}.title`) })}>
-            {bodies[name]}
-          </Section>
-        </View>
-      ))}
+      <Panes first={sections.slice(0, 2)} second={sections.slice(2)} />
       <DiscardButton isEdit={draft.isEdit} onDiscard={onDiscard} />
     </Screen>
   );

@@ -9,7 +9,6 @@ import { useSite } from '@/market/documents';
 import { OperatorContact } from '@/market/operator-contact';
 import { ReadAloud } from '@/market/read-aloud';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { Section, Stack } from '@/ui/layout';
 import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
@@ -68,11 +67,7 @@ function Found({ query }: { query: string }): ReactNode {
         {found.length > 0 ? (
           <Text tone="faded">{t('found', { count: found.length })}</Text>
         ) : (
-          <EmptyState
-            picture={<Icon icon={SearchX} size="large" />}
-            title={t('nothing.title')}
-            message={t('nothing.message')}
-          />
+          <EmptyState icon={SearchX} title={t('nothing.title')} message={t('nothing.message')} />
         )}
       </Stack>
       {found.length > 0 && <Answers key={found[0]?.id} answers={found} openFirst />}

@@ -68,7 +68,7 @@ export function HistoryScreen(): ReactNode {
       title={t('title')}
       back={role === 'buyer'}
       singleColumn
-      header={<YearSlip role={role} />}
+      summary={(!data || entries.length > 0) && <YearSlip role={role} />}
       items={entries}
       keyOf={({ key }) => key}
       renderItem={(entry) =>

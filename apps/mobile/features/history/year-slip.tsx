@@ -8,7 +8,6 @@ import { useConfig } from '@/market/client';
 import { useServerQuery } from '@/market/server-query';
 import { BarChart } from '@/ui/bar-chart';
 import { Choice } from '@/ui/choice';
-import { Icon } from '@/ui/icon';
 import { Readout } from '@/ui/readout';
 import { LeaderRow, Rule, Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
@@ -50,17 +49,9 @@ export function YearSlip({ role }: { role: Role }): ReactNode {
         value={write.money(totalOf('money'))}
         note={t('sales', { count: totalOf('sales') })}
       />
-      <LeaderRow
-        leading={<Icon icon={Recycle} tone="green" />}
-        label={t('recycled')}
-        value={write.weight(totalOf('weight'))}
-      />
+      <LeaderRow icon={Recycle} label={t('recycled')} value={write.weight(totalOf('weight'))} />
       {hasCo2 && (
-        <LeaderRow
-          leading={<Icon icon={Leaf} tone="green" />}
-          label={t('co2Avoided')}
-          value={write.co2Kg(totalOf('co2Kg'))}
-        />
+        <LeaderRow icon={Leaf} label={t('co2Avoided')} value={write.co2Kg(totalOf('co2Kg'))} />
       )}
       <Rule />
       <Choice

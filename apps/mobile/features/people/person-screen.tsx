@@ -11,7 +11,6 @@ import { RatingNote } from '@/market/rating-note';
 import { useRefusalText } from '@/market/refusal-text';
 import { SafetyMenu } from '@/market/safety-menu';
 import { unwrap } from '@/market/server-query';
-import { Icon } from '@/ui/icon';
 import { ListScreen } from '@/ui/list-screen';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
@@ -46,7 +45,7 @@ export function PersonScreen(): ReactNode {
     return (
       <Screen {...frame}>
         <EmptyState
-          picture={<Icon icon={UserX} size="large" />}
+          icon={UserX}
           title={t('record.gone.title')}
           message={t('record.gone.message')}
         />
@@ -69,12 +68,8 @@ export function PersonScreen(): ReactNode {
           <SafetyMenu subject={{ kind: 'person', userId }} person={card} />
         )
       }
-      header={
-        <>
-          <RecordSlip card={card} />
-          <Text variant="heading">{t('record.comments')}</Text>
-        </>
-      }
+      summary={<RecordSlip card={card} />}
+      header={<Text variant="heading">{t('record.comments')}</Text>}
       items={data.pages.flatMap(({ comments }) => comments).map((comment, at) => ({ comment, at }))}
       keyOf={({ at }) => String(at)}
       renderItem={({ comment }) => <CommentRow comment={comment} />}

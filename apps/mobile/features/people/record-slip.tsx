@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { RatingSummary, VerifiedMark } from '@/market/person-line';
 import { Avatar } from '@/ui/avatar';
-import { Icon } from '@/ui/icon';
 import { Stack } from '@/ui/layout';
 import { LeaderRow, Rule, Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
@@ -39,7 +38,7 @@ export function RecordSlip({ card }: { card: PersonCard }): ReactNode {
       </Stack>
       <Rule />
       <LeaderRow
-        leading={<Icon icon={Handshake} />}
+        icon={Handshake}
         label={t('record.jobsDone')}
         value={format.number(tally.jobsDone)}
       />
@@ -48,7 +47,7 @@ export function RecordSlip({ card }: { card: PersonCard }): ReactNode {
         .map(({ key, icon, part, whole }) => (
           <LeaderRow
             key={key}
-            leading={<Icon icon={icon} />}
+            icon={icon}
             label={t(`record.${key}`)}
             value={t('record.share', { part, whole })}
           />

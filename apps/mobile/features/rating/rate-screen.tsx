@@ -11,7 +11,6 @@ import { useOtherName } from '@/market/person-line';
 import { SaleRatings } from '@/market/rating-note';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
 import { Stack } from '@/ui/layout';
 import { SuccessScene } from '@/ui/pictures/scenes';
 import { Screen } from '@/ui/screen';
@@ -52,7 +51,7 @@ function Rate({ job }: { job: Job }): ReactNode {
   return (
     <Screen title={t('rating.title')} back>
       <EmptyState
-        picture={<Icon icon={Star} size="large" />}
+        icon={Star}
         title={t('rating.notYet.title')}
         message={t('rating.notYet.message')}
       />

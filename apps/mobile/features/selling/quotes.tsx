@@ -6,7 +6,7 @@ import { ReadAloud } from '@/market/read-aloud';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { LeaderRow, Slip } from '@/ui/slip';
-import { Text } from '@/ui/text';
+import { Hint } from '@/ui/text';
 import { AcceptDialog } from './accept-dialog';
 import { Comparison } from './comparison';
 import { openQuotes } from './open-quotes';
@@ -28,9 +28,8 @@ export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }
   return (
     <>
       {count > 0 && (
-        <Section title={t('title')}>
-          <Text tone="faded">{t('order')}</Text>
-          <ReadAloud text={spoken.join(' ')} />
+        <Section title={t('title')} action={<ReadAloud text={spoken.join(' ')} />}>
+          <Hint text={t('order')} />
           {shown.map((quote, index) => (
             <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
           ))}

@@ -49,6 +49,13 @@ function Request({ job }: { job: Job }): ReactNode {
         ) : undefined
       }
       actions={useNextAction(job)}
+      details={
+        <>
+          <DecidedQuotes job={job} />
+          <RequestFacts job={job} />
+          <JobExits job={job} />
+        </>
+      }
     >
       <JobNotices job={job} />
       <Slip>
@@ -64,9 +71,6 @@ function Request({ job }: { job: Job }): ReactNode {
           <JobContact job={job} />
         </Slip>
       )}
-      <DecidedQuotes job={job} />
-      <RequestFacts job={job} />
-      <JobExits job={job} />
     </Screen>
   );
 }

@@ -18,8 +18,8 @@ import { ReadAloud } from '@/market/read-aloud';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
-import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/layout';
+import { Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { LeaderRow } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
@@ -74,6 +74,7 @@ function Review({ job }: { job: Job }): ReactNode {
       title={t('review.title')}
       subtitle={subtitle}
       back={detail}
+      broad
       actions={answers || <Button label={t('request.see')} onPress={toDetail} />}
     >
       <JobNotices job={job} />
@@ -83,15 +84,10 @@ function Review({ job }: { job: Job }): ReactNode {
           message={t('review.changes.youSaid', { reason: bill.disputeReason })}
         />
       )}
-      {bill?.status === 'sent' && earlier && <BillChanges disputed={earlier} bill={bill} />}
       {bill && acceptedQuote ? (
-        <CheckedBill job={job} bill={bill} quote={acceptedQuote} />
+        <CheckedBill job={job} bill={bill} earlier={earlier} quote={acceptedQuote} />
       ) : (
-        <EmptyState
-          picture={<Icon icon={ReceiptText} size="large" />}
-          title={t('review.none')}
-          message={t('review.noneHint')}
-        />
+        <EmptyState icon={ReceiptText} title={t('review.none')} message={t('review.noneHint')} />
       )}
       {bill && (
         <DisputeDialog
@@ -109,38 +105,52 @@ function Review({ job }: { job: Job }): ReactNode {
 interface CheckedBillProps {
   job: Job;
   bill: Doc<'bill'>;
+  /** The disputed bill that this one corrects. */
+  earlier: Doc<'bill'> | undefined;
   quote: Doc<'quote'>;
 }
 
-function CheckedBill({ job, bill, quote }: CheckedBillProps): ReactNode {
+function CheckedBill({ job, bill, earlier, quote }: CheckedBillProps): ReactNode {
   const { t } = useTranslation('selling');
   const format = useFormat();
   const findings = useBillFindings(job, bill, quote);
   return (
-    <>
-      {bill.status === 'sent' && <Verdict {...findings} />}
-      <ReadAloud text={findings.spoken} />
-      <BillSlip
-        bill={bill}
-        currency={bill.currency}
-        role={job.role}
-        totalLabel={SOLD.includes(job.request.stage) ? t('payment.done') : undefined}
-        note={(_, index) =>
-          findings.flags[index]?.map((flag) => (
-            <Fact key={flag} icon={TriangleAlert} tone="red" bold>
-              {flag}
-            </Fact>
-          ))
-        }
-      >
-        <LeaderRow label={t('review.quoted')} value={format.money(quote.price, quote.currency)} />
-      </BillSlip>
-      {bill.scalePhotoId && (
-        <Section title={t('review.scale')}>
-          <PhotoStrip scope={bill.requestId} photoIds={[bill.scalePhotoId]} />
-        </Section>
-      )}
-    </>
+    <Panes
+      first={
+        <>
+          {bill.status === 'sent' && earlier && <BillChanges disputed={earlier} bill={bill} />}
+          {bill.status === 'sent' && <Verdict {...findings} />}
+          <ReadAloud text={findings.spoken} />
+        </>
+      }
+      second={
+        <>
+          <BillSlip
+            bill={bill}
+            currency={bill.currency}
+            role={job.role}
+            totalLabel={SOLD.includes(job.request.stage) ? t('payment.done') : undefined}
+            note={(_, index) =>
+              findings.flags[index]?.map((flag) => (
+                <Fact key={flag} icon={TriangleAlert} tone="red" bold>
+                  {flag}
+                </Fact>
+              ))
+            }
+          >
+            <LeaderRow
+              label={t('review.quoted')}
+              value={format.money(quote.price, quote.currency)}
+            />
+          </BillSlip>
+          {bill.scalePhotoId && (
+            <Section title={t('review.scale')}>
+              <PhotoStrip scope={bill.requestId} photoIds={[bill.scalePhotoId]} />
+            </Section>
+          )}
+        </>
+      }
+    />
   );
 }
 

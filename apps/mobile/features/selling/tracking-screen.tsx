@@ -16,6 +16,7 @@ import { MarketMap } from '@/market/market-map';
 import { useOtherName } from '@/market/person-line';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Panes } from '@/ui/panes';
 import { Readout } from '@/ui/readout';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -33,14 +34,14 @@ export function TrackingScreen(): ReactNode {
 
 function Tracking({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('selling');
-  const name = useOtherName(job);
-  const { request, address, ping } = job;
+  const { request } = job;
   const detail = `/request/${request.requestId}` as const;
   const travelling = request.stage === 'travelling';
   return (
     <Screen
       title={t('tracking.title')}
       back={detail}
+      broad={travelling}
       actions={
         travelling ? (
           <ChatButton job={job} primary />
@@ -54,21 +55,34 @@ function Tracking({ job }: { job: Job }): ReactNode {
       }
     >
       <JobNotices job={job} />
-      {travelling && <Arrival job={job} />}
-      {travelling && (
-        <MarketMap
-          label={t('tracking.map', { name })}
-          pin={{ point: address ?? request, label: t('request.pickupPlace') }}
-          live={ping && { point: ping, label: name }}
-        />
-      )}
-      <Slip gap="lg">
-        <JobStatus job={job} />
-        <DoorCode job={job} />
-        <JobContact job={job} withoutChat={travelling} />
-      </Slip>
+      <Panes
+        first={travelling && <Approach job={job} />}
+        second={
+          <Slip gap="lg">
+            <DoorCode job={job} />
+            <JobStatus job={job} />
+            <JobContact job={job} withoutChat={travelling} />
+          </Slip>
+        }
+      />
       {request.stage === 'accepted' && <Banner message={t('tracking.notTravelling')} />}
     </Screen>
+  );
+}
+
+function Approach({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('selling');
+  const name = useOtherName(job);
+  const { request, address, ping } = job;
+  return (
+    <>
+      <Arrival job={job} />
+      <MarketMap
+        label={t('tracking.map', { name })}
+        pin={{ point: address ?? request, label: t('request.pickupPlace') }}
+        live={ping && { point: ping, label: name }}
+      />
+    </>
   );
 }
 

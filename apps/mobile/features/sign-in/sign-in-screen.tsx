@@ -20,6 +20,7 @@ import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Fact } from '@/ui/fact';
 import { Row, Stack } from '@/ui/layout';
+import { Panes } from '@/ui/panes';
 import { ScaleScene } from '@/ui/pictures/scale-scene';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -84,15 +85,24 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
       title={t('common:appName')}
       headerAction={<LanguageButton />}
       actions={hasActions && actions}
+      broad
     >
       <Banner message={expired ? t('expired') : undefined} />
-      <Stack align="center" justify="center" grow>
-        <ScaleScene />
-        <Text variant="heading" align="center">
-          {t('tagline')}
-        </Text>
+      <Stack justify="center" grow>
+        <Panes
+          first={
+            <Stack align="center" justify="center" grow>
+              <ScaleScene />
+              <Text variant="heading" align="center">
+                {t('tagline')}
+              </Text>
+            </Stack>
+          }
+          second={
+            config?.tryOut ? <TryOut busy={busy} onAttempt={through('try-out')} /> : <Steps />
+          }
+        />
       </Stack>
-      {config?.tryOut ? <TryOut busy={busy} onAttempt={through('try-out')} /> : <Steps />}
       <Button variant="quiet" label={t('privacy')} onPress={() => router.push('/privacy')} />
     </Screen>
   );

@@ -43,7 +43,7 @@ export const account = {
     unrated: 'New: no ratings yet',
     pause: 'Pause new requests',
     pauseHint: 'Jobs that you have taken go on',
-    rateCard: 'Rate card',
+    rateCard: 'My rates',
     help: 'Help',
     console: 'Operator console',
   },

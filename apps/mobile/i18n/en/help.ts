@@ -101,7 +101,7 @@ export const help = {
     rateCard: {
       question: 'Must I type my prices every time?',
       answer:
-        'No. Open Profile, then Rate card. Put in your price for each material once. Quotes and bills then use those prices.',
+        'No. Open Profile, then My rates. Put in your price for each material once. Quotes and bills then use those prices.',
       words: 'rates kilo fast quick',
     },
     atTheDoor: {

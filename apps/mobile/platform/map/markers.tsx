@@ -1,5 +1,7 @@
+import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { themedStyles, useStyles, useTheme } from '@/ui/theme';
 import { sizes, space } from '@/ui/tokens';
@@ -52,7 +54,9 @@ export function LiveMarker({ point, label }: Place): ReactNode {
   return (
     <Marker point={useGlide(point)} label={label} anchor="center">
       <View style={styles.halo}>
-        <View style={styles.dot} />
+        <View style={styles.dot}>
+          <Icon icon={Truck} tone="paper" size="small" />
+        </View>
       </View>
     </Marker>
   );
@@ -123,11 +127,12 @@ const themed = themedStyles(({ colors }) => {
     head: { ...centred, ...round(HEAD), ...amber },
     eye: { ...round(space.sm), backgroundColor: colors.onDigits },
     needle: { flex: 1, width: space.xs, backgroundColor: colors.ink },
-    halo: { ...centred, ...round(sizes.target), backgroundColor: `${colors.carbon}40` },
+    halo: { padding: space.sm, borderRadius: sizes.target, backgroundColor: `${colors.carbon}40` },
     dot: {
-      ...round(space.xl),
+      padding: space.xs + 2,
+      borderRadius: sizes.target,
       backgroundColor: colors.carbon,
-      borderWidth: space.xs,
+      borderWidth: sizes.stroke,
       borderColor: colors.paper,
     },
     tag: { ...amber, borderRadius: sizes.corner, paddingHorizontal: space.sm },

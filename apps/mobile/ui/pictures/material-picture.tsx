@@ -23,6 +23,7 @@ export const MaterialPicture = memo(function MaterialPicture({
 }: MaterialPictureProps): ReactNode {
   const shapes = BY_NAME.get(name) ?? MATERIAL_SHAPES.other;
   const backed = [...BACKING, { transform: 'translate(4 4) scale(.875)', shapes }];
-  const dark = useTheme().scheme === 'dark';
-  return <Drawing shapes={dark ? backed : shapes} sheet={SHEET} width={WIDTHS[size]} />;
+  const { scheme, textScale } = useTheme();
+  const width = (WIDTHS[size] * (1 + textScale)) / 2;
+  return <Drawing shapes={scheme === 'dark' ? backed : shapes} sheet={SHEET} width={width} />;
 });

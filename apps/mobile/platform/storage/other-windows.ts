@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../types';
+
+/** A phone runs the app in one window only. */
+export function onChangeElsewhere(_key: string, _listener: () => void): Unsubscribe {
+  return () => {};
+}
