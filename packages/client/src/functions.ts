@@ -7,7 +7,6 @@ import {
   commands,
   isRefusalCode,
   ok,
-  type Refusal,
   type Result,
   refuse,
 } from '@junk-market/domain';
@@ -21,9 +20,6 @@ const refusalSchema = z.object({
   field: z.string().optional(),
   params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
 });
-
-/** After these, the command may or may not have happened. */
-const UNDECIDED: Refusal['code'][] = ['offline', 'storeUnavailable', 'serverFault'];
 
 /** Calls to the server functions. Nothing here throws: every failure is a refusal to show. */
 export class Functions {
@@ -73,7 +69,8 @@ export class Functions {
     );
     // Once another command has gone through, the same tap means something new.
     if (result.ok) this.undecidedIds.clear();
-    else if (UNDECIDED.includes(result.code)) this.undecidedIds.set(key, commandId);
+    // Any refusal may be of a retry whose first try went through unheard.
+    else this.undecidedIds.set(key, commandId);
     if (result.ok) this.cache.apply(result.value.documents);
     return result;
   }

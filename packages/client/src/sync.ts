@@ -60,6 +60,9 @@ export class Sync {
     const afresh = since === undefined;
     const changes = await fetchChanges(this.connection, { since, wait: wait && !afresh, signal });
     if (!changes || signal.aborted) return false;
+    // Another pull has moved the cursor meanwhile, and this page could bring back what that removed.
+    if (this.replica.cursorFor(epoch, this.connection.now()) !== since)
+      return this.pull(false, signal);
     this.replica.advance(changes, { epoch, at: this.connection.now(), afresh });
     return changes.more ? this.pull(false, signal) : true;
   }

@@ -1,0 +1,306 @@
+// The client against the real server over HTTP, on a network and a clock that each test controls.
+import { finishSignOut, MarketClient, signIn, storedSession } from '@junk-market/client';
+import { DAY, MINUTE } from '@junk-market/domain';
+import axios, { AxiosError } from 'axios';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { INSTALLATION_ID } from '../../apps/server/src/installation';
+import { newDevice } from '../support/device';
+import { newId, Person } from '../support/person';
+import { CENTRE, newSeller, north, publish, saleAt } from '../support/sale';
+import { startTestServer } from '../support/server';
+
+const overHttp = axios.getAdapter('http');
+const noAnswer = () => Promise.reject(new AxiosError('No answer'));
+const SAVE_DELAY_MS = 400;
+
+let server;
+const clients = [];
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterEach(() => {
+  for (const client of clients.splice(0)) client.close();
+});
+afterAll(() => server.close());
+
+async function idTokenOf({ name }) {
+  const { body } = await new Person(server, '', name, '').call('POST', '/try-out/token', { name });
+  return body.idToken;
+}
+
+/** `network` carries each request, and no wait ends until the test calls its `wake`. */
+async function phoneOf(person, renewToken?) {
+  const phone = { requests: [], waits: [], clockError: 0, network: overHttp };
+  const sleep = (ms, signal) =>
+    new Promise((wake) => {
+      if (ms !== SAVE_DELAY_MS) phone.waits.push({ ms, wake });
+      if (signal.aborted) wake();
+      else signal.addEventListener('abort', wake, { once: true });
+    });
+  phone.device = newDevice({
+    serverUrl: server.url,
+    newId,
+    clock: { now: () => server.now() + phone.clockError, sleep },
+    adapter(config) {
+      phone.requests.push(config);
+      return phone.network(config);
+    },
+  });
+  const session = await signIn(phone.device, await idTokenOf(person));
+  phone.client = new MarketClient(phone.device, session, renewToken);
+  clients.push(phone.client);
+  await phone.client.catchUp();
+  phone.requests.length = 0;
+  return phone;
+}
+
+async function nextWait(phone) {
+  await expect.poll(() => phone.waits.length, { interval: 2 }).toBeGreaterThan(0);
+  return phone.waits.shift();
+}
+
+/** Holds back the reply to the next request for `path`. Resolves, once it is in, to what lets it go. */
+function holdReply(phone, path) {
+  return new Promise((held) => {
+    phone.network = async (config) => {
+      if (!config.url.endsWith(path)) return overHttp(config);
+      phone.network = overHttp;
+      const reply = await overHttp(config);
+      return new Promise((deliver) => held(() => deliver(reply)));
+    };
+  });
+}
+
+const listed = ({ client }, requestId) => !!client.cache.get('listing', `listing:${requestId}`);
+const isHoldingPoll = ({ requests }) => requests.at(-1)?.params?.feed === 'longpoll';
+const pingsSent = ({ requests }) => requests.filter(({ method }) => method === 'put').length;
+const isSignedIn = async ({ cookie }) =>
+  (await new Person(server, '', '', cookie).call('GET', '/market/_changes')).status === 200;
+
+test('a followed feed brings a change unasked', async () => {
+  const { seller, buyer } = await saleAt(server, 'open');
+  const phone = await phoneOf(buyer);
+  await phone.client.start();
+  const requestId = await publish(seller);
+
+  await expect.poll(() => listed(phone, requestId)).toBe(true);
+});
+
+test('waits double up to half a minute while offline, and what was missed comes with the network', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'open');
+  const phone = await phoneOf(buyer);
+  phone.network = noAnswer;
+  await phone.client.start();
+  await seller.send('cancel', { requestId });
+
+  for (const longest of [500, 1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]) {
+    const { ms, wake } = await nextWait(phone);
+    expect(ms).toBeGreaterThanOrEqual(longest / 2);
+    expect(ms).toBeLessThanOrEqual(longest);
+    wake();
+  }
+  const { wake } = await nextWait(phone);
+  expect(phone.client.status.network).toBe('offline');
+  expect(listed(phone, requestId)).toBe(true);
+
+  phone.network = overHttp;
+  wake();
+  await expect.poll(() => phone.client.status.network).toBe('online');
+  expect(listed(phone, requestId)).toBe(false);
+});
+
+test('offline, a command is refused at once, and a restarted app shows what it had', async () => {
+  const { seller, requestId } = await saleAt(server, 'open');
+  const { client, device, requests } = await phoneOf(seller);
+  client.noticeOffline();
+
+  expect(await client.send('cancel', { requestId })).toMatchObject({ code: 'offline' });
+  client.close();
+  const restarted = new MarketClient(device, storedSession(device));
+  expect(restarted.hasSynced).toBe(true);
+  expect(restarted.cache.get('request', `request:${requestId}`).stage).toBe('open');
+  expect(requests).toEqual([]);
+});
+
+test.each([
+  ['no retry is answered', 'offline', noAnswer],
+  [
+    'the retry is over the rate limit',
+    'rateLimited',
+    async () => ({ status: 429, data: { code: 'rateLimited' } }),
+  ],
+])('a tap after a lost reply sends no second message, when %s', async (_when, code, retry) => {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  const phone = await phoneOf(seller);
+  phone.device.clock.sleep = async () => {};
+  phone.network = (config) => {
+    phone.network = retry;
+    return overHttp(config).then(noAnswer);
+  };
+  const tap = () => phone.client.send('sendMessage', { requestId, text: 'Ring twice' });
+
+  expect(await tap()).toMatchObject({ code });
+  phone.network = overHttp;
+  expect(await tap()).toMatchObject({ ok: true });
+  expect(await buyer.documents('message', requestId)).toHaveLength(1);
+});
+
+test('a page that was overtaken does not bring back a listing that has gone', async () => {
+  const { seller, buyer } = await saleAt(server, 'open');
+  const phone = await phoneOf(buyer);
+  const slowPull = async () => {
+    const holding = holdReply(phone, '_changes');
+    const pulled = phone.client.catchUp();
+    const deliver = await holding;
+    return () => Promise.all([deliver(), pulled]);
+  };
+  const requestId = await publish(seller);
+  const finishOldest = await slowPull();
+  await seller.send('cancel', { requestId });
+  await phone.client.catchUp();
+  const finishNewest = await slowPull();
+  await finishOldest();
+  await finishNewest();
+  await phone.client.catchUp();
+
+  expect(listed(phone, requestId)).toBe(false);
+});
+
+test('calls that find the session over share one renewal, and go through', async () => {
+  const seller = await newSeller(server);
+  let renewals = 0;
+  const { client } = await phoneOf(seller, () => {
+    renewals++;
+    return idTokenOf(seller);
+  });
+  await server.market.sessions.revoke(seller.id);
+
+  const results = await Promise.all([
+    client.send('updateProfile', { paused: true }),
+    client.query('me', {}),
+  ]);
+  expect(results).toMatchObject([{ ok: true }, { ok: true }]);
+  expect(renewals).toBe(1);
+  expect(client.status.session).toBe('active');
+});
+
+test.each([
+  ['no token', async () => undefined],
+  ['another account’s token', () => idTokenOf({ name: newId() })],
+])('a renewal that gets %s ends the session, and keeps the drafts', async (_what, renewToken) => {
+  const seller = await newSeller(server);
+  const { client, device } = await phoneOf(seller, renewToken);
+  client.store.set('draft', 'a fridge');
+  await server.market.sessions.revoke(seller.id);
+
+  expect(await client.query('me', {})).toMatchObject({ code: 'signInRequired' });
+  expect(client.status.session).toBe('expired');
+  expect(storedSession(device).userId).toBe(seller.id);
+  expect(client.store.getString('draft')).toBe('a fridge');
+});
+
+test('after signing out in the middle of a request, nothing of that account is left for the next', async () => {
+  const { seller, requestId } = await saleAt(server, 'accepted');
+  const phone = await phoneOf(seller);
+  const { client, device } = phone;
+  const session = storedSession(device);
+  client.store.set('draft', 'a fridge');
+  const holding = holdReply(phone, 'sendMessage');
+  const sending = client.send('sendMessage', { requestId, text: 'Ring twice' });
+  const deliver = await holding;
+
+  await client.signOut();
+  const next = new MarketClient(
+    device,
+    await signIn(device, await idTokenOf(await newSeller(server))),
+  );
+  clients.push(next);
+  deliver();
+
+  expect(await sending).toMatchObject({ ok: false });
+  await next.catchUp();
+  expect(client.cache.ofType('message')).toEqual([]);
+  expect(next.cache.ofRequest(requestId)).toEqual([]);
+  expect(device.accountStore(seller.id).values.size).toBe(0);
+  expect(await isSignedIn(session)).toBe(false);
+});
+
+test('signing out offline clears the phone at once, and ends the session later', async () => {
+  const phone = await phoneOf(await newSeller(server));
+  const session = storedSession(phone.device);
+  phone.network = noAnswer;
+  await phone.client.signOut();
+  expect(storedSession(phone.device)).toBeUndefined();
+  expect(await isSignedIn(session)).toBe(true);
+
+  phone.network = overHttp;
+  await finishSignOut(phone.device);
+  expect(await isSignedIn(session)).toBe(false);
+});
+
+test('a new epoch makes a following client sync afresh, and drop what the database no longer has', async () => {
+  const { seller, requestId } = await saleAt(server, 'open');
+  const phone = await phoneOf(seller);
+  const request = phone.client.cache.get('request', `request:${requestId}`);
+  // As if a restore had taken the database back to before these.
+  phone.client.cache.apply([
+    { ...request, version: request.version + 5, stage: 'cancelled' },
+    { ...request, _id: 'request:lost', requestId: 'lost' },
+  ]);
+  await phone.client.start();
+  await expect.poll(() => isHoldingPoll(phone)).toBe(true);
+
+  const installation = await server.market.store.get(INSTALLATION_ID);
+  await server.market.store.putNewer([
+    { ...installation, version: installation.version + 1, epoch: newId() },
+  ]);
+  await server.restart();
+  (await nextWait(phone)).wake();
+
+  await expect
+    .poll(() => phone.client.cache.ofType('request'))
+    .toMatchObject([{ requestId, stage: 'open' }]);
+});
+
+test('a position is sent at most every 25 seconds, by the server’s clock', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+  const phone = await phoneOf(buyer);
+  phone.clockError = -DAY;
+  await phone.client.catchUp();
+  const start = server.now();
+
+  await phone.client.location.report(north(3), 30_000);
+  await phone.client.location.report(north(2), 29_000);
+  expect(pingsSent(phone)).toBe(1);
+  await phone.client.location.report(north(1));
+  expect(pingsSent(phone)).toBe(2);
+
+  const ping = await seller.get(`ping:${requestId}`);
+  expect(ping).toMatchObject(north(1));
+  expect(Math.abs(ping.at - start)).toBeLessThan(DAY / 2);
+});
+
+test.each([
+  ['the latest position is sent', MINUTE, [north(1)]],
+  ['a position over two minutes old is dropped', 2 * MINUTE + 1, []],
+])('on reconnecting, %s', async (_what, offlineMs, expected) => {
+  const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+  const phone = await phoneOf(buyer);
+  phone.network = noAnswer;
+  await phone.client.location.report(north(2));
+  await phone.client.location.report(north(1));
+
+  server.skip(offlineMs);
+  phone.network = overHttp;
+  await phone.client.start();
+  expect(await seller.documents('locationPing', requestId)).toMatchObject(expected);
+});
+
+test('a refused position tells a phone with no feed that its job is over', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+  const { client } = await phoneOf(buyer);
+  expect(await client.location.report(CENTRE, 30_000)).toBe(true);
+  await seller.send('cancel', { requestId });
+
+  expect(await client.location.report(CENTRE)).toBe(false);
+});

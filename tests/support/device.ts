@@ -1,0 +1,24 @@
+function memoryStore() {
+  const values = new Map();
+  return {
+    values,
+    getString: (key) => values.get(key),
+    set: (key, value) => values.set(key, value),
+    remove: (key) => values.delete(key),
+    clear: () => values.clear(),
+  };
+}
+
+/** The client's Environment on a phone that keeps its data in memory. */
+export function newDevice(environment) {
+  const accountStores = new Map();
+  return {
+    isBrowser: false,
+    deviceStore: memoryStore(),
+    accountStore(userId) {
+      if (!accountStores.has(userId)) accountStores.set(userId, memoryStore());
+      return accountStores.get(userId);
+    },
+    ...environment,
+  };
+}
