@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY, HOUR, PROFILE_PHOTOS } from '@junk-market/domain';
+import { DAY, HOUR, MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { samplePhoto } from '../../apps/server/src/try-out/sample-photos';
 import { newId, Person } from '../support/person';
@@ -52,6 +52,20 @@ test('money under way is settled before the purge', async () => {
 
   expect(await statusFor(buyer, requestId)).toBe('paid');
   expect((await seller.attempt('requestDeletion')).status).toBe(401);
+});
+
+test('an inbox entry that lands after the purge is cleared away too', async () => {
+  const { seller, requestId } = await saleAt(server, 'quoted');
+  const [entry] = await seller.documents('notification', requestId);
+  await seller.send('requestDeletion');
+  await server.advance(HOUR);
+  await server.advance(DAY);
+  const { store } = server.market;
+  expect(await store.get(entry._id)).toBeUndefined();
+
+  await store.putNewer([entry]);
+  await server.advance(MINUTE);
+  expect(await store.get(entry._id)).toBeUndefined();
 });
 
 test('after a purge that was due while the server was down, no byte of the person is left', async () => {

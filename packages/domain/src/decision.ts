@@ -26,6 +26,8 @@ export type Effect = { delayMs?: number } & (
   | { kind: 'leaveDeals' }
   | { kind: 'mirrorBlock'; userId: string }
   | { kind: 'purge' }
+  /** Removes the inbox entries of a deal that reached a person after their purge. */
+  | { kind: 'clearInbox'; userId: string }
 );
 
 /** The next state, which is the same object if nothing changed. */

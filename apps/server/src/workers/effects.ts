@@ -6,7 +6,7 @@ import { announce } from './announce';
 import { refund, watchIntent } from './cards';
 import { credit } from './credit';
 import { endSessions, leaveDeals, mirrorBlock } from './departures';
-import { purge } from './purge';
+import { clearInbox, purge } from './purge';
 import { forgetSubscriber, push, pushNearby, syncDevices } from './push';
 
 /** `id` is the request or the person whose record holds the debt. */
@@ -21,13 +21,14 @@ export type Handler<K extends Effect['kind']> = (
   task: Task<K>,
 ) => Promise<'later' | undefined>;
 
-const HANDLERS: { [K in Effect['kind']]: Handler<K> } = {
+export const HANDLERS: { [K in Effect['kind']]: Handler<K> } = {
   announce,
   credit,
   endSessions,
   leaveDeals,
   mirrorBlock,
   purge,
+  clearInbox,
   watchIntent,
   refund,
   push,

@@ -37,6 +37,17 @@ export const purge: Handler<'purge'> = async (market, { id, key }) => {
   await store.scrub();
 };
 
+/** An entry that a deal still owed at the purge, or that no index held yet, outlives it. */
+export const clearInbox: Handler<'clearInbox'> = async ({ deals, store }, { id, effect }) => {
+  const owed = (await deals.entry(id))?.owed.inbox ?? [];
+  if (owed.some(({ userId }) => userId === effect.userId)) return 'later';
+  const left = await readChannels<Document & { requestId?: string }>(store, [
+    channel.user(effect.userId),
+  ]);
+  const entries = left.filter(({ type, requestId }) => type === 'notification' && requestId === id);
+  await store.remove(entries.map(({ _id }) => _id));
+};
+
 async function forgetEverywhere(market: Market, account: Account, deals: Deal[]): Promise<void> {
   const userId = account.id;
   for (const deal of deals) {

@@ -1,5 +1,6 @@
 import { coarsePoint } from '../../geo/distance';
 import { FORGOTTEN } from '../../person';
+import { MINUTE } from '../../time/calendar';
 import { type Deal, partyOf, type Step } from '../deal';
 
 /**
@@ -8,12 +9,19 @@ import { type Deal, partyOf, type Step } from '../deal';
  */
 export function forget(deal: Deal, userId: string): Step | undefined {
   if (!deal.log.some(({ by }) => by === userId)) return undefined;
+  return {
+    changes: without(deal, userId),
+    effects: [{ kind: 'clearInbox', userId, delayMs: MINUTE }],
+  };
+}
+
+function without(deal: Deal, userId: string): Partial<Deal> {
   const party = partyOf(deal, userId);
   const log = deal.log.map((entry) =>
     entry.by === userId ? { ...entry, by: FORGOTTEN.id } : entry,
   );
   if (party === 'bidder') {
-    return { changes: { log, quotes: deal.quotes.filter(({ buyer }) => buyer.id !== userId) } };
+    return { log, quotes: deal.quotes.filter(({ buyer }) => buyer.id !== userId) };
   }
   const shared: Partial<Deal> = {
     log,
@@ -32,15 +40,13 @@ export function forget(deal: Deal, userId: string): Step | undefined {
       return party === 'seller' ? { ...quote, message: undefined } : quote;
     }),
   };
-  if (party === 'buyer') return { changes: shared };
+  if (party === 'buyer') return shared;
   return {
-    changes: {
-      ...shared,
-      seller: FORGOTTEN,
-      photoIds: [],
-      place: { ...coarsePoint(deal.place), addressText: '' },
-      access: {},
-      items: deal.items.map((item) => ({ ...item, note: undefined })),
-    },
+    ...shared,
+    seller: FORGOTTEN,
+    photoIds: [],
+    place: { ...coarsePoint(deal.place), addressText: '' },
+    access: {},
+    items: deal.items.map((item) => ({ ...item, note: undefined })),
   };
 }
