@@ -1,0 +1,93 @@
+import { inSameTown, isActive, OPEN } from './privacy';
+
+const PROMISE = 'one inbox entry per event and person';
+
+/** The steps that always tell one event, and to whom. `other` is the party who did not act. */
+const TOLD_OF = {
+  quote: ['quote.new', 'seller'],
+  accept: ['quote.accepted', 'buyer'],
+  proposeTime: ['time.proposed', 'other'],
+  startTravel: ['job.travelling', 'seller'],
+  arrive: ['job.arrived', 'seller'],
+  sendBill: ['bill.sent', 'seller'],
+  disputeBill: ['bill.disputed', 'buyer'],
+  proposeNoDeal: ['noDeal.proposed', 'other'],
+  withdrawNoDeal: ['noDeal.withdrawn', 'other'],
+  markPaid: ['payment.claimed', 'seller'],
+  sendMessage: ['message.new', 'other'],
+  refunded: ['payment.refunded', 'both'],
+  'quote.waiting': ['quote.waiting', 'seller'],
+  'job.soon': ['job.soon', 'both'],
+  'job.overdue': ['job.overdue', 'both'],
+  'job.stuck': ['job.stuck', 'both'],
+};
+const COUNTED = new Set(Object.values(TOLD_OF).map(([event]) => event));
+
+/** These can follow several steps, so all that is known is the most that there can be. */
+const MOST_TIMES = {
+  'time.agreed': 'answerTime',
+  'time.declined': 'answerTime',
+  'job.cantCome': 'turnBack',
+  'job.nobodyHome': 'turnBack',
+  'payment.failed': 'cardUpdated answerPayment',
+  'payment.done': 'cardUpdated answerPayment confirmBill',
+};
+
+export function checkInbox(world, deal) {
+  const entries = [...world.history.inbox.values()].filter(
+    ({ requestId }) => requestId === deal.id,
+  );
+  const due = eventsDue(deal);
+  const told = entries.map(({ event, userId }) => `${event} ${userId}`);
+  const times = (list, key) => list.filter((each) => each === key).length;
+  for (const key of new Set([...due, ...told, ...eventsNeeded(world, deal)])) {
+    const [event, userId] = key.split(' ');
+    if (world.history.purged.has(userId)) continue;
+    const causes = MOST_TIMES[event]?.split(' ');
+    const most = causes ? deal.steps.filter(({ type }) => causes.includes(type)).length : 1;
+    const count = times(told, key);
+    const right = COUNTED.has(event) ? count === times(due, key) : count >= 1 && count <= most;
+    world.expect(right, PROMISE, `${deal.id} told ${key} ${count} times`);
+  }
+}
+
+function eventsDue({ steps, sellerId, buyerId }) {
+  return steps.flatMap(({ type, by }) => {
+    const [event, whom] = TOLD_OF[type] ?? [];
+    const other = by === sellerId ? buyerId : sellerId;
+    const people = {
+      seller: [sellerId],
+      buyer: [buyerId],
+      other: [other],
+      both: [sellerId, buyerId],
+    };
+    return (people[whom] ?? []).map((userId) => `${event} ${userId}`);
+  });
+}
+
+/** What must have been told at least once, judging by how the deal stands. */
+function eventsNeeded(world, deal) {
+  const { state, buyerId, sellerId } = deal;
+  const needed = [];
+  if (state.reachedAt.paid) needed.push(`payment.done ${buyerId}`);
+  if (state.stage === 'expired') needed.push(`request.expired ${sellerId}`);
+  for (const { status, buyer } of state.quotes) {
+    const why = buyerId ? 'quote.rejected' : `request.${state.stage}`;
+    if (status === 'rejected') needed.push(`${why} ${buyer.id}`);
+  }
+  if (OPEN.includes(state.stage)) {
+    needed.push(...steadyNeighbours(world, deal).map((userId) => `request.nearby ${userId}`));
+  }
+  return needed;
+}
+
+function steadyNeighbours({ history }, { state, sellerId }) {
+  return [...history.accounts.values()]
+    .map((entry) => entry.state)
+    .filter(
+      (account) =>
+        isActive(account) && !history.disturbed.has(account.id) && !history.disturbed.has(sellerId),
+    )
+    .filter(({ preferences: { area } }) => area && inSameTown(area.home, state.place))
+    .map(({ id }) => id);
+}

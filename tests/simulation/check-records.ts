@@ -1,0 +1,154 @@
+// What must be true of the database and the services, once all that is owed has been done.
+import { isDeepStrictEqual } from 'node:util';
+import { DAY } from '@junk-market/domain';
+import { checkInbox } from './check-inbox';
+import { BEFORE_CONFIRMING, isActive, OPEN } from './privacy';
+
+const MONEY = 'every payment is recorded once and equals its bill';
+const DEPARTURES = 'whoever leaves or is blocked is out of the sale';
+/** These leave no command id behind, since doing one again changes nothing. */
+const UNLOGGED = ['register', 'startPayouts'];
+
+export async function checkRecords(world) {
+  const { history, store, engine } = world;
+  world.stored = await store.getMany(engine.documents.ids());
+  for (const deal of history.deals.values()) {
+    checkQuotes(world, deal);
+    checkPayments(world, deal);
+    checkInbox(world, deal);
+    checkDepartures(world, deal);
+  }
+  checkCommands(world);
+  for (const { state } of history.accounts.values()) checkAccount(world, state);
+  for (const userId of history.purged) checkPurged(world, userId);
+}
+
+function checkQuotes(world, { id, state, winners }) {
+  const accepts = world.history.acknowledged.filter(
+    ({ name, requestId }) => name === 'accept' && requestId === id,
+  );
+  const counts = [
+    winners.size,
+    state.quotes.filter(({ status }) => status === 'accepted').length,
+    new Set(accepts.map(({ commandId }) => commandId)).size,
+  ];
+  world.expect(Math.max(...counts) <= 1, 'at most one accepted quote', `${id} counts ${counts}`);
+}
+
+function checkPayments(world, { id, state, steps }) {
+  const { payments, bills, stage } = state;
+  const expect = (holds, detail) => world.expect(holds, MONEY, `${id}: ${detail}`);
+  const confirmed = bills.filter(({ status }) => status === 'confirmed');
+  const [line] = confirmed[0]?.lines ?? [];
+  const total = line && Math.floor((line.qty * line.unitPrice + 500) / 1000);
+  expect(confirmed.length <= 1, 'two bills are confirmed');
+  expect(
+    payments.every(({ amount }) => amount === total),
+    `a payment is not ${total}`,
+  );
+
+  const charged = [...world.stripe.intents.values()].filter(
+    ({ requestId, status }) => requestId === id && status === 'succeeded',
+  );
+  const succeeded = payments.filter(({ status }) => status === 'succeeded');
+  const atStripe = charged.map((intent) => [intent.id, intent.amount, intent.refunded]);
+  const recorded = succeeded
+    .filter(({ method }) => method === 'card')
+    .map(({ providerRef, amount, refund }) => [providerRef, amount, refund === 'done']);
+  expect(
+    isDeepStrictEqual(atStripe.sort(), recorded.sort()),
+    `Stripe has ${atStripe}, the deal ${recorded}`,
+  );
+
+  const claims = steps.filter(({ type }) => type === 'markPaid').length;
+  expect(
+    payments.filter(({ method }) => method === 'cash').length === claims,
+    `not ${claims} in cash`,
+  );
+  expect(succeeded.filter(({ refund }) => refund !== 'done').length <= 1, 'it was paid twice');
+  const isSold = stage === 'paid' || stage === 'completed';
+  expect(isSold === (succeeded.length > 0 || total === 0), `it is ${stage}`);
+  if (succeeded.length > 1) world.reached.add('paidTwice');
+}
+
+function checkDepartures(world, { id, state, sellerId, buyerId }) {
+  const account = (userId) => world.history.accounts.get(userId)?.state;
+  const blocks = (a, b) => account(a).blocked.some((blocked) => blocked.id === b);
+  const mayDeal = (other) =>
+    isActive(account(sellerId)) &&
+    isActive(account(other)) &&
+    !blocks(sellerId, other) &&
+    !blocks(other, sellerId);
+  const bidders = state.quotes
+    .filter(({ status }) => status === 'active')
+    .map(({ buyer }) => buyer.id);
+  const dealing = BEFORE_CONFIRMING.includes(state.stage) ? [buyerId] : bidders;
+  const sellerStays = !OPEN.includes(state.stage) || isActive(account(sellerId));
+  world.expect(sellerStays && dealing.every(mayDeal), DEPARTURES, `${id} is still ${state.stage}`);
+}
+
+function checkCommands(world) {
+  for (const command of world.history.acknowledged) {
+    const times = UNLOGGED.includes(command.name) ? 1 : world.history.timesDone(command);
+    const promise = times === 0 ? 'no acknowledged command is lost' : 'a command happens once';
+    world.expect(
+      times === 1,
+      promise,
+      `${command.name} ${command.commandId} was done ${times} times`,
+    );
+  }
+}
+
+function checkAccount(world, { id, tally, devices, blockedBy, deletionRequestedAt }) {
+  const { history, novu, clock } = world;
+  const done = [...history.deals.values()].filter(
+    ({ state, sellerId, buyerId }) =>
+      state.stage === 'completed' && [sellerId, buyerId].includes(id),
+  );
+  const stars = done.flatMap(({ state, sellerId }) =>
+    state.ratings
+      .filter(({ by }) => by === (sellerId === id ? 'buyer' : 'seller'))
+      .map((rating) => rating.stars),
+  );
+  const expected = [done.length, stars.length, stars.reduce((sum, each) => sum + each, 0)];
+  const actual = [tally.jobsDone, tally.ratingCount, tally.ratingSum];
+  world.expect(
+    isDeepStrictEqual(actual, expected),
+    'rating totals equal the ratings',
+    `${id} has ${actual} for ${expected}`,
+  );
+
+  const blockers = [...history.accounts.values()].filter(({ state }) =>
+    state.blocked.some((blocked) => blocked.id === id),
+  );
+  world.expect(
+    isDeepStrictEqual([...blockedBy].sort(), blockers.map((entry) => entry.id).sort()),
+    DEPARTURES,
+    `${id} is blocked by ${blockedBy}`,
+  );
+  world.expect(
+    isDeepStrictEqual(novu.subscribers.get(id) ?? [], devices),
+    'pushes go to the right phones',
+    id,
+  );
+  world.expect(
+    !(clock.now() > deletionRequestedAt + 30 * DAY),
+    'a purge leaves nothing',
+    `${id} is overdue`,
+  );
+}
+
+function checkPurged(world, userId) {
+  const traces = [userId, ...world.privacy.secretsOf(userId)];
+  // A stub is an id and nothing else.
+  for (const document of world.stored.filter(({ type }) => type !== 'erased')) {
+    const text = JSON.stringify(document);
+    const found = traces.find((trace) => text.includes(trace));
+    world.expect(!found, 'a purge leaves nothing', `${document._id} holds ${found} of ${userId}`);
+  }
+  world.expect(
+    !world.novu.subscribers.has(userId),
+    'a purge leaves nothing',
+    `Novu knows ${userId}`,
+  );
+}

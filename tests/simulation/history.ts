@@ -1,0 +1,109 @@
+/** What the database was given and what callers were told, seen from outside the product. */
+export class History {
+  /** By request: its latest record, and who its parties were, which a purge takes out of it. */
+  readonly deals = new Map();
+  readonly accounts = new Map();
+  readonly purged = new Set();
+  /** Those who ever moved, blocked, were blocked or were suspended. */
+  readonly disturbed = new Set();
+  /** Every inbox entry that was ever written, by id. */
+  readonly inbox = new Map();
+  readonly acknowledged = [];
+  /** By command id, how often an account took it in. */
+  private readonly accountCommands = new Map();
+  private readonly writes = new Map();
+
+  constructor(private readonly world) {}
+
+  wrote(document) {
+    const { _id, type } = document;
+    this.noteChannels(document);
+    if (type === 'deal') this.dealChanged(document);
+    else if (type === 'account') this.accountChanged(document);
+    else if (type === 'notification') this.inbox.set(_id, document);
+    else if (_id.startsWith('account:')) this.accountErased(_id.slice('account:'.length));
+  }
+
+  changedAt(id) {
+    return this.writes.get(id)?.at ?? 0;
+  }
+
+  joinedAt(id, channels) {
+    const joined = this.writes.get(id)?.joined;
+    return joined ? Math.min(...channels.map((name) => joined.get(name) ?? Infinity)) : 0;
+  }
+
+  timesDone({ requestId, commandId }) {
+    if (!requestId) return this.accountCommands.get(commandId) ?? 0;
+    const log = this.deals.get(requestId)?.state.log ?? [];
+    return log.filter((entry) => entry.commandId === commandId).length;
+  }
+
+  answered(command, { status, data }, wasDone) {
+    const { userId, name, requestId = '', commandId } = command;
+    const code = status === 200 ? 'ok' : JSON.parse(data).code;
+    this.world.note(`${userId} ${name} ${requestId} as ${commandId}: ${code}`);
+    if (status === 200) this.acknowledged.push(command);
+    if (wasDone) this.world.reached.add('repeatedCommand');
+    if (code === 'changed') this.world.reached.add('lostRace');
+    // A payment sheet is of use only while its bill waits to be paid.
+    const mayBeRefused =
+      status >= 500 || NO_LONGER_ADMITTED.includes(code) || name === 'startCardPayment';
+    this.world.expect(
+      !wasDone || status === 200 || mayBeRefused,
+      'a retry gets the first result',
+      `${name} ${commandId} was done, and then refused as ${code}`,
+    );
+  }
+
+  private dealChanged(entry) {
+    const { id, state, version } = entry;
+    const deal = this.deals.get(id) ?? { id, sellerId: state.seller.id, winners: new Set() };
+    for (const quote of state.quotes) {
+      if (quote.status === 'accepted' && quote.buyer.id) deal.winners.add(quote.buyer.id);
+    }
+    const [buyerId] = deal.winners;
+    deal.steps ??= [];
+    for (const step of state.log.slice(deal.steps.length)) {
+      deal.steps.push(step);
+      this.world.reached.add(step.type);
+    }
+    this.deals.set(id, Object.assign(deal, { entry, state, buyerId }));
+    this.world.reached.add(state.stage);
+    this.world.note(`  ${id} v${version} is ${state.stage} after ${state.log.at(-1).type}`);
+    this.world.privacy.dealChanged(deal);
+  }
+
+  private accountChanged(entry) {
+    const { id, state, version } = entry;
+    const before = this.accounts.get(id)?.state.recentCommandIds ?? [];
+    for (const commandId of state.recentCommandIds.filter((each) => !before.includes(each))) {
+      this.accountCommands.set(commandId, this.timesDone({ commandId }) + 1);
+    }
+    const homeOf = (account) => account.preferences.area?.home.lat;
+    const moved = homeOf(this.accounts.get(id)?.state ?? state) !== homeOf(state);
+    if (moved || state.suspended || state.blocked.length + state.blockedBy.length > 0)
+      this.disturbed.add(id);
+    this.accounts.set(id, entry);
+    this.world.note(
+      `  ${id} v${version} owes ${entry.owed.debts.map(({ effect }) => effect.kind)}`,
+    );
+    this.world.privacy.accountChanged(state);
+  }
+
+  private accountErased(id) {
+    this.accounts.delete(id);
+    this.purged.add(id);
+    this.world.reached.add('purged');
+    this.world.note(`  ${id} is purged`);
+  }
+
+  private noteChannels({ _id, audience }) {
+    const at = this.world.clock.now();
+    const joined = this.writes.get(_id)?.joined ?? new Map();
+    for (const name of audience) joined.set(name, joined.get(name) ?? at);
+    this.writes.set(_id, { at, joined });
+  }
+}
+
+const NO_LONGER_ADMITTED = ['signInRequired', 'suspended', 'beingDeleted', 'profileRequired'];

@@ -1,0 +1,184 @@
+// What people do. They choose from what their own phone shows, which may be out of date.
+import { jobOf } from '@junk-market/client';
+import { can, HOUR, MINUTE, wallClock } from '@junk-market/domain';
+import { copyPhotos } from '../../apps/server/src/commands/photos';
+
+const UTC_OFFSET = 7 * 60;
+const ITEM = { name: 'Newspaper', category: 'paper', estQty: 30_000, unit: 'kg' };
+const PHOTO = { contentType: 'image/jpeg', data: Buffer.from('photo') };
+
+function someWindow({ clock, dice }) {
+  const start = clock.now() + 40 * MINUTE + dice.pick([0, 3, 24, 50, 75]) * HOUR;
+  const { date: pickupDate, time: windowStart } = wallClock(start, UTC_OFFSET);
+  return { pickupDate, windowStart, windowEnd: wallClock(start + HOUR, UTC_OFFSET).time };
+}
+
+/** Stores a photo as an upload does, without the encoder, whose threads no scheduler controls. */
+async function upload(world, person, scope) {
+  const photoId = world.newId();
+  const store = { ...world.store, getAttachment: async () => PHOTO };
+  await copyPhotos({ store, now: world.clock.now }, { to: { scope, ownerId: person.id } }, [
+    photoId,
+  ]);
+  return photoId;
+}
+
+async function someForm(world, person, requestId) {
+  const secret = { owner: person.id, kind: 'address' };
+  const point = person.pointIn(world.dice.chance(0.1) ? 'away' : 'here', secret);
+  return {
+    requestId,
+    photoIds: [await upload(world, person, requestId)],
+    items: world.dice.pick([[ITEM], [ITEM], [ITEM, ITEM]]),
+    place: { ...point, addressText: world.privacy.secretText(secret) },
+    window: someWindow(world),
+  };
+}
+
+export async function publish(world, person) {
+  await person.send('publish', await someForm(world, person, world.newId()));
+}
+
+/** Each command with its weight, and what the person would fill in. Moving on is likeliest. */
+const JOB_COMMANDS = {
+  edit: [3, ({ world, person, requestId }) => someForm(world, person, requestId)],
+  accept: [30, ({ dice, job }) => acceptance(dice.pick(job.quotes))],
+  cancel: [1],
+  proposeTime: [4, ({ world }) => ({ window: someWindow(world) })],
+  answerTime: [
+    20,
+    ({ dice, job }) => ({ proposalId: job.request.timeProposal.id, agree: dice.chance(0.7) }),
+  ],
+  startTravel: [40],
+  turnBack: [2, ({ dice }) => ({ reason: dice.pick(['cantCome', 'nobodyHome']) })],
+  arrive: [40],
+  sendBill: [40, ({ dice }) => ({ lines: [someLine(dice)] })],
+  confirmBill: [40, ({ job }) => ({ billNumber: job.bill?.number })],
+  disputeBill: [5, ({ job }) => ({ billNumber: job.bill?.number, reason: 'Too light' })],
+  proposeNoDeal: [1, () => ({ reason: 'Wet paper' })],
+  agreeNoDeal: [5],
+  withdrawNoDeal: [5],
+  markPaid: [10, () => ({ method: 'cash' })],
+  answerPayment: [
+    60,
+    ({ dice, job }) => ({ paymentId: job.payments.at(-1)?.id, received: dice.chance(0.85) }),
+  ],
+  rate: [30, ({ dice }) => ({ stars: 1 + dice.below(5) })],
+  sendMessage: [3, ({ world }) => ({ text: world.newId() })],
+};
+
+const acceptance = (quote) => ({ quoteId: quote?.id, quoteRevision: quote?.revision });
+
+function someLine(dice) {
+  const unitPrice = dice.chance(0.05) ? 0 : 100 + dice.below(900);
+  return { name: 'Newspaper', unit: 'kg', qty: 1000 + dice.below(50_000), unitPrice };
+}
+
+/** Now and then they also hand over cash, since the sheet seems stuck. */
+async function payByCard({ world, dice, person, requestId }) {
+  const { value } = await person.send('startCardPayment', { requestId });
+  if (!value) return;
+  await world.clock.sleep(dice.below(1500));
+  if (dice.chance(0.9))
+    world.stripe.pay(value.clientSecret, dice.chance(0.8) ? 'succeeded' : 'declined');
+  if (dice.chance(0.6)) await person.send('markPaid', { requestId, method: 'cash' });
+}
+
+async function moveOnJob(move) {
+  const { dice, person, requestId, job } = move;
+  const allowed = (name) => can(job.request, job.role, name);
+  if (allowed('startCardPayment') && dice.chance(0.7)) return payByCard(move);
+  if (allowed('arrive') && dice.chance(0.4)) {
+    const { location } = person.client;
+    await location.report(
+      person.pointIn('here', { kind: 'position', requestId: location.job().requestId }),
+    );
+  }
+  const choices = Object.entries(JOB_COMMANDS).filter(([name]) => allowed(name));
+  // Without this, whoever has nothing to do but cancel would do that.
+  const weights = {
+    wait: 6,
+    ...Object.fromEntries(choices.map(([name, [weight]]) => [name, weight])),
+  };
+  const name = dice.weighted(weights);
+  if (name === 'wait') return;
+  const [, fillIn] = JOB_COMMANDS[name];
+  await person.send(name, { requestId, ...(await fillIn?.(move)) });
+}
+
+function bid({ dice, person, requestId }, documents) {
+  const listing = documents.find(({ type }) => type === 'listing');
+  if (!listing) return;
+  const hasQuoted = documents.some(({ status }) => status === 'active');
+  if (hasQuoted && dice.chance(0.4)) return person.send('withdrawQuote', { requestId });
+  const price = 1000 + dice.below(9000);
+  return person.send('quote', { requestId, listingRevision: listing.revision, price });
+}
+
+export function moveOnRequest(world, person, requestId) {
+  const documents = person.client.cache.ofRequest(requestId);
+  const job = jobOf(documents, person.id);
+  const move = { world, dice: world.dice, person, requestId, job };
+  return job ? moveOnJob(move) : bid(move, documents);
+}
+
+const otherSide = ({ dice, people }, person) =>
+  dice.pick(people.filter(({ role }) => role !== person.role));
+const operator = (world) => world.anyServer().market;
+
+/** What happens beside the sales, each with its weight. */
+const ASIDES = {
+  block: [3, (world, person) => person.send('block', { userId: otherSide(world, person).id })],
+  unblock: [
+    2,
+    (_, person) => person.send('unblock', { userId: person.client.user?.blocked[0]?.id }),
+  ],
+  requestDeletion: [3, (_, person) => person.send('requestDeletion', {})],
+  addDevice: [
+    4,
+    ({ dice }, person) => person.send('addDevice', { token: `phone${dice.below(4)}` }),
+  ],
+  moveHome: [
+    2,
+    ({ dice }, person) =>
+      person.send('updateProfile', { area: person.areaIn(dice.pick(['here', 'away'])) }),
+  ],
+  readInbox: [2, (_, { client }) => client.markRead(client.cache.ofType('notification').slice(-2))],
+  reopenApp: [3, (_, person) => person.openApp()],
+  repost: [
+    3,
+    (world, person) => {
+      const ended = person.client.cache
+        .ofType('request')
+        .find(({ stage }) => ['cancelled', 'expired'].includes(stage));
+      const ids = { requestId: world.newId(), fromRequestId: ended?.requestId };
+      return person.send('repost', { ...ids, window: someWindow(world) });
+    },
+  ],
+  suspend: [
+    2,
+    (world, { id }) => operator(world).tellAccount(id, { type: 'setSuspended', suspended: true }),
+  ],
+  reinstate: [
+    3,
+    (world, { id }) => operator(world).tellAccount(id, { type: 'setSuspended', suspended: false }),
+  ],
+  close: [1, (world, _, requestId) => operator(world).tellDeal(requestId, { type: 'close' })],
+  refund: [
+    6,
+    (world) => {
+      const { requestId, paymentId } = world.dice.pick([...world.stripe.intents.values()]) ?? {};
+      return operator(world).tellDeal(requestId, { type: 'refund', paymentId });
+    },
+  ],
+};
+
+const ASIDE_WEIGHTS = Object.fromEntries(
+  Object.entries(ASIDES).map(([name, [weight]]) => [name, weight]),
+);
+
+export function aside(world, person, requestId) {
+  const name = world.dice.weighted(ASIDE_WEIGHTS);
+  world.note(`${person.id}: ${name}`);
+  return ASIDES[name][1](world, person, requestId);
+}

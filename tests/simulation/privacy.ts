@@ -1,0 +1,146 @@
+// The design's "who sees what", written again with no channel, audience or projection in it.
+
+export const OPEN = ['open', 'quoted'];
+export const BEFORE_CONFIRMING = ['accepted', 'travelling', 'arrived', 'billSent'];
+export const LIVE = [...BEFORE_CONFIRMING, 'billConfirmed', 'paymentClaimed'];
+
+export const isActive = (account) =>
+  !!account && !account.suspended && !account.deletionRequestedAt;
+export const inSameTown = (a, b) => Math.abs(a.lat - b.lat) < 0.5;
+
+const PROMISE = 'nobody is sent what they may not see';
+const SECRETS = /secret-id\d+|\b1[34]\.\d{7}\b/g;
+
+/**
+ * Judges every reply, by the type of each document and by the secrets in its text. Without
+ * transactions a right outlasts its end until the debts are settled, and from then on it must be gone.
+ */
+export class Privacy {
+  private readonly secrets = new Map();
+  /** By request, where it was advertised and who shared its job, since things were last settled. */
+  private readonly requests = new Map();
+  /** By person, where they worked and whether they were let in, since then. */
+  private readonly people = new Map();
+
+  constructor(private readonly world) {}
+
+  /** `secret` is `{ owner, kind }`, and its kind is `home`, `handle`, `address` or `position`. */
+  secretText(secret) {
+    const text = `secret-${this.world.newId()}`;
+    this.secrets.set(text, secret);
+    return text;
+  }
+
+  /** Its last four decimals are its own. */
+  secretLatitude(near, secret) {
+    const text = `${near.toFixed(3)}${String(this.secrets.size).padStart(3, '0')}1`;
+    this.secrets.set(text, secret);
+    return Number(text);
+  }
+
+  secretsOf(userId) {
+    return [...this.secrets].filter(([, { owner }]) => owner === userId).map(([text]) => text);
+  }
+
+  dealChanged({ id, state, sellerId, buyerId }, mayShare = () => true) {
+    const seen = this.requests.get(id) ?? { places: [], sharers: new Set() };
+    if (OPEN.includes(state.stage)) seen.places.push(state.place);
+    if (LIVE.includes(state.stage)) {
+      for (const userId of [sellerId, buyerId].filter(mayShare)) seen.sharers.add(userId);
+    }
+    this.requests.set(id, seen);
+  }
+
+  accountChanged(account) {
+    const seen = this.people.get(account.id) ?? { homes: [], admitted: false };
+    const { area } = account.preferences;
+    if (area && isActive(account)) seen.homes.push(area.home);
+    seen.admitted ||= !account.suspended;
+    this.people.set(account.id, seen);
+  }
+
+  /** Forgets the rights that have ended. */
+  settled() {
+    const { deals, accounts } = this.world.history;
+    this.requests.clear();
+    this.people.clear();
+    for (const { state } of accounts.values()) this.accountChanged(state);
+    for (const deal of deals.values())
+      this.dealChanged(deal, (id) => isActive(accounts.get(id)?.state));
+  }
+
+  sent(userId, text) {
+    this.checkSecrets(userId, text);
+    if (!text.includes('"_id"')) return;
+    const body = JSON.parse(text);
+    for (const document of body.documents ?? body.results?.map(({ doc }) => doc) ?? [body]) {
+      if (!document?.type || this.mayHave(userId, document)) continue;
+      this.world.expect(false, PROMISE, `${userId} was sent ${document._id}`);
+    }
+  }
+
+  pushed(userId, message) {
+    this.world.reached.add('pushed');
+    this.checkSecrets(userId, JSON.stringify(message));
+  }
+
+  private checkSecrets(userId, text) {
+    for (const found of text.match(SECRETS) ?? []) {
+      const secret = this.secrets.get(found);
+      if (!secret || this.mayKnow(userId, found, secret)) continue;
+      this.world.expect(false, PROMISE, `${userId} was sent ${JSON.stringify(secret)}`);
+    }
+  }
+
+  private mayKnow(userId, text, { owner, kind, requestId }) {
+    if (owner === userId) return true;
+    if (kind === 'home') return false;
+    if (kind === 'position') return this.shares(userId, requestId);
+    const isAt = ({ lat, addressText }) => text === addressText || text === String(lat);
+    return [...this.world.history.deals.values()].some(
+      ({ id, sellerId, buyerId, state }) =>
+        this.shares(userId, id) &&
+        (kind === 'handle' ? [sellerId, buyerId].includes(owner) : isAt(state.place)),
+    );
+  }
+
+  private mayHave(userId, document) {
+    const { type, requestId = document._id.split(':')[1] } = document;
+    if (type === 'catalogue' || type === 'site') return true;
+    if (type === 'contact' || type === 'locationPing') return this.shares(userId, requestId);
+    const deal = this.world.history.deals.get(requestId);
+    if (type === 'address' && this.shares(userId, requestId)) return true;
+    if (!this.people.get(userId)?.admitted) return false;
+    const isSeller = deal?.sellerId === userId;
+    const isParty = isSeller || deal?.buyerId === userId;
+    switch (type) {
+      case 'user':
+        return document.id === userId;
+      case 'notification':
+        return document.userId === userId;
+      case 'address':
+        return isSeller;
+      case 'listing':
+        return this.isNearby(userId, requestId);
+      case 'photo':
+        return document.ownerId === userId || isParty || this.isNearby(userId, requestId);
+      case 'quote':
+        return isSeller || document.buyerId === userId;
+      case 'bill':
+        return document.status === 'draft' ? isParty && !isSeller : isParty;
+      case 'rating':
+        return document.fromUserId === userId || (isParty && deal.state.stage === 'completed');
+      default:
+        return isParty && ['request', 'requestItem', 'payment', 'message'].includes(type);
+    }
+  }
+
+  private shares(userId, requestId) {
+    return !!this.requests.get(requestId)?.sharers.has(userId);
+  }
+
+  private isNearby(userId, requestId) {
+    const places = this.requests.get(requestId)?.places ?? [];
+    return this.people.get(userId).homes.some((home) => places.some((at) => inSameTown(home, at)));
+  }
+}

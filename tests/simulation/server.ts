@@ -1,0 +1,56 @@
+import { configRoutes } from '../../apps/server/src/http/config';
+import { functionRoutes } from '../../apps/server/src/http/functions';
+import { stripeWebhookRoutes } from '../../apps/server/src/http/stripe-webhook';
+import { createMarket } from '../../apps/server/src/market';
+import { Worker } from '../../apps/server/src/workers/worker';
+import { faultyStore, storeDown } from './faulty-store';
+import { Line } from './line';
+import { Router } from './router';
+
+/** The real server functions and worker. After a crash it starts again, remembering nothing. */
+export class Server {
+  market;
+  private worker;
+  private router;
+
+  constructor(
+    private readonly world,
+    private readonly clockSkewMs,
+  ) {
+    this.start();
+  }
+
+  handle(request) {
+    return this.router.handle(request);
+  }
+
+  /** One round of the worker. */
+  work() {
+    this.worker.round().catch(this.world.failed);
+  }
+
+  private start() {
+    const { world } = this;
+    const { settings, installation, sessions, log } = world;
+    const line = new Line(world, () => this.start());
+    const market = createMarket({
+      settings,
+      log,
+      origin: world.origin,
+      store: world.sabotage(faultyStore(world, line)),
+      sessions: {
+        identify: sessions.identify,
+        revoke: (userId) => line.write(() => sessions.revoke(userId), storeDown),
+        removeUser: (userId) => line.write(() => sessions.removeUser(userId), storeDown),
+      },
+      providers: { cards: world.stripe.portFor(line), push: world.novu.portFor(line) },
+      now: () => world.clock.now() + this.clockSkewMs,
+    });
+    this.market = market;
+    this.worker = new Worker(market);
+    this.router = new Router(world)
+      .register(configRoutes, { market, installation })
+      .register(functionRoutes, { market })
+      .register(stripeWebhookRoutes, { market });
+  }
+}

@@ -1,0 +1,166 @@
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
+import { checkDevices } from './check-devices';
+import { checkRecords } from './check-records';
+import { LONGEST_LAG_MS } from './faulty-store';
+import { aside, moveOnRequest, publish } from './moves';
+import { Person } from './person';
+import { isActive, LIVE, OPEN } from './privacy';
+import { scenarioOf } from './scenario';
+import { Scheduler } from './scheduler';
+import { World } from './world';
+
+const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
+/** Just before midnight, so that many runs cross from one day's index to the next. */
+const START = Date.parse('2030-01-30T23:59:30Z');
+const MOST_ROUNDS_TO_SETTLE = 200;
+const SELLER_MOVES_NEXT = ['quoted', 'billSent', 'paymentClaimed'];
+
+/** Plays one seed. `sabotage` wraps each server's store, to show that the checks can fail. */
+export async function simulate(seed, sabotage = (store) => store) {
+  const scenario = scenarioOf(seed);
+  const clock = new Scheduler(START);
+  const dataDir = mkdtempSync(join(SCRATCH, 'junk-market-'));
+  const database = openEmbeddedDatabase({ dataDir, identityProviders: [], now: clock.now });
+  commitAtOnce(database.engine.writer);
+  // Only servers crash here, never the database.
+  database.engine.sql.exec(
+    'PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF',
+  );
+  const world = new World({ scenario, clock, database, sabotage });
+  try {
+    await scenario.dice.rule(() => clock.run(story(world)));
+  } catch (error) {
+    world.expect(false, 'the run ends', error.stack);
+  } finally {
+    await database.close();
+    rmSync(dataDir, { recursive: true });
+  }
+  const { violations, reached, trace, stored } = world;
+  return { violations, reached, trace, stored };
+}
+
+/** The database gathers writes for a turn of the event loop, which never comes during a run. */
+function commitAtOnce(writer) {
+  const write = writer.write.bind(writer);
+  writer.write = (work) => {
+    const written = write(work);
+    writer.flush();
+    return written;
+  };
+}
+
+async function story(world) {
+  const { scenario, clock } = world;
+  await world.open();
+  await gatherPeople(world);
+  // A buyer who is not yet in the index finds a request in their feed, but is not told of it.
+  await clock.sleep(LONGEST_LAG_MS);
+  for (const { turns, settles, pause } of scenario.chapters) {
+    await underFaults(world, turns);
+    if (settles) await settleAndCheck(world);
+    await clock.sleep(pause);
+  }
+  await clock.sleep(scenario.epilogue);
+  await world.engine.sweep();
+  // The deadlines and purges that have come due meet the faults too.
+  await underFaults(world, 3);
+  await settleAndCheck(world);
+}
+
+async function gatherPeople(world) {
+  const { sellers, buyers } = world.scenario;
+  for (const [role, count] of [
+    ['seller', sellers],
+    ['buyer', buyers],
+  ]) {
+    for (let n = 1; n <= count; n++) world.people.push(new Person(world, `${role}${n}`, role));
+  }
+  await Promise.all(
+    world.people.map((person) => person.register(person.id === 'buyer4' ? 'away' : 'here')),
+  );
+}
+
+async function underFaults(world, turns) {
+  const { clock, dice } = world;
+  world.faultsOn = true;
+  for (let turn = 0; turn < turns; turn++) {
+    takeTurn(world).catch(world.failed);
+    if (dice.chance(0.3)) world.anyServer().work();
+    // Some turns start together, some overlap, and some find the last one over.
+    await clock.sleep(dice.below(dice.pick([30, 600, 1500, 3000])));
+  }
+  await clock.idle();
+  world.faultsOn = false;
+}
+
+async function takeTurn(world) {
+  const { dice, history } = world;
+  const present = world.people.filter(({ id }) => !history.purged.has(id));
+  const underWay = [...history.deals.values()].filter(({ state }) =>
+    [...OPEN, ...LIVE, 'paid'].includes(state.stage),
+  );
+  if (dice.chance([1, 0.15, 0.03][underWay.length] ?? 0.01)) {
+    const sellers = present.filter(
+      ({ id, role }) => role === 'seller' && isActive(history.accounts.get(id).state),
+    );
+    return sellers.length > 0 && publish(world, dice.pick(sellers));
+  }
+  // The oldest gets most turns, so that some sales go all the way.
+  const deal = dice.chance(0.6) ? underWay[0] : dice.pick(underWay);
+  const person = whoseTurn(dice, deal, present) ?? dice.pick(present);
+  if (dice.chance(0.9)) await person.client.catchUp();
+  return (dice.chance(0.12) ? aside : moveOnRequest)(world, person, deal.id);
+}
+
+function whoseTurn(dice, { state, sellerId, buyerId }, people) {
+  const sellerIsNext = SELLER_MOVES_NEXT.includes(state.stage);
+  const sellerShare = state.stage === 'paid' ? 0.5 : sellerIsNext ? 0.7 : 0.15;
+  const id = dice.chance(sellerShare) ? sellerId : buyerId;
+  return dice.pick(people.filter((person) => (id ? person.id === id : person.role === 'buyer')));
+}
+
+async function settleAndCheck(world) {
+  await settle(world);
+  world.privacy.settled();
+  await checkRecords(world);
+  await checkDevices(world);
+  await world.clock.idle();
+}
+
+/** With the faults over, the workers must finish all that is owed, unaided. */
+async function settle(world) {
+  const { clock, history } = world;
+  for (let round = 0; round < MOST_ROUNDS_TO_SETTLE; round++) {
+    const entries = [
+      ...history.accounts.values(),
+      ...[...history.deals.values()].map(({ entry }) => entry),
+    ];
+    const unfinished = entries.filter((entry) => isUnfinished(world, entry));
+    if (unfinished.length === 0) return;
+    const next = Math.min(...unfinished.map(({ dueAt }) => dueAt ?? 0));
+    await clock.sleep(Math.max(next - clock.now(), 0) + 1000);
+    world.anyServer().work();
+    await clock.idle();
+  }
+  world.expect(
+    false,
+    'what is owed gets done',
+    `${MOST_ROUNDS_TO_SETTLE} rounds did not finish it`,
+  );
+}
+
+function isUnfinished({ clock, stripe }, { state, owed, dueAt }) {
+  const mayWait = ({ effect: { kind, paymentId } }) => {
+    if (kind !== 'watchIntent') return kind === 'purge';
+    const { intent, providerRef } = state.payments.find(({ id }) => id === paymentId);
+    return intent === 'open' && stripe.isPayable(providerRef);
+  };
+  return (
+    dueAt <= clock.now() ||
+    owed.documentIds.length + owed.inbox.length > 0 ||
+    !owed.debts.every(mayWait)
+  );
+}
