@@ -147,7 +147,7 @@ test('a request that the operator closes, or whose collector leaves, says so', a
   const inbox = await app.open(closed.seller, '/inbox');
   const latest = inbox.getByRole('button', { name: 'The request was cancelled' });
   await app.server.market.tellDeal(closed.requestId, { type: 'close' });
-  await follow(inbox, 'The request was cancelled', 'The people who run this service closed it.');
+  await follow(inbox, 'The request was cancelled', 'The people who run this market closed it.');
   await left.buyer.send('requestDeletion');
   await latest.nth(1).waitFor();
   await latest.first().click();

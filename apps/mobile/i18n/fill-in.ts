@@ -7,7 +7,9 @@ interface Style {
 
 /** Fills a message in one pass, so that a name such as `{{x}}` or `$t(x)` stays a name. */
 export function fillIn(message: string, values: Record<string, unknown>, style: Style): string {
-  return message.replace(PLACEHOLDER, (_, name: string) => {
+  // Without a mark, a message that opens with a value would take its direction from that value.
+  const mark = style.rtl && message.startsWith('{{') ? '\u200f' : '';
+  return (mark + message).replace(PLACEHOLDER, (_, name: string) => {
     const value = values[name];
     if (typeof value === 'number') return style.number(value);
     const text = String(value ?? '');

@@ -19,7 +19,23 @@ export const ENGLISH: Language = {
   loadOperator: () => import('./en/operator'),
 };
 
-export const LANGUAGES: readonly Language[] = [ENGLISH];
+export const LANGUAGES: readonly Language[] = [
+  ENGLISH,
+  {
+    code: 'th',
+    name: 'ไทย',
+    rtl: false,
+    loadApp: () => import('./th'),
+    loadOperator: () => import('./th/operator'),
+  },
+  {
+    code: 'ar',
+    name: 'العربية',
+    rtl: true,
+    loadApp: () => import('./ar'),
+    loadOperator: () => import('./ar/operator'),
+  },
+];
 
 export function findLanguage(code: string | null | undefined): Language | undefined {
   return LANGUAGES.find((language) => language.code === code);

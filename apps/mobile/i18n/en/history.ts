@@ -39,7 +39,7 @@ export const history = {
     turnedUp: 'Turned up',
     paidAsQuoted: 'Paid as quoted',
     share: '{{part}} of {{whole}}',
-    verified: 'Checked by the people who run this service.',
+    verified: 'Checked by the people who run this market.',
     comments: 'What people said',
     noComments: 'No comments yet.',
     by: { seller: 'A seller, {{month}}', buyer: 'A collector, {{month}}' },

@@ -1,6 +1,8 @@
+import { wording as ar } from './ar';
 import { wording as en, type Wording } from './en';
+import { wording as th } from './th';
 
-const TRANSLATIONS = new Map<string, Wording>([['en', en]]);
+const TRANSLATIONS = new Map<string, Wording>(Object.entries({ en, th, ar }));
 
 /** The wording for a locale such as `pt-BR`, or English if there is none. */
 export function wordingIn(locale: string): Wording {

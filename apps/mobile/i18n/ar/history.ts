@@ -1,0 +1,80 @@
+import type { Translation } from '../catalogue';
+
+export const history: Translation<'history'> = {
+  title: 'السجل',
+  empty: {
+    title: 'لا صفقات بعد',
+    seller: 'بعد أول بيع سترى هنا ما كسبته وما أعدت تدويره.',
+    buyer: 'بعد أول مهمة سترى هنا ما دفعته وما جمعته.',
+  },
+  year: 'آخر 12 شهرًا',
+  money: {
+    seller: 'كسبت',
+    buyer: 'دفعت',
+  },
+  sales_zero: 'لا صفقات',
+  sales_one: 'صفقة واحدة',
+  sales_two: 'صفقتان',
+  sales_few: '{{count}} صفقات',
+  sales_many: '{{count}} صفقة',
+  sales_other: '{{count}} صفقة',
+  recycled: 'أُعيد تدويره',
+  co2Avoided: 'انبعاثات CO₂ تم تجنبها',
+  measure: {
+    weight: 'الوزن',
+    money: 'المال',
+    co2Kg: 'CO₂',
+  },
+  byMonth: 'حسب الشهر',
+  co2Source:
+    'رقم CO₂ تقدير من نموذج WARM v15 لوكالة حماية البيئة الأمريكية. لا تُحسب المواد التي ليس لها معامل فيه.',
+  byDay: 'المجموع حسب اليوم',
+  byMaterial: 'المجموع حسب المادة',
+  pair: '{{first}} · {{second}}',
+  row: {
+    seller: 'استلمت',
+    buyer: 'دفعت',
+    refunded: 'أُعيد المبلغ',
+    donation: 'تبرع',
+  },
+  earlier: 'عرض الصفقات الأقدم',
+  receipt: {
+    title: 'الإيصال',
+    number: 'رقم الإيصال',
+    date: 'التاريخ',
+    paidBy: 'الدفع',
+    method: {
+      cash: 'نقدًا',
+      card: 'بطاقة',
+      transfer: 'تحويل',
+    },
+    total: {
+      seller: 'استلمت',
+      buyer: 'دفعت',
+    },
+    printedTotal: 'المدفوع للبائع',
+    refunded: 'أُعيد هذا المبلغ إلى البطاقة.',
+    print: 'طباعة',
+    share: 'مشاركة',
+    failed: 'تعذّر ذلك على هذا الجهاز. جرّب الزر الآخر.',
+  },
+  record: {
+    title: 'ملف التعاملات',
+    jobsDone: 'المهام المنجزة',
+    turnedUp: 'الحضور',
+    paidAsQuoted: 'الدفع حسب العرض',
+    share: '{{part}} من {{whole}}',
+    verified: 'تحققت إدارة السوق من هذا الحساب.',
+    comments: 'ما قاله الناس',
+    noComments: 'لا تعليقات بعد.',
+    by: {
+      seller: 'بائع، {{month}}',
+      buyer: 'مشترٍ، {{month}}',
+    },
+    earlier: 'عرض التعليقات الأقدم',
+    gone: {
+      title: 'هذا الشخص لم يعد هنا',
+      message: 'تم إغلاق حسابه.',
+    },
+  },
+};
