@@ -60,6 +60,10 @@ test.each([
   expect(() => read(text)).toThrow(message);
 });
 
+test('a file of too many rows is refused before it is parsed', () => {
+  expect(() => read(`Material,Price${'\n'.repeat(400_000)}"`)).toThrow('Row 5001: Too many');
+});
+
 test('three decimal places are a dinar’s own, and doubtful in a currency that has none', () => {
   expect(read('Material;Price\nCopper;1,250', 'KWD')[0]).toBe('Copper 1.250 KWD per kg');
   expect(() => read('Material;Price\nCopper;1.250', 'JPY')).toThrow('Row 2: Is that 1250');

@@ -11,6 +11,7 @@ import { readMaterials } from '../installation';
 import type { View } from './handler';
 
 const DELIMITERS = [',', ';', '\t'];
+const MOST_ROWS = 5000;
 
 /** Decoding puts the first in place of each byte that is not UTF-8, and UTF-16 is full of the second. */
 const NOT_UTF8 = ['\ufffd', '\0'];
@@ -40,6 +41,9 @@ function unreadable(problem: Problem): PriceList {
 /** The delimiter is the one that cuts some row into the headings. */
 export function readPriceFile(text: string, currency: string): PriceList {
   if (NOT_UTF8.some((mark) => text.includes(mark))) return unreadable({ code: 'listNotUtf8' });
+  if (text.split(/\r\n?|\n/).length > MOST_ROWS) {
+    return unreadable({ row: MOST_ROWS + 1, code: 'tooMany', params: { max: MOST_ROWS } });
+  }
   for (const delimiter of DELIMITERS) {
     const { table, broken } = cut(text, delimiter);
     if (!table.some(isHeader)) continue;

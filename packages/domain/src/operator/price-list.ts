@@ -113,7 +113,7 @@ function readRow(cells: Cells, header: Header, currency: string): Result<Omit<Pr
 }
 
 function holdsMaterial(cells: Cells, header: Header): boolean {
-  const repeatsHeader = bare(cells.join()) === bare(header.cells.join());
+  const repeatsHeader = header.cells.every((cell, at) => bare(cell) === bare(cells[at] ?? ''));
   const first = cells.find(Boolean);
   return first !== undefined && !TOTAL.test(bare(first)) && !repeatsHeader;
 }
