@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSCameraUsageDescription:
         'Take photos of what you are selling, or of the scale when you write a bill.',
       NSPhotoLibraryUsageDescription:
@@ -62,7 +63,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
-    ['expo-localization', { supportsRTL: true }],
+    // With `supportsRTL`, iOS would undo the chosen language's direction at each start.
+    'expo-localization',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'default' }],
     [

@@ -18,7 +18,7 @@ const GLOBALS = words(`
 const INTL = words('Collator NumberFormat DateTimeFormat getCanonicalLocales PluralRules');
 
 /** Missing on one system or both. The names are rare enough to be refused on any object. */
-const METHODS = words('formatToParts formatRange formatRangeToParts toSorted');
+const METHODS = words('formatToParts formatRange formatRangeToParts toSorted throwIfAborted');
 const OPTIONS = words('notation compactDisplay signDisplay roundingMode trailingZeroDisplay');
 
 /** The browser globals and `Intl` features in a source file that a phone would not have. */

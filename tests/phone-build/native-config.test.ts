@@ -53,6 +53,17 @@ test("iOS's only background mode is location", () => {
   expect(native.plist.UIBackgroundModes).toEqual(['location']);
 });
 
+test('iOS leaves the writing direction to the app, which would otherwise restart for ever', () => {
+  expect(Object.keys(native.plist).filter((key) => key.endsWith('RTL'))).toEqual([]);
+});
+
+test('iOS allows plain http only on the local network, for a development build', () => {
+  expect(native.plist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
 test('iOS is entitled to push, Sign in with Apple and the links of its server', () => {
   expect(native.entitlements).toEqual({
     'aps-environment': expect.any(String),
