@@ -10,7 +10,7 @@ export function useDialogTurn(): boolean {
   const [turn, setTurn] = useState(Platform.OS !== 'ios');
   useEffect(() => {
     if (Platform.OS !== 'ios') return;
-    const timer = setTimeout(() => setTurn(true), freeAt - Date.now());
+    const timer = setTimeout(() => setTurn(true), Math.min(freeAt - Date.now(), LEAVING_MS));
     return () => {
       clearTimeout(timer);
       freeAt = Date.now() + LEAVING_MS;

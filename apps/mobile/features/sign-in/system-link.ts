@@ -1,0 +1,16 @@
+import { storedSession } from '@junk-market/client/session';
+import { environment } from '@/market/environment';
+
+/** The path of `junkmarket://job/1` or `https://host/job/1`. */
+const LINK = /^(?:https?:\/\/[^/?#]*|[\w.+-]+:)\/*([^?#]*)/;
+const NEEDS_NO_SESSION = ['', 'sign-in', 'privacy'];
+
+/**
+ * Takes a phone's link through Sign-in. The signed-in layout cannot, as it does in a browser: the
+ * router tells it of a link's path only after the link's screen has been drawn.
+ */
+export function redirectSystemPath({ path: link }: { path: string }): string {
+  const path = LINK.exec(link)?.[1] ?? '';
+  if (storedSession(environment) || NEEDS_NO_SESSION.includes(path)) return link;
+  return `/sign-in?next=${encodeURIComponent(`/${path}`)}`;
+}
