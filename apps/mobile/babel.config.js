@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro handles `import()` itself, and Jest cannot.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

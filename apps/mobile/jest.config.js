@@ -11,6 +11,7 @@ const NATIVE_MODULES = [
   'expo-crypto',
   'expo-file-system',
   'expo-image',
+  'expo-linking',
   'expo-location',
   'expo-notifications',
   'expo-print',
@@ -20,6 +21,7 @@ const NATIVE_MODULES = [
   'expo-task-manager',
   'react-native-image-crop-picker',
   'react-native-mmkv',
+  'react-native-svg',
 ];
 
 const replacements = NATIVE_MODULES.map((name) => [
@@ -35,7 +37,6 @@ const project = (platform) => ({
   moduleNameMapper: {
     ...Object.fromEntries(replacements),
     '^@/(.*)$': '<rootDir>/$1',
-    '^axios$': '<rootDir>/tests/phone/axios.js',
     // Jest cannot load the ES modules that this package offers to React Native.
     '^lucide-react-native/icons/(.*)$': `<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js`,
   },

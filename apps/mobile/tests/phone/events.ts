@@ -14,7 +14,7 @@ function tell<Value>(listeners: Set<(value: Value) => unknown>, value: Value): P
   });
 }
 
-/** While it is offline, axios fails too. */
+/** While it is offline, every call fails too. */
 export function setOnline(online: boolean): Promise<void> {
   phone.online = online;
   return tell(appProcess.onNetwork, undefined);
@@ -53,6 +53,24 @@ export function tapPush(data: Record<string, unknown>): Promise<void> {
 export function changePushToken(deviceToken: string): Promise<void> {
   phone.push.deviceToken = deviceToken;
   return tell(appProcess.onPushToken, undefined);
+}
+
+export function followLink(url: string): Promise<void> {
+  return tell(appProcess.onLink, { url });
+}
+
+/** Android's back. An open dialog takes it. Resolves to false if it would leave the app. */
+export async function pressBack(): Promise<boolean> {
+  const dialog = screen.root.findAll(({ type }) => String(type) === 'Modal').at(-1);
+  const listeners = dialog ? [dialog.props.onRequestClose] : [...appProcess.onBack].reverse();
+  const handled = await act(async () => listeners.some((listener) => listener()));
+  return handled || dialog !== undefined;
+}
+
+export async function pullToRefresh(): Promise<void> {
+  const [list] = screen.root.findAll(({ props }) => props.refreshControl);
+  if (!list) throw new Error('Nothing on this screen can be pulled.');
+  await act(async () => list.props.refreshControl.props.onRefresh());
 }
 
 /** Chooses a date or a time in the field with this label, in the way of each system. */

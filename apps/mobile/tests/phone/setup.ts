@@ -1,8 +1,19 @@
 import { resetPhone } from './state';
 
-// The other native modules are replaced in jest.config.js. These two are parts of React Native.
+// The other native modules are replaced in jest.config.js. These are parts of React Native.
 jest.mock('react-native/Libraries/AppState/AppState', () => require('./modules/app-state'));
 jest.mock('react-native/Libraries/Linking/Linking', () => require('./modules/linking'));
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./modules/networking'));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => require('./modules/back-handler'));
+
+// A phone has React Native's own XMLHttpRequest and AbortController, which can do less than Node's.
+Object.assign(globalThis, {
+  XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
+  AbortController: require('abort-controller/dist/abort-controller').AbortController,
+});
+
+// React notes a stack for each element that it makes, and Jest's hundred frames make that slow.
+Error.stackTraceLimit = 6;
 
 beforeEach(() => {
   resetPhone();

@@ -4,7 +4,7 @@ import type { LocationTaskOptions } from 'expo-location';
 import type { NotificationResponse } from 'expo-notifications';
 import type { SecureStoreOptions } from 'expo-secure-store';
 import type { TaskManagerTaskExecutor } from 'expo-task-manager';
-import type { AppStateStatus } from 'react-native';
+import type { AppStateStatus, BackHandler } from 'react-native';
 import type { Options, PickerErrorCode } from 'react-native-image-crop-picker';
 
 /** A system permission: where it stands, and what the person will answer when asked. */
@@ -23,7 +23,13 @@ const consent = (): Consent => ({ status: 'undetermined', answer: 'granted', tim
 function newPhone() {
   return {
     online: true,
+    /** Calls to these addresses break, although the phone has a network. */
+    breaksCalls: undefined as RegExp | undefined,
+    /** Each call that the app has tried, as "METHOD url". */
+    calls: [] as string[],
     diskFull: false,
+    /** The link that starts the app. */
+    launchUrl: null as string | null,
     /** By URI. */
     files: new Map<string, Uint8Array<ArrayBuffer>>(),
     stores: new Map<string, { encryptionKey?: string; values: Map<string, string> }>(),
@@ -81,6 +87,8 @@ function newProcess() {
     onAppState: new Set<(state: AppStateStatus) => void>(),
     onPushTap: new Set<(response: NotificationResponse) => void>(),
     onPushToken: new Set<() => unknown>(),
+    onLink: new Set<(event: { url: string }) => void>(),
+    onBack: new Set<Parameters<typeof BackHandler.addEventListener>[1]>(),
   };
 }
 

@@ -9,6 +9,6 @@ export default {
     phone.settingsOpened += 1;
   },
   canOpenURL: async () => true,
-  getInitialURL: async () => null,
+  getInitialURL: async () => phone.launchUrl,
   addEventListener: jest.fn().mockReturnValue({ remove() {} }),
 } satisfies Partial<Linking>;

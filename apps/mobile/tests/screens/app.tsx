@@ -1,0 +1,68 @@
+// Starts and kills the whole app. Its modules are required late, since a kill discards them.
+import { join } from 'node:path';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import React from 'react';
+import { View } from 'react-native';
+import { killApp, phone } from '../phone/state';
+import { control, press, sees } from './user';
+
+// The renderer outlives a kill, and hooks work only with the React that it knows.
+jest.doMock('react', () => React);
+
+const UNHELD_TIMERS = {
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearTimeout,
+  clearInterval,
+};
+
+/** What the system runs to deliver a position, and before any screen. */
+export function startHeadless() {
+  require('@/entry');
+}
+
+export async function launch(url = null) {
+  phone.launchUrl = url;
+  startHeadless();
+  // Left alone, its five-minute timers would keep Jest from ending.
+  const { timeoutManager } = require('@tanstack/react-query');
+  timeoutManager.setTimeoutProvider(UNHELD_TIMERS);
+  const { ExpoRoot } = require('expo-router');
+  const routesIn = require('expo-router/build/testing-library/require-context-ponyfill').default;
+  await renderAsync(<ExpoRoot context={routesIn(join(__dirname, '../../app'))} />, {
+    wrapper: View,
+  });
+}
+
+/** As a kill does, this leaves the app no time to save anything. */
+export async function quit() {
+  phone.diskFull = true;
+  await cleanupAsync();
+  require('@/market/active-client').releaseClient();
+  phone.diskFull = false;
+}
+
+export async function kill() {
+  await quit();
+  killApp();
+}
+
+export async function signIn(person) {
+  phone.google.outcome = { idToken: person.idToken };
+  await press('Sign in with Google');
+}
+
+/** Signs a person in on a new phone, at their home, by a link to `path` if there is one. */
+export async function openAs(person, path?) {
+  phone.location.point = person.home;
+  await launch(path && `junkmarket://${path}`);
+  await signIn(person);
+}
+
+export async function signOut() {
+  await press('Profile', 'tab');
+  await press('Sign out');
+  await sees('Cancel');
+  await press('Sign out');
+  await control('button', { name: 'Sign in with Google' });
+}

@@ -1,0 +1,100 @@
+import { pullToRefresh, setAppState, setOnline } from '../phone/events';
+import { phone } from '../phone/state';
+import { kill, launch, openAs, signIn, signOut } from './app';
+import { market } from './market';
+import { received, takePhoto } from './steps';
+import { gone, heading, isDisabled, labelled, press, sees, type } from './user';
+
+const BANNER = 'You are offline. This is what was saved on this device.';
+
+const stored = () => [...phone.stores.values()].flatMap(({ values }) => [...values].flat()).join();
+
+test('an account is kept encrypted in a store of its own, and sign-out leaves nothing', async () => {
+  const { seller, buyer } = await market.neighbours();
+  await openAs(seller);
+  await press('New request');
+  await press(/^Copper/, 'checkbox');
+  await takePhoto();
+  await sees('Ready');
+  await press('Save draft');
+  const { cookie } = JSON.parse(phone.stores.get('device').values.get('session'));
+  const { value: encryptionKey } = phone.keychain.get('storage-key');
+  expect(phone.stores.get('device')).toMatchObject({ encryptionKey });
+  expect(phone.stores.get(`account-${seller.id}`)).toMatchObject({ encryptionKey });
+  expect(stored()).toContain('copper');
+  expect(phone.files.size).toBe(1);
+
+  await signOut();
+  expect(stored()).not.toMatch(new RegExp(`${seller.id}|Malee|draft|SyncGatewaySession`));
+  expect([...phone.files.keys(), ...phone.cachedPictures]).toEqual([]);
+  expect(phone.google.remembered).toBe(false);
+  expect(await market.sessionStatus(cookie)).toBe(401);
+
+  await signIn(buyer);
+  await heading('Nearby');
+});
+
+test('the app opens with no network, and a bill written then is kept and sent later', async () => {
+  const people = await market.neighbours();
+  const requestId = await market.saleAt('arrived', people);
+  await openAs(people.buyer, `/job/${requestId}`);
+  await sees('12 Jasmine Lane');
+  await setAppState('background');
+  await setAppState('active');
+  await setOnline(false);
+  await sees(BANNER);
+  await press('Create bill');
+  await type('Quantity', '21.5');
+  await type('Unit price', '4');
+  await sees('This bill is kept on your phone. Send it when you are back online.');
+  await kill();
+
+  await launch();
+  await sees(BANNER);
+  await press(/^Today/, 'tab');
+  await press(/Malee/);
+  await sees('12 Jasmine Lane');
+  await press('Create bill');
+  expect((await labelled('Quantity')).props.value).toBe('21.5');
+  await isDisabled('Send bill');
+  await sees('You are offline');
+
+  await setOnline(true);
+  await gone(BANNER);
+  await press('Send bill');
+  await received(people.seller, 'bill', { total: 8600 });
+});
+
+test('the feed resumes on reconnecting and in the foreground, and a pull refreshes it', async () => {
+  const { seller, buyer } = await market.neighbours();
+  await openAs(buyer);
+  await sees('No requests near you');
+
+  await setOnline(false);
+  await market.publish(seller);
+  await setOnline(true);
+  await sees(/^1 request within/);
+
+  await setAppState('background');
+  await market.publish(seller);
+  await received(buyer, 'listing');
+  await sees(/^1 request within/);
+  await setAppState('active');
+  await sees(/^2 requests within/);
+
+  // A paused feed stands for a poll that has died without a word, which only a pull revives.
+  await setAppState('background');
+  await market.publish(seller);
+  await pullToRefresh();
+  await sees(/^3 requests within/);
+});
+
+test('an expired session is renewed through Google without a question', async () => {
+  const { seller, buyer } = await market.neighbours();
+  await openAs(buyer);
+  await sees('No requests near you');
+  await market.endSessions(buyer);
+  await market.publish(seller);
+  await sees(/^1 request within/);
+  expect(phone.calls.filter((call) => /^POST .*_session$/.test(call))).toHaveLength(2);
+});

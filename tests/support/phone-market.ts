@@ -1,0 +1,85 @@
+// The server, the stand-ins and the other people for the phone's tests, in a process of its own:
+// Jest's globals are a phone's, on which the server cannot run.
+import { startServices } from '../stand-ins/services';
+import { startApple, startGoogle } from '../stand-ins/sign-in';
+import { CARDS } from '../stand-ins/stripe-ledger';
+import { newId, Person } from './person';
+import { north, PHOTO, publish, saleAt, tomorrow } from './sale';
+import { startTestServer } from './server';
+
+const [services, google, apple] = await Promise.all([startServices(), startGoogle(), startApple()]);
+const { stripe, novu } = services;
+const server = await startTestServer({ env: { ...services.env, ...google.env, ...apple.env } });
+await services.connect(server);
+
+const people = new Map<string, Person>();
+const personOf = ({ id }) => people.get(id);
+const placeOf = ({ home }) => ({ ...home, addressText: '12 Jasmine Lane' });
+let towns = 0;
+
+async function register(name, home, profile) {
+  const idToken = await google.idToken(newId());
+  const person = await Person.withToken(server, idToken, name);
+  await person.send('register', { displayName: name, locale: 'en', ...profile });
+  people.set(person.id, person);
+  return { id: person.id, idToken, home };
+}
+
+const operations = {
+  about: () => ({ url: server.url, photo: [...PHOTO], tomorrow: tomorrow(server).pickupDate }),
+  googleToken: (name) => google.idToken(name),
+  appleToken: (subject) => apple.idToken(subject),
+
+  /** A seller and a collector, in a town where nobody else lives. */
+  async neighbours() {
+    const home = north(15 * ++towns);
+    const area = { home: north(3, home), radiusKm: 5 };
+    return {
+      seller: await register('Malee', home, { activeRole: 'seller' }),
+      buyer: await register('Ravi', area.home, { activeRole: 'buyer', area }),
+    };
+  },
+
+  publish: (seller) => publish(personOf(seller), { place: placeOf(seller) }),
+  async saleAt(stage, { seller, buyer }) {
+    const parties = { seller: personOf(seller), buyer: personOf(buyer) };
+    return (await saleAt(server, stage, { ...parties, form: { place: placeOf(seller) } }))
+      .requestId;
+  },
+  send: (person, name, input) => personOf(person).send(name, input),
+  documents: (person, type, requestId) => personOf(person).documents(type, requestId),
+  ping: (buyer, requestId, point, at) =>
+    personOf(buyer)
+      .ping(requestId, point, at)
+      .then(() => {}),
+
+  onboard: (seller) => services.onboard(personOf(seller)),
+  intents: (requestId) => stripe.ledger.intentsOf(requestId),
+  /** What Stripe's payment sheet does with a card. */
+  payByCard: (secret, card) =>
+    stripe.ledger.pay(
+      [...stripe.ledger.intents.values()].find(({ client_secret }) => client_secret === secret).id,
+      CARDS[card],
+    ),
+
+  pushTokens: ({ id }) => novu.subscribers.get(id) ?? [],
+  pushesTo: ({ id }) => novu.pushes.filter(({ userId }) => userId === id),
+  endSessions: ({ id }) => server.market.sessions.revoke(id),
+  /** The status that the database gives to a phone's `Cookie` header. */
+  sessionStatus: async (cookie) =>
+    (await new Person(server, '', '', cookie).call('GET', '/market/_changes')).status,
+};
+
+process.on('message', async ({ id, name, args }) => {
+  try {
+    await server.market.debts.idle();
+    process.send({ id, value: await operations[name](...args) });
+  } catch (error) {
+    process.send({ id, error: String(error) });
+  }
+});
+process.on('disconnect', async () => {
+  await server.close();
+  await Promise.all([services.close(), google.close(), apple.close()]);
+});
+process.send({ ready: true });
