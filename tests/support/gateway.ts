@@ -1,28 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { tryOutProvider } from '../../apps/server/src/providers/identity/try-out';
-import {
-  createPrincipals,
-  gatewayDatabase,
-} from '../../apps/server/src/store/app-services/endpoint';
-import {
-  type AppServicesConnection,
-  connect,
-} from '../../apps/server/src/store/app-services/gateway';
 import type { IdentityProvider } from '../../apps/server/src/store/database';
-import { compileSyncFunction } from '../../scripts/sync-function';
 import { everydayFaults, startGatewayStandIn } from './gateway-stand-in';
 
-const { TEST_GATEWAY_URL, TEST_GATEWAY_ADMIN_URL } = process.env;
+import { createDatabase, hasRealGateway, type TestGateway } from './real-gateway';
 
-/** Whether the environment names a real Sync Gateway for the suites to run on. */
-export const hasRealGateway = Boolean(TEST_GATEWAY_URL);
-
-export interface TestGateway {
-  connection: AppServicesConnection;
-  close(): Promise<void>;
-}
+export { gatewayEnv, hasRealGateway, type TestGateway } from './real-gateway';
 
 /** An empty database on the real gateway if there is one, or else a stand-in that misbehaves. */
 export async function startGateway(identityProviders: IdentityProvider[]): Promise<TestGateway> {
@@ -48,45 +32,4 @@ export function startTryOutGateway(ports: string[], others: IdentityProvider[] =
     name: port,
   }));
   return startGateway([...tryOut, ...others]);
-}
-
-/** The settings that put a server on a gateway. */
-export function gatewayEnv({ connection: { url, password, admin } }: TestGateway) {
-  return {
-    APP_SERVICES_URL: url,
-    APP_SERVICES_PASSWORD: password,
-    APP_SERVICES_ADMIN_URL: admin.url,
-    APP_SERVICES_ADMIN_USER: admin.username ?? '',
-    APP_SERVICES_ADMIN_PASSWORD: admin.password ?? '',
-  };
-}
-
-async function createDatabase(identityProviders: IdentityProvider[]): Promise<TestGateway> {
-  if (!TEST_GATEWAY_ADMIN_URL) throw new Error('TEST_GATEWAY_URL needs TEST_GATEWAY_ADMIN_URL.');
-  const name = `test-${randomUUID()}`;
-  const password = randomUUID();
-  const admin = { url: `${TEST_GATEWAY_ADMIN_URL}/${name}`, username: 'test', password: 'test' };
-  const plan = {
-    bucket: name,
-    // A gateway fetches each provider's discovery page, and a test reaches only this computer.
-    identityProviders: identityProviders.filter(
-      ({ jwksUrl }) => new URL(jwksUrl).hostname === '127.0.0.1',
-    ),
-    syncFunction: compileSyncFunction(),
-    origin: 'http://127.0.0.1',
-  };
-  await connect(admin).send({
-    method: 'PUT',
-    url: '/',
-    // A server's own try-out provider cannot answer before that server has its database.
-    params: { disable_oidc_validation: true },
-    data: { ...gatewayDatabase(plan), index: { num_replicas: 0 } },
-  });
-  await createPrincipals(admin, password);
-  return {
-    connection: { url: `${TEST_GATEWAY_URL}/${name}`, password, admin },
-    async close() {
-      await connect(admin).send({ method: 'DELETE', url: '/' });
-    },
-  };
 }

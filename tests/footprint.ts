@@ -1,8 +1,8 @@
 // What one sale leaves in the database: the figures behind docs/scaling.md.
 import { KEPT_ON_DEVICES } from '@junk-market/domain/deal/deadlines';
 import { bodyOf } from '../apps/server/src/store/embedded/documents';
-import { FRIDGE, NEWSPAPER, newBuyer, newSeller, quote, saleAt } from '../tests/support/sale';
-import { startTestServer } from '../tests/support/server';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, quote, saleAt } from './support/sale';
+import { startTestServer } from './support/server';
 
 const BUYERS_TOLD = 20;
 const RIVAL_QUOTES = 2;
@@ -10,6 +10,8 @@ const RIVAL_QUOTES = 2;
 const PAUSE_MS = 6000;
 
 const server = await startTestServer();
+// A gateway's commits owe their documents, and striking those off takes writes too.
+server.database.store.commitsAtomically = false;
 const { documents, writer, access } = server.database.engine;
 const seller = await newSeller(server);
 const buyers = await Promise.all(Array.from({ length: BUYERS_TOLD }, () => newBuyer(server)));
@@ -49,7 +51,7 @@ for (const id of documents.ids()) {
   byKind[kind].writes += writes;
   if (before.has(id)) continue;
   byKind[kind].newDocuments += 1;
-  byKind[kind].newBytes += revision.slot.length;
+  byKind[kind].newBytes += revision.json.length;
 }
 console.table(byKind);
 
@@ -66,6 +68,6 @@ await server.advance(KEPT_ON_DEVICES);
 const archivingWrites = writer.seq - headBeforeArchiving;
 await server.database.engine.sweep();
 const kept = documents.ids().filter((id) => id.includes(requestId));
-const keptBytes = kept.reduce((sum, id) => sum + documents.peek(id).slot.length, 0);
+const keptBytes = kept.reduce((sum, id) => sum + documents.peek(id).json.length, 0);
 console.log({ archivingWrites, keptDocuments: kept.length, keptBytes });
 await server.close();
