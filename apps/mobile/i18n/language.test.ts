@@ -85,6 +85,11 @@ it('isolates a name inside a right-to-left sentence', async () => {
   expect(i18n.t('more', { label: 'Ana' })).toBe('עוד: \u2068Ana\u2069');
 });
 
+it('keeps a message right to left when it opens with a Latin name', async () => {
+  const { i18n } = await start('ar');
+  expect(i18n.t('job:next.seller.arrived', { name: 'Ana' })).toMatch(/^\u200f\u2068Ana\u2069 /);
+});
+
 it("formats in the device's region for the language", async () => {
   expect((await start('en-IN')).formatFor('en').number(1_250_000)).toBe('12,50,000');
 });

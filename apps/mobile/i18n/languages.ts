@@ -29,6 +29,27 @@ export const LANGUAGES: readonly Language[] = [
     loadOperator: () => import('./th/operator'),
   },
   {
+    code: 'hi',
+    name: 'हिन्दी',
+    rtl: false,
+    loadApp: () => import('./hi'),
+    loadOperator: () => import('./hi/operator'),
+  },
+  {
+    code: 'es',
+    name: 'Español',
+    rtl: false,
+    loadApp: () => import('./es'),
+    loadOperator: () => import('./es/operator'),
+  },
+  {
+    code: 'pt',
+    name: 'Português',
+    rtl: false,
+    loadApp: () => import('./pt'),
+    loadOperator: () => import('./pt/operator'),
+  },
+  {
     code: 'ar',
     name: 'العربية',
     rtl: true,

@@ -3,7 +3,7 @@ import type { Translation } from '../catalogue';
 export const operator: Translation<'operator'> = {
   tabs: {
     queues: 'الحالات',
-    charts: 'الإحصاءات',
+    charts: 'الأرقام',
     prices: 'الأسعار',
     settings: 'الإعدادات',
     log: 'السجل',

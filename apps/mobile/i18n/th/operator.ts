@@ -6,11 +6,11 @@ export const operator: Translation<'operator'> = {
     charts: 'กราฟ',
     prices: 'ราคา',
     settings: 'ตั้งค่า',
-    log: 'บันทึกงาน',
+    log: 'บันทึก',
   },
   reason: {
     label: 'เหตุผล',
-    hint: 'จะลงในบันทึกงานพร้อมชื่อคุณ เฉพาะผู้ดูแลที่อ่านได้',
+    hint: 'จะลงในบันทึกพร้อมชื่อคุณ เฉพาะผู้ดูแลที่อ่านได้',
   },
   actionOn: '{{action}}: {{about}}',
   action: {

@@ -1,0 +1,186 @@
+import type { Translation } from '../catalogue';
+
+export const help: Translation<'help'> = {
+  title: 'Ayuda',
+  search: 'Buscar en la ayuda',
+  found_one: '{{count}} respuesta encontrada',
+  found_many: '{{count}} respuestas encontradas',
+  found_other: '{{count}} respuestas encontradas',
+  nothing: {
+    title: 'Ninguna respuesta tiene esas palabras',
+    message: 'Prueba con una palabra sencilla, como “dinero” o “cancelar”.',
+  },
+  topic: {
+    operator: 'De este mercado',
+    seller: 'Vender',
+    buyer: 'Comprar',
+    everyone: 'Para todos',
+  },
+  contact: {
+    title: 'Pregunta a una persona',
+    none: 'La administración del mercado aún no ha dado una forma de contacto.',
+    write: 'Escribirles',
+  },
+  faq: {
+    sell: {
+      question: '¿Cómo vendo mis reciclables?',
+      answer:
+        'En “Inicio”, toca “Nuevo anuncio”. Toma una foto, toca los dibujos de lo que tienes y elige el lugar y la hora. Los recicladores cercanos te envían precios. Acepta uno, y esa persona llega, pesa y te paga.',
+      words: 'empezar publicar vender chatarra fierro basura cachivaches',
+    },
+    cost: {
+      question: '¿Tengo que pagar algo?',
+      answer:
+        'No. El reciclador te paga a ti. Para vender nunca hace falta enviar dinero ni dar la clave del banco o el PIN. Si alguien te lo pide, repórtalo.',
+      words: 'gratis cuesta costo cobran comisión estafa',
+    },
+    weight: {
+      question: 'No sé cuánto pesa',
+      answer:
+        'Calcula más o menos, o toca “No sé”. El reciclador lo pesa en tu puerta, y la cuenta usa ese peso.',
+      words: 'cantidad kilos kg peso aproximado',
+    },
+    choose: {
+      question: '¿Qué oferta elijo?',
+      answer:
+        'El precio más alto va primero. Mira también las estrellas, cuántas veces se presentó esa persona y cuántas pagó lo ofrecido. Nadie va hasta que aceptes.',
+      words: 'mejor precio comparar escoger calificación confianza',
+    },
+    noQuotes: {
+      question: 'Nadie ha enviado una oferta',
+      answer:
+        'Tu anuncio sigue abierto hasta que termine su horario, y luego puedes publicarlo otra vez. Ayudan una foto clara, un horario más amplio y más material.',
+      words: 'sin ofertas esperando venció responde',
+    },
+    door: {
+      question: '¿Cómo sé quién está en mi puerta?',
+      answer:
+        'Tú y tu reciclador ven el mismo código de cuatro números. Pídele que lo diga antes de abrir. No tienes que dejar entrar a nadie: se puede pesar afuera.',
+      words: 'seguro seguridad desconocido sola solo clave',
+    },
+    cheated: {
+      question: 'La cuenta es menor que la oferta. ¿Me están engañando?',
+      answer:
+        'La oferta es un cálculo, y la cuenta usa el peso real. La app te avisa si bajó un precio o si un peso está lejos de lo que calculaste. Fíjate que la balanza empiece en cero. Si la cuenta está mal, toca “Reclamar”. Si no hay acuerdo, toca “No hay trato” y quédate con tus cosas.',
+      words: 'menos trampa robo engaño báscula injusto',
+    },
+    paid: {
+      question: '¿Cómo me pagan?',
+      answer:
+        'Cuando confirmas la cuenta, el reciclador paga en efectivo si está permitido, a tu código QR, o con tarjeta si lo activaste. Toca “Lo recibí” solo cuando tengas el dinero en la mano o en la app de tu propio banco. Una imagen en el celular del reciclador no prueba nada.',
+      words: 'dinero plata cobrar pago transferencia captura comprobante',
+    },
+    late: {
+      question: 'El reciclador no ha llegado',
+      answer:
+        'Abre el anuncio y envía un mensaje. Cuando salga, lo verás en el mapa. Puedes cancelar hasta que llegue y publicar el anuncio otra vez.',
+      words: 'tarde demora esperando dónde no vino',
+    },
+    heavy: {
+      question: '¿Y un refrigerador, pilas o cosas pesadas?',
+      answer:
+        'Toca “Hay que cargarlo” e indica tu piso. No lo levantes tú. Deja el refrigerador entero, porque su gas se debe sacar con cuidado. No abras pilas ni baterías. Borra antes los celulares y las computadoras.',
+      words: 'escaleras ascensor elevador peligro nevera heladera lavadora televisor',
+    },
+    address: {
+      question: '¿Quién ve mi dirección?',
+      answer:
+        'Solo el reciclador cuya oferta aceptas, hasta que la venta se pague o se cancele. Los demás ven tu nombre, tus fotos y un punto a unos 300 metros como máximo.',
+      words: 'privado privacidad casa domicilio ubicación teléfono',
+    },
+    findWork: {
+      question: '¿Cómo consigo trabajo?',
+      answer:
+        'Abre “Cerca”. Toca un anuncio. Envía tu precio. Si te eligen, el trabajo aparece en “Hoy”.',
+      words: 'empezar comprar ofertar clientes chamba',
+    },
+    emptyFeed: {
+      question: 'No veo anuncios',
+      answer:
+        'Abre “Perfil”. Aumenta “Hasta dónde vas”. Apaga “Pausar anuncios nuevos”. Revisa que no hayas dejado fuera materiales en “Cerca”.',
+      words: 'vacío nada zona radio distancia filtro',
+    },
+    rateCard: {
+      question: '¿Tengo que escribir mis precios cada vez?',
+      answer:
+        'No. Abre “Perfil” y luego “Mis precios”. Pon una sola vez tu precio para cada material. Las ofertas y las cuentas usarán esos precios.',
+      words: 'tarifa lista kilo rápido',
+    },
+    atTheDoor: {
+      question: '¿Qué hago en la recolección?',
+      answer:
+        'Toca “Iniciar viaje” al salir. Toca “Llegué” en la puerta y di el código de cuatro números. Pesa. Envía la cuenta. Cuando la confirmen, paga.',
+      words: 'pasos balanza báscula peso efectivo retiro',
+    },
+    cannotCome: {
+      question: 'No puedo ir, o no hay nadie en casa',
+      answer:
+        'Abre el trabajo. Antes de salir, pide otro horario o cancela. En el camino, toca “No puedo ir” o “No hay nadie”. Quienes venden ven cuántas veces te presentas.',
+      words: 'tarde avería enfermo cerrado no abren',
+    },
+    worse: {
+      question: 'El material no es como en la foto',
+      answer:
+        'Pon en la cuenta solo lo que te llevas, con su peso real. Explica por qué. Si no hay acuerdo, toca “No hay trato”. No pagas nada hasta que se confirme una cuenta.',
+      words: 'mojado sucio distinto diferente menos reclamo',
+    },
+    tracking: {
+      question: '¿Quién ve dónde estoy?',
+      answer:
+        'Solo la persona a cuya casa vas. Empieza cuando tocas “Iniciar viaje”. Termina cuando tocas “Llegué” o te regresas.',
+      words: 'ubicación gps mapa batería rastreo',
+    },
+    change: {
+      question: '¿Puedo cancelar o cambiar la hora?',
+      answer:
+        'Sí. Quien vende puede cancelar hasta que llegue el reciclador. El reciclador puede cancelar antes de salir. Con la oferta aceptada, cualquiera de los dos puede pedir otro horario.',
+      words: 'error editar anular reprogramar día fecha',
+    },
+    offline: {
+      question: '¿Funciona sin internet?',
+      answer:
+        'Puedes ver lo que ya se cargó y escribir un anuncio o una cuenta. Para publicar, ofertar, aceptar o pagar necesitas internet.',
+      words: 'conexión señal red datos saldo wifi',
+    },
+    reading: {
+      question: 'La letra es muy chica, o está en otro idioma',
+      answer:
+        'Abre “Perfil” y luego “Idioma y tamaño de letra”. También puedes escuchar las ofertas, las cuentas y estas respuestas: toca el altavoz.',
+      words: 'agrandar grande pequeña vista leer voz español',
+    },
+    trouble: {
+      question: 'Alguien me trató mal o me engañó',
+      answer:
+        'Toca su nombre y luego reporta o bloquea. Tu reporte llega a la administración del mercado. Si estás en peligro, llama primero a la policía.',
+      words: 'abuso queja denunciar denuncia grosero amenaza estafa',
+    },
+    leave: {
+      question: '¿Cómo elimino mi cuenta?',
+      answer:
+        'Abre “Perfil” y luego “Mis datos”. Ahí también puedes descargar tus datos. Tu perfil se oculta de inmediato, y tus datos se borran en un máximo de 30 días.',
+      words: 'eliminar borrar cerrar baja copia privacidad',
+    },
+  },
+  privacy: {
+    kept: {
+      title: 'Qué se guarda',
+      text: 'Tu identificador de acceso, nombre y foto, tu contacto si lo das, tus ajustes y direcciones guardadas, y tus anuncios, fotos, ofertas, cuentas, pagos, mensajes y calificaciones. Se guardan para que el mercado funcione, hasta que elimines tu cuenta.',
+    },
+    seen: {
+      title: 'Quién lo ve',
+      text: 'Los recicladores cercanos ven las fotos y los artículos de un anuncio, el nombre y la reputación de quien vende, y un punto a unos 300 metros como máximo. Solo el reciclador elegido recibe la dirección, hasta que la venta se pague o se cancele. La administración del mercado puede ver una venta para resolver un problema.',
+    },
+    location: {
+      title: 'Tu ubicación',
+      text: 'La ubicación de un reciclador llega solo a quien le vende, desde “Iniciar viaje” hasta que llega o se regresa. Ningún otro usuario ve de dónde sale un reciclador. Se quita la ubicación oculta dentro de las fotos.',
+    },
+    services: {
+      title: 'Otras empresas',
+      text: 'Entras con Google o Apple. Si este mercado los usa, Stripe maneja las tarjetas y los depósitos, Novu y Expo entregan las notificaciones, Couchbase aloja la base de datos, y un servicio de mapas recibe las direcciones que buscas y las zonas del mapa que miras. La app no tiene publicidad.',
+    },
+    rights: {
+      title: 'Tu copia y el borrado',
+      text: 'Entra desde la app o un navegador, y abre “Perfil” y luego “Mis datos”. Ahí puedes descargar tus datos o pedir que se borren. Tu perfil se oculta de inmediato, y se borran en un máximo de 30 días. Quienes trataron contigo conservan sus recibos, sin tu nombre.',
+    },
+  },
+};

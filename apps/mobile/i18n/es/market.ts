@@ -1,0 +1,58 @@
+import type { Translation } from '../catalogue';
+
+export const market: Translation<'market'> = {
+  offline: 'No tienes internet. Esto es lo que se guardó en este dispositivo.',
+  gone: {
+    title: 'Este anuncio ya no está',
+    message: 'Alguien lo tomó, se canceló o venció. Las ventas terminadas están en Historial.',
+  },
+  notKept: {
+    title: 'Este anuncio no está en este dispositivo',
+    message: 'Se abrirá cuando vuelva el internet.',
+  },
+  refusal: {
+    outOfRange: 'Esto es demasiado grande o demasiado pequeño',
+    invalidField: 'Algo falta o no es válido. Revísalo e intenta de nuevo',
+    malformedBody: 'El servidor no pudo leer esto. Intenta de nuevo',
+    serviceDown: 'Un servicio necesario no responde. Intenta de nuevo',
+    storeUnavailable: 'El servidor no puede guardar ahora. Intenta de nuevo',
+  },
+  map: {
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    recentre: 'Volver a centrar el mapa',
+    unavailable: 'Este dispositivo no puede mostrar el mapa.',
+    group_one: '{{count}} anuncio aquí',
+    group_many: '{{count}} anuncios aquí',
+    group_other: '{{count}} anuncios aquí',
+    metres: '{{metres}} m',
+  },
+  category: {
+    paper: 'Papel',
+    plastic: 'Plástico',
+    metal: 'Metal',
+    glass: 'Vidrio',
+    electronics: 'Aparatos',
+    other: 'Otros',
+  },
+  material: {
+    newspaper: 'Periódico',
+    cardboard: 'Cartón',
+    mixedPaper: 'Papel mezclado',
+    books: 'Libros',
+    petBottles: 'Botellas de plástico',
+    hdpe: 'Bidones de plástico',
+    mixedPlastic: 'Plástico mezclado',
+    aluminiumCans: 'Latas de bebida',
+    steelCans: 'Latas de comida',
+    iron: 'Hierro y acero',
+    copper: 'Cobre',
+    glassBottles: 'Botellas de vidrio',
+    fridge: 'Refrigerador',
+    washingMachine: 'Lavadora',
+    television: 'Televisor',
+    smallElectronics: 'Aparatos pequeños',
+    batteries: 'Pilas y baterías',
+    clothes: 'Ropa',
+  },
+};

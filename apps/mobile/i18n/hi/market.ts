@@ -1,0 +1,57 @@
+import type { Translation } from '../catalogue';
+
+export const market: Translation<'market'> = {
+  offline: 'इंटरनेट नहीं है। यह इस डिवाइस पर सेव की हुई जानकारी है।',
+  gone: {
+    title: 'यह पोस्ट अब नहीं है',
+    message: 'इसे किसी ने ले लिया, यह रद्द हुई या इसका समय निकल गया। पूरे हुए सौदे “हिसाब” में हैं।',
+  },
+  notKept: {
+    title: 'यह पोस्ट इस डिवाइस पर नहीं है',
+    message: 'इंटरनेट आने पर यह खुल जाएगी।',
+  },
+  refusal: {
+    outOfRange: 'यह बहुत ज़्यादा या बहुत कम है',
+    invalidField: 'कुछ छूट गया है या सही नहीं है। जाँचकर फिर कोशिश करें',
+    malformedBody: 'सर्वर इसे पढ़ नहीं सका। फिर कोशिश करें',
+    serviceDown: 'एक ज़रूरी सेवा से जवाब नहीं आ रहा। फिर कोशिश करें',
+    storeUnavailable: 'सर्वर अभी सेव नहीं कर सकता। फिर कोशिश करें',
+  },
+  map: {
+    zoomIn: 'बड़ा करें',
+    zoomOut: 'छोटा करें',
+    recentre: 'नक्शा फिर बीच में लाएँ',
+    unavailable: 'यह डिवाइस नक्शा नहीं दिखा सकता।',
+    group_one: 'यहाँ {{count}} पोस्ट',
+    group_other: 'यहाँ {{count}} पोस्ट',
+    metres: '{{metres}} मी',
+  },
+  category: {
+    paper: 'कागज़',
+    plastic: 'प्लास्टिक',
+    metal: 'धातु',
+    glass: 'काँच',
+    electronics: 'बिजली का सामान',
+    other: 'अन्य',
+  },
+  material: {
+    newspaper: 'अख़बार',
+    cardboard: 'गत्ता',
+    mixedPaper: 'मिली-जुली रद्दी',
+    books: 'किताबें',
+    petBottles: 'प्लास्टिक बोतलें',
+    hdpe: 'प्लास्टिक डिब्बे',
+    mixedPlastic: 'मिला-जुला प्लास्टिक',
+    aluminiumCans: 'ड्रिंक के कैन',
+    steelCans: 'टीन के डिब्बे',
+    iron: 'लोहा और स्टील',
+    copper: 'ताँबा',
+    glassBottles: 'काँच की बोतलें',
+    fridge: 'फ़्रिज',
+    washingMachine: 'वॉशिंग मशीन',
+    television: 'टीवी',
+    smallElectronics: 'छोटे उपकरण',
+    batteries: 'बैटरी',
+    clothes: 'कपड़े',
+  },
+};

@@ -1,0 +1,186 @@
+import type { Translation } from '../catalogue';
+
+export const help: Translation<'help'> = {
+  title: 'Ajuda',
+  search: 'Buscar na ajuda',
+  found_one: '{{count}} resposta encontrada',
+  found_many: '{{count}} respostas encontradas',
+  found_other: '{{count}} respostas encontradas',
+  nothing: {
+    title: 'Nenhuma resposta tem essas palavras',
+    message: 'Tente uma palavra simples, como “dinheiro” ou “cancelar”.',
+  },
+  topic: {
+    operator: 'Deste mercado',
+    seller: 'Vender',
+    buyer: 'Coletar',
+    everyone: 'Para todos',
+  },
+  contact: {
+    title: 'Fale com uma pessoa',
+    none: 'A administração do mercado ainda não informou um contato.',
+    write: 'Escrever para a administração',
+  },
+  faq: {
+    sell: {
+      question: 'Como vendo meus recicláveis?',
+      answer:
+        'No “Início”, toque em “Novo anúncio”. Tire uma foto, toque nos desenhos do que você tem e escolha o local e o horário. Catadores por perto mandam preços. Aceite um, e a pessoa vem, pesa e paga você.',
+      words: 'começar anunciar publicar vender sucata ferro-velho lixo tralha',
+    },
+    cost: {
+      question: 'Preciso pagar alguma coisa?',
+      answer:
+        'Não. É o catador que paga você. Para vender, nunca é preciso mandar dinheiro nem passar senha do banco ou do cartão. Se alguém pedir, denuncie.',
+      words: 'grátis graça taxa custo custa comissão golpe',
+    },
+    weight: {
+      question: 'Não sei quanto pesa',
+      answer:
+        'Dê um palpite ou toque em “Não sei”. O catador pesa na sua porta, e a nota usa esse peso.',
+      words: 'quantidade quilo kilo kg estimativa',
+    },
+    choose: {
+      question: 'Qual oferta eu escolho?',
+      answer:
+        'O maior preço vem primeiro. Veja também as estrelas, quantas vezes a pessoa compareceu e quantas pagou o que ofereceu. Ninguém vem antes de você aceitar.',
+      words: 'melhor proposta comparar escolher avaliação confiança',
+    },
+    noQuotes: {
+      question: 'Ninguém mandou oferta',
+      answer:
+        'Seu anúncio fica aberto até o fim do horário da coleta, e depois você pode publicar de novo. Uma foto nítida, um horário maior e mais material ajudam.',
+      words: 'sem ofertas esperando venceu expirou resposta',
+    },
+    door: {
+      question: 'Como sei quem está na minha porta?',
+      answer:
+        'Você e o catador veem o mesmo código de quatro números. Peça para a pessoa dizer o código antes de abrir. Ninguém precisa entrar: dá para pesar do lado de fora.',
+      words: 'seguro segurança estranho sozinha sozinho portão senha',
+    },
+    cheated: {
+      question: 'A nota veio menor que a oferta. Estão me enganando?',
+      answer:
+        'A oferta é uma estimativa, e a nota usa o peso real. O app avisa quando um preço baixou ou um peso ficou longe do seu palpite. Veja se a balança começa no zero. Se a nota estiver errada, toque em “Contestar”. Se não houver acordo, toque em “Sem acordo” e fique com suas coisas.',
+      words: 'menos errado roubo enganar golpe injusto conta',
+    },
+    paid: {
+      question: 'Como eu recebo?',
+      answer:
+        'Depois que você confirma a nota, o catador paga em dinheiro, se for permitido, pelo seu QR code, ou com cartão, se você ativou. Só toque em “Recebi” quando o dinheiro estiver na sua mão ou no app do seu banco. Uma imagem no celular do catador não prova nada.',
+      words: 'dinheiro receber pagamento pix transferência comprovante print',
+    },
+    late: {
+      question: 'O catador não veio',
+      answer:
+        'Abra o anúncio e mande uma mensagem. Quando ele sair, você o vê no mapa. Você pode cancelar até ele chegar e publicar o anúncio de novo.',
+      words: 'atrasado atraso demora esperando cadê faltou coletor',
+    },
+    heavy: {
+      question: 'E geladeira, pilhas ou coisas pesadas?',
+      answer:
+        'Toque em “Precisa carregar” e informe o andar. Não levante você. Deixe a geladeira inteira, porque o gás precisa ser retirado com segurança. Não abra pilhas nem baterias. Apague antes os dados de celulares e computadores.',
+      words: 'escada elevador peso perigo máquina de lavar televisão tv',
+    },
+    address: {
+      question: 'Quem vê meu endereço?',
+      answer:
+        'Só o catador da oferta que você aceitar, até a venda ser paga ou cancelada. Os outros veem seu nome, suas fotos e um ponto a até uns 300 metros.',
+      words: 'privado privacidade casa localização telefone',
+    },
+    findWork: {
+      question: 'Como acho serviço?',
+      answer:
+        'Abra “Perto”. Toque em um anúncio. Mande seu preço. Se escolherem você, o serviço aparece em “Hoje”.',
+      words: 'começar trabalho comprar oferta cliente',
+    },
+    emptyFeed: {
+      question: 'Não aparece nenhum anúncio',
+      answer:
+        'Abra “Perfil”. Aumente “Até onde você vai”. Desligue “Pausar novos anúncios”. Veja se não deixou materiais de fora em “Perto”.',
+      words: 'vazio nada área raio distância filtro',
+    },
+    rateCard: {
+      question: 'Preciso digitar meus preços toda vez?',
+      answer:
+        'Não. Abra “Perfil” e depois “Meus preços”. Coloque uma vez o preço de cada material. As ofertas e as notas passam a usar esses preços.',
+      words: 'tabela valor quilo rápido',
+    },
+    atTheDoor: {
+      question: 'O que eu faço na coleta?',
+      answer:
+        'Toque em “Iniciar trajeto” ao sair. Toque em “Cheguei” na porta e diga o código de quatro números. Pese. Mande a nota. Quando confirmarem, pague.',
+      words: 'passos balança peso dinheiro retirada',
+    },
+    cannotCome: {
+      question: 'Não posso ir, ou não tem ninguém em casa',
+      answer:
+        'Abra o serviço. Antes de sair, peça outro horário ou cancele. No caminho, toque em “Não posso ir” ou “Ninguém em casa”. Quem vende vê quantas vezes você comparece.',
+      words: 'atraso quebrou doente fechado não atende',
+    },
+    worse: {
+      question: 'O material não é como na foto',
+      answer:
+        'Ponha na nota só o que você leva, com o peso real. Explique o motivo. Se não houver acordo, toque em “Sem acordo”. Você não paga nada até uma nota ser confirmada.',
+      words: 'molhado sujo diferente menos contestar',
+    },
+    tracking: {
+      question: 'Quem vê onde eu estou?',
+      answer:
+        'Só a pessoa que você vai atender. Começa quando você toca em “Iniciar trajeto”. Para quando você toca em “Cheguei” ou volta atrás.',
+      words: 'localização gps mapa bateria rastrear',
+    },
+    change: {
+      question: 'Posso cancelar ou mudar o horário?',
+      answer:
+        'Sim. Quem vende pode cancelar até o catador chegar. O catador pode cancelar antes de sair. Com a oferta aceita, qualquer um dos dois pode pedir outro horário.',
+      words: 'errei editar desistir remarcar dia hora',
+    },
+    offline: {
+      question: 'Funciona sem internet?',
+      answer:
+        'Você pode ver o que já foi carregado e escrever um anúncio ou uma nota. Para publicar, fazer oferta, aceitar ou pagar, precisa de internet.',
+      words: 'offline sinal rede dados crédito wifi',
+    },
+    reading: {
+      question: 'A letra está pequena, ou em outro idioma',
+      answer:
+        'Abra “Perfil” e depois “Idioma e tamanho da letra”. Você também pode ouvir as ofertas, as notas e estas respostas: toque no alto-falante.',
+      words: 'aumentar maior fonte enxergar ler escutar voz português',
+    },
+    trouble: {
+      question: 'Alguém me tratou mal ou me enganou',
+      answer:
+        'Toque no nome da pessoa e depois denuncie ou bloqueie. A denúncia vai para a administração do mercado. Se estiver em perigo, ligue primeiro para a polícia.',
+      words: 'abuso reclamar reclamação denunciar grosseria ameaça golpe',
+    },
+    leave: {
+      question: 'Como excluo minha conta?',
+      answer:
+        'Abra “Perfil” e depois “Meus dados”. Lá você também pode baixar seus dados. Seu perfil some na hora, e seus dados são apagados em até 30 dias.',
+      words: 'excluir apagar deletar encerrar cópia privacidade',
+    },
+  },
+  privacy: {
+    kept: {
+      title: 'O que fica guardado',
+      text: 'Seu identificador de acesso, nome e foto, seu contato, se você informar, suas configurações e endereços salvos, e seus anúncios, fotos, ofertas, notas, pagamentos, mensagens e avaliações. Ficam guardados para o mercado funcionar, até você excluir sua conta.',
+    },
+    seen: {
+      title: 'Quem vê',
+      text: 'Catadores por perto veem as fotos e os itens de um anúncio, o nome e a reputação de quem vende, e um ponto a até uns 300 metros. Só o catador escolhido recebe o endereço, até a venda ser paga ou cancelada. A administração do mercado pode ver uma venda para resolver um problema.',
+    },
+    location: {
+      title: 'Sua localização',
+      text: 'A localização de um catador vai só para quem está vendendo a ele, de “Iniciar trajeto” até ele chegar ou voltar atrás. Nenhum outro usuário vê de onde um catador sai. O local escondido dentro de uma foto é removido.',
+    },
+    services: {
+      title: 'Outras empresas',
+      text: 'Você entra pelo Google ou pela Apple. Se este mercado usar estes serviços, a Stripe cuida dos cartões e repasses, a Novu e a Expo entregam as notificações, a Couchbase guarda o banco de dados, e um serviço de mapas recebe os endereços que você busca e as áreas do mapa que você olha. O app não tem propaganda.',
+    },
+    rights: {
+      title: 'Sua cópia e a exclusão',
+      text: 'Entre pelo app ou pelo navegador e abra “Perfil” e depois “Meus dados”. Lá você pode baixar seus dados ou pedir a exclusão. Seu perfil some na hora, e eles são apagados em até 30 dias. Quem negociou com você fica com os recibos, sem o seu nome.',
+    },
+  },
+};

@@ -1,0 +1,14 @@
+export { wording } from '@junk-market/domain/wording/pt';
+export { account } from './account';
+export { billing } from './billing';
+export { buying } from './buying';
+export { common } from './common';
+export { compose } from './compose';
+export { help } from './help';
+export { history } from './history';
+export { inbox } from './inbox';
+export { job } from './job';
+export { market } from './market';
+export { pickers } from './pickers';
+export { selling } from './selling';
+export { signIn } from './sign-in';

@@ -1,0 +1,58 @@
+import type { Translation } from '../catalogue';
+
+export const market: Translation<'market'> = {
+  offline: 'Você está sem internet. Isto é o que ficou salvo neste aparelho.',
+  gone: {
+    title: 'Este anúncio não está mais aqui',
+    message: 'Alguém pegou, foi cancelado ou venceu. As vendas concluídas estão no Histórico.',
+  },
+  notKept: {
+    title: 'Este anúncio não está neste aparelho',
+    message: 'Ele abre quando a internet voltar.',
+  },
+  refusal: {
+    outOfRange: 'Este valor é grande ou pequeno demais',
+    invalidField: 'Algo está faltando ou não é válido. Confira e tente de novo',
+    malformedBody: 'O servidor não conseguiu ler isto. Tente de novo',
+    serviceDown: 'Um serviço necessário não responde. Tente de novo',
+    storeUnavailable: 'O servidor não consegue salvar agora. Tente de novo',
+  },
+  map: {
+    zoomIn: 'Aproximar',
+    zoomOut: 'Afastar',
+    recentre: 'Centralizar o mapa',
+    unavailable: 'Este aparelho não consegue mostrar o mapa.',
+    group_one: '{{count}} anúncio aqui',
+    group_many: '{{count}} anúncios aqui',
+    group_other: '{{count}} anúncios aqui',
+    metres: '{{metres}} m',
+  },
+  category: {
+    paper: 'Papel',
+    plastic: 'Plástico',
+    metal: 'Metal',
+    glass: 'Vidro',
+    electronics: 'Eletrônicos',
+    other: 'Outros',
+  },
+  material: {
+    newspaper: 'Jornal',
+    cardboard: 'Papelão',
+    mixedPaper: 'Papel misto',
+    books: 'Livros',
+    petBottles: 'Garrafas PET',
+    hdpe: 'Galões de plástico',
+    mixedPlastic: 'Plástico misto',
+    aluminiumCans: 'Latinhas',
+    steelCans: 'Latas de alimento',
+    iron: 'Ferro e aço',
+    copper: 'Cobre',
+    glassBottles: 'Garrafas de vidro',
+    fridge: 'Geladeira',
+    washingMachine: 'Máquina de lavar',
+    television: 'Televisão',
+    smallElectronics: 'Eletrônicos pequenos',
+    batteries: 'Pilhas e baterias',
+    clothes: 'Roupas',
+  },
+};

@@ -1,0 +1,75 @@
+import type { Translation } from '../catalogue';
+
+export const pickers: Translation<'pickers'> = {
+  photos: {
+    take: 'Tirar foto',
+    choose: 'Galeria',
+    numbered: 'Foto {{number}}',
+    remove: 'Remover',
+    removeNumbered: 'Remover foto {{number}}',
+    full: 'Esse é o máximo: {{max}} fotos. Remova uma para pôr outra.',
+    sending: 'Enviando foto {{number}}',
+    waiting: 'Aguardando',
+    ready: 'Pronta',
+    notSent: 'Não enviada',
+    failed: 'A foto {{number}} não foi enviada',
+    retry: 'Enviar a foto {{number}} de novo',
+    connectionLost: 'A conexão caiu.',
+    gone: 'Ela não está mais neste aparelho. Remova e adicione de novo.',
+    notAdded: 'Uma foto não foi adicionada',
+    trouble: {
+      heic: 'Esta imagem é HEIC, e este navegador não consegue abrir. Salve como JPEG ou tire outra foto.',
+      'not-an-image': 'Esse arquivo não é uma imagem. Escolha uma foto JPEG, PNG ou WebP.',
+      denied:
+        'O app não tem permissão para usar sua câmera ou suas fotos. Permita nas configurações.',
+      'no-camera': 'Este aparelho não tem câmera. Escolha uma foto que você já tem.',
+      'no-room': 'Este aparelho está cheio. Libere espaço e tente de novo.',
+      unknown: 'A câmera ou a galeria não entregou nenhuma foto.',
+    },
+    cropTitle: 'Cortar a foto',
+    cropChoose: 'Usar foto',
+  },
+  openSettings: 'Abrir configurações',
+  place: {
+    useMyLocation: 'Usar minha localização',
+    search: 'Buscar um endereço',
+    searching: 'Buscando…',
+    noMatch: 'Nenhum endereço encontrado. Confira o que digitou ou toque no mapa.',
+    searchFailed: 'A busca não está funcionando agora. Toque no mapa para marcar o local.',
+    pinned: 'Local marcado',
+    tapMap: 'Toque no mapa para marcar o local.',
+    movePin: 'Não é bem aí? Toque no mapa ou arraste o marcador.',
+    denied: 'Sua localização está desligada para este app.',
+    unavailable: 'Não foi possível achar sua localização.',
+    searchOrTap: 'Busque o endereço ou toque no mapa.',
+  },
+  window: {
+    label: 'Horário da coleta',
+    today: {
+      morning: 'Hoje de manhã',
+      afternoon: 'Hoje à tarde',
+      evening: 'Hoje à noite',
+    },
+    tomorrow: {
+      morning: 'Amanhã de manhã',
+      afternoon: 'Amanhã à tarde',
+      evening: 'Amanhã à noite',
+    },
+    exact: 'Outro horário',
+    date: 'Data',
+    from: 'De',
+    until: 'Até',
+    endsNextDay: 'Termina no dia seguinte',
+  },
+  reason: {
+    why: 'Por quê?',
+    ownWords: 'Ou com suas palavras',
+  },
+  paymentCode: {
+    label: 'Meu QR code',
+    about:
+      'Adicione a imagem do seu QR code (como o do Pix). O catador escaneia para pagar por transferência.',
+    remove: 'Remover QR code',
+    saved: 'QR code salvo',
+  },
+};
