@@ -13,6 +13,9 @@ if (env.EAS_BUILD && env.EAS_BUILD_PROFILE !== 'development' && !linkHost) {
 
 const AMBER = '#FFC53D';
 
+/** The languages besides English, in which iOS says why it asks for a permission. */
+const TRANSLATED = ['th', 'hi', 'es', 'pt', 'ar'];
+
 const permission = (name: string) => `android.permission.${name}`;
 
 /** Google's iOS library returns to the app through its client id, written backwards. */
@@ -28,6 +31,7 @@ const config: ExpoConfig = {
   scheme: 'junkmarket',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(TRANSLATED.map((code) => [code, `./i18n/${code}/permissions.json`])),
   extra: { eas: { projectId: env.EAS_PROJECT_ID } },
   web: { output: 'single', favicon: './assets/favicon.png' },
   ios: {
@@ -35,6 +39,7 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSCameraUsageDescription:
         'Take photos of what you are selling, or of the scale when you write a bill.',

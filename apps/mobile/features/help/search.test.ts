@@ -21,6 +21,13 @@ test('accents and vowel marks make no difference', () => {
   expect(search([entry], 'الوزن')).toEqual([entry]);
 });
 
+test('Hindi is found without its dots, and Thai inside a sentence that has no spaces', () => {
+  const hindi = { question: 'मुझे वज़न नहीं पता', answer: '' };
+  const thai = { question: 'จะได้รับเงินอย่างไร', answer: '', words: 'ได้เงิน พร้อมเพย์' };
+  expect(search([hindi, thai], 'वजन')).toEqual([hindi]);
+  expect(search([hindi, thai], 'ขายแล้วจะได้เงินตอนไหน')).toEqual([thai]);
+});
+
 test.each(['zebra', '?', '.*'])('"%s" finds nothing', (query) => {
   expect(search(entries, query)).toEqual([]);
 });

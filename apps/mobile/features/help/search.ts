@@ -4,12 +4,24 @@ export interface Searchable {
   words?: string;
 }
 
-/** Case, accents, and the vowel marks that Arabic may leave out make no difference. */
+/** Case, accents, and the marks that Arabic and Hindi may leave out make no difference. */
 function plain(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u064b-\u0655]/g, '')
+    .replace(/[\u0300-\u036f\u064b-\u0655\u093c]/g, '')
     .toLowerCase();
+}
+
+const THAI = /[\u0e00-\u0e7f]/;
+
+const wordsOf = (text: string): string[] => plain(text).match(/[^\s.,?!¿¡؟،।"“”]+/g) ?? [];
+
+/** Thai is typed without spaces, so the entries' own search words are looked for inside it. */
+function termsOf(query: string, entries: readonly Searchable[]): Set<string> {
+  const inside = entries
+    .flatMap(({ words = '' }) => wordsOf(words))
+    .filter((word) => THAI.test(word) && plain(query).includes(word));
+  return new Set([...wordsOf(query), ...inside]);
 }
 
 /**
@@ -26,7 +38,7 @@ export function search<Entry extends Searchable>(
     body: plain(entry.answer),
     score: 0,
   }));
-  for (const word of plain(query).match(/[^\s.,?!¿¡؟،।"“”]+/g) ?? []) {
+  for (const word of termsOf(query, entries)) {
     const having = ranked.filter(
       ({ heading, body }) => heading.includes(word) || body.includes(word),
     );
