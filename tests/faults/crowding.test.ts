@@ -1,6 +1,4 @@
 import { once } from 'node:events';
-import { connect } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { LIMITS, MINUTE } from '@junk-market/domain';
 import { afterAll, expect, test } from 'vitest';
 import { CALLS_AT_ONCE, RATES } from '../../apps/server/src/http/door';
@@ -10,19 +8,10 @@ import { newId } from '../support/person';
 import { newSeller } from '../support/sale';
 import { SMALL_PHOTO } from './photos';
 import { ServerProcess } from './server-process';
-import { slowCall } from './slow-call';
+import { sendRaw, slowCall } from './slow-call';
 
 const server = await new ServerProcess().start();
 afterAll(() => server.close());
-
-function sendRaw(bytes) {
-  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
-  socket.write(bytes);
-  return socket;
-}
-
-// Begun first, so that its wait passes during the other tests.
-const answerToHalfARequest = text(sendRaw('GET /healthz HTTP/1.1\r\nHost: 127.0.0.1\r\n'));
 
 const photoPath = () => `/api/photos/${newId()}/${newId()}`;
 
@@ -116,7 +105,7 @@ test.each(['_changes', 'catalogue'])(
     const poll = get().replace(path, `_changes?feed=longpoll&since=${last_seq}`);
     const status = async () => (await person.call('GET', `/market/${path}`)).status;
 
-    const socket = sendRaw(poll + get().repeat(repliesAtOnce));
+    const socket = sendRaw(server, poll + get().repeat(repliesAtOnce));
     await expect.poll(status).toBe(429);
     await once(socket.destroy(), 'close');
     // A server that has stopped reading a connection learns of its end when it next writes to it.
@@ -125,6 +114,6 @@ test.each(['_changes', 'catalogue'])(
   },
 );
 
-test('a request whose headers never end is hung up on', async () => {
-  expect(await answerToHalfARequest).toContain('408 Request Timeout');
+test('none of this is logged as a fault of the server', () => {
+  expect(server.output).not.toContain('"level":50');
 });

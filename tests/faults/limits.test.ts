@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { addDays, DAY, LIMITS, MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -15,10 +16,13 @@ import {
 } from '../support/sale';
 import { plainPicture, SMALL_PHOTO } from './photos';
 import { PROGRAM, ServerProcess } from './server-process';
-import { slowCall } from './slow-call';
+import { sendRaw, slowCall } from './slow-call';
 
 const server = await new ServerProcess().start();
 afterAll(() => server.close());
+
+// Begun first, so that its wait passes during the other tests.
+const answerToHalfARequest = text(sendRaw(server, 'GET /healthz HTTP/1.1\r\nHost: 127.0.0.1\r\n'));
 
 const list = (length, each) => Array.from({ length }, (_, index) => each(index));
 const thai = (length) => 'ก'.repeat(length);
@@ -61,7 +65,7 @@ function picture(width, format) {
 
 const nested = (levels) => (levels === 0 ? 0 : [nested(levels - 1)]);
 const rate = (index) => ({ materialId: `m${index}`.padEnd(40, 'x'), unit: 'piece', unitPrice: 1 });
-const saved = (text = '') => ({ place: { ...CENTRE, addressText: text }, access: {} });
+const saved = (addressText = '') => ({ place: { ...CENTRE, addressText }, access: {} });
 
 /** For each limit on a size: the refusal, and a call of that size. */
 const SIZES = {
@@ -262,6 +266,10 @@ describe('the largest real input fits, in a script of three bytes a letter', () 
     }
     expect((await operator.get('site')).faq).toEqual(seen);
   });
+});
+
+test('a request whose headers never end is hung up on', async () => {
+  expect(await answerToHalfARequest).toContain('408 Request Timeout');
 });
 
 test('after all of this, the process has never held 512 MB', async () => {

@@ -1,7 +1,14 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
+
+export function sendRaw(site, bytes) {
+  const socket = connect(Number(new URL(site.url).port), '127.0.0.1');
+  socket.write(bytes);
+  return socket;
+}
 
 /** Sends the headers of a call, and its body only on `finish`. */
 export function slowCall(person, method, path, length) {

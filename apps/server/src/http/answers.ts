@@ -58,7 +58,8 @@ export function answerError(
       refuse('bodyTooLarge', { kilobytes: request.routeOptions.bodyLimit / 1024 }),
     );
   }
-  if (error.code?.startsWith('FST_') && (error.statusCode ?? 500) < 500) {
+  const hungUp = error === request.raw.errored;
+  if (hungUp || (error.code?.startsWith('FST_') && (error.statusCode ?? 500) < 500)) {
     return sendRefusal(reply, refuse('malformedBody', { cause: error.message }));
   }
   if (error instanceof ServiceError) {
