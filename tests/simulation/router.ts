@@ -39,6 +39,7 @@ export class Router {
       this.routes.get(`${method} ${path}`) ?? this.routes.get(`${method} /${prefix}/:id`);
     const params = { id: decodeURIComponent(id) };
     const request = {
+      raw: {},
       headers,
       query,
       params,
