@@ -7,7 +7,7 @@ import { useConfig } from './client';
 import { environment } from './environment';
 
 /** Of the window's height, so that there is always some page beside the map to scroll by. */
-const SHARE = { small: 0.28, regular: 0.38, large: 0.55 };
+const SHARE = { small: 0.28, regular: 0.35, large: 0.55 };
 
 interface MarketMapProps
   extends Omit<MapViewProps, 'labels' | 'mapStyle' | 'attribution' | 'style'> {

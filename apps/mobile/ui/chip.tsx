@@ -53,13 +53,13 @@ export function Chip(props: Selectable & { icon?: Glyph | undefined }): ReactNod
   );
 }
 
-const themed = themedStyles(() => ({
+const themed = themedStyles(({ cramped }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: cramped ? space.sm : space.md,
     paddingVertical: space.xs,
   },
 }));

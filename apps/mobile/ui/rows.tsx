@@ -39,10 +39,11 @@ interface LinkRowProps extends RowWords {
 
 /** Leads to another screen. Its role is `button`. */
 export function LinkRow({ onPress, leading, ...words }: LinkRowProps): ReactNode {
-  const styles = useStyles(themed);
+  const theme = useTheme();
+  const styles = themed(theme);
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      {leading}
+      {!theme.cramped && leading}
       <Words {...words} />
       <Icon icon={ChevronRight} tone="faded" directional />
     </Touchable>

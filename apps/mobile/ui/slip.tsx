@@ -85,7 +85,7 @@ export function LeaderRow({
   const variant = strong ? 'heading' : 'body';
   return (
     <View accessible style={styles.entry}>
-      {leading}
+      {leading && <View style={styles.leading}>{leading}</View>}
       {icon && !theme.cramped && <Icon icon={icon} />}
       <View style={styles.lines}>
         <View style={styles.line}>
@@ -115,6 +115,7 @@ const themed = themedStyles(({ colors, cramped, textScale }) => ({
   rule: { height: 1, overflow: 'hidden' },
   dashes: { height: 8, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.rule },
   entry: { flexDirection: cramped ? 'column' : 'row', columnGap: space.md },
+  leading: { alignSelf: 'flex-start' },
   lines: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.xs },
   figure: {

@@ -1,5 +1,13 @@
-import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AccessibilityInfo, Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colors, palettes, sizes } from './tokens';
 
 export interface Theme {
@@ -29,6 +37,14 @@ const ThemeContext = createContext<Theme>({
   reducedMotion: false,
 });
 
+// react-native-web's useColorScheme misses a change that comes with a redraw, such as a resize.
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
 function useReducedMotion(): boolean {
   const [reduced, setReduced] = useState(false);
   useEffect(() => {
@@ -46,7 +62,7 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ textSize, rtl, children }: ThemeProviderProps): ReactNode {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSyncExternalStore(onSchemeChange, currentScheme);
   const { width, fontScale } = useWindowDimensions();
   const reducedMotion = useReducedMotion();
   const textScale = Math.min(textSize * fontScale, MAX_TEXT_SCALE);

@@ -5,7 +5,7 @@ import { fontSizes, type TextVariant } from './tokens';
 export const FIGURE_FONT = 'AtkinsonHyperlegibleMono';
 
 export const figureStyle: TextStyle = Platform.select({
-  web: { fontFamily: `${FIGURE_FONT}, ui-monospace, monospace`, fontWeight: '700' },
+  web: { fontFamily: `${FIGURE_FONT}, system-ui, sans-serif`, fontWeight: '700' },
   // The face is already bold, and Android drops a loaded face that is asked for a weight.
   default: { fontFamily: FIGURE_FONT, fontWeight: 'normal' },
 });

@@ -22,7 +22,7 @@ export function FeedMap({ feed, area, onPick }: FeedMapProps): ReactNode {
         const unit = items.some((item) => item.unit === 'kg') ? 'kg' : 'piece';
         const amounts = items.filter((item) => item.unit === unit).map(({ estQty }) => estQty);
         const text = format.quantity(sum(amounts), unit);
-        return { id: requestId, point: { lat, lng }, label: summaryOf(items), text };
+        return { id: requestId, point: { lat, lng }, label: `${text}: ${summaryOf(items)}`, text };
       }),
     [feed, format, summaryOf],
   );

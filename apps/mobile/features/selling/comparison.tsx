@@ -36,9 +36,9 @@ function ItemOffers(props: Pick<ComparisonProps, 'quotes'> & { item: Doc<'reques
   const name = useMaterials().nameOf(item);
   return (
     <Slip accessibilityLabel={t('compare.ratesFor', { name })}>
-      <Row wrap={false} gap="md">
+      <Row gap="md">
         <MaterialPicture name={item.materialId} size="medium" />
-        <Text variant="heading" plain grow>
+        <Text variant="heading" plain>
           {name}
         </Text>
       </Row>

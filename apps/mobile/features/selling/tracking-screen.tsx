@@ -20,6 +20,7 @@ import { Panes } from '@/ui/panes';
 import { Readout } from '@/ui/readout';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
+import { useTheme } from '@/ui/theme';
 
 const CLOCK_TICK_MS = 10_000;
 
@@ -73,12 +74,14 @@ function Tracking({ job }: { job: Job }): ReactNode {
 function Approach({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('selling');
   const name = useOtherName(job);
+  const { wide } = useTheme();
   const { request, address, ping } = job;
   return (
     <>
       <Arrival job={job} />
       <MarketMap
         label={t('tracking.map', { name })}
+        size={wide ? 'large' : 'regular'}
         pin={{ point: address ?? request, label: t('request.pickupPlace') }}
         live={ping && { point: ping, label: name }}
       />

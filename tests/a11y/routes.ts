@@ -1,0 +1,35 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+const APP = fileURLToPath(new URL('../../apps/mobile/app/', import.meta.url));
+
+/** The features whose screens each tour must show. The shell's tour must show all the rest. */
+const FEATURES = {
+  selling: ['selling', 'compose'],
+  buying: ['buying', 'billing'],
+  together: ['chat', 'rating', 'history', 'people'],
+  operator: ['operator'],
+};
+
+export type Area = keyof typeof FEATURES | 'shell';
+
+function areaOf(file: string): string {
+  const feature = readFileSync(APP + file, 'utf8').match(/@\/features\/([\w-]+)/)?.[1];
+  return Object.entries(FEATURES).find(([, owned]) => owned.includes(feature))?.[0] ?? 'shell';
+}
+
+/** `(market)/job/[id].tsx` is at `/job/<anything>`. */
+function patternOf(file: string): RegExp {
+  const path = `/${file.replaceAll('\\', '/')}`
+    .replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '')
+    .replace(/\[\w+\]/g, '[^/]+')
+    .replace('+not-found', 'no-such-page');
+  return new RegExp(`^${path || '/'}$`);
+}
+
+/** The route files of an area that none of `paths` leads to. */
+export function unvisitedRoutes(area: Area, paths: readonly string[]): string[] {
+  return readdirSync(APP, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .filter((file) => areaOf(file) === area && !paths.some((path) => patternOf(file).test(path)));
+}

@@ -1,0 +1,4 @@
+import { sellingTour } from '../support/tours/selling';
+import { walk } from './walk';
+
+walk('selling', sellingTour);

@@ -1,0 +1,4 @@
+import { shellTour } from '../support/tours/shell';
+import { walk } from './walk';
+
+walk('shell', shellTour);

@@ -1,0 +1,4 @@
+import { togetherTour } from '../support/tours/together';
+import { walk } from './walk';
+
+walk('together', togetherTour);
