@@ -20,6 +20,7 @@ it.each([
   ['en-US', 1255, 'IQD', 'IQD 1.255'],
   ['pt-BR', 125_050, 'BRL', 'R$ 1.250,50'],
   ['hi-IN', 12_500_000, 'INR', '₹1,25,000.00'],
+  ['ar-AE-u-nu-latn', 500, 'USD', '\u200f5.00 US$\u200e'],
 ])('writes money in %s: %d %s', (locale, minorUnits, currency, text) => {
   expect(plain(formatIn(locale).money(minorUnits, currency))).toBe(text);
 });

@@ -67,7 +67,9 @@ function numberFormats(locale: string, t: Words) {
     percent: (fraction) => formatter({ style: 'percent' }).format(fraction),
     money(minorUnits, currency) {
       const places = currencyDigits(currency);
-      return price(currency, places).format(minorUnits / 10 ** places);
+      const text = price(currency, places).format(minorUnits / 10 ** places);
+      // Arabic puts the sign last, where "US$" would show as "$US" without a left-to-right mark.
+      return text.startsWith('\u200f') ? text.replace(/[A-Z][$£¥]$/, '$&\u200e') : text;
     },
     // iOS has no formatToParts, so the sign is what remains of a zero without its digit.
     currencySign: (currency) =>

@@ -38,8 +38,8 @@ export const common: Translation<'common'> = {
   format: {
     kg: '{{amount}} كغ',
     pieces_zero: '{{amount}} قطعة',
-    pieces_one: 'قطعة واحدة',
-    pieces_two: 'قطعتان',
+    pieces_one: '{{amount}} قطعة',
+    pieces_two: '{{amount}} قطعة',
     pieces_few: '{{amount}} قطع',
     pieces_many: '{{amount}} قطعة',
     pieces_other: '{{amount}} قطعة',

@@ -101,7 +101,7 @@ export const job: Translation<'job'> = {
     ratings_many: '({{count}} تقييمًا)',
     ratings_other: '({{count}} تقييم)',
     jobsDone_zero: 'لا مهام منجزة',
-    jobsDone_one: 'مهمة منجزة',
+    jobsDone_one: 'مهمة واحدة منجزة',
     jobsDone_two: 'مهمتان منجزتان',
     jobsDone_few: '{{count}} مهام منجزة',
     jobsDone_many: '{{count}} مهمة منجزة',

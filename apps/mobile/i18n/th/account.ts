@@ -137,7 +137,7 @@ export const account: Translation<'account'> = {
     title: 'กำลังลบบัญชีของคุณ',
     message: 'ตอนนี้ไม่มีใครหาคุณเจอแล้ว ข้อมูลจะถูกลบภายใน {{date}}',
     settle: 'ยอดที่ยังค้าง',
-    receive: 'คุณได้รับ {{amount}}',
+    receive: 'คุณจะได้รับ {{amount}}',
     pay: 'คุณจ่าย {{amount}}',
   },
   suspended: {

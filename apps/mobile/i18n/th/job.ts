@@ -108,7 +108,7 @@ export const job: Translation<'job'> = {
   bill: {
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'ชั่งได้ {{weighings}}',
-    seller: 'คุณได้รับ',
+    seller: 'คุณจะได้รับ',
     buyer: 'คุณจ่าย',
     donation: 'บริจาค ไม่มีการจ่ายเงิน',
   },

@@ -30,7 +30,7 @@ export const selling: Translation<'selling'> = {
     title: 'ราคาที่เสนอ',
     order: 'ราคาสูงสุดอยู่บนสุด บิลคิดตามตาชั่ง',
     from: 'ราคาจาก {{name}}',
-    youReceive: 'คุณได้รับประมาณ',
+    youReceive: 'คุณจะได้ประมาณ',
     away: 'ห่าง {{distance}}',
     veryNear: 'ใกล้คุณมาก',
     leaves: 'ไม่รับซื้อ: {{items}}',
@@ -63,11 +63,11 @@ export const selling: Translation<'selling'> = {
     keep: 'ยังก่อน',
     nowOffers: 'ตอนนี้ {{name}} เสนอ',
     was: 'เดิม {{price}}',
-    lookAgain: 'ยังไม่ได้รับราคาของใคร ดูราคาที่เสนออีกครั้ง',
-    withdrawn: 'ราคานี้ถูกถอนไปแล้ว ยังไม่ได้รับราคาของใคร',
+    lookAgain: 'คุณยังไม่ได้เลือกใคร ดูราคาที่เสนออีกครั้ง',
+    withdrawn: 'ราคานี้ถูกถอนไปแล้ว คุณยังไม่ได้เลือกใคร',
   },
   payment: {
-    due: 'คุณได้รับ',
+    due: 'คุณจะได้รับ',
     done: 'คุณได้รับแล้ว',
     donation: 'บริจาค ขอบคุณ',
     claimed: {
@@ -106,7 +106,7 @@ export const selling: Translation<'selling'> = {
   review: {
     title: 'ตรวจบิล',
     from: 'จาก {{name}}',
-    youReceiveFrom: 'คุณได้รับ {{total}} จาก {{name}}',
+    youReceiveFrom: 'คุณจะได้รับ {{total}} จาก {{name}}',
     none: 'ยังไม่มีบิล',
     noneHint: 'คนรับซื้อจะส่งบิลหลังชั่งของ',
     quoted: 'ราคาที่เสนอไว้',
@@ -140,7 +140,7 @@ export const selling: Translation<'selling'> = {
     confirmDonation: 'ยืนยันว่าบริจาค',
     spoken: {
       line: '{{name}} {{quantity}} ราคา {{rate}} เป็นเงิน {{amount}}',
-      total: 'คุณได้รับ {{total}}',
+      total: 'คุณจะได้รับ {{total}}',
     },
   },
   dispute: {
