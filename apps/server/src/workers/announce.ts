@@ -1,35 +1,53 @@
-import { index, isWithinArea, OPEN, wantsAny } from '@junk-market/domain';
+import {
+  index,
+  isWithinArea,
+  OPEN,
+  type Point,
+  shownBuyerCount,
+  wantsAny,
+} from '@junk-market/domain';
 import { type BuyerArea, type Deal, hiddenPeople, type Reach } from '@junk-market/domain/server';
 import { notification, notificationId } from '../ledger/entry';
 import type { Market } from '../market';
 import { readChannels } from '../store/read-channels';
 import type { Handler } from './effects';
 
-/** The ids of the buyers who are to hear of a request, in the order that the store keeps them. */
-export async function nearbyBuyers(
-  market: Market,
-  deal: Deal,
-  reach: Reach = deal,
-): Promise<string[]> {
+/** Those whose cells hold the request, and who want it. */
+async function willingBuyers(market: Market, deal: Deal, reach: Reach): Promise<BuyerArea[]> {
   const [seller, areas] = await Promise.all([
     market.accounts.read(deal.seller.id),
     readChannels<BuyerArea>(market.store, reach.cells.map(index.buyers)),
   ]);
   const excluded = new Set([deal.seller.id, ...(seller ? hiddenPeople(seller) : [])]);
+  return areas.filter(
+    ({ userId, wantedMaterials }) =>
+      !excluded.has(userId) && wantsAny(wantedMaterials, reach.items),
+  );
+}
+
+// Sorted, because the store writes neighbouring ids faster.
+function idsWithinReach(areas: BuyerArea[], place: Point): string[] {
   return areas
-    .filter(
-      (area) => isWithinArea(area, reach.place) && wantsAny(area.wantedMaterials, reach.items),
-    )
+    .filter((area) => isWithinArea(area, place))
     .map(({ userId }) => userId)
-    .filter((userId) => !excluded.has(userId))
     .sort();
+}
+
+/** The ids of the buyers who are to hear of a request. */
+export async function nearbyBuyers(
+  market: Market,
+  deal: Deal,
+  reach: Reach = deal,
+): Promise<string[]> {
+  return idsWithinReach(await willingBuyers(market, deal, reach), reach.place);
 }
 
 export const announce: Handler<'announce'> = async (market, { id, effect }) => {
   const deal = await market.deals.read(id);
   if (!deal || !OPEN.includes(deal.stage)) return;
   const entry = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
-  const buyers = await nearbyBuyers(market, deal);
+  const areas = await willingBuyers(market, deal, deal);
+  const buyers = idsWithinReach(areas, deal.place);
   await market.store.putNewer(
     buyers.map((userId) => notification({ ...entry, userId, at: deal.updatedAt })),
   );
@@ -41,5 +59,5 @@ export const announce: Handler<'announce'> = async (market, { id, effect }) => {
     );
     await market.store.remove(left.map((userId) => notificationId({ ...entry, userId })));
   }
-  await market.tellDeal(id, { type: 'buyersTold', count: buyers.length });
+  await market.tellDeal(id, { type: 'buyersTold', count: shownBuyerCount(areas, deal.place) });
 };
