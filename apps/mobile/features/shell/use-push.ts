@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useClient, useClientValue, useConfig, useOnline, useUser } from '@/market/client';
 import { askForPush, registerDevice } from '@/market/push-device';
 import { onForegroundChange } from '@/platform/foreground';
-import { onPushTap, onPushTokenChange, pushPermission } from '@/platform/push';
+import { onPushTap, onPushTokenChange, pushPermission, requestPush } from '@/platform/push';
 import { deviceStore } from '@/platform/storage';
 
 const ASKED_KEY = 'pushAsked';
@@ -52,6 +52,8 @@ export function usePush(): void {
   useEffect(() => {
     if (!worthAsking) return;
     void pushPermission().then((permission) => {
+      // Android 12 and older allow pushes unasked, and still need the channel made.
+      if (permission === 'granted') return void requestPush(t('alerts.channel'));
       if (permission !== 'undetermined' || deviceStore.getString(ASKED_KEY)) return;
       deviceStore.set(ASKED_KEY, 'yes');
       return askForPush(client, t('alerts.channel'));
