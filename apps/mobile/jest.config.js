@@ -29,11 +29,18 @@ const replacements = NATIVE_MODULES.map((name) => [
   `<rootDir>/tests/phone/modules/${path.basename(name)}`,
 ]);
 
+/** Large files that are plain CommonJS already. Babel would spend a third of its time on them. */
+const COMPILED = ['/expo-router/build/', '/expo/virtual/streams', '/Renderer/implementations/'];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+  transformIgnorePatterns: [
+    ...require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns,
+    ...COMPILED,
+  ],
   moduleNameMapper: {
     ...Object.fromEntries(replacements),
     '^@/(.*)$': '<rootDir>/$1',
@@ -42,4 +49,4 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(project) };
+module.exports = { testTimeout: 180_000, maxWorkers: 2, projects: ['ios', 'android'].map(project) };

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { resetPhone } from './state';
 
 // The other native modules are replaced in jest.config.js. These are parts of React Native.
@@ -11,6 +12,9 @@ Object.assign(globalThis, {
   XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
   AbortController: require('abort-controller/dist/abort-controller').AbortController,
 });
+
+// Babel would write this into the files that jest.config.js spares it.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 // React notes a stack for each element that it makes, and Jest's hundred frames make that slow.
 Error.stackTraceLimit = 6;

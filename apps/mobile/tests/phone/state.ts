@@ -113,5 +113,8 @@ export function resetPhone(): void {
 /** Kills the app. Modules required after this start afresh, on what the phone has kept. */
 export function killApp(): void {
   Object.assign(appProcess, newProcess());
+  // The renderer outlives a kill, and hooks work only with the React that it knows.
+  const react = require('react');
   jest.resetModules();
+  jest.doMock('react', () => react);
 }

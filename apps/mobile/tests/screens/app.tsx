@@ -1,13 +1,9 @@
 // Starts and kills the whole app. Its modules are required late, since a kill discards them.
 import { join } from 'node:path';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
-import React from 'react';
 import { View } from 'react-native';
 import { killApp, phone } from '../phone/state';
 import { control, press, sees } from './user';
-
-// The renderer outlives a kill, and hooks work only with the React that it knows.
-jest.doMock('react', () => React);
 
 const UNHELD_TIMERS = {
   setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
@@ -34,12 +30,14 @@ export async function launch(url = null) {
   });
 }
 
-/** As a kill does, this leaves the app no time to save anything. */
+/** Quicker than `kill`, since the modules stay loaded. It too leaves no time to save anything. */
 export async function quit() {
   phone.diskFull = true;
   await cleanupAsync();
   require('@/market/active-client').releaseClient();
   phone.diskFull = false;
+  // A move that the router has not yet made would otherwise be the next launch's first.
+  require('expo-router/build/global-state/routingQueue').routingQueue.queue = [];
 }
 
 export async function kill() {

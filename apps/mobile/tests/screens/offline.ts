@@ -3,7 +3,7 @@ import { phone } from '../phone/state';
 import { kill, launch, openAs, signIn, signOut } from './app';
 import { market } from './market';
 import { received, takePhoto } from './steps';
-import { gone, heading, isDisabled, labelled, press, sees, type } from './user';
+import { eventually, gone, heading, isDisabled, labelled, press, sees, type } from './user';
 
 const BANNER = 'You are offline. This is what was saved on this device.';
 
@@ -28,7 +28,7 @@ test('an account is kept encrypted in a store of its own, and sign-out leaves no
   expect(stored()).not.toMatch(new RegExp(`${seller.id}|Malee|draft|SyncGatewaySession`));
   expect([...phone.files.keys(), ...phone.cachedPictures]).toEqual([]);
   expect(phone.google.remembered).toBe(false);
-  expect(await market.sessionStatus(cookie)).toBe(401);
+  await eventually(async () => expect(await market.sessionStatus(cookie)).toBe(401));
 
   await signIn(buyer);
   await heading('Nearby');

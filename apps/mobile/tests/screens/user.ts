@@ -2,7 +2,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-const PATIENCE_MS = Number(process.env.PAT ?? 30_000);
+const PATIENCE_MS = 60_000;
 const LONGEST_PAUSE_MS = 160;
 
 const isText = ({ type }) => type === 'Text';

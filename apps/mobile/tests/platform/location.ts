@@ -11,8 +11,6 @@ import { killApp, phone } from '../phone/state';
 const NOTICE = { title: 'On the way', body: 'The seller can see where you are.' };
 const CORNER = { lat: 13.75, lng: 100.5 };
 
-afterEach(() => jest.useRealTimers());
-
 test('reading the permission asks nothing; wanting a position asks once', async () => {
   expect(await locationPermission()).toBe('undetermined');
   expect(phone.location.consent.timesAsked).toBe(0);

@@ -71,7 +71,7 @@ test('axios sends a kept photo unchanged, with progress', async () => {
       responseType: 'arraybuffer',
     })
     .finally(() => server.close().closeAllConnections());
-  expect([...echo.data]).toEqual([...JPEG]);
+  expect([...new Uint8Array(echo.data)]).toEqual([...JPEG]);
   expect(onUploadProgress).toHaveBeenLastCalledWith(expect.objectContaining({ progress: 1 }));
 });
 
