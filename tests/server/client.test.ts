@@ -199,6 +199,17 @@ test.each([
   expect(client.store.getString('draft')).toBe('a fridge');
 });
 
+test('a new session syncs afresh, since a purge leaves no record of what was taken away', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  const { client } = await phoneOf(buyer, () => idTokenOf(buyer));
+  expect(client.cache.ofType('address')).toHaveLength(1);
+  await seller.send('cancel', { requestId });
+  await server.market.sessions.removeUser(buyer.id);
+
+  await client.catchUp();
+  expect(client.cache.ofType('address')).toEqual([]);
+});
+
 test('after signing out in the middle of a request, nothing of that account is left for the next', async () => {
   const { seller, requestId } = await saleAt(server, 'accepted');
   const phone = await phoneOf(seller);

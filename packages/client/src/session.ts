@@ -10,6 +10,7 @@ const UNFINISHED_SIGN_OUT_KEY = 'unfinishedSignOut';
 export interface Session {
   userId: string;
   databaseUrl: string;
+  signedInAt: number;
   /** The `Cookie` header, on a phone. */
   cookie?: string;
 }
@@ -64,7 +65,7 @@ export async function signIn(
 
   const previous = storedSession(environment);
   const cookie = /SyncGatewaySession=[^;]+/.exec(String(reply.headers['set-cookie']))?.[0];
-  const session = { userId, databaseUrl, cookie };
+  const session = { userId, databaseUrl, signedInAt: config.now, cookie };
   if (renewing && (userId !== renewing || previous?.userId !== renewing)) {
     await endSession(environment, session);
     return undefined;

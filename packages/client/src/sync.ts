@@ -54,15 +54,21 @@ export class Sync {
     }
   }
 
+  /** A sign-in starts one too: a database that forgot its user cannot say what they have lost. */
+  private epoch(): string {
+    const { status, session } = this.connection;
+    return `${status.config?.epoch} ${session.signedInAt}`;
+  }
+
   private async pull(wait: boolean, signal: AbortSignal): Promise<boolean> {
-    const epoch = this.connection.status.config?.epoch ?? '';
+    const epoch = this.epoch();
     const since = this.replica.cursorFor(epoch, this.connection.now());
     const afresh = since === undefined;
     const changes = await fetchChanges(this.connection, { since, wait: wait && !afresh, signal });
     if (!changes || signal.aborted) return false;
-    // Another pull has moved the cursor meanwhile, and this page could bring back what that removed.
-    if (this.replica.cursorFor(epoch, this.connection.now()) !== since)
-      return this.pull(false, signal);
+    // Another pull may have moved the cursor, and this page could bring back what that one removed.
+    const overtaken = this.replica.cursorFor(epoch, this.connection.now()) !== since;
+    if (overtaken || this.epoch() !== epoch) return this.pull(false, signal);
     this.replica.advance(changes, { epoch, at: this.connection.now(), afresh });
     return changes.more ? this.pull(false, signal) : true;
   }
