@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY, HOUR, MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { accountCommand } from '../../apps/server/src/commands/account';
 import { samplePhoto } from '../../apps/server/src/try-out/sample-photos';
 import { newId, Person } from '../support/person';
 import { NEWSPAPER, newBuyer, newSeller, north, publish, saleAt } from '../support/sale';
@@ -66,6 +67,38 @@ test('an inbox entry that lands after the purge is cleared away too', async () =
   await store.putNewer([entry]);
   await server.advance(MINUTE);
   expect(await store.get(entry._id)).toBeUndefined();
+});
+
+test('a command that was let in just before the deletion is refused after it', async () => {
+  const leaver = await newSeller(server);
+  const admitted = await server.market.accounts.read(leaver.id);
+  await leaver.send('requestDeletion');
+
+  const command = { type: 'addDevice', commandId: newId(), token: 'phone' };
+  expect(await accountCommand(server.market, admitted, command)).toMatchObject({
+    code: 'beingDeleted',
+  });
+});
+
+test('a block that crosses with its target’s purge is taken back', async () => {
+  const [blocker, leaver] = [await newSeller(server), await newSeller(server)];
+  await blocker.send('block', { userId: leaver.id });
+  await server.settle();
+  await server.market.accounts.erase(leaver.id);
+  await server.advance(MINUTE);
+
+  expect(await blocker.get(`user:${blocker.id}`)).toMatchObject({ blocked: [], hiddenPeople: [] });
+});
+
+test('a leaver’s block is not copied again once the purge has taken it away', async () => {
+  const [leaver, other] = [await newSeller(server), await newSeller(server)];
+  await leaver.send('block', { userId: other.id });
+  await leaver.send('requestDeletion');
+  await server.settle();
+  await server.market.tellAccount(other.id, { type: 'forgetPerson', userId: leaver.id });
+  await server.advance(MINUTE);
+
+  expect(await other.get(`user:${other.id}`)).toMatchObject({ hiddenPeople: [] });
 });
 
 test('after a purge that was due while the server was down, no byte of the person is left', async () => {

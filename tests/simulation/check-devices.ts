@@ -92,7 +92,8 @@ function shownJob({ cache, userId }, requestId) {
 }
 
 function expectedJob({ state, sellerId, buyerId }, { id }) {
-  if (state.archived)
+  // A purge that was interrupted has taken its person out of some deals.
+  if (state.archived || !state.log.some(({ by }) => by === id))
     return { job: undefined, quotes: [], address: undefined, doorCode: undefined };
   const role = { [sellerId]: 'seller', [buyerId]: 'buyer' }[id];
   const shares = role && LIVE.includes(state.stage) && !state.lockedOut.includes(id);

@@ -118,11 +118,12 @@ function checkAccount(world, { id, tally, devices, blockedBy, deletionRequestedA
     `${id} has ${actual} for ${expected}`,
   );
 
-  const blockers = [...history.accounts.values()].filter(({ state }) =>
-    state.blocked.some((blocked) => blocked.id === id),
-  );
+  const stays = (userId) => !history.accounts.get(userId)?.state.deletionRequestedAt;
+  const blockers = [...history.accounts.values()]
+    .filter(({ state }) => state.blocked.some((blocked) => blocked.id === id))
+    .map((entry) => entry.id);
   world.expect(
-    isDeepStrictEqual([...blockedBy].sort(), blockers.map((entry) => entry.id).sort()),
+    isDeepStrictEqual(blockedBy.filter(stays).sort(), blockers.filter(stays).sort()),
     DEPARTURES,
     `${id} is blocked by ${blockedBy}`,
   );

@@ -9,7 +9,7 @@ import {
 import { type Account, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
 import { atlas } from '../atlas';
 import type { Market } from '../market';
-import { type Reply, replyTo } from './caller';
+import { admitAccount, type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
 
 /** Registering again, as a retry or a second device does, gives the profile that exists. */
@@ -31,8 +31,11 @@ export async function accountCommand(
   { id }: Account,
   command: AccountCommand,
 ): Promise<Result<Reply>> {
-  const result = await market.accounts.change(id, async (account, now) => {
-    if (!account) return refuse('profileRequired');
+  const result = await market.accounts.change(id, async (latest, now) => {
+    // A deletion or a suspension may have come first since the caller was let in.
+    const admitted = admitAccount(latest, command.type);
+    if (!admitted.ok) return admitted;
+    const account = admitted.value;
     const target =
       command.type === 'block' ? await market.accounts.read(command.userId) : undefined;
     const decided = decideAccount(account, command, { now, atlas, target });

@@ -48,7 +48,10 @@ export async function admit(
   userId: string,
   functionName: string,
 ): Promise<Result<Account>> {
-  const account = await accounts.read(userId);
+  return admitAccount(await accounts.read(userId), functionName);
+}
+
+export function admitAccount(account: Account | undefined, functionName: string): Result<Account> {
   if (!account) return refuse('profileRequired');
   const standing = standingOf(account);
   if (standing === 'suspended') return refuse('suspended');

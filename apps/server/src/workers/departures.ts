@@ -32,12 +32,15 @@ export const endSessions: Handler<'endSessions'> = async ({ accounts, sessions }
 
 /** Copies the block as it stands now, so the order in which a block and an unblock run is free. */
 export const mirrorBlock: Handler<'mirrorBlock'> = async (market, { id, effect: { userId } }) => {
-  const isBlocked = async (): Promise<boolean> => {
-    const account = await market.accounts.read(id);
-    return !!account && hasBlocked(account, userId);
-  };
-  const blocked = await isBlocked();
-  await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
-  if (blocked) await tellLiveDeals(market, id, { type: 'separate', userIds: [id, userId] });
-  return blocked === (await isBlocked()) ? undefined : 'later';
+  const account = await market.accounts.read(id);
+  if (!account) return;
+  const blocked = hasBlocked(account, userId);
+  // A copy of a leaver's block could land after the purge that was to take it away.
+  if (blocked && account.deletionRequestedAt !== undefined) return;
+  const copied = await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
+  // Their purge came first, and knew nothing of this block.
+  if (!copied.ok) await market.tellAccount(id, { type: 'forgetPerson', userId });
+  else if (blocked) await tellLiveDeals(market, id, { type: 'separate', userIds: [id, userId] });
+  const latest = await market.accounts.read(id);
+  return !latest || blocked === hasBlocked(latest, userId) ? undefined : 'later';
 };
