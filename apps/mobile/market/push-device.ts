@@ -1,18 +1,28 @@
 import type { MarketClient } from '@junk-market/client';
+import { takingTurns } from '@/platform/in-turn';
 import { pushToken, requestPush } from '@/platform/push';
 
 const TOKEN_KEY = 'pushToken';
+
+/** A token that is still being added is not yet stored, so nothing would remove it. */
+const inTurn = takingTurns();
 
 /** Tells the server where to push, if this device may be pushed to. It never prompts. */
 export async function registerDevice(client: MarketClient, changedToken?: string): Promise<void> {
   const token = changedToken ?? (await pushToken());
   if (!token) return;
-  if (token !== client.store.getString(TOKEN_KEY)) await unregisterDevice(client);
-  const added = await client.send('addDevice', { token });
-  if (added.ok) client.store.set(TOKEN_KEY, token);
+  await inTurn(async () => {
+    if (token !== client.store.getString(TOKEN_KEY)) await removeToken(client);
+    const added = await client.send('addDevice', { token });
+    if (added.ok) client.store.set(TOKEN_KEY, token);
+  });
 }
 
-export async function unregisterDevice(client: MarketClient): Promise<void> {
+export function unregisterDevice(client: MarketClient): Promise<void> {
+  return inTurn(() => removeToken(client));
+}
+
+async function removeToken(client: MarketClient): Promise<void> {
   const token = client.store.getString(TOKEN_KEY);
   if (token) await client.send('removeDevice', { token });
 }

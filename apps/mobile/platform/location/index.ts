@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { takingTurns } from '../in-turn';
 import { permissionOf } from '../native-result';
 import type { Permission } from '../types';
 import {
@@ -77,14 +78,8 @@ async function stop(): Promise<void> {
   }
 }
 
-let lastSwitch: Promise<unknown> = Promise.resolve();
-
 /** A stop that overtook a slow start would leave the phone sharing its location. */
-function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-  const result = lastSwitch.then(step, step);
-  lastSwitch = result;
-  return result;
-}
+const inTurn = takingTurns();
 
 /** Asks for permission if need be. Call it while the app is on screen; twice does no harm. */
 export function startTracking(notice: TrackingNotice): Promise<TrackingStart> {

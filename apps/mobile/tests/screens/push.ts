@@ -25,7 +25,8 @@ test('a seller is asked once there is a request; a changed token replaces the ol
   await hasTokens(seller, 'device-1');
   await hasChannel();
   await changePushToken('device-2');
-  await hasTokens(seller, 'device-2');
+  await changePushToken('device-3');
+  await hasTokens(seller, 'device-3');
   await signOut();
   await hasTokens(seller);
 });
