@@ -40,6 +40,11 @@ test.for([
   ['clipped text', layoutFaults, '<input inputmode="decimal" size="2" value="1,100.00">'],
   ['overlapping text', layoutFaults, box('height:0', WORDS) + WORDS],
   ['broken figure', layoutFaults, box('width:40px;overflow-wrap:anywhere', '$1,100.00')],
+  [
+    'broken figure',
+    layoutFaults,
+    box('font:16px monospace;width:11ch;overflow-wrap:anywhere', '1,100.00&nbsp;US$'),
+  ],
   ['something moves', movingThings, SPIN + box('animation:spin 1s infinite', WORDS)],
 ])('finds %s (case %$)', async ([fault, check, html]) => {
   await show(html);

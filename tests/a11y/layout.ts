@@ -26,19 +26,23 @@ function clippedAmounts(): string[] {
 }
 
 function damagedText(): string[] {
-  const FIGURE = /(?<![\p{L}\p{N}])\p{N}[\p{N}.,٫٬]*\p{N}(?![\p{L}\p{N}])/gu;
+  const NUMBER = /(?<![\p{L}\p{N}])\p{N}[\p{N}.,٫٬]*\p{N}(?![\p{L}\p{N}])/gu;
+  const MONEY = /[\p{N}.,A-Z\u00a0\p{Cf}]*\p{Sc}[\p{N}.,\u00a0\p{Cf}]*/gu;
 
   /** The middle of each line: a tall script's box reaches beyond its ink. */
-  function linesOf(node, start = 0, end = node.length) {
+  function linesOf(node, { 0: part, index }) {
     const range = new Range();
-    range.setStart(node, start);
-    range.setEnd(node, end);
+    range.setStart(node, index);
+    range.setEnd(node, index + part.length);
     return [...range.getClientRects()]
       .filter(({ width }) => width > 1)
       .map(
         ({ x, y, width, height }) => new DOMRect(x + 1, y + height * 0.35, width - 2, height * 0.3),
       );
   }
+
+  /** Word by word, since a space may hang beyond the end of its line. */
+  const inkOf = (node) => [...node.data.matchAll(/\S+/g)].flatMap((word) => linesOf(node, word));
 
   /** Whatever hides its overflow or draws a box must hold the line, up to the part that scrolls. */
   function isClipped(line, element) {
@@ -50,7 +54,7 @@ function damagedText(): string[] {
       if (line.left < left || line.right > right) return true;
       if (/auto|scroll/.test(overflowY)) return false;
       if (line.top < top || line.bottom > bottom) return true;
-      if (getComputedStyle(box).position === 'absolute') return false;
+      if (layerOf(box) === box) return false;
     }
     return false;
   }
@@ -58,9 +62,10 @@ function damagedText(): string[] {
   const overlap = (a, b) =>
     a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
+  /** What scrolls may pass under other things, and so may a pin as its map is moved. */
   function layerOf(element) {
-    const floats = /auto|scroll/.test(getComputedStyle(element).overflowY);
-    return floats || !element.parentElement ? element : layerOf(element.parentElement);
+    const moves = element.dataset.lat || /auto|scroll/.test(getComputedStyle(element).overflowY);
+    return moves || !element.parentElement ? element : layerOf(element.parentElement);
   }
 
   const front = document.querySelector('[aria-modal]') ?? document.body;
@@ -69,18 +74,18 @@ function damagedText(): string[] {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (node.parentElement.checkVisibility({ opacityProperty: true }))
-      texts.push({ node, lines: linesOf(node), layer: layerOf(node.parentElement) });
+      texts.push({ node, lines: inkOf(node), layer: layerOf(node.parentElement) });
   }
 
   return texts.flatMap(({ node, lines, layer }, index) => {
     const isCovered = (other) =>
       other.layer === layer && other.lines.some((a) => lines.some((b) => overlap(a, b)));
-    const isBroken = ({ 0: figure, index: at }) =>
-      linesOf(node, at, at + figure.length).some((part, _, [first]) => part.top > first.bottom);
+    const isBroken = (figure) =>
+      linesOf(node, figure).some((part, _, [first]) => part.top > first.bottom);
     return Object.entries({
       'clipped text': lines.some((line) => isClipped(line, node.parentElement)),
       'overlapping text': texts.slice(index + 1).some(isCovered),
-      'broken figure': [...node.data.matchAll(FIGURE)].some(isBroken),
+      'broken figure': [...node.data.matchAll(NUMBER), ...node.data.matchAll(MONEY)].some(isBroken),
     })
       .filter(([, found]) => found)
       .map(([fault]) => `${fault}: "${node.data}"`);

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useColumnWidth } from './panes';
+import { useColumnWidth } from './column-width';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { type Space, space } from './tokens';

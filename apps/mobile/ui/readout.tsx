@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useColumnWidth } from './panes';
 import { Figure, Text } from './text';
-import { themedStyles, useTheme } from './theme';
+import { themedStyles, useStyles } from './theme';
 import { sizes, space } from './tokens';
-import { figureWidth, fontSize } from './typography';
 
 interface ReadoutProps {
   /** Which way the money goes, or what the figure is: "You receive". */
@@ -13,21 +11,15 @@ interface ReadoutProps {
   note?: string | undefined;
 }
 
-/** The margins of a slip and of the panel, on both sides. */
-const MARGINS = 4 * space.lg;
-
-/** The scale's display. The figure shrinks rather than break over two lines. */
+/** The scale's display. */
 export function Readout({ label, value, note }: ReadoutProps): ReactNode {
-  const theme = useTheme();
-  const room = useColumnWidth() - MARGINS;
-  const fitting = Math.floor(room / figureWidth(value, 1));
-  const size = Math.min(fontSize('readout', theme.textScale), fitting);
+  const styles = useStyles(themed);
   return (
-    <View accessible style={themed(theme).panel}>
+    <View accessible style={styles.panel}>
       <Text bold tone="onDisplay">
         {label}
       </Text>
-      <Figure tone="digits" align="end" style={{ fontSize: size, lineHeight: size * 1.3 }}>
+      <Figure variant="readout" tone="digits" align="end">
         {value}
       </Figure>
       {note ? (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useLanguage } from '@/i18n/language';
 import { Announcer } from './announcer';
+import { ColumnWidth } from './column-width';
 import { useFigureFont } from './load-font';
 import { useTextSize } from './text-size';
 import { ThemeProvider, useTheme } from './theme';
@@ -14,7 +15,7 @@ function Ground({ children }: { children: ReactNode }): ReactNode {
   return (
     <View {...direction} style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar />
-      {children}
+      <ColumnWidth>{children}</ColumnWidth>
       <Announcer />
     </View>
   );

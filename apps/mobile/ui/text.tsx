@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useColumnWidth } from './column-width';
 import { themedStyles, useTheme } from './theme';
-import type { ColorName, TextVariant } from './tokens';
-import { alignTo, figureStyle, typeStyle } from './typography';
+import { type ColorName, space, type TextVariant } from './tokens';
+import { alignTo, figureStyle, figureWidth, fontSize, typeStyle } from './typography';
 
 export interface TextProps extends NativeTextProps {
   /** `title` and `heading` are headings to a screen reader, unless `plain`. */
@@ -53,9 +54,19 @@ export function Text({
   );
 }
 
-/** Money, weights, times and codes, in the ticket's typewriter face. */
+/**
+ * Money, weights, times and codes, in the ticket's typewriter face. A figure that is wider than its
+ * slip shrinks rather than break over two lines.
+ */
 export function Figure({ style, ...rest }: TextProps): ReactNode {
-  return <Text plain {...rest} style={[figureStyle, style]} />;
+  const { variant = 'body', children } = rest;
+  const size = fontSize(variant, useTheme().textScale);
+  // A readout has its panel's margins as well as the slip's.
+  const room = useColumnWidth() - (variant === 'readout' ? 4 : 2) * space.lg;
+  const words = typeof children === 'string' ? children.split(' ') : [];
+  const widest = Math.max(0, ...words.map((word) => figureWidth(word, size)));
+  const shrunk = widest > room && { fontSize: Math.floor((size * room) / widest) };
+  return <Text plain {...rest} style={[figureStyle, shrunk, style]} />;
 }
 
 /** A quiet second line; nothing while `text` is empty. */

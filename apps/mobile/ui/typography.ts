@@ -13,7 +13,8 @@ export const figureStyle: TextStyle = Platform.select({
 const FIGURE_WIDTH_EM = 0.64;
 
 export function figureWidth(figure: string, size: number): number {
-  return figure.length * FIGURE_WIDTH_EM * size;
+  // Marks of direction take no room.
+  return figure.replace(/[\u200e\u200f\u061c\u2066-\u2069]/g, '').length * FIGURE_WIDTH_EM * size;
 }
 
 /** Sizes above body grow by as much as body does, so that a title still fits a small phone. */

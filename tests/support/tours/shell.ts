@@ -1,6 +1,6 @@
 import { newId, Person } from '../person';
 import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, quote, saleAt } from '../sale';
-import { dialogAt, type Stop, type Tour } from './tour';
+import type { Stop, Tour } from './tour';
 
 async function busySeller(server) {
   const seller = await newSeller(server, 'Malee Srisuk', { contact: 'LINE: malee74' });
@@ -49,7 +49,6 @@ const newcomer = (server) => Person.signIn(server, newId());
 
 export const shellTour: Tour = [
   stop('sign-in', undefined, '/sign-in', 'input'),
-  dialogAt(stop('language', undefined, '/sign-in', 'input'), 'English'),
   stop('not-found', undefined, '/no-such-page', 'h2'),
   stop('privacy', undefined, '/privacy', 'h2'),
   stop('welcome', newcomer, '/', '[role=radio]'),

@@ -5,7 +5,7 @@ export const operator: Translation<'operator'> = {
     queues: 'الحالات',
     charts: 'الأرقام',
     prices: 'الأسعار',
-    settings: 'الإعدادات',
+    settings: 'الضبط',
     log: 'السجل',
   },
   reason: {
