@@ -1,5 +1,7 @@
-module.exports = {
+module.exports = (api) => ({
   presets: ['babel-preset-expo'],
   // Metro handles `import()` itself, and Jest cannot.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+  plugins: api.caller((caller) => caller?.bundler === 'jest')
+    ? ['@babel/plugin-transform-dynamic-import']
+    : [],
+});
