@@ -1,6 +1,6 @@
 // Installs Chromium for the tests, unless this computer already has it or Chrome.
 import { existsSync, readFileSync } from 'node:fs';
-import { findBrowser } from '../../tests/support/browser.ts';
+import { findBrowser } from '../web/chromium.ts';
 import { run } from './ready.mjs';
 
 const isDebian =
