@@ -22,26 +22,27 @@ function loadShared() {
   return loading;
 }
 
-function requireAfterShared(id, paths, name) {
-  const load = () => asyncRequire(id, paths, name);
-  const path = paths?.[id];
-  if (!shared || shared.dataset.needlessFor.split(' ').includes(path)) return load();
-  if (path) return loadShared().then(load);
-  // A module with no chunk of its own is in the entry, or else in the shared chunk.
-  try {
-    return load();
-  } catch {
-    return loadShared().then(load);
-  }
-}
-
 // At start the router imports every layout and drops the promises, which would download all of
-// the above. So a layout's download begins only when something waits for it.
-function requireOnDemand(id, paths, name) {
-  const load = () => requireAfterShared(id, paths, name);
-  if (!shared || !paths?.[id]?.includes('/_layout-')) return load();
+// the above. So such a download begins only when something waits for it.
+function onDemand(load) {
   // biome-ignore lint/suspicious/noThenProperty: a promise would start the download at once
   return { then: (resolve, reject) => load().then(resolve, reject) };
 }
 
-module.exports = Object.assign(requireOnDemand, asyncRequire);
+function requireAfterShared(id, paths, name) {
+  const load = () => asyncRequire(id, paths, name);
+  const path = paths?.[id];
+  if (!shared || shared.dataset.needlessFor.split(' ').includes(path)) {
+    return path?.includes('/_layout-') ? onDemand(load) : load();
+  }
+  const afterShared = onDemand(() => loadShared().then(load));
+  if (path) return afterShared;
+  // A module with no chunk of its own is in the entry, or else in the shared chunk.
+  try {
+    return load();
+  } catch {
+    return afterShared;
+  }
+}
+
+module.exports = Object.assign(requireAfterShared, asyncRequire);

@@ -1,0 +1,9 @@
+import { activeClient } from '@/market/active-client';
+import { FIRST_TAB } from '@/market/first-tab';
+import './market-routes';
+
+/** Points the address at the person's first tab, which saves drawing two redirects to it. */
+export function skipFrontDoor(): void {
+  const user = location.pathname === '/' ? activeClient()?.user : undefined;
+  if (user) history.replaceState(null, '', FIRST_TAB[user.activeRole]);
+}

@@ -1,0 +1,25 @@
+// Expo's runtime must be in place before anything is downloaded.
+import 'expo';
+// Routes load on demand. Those imported here are in the first script, so Sign-in needs no other.
+import '@/app/_layout';
+import '@/app/index';
+import '@/app/sign-in';
+import './offline-copy';
+import { storedSession } from '@junk-market/client/session';
+import { i18n } from '@/i18n/language';
+import { environment } from '@/market/environment';
+
+/** React holds each `Suspense` fallback for 300 ms, so all that Home needs is loaded before it draws. */
+async function loadMarket(): Promise<void> {
+  const [{ skipFrontDoor }] = await Promise.all([
+    import('./resume'),
+    i18n.loadNamespaces('market'),
+  ]);
+  skipFrontDoor();
+}
+
+const draw = () => require('expo-router/entry');
+
+// After a failed download the router tries again, and has a screen for failing.
+if (storedSession(environment)) loadMarket().then(draw, draw);
+else draw();
