@@ -1,8 +1,8 @@
 import type { Job } from '@junk-market/client';
-import { BEFORE_ARRIVAL, can, LIMITS } from '@junk-market/domain';
+import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useOnline } from '@/market/client';
@@ -15,6 +15,7 @@ import { PhotoField } from '@/market/photo-field';
 import { allUploaded } from '@/market/picked-photos';
 import { toast } from '@/ui/announcer';
 import { Banner } from '@/ui/banner';
+import { useDrawnCount } from '@/ui/drawn-count';
 import { Screen } from '@/ui/screen';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { AddLines } from './add-lines';
@@ -23,7 +24,7 @@ import type { DraftLine } from './bill-draft';
 import { LineSlip } from './line-slip';
 import { type BillForm, useBillForm } from './use-bill-form';
 
-const FIRST_SCREENFUL = 3;
+const SCREENFUL = 3;
 
 /** A bill may be begun before Arrived has reached the server, which takes a signal. */
 function isWritable({ request }: Job): boolean {
@@ -46,8 +47,7 @@ function BillEditor({ job }: { job: Job }): ReactNode {
   const online = useOnline();
   const form = useBillForm(job);
   const { requestId, currency } = job.request;
-  // A long bill opens on its first screenful, and the rest is drawn without holding up a tap.
-  const drawn = useDeferredValue<number>(LIMITS.billLines, FIRST_SCREENFUL);
+  const drawn = useDrawnCount(form.lines.length, SCREENFUL);
   const firstFaulty = form.lines.find((line) => !form.read(line).input);
   const quotedRate = ({ item = -1, unit }: DraftLine) =>
     job.items[item]?.unit === unit ? (job.acceptedQuote?.rates?.[item] ?? undefined) : undefined;

@@ -10,19 +10,26 @@ import { ReportDialog } from '@/market/report-dialog';
 import { announce } from '@/ui/announcer';
 import { Bubble } from '@/ui/bubble';
 import { IconButton } from '@/ui/button';
+import { useDrawnCount } from '@/ui/drawn-count';
 import { Stack } from '@/ui/layout';
+
+const SCREENFUL = 15;
 
 interface MessageRowProps {
   id: string;
   text: string;
-  note: string;
+  author: string;
+  at: number;
+  now: number;
   mine: boolean;
   /** A phrase is the app's own wording, so there is nothing in it to report. */
   onReport: ((messageId: string) => void) | undefined;
 }
 
-const MessageRow = memo(function MessageRow({ id, onReport, ...bubble }: MessageRowProps) {
+const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  const { id, author, at, now, onReport, ...bubble } = props;
   const { t } = useTranslation('job');
+  const note = t('chat.note', { name: author, time: useFormat().dayAndTime(at, now) });
   const report = onReport && (
     <IconButton
       variant="quiet"
@@ -31,17 +38,18 @@ const MessageRow = memo(function MessageRow({ id, onReport, ...bubble }: Message
       onPress={() => onReport(id)}
     />
   );
-  return <Bubble {...bubble} action={report} />;
+  return <Bubble {...bubble} note={note} action={report} />;
 });
 
 /** The conversation. What the other party writes while it is open is announced. */
 export function Messages({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('job');
-  const format = useFormat();
   const now = useNow();
   const name = useOtherName(job);
   const [reportedId, setReportedId] = useState<string>();
   const { messages, role, request } = job;
+  const drawn = useDrawnCount(messages.length, SCREENFUL);
+  const you = t('chat.you');
   const textOf = ({ phrase, text = '' }: Doc<'message'>) =>
     phrase ? t(`chat.phrase.${phrase}`) : text;
 
@@ -56,15 +64,16 @@ export function Messages({ job }: { job: Job }): ReactNode {
   if (messages.length === 0) return null;
   return (
     <Stack gap="sm" grow>
-      {messages.map((message) => {
+      {messages.slice(-drawn).map((message) => {
         const mine = message.by === role;
-        const time = format.dayAndTime(message.createdAt, now);
         return (
           <MessageRow
             key={message.id}
             id={message.id}
             text={textOf(message)}
-            note={t('chat.note', { name: mine ? t('chat.you') : name, time })}
+            author={mine ? you : name}
+            at={message.createdAt}
+            now={now}
             mine={mine}
             onReport={mine || message.phrase ? undefined : setReportedId}
           />
