@@ -97,7 +97,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
   const on = (fields = {}) => ({ requestId, ...fields });
   const bystander = { userId: sale.bystander.id };
   return {
-    ...all(['me', 'myData', 'checkPayouts', 'requestDeletion'], {}),
+    ...all(['me', 'myData', 'checkPayouts', 'readInbox', 'requestDeletion'], {}),
     ...all(['clockAt', 'describePoint', 'guidePrices'], CENTRE),
     ...all(['suggestPlaces', 'findPlace'], { text: 'Market' }),
     ...all(['history', 'monthlyTotals'], { role: 'seller' }),

@@ -2,8 +2,8 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useNow, useOnline, useUser } from '@/market/client';
+import { CommandButton } from '@/market/command-button';
 import { useDocuments } from '@/market/documents';
-import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { EmptyInboxScene } from '@/ui/pictures/scenes';
 import { EmptyState } from '@/ui/states';
@@ -31,10 +31,11 @@ export function InboxScreen(): ReactNode {
       header={
         online &&
         entries.some(({ read }) => !read) && (
-          <Button
+          <CommandButton
+            command="readInbox"
+            input={{}}
             icon={CheckCheck}
             label={t('markAllRead')}
-            onPress={() => client.markRead(entries)}
           />
         )
       }

@@ -17,6 +17,7 @@ import { checkPayouts, startPayouts } from './card-payouts';
 import { dealCommand } from './deal';
 import { addDevice } from './devices';
 import { publish, repost } from './publish';
+import { readInbox } from './read-inbox';
 import { report } from './report';
 
 type Name = Exclude<CommandName, 'register'>;
@@ -36,6 +37,7 @@ const HANDLERS: { [N in Name]: CommandHandler<N> } = {
   publish,
   repost,
   report,
+  readInbox,
 };
 
 const envelopeSchema = z.object({ commandId: idSchema });

@@ -58,7 +58,7 @@ export function notificationId({
   return `notification:${requestId}:${occasion}:${event}:${userId}`;
 }
 
-/** Its version never rises, so writing it again changes neither it nor its read mark. */
+/** It is always made at version 1, so writing it again changes neither it nor its read mark. */
 export function notification(entry: InboxEntry): Document & Doc<'notification'> {
   const { requestId, userId, event, at } = entry;
   return {

@@ -24,6 +24,7 @@ export const commands = {
   startPayouts: z.object({ email: z.email('emailInvalid').max(254).optional() }),
   checkPayouts: z.object({}),
   report: reportSchema,
+  readInbox: z.object({}),
   ...openingCommands,
   ...dealCommands,
 };
