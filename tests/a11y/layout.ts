@@ -20,7 +20,9 @@ function smallTargets(): string[] {
 
 /** Words may run on in a field as they are typed, but an amount must be seen whole. */
 function clippedAmounts(): string[] {
-  return [...document.querySelectorAll<HTMLInputElement>('input[inputmode=decimal]')]
+  return [
+    ...document.querySelectorAll<HTMLInputElement>('[inputmode=decimal], [inputmode=numeric]'),
+  ]
     .filter(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth + 1)
     .map(({ value }) => `clipped text: "${value}"`);
 }

@@ -34,28 +34,33 @@ export function stillness(page: Page): Promise<void> {
   });
 }
 
-/** Changes an open page on the spot, as a choice made in another tab of the browser does. */
-export async function apply(page: Page, { viewport, colorScheme, ...stored }: Setting) {
+export async function emulate(page: Page, { viewport, colorScheme }: Setting): Promise<void> {
   await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
-  await page.evaluate((choices) => {
-    for (const [name, value] of Object.entries(choices)) {
-      const key = `device/${name}`;
-      if (localStorage.getItem(key) === String(value)) continue;
-      localStorage.setItem(key, String(value));
-      dispatchEvent(new StorageEvent('storage', { key }));
-    }
-  }, stored);
-  // The title proves that the app has followed, so that no check passes in the wrong setting.
-  await page.waitForFunction(
-    ({ language, textSize, colorScheme }) => {
-      const title = [...document.querySelectorAll('h1')].find((h1) => h1.checkVisibility());
-      if (!title || document.documentElement.lang !== language) return false;
-      const { fontSize, color } = getComputedStyle(title);
-      const isLarge = Number.parseFloat(fontSize) > 44;
-      const isPale = Number(color.match(/\d+/)) > 128;
-      return isLarge === textSize > 1 && isPale === (colorScheme === 'dark');
+}
+
+/** Changes an open page on the spot, as a choice made in another tab of the browser does. */
+export async function apply(page: Page, setting: Setting): Promise<void> {
+  const { language, textSize } = setting;
+  await emulate(page, setting);
+  await page.evaluate(
+    (choices) => {
+      for (const [name, value] of Object.entries(choices)) {
+        const key = `device/${name}`;
+        if (localStorage.getItem(key) === String(value)) continue;
+        localStorage.setItem(key, String(value));
+        dispatchEvent(new StorageEvent('storage', { key }));
+      }
     },
-    { ...stored, colorScheme },
+    { language, textSize },
   );
+  // The title proves that the app has followed, so that no check passes in the wrong setting.
+  await page.waitForFunction(({ language, textSize, colorScheme }) => {
+    const title = [...document.querySelectorAll('h1')].find((h1) => h1.checkVisibility());
+    if (!title || document.documentElement.lang !== language) return false;
+    const { fontSize, color } = getComputedStyle(title);
+    const isLarge = Number.parseFloat(fontSize) > 44;
+    const isPale = Number(color.match(/\d+/)) > 128;
+    return isLarge === textSize > 1 && isPale === (colorScheme === 'dark');
+  }, setting);
   await stillness(page);
 }

@@ -1,11 +1,12 @@
 import type { Page } from 'playwright-core';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { type App, startApp } from '../support/app';
+import { LOCATED } from '../support/collector';
 import type { Tour } from '../support/tours/tour';
 import { axeFaults, COLOUR_RULES } from './axe';
 import { layoutFaults, movingThings } from './layout';
 import { type Area, unvisitedRoutes } from './routes';
-import { apply, DARK, LIGHT, smallWithLargeText, WIDE } from './settings';
+import { apply, DARK, emulate, LIGHT, smallWithLargeText, WIDE } from './settings';
 
 const INSPECTIONS = [
   ['light', LIGHT, [axeFaults, layoutFaults, movingThings]],
@@ -29,20 +30,22 @@ async function inspect(page: Page): Promise<string[]> {
 export function walk(area: Area, tour: Tour): void {
   const visited: string[] = [];
   let app: App;
+  let page: Page;
   beforeAll(async () => {
     app = await startApp();
+    page = await app.visit('about:blank', LOCATED);
+    // A route that only redirects counts as visited once it has been passed through.
+    page.on('framenavigated', (frame) => visited.push(new URL(frame.url()).pathname));
   });
-  afterEach(() => app.closePages());
   afterAll(() => app.close());
 
-  /** A route that only redirects counts as visited once it has been passed through. */
-  const open: App['open'] = async (person, path = '/', device) => {
-    const page = await app.open(person, path, device);
-    visited.push(path);
-    page.on('framenavigated', (frame) => visited.push(new URL(frame.url()).pathname));
+  async function open(person, path = '/'): Promise<Page> {
+    await page.goto('about:blank');
+    await emulate(page, LIGHT);
+    await app.reopen(page, person, path);
     return page;
-  };
-  const visit: App['visit'] = (path, device) => open(undefined, path, device);
+  }
+  const visit = (path) => open(undefined, path);
 
   test.for(tour)('$name can be read and used in every setting', async ({ reach }) => {
     expect(await inspect(await reach({ server: app.server, open, visit }))).toEqual([]);

@@ -39,6 +39,12 @@ export async function startApp(serverOptions?: Parameters<typeof startTestServer
     return phone.page;
   }
 
+  /** Hands a blank page's profile to someone else, which is quicker than a new one with a cold cache. */
+  async function reopen(page: Page, person: Person | undefined, path: string): Promise<void> {
+    await page.context().setStorageState(storageOf(server.url, person, {}));
+    await page.goto(path);
+  }
+
   /** Throws if a page had an uncaught error or asked for an outside address. */
   async function closePages(): Promise<void> {
     await Promise.all(phones.splice(0).map((phone) => phone.close()));
@@ -47,6 +53,7 @@ export async function startApp(serverOptions?: Parameters<typeof startTestServer
   return {
     server,
     open,
+    reopen,
     visit: (path = '/', device?: Device) => open(undefined, path, device),
     closePages,
     close: () => closePages().finally(() => Promise.all([browser.close(), server.close()])),

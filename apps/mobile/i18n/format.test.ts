@@ -51,6 +51,7 @@ it("reads an instant on the device's clock, and a written date or time as it sta
   expect(english.date('2027-03-01')).toBe('Mar 1, 2027');
   expect(english.month('202703')).toBe('March 2027');
   expect(plain(english.timeRange('23:00', '00:30'))).toBe('11:00 PM–12:30 AM');
+  expect(english.time('09:00')).toBe('9:00\u00a0AM');
 });
 
 it.each([

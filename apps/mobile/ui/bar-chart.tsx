@@ -5,7 +5,7 @@ import { Figure, Text } from './text';
 import { themedStyles, useStyles } from './theme';
 import { sizes, space } from './tokens';
 
-export interface Bar {
+interface Bar {
   key: string;
   label: string;
   value: number;

@@ -11,13 +11,12 @@ import { useTheme } from './theme';
 import { space } from './tokens';
 import { Touchable } from './touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   icon?: Glyph | undefined;
   /** A second line, shown in the `rows` layout. */
   hint?: string | undefined;
-  disabled?: boolean | undefined;
 }
 
 interface ChoiceProps<Value> extends FieldProps {
@@ -30,14 +29,11 @@ interface ChoiceProps<Value> extends FieldProps {
 
 function OptionRow(props: Selectable & Omit<Option<unknown>, 'value'>): ReactNode {
   const theme = useTheme();
-  const { option, chosen, off } = selectionStyles(theme);
-  const { label, hint, icon, selected, disabled } = props;
+  const { option, chosen } = selectionStyles(theme);
+  const { label, hint, icon, selected } = props;
   const tone = selected ? 'onDigits' : 'ink';
   return (
-    <Touchable
-      {...selectionProps(props)}
-      style={[option, styles.row, disabled && off, selected && chosen]}
-    >
+    <Touchable {...selectionProps(props)} style={[option, styles.row, selected && chosen]}>
       <Icon icon={selected ? CircleCheck : Circle} tone={tone} />
       <Stack gap="none" grow>
         <Text tone={tone} bold={selected || Boolean(hint)}>

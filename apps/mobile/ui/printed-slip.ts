@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { fontSizes, palettes, sizes, space } from './tokens';
 
-export interface PrintedRow {
+interface PrintedRow {
   label: string;
   value: string;
   detail?: string;

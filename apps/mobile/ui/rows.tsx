@@ -53,22 +53,20 @@ export function LinkRow({ onPress, leading, ...words }: LinkRowProps): ReactNode
 interface ToggleRowProps extends RowWords {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean | undefined;
 }
 
 /** A setting that is on or off; the whole row is the switch. */
-export function ToggleRow({ value, onChange, disabled, ...words }: ToggleRowProps): ReactNode {
+export function ToggleRow({ value, onChange, ...words }: ToggleRowProps): ReactNode {
   const styles = useStyles(themed);
   return (
     <Touchable
       role="switch"
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, styles.toggle]}
     >
       <Words {...words} />
-      <View style={[styles.track, value && styles.trackOn, disabled && styles.trackOff]}>
+      <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.knob, value && styles.knobOn]}>
           {value && <Icon icon={Check} tone="digits" size="small" />}
         </View>
@@ -115,7 +113,6 @@ const themed = themedStyles(({ colors, textScale, cramped }) => {
       backgroundColor: colors.ground,
     },
     trackOn: { alignItems: 'flex-end', borderColor: colors.ink, backgroundColor: colors.digits },
-    trackOff: { borderStyle: 'dashed', opacity: 0.6 },
     knob: {
       width: knob,
       height: knob,

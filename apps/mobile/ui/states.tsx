@@ -65,19 +65,18 @@ export function LoadingState({ label }: { label?: string }): ReactNode {
 }
 
 interface ErrorStateProps {
-  title?: string;
   message?: string | undefined;
   onRetry?: (() => void) | undefined;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactNode {
   const styles = useStyles(themed);
   const { t } = useTranslation();
   const cause = message ?? t('failed.message');
   useSpokenAlert(cause);
   return (
     <View role="alert" style={styles.fill}>
-      <EmptyState icon={CloudAlert} title={title ?? t('failed.title')} message={cause}>
+      <EmptyState icon={CloudAlert} title={t('failed.title')} message={cause}>
         {onRetry && <Button icon={RotateCw} label={t('retry')} onPress={onRetry} />}
       </EmptyState>
     </View>

@@ -12,7 +12,7 @@ import { sizes, space } from './tokens';
 import { Touchable } from './touchable';
 import { typeStyle } from './typography';
 
-export interface Tab {
+interface Tab {
   /** The route's file name in the layout's folder. */
   name: string;
   label: string;

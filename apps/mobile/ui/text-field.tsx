@@ -10,7 +10,7 @@ import { figureStyle, figureWidth, fontSize } from './typography';
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inputMode'> {
   value: string;
   onChangeText: (text: string) => void;
-  keypad?: 'text' | 'decimal' | 'numeric' | 'email' | 'search' | 'url';
+  keypad?: 'text' | 'decimal' | 'numeric' | 'email' | 'search';
   icon?: Glyph;
   /** A currency sign or a unit, inside the field's outline. */
   prefix?: string | undefined;

@@ -5,7 +5,7 @@ import { themedStyles, useTheme } from './theme';
 import { type ColorName, space, type TextVariant } from './tokens';
 import { alignTo, figureStyle, figureWidth, fontSize, typeStyle } from './typography';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** `title` and `heading` are headings to a screen reader, unless `plain`. */
   variant?: TextVariant;
   tone?: ColorName;

@@ -1,7 +1,7 @@
 export const INK = '#14181A';
 
 /** A path and its fill. Without a fill it is a line; a third colour replaces the ink outline. */
-export type Stroke = readonly [path: string, fill?: string, line?: string];
+type Stroke = readonly [path: string, fill?: string, line?: string];
 
 /** Things keep their true colours in light and dark. */
 export const PAINT = {
