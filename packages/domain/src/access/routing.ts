@@ -79,7 +79,8 @@ function checkReadMark(doc: RawDocument, oldDoc: RawDocument, api: SyncApi): voi
     .every(
       (field) => field === 'read' || JSON.stringify(doc[field]) === JSON.stringify(oldDoc[field]),
     );
-  if (!onlyReadChanged || typeof doc.read !== 'boolean') api.forbid('only the read mark may change');
+  if (!onlyReadChanged || typeof doc.read !== 'boolean')
+    api.forbid('only the read mark may change');
 }
 
 function bodyFields(doc: RawDocument): string[] {
