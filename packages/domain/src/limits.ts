@@ -34,3 +34,6 @@ export const LIMITS = {
   bodyBytes: 128 * 1024,
   bodyDepth: 16,
 } as const;
+
+/** The longest side at which a photo is kept, in pixels. The app sends none larger. */
+export const PHOTO_SIDE = 1280;

@@ -1,4 +1,6 @@
-export const LONGEST_SIDE = 1600;
+import { PHOTO_SIDE } from '@junk-market/domain/limits';
+
+export const LONGEST_SIDE = PHOTO_SIDE;
 export const JPEG_QUALITY = 0.8;
 
 export interface PhotoRequest {

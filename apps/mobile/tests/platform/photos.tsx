@@ -24,9 +24,9 @@ const screensOpened = () => phone.picker.opened.map((opening) => opening.screen)
 test('a camera photo is cropped, shrunk and re-encoded, and leaves no stray copy', async () => {
   const { photoIds } = await pick([JPEG]);
   const [{ options }] = phone.picker.opened;
-  expect(options).toMatchObject({ cropping: true, forceJpg: true, compressImageMaxWidth: 1600 });
+  expect(options).toMatchObject({ cropping: true, forceJpg: true, compressImageMaxWidth: 1280 });
   expect(options.compressImageQuality).toBeLessThan(1);
-  expect(options.width).toBe(Platform.OS === 'ios' ? 1600 : undefined);
+  expect(options.width).toBe(Platform.OS === 'ios' ? 1280 : undefined);
   expect([...phone.files.keys()]).toEqual([`file:///documents/account-mali/${photoIds[0]}.jpg`]);
 });
 

@@ -1,8 +1,15 @@
-import { LIMITS, ok, type PhotoSize, type Refusal, type Result, refuse } from '@junk-market/domain';
+import {
+  LIMITS,
+  ok,
+  PHOTO_SIDE,
+  type PhotoSize,
+  type Refusal,
+  type Result,
+  refuse,
+} from '@junk-market/domain';
 import pLimit from 'p-limit';
 import type { Attachment } from '../store/store';
 
-const FULL_EDGE = 1280;
 const THUMB_EDGE = 240;
 
 /** The other decoders, such as SVG's and TIFF's, can be made to work for minutes on a small file. */
@@ -36,7 +43,10 @@ export function encodePhoto(bytes: Buffer): Promise<Result<Record<PhotoSize, Att
       const upright = sharp(bytes, { autoOrient: true, failOn: 'error' }).flatten({
         background: 'white',
       });
-      const full = await upright.resize(FULL_EDGE, FULL_EDGE, fit).jpeg({ quality: 75 }).toBuffer();
+      const full = await upright
+        .resize(PHOTO_SIDE, PHOTO_SIDE, fit)
+        .jpeg({ quality: 75 })
+        .toBuffer();
       const thumb = await sharp(full)
         .resize(THUMB_EDGE, THUMB_EDGE, fit)
         .webp({ quality: 60 })
