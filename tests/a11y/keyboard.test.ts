@@ -132,3 +132,21 @@ test('the pin moves by a tap or an arrow key, and the map zooms by a button', as
   await press(button(page, 'Zoom in'));
   await expect.poll(() => scale.textContent()).not.toBe(before);
 });
+
+test('digits typed the moment that an amount has the focus replace it, and none is lost', async () => {
+  const { buyer, requestId } = await saleAt(app.server, 'arrived', { offer: { rates: [500] } });
+  const page = await app.open(buyer, `/bill/${requestId}`);
+  const price = field(page, 'Unit price');
+  await price.evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((later) => setTimeout(later));
+  });
+  await page.keyboard.type('2');
+  expect(await price.inputValue()).toBe('12');
+
+  await field(page, 'Quantity').tap();
+  await price.tap();
+  await page.keyboard.type('7');
+  expect(await price.inputValue()).toBe('7');
+});

@@ -13,8 +13,11 @@ export const LIGHT: Setting = {
   language: 'en',
   textSize: 1,
 };
-export const DARK: Setting = { ...LIGHT, colorScheme: 'dark' };
-export const WIDE: Setting = { ...LIGHT, viewport: { width: 1280, height: 800 } };
+export const DARK_AND_WIDE: Setting = {
+  ...LIGHT,
+  viewport: { width: 1280, height: 800 },
+  colorScheme: 'dark',
+};
 
 export function smallWithLargeText(language: string): Setting {
   return { ...LIGHT, viewport: { width: 320, height: 568 }, language, textSize: 2 };

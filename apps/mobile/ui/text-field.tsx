@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useId } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
@@ -20,6 +20,12 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inp
 
 /** The page's style sheet draws the focus ring around this outline, not the input within it. */
 const RINGED: object = { dataSet: { field: '' } };
+
+/** react-native-web selects a moment after the focus, when that may swallow a digit just typed. */
+const SELECT_AT_ONCE: object = {
+  selectTextOnFocus: false,
+  onFocus: (event: { target: { select(): void } }) => event.target.select(),
+};
 
 export function TextField({
   label,
@@ -65,6 +71,7 @@ export function TextField({
           placeholderTextColor={theme.colors.faded}
           keyboardAppearance={theme.scheme}
           {...input}
+          {...(Platform.OS === 'web' && input.selectTextOnFocus && SELECT_AT_ONCE)}
           style={[styles.input, whole, input.multiline && styles.multiline]}
         />
         {suffix ? (
