@@ -35,7 +35,11 @@ function requireAfterShared(id, paths, name) {
   if (!shared || shared.dataset.needlessFor.split(' ').includes(path)) {
     return path?.includes('/_layout-') ? onDemand(load) : load();
   }
-  const afterShared = onDemand(() => loadShared().then(load));
+  const afterShared = onDemand(() => {
+    // A chunk only defines its modules, so the two can arrive in either order.
+    asyncRequire.prefetch(id, paths);
+    return loadShared().then(load);
+  });
   if (path) return afterShared;
   // A module with no chunk of its own is in the entry, or else in the shared chunk.
   try {
