@@ -1,6 +1,5 @@
 // What an operator does to deals, people and reports.
 import {
-  type AccountCommand,
   type AccountSystemCommand,
   index,
   LIVE,
@@ -13,7 +12,6 @@ import {
 } from '@junk-market/domain';
 import type { ActionInput, ActionName } from '@junk-market/domain/operator/actions';
 import { type Account, type Deal, decideForSystem, idsOf } from '@junk-market/domain/server';
-import { accountCommand } from '../commands/account';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
 import type { Plan } from './audit';
@@ -89,11 +87,9 @@ export const moderation = {
         ? refuse('isOperator')
         : market.tellAccount(userId, { type: 'setSuspended', suspended: true }),
     ),
-  deleteAccount: (market, { userId, commandId }) =>
+  deleteAccount: (market, { userId }) =>
     onPerson(market, userId, async (account) =>
-      account.isOperator
-        ? refuse('isOperator')
-        : accountCommand(market, account, { type: 'requestDeletion', commandId } as AccountCommand),
+      account.isOperator ? refuse('isOperator') : market.tellAccount(userId, { type: 'delete' }),
     ),
   reinstate: telling({ type: 'setSuspended', suspended: false }),
   verify: telling({ type: 'setVerified', verified: true }),

@@ -41,6 +41,8 @@ export type AccountSystemCommand =
   | { type: 'forgetPerson'; userId: string }
   | { type: 'dropDevice'; token: string }
   | { type: 'setPayout'; accountId: string; ready: boolean }
+  /** An operator's, for someone who cannot ask in the app. */
+  | { type: 'delete' }
   | { type: 'setSuspended'; suspended: boolean }
   | { type: 'setVerified'; verified: boolean }
   | { type: 'setOperator'; operator: boolean };

@@ -112,16 +112,20 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
       });
     }
     case 'requestDeletion':
-      if (account.deletionRequestedAt !== undefined) return ok({ changes: {} });
-      return ok({
-        changes: { deletionRequestedAt: facts.now, devices: [] },
-        effects: [
-          ...twice({ kind: 'leaveDeals' }),
-          ...twice({ kind: 'forgetSubscriber' }),
-          { kind: 'purge', delayMs: PURGE_DELAY },
-        ],
-      });
+      return startDeletion(account, facts.now);
   }
+}
+
+function startDeletion(account: Account, now: number): Step {
+  if (account.deletionRequestedAt !== undefined) return ok({ changes: {} });
+  return ok({
+    changes: { deletionRequestedAt: now, devices: [] },
+    effects: [
+      ...twice({ kind: 'leaveDeals' }),
+      ...twice({ kind: 'forgetSubscriber' }),
+      { kind: 'purge', delayMs: PURGE_DELAY },
+    ],
+  });
 }
 
 /** The database remembers each cell that a person has left, and a move shows them new listings. */
@@ -188,6 +192,8 @@ function systemStepOf(
         : undefined;
     case 'setPayout':
       return ok({ changes: { payout: { accountId: command.accountId, ready: command.ready } } });
+    case 'delete':
+      return startDeletion(account, now);
     case 'setSuspended': {
       const effects = command.suspended
         ? [{ kind: 'endSessions' } as const, ...twice({ kind: 'leaveDeals' })]
