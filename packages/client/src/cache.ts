@@ -35,8 +35,9 @@ class Grouping {
 export class Cache {
   private readonly byId = new Map<string, MarketDocument>();
   private readonly byType = new Grouping((document) => document.type);
+  /** Without inbox entries, or each read mark would redraw its job's screens. */
   private readonly byRequest = new Grouping((document) =>
-    'requestId' in document ? document.requestId : '',
+    'requestId' in document && document.type !== 'notification' ? document.requestId : '',
   );
 
   constructor(private readonly onChange: () => void) {}
