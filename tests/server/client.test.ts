@@ -232,6 +232,7 @@ test('after signing out in the middle of a request, nothing of that account is l
   await next.catchUp();
   expect(client.cache.ofType('message')).toEqual([]);
   expect(next.cache.ofRequest(requestId)).toEqual([]);
+  expect(next.cache.ofType('notification')).toEqual([]);
   expect(device.accountStore(seller.id).values.size).toBe(0);
   expect(await isSignedIn(session)).toBe(false);
 });
