@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const SUITES = [
@@ -14,6 +15,8 @@ const SUITES = [
 
 export default defineConfig({
   test: {
+    // Browser tests spend much of their time waiting, so one worker a core leaves the cores idle.
+    maxWorkers: availableParallelism() + 1,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
