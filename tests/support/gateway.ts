@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { tryOutProvider } from '../../apps/server/src/providers/identity/try-out';
 import type { IdentityProvider } from '../../apps/server/src/store/database';
+import { freePort as unusedPort } from '../../bench/support/process';
 import { everydayFaults, startGatewayStandIn } from './gateway-stand-in';
 
 import { createDatabase, hasRealGateway, type TestGateway } from './real-gateway';
@@ -18,11 +17,7 @@ export async function startGateway(identityProviders: IdentityProvider[]): Promi
 
 /** A gateway must know a try-out provider's address before that server starts. */
 export async function freePort(): Promise<string> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return String(port);
+  return String(await unusedPort());
 }
 
 /** A gateway that admits whoever signs in at the try-out servers that will listen on `ports`. */
