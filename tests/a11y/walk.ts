@@ -39,7 +39,7 @@ export function walk(area: Area, tour: Tour): void {
   afterAll(() => app.close());
 
   async function open(person, path = '/'): Promise<Page> {
-    await page.goto('about:blank');
+    await page.goto('/healthz');
     await emulate(page, LIGHT);
     await app.reopen(page, person, path);
     return page;

@@ -9,8 +9,34 @@ import { launchOptions } from '../../scripts/web/chromium';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
+/**
+ * Chromium draws its address bar with web pages of its own, for each profile, and starts a spare
+ * process for each. This list replaces Playwright's, so it repeats those of theirs that we need.
+ */
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'OptimizationHints',
+  'Translate',
+];
+
+/** A profile's pages share a process, so that each does not compile the app anew. */
 export function launchBrowser(): Promise<Browser> {
-  return chromium.launch(launchOptions());
+  const { args = [], ...options } = launchOptions();
+  return chromium.launch({
+    ...options,
+    args: [...args, `--disable-features=${UNWANTED_FEATURES.join()}`, '--process-per-site'],
+  });
 }
 
 export interface Phone {
