@@ -9,6 +9,7 @@ const action = fc.oneof(
   fc.record({ remove: fc.nat(4) }),
   fc.record({ grantor: fc.nat(1), granted: channels }),
   fc.record({ readPage: fc.integer({ min: 1, max: 3 }) }),
+  fc.record({ fileAllBut: fc.nat(5), restart: fc.nat(9).map((roll) => roll === 0) }),
 );
 
 const RETURNS_AFTER_REVOCATION = [
@@ -20,13 +21,13 @@ const RETURNS_AFTER_REVOCATION = [
   { write: 0, audience: ['c'] },
 ];
 
-test('however writes, grants and pages interleave, a reader ends with exactly what they may see', async () => {
-  const { store, engine, close } = openEmbedded(scratchFolder());
-  onTestFinished(close);
-  engine.sql.pragma('synchronous = OFF');
+test('however writes, grants, pages, filing and restarts interleave, a reader ends with exactly what they may see', async () => {
+  const dataDir = scratchFolder();
+  let { store, engine, close } = openEmbedded(dataDir);
+  onTestFinished(() => close());
 
   const converges = fc.asyncProperty(
-    fc.array(action, { maxLength: 40, size: 'max' }),
+    fc.array(action, { maxLength: 50, size: 'max' }),
     async (actions) => {
       const userId = unique('reader');
       const own = (name: string | number) => `${userId}.${name}`;
@@ -51,7 +52,11 @@ test('however writes, grants and pages interleave, a reader ends with exactly wh
 
       for (const [version, step] of actions.entries()) {
         if ('readPage' in step) readPage(step.readPage);
-        else if ('remove' in step) {
+        else if ('fileAllBut' in step) {
+          await engine.filer.fileUpTo(engine.writer.seq - step.fileAllBut);
+          if (step.restart)
+            ({ store, engine, close } = await close().then(() => openEmbedded(dataDir)));
+        } else if ('remove' in step) {
           written.delete(own(step.remove));
           await store.remove([own(step.remove)]);
         } else if ('write' in step) {

@@ -5,6 +5,8 @@ import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { DATABASE_FILE, FORMAT_VERSION } from '../../apps/server/src/store/embedded/format';
+import { readChannels } from '../../apps/server/src/store/read-channels';
+import { slices } from '../../apps/server/src/store/slices';
 import { StoreUnavailableError } from '../../apps/server/src/store/store';
 import { doc, erased, openEmbedded, scratchFolder } from './harness';
 
@@ -15,6 +17,8 @@ function open(dataDir = scratchFolder(), now = Date.now) {
   onTestFinished(database.close);
   return { ...database, dataDir };
 }
+
+const rowsIn = ({ sql }, table) => sql.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 
 const everyByteIn = (folder: string) =>
   readdirSync(folder)
@@ -77,6 +81,51 @@ test('a write that finds no room names the cause, applies nothing, and works onc
   expect(await next()).toMatchObject({ complete: true });
 });
 
+test('filing that finds no room loses nothing, and is done once there is', async () => {
+  const { store, engine } = open();
+  const { sql, filer } = engine;
+  const notes = Array.from({ length: 50 }, (_, n) =>
+    doc(`n${n}`, ['c'], { text: 'x'.repeat(999) }),
+  );
+  await store.putNewer(notes);
+
+  sql.pragma('max_page_count = 1');
+  await expect(filer.empty()).rejects.toThrow(/disk is full/);
+  expect((await store.changes(['c'])).documents).toMatchObject(notes);
+
+  sql.pragma('max_page_count = 100000');
+  await filer.empty();
+  expect(rowsIn(engine, 'journal')).toBe(0);
+  expect((await store.changes(['c'])).documents).toMatchObject(notes);
+});
+
+test('the journal is filed unasked, and an emptied one does not turn the numbering back', async () => {
+  const { store, engine, dataDir, close } = open();
+  await store.putNewer([doc('a', ['c']), doc('b', ['c'])]);
+  await store.remove(['b']);
+  await expect.poll(() => rowsIn(engine, 'journal')).toBe(0);
+  expect(rowsIn(engine, 'documents')).toBe(1);
+  await close();
+  expect(open(dataDir).engine.writer.seq).toBe(engine.writer.seq);
+});
+
+test('an index that is read whole lists each document once, filed or not', async () => {
+  const { store, engine } = open();
+  const write = (id, version, audience = ['live.ann']) =>
+    store.putNewer([doc(id, audience, { version })]);
+  const listed = async () => (await readChannels(store, ['live.ann'])).map(({ _id }) => _id);
+  for (const id of ['a', 'b', 'c']) await write(id, 1);
+  await engine.filer.empty();
+  await write('a', 2);
+  await write('b', 2, []);
+  await write('b', 3);
+  await write('c', 2, []);
+  expect(await listed()).toEqual(['a', 'b']);
+  await engine.filer.empty();
+  expect(await listed()).toEqual(['a', 'b']);
+  expect(rowsIn(engine, 'members')).toBe(2);
+});
+
 test('a write that fails does not fail those sharing its transaction', async () => {
   const { store } = open();
   const results = await Promise.allSettled([
@@ -90,7 +139,7 @@ test('a write that fails does not fail those sharing its transaction', async () 
 });
 
 test('after a scrub, the folder holds no byte of anything overwritten, erased or removed', async () => {
-  const { store, dataDir } = open();
+  const { store, engine, dataDir } = open();
   const step = fc.record({
     n: fc.nat(300),
     action: fc.constantFrom('write', 'write', 'write', 'photo', 'erase', 'remove'),
@@ -98,25 +147,28 @@ test('after a scrub, the folder holds no byte of anything overwritten, erased or
   });
   const live = new Map<string, string>();
   const steps = fc.sample(step, { numRuns: 4000, seed: 1 });
-  await Promise.all(
-    steps.map(({ n, action, repeats }, version) => {
-      const secret = `secret${randomBytes(6).toString('hex')}`;
-      const text = secret.repeat(repeats);
-      const id = action === 'photo' ? `note:${n}:${version}` : `note:${n}`;
-      live.delete(id);
-      if (action === 'erase') return store.putNewer([erased(id, version)]);
-      if (action === 'remove') return store.remove([id]);
-      if (action === 'write') {
-        live.set(id, secret);
-        return store.putNewer([doc(id, [`c${n % 7}`], { version, text })]);
-      }
-      const full = { contentType: 'image/jpeg', data: Buffer.from(text) };
-      return store
-        .createWithAttachments(doc(id, []), { full })
-        .then(() => (n % 2 ? store.remove([id]) : store.putNewer([erased(id, 2)])));
-    }),
-  );
-  await store.scrub();
+  const writes = steps.map(({ n, action, repeats }, version) => () => {
+    const secret = `secret${randomBytes(6).toString('hex')}`;
+    const text = secret.repeat(repeats);
+    const id = action === 'photo' ? `note:${n}:${version}` : `note:${n}`;
+    live.delete(id);
+    if (action === 'erase') return store.putNewer([erased(id, version)]);
+    if (action === 'remove') return store.remove([id]);
+    if (action === 'write') {
+      live.set(id, secret);
+      return store.putNewer([doc(id, [`c${n % 7}`], { version, text })]);
+    }
+    const full = { contentType: 'image/jpeg', data: Buffer.from(text) };
+    return store
+      .createWithAttachments(doc(id, []), { full })
+      .then(() => (n % 2 ? store.remove([id]) : store.putNewer([erased(id, 2)])));
+  });
+  for (const some of slices(writes, 20)) {
+    await Promise.all(some.map((write) => write()));
+    await engine.filer.fileUpTo(engine.writer.seq - 100);
+  }
+  // Other people go on writing during a scrub.
+  await Promise.all([store.scrub(), store.putNewer([doc('meanwhile', [])])]);
   const onDisk = new Set(everyByteIn(dataDir).match(/secret[0-9a-f]{12}/g));
   const kept = new Set(live.values());
   expect([...onDisk].filter((secret) => !kept.has(secret))).toEqual([]);
@@ -126,8 +178,7 @@ test('after a scrub, the folder holds no byte of anything overwritten, erased or
 test('the sweep clears expired documents and sessions, then the records of their removal', async () => {
   let now = 1_800_000_000_000;
   const { store, engine, sessions } = open(scratchFolder(), () => now);
-  const count = (table: string) =>
-    engine.sql.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
+  const count = (table: string) => rowsIn(engine, table);
   const grants = [{ userId: 'ann', channels: ['c'] }];
   const inbox = Array.from({ length: 450 }, (_, n) =>
     doc(`n${n}`, ['c'], { expiresAt: now + DAY }),

@@ -11,8 +11,8 @@ import {
 import type { IdentityProvider } from '../../apps/server/src/store/database';
 import { type EmbeddedDatabase, openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
 import { parseCursor } from '../../apps/server/src/store/embedded/cursor';
-import { bodyOf } from '../../apps/server/src/store/embedded/documents';
 import type { Engine } from '../../apps/server/src/store/embedded/engine';
+import { bodyOf } from '../../apps/server/src/store/embedded/revision';
 
 const PASSWORD = 'stand-in';
 const ADMIN_USER = 'junk-market-admin';

@@ -27,6 +27,10 @@ export const index = {
   audit: (month: string) => `audit.${month}`,
 } as const;
 
+export function isIndex(channelName: string): boolean {
+  return channelName.replace(/\..*/, '') in index;
+}
+
 /** Nothing follows these indexes from a cursor, so a store need not reorder them at each change. */
 export function isReadWhole(channelName: string): boolean {
   return channelName.startsWith('live.') || channelName.startsWith('past.');

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Routing } from '../apply-rules';
 import type { Connection } from './format';
 import { type Listeners, personTopic } from './listeners';
+import type { Revision } from './revision';
 import type { Writer } from './writer';
 
 /** A stretch of changes during which a person could read a channel. */
@@ -76,9 +77,8 @@ export function createAccess(sql: Connection, writer: Writer, listeners: Listene
   };
 }
 
-export function canRead(rights: Rights, document: { channels: Map<string, number> }): boolean {
-  for (const name of document.channels.keys()) if (rights.current.has(name)) return true;
-  return false;
+export function canRead(rights: Rights, { channels }: Revision): boolean {
+  return channels.some(([name]) => rights.current.has(name));
 }
 
 function toRights(rows: Row[]): Rights {

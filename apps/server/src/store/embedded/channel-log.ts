@@ -1,16 +1,14 @@
-import { isReadWhole } from '@junk-market/domain';
+import { isIndex, isReadWhole } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
-import { ChannelTail, type Member } from './channel-tail';
 import type { Connection } from './format';
 import type { Listeners } from './listeners';
+import { joinedAt, type Membership, type Revision } from './revision';
+import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
 
-/** A revision's channels, each with the change at which the document joined it. */
-export type Memberships = Map<string, number>;
-
-export interface Placement {
+export interface Member {
+  id: string;
   seq: number;
-  channels: Memberships;
 }
 
 export interface Removal extends Member {
@@ -18,19 +16,31 @@ export interface Removal extends Member {
   deleted: 0 | 1;
 }
 
-interface Change extends Member {
+interface Move extends Member {
   rev: string;
   /** Undefined when the document is deleted. */
   channels?: string[];
   at: number;
 }
 
-const UNPLACED: Placement = { seq: 0, channels: new Map() };
+/** A channel's latest changes, which spare a poll that is nearly up to date any query. */
+interface Latest {
+  change: number;
+  filed: number;
+  removal: number;
+}
+
+interface Parts {
+  sql: Connection;
+  writer: Writer;
+  listeners: Listeners;
+  unfiled: Unfiled;
+}
 
 export type ChannelLog = ReturnType<typeof createChannelLog>;
 
 /** Which documents each channel holds and which have left it, both in order of change. */
-export function createChannelLog(sql: Connection, writer: Writer, listeners: Listeners) {
+export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
   const insert = sql.prepare('INSERT INTO members VALUES (?, ?, ?, ?)');
   const remove = sql.prepare('DELETE FROM members WHERE channel = ? AND seq = ?');
   const recordRemoval = sql.prepare('INSERT INTO removals VALUES (?, ?, ?, ?, ?, ?, ?)');
@@ -40,81 +50,121 @@ export function createChannelLog(sql: Connection, writer: Writer, listeners: Lis
   const removals = sql.prepare<[string, number], Removal>(
     'SELECT id, seq, rev, deleted FROM removals WHERE channel = ? AND seq > ? ORDER BY seq',
   );
-  const heldAt = sql.prepare<{ channel: string; at: number; after: number }, Member>(
-    `SELECT id, joined AS seq FROM (
-       SELECT id, joined FROM members WHERE channel = :channel
-       UNION SELECT id, joined FROM removals WHERE channel = :channel AND seq >= :at
-     ) WHERE joined > :after AND joined < :at ORDER BY joined`,
+  const joins = sql.prepare<[string], Member>(
+    'SELECT id, joined AS seq FROM members WHERE channel = ?',
+  );
+  const joinsEndedFrom = sql.prepare<[string, number], Member>(
+    'SELECT id, joined AS seq FROM removals WHERE channel = ? AND seq >= ?',
   );
   const newest = sql
-    .prepare<{ channel: string }, [member: number | null, removal: number | null]>(
-      `SELECT (SELECT max(seq) FROM members WHERE channel = :channel),
-              (SELECT max(seq) FROM removals WHERE channel = :channel)`,
+    .prepare<{ channel: string }, [member: number, removal: number]>(
+      `SELECT (SELECT ifnull(max(seq), 0) FROM members WHERE channel = :channel),
+              (SELECT ifnull(max(seq), 0) FROM removals WHERE channel = :channel)`,
     )
     .raw();
   const forget = sql.prepare('DELETE FROM removals WHERE removed_at < ? LIMIT ?');
 
-  const tails = new LRUCache<string, ChannelTail>({
+  const latest = new LRUCache<string, Latest>({
     max: 30_000,
     memoMethod(channel) {
-      const [member, removal] = newest.get({ channel }) ?? [];
-      return new ChannelTail(member ?? 0, removal ?? 0);
+      const [filed = 0, removal = 0] = newest.get({ channel }) ?? [];
+      const lastUnfiled = unfiledIn(channel, placeOf).at(-1)?.seq ?? 0;
+      return { change: Math.max(filed, removal, lastUnfiled), filed, removal };
     },
   });
-  writer.onRollback(() => tails.clear());
+  writer.onRollback(() => latest.clear());
 
   // A poll asks after some twenty channels, and `peek` is far cheaper than keeping them in order of use.
-  const tailOf = (channel: string): ChannelTail => tails.peek(channel) ?? tails.memo(channel);
+  const latestOf = (channel: string): Latest => latest.peek(channel) ?? latest.memo(channel);
 
-  function join(channel: string, { id, seq }: Change, joined: number): void {
-    insert.run(channel, seq, id, joined);
-    tails.peek(channel)?.add({ id, seq });
+  function unfiledIn(channel: string, seqOf: typeof placeOf, after = 0): Member[] {
+    const found: Member[] = [];
+    for (const id of unfiled.idsIn(channel)) {
+      const revision = unfiled.get(id)?.revision;
+      const seq = revision ? seqOf(revision, channel) : 0;
+      if (seq > after) found.push({ id, seq });
+    }
+    return found.sort(inOrder);
+  }
+
+  function* stillFiled(rows: () => Iterable<Member>): Iterable<Member> {
+    for (const member of rows()) if (!unfiled.get(member.id)) yield member;
+  }
+
+  function changed(channel: string, seq: number): Latest | undefined {
+    const known = latest.peek(channel);
+    if (known) known.change = seq;
     listeners.touch(channel);
+    return known;
   }
 
-  function vacate(channel: string, seq: number): void {
-    remove.run(channel, seq);
-    tails.peek(channel)?.drop(seq);
-  }
-
-  function leave(channel: string, { id, seq, rev, at, channels }: Change, joined: number): void {
+  function leave([channel, joined]: Membership, { id, seq, rev, at, channels }: Move): void {
+    // No device follows an index, so none has to be told what has left it.
+    if (isIndex(channel)) return;
     recordRemoval.run(channel, seq, id, joined, rev, channels ? 0 : 1, at);
-    const tail = tails.peek(channel);
-    if (tail) tail.lastRemoval = seq;
-    listeners.touch(channel);
+    const known = changed(channel, seq);
+    if (known) known.removal = seq;
   }
 
   return {
-    /** Moves a document from its previous revision's channels to those of `change`. */
-    record(change: Change, previous: Placement = UNPLACED): Memberships {
-      const memberships: Memberships = new Map();
-      for (const name of change.channels ?? []) {
-        memberships.set(name, previous.channels.get(name) ?? change.seq);
-      }
-      for (const [name, joined] of previous.channels) {
-        const stays = memberships.has(name);
-        if (!isReadWhole(name)) vacate(name, previous.seq);
-        else if (!stays) vacate(name, joined);
-        if (!stays) leave(name, change, joined);
-      }
-      for (const [name, joined] of memberships) {
-        if (joined === change.seq || !isReadWhole(name)) join(name, change, joined);
-      }
-      return memberships;
+    /** Moves a document from the channels that it was in to those of `move`. */
+    record(move: Move, before: Membership[] = []): Membership[] {
+      const { channels = [], seq } = move;
+      for (const channel of channels) changed(channel, seq);
+      const stays = (channel: string, position: number) => before[position]?.[0] === channel;
+      if (channels.length === before.length && channels.every(stays)) return before;
+      const names = new Set(channels);
+      for (const membership of before) if (!names.has(membership[0])) leave(membership, move);
+      return [...names].map((channel) => [channel, joinedAt(before, channel) ?? seq]);
     },
 
-    changedAfter: (channel: string, seq: number): boolean => tailOf(channel).lastChange > seq,
+    /** Gives a document, in the table, the rows of `revision` in place of those of `filed`. */
+    file(id: string, revision: Revision | undefined, filed: Revision | undefined): void {
+      const keepsPlace = (channel: string) =>
+        revision && filed && placeOf(revision, channel) === placeOf(filed, channel);
+      for (const [channel] of filed?.channels ?? []) {
+        if (filed && !keepsPlace(channel)) remove.run(channel, placeOf(filed, channel));
+      }
+      for (const [channel, joined] of revision?.channels ?? []) {
+        if (!revision || keepsPlace(channel)) continue;
+        const seq = placeOf(revision, channel);
+        insert.run(channel, seq, id, joined);
+        const known = latest.peek(channel);
+        if (known && known.filed < seq) known.filed = seq;
+      }
+    },
 
-    members: (channel: string, after: number): Iterable<Member> =>
-      tailOf(channel).membersAfter(after) ?? members.iterate(channel, after),
+    changedAfter: (channel: string, seq: number): boolean => latestOf(channel).change > seq,
+
+    /** The members after a change, as lists that are each in order. */
+    members(channel: string, after: number): Iterable<Member>[] {
+      const recent = unfiledIn(channel, placeOf, after);
+      if (latestOf(channel).filed <= after) return [recent];
+      return [recent, stillFiled(() => members.iterate(channel, after))];
+    },
 
     removals: (channel: string, after: number): Iterable<Removal> =>
-      tailOf(channel).lastRemoval > after ? removals.iterate(channel, after) : [],
+      latestOf(channel).removal > after ? removals.iterate(channel, after) : [],
 
     /** What the channel held just before change `at`. Here `seq` is when each had joined. */
-    heldAt: (channel: string, at: number, after: number): Iterable<Member> =>
-      heldAt.iterate({ channel, at, after }),
+    heldAt: (channel: string, at: number, after: number): Member[] =>
+      [
+        ...stillFiled(() => joins.iterate(channel)),
+        ...unfiledIn(channel, (revision) => joinedAt(revision.channels, channel) ?? 0),
+        ...joinsEndedFrom.all(channel, at),
+      ]
+        .filter(({ seq }) => seq > after && seq < at)
+        .sort(inOrder),
 
     forgetRemovals: (before: number, limit: number): number => forget.run(before, limit).changes,
   };
+}
+
+/** Where a revision stands in one of its channels. */
+function placeOf({ seq, channels }: Revision, channel: string): number {
+  return isReadWhole(channel) ? (joinedAt(channels, channel) ?? 0) : seq;
+}
+
+function inOrder(a: Member, b: Member): number {
+  return a.seq - b.seq;
 }

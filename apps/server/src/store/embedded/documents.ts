@@ -1,17 +1,15 @@
 import type { RawDocument } from '@junk-market/domain';
 import { dequal } from 'dequal';
-import { LRUCache } from 'lru-cache';
 import { applyRules, type Person } from '../apply-rules';
 import type { Attachment } from '../store';
 import type { Access } from './access';
-import { createAttachments } from './attachments';
+import type { Attachments } from './attachments';
 import type { ChannelLog } from './channel-log';
-import type { Connection } from './format';
-import { createRevisions, type Revision } from './revisions';
-import { createSlots } from './slots';
+import type { Journal } from './journal';
+import { bodyOf, type Revision } from './revision';
+import type { Shelf } from './shelf';
+import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
-
-const CACHED_JSON_BYTES = 4_000_000;
 
 interface PutOptions {
   /** Absent when a server function writes. */
@@ -29,38 +27,36 @@ export interface Documents {
   /** Replaces `previous`, the current revision. Throws `ForbiddenWrite` before changing anything. */
   put(document: { _id: string }, previous: Revision | undefined, options?: PutOptions): string;
   remove(id: string): void;
+  /** Finds only those that are filed. */
   removeExpired(limit: number): number;
 }
 
 interface Parts {
-  sql: Connection;
   writer: Writer;
+  journal: Journal;
+  unfiled: Unfiled;
+  shelf: Shelf;
+  attachments: Attachments;
   channels: ChannelLog;
   access: Access;
   now(): number;
 }
 
-export function bodyOf(revision: Revision): RawDocument {
-  revision.parsed ??= JSON.parse(revision.json) as RawDocument;
-  return revision.parsed;
-}
+export function createDocuments(parts: Parts): Documents {
+  const { writer, journal, unfiled, shelf, attachments, channels, access, now } = parts;
 
-export function createDocuments({ sql, writer, channels, access, now }: Parts): Documents {
-  const slots = createSlots(sql);
-  const attachments = createAttachments(sql, slots);
-  const revisions = createRevisions(sql, slots);
-  const cache = new LRUCache<string, Revision>({
-    maxSize: CACHED_JSON_BYTES,
-    sizeCalculation: (revision) => revision.slot.size,
-  });
-  writer.onRollback(() => cache.clear());
+  const get = (id: string) => (unfiled.get(id) ?? shelf.get(id))?.revision;
 
-  function get(id: string): Revision | undefined {
-    const cached = cache.get(id);
-    if (cached) return cached;
-    const loaded = revisions.load(id);
-    if (loaded) cache.set(id, loaded);
-    return loaded;
+  function write(id: string, seq: number, revision?: Revision, previous?: Revision): void {
+    const earlier = unfiled.get(id);
+    const change = {
+      id,
+      seq,
+      revision,
+      filed: earlier ? earlier.filed : previous && shelf.get(id),
+    };
+    journal.append(change);
+    unfiled.set(id, change);
   }
 
   function stubsAfter(body: RawDocument, previous?: Revision, added?: PutOptions['attachments']) {
@@ -84,12 +80,11 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     const stubs = stubsAfter(body, previous, options.attachments);
     body._rev = rev;
     if (stubs || body._attachments) body._attachments = stubs;
-    const memberships = channels.record({ id, seq, rev, at, channels: names }, previous);
-    const content = { rev, seq, channels: memberships, grants, expiresAt };
-    const revision = revisions.save(id, content, body, previous);
+    const json = JSON.stringify(body);
+    const joined = channels.record({ id, seq, rev, at, channels: names }, previous?.channels);
+    write(id, seq, { rev, seq, channels: joined, grants, expiresAt, json, parsed: body }, previous);
     const granted = previous?.grants ?? [];
     if (!dequal(granted, grants)) access.replace(granted, grants, seq, at);
-    cache.set(id, revision);
     return rev;
   }
 
@@ -98,22 +93,25 @@ export function createDocuments({ sql, writer, channels, access, now }: Parts): 
     if (!previous) return;
     const seq = writer.nextSeq();
     const at = now();
-    channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous);
+    channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous.channels);
     access.replace(previous.grants, [], seq, at);
     attachments.removeAll(id);
-    revisions.remove(id, previous);
-    cache.delete(id);
+    write(id, seq, undefined, previous);
   }
 
   return {
     get,
     put,
     remove,
-    peek: (id) => cache.peek(id) ?? revisions.load(id),
-    ids: revisions.ids,
+    peek: (id) => (unfiled.get(id) ?? shelf.peek(id))?.revision,
+    ids: () =>
+      [
+        ...shelf.ids().filter((id) => !unfiled.get(id)),
+        ...unfiled.all().flatMap(({ id, revision }) => (revision ? id : [])),
+      ].sort(),
     attachment: attachments.get,
     removeExpired(limit) {
-      const ids = revisions.expired(now(), limit);
+      const ids = shelf.expired(now(), limit).filter((id) => !unfiled.get(id));
       for (const id of ids) remove(id);
       return ids.length;
     },

@@ -8,15 +8,14 @@ import {
   StoreUnavailableError,
 } from '../store';
 import { formatCursor, parseCursor } from './cursor';
-import { bodyOf } from './documents';
 import type { Engine } from './engine';
-import type { Revision } from './revisions';
+import { bodyOf, type Revision } from './revision';
 import { explain } from './writer';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
 const WRITES_PER_TRANSACTION = 200;
 
-export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
+export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Engine): Store {
   function putIfNewer(document: Document): void {
     const previous = documents.get(document._id);
     if (previous && stored(previous).version >= document.version) return;
@@ -81,9 +80,10 @@ export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): S
 
     getAttachment: async (id, name) => documents.attachment(id, name),
 
-    // Slots are blanked as they are given up, so only the write-ahead log still holds the past.
+    // Slots are blanked as they are given up, so once the journal is filed only the write-ahead log
+    // still holds the past.
     async scrub() {
-      writer.flush();
+      await filer.empty();
       try {
         if (sql.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0) return;
       } catch (error) {

@@ -1,8 +1,8 @@
 import { canRead, type Period, type Rights } from './access';
-import type { ChannelLog, Removal } from './channel-log';
+import type { ChannelLog, Member, Removal } from './channel-log';
 import { comparePositions, type Position, seenUpTo } from './cursor';
 import type { Documents } from './documents';
-import type { Revision } from './revisions';
+import { joinedAt, type Revision } from './revision';
 
 export interface FeedQuery {
   since: Position;
@@ -38,16 +38,14 @@ export type Feed = (rights: Rights, query: FeedQuery) => FeedPage;
 
 /** Merges a reader's channels into one feed, with back-fill and revocation. */
 export function createFeed(log: ChannelLog, documents: Documents, head: () => number): Feed {
-  function* members(channel: string, granted: number, since: Position): Iterable<Candidate> {
-    for (const { id, seq } of log.members(channel, seenUpTo(since, granted))) {
-      yield { id, seq, at: Math.max(seq, granted) };
-    }
+  function* members(list: Iterable<Member>, granted: number): Iterable<Candidate> {
+    for (const { id, seq } of list) yield { id, seq, at: Math.max(seq, granted) };
   }
 
   function* removals(channel: string, granted: number, since: Position): Iterable<Candidate> {
     for (const removal of log.removals(channel, Math.max(granted, seenUpTo(since, 0)))) {
       const { id, seq } = removal;
-      const hasReturned = documents.peek(id)?.channels.has(channel);
+      const hasReturned = joinedAt(documents.peek(id)?.channels ?? [], channel);
       if (!hasReturned) yield { id, seq, at: seq, removal, removed: [channel] };
     }
   }
@@ -74,8 +72,9 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
     const wanted = query.channels && new Set(query.channels);
     for (const [channel, granted] of rights.current) {
       if (wanted?.has(channel) === false) continue;
-      if (!log.changedAfter(channel, seenUpTo(since, granted))) continue;
-      yield members(channel, granted, since);
+      const seen = seenUpTo(since, granted);
+      if (!log.changedAfter(channel, seen)) continue;
+      for (const list of log.members(channel, seen)) yield members(list, granted);
       if (!query.activeOnly) yield removals(channel, granted, since);
     }
     for (const period of query.revocations ? rights.ended : []) {

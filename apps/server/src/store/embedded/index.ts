@@ -3,12 +3,11 @@ import type { Database, IdentityProvider } from '../database';
 import type { Sessions } from '../store';
 import { createEmbeddedStore } from './embedded-store';
 import { type Engine, openEngine } from './engine';
+import { keepHouse } from './housekeeping';
 import { createTokenVerifier } from './id-tokens';
 import { restRoutes } from './rest/routes';
 
 export { DataFolderError } from './format';
-
-const SWEEP_EVERY_MS = 60_000;
 
 export interface EmbeddedOptions {
   dataDir: string;
@@ -28,9 +27,7 @@ export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase
   const { now, log, secureCookies } = options;
   const verifyIdToken = createTokenVerifier(options.identityProviders, now);
   const engine = openEngine(options.dataDir, now);
-  const sweeper = setInterval(() => {
-    engine.sweep().catch((err) => log.error({ err }, 'Expired data could not be cleared away'));
-  }, SWEEP_EVERY_MS).unref();
+  const stopHousekeeping = keepHouse(engine, log);
 
   return {
     engine,
@@ -38,7 +35,7 @@ export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase
     sessions: createSessions(engine),
     routes: restRoutes(engine, { verifyIdToken, secureCookies }),
     async close() {
-      clearInterval(sweeper);
+      stopHousekeeping();
       engine.close();
     },
   };

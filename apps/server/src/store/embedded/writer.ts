@@ -12,16 +12,17 @@ interface Job {
 export class Writer {
   private queue: Job[] = [];
   private head: number;
+  private readonly lastInTransaction: (() => void)[] = [];
   private readonly afterCommit: (() => void)[] = [];
   private readonly afterRollback: (() => void)[] = [];
   private readonly transact: (jobs: Job[]) => (() => void)[];
 
   constructor(private readonly sql: Connection) {
-    this.head = Number(sql.prepare('SELECT head FROM sequence').pluck().get());
-    const saveHead = sql.prepare('UPDATE sequence SET head = ?');
+    const head = 'SELECT max(head, (SELECT ifnull(max(seq), 0) FROM journal)) FROM sequence';
+    this.head = Number(sql.prepare(head).pluck().get());
     this.transact = sql.transaction((jobs: Job[]) => {
       const results = jobs.map((job) => job.run());
-      saveHead.run(this.head);
+      for (const listener of this.lastInTransaction) listener();
       return results;
     });
   }
@@ -33,6 +34,10 @@ export class Writer {
 
   nextSeq(): number {
     return ++this.head;
+  }
+
+  beforeCommit(listener: () => void): void {
+    this.lastInTransaction.push(listener);
   }
 
   onCommit(listener: () => void): void {

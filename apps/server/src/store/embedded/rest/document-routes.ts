@@ -5,7 +5,7 @@ import { attachmentHeaders } from '../../attachment-headers';
 import { RestError } from '../../rest-error';
 import { canRead, type Rights } from '../access';
 import type { Engine } from '../engine';
-import type { Revision } from '../revisions';
+import type { Revision } from '../revision';
 import type { Gate } from './gate';
 
 interface DocumentRequest {
