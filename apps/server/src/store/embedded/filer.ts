@@ -1,11 +1,11 @@
 import type { ChannelLog } from './channel-log';
 import type { Journal } from './journal';
-import type { Shelf } from './shelf';
-import type { Pending, Unfiled } from './unfiled';
+import { inShelfOrder, type Shelf } from './shelf';
+import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
 
 /** Other people's commands run between two steps. */
-const CHANGES_PER_STEP = 300;
+const DOCUMENTS_PER_STEP = 200;
 
 interface Parts {
   writer: Writer;
@@ -23,37 +23,40 @@ export interface Filer {
 
 /** Moves changes from the journal to the tables. Of a document's several, only the last is moved. */
 export function createFiler({ writer, journal, unfiled, shelf, channels }: Parts): Filer {
-  function file({ id, revision, filed }: Pending): void {
-    if (revision) shelf.save(id, revision, filed);
-    else if (filed) shelf.remove(id, filed);
-    channels.file(id, revision, filed?.revision);
-    unfiled.set(id, undefined);
+  function file(ids: string[], last: number): void {
+    for (const id of ids) {
+      const pending = unfiled.get(id);
+      if (!pending || pending.seq > last) continue;
+      const { revision, filed } = pending;
+      if (revision) shelf.save(id, revision, filed);
+      else if (filed) shelf.remove(id, filed);
+      channels.file(id, revision, filed?.revision);
+      unfiled.set(id, undefined);
+    }
   }
 
-  /** Returns the change up to which all are now filed. */
-  function step(last: number, length: number): number {
-    const waiting = unfiled.all();
-    const oldest = waiting.reduce((least, { seq }) => Math.min(least, seq), last);
-    const reached = Math.min(oldest + length, last);
-    for (const pending of waiting) if (pending.seq <= reached) file(pending);
-    journal.trim(reached);
-    return reached;
-  }
+  const waitingUpTo = (last: number) =>
+    inShelfOrder(unfiled.all().flatMap(({ id, seq }) => (seq <= last ? id : [])));
 
   async function fileUpTo(last: number): Promise<void> {
-    for (let reached = 0, seen = writer.seq; reached < last; ) {
+    const ids = waitingUpTo(last);
+    for (let seen = writer.seq; ids.length > 0; ) {
       // A step also makes up for the changes since the one before, so filing never falls behind.
-      const length = CHANGES_PER_STEP + writer.seq - seen;
+      const step = ids.splice(0, Math.max(DOCUMENTS_PER_STEP, writer.seq - seen));
       seen = writer.seq;
-      reached = await writer.write(() => step(last, length));
+      await writer.write(() => file(step, last));
     }
+    await writer.write(() => journal.release(last));
   }
 
   return {
     fileUpTo,
     async empty() {
       await fileUpTo(writer.seq);
-      await writer.write(() => step(writer.seq, Infinity));
+      await writer.write(() => {
+        file(waitingUpTo(Infinity), Infinity);
+        journal.clear();
+      });
     },
   };
 }

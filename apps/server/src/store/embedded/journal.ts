@@ -14,8 +14,10 @@ export interface Journal {
   append(change: Change): void;
   /** Oldest first. The first few may have been filed already. */
   read(): Iterable<Change>;
-  /** Drops the rows that hold no change after `seq`. */
-  trim(seq: number): void;
+  /** Says that the changes up to `seq` are filed. Their rows are gone by the next call. */
+  release(seq: number): void;
+  /** Unlike dropping rows one by one, this leaves no copies in the unused space of pages. */
+  clear(): void;
 }
 
 type Heading = [id: string, seq: number, expiresAt?: number | null, header?: Header];
@@ -27,14 +29,17 @@ type Heading = [id: string, seq: number, expiresAt?: number | null, header?: Hea
 export function createJournal(sql: Connection, writer: Writer): Journal {
   const insert = sql.prepare('INSERT INTO journal VALUES (?, ?)');
   const rows = sql.prepare<[], string>('SELECT changes FROM journal ORDER BY seq').pluck();
-  const trim = sql.prepare('DELETE FROM journal WHERE seq <= ?');
+  const drop = sql.prepare('DELETE FROM journal WHERE seq <= ? ORDER BY seq LIMIT ?');
   const clear = sql.prepare('DELETE FROM journal');
-  const hasLater = sql.prepare('SELECT 1 FROM journal WHERE seq > ?');
   const saveHead = sql.prepare('UPDATE sequence SET head = ?');
 
   let lines = '';
+  let released = 0;
   writer.beforeCommit(() => {
-    if (lines) insert.run(writer.seq, lines);
+    if (!lines) return;
+    // Freed pages are blanked. Taking them at once for the new row saves writing them twice.
+    drop.run(released, 1);
+    insert.run(writer.seq, lines);
     lines = '';
   });
   writer.onRollback(() => {
@@ -58,11 +63,15 @@ export function createJournal(sql: Connection, writer: Writer): Journal {
       }
     },
 
-    trim(seq) {
-      // Only clearing the whole table also blanks the unused space of its last page.
-      if (hasLater.get(seq)) trim.run(seq);
-      else clear.run();
+    release(seq) {
       saveHead.run(writer.seq);
+      drop.run(released, -1);
+      released = Math.max(released, seq);
+    },
+
+    clear() {
+      saveHead.run(writer.seq);
+      clear.run();
     },
   };
 }

@@ -1,10 +1,11 @@
+import { isIndex } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './format';
 import { headerOf, type Revision, storedRevision } from './revision';
 import type { Slot, Slots } from './slots';
 import type { Writer } from './writer';
 
-const CACHED_JSON_BYTES = 4_000_000;
+const CACHED_JSON_BYTES = 8_000_000;
 
 export interface Filed {
   revision: Revision;
@@ -71,7 +72,8 @@ export function createShelf(sql: Connection, writer: Writer, slots: Slots): Shel
       if (slot !== previous?.slot || expiresAt !== previous.revision.expiresAt) {
         place.run(keyOf(id), slot.slot, slot.size, expiresAt);
       }
-      cache.set(id, { revision, slot });
+      // What only devices read would push out what the server's indexes lead it to.
+      if (cache.has(id) || revision.channels.some(([name]) => isIndex(name))) cache.set(id, { revision, slot });
     },
 
     remove(id, { slot }) {
@@ -83,6 +85,11 @@ export function createShelf(sql: Connection, writer: Writer, slots: Slots): Shel
     ids: () => keys.all().map(idOf),
     expired: (now, limit) => expired.all(now, limit).map(idOf),
   };
+}
+
+/** Saving documents in this order touches the fewest pages. */
+export function inShelfOrder(ids: string[]): string[] {
+  return ids.map(keyOf).sort().map(idOf);
 }
 
 // `quote:abc:3` is kept as `abc:3:quote`, so that one request's rows share a page of the table.
