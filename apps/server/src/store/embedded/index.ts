@@ -36,6 +36,7 @@ export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase
     routes: restRoutes(engine, { verifyIdToken, secureCookies }),
     async close() {
       stopHousekeeping();
+      await engine.filer.empty().catch(() => undefined);
       engine.close();
     },
   };
