@@ -29,7 +29,7 @@ test('documents, cursors and sessions outlast a restart', async () => {
   const first = open();
   const committed = await first.store.commit(doc('a', ['c']), undefined);
   const { cursor } = await first.store.changes(['c']);
-  const sessionId = await first.engine.writer.write(() => first.engine.sessions.create('ann'));
+  const sessionId = await first.engine.sessions.create('ann');
   await first.close();
 
   const { store, sessions, dataDir } = open(first.dataDir);
@@ -188,7 +188,7 @@ test('the sweep clears expired documents and sessions, then the records of their
     doc('job', [], { grants, expiresAt: now + DAY }),
     doc('kept', ['c']),
   ]);
-  const sessionId = await engine.writer.write(() => engine.sessions.create('ann'));
+  const sessionId = await engine.sessions.create('ann');
 
   await engine.sweep();
   expect(count('documents')).toBe(452);

@@ -35,7 +35,11 @@ export function launchBrowser(): Promise<Browser> {
   const { args = [], ...options } = launchOptions();
   return chromium.launch({
     ...options,
-    args: [...args, `--disable-features=${UNWANTED_FEATURES.join()}`, '--disable-site-isolation-trials'],
+    args: [
+      ...args,
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
+      '--disable-site-isolation-trials',
+    ],
   });
 }
 

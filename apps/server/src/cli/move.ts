@@ -30,6 +30,6 @@ async function move(): Promise<void> {
         'Start the servers with these same settings.',
     );
   } finally {
-    source.close();
+    await source.close();
   }
 }

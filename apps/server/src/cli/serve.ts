@@ -1,15 +1,15 @@
 import { version } from '../../../../package.json';
 import { createLog } from '../log';
-import { type RunningServer, startServer } from '../server';
+import { type RunningServer, type Surroundings, startServer } from '../server';
 import { readSettings } from '../settings';
 import { openControlSocket } from './control-socket';
 import { EXIT } from './failure';
 
 /** Resolves once the server is up. The process then runs until a signal or a crash ends it. */
-export async function serve(webDir: string): Promise<void> {
+export async function serve(built: Surroundings): Promise<void> {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL);
-  const server = await startServer(settings, { webDir, log });
+  const server = await startServer(settings, { ...built, log });
   const closeControl = settings.APP_SERVICES_URL
     ? undefined
     : await openControlSocket(server.market);

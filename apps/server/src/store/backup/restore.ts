@@ -74,6 +74,6 @@ async function startNewEpoch(dataDir: string, settings: Settings): Promise<void>
     const renewed: Installation = { ...old, version: old.version + 1, epoch: randomUUID() };
     await store.putNewer([renewed]);
   } finally {
-    engine.close();
+    await engine.close();
   }
 }

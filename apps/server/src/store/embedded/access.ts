@@ -19,34 +19,32 @@ export interface Rights {
   ended: Period[];
 }
 
+type Grants = Routing['grants'];
+
 export interface Access {
   of(userId: string): Rights;
-  /** Replaces what one document grants. A channel lasts while any document grants it. */
-  replace(before: Routing['grants'], after: Routing['grants'], seq: number, at: number): void;
-  forgetEnded(before: number, limit: number): number;
-  forgetPerson(userId: string): void;
+  /** Replaces what one document grants, inside a write. */
+  replace(before: Grants, after: Grants, seq: number, at: number): void;
+  forgetPerson(userId: string): Promise<void>;
+}
+
+interface Parts {
+  sql: Connection;
+  writer: Writer;
+  listeners: Listeners;
 }
 
 type Row = Omit<Period, 'until'> & { until: number | null };
 
-export function createAccess(sql: Connection, writer: Writer, listeners: Listeners): Access {
-  const OPEN = 'user_id = ? AND channel = ? AND until IS NULL';
-  const begin = sql.prepare('INSERT INTO access VALUES (?, ?, ?, 1, NULL, NULL)');
-  const count = sql.prepare(`UPDATE access SET grantors = grantors + ? WHERE ${OPEN}`);
-  const end = sql.prepare(
-    `UPDATE access SET until = ?, ended_at = ? WHERE ${OPEN} AND grantors = 0`,
+export function createAccess({ sql, writer, listeners }: Parts): Access {
+  const periods = sql.prepare<{ userId: string; head: number }, Row>(
+    `SELECT channel, since, iif(until <= :head, until, NULL) AS until
+     FROM access WHERE user_id = :userId AND since <= :head`,
   );
-  const periods = sql.prepare<[string], Row>(
-    'SELECT channel, since, until FROM access WHERE user_id = ?',
-  );
-  const forgetEnded = sql.prepare('DELETE FROM access WHERE ended_at < ? LIMIT ?');
-  const forgetPerson = sql.prepare('DELETE FROM access WHERE user_id = ? AND until IS NOT NULL');
-
   const cache = new LRUCache<string, Rights>({
     max: 20_000,
-    memoMethod: (userId) => toRights(periods.all(userId)),
+    memoMethod: (userId) => toRights(periods.all({ userId, head: writer.seq })),
   });
-  writer.onRollback(() => cache.clear());
 
   function changed(userId: string): void {
     cache.delete(userId);
@@ -57,24 +55,28 @@ export function createAccess(sql: Connection, writer: Writer, listeners: Listene
     of: (userId) => cache.memo(userId),
 
     replace(before, after, seq, at) {
-      for (const [userId, name] of after) {
-        if (count.run(1, userId, name).changes > 0) continue;
-        begin.run(userId, name, seq);
-        changed(userId);
-      }
-      for (const [userId, name] of before) {
-        count.run(-1, userId, name);
-        if (end.run(seq, at, userId, name).changes > 0) changed(userId);
-      }
+      if (before.length + after.length === 0) return;
+      const [granted, withdrawn] = [without(after, before), without(before, after)];
+      for (const [userId, name] of granted) writer.ask('grant', userId, name, seq);
+      for (const [userId, name] of withdrawn) writer.ask('withdraw', userId, name, seq, at);
+      for (const [userId] of [...granted, ...withdrawn]) writer.afterCommit(() => changed(userId));
     },
 
-    forgetEnded: (before, limit) => forgetEnded.run(before, limit).changes,
-
-    forgetPerson(userId) {
-      forgetPerson.run(userId);
+    async forgetPerson(userId) {
+      await writer.call('forgetAccessOf', userId);
       cache.delete(userId);
     },
   };
+}
+
+/** A grant that is listed twice counts twice. */
+function without(grants: Grants, others: Grants): Grants {
+  const left = [...grants];
+  for (const [userId, name] of others) {
+    const position = left.findIndex((grant) => grant[0] === userId && grant[1] === name);
+    if (position >= 0) left.splice(position, 1);
+  }
+  return left;
 }
 
 export function canRead(rights: Rights, { channels }: Revision): boolean {

@@ -1,6 +1,6 @@
 import type { Attachment } from '../store';
 import type { Connection } from './format';
-import type { Slot, Slots } from './slots';
+import type { Writer } from './writer';
 
 /** A document's `_attachments`, which describe them without their bytes. */
 export type Stubs = Record<string, { content_type: string; length: number; stub: true }>;
@@ -11,14 +11,10 @@ export interface Attachments {
   removeAll(id: string): void;
 }
 
-export function createAttachments(sql: Connection, slots: Slots): Attachments {
-  const insert = sql.prepare('INSERT INTO attachments VALUES (?, ?, ?, ?, ?, ?)');
+export function createAttachments(sql: Connection, writer: Writer): Attachments {
   const select = sql.prepare<[string, string], Attachment>(
     `SELECT content_type AS contentType, substr(bytes, 1, length) AS data
      FROM attachments JOIN slots USING (slot) WHERE id = ? AND name = ?`,
-  );
-  const remove = sql.prepare<[string], Slot>(
-    'DELETE FROM attachments WHERE id = ? RETURNING slot, size',
   );
 
   return {
@@ -27,16 +23,12 @@ export function createAttachments(sql: Connection, slots: Slots): Attachments {
     add(id, attachments) {
       const stubs: Stubs = {};
       for (const [name, { contentType, data }] of Object.entries(attachments)) {
-        const { slot, size } = slots.write(data);
-        const { length } = data;
-        insert.run(id, name, contentType, slot, size, length);
-        stubs[name] = { content_type: contentType, length, stub: true };
+        writer.ask('attach', id, name, contentType, data);
+        stubs[name] = { content_type: contentType, length: data.length, stub: true };
       }
       return stubs;
     },
 
-    removeAll(id) {
-      for (const slot of remove.all(id)) slots.release(slot);
-    },
+    removeAll: (id) => writer.ask('detachAll', id),
   };
 }

@@ -1,8 +1,9 @@
-import { isIndex, isReadWhole } from '@junk-market/domain';
+import { isIndex } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
 import type { Connection } from './format';
+import type { Change } from './journal';
 import type { Listeners } from './listeners';
-import { joinedAt, type Membership, type Revision } from './revision';
+import { joinedAt, type Membership, placeIn } from './revision';
 import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
 
@@ -41,14 +42,12 @@ export type ChannelLog = ReturnType<typeof createChannelLog>;
 
 /** Which documents each channel holds and which have left it, both in order of change. */
 export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
-  const insert = sql.prepare('INSERT INTO members VALUES (?, ?, ?, ?)');
-  const remove = sql.prepare('DELETE FROM members WHERE channel = ? AND seq = ?');
-  const recordRemoval = sql.prepare('INSERT INTO removals VALUES (?, ?, ?, ?, ?, ?, ?)');
   const members = sql.prepare<[string, number], Member>(
     'SELECT id, seq FROM members WHERE channel = ? AND seq > ? ORDER BY seq',
   );
-  const removals = sql.prepare<[string, number], Removal>(
-    'SELECT id, seq, rev, deleted FROM removals WHERE channel = ? AND seq > ? ORDER BY seq',
+  const removals = sql.prepare<[string, number, number], Removal>(
+    `SELECT id, seq, rev, deleted FROM removals
+     WHERE channel = ? AND seq > ? AND seq <= ? ORDER BY seq`,
   );
   const joins = sql.prepare<[string], Member>(
     'SELECT id, joined AS seq FROM members WHERE channel = ?',
@@ -62,22 +61,20 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
               (SELECT ifnull(max(seq), 0) FROM removals WHERE channel = :channel)`,
     )
     .raw();
-  const forget = sql.prepare('DELETE FROM removals WHERE removed_at < ? LIMIT ?');
 
   const latest = new LRUCache<string, Latest>({
     max: 30_000,
     memoMethod(channel) {
       const [filed = 0, removal = 0] = newest.get({ channel }) ?? [];
-      const lastUnfiled = unfiledIn(channel, placeOf).at(-1)?.seq ?? 0;
+      const lastUnfiled = unfiledIn(channel, placeIn).at(-1)?.seq ?? 0;
       return { change: Math.max(filed, removal, lastUnfiled), filed, removal };
     },
   });
-  writer.onRollback(() => latest.clear());
 
   // A poll asks after some twenty channels, and `peek` is far cheaper than keeping them in order of use.
   const latestOf = (channel: string): Latest => latest.peek(channel) ?? latest.memo(channel);
 
-  function unfiledIn(channel: string, seqOf: typeof placeOf, after = 0): Member[] {
+  function unfiledIn(channel: string, seqOf: typeof placeIn, after = 0): Member[] {
     const found: Member[] = [];
     for (const id of unfiled.idsIn(channel)) {
       const revision = unfiled.get(id)?.revision;
@@ -93,7 +90,7 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
 
   function changed(channel: string, seq: number): Latest | undefined {
     const known = latest.peek(channel);
-    if (known) known.change = seq;
+    if (known && known.change < seq) known.change = seq;
     listeners.touch(channel);
     return known;
   }
@@ -101,16 +98,17 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
   function leave([channel, joined]: Membership, { id, seq, rev, at, channels }: Move): void {
     // No device follows an index, so none has to be told what has left it.
     if (isIndex(channel)) return;
-    recordRemoval.run(channel, seq, id, joined, rev, channels ? 0 : 1, at);
-    const known = changed(channel, seq);
-    if (known) known.removal = seq;
+    writer.ask('recordRemoval', channel, seq, id, joined, rev, channels ? 0 : 1, at);
+    writer.afterCommit(() => {
+      const known = changed(channel, seq);
+      if (known) known.removal = seq;
+    });
   }
 
   return {
-    /** Moves a document from the channels that it was in to those of `move`. */
+    /** Moves a document from the channels that it was in to those of `move`, inside a write. */
     record(move: Move, before: Membership[] = []): Membership[] {
       const { channels = [], seq } = move;
-      for (const channel of channels) changed(channel, seq);
       const stays = (channel: string, position: number) => before[position]?.[0] === channel;
       if (channels.length === before.length && channels.every(stays)) return before;
       const names = new Set(channels);
@@ -118,19 +116,14 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
       return [...names].map((channel) => [channel, joinedAt(before, channel) ?? seq]);
     },
 
-    /** Gives a document, in the table, the rows of `revision` in place of those of `filed`. */
-    file(id: string, revision: Revision | undefined, filed: Revision | undefined): void {
-      const keepsPlace = (channel: string) =>
-        revision && filed && placeOf(revision, channel) === placeOf(filed, channel);
-      for (const [channel] of filed?.channels ?? []) {
-        if (filed && !keepsPlace(channel)) remove.run(channel, placeOf(filed, channel));
-      }
-      for (const [channel, joined] of revision?.channels ?? []) {
-        if (!revision || keepsPlace(channel)) continue;
-        const seq = placeOf(revision, channel);
-        insert.run(channel, seq, id, joined);
+    noteCommitted({ seq, revision }: Change): void {
+      for (const [channel] of revision?.channels ?? []) changed(channel, seq);
+    },
+
+    noteFiled({ revision }: Change): void {
+      for (const [channel] of revision?.channels ?? []) {
         const known = latest.peek(channel);
-        if (known && known.filed < seq) known.filed = seq;
+        if (known && revision) known.filed = Math.max(known.filed, placeIn(revision, channel));
       }
     },
 
@@ -138,13 +131,13 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
 
     /** The members after a change, as lists that are each in order. */
     members(channel: string, after: number): Iterable<Member>[] {
-      const recent = unfiledIn(channel, placeOf, after);
+      const recent = unfiledIn(channel, placeIn, after);
       if (latestOf(channel).filed <= after) return [recent];
       return [recent, stillFiled(() => members.iterate(channel, after))];
     },
 
     removals: (channel: string, after: number): Iterable<Removal> =>
-      latestOf(channel).removal > after ? removals.iterate(channel, after) : [],
+      latestOf(channel).removal > after ? removals.iterate(channel, after, writer.seq) : [],
 
     /** What the channel held just before change `at`. Here `seq` is when each had joined. */
     heldAt: (channel: string, at: number, after: number): Member[] =>
@@ -155,14 +148,7 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
       ]
         .filter(({ seq }) => seq > after && seq < at)
         .sort(inOrder),
-
-    forgetRemovals: (before: number, limit: number): number => forget.run(before, limit).changes,
   };
-}
-
-/** Where a revision stands in one of its channels. */
-function placeOf({ seq, channels }: Revision, channel: string): number {
-  return isReadWhole(channel) ? (joinedAt(channels, channel) ?? 0) : seq;
 }
 
 function inOrder(a: Member, b: Member): number {

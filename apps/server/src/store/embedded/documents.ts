@@ -1,11 +1,9 @@
 import type { RawDocument } from '@junk-market/domain';
-import { dequal } from 'dequal';
 import { applyRules, type Person } from '../apply-rules';
 import type { Attachment } from '../store';
 import type { Access } from './access';
 import type { Attachments } from './attachments';
 import type { ChannelLog } from './channel-log';
-import type { Journal } from './journal';
 import { bodyOf, type Revision } from './revision';
 import type { Shelf } from './shelf';
 import type { Unfiled } from './unfiled';
@@ -33,7 +31,6 @@ export interface Documents {
 
 interface Parts {
   writer: Writer;
-  journal: Journal;
   unfiled: Unfiled;
   shelf: Shelf;
   attachments: Attachments;
@@ -43,20 +40,25 @@ interface Parts {
 }
 
 export function createDocuments(parts: Parts): Documents {
-  const { writer, journal, unfiled, shelf, attachments, channels, access, now } = parts;
+  const { writer, unfiled, shelf, attachments, channels, access, now } = parts;
 
-  const get = (id: string) => (unfiled.get(id) ?? shelf.get(id))?.revision;
+  writer.onCommit((changes) => {
+    for (const change of changes) {
+      unfiled.add(change);
+      channels.noteCommitted(change);
+    }
+  });
 
-  function write(id: string, seq: number, revision?: Revision, previous?: Revision): void {
-    const earlier = unfiled.get(id);
-    const change = {
-      id,
-      seq,
-      revision,
-      filed: earlier ? earlier.filed : previous && shelf.get(id),
-    };
-    journal.append(change);
-    unfiled.set(id, change);
+  const unfiledChange = (id: string) => writer.drafted(id) ?? unfiled.get(id);
+
+  function get(id: string): Revision | undefined {
+    const change = unfiledChange(id);
+    return change ? change.revision : shelf.get(id);
+  }
+
+  function peek(id: string): Revision | undefined {
+    const change = unfiledChange(id);
+    return change ? change.revision : shelf.peek(id);
   }
 
   function stubsAfter(body: RawDocument, previous?: Revision, added?: PutOptions['attachments']) {
@@ -82,9 +84,9 @@ export function createDocuments(parts: Parts): Documents {
     if (stubs || body._attachments) body._attachments = stubs;
     const json = JSON.stringify(body);
     const joined = channels.record({ id, seq, rev, at, channels: names }, previous?.channels);
-    write(id, seq, { rev, seq, channels: joined, grants, expiresAt, json, parsed: body }, previous);
-    const granted = previous?.grants ?? [];
-    if (!dequal(granted, grants)) access.replace(granted, grants, seq, at);
+    const revision = { rev, seq, channels: joined, grants, expiresAt, json, parsed: body };
+    writer.add({ id, seq, revision });
+    access.replace(previous?.grants ?? [], grants, seq, at);
     return rev;
   }
 
@@ -96,14 +98,14 @@ export function createDocuments(parts: Parts): Documents {
     channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous.channels);
     access.replace(previous.grants, [], seq, at);
     attachments.removeAll(id);
-    write(id, seq, undefined, previous);
+    writer.add({ id, seq, revision: undefined });
   }
 
   return {
     get,
     put,
     remove,
-    peek: (id) => (unfiled.get(id) ?? shelf.peek(id))?.revision,
+    peek,
     ids: () =>
       [
         ...shelf.ids().filter((id) => !unfiled.get(id)),
@@ -111,7 +113,7 @@ export function createDocuments(parts: Parts): Documents {
       ].sort(),
     attachment: attachments.get,
     removeExpired(limit) {
-      const ids = shelf.expired(now(), limit).filter((id) => !unfiled.get(id));
+      const ids = shelf.expired(now(), limit).filter((id) => !unfiledChange(id));
       for (const id of ids) remove(id);
       return ids.length;
     },

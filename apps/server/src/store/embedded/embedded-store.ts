@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import { slices } from '../slices';
 import {
   DEFAULT_PAGE_SIZE,
@@ -87,7 +88,7 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
       try {
         if (sql.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0) return;
       } catch (error) {
-        throw explain(error);
+        throw error instanceof Sqlite.SqliteError ? explain(error) : error;
       }
       throw new StoreUnavailableError('Erased data stays in the log while a backup reads it.');
     },

@@ -5,11 +5,10 @@ import { createDocuments, type Documents } from './documents';
 import { createFeed, type Feed } from './feed';
 import { createFiler, type Filer } from './filer';
 import { type Connection, openDataFolder } from './format';
-import { createJournal } from './journal';
 import { Listeners } from './listeners';
+import { createScribe, type Scribe } from './scribe/scribe';
 import { createSessionTable, type SessionTable } from './session-table';
 import { createShelf } from './shelf';
-import { createSlots } from './slots';
 import { Unfiled } from './unfiled';
 import { Writer } from './writer';
 
@@ -21,54 +20,53 @@ const SWEPT_PER_TRANSACTION = 200;
 export interface Engine {
   sql: Connection;
   writer: Writer;
+  filer: Filer;
   listeners: Listeners;
   access: Access;
   documents: Documents;
   sessions: SessionTable;
   feed: Feed;
   now(): number;
-  filer: Filer;
   /** Clears away expired documents and sessions, and old records of removal. */
   sweep(): Promise<void>;
-  close(): void;
+  close(): Promise<void>;
 }
 
-export function openEngine(dataDir: string, now: () => number): Engine {
+export function openEngine(
+  dataDir: string,
+  now: () => number,
+  openScribe: (sql: Connection) => Scribe = createScribe,
+): Engine {
   const { sql, close: closeFolder } = openDataFolder(dataDir);
-  const writer = new Writer(sql);
-  const listeners = new Listeners(writer);
-  const slots = createSlots(sql);
-  const shelf = createShelf(sql, writer, slots);
-  const journal = createJournal(sql, writer);
-  const replayed = [...journal.read()].map((change) => ({
-    ...change,
-    filed: shelf.get(change.id),
-  }));
-  const unfiled = new Unfiled(writer, replayed);
-  const channels = createChannelLog({ sql, writer, listeners, unfiled });
-  const storage = { writer, journal, unfiled, shelf, channels };
-  const filer = createFiler(storage);
-  const attachments = createAttachments(sql, slots);
-  const access = createAccess(sql, writer, listeners);
-  const documents = createDocuments({ ...storage, attachments, access, now });
-  const sessions = createSessionTable({ sql, writer, listeners, now });
+  const scribe = openScribe(sql);
+  const writer = new Writer(sql, scribe);
+  const listeners = new Listeners();
+  const parts = { sql, writer, listeners, now, unfiled: new Unfiled(sql), shelf: createShelf(sql) };
+  const channels = createChannelLog(parts);
+  const access = createAccess(parts);
+  const attachments = createAttachments(sql, writer);
+  const documents = createDocuments({ ...parts, channels, access, attachments });
+  const filer = createFiler({ ...parts, channels });
+  const sessions = createSessionTable(parts);
   const feed = createFeed(channels, documents, () => writer.seq);
 
-  const sweepSome = () =>
-    documents.removeExpired(SWEPT_PER_TRANSACTION) +
-    sessions.removeExpired(SWEPT_PER_TRANSACTION) +
-    channels.forgetRemovals(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION) +
-    access.forgetEnded(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION);
-
   async function sweep(): Promise<void> {
-    do await filer.fileUpTo(writer.seq);
-    while ((await writer.write(sweepSome)) > 0);
+    for (let counts = [1]; counts.some(Boolean); ) {
+      await filer.fileUpTo(writer.seq);
+      counts = await Promise.all([
+        writer.write(() => documents.removeExpired(SWEPT_PER_TRANSACTION)),
+        writer.call('removeExpiredSessions', now(), SWEPT_PER_TRANSACTION),
+        writer.call('forgetRemovals', now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION),
+        writer.call('forgetEndedAccess', now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION),
+      ]);
+    }
   }
 
-  function close(): void {
-    writer.flush();
+  async function close(): Promise<void> {
+    await writer.finish();
+    await scribe.close?.();
     closeFolder();
   }
 
-  return { sql, writer, listeners, access, documents, sessions, feed, now, filer, sweep, close };
+  return { sql, writer, filer, listeners, access, documents, sessions, feed, now, sweep, close };
 }

@@ -1,6 +1,7 @@
 import type { ChannelLog } from './channel-log';
-import type { Journal } from './journal';
-import { inShelfOrder, type Shelf } from './shelf';
+import { idOf, keyOf } from './filed';
+import { type Change, formatChanges } from './journal';
+import type { Shelf } from './shelf';
 import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
 
@@ -9,7 +10,6 @@ const DOCUMENTS_PER_STEP = 200;
 
 interface Parts {
   writer: Writer;
-  journal: Journal;
   unfiled: Unfiled;
   shelf: Shelf;
   channels: ChannelLog;
@@ -22,40 +22,43 @@ export interface Filer {
 }
 
 /** Moves changes from the journal to the tables. Of a document's several, only the last is moved. */
-export function createFiler({ writer, journal, unfiled, shelf, channels }: Parts): Filer {
-  function file(ids: string[], last: number): void {
-    for (const id of ids) {
-      const pending = unfiled.get(id);
-      if (!pending || pending.seq > last) continue;
-      const { revision, filed } = pending;
-      if (revision) shelf.save(id, revision, filed);
-      else if (filed) shelf.remove(id, filed);
-      channels.file(id, revision, filed?.revision);
-      unfiled.set(id, undefined);
-    }
+export function createFiler({ writer, unfiled, shelf, channels }: Parts): Filer {
+  function file(changes: Change[]): void {
+    writer.ask('file', formatChanges(changes));
+    writer.afterCommit(() => {
+      for (const change of changes) {
+        for (const reader of [shelf, channels, unfiled]) reader.noteFiled(change);
+      }
+    });
   }
 
-  const waitingUpTo = (last: number) =>
-    inShelfOrder(unfiled.all().flatMap(({ id, seq }) => (seq <= last ? id : [])));
-
-  async function fileUpTo(last: number): Promise<void> {
-    const ids = waitingUpTo(last);
-    for (let seen = writer.seq; ids.length > 0; ) {
+  async function fileInSteps(last: number): Promise<void> {
+    const isDue = (change?: Change): change is Change => !!change && change.seq <= last;
+    // In the table's order, a step touches the fewest pages.
+    const keys = unfiled
+      .all()
+      .filter(isDue)
+      .map(({ id }) => keyOf(id))
+      .sort();
+    for (let seen = writer.seq; keys.length > 0; ) {
       // A step also makes up for the changes since the one before, so filing never falls behind.
-      const step = ids.splice(0, Math.max(DOCUMENTS_PER_STEP, writer.seq - seen));
+      const step = keys.splice(0, Math.max(DOCUMENTS_PER_STEP, writer.seq - seen));
       seen = writer.seq;
-      await writer.write(() => file(step, last));
+      await writer.write(() => file(step.map((key) => unfiled.get(idOf(key))).filter(isDue)));
     }
-    await writer.write(() => journal.release(last));
   }
 
   return {
-    fileUpTo,
+    async fileUpTo(last) {
+      await fileInSteps(last);
+      await writer.call('dropJournal', last);
+    },
+
     async empty() {
-      await fileUpTo(writer.seq);
+      await fileInSteps(writer.seq);
       await writer.write(() => {
-        file(waitingUpTo(Infinity), Infinity);
-        journal.clear();
+        file(unfiled.all());
+        writer.ask('clearJournal');
       });
     },
   };

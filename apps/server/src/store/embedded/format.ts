@@ -7,6 +7,9 @@ export type Connection = Sqlite.Database;
 export const DATABASE_FILE = 'market.sqlite';
 const LOCK_FILE = 'market.lock';
 
+const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
+                  PRAGMA wal_autocheckpoint = ${process.env.CP ?? 8000}; PRAGMA temp_store = MEMORY`;
+
 /** The folder cannot be opened, for a reason that its operator can act on. */
 export class DataFolderError extends Error {}
 
@@ -82,6 +85,11 @@ export function openDataFolder(dataDir: string): DataFolder {
   return { sql, close };
 }
 
+/** A further connection, for another thread of the process that has opened the folder. */
+export function connect(file: string): Connection {
+  return new Sqlite(file).exec(SETTINGS);
+}
+
 // The system drops this lock when its process dies, and the database stays open to a backup.
 export function lockFolder(dataDir: string): Connection {
   const lock = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 });
@@ -103,8 +111,7 @@ function migrate(sql: Connection, dataDir: string): void {
         `reads up to ${FORMAT_VERSION}). Upgrade, or restore an earlier backup.`,
     );
   }
-  sql.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-            PRAGMA wal_autocheckpoint = 8000; PRAGMA temp_store = MEMORY`);
+  sql.exec(SETTINGS);
   if (version === FORMAT_VERSION) return;
   sql.transaction(() => {
     for (const migration of MIGRATIONS.slice(version)) sql.exec(migration);

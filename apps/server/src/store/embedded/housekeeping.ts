@@ -14,13 +14,13 @@ export function keepHouse(engine: Engine, log: Pick<FastifyBaseLogger, 'error'>)
     sleep(ROUND_MS, true, { signal: stopping.signal, ref: false }).catch(() => false);
 
   async function run(): Promise<void> {
-    let [beforeLast, filed, due] = [0, 0, writer.seq];
+    let [filed, due] = [0, writer.seq];
     for (let round = 1; await rest(); round++) {
       const sweeps = round % ROUNDS_PER_SWEEP === 0;
       try {
         if (sweeps) await engine.sweep();
-        else if (due > beforeLast) await filer.fileUpTo(due);
-        [beforeLast, filed] = [filed, due];
+        else if (due > filed) await filer.fileUpTo(due);
+        filed = due;
       } catch (err) {
         // The sweep files too, so a lasting fault is logged once a minute.
         if (sweeps && sql.open) log.error({ err }, 'The database could not be tidied');

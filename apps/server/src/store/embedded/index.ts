@@ -6,6 +6,7 @@ import { type Engine, openEngine } from './engine';
 import { keepHouse } from './housekeeping';
 import { createTokenVerifier } from './id-tokens';
 import { restRoutes } from './rest/routes';
+import { startScribeThread } from './scribe/thread';
 
 export { DataFolderError } from './format';
 
@@ -13,6 +14,8 @@ export interface EmbeddedOptions {
   dataDir: string;
   identityProviders: IdentityProvider[];
   secureCookies: boolean;
+  /** The built `scribe/main.ts`. Without it, every commit runs on the caller's thread. */
+  scribeProgram?: URL;
   now(): number;
   log: Pick<FastifyBaseLogger, 'error'>;
 }
@@ -24,9 +27,13 @@ export interface EmbeddedDatabase extends Database {
 
 /** Throws `DataFolderError` if the folder is in use, damaged, or from a newer version. */
 export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase {
-  const { now, log, secureCookies } = options;
+  const { now, log, secureCookies, scribeProgram } = options;
   const verifyIdToken = createTokenVerifier(options.identityProviders, now);
-  const engine = openEngine(options.dataDir, now);
+  const engine = openEngine(
+    options.dataDir,
+    now,
+    scribeProgram && ((sql) => startScribeThread(scribeProgram, sql)),
+  );
   const stopHousekeeping = keepHouse(engine, log);
 
   return {
@@ -36,20 +43,19 @@ export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase
     routes: restRoutes(engine, { verifyIdToken, secureCookies }),
     async close() {
       stopHousekeeping();
+      // This only shortens the next start, which reads whatever is left in the journal.
       await engine.filer.empty().catch(() => undefined);
-      engine.close();
+      await engine.close();
     },
   };
 }
 
-function createSessions({ sessions, access, writer }: Engine): Sessions {
+function createSessions({ sessions, access }: Engine): Sessions {
   return {
     identify: async (sessionId) => sessions.find(sessionId)?.userId,
-    revoke: (userId) => writer.write(() => sessions.endAll(userId)),
-    removeUser: (userId) =>
-      writer.write(() => {
-        sessions.endAll(userId);
-        access.forgetPerson(userId);
-      }),
+    revoke: sessions.endAll,
+    async removeUser(userId) {
+      await Promise.all([sessions.endAll(userId), access.forgetPerson(userId)]);
+    },
   };
 }

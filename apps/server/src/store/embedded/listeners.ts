@@ -1,5 +1,3 @@
-import type { Writer } from './writer';
-
 const WAKES_PER_TURN = 100;
 
 /**
@@ -13,22 +11,17 @@ type Wake = () => void;
 /** Stands among a poll's topics for the person's own grants and sessions. */
 export const personTopic = (userId: string): string => `_user/${userId}`;
 
-/** Wakes held long polls by topic, once what they wait for is on disk. */
+/** Wakes held long polls by topic. */
 export class Listeners {
   private readonly byTopic = new Map<string, Set<Wake>>();
-  private readonly touched = new Set<string>();
   private readonly due = new Set<Wake>();
   private readonly crowdsWaiting = new Set<string>();
   private draining = false;
 
-  constructor(writer: Writer) {
-    writer.onRollback(() => this.touched.clear());
-    writer.onCommit(() => this.collect());
-  }
-
-  /** Notes, inside a transaction, that a topic has news. */
   touch(topic: string): void {
-    if (this.byTopic.has(topic)) this.touched.add(topic);
+    const waiting = this.byTopic.get(topic)?.size ?? 0;
+    if (waiting > WAKES_PER_TURN) this.wakeLater(topic);
+    else if (waiting > 0) this.wake(topic);
   }
 
   add(topics: string[], wake: Wake): void {
@@ -45,15 +38,6 @@ export class Listeners {
     }
   }
 
-  private collect(): void {
-    const topics = [...this.touched];
-    this.touched.clear();
-    for (const topic of topics) {
-      if ((this.byTopic.get(topic)?.size ?? 0) > WAKES_PER_TURN) this.wakeLater(topic);
-      else this.wake(topic);
-    }
-  }
-
   private wakeLater(topic: string): void {
     if (this.crowdsWaiting.has(topic)) return;
     this.crowdsWaiting.add(topic);
@@ -65,7 +49,8 @@ export class Listeners {
 
   private wake(topic: string): void {
     for (const wake of this.byTopic.get(topic) ?? []) this.due.add(wake);
-    if (!this.draining) this.drain();
+    if (!this.draining) queueMicrotask(() => this.drain());
+    this.draining = true;
   }
 
   // A listing can wake thousands, and other people's commands get a turn in between.

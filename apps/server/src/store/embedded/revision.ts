@@ -1,4 +1,5 @@
 import type { RawDocument } from '@junk-market/domain';
+import { isReadWhole } from '@junk-market/domain/access/channels';
 import type { Routing } from '../apply-rules';
 
 /** A channel, and the change at which a document joined it. */
@@ -33,4 +34,9 @@ export function bodyOf(revision: Revision): RawDocument {
 
 export function joinedAt(channels: Membership[], channel: string): number | undefined {
   return channels.find(([name]) => name === channel)?.[1];
+}
+
+/** Where a revision stands in one of its channels. */
+export function placeIn({ seq, channels }: Revision, channel: string): number {
+  return isReadWhole(channel) ? (joinedAt(channels, channel) ?? 0) : seq;
 }

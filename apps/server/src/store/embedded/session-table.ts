@@ -2,7 +2,6 @@ import { createHash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { SESSION_LIFETIME_MS } from '../session-cookie';
 import type { Connection } from './format';
-import { DATABASE_LIMITS } from './limits';
 import { type Listeners, personTopic } from './listeners';
 import type { Writer } from './writer';
 
@@ -11,14 +10,12 @@ export interface Session {
   expiresAt: number;
 }
 
-/** Every call but `find` belongs inside a write. */
 export interface SessionTable {
   find(sessionId: string): Session | undefined;
-  create(userId: string): string;
-  renew(sessionId: string): void;
-  end(sessionId: string, userId: string): void;
-  endAll(userId: string): void;
-  removeExpired(limit: number): number;
+  create(userId: string): Promise<string>;
+  renew(sessionId: string): Promise<void>;
+  end(sessionId: string, userId: string): Promise<void>;
+  endAll(userId: string): Promise<void>;
 }
 
 interface Parts {
@@ -30,19 +27,11 @@ interface Parts {
 
 /** Only hashes are stored, so a copy of the data folder signs nobody in. */
 export function createSessionTable({ sql, writer, listeners, now }: Parts): SessionTable {
-  const insert = sql.prepare('INSERT INTO sessions VALUES (?, ?, ?)');
   const select = sql.prepare<[string], Session>(
     'SELECT user_id AS userId, expires_at AS expiresAt FROM sessions WHERE hash = ?',
   );
-  const extend = sql.prepare('UPDATE sessions SET expires_at = ? WHERE hash = ?');
-  const remove = sql.prepare('DELETE FROM sessions WHERE hash = ?');
-  const removeExpired = sql.prepare('DELETE FROM sessions WHERE expires_at <= ? LIMIT ?');
-  const keepNewest = sql.prepare(
-    'DELETE FROM sessions WHERE user_id = ? ORDER BY expires_at DESC LIMIT -1 OFFSET ?',
-  );
-
   const cache = new LRUCache<string, Session>({ max: 20_000 });
-  writer.onRollback(() => cache.clear());
+  const expiry = () => now() + SESSION_LIFETIME_MS;
 
   function ended(userId: string): void {
     for (const [sessionId, session] of [...cache.entries()]) {
@@ -63,29 +52,26 @@ export function createSessionTable({ sql, writer, listeners, now }: Parts): Sess
       return session && session.expiresAt > now() ? session : undefined;
     },
 
-    create(userId) {
-      if (keepNewest.run(userId, DATABASE_LIMITS.sessions - 1).changes > 0) ended(userId);
+    async create(userId) {
       const sessionId = randomBytes(20).toString('hex');
-      insert.run(hash(sessionId), userId, now() + SESSION_LIFETIME_MS);
+      if (await writer.call('addSession', hash(sessionId), userId, expiry())) ended(userId);
       return sessionId;
     },
 
-    renew(sessionId) {
-      extend.run(now() + SESSION_LIFETIME_MS, hash(sessionId));
+    async renew(sessionId) {
+      await writer.call('extendSession', hash(sessionId), expiry());
       cache.delete(sessionId);
     },
 
-    end(sessionId, userId) {
-      remove.run(hash(sessionId));
+    async end(sessionId, userId) {
+      await writer.call('removeSession', hash(sessionId));
       ended(userId);
     },
 
-    endAll(userId) {
-      keepNewest.run(userId, 0);
+    async endAll(userId) {
+      await writer.call('removeSessionsOf', userId);
       ended(userId);
     },
-
-    removeExpired: (limit) => removeExpired.run(now(), limit).changes,
   };
 }
 

@@ -1,33 +1,22 @@
-import type { Change } from './journal';
-import type { Filed } from './shelf';
-import type { Writer } from './writer';
-
-export interface Pending extends Change {
-  /** What the tables still hold for the document. */
-  filed: Filed | undefined;
-}
+import type { Connection } from './format';
+import { type Change, parseChanges } from './journal';
 
 /** The last change to each document that is only in the journal. Readers look here first. */
 export class Unfiled {
-  private readonly byId = new Map<string, Pending>();
+  private readonly byId = new Map<string, Change>();
   private readonly idsByChannel = new Map<string, Set<string>>();
-  private undo: [id: string, before: Pending | undefined][] = [];
 
-  constructor(writer: Writer, replayed: Iterable<Pending>) {
-    for (const pending of replayed) this.place(pending.id, pending);
-    writer.onCommit(() => {
-      this.undo = [];
-    });
-    writer.onRollback(() => {
-      for (const [id, before] of this.undo.splice(0).reverse()) this.place(id, before);
-    });
+  /** Some of the journal may have been filed already, and filing it again does no harm. */
+  constructor(sql: Connection) {
+    const rows = sql.prepare<[], string>('SELECT changes FROM journal ORDER BY seq').pluck();
+    for (const row of rows.iterate()) for (const change of parseChanges(row)) this.add(change);
   }
 
-  get(id: string): Pending | undefined {
+  get(id: string): Change | undefined {
     return this.byId.get(id);
   }
 
-  all(): Pending[] {
+  all(): Change[] {
     return [...this.byId.values()];
   }
 
@@ -35,24 +24,28 @@ export class Unfiled {
     return this.idsByChannel.get(channel) ?? [];
   }
 
-  /** Belongs inside a write, and is undone if that fails. */
-  set(id: string, pending: Pending | undefined): void {
-    this.undo.push([id, this.place(id, pending)]);
+  add(change: Change): void {
+    const { id, revision } = change;
+    const earlier = this.byId.get(id);
+    this.byId.set(id, change);
+    if (earlier?.revision?.channels === revision?.channels) return;
+    if (earlier) this.unlist(earlier);
+    for (const [channel] of revision?.channels ?? []) {
+      this.idsByChannel.set(channel, (this.idsByChannel.get(channel) ?? new Set()).add(id));
+    }
   }
 
-  private place(id: string, pending: Pending | undefined): Pending | undefined {
-    const before = this.byId.get(id);
-    if (pending) this.byId.set(id, pending);
-    else this.byId.delete(id);
-    const [left, joined] = [before?.revision?.channels, pending?.revision?.channels];
-    if (left === joined) return before;
-    for (const [channel] of left ?? []) {
+  /** Does nothing if a later change to the document is waiting. */
+  noteFiled(change: Change): void {
+    if (this.byId.get(change.id) !== change) return;
+    this.byId.delete(change.id);
+    this.unlist(change);
+  }
+
+  private unlist({ id, revision }: Change): void {
+    for (const [channel] of revision?.channels ?? []) {
       const ids = this.idsByChannel.get(channel);
       if (ids?.delete(id) && ids.size === 0) this.idsByChannel.delete(channel);
     }
-    for (const [channel] of joined ?? []) {
-      this.idsByChannel.set(channel, (this.idsByChannel.get(channel) ?? new Set()).add(id));
-    }
-    return before;
   }
 }

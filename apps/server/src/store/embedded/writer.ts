@@ -1,96 +1,161 @@
-import Sqlite from 'better-sqlite3';
 import { StoreUnavailableError } from '../store';
 import type { Connection } from './format';
+import { type Change, formatChanges } from './journal';
+import type { Call, Outcome, Scribe, Tables } from './scribe/scribe';
 
 interface Job {
-  /** Does the work, and returns what announces its result. */
-  run(): () => void;
+  /** Drafts its changes, and returns what announces its result. */
+  draft(): () => void;
   reject(error: unknown): void;
 }
 
-/** Group commit: the writes asked for in one turn of the event loop share a transaction. */
-export class Writer {
-  private queue: Job[] = [];
-  private head: number;
-  private readonly lastInTransaction: (() => void)[] = [];
-  private readonly afterCommit: (() => void)[] = [];
-  private readonly afterRollback: (() => void)[] = [];
-  private readonly transact: (jobs: Job[]) => (() => void)[];
+/** One transaction, while it is being put together. */
+class Draft {
+  readonly changes = new Map<string, Change>();
+  readonly calls: Call[] = [];
+  readonly effects: (() => void)[] = [];
+  results: unknown[] = [];
+}
 
-  constructor(private readonly sql: Connection) {
+/**
+ * Group commit. Writes are drafted in memory, the scribe commits them together, and only then do
+ * readers get to see them. Those that arrive meanwhile share the next transaction.
+ */
+export class Writer {
+  private head: number;
+  private lastDrafted: number;
+  private draft = new Draft();
+  private queue: Job[] = [];
+  private readonly toRetry: Job[] = [];
+  private underWay: Promise<void> | undefined;
+  private readonly listeners: ((changes: Iterable<Change>) => void)[] = [];
+
+  constructor(
+    private readonly sql: Connection,
+    private readonly scribe: Scribe,
+  ) {
     const head = 'SELECT max(head, (SELECT ifnull(max(seq), 0) FROM journal)) FROM sequence';
     this.head = Number(sql.prepare(head).pluck().get());
-    this.transact = sql.transaction((jobs: Job[]) => {
-      const results = jobs.map((job) => job.run());
-      for (const listener of this.lastInTransaction) listener();
-      return results;
-    });
+    this.lastDrafted = this.head;
   }
 
-  /** The number of the latest change. */
+  /** The latest change that readers may see. The tables can be one commit ahead of it. */
   get seq(): number {
     return this.head;
   }
 
-  nextSeq(): number {
-    return ++this.head;
+  onCommit(listener: (changes: Iterable<Change>) => void): void {
+    this.listeners.push(listener);
   }
 
-  beforeCommit(listener: () => void): void {
-    this.lastInTransaction.push(listener);
-  }
-
-  onCommit(listener: () => void): void {
-    this.afterCommit.push(listener);
-  }
-
-  /** Caches are written inside the transaction, so they must be dropped when it fails. */
-  onRollback(listener: () => void): void {
-    this.afterRollback.push(listener);
-  }
-
-  /** Runs `work` atomically, and resolves once it is on disk. */
+  /** Drafts `work` atomically, and resolves once it is on disk. It may be drafted more than once. */
   write<T>(work: () => T): Promise<T> {
     return new Promise((resolve, reject) => {
-      const run = () => {
+      const draft = () => {
         const result = work();
         return () => resolve(result);
       };
-      if (this.queue.push({ run, reject }) === 1) setImmediate(() => this.flush());
+      if (this.queue.push({ draft, reject }) === 1) setImmediate(() => this.flush());
     });
   }
 
+  /** A write that is one call to the scribe. */
+  async call<N extends keyof Tables>(
+    name: N,
+    ...args: Parameters<Tables[N]>
+  ): Promise<ReturnType<Tables[N]>> {
+    const [draft, position] = await this.write(() => {
+      this.ask(name, ...args);
+      return [this.draft, this.draft.calls.length - 1] as const;
+    });
+    return draft.results[position] as ReturnType<Tables[N]>;
+  }
+
+  // The next five belong inside a write.
+
+  nextSeq(): number {
+    return ++this.lastDrafted;
+  }
+
+  add(change: Change): void {
+    this.draft.changes.set(change.id, change);
+  }
+
+  drafted(id: string): Change | undefined {
+    return this.draft.changes.get(id);
+  }
+
+  ask<N extends keyof Tables>(name: N, ...args: Parameters<Tables[N]>): void {
+    this.draft.calls.push([name, args]);
+  }
+
+  afterCommit(effect: () => void): void {
+    this.draft.effects.push(effect);
+  }
+
   flush(): void {
-    const jobs = this.queue;
-    this.queue = [];
-    if (jobs.length > 0) this.commit(jobs);
+    while (!this.underWay && this.toRetry.length + this.queue.length > 0) {
+      this.commit(this.toRetry.length > 0 ? this.toRetry.splice(0, 1) : this.queue.splice(0));
+    }
+  }
+
+  async finish(): Promise<void> {
+    for (this.flush(); this.underWay; ) await this.underWay;
   }
 
   private commit(jobs: Job[]): void {
-    const headBefore = this.head;
+    const { draft } = this;
+    let outcome: Outcome | Promise<Outcome>;
     try {
       if (!this.sql.open) throw new StoreUnavailableError('The database is closed.');
-      for (const announce of this.transact(jobs)) announce();
+      this.sql.exec('BEGIN');
+      try {
+        for (const job of jobs) this.afterCommit(job.draft());
+      } finally {
+        this.sql.exec('COMMIT');
+      }
+      if (draft.changes.size > 0) {
+        this.ask('appendJournal', this.lastDrafted, formatChanges(draft.changes.values()));
+      }
+      outcome = this.scribe.commit(draft.calls);
     } catch (error) {
-      this.head = headBefore;
-      for (const listener of this.afterRollback) listener();
-      // One bad write must not fail those that happened to share its transaction.
-      if (jobs.length > 1) for (const job of jobs) this.commit([job]);
-      else jobs[0]?.reject(explain(error));
+      this.fail(jobs, error);
+      return;
+    } finally {
+      this.draft = new Draft();
+    }
+    if (!(outcome instanceof Promise)) this.settle(jobs, draft, outcome);
+    else {
+      this.underWay = outcome.then((answered) => {
+        this.underWay = undefined;
+        this.settle(jobs, draft, answered);
+        this.flush();
+      });
+    }
+  }
+
+  private settle(jobs: Job[], draft: Draft, outcome: Outcome): void {
+    if ('fault' in outcome) {
+      this.fail(jobs, explain(outcome.fault));
       return;
     }
-    for (const listener of this.afterCommit) listener();
+    draft.results = outcome.results;
+    if (draft.changes.size > 0) this.head = this.lastDrafted;
+    for (const listener of this.listeners) listener(draft.changes.values());
+    for (const effect of draft.effects) effect();
+  }
+
+  // One bad write must not fail those that happened to share its transaction.
+  private fail(jobs: Job[], error: unknown): void {
+    if (jobs.length > 1) this.toRetry.push(...jobs);
+    else jobs[0]?.reject(error);
   }
 }
 
-/** Turns a failure of the disk into the port's error, and leaves any other as it is. */
-export function explain(error: unknown): unknown {
-  if (!(error instanceof Sqlite.SqliteError) || error.code.startsWith('SQLITE_CONSTRAINT')) {
-    return error;
-  }
+/** Turns a failure of the disk into the port's error. */
+export function explain({ code, message }: { code: string; message: string }): Error {
+  if (code.startsWith('SQLITE_CONSTRAINT')) return new Error(message);
   const outOfSpace = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE'];
-  const cause = outOfSpace.includes(error.code) ? 'its disk is full or over quota' : error.message;
-  return new StoreUnavailableError(`The database cannot write: ${cause} (${error.code}).`, {
-    cause: error,
-  });
+  const cause = outOfSpace.includes(code) ? 'its disk is full or over quota' : message;
+  return new StoreUnavailableError(`The database cannot write: ${cause} (${code}).`);
 }

@@ -27,7 +27,7 @@ export interface Gate {
 }
 
 export function createGate(engine: Engine, secureCookies: boolean): Gate {
-  const { sessions, access, writer, now } = engine;
+  const { sessions, access, now } = engine;
   const { writesPerMinute, repliesAtOnce } = DATABASE_LIMITS;
   const writes = new RateLimiterMemory({ points: writesPerMinute, duration: 60 });
   const unread = new AtOnce(repliesAtOnce);
@@ -44,8 +44,8 @@ export function createGate(engine: Engine, secureCookies: boolean): Gate {
     if (session.expiresAt - now() < RENEW_WITH_LESS_THAN_MS) {
       setCookie(reply, sessionId);
       // Reading goes on when the disk is full; the next request tries again.
-      writer
-        .write(() => sessions.renew(sessionId))
+      sessions
+        .renew(sessionId)
         .catch((err) => request.log.warn({ err }, 'A session could not be renewed'));
     }
     return { userId: session.userId, sessionId, rights: access.of(session.userId) };

@@ -7,7 +7,7 @@ import type { Gate } from './gate';
 
 export function addSessionRoutes(
   app: FastifyInstance,
-  { sessions, access, writer }: Engine,
+  { sessions, access }: Engine,
   { gate, verifyIdToken }: { gate: Gate; verifyIdToken: VerifyIdToken },
 ): void {
   const describe = (userId?: string) => ({
@@ -26,13 +26,13 @@ export function addSessionRoutes(
     const userId = token && (await verifyIdToken(token));
     if (!userId) throw new RestError(401, 'Invalid login');
     await gate.countWrite(userId);
-    gate.setCookie(reply, await writer.write(() => sessions.create(userId)));
+    gate.setCookie(reply, await sessions.create(userId));
     return describe(userId);
   });
 
   app.delete('/_session', async (request, reply) => {
     const { sessionId, userId } = gate.admit(request, reply);
-    await writer.write(() => sessions.end(sessionId, userId));
+    await sessions.end(sessionId, userId);
     gate.setCookie(reply, '');
     return reply.headers(SIGNED_OUT_HEADERS).send();
   });

@@ -1,4 +1,4 @@
-import type { Connection } from './format';
+import type { Connection } from '../format';
 
 const HEADROOM = 1.5;
 const MOST_SLACK = 2;
@@ -10,7 +10,7 @@ export interface Slot {
 
 export interface Slots {
   /** Stores `content`, in `previous` if it fits, and leaves nothing of what that held. */
-  write(content: Buffer | string, previous?: Slot): Slot;
+  write(content: Uint8Array | string, previous?: Slot): Slot;
   release(slot: Slot): void;
 }
 
@@ -41,7 +41,7 @@ export function createSlots(sql: Connection): Slots {
     return slot;
   }
 
-  function write(content: Buffer | string, previous?: Slot): Slot {
+  function write(content: Uint8Array | string, previous?: Slot): Slot {
     const length = Buffer.byteLength(content);
     if (previous && length <= previous.size && previous.size <= sizeClass(length) * MOST_SLACK) {
       overwrite.run(padded(content, previous.size), previous.slot);
@@ -62,7 +62,9 @@ function sizeClass(length: number): number {
   return Math.ceil(length / step) * step;
 }
 
-function padded(content: Buffer | string, size: number): Buffer {
-  const bytes = Buffer.allocUnsafe(size);
-  return bytes.fill(0, typeof content === 'string' ? bytes.write(content) : content.copy(bytes));
+function padded(content: Uint8Array | string, size: number): Buffer {
+  const bytes = Buffer.alloc(size);
+  if (typeof content === 'string') bytes.write(content);
+  else bytes.set(content);
+  return bytes;
 }
