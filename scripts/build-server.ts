@@ -19,6 +19,9 @@ const { metafile } = await build({
   outdir,
   bundle: true,
   metafile: true,
+  // Node keeps each script's text, at two bytes a character if one comment is not ASCII.
+  minifyWhitespace: true,
+  lineLimit: 120,
   platform: 'node',
   target: 'node20',
   format: 'esm',

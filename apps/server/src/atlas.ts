@@ -2,6 +2,7 @@ import { distanceKm, endDateOf, ok, type Point, refuse } from '@junk-market/doma
 import type { Atlas } from '@junk-market/domain/server';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { cellToBoundary, cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
 /** Each H3 resolution serves the radii that it covers with about a dozen cells. */
@@ -11,11 +12,20 @@ const RESOLUTIONS = [
   { resolution: 5, upToKm: Infinity },
 ] as const;
 
+/** Asking a time zone for its offset is slow, and a town's requests name the same few times. */
+const readings = new LRUCache<string, DateTime>({
+  max: 1000,
+  memoMethod(key) {
+    const [reading = '', zone] = key.split(' ');
+    return DateTime.fromISO(reading, { zone });
+  },
+});
+
 export const atlas: Atlas = {
   resolveWindow(window, { lat, lng }) {
     const zone = timeZoneAt(lat, lng);
-    const start = DateTime.fromISO(`${window.pickupDate}T${window.windowStart}`, { zone });
-    const end = DateTime.fromISO(`${endDateOf(window)}T${window.windowEnd}`, { zone });
+    const start = readings.memo(`${window.pickupDate}T${window.windowStart} ${zone}`);
+    const end = readings.memo(`${endDateOf(window)}T${window.windowEnd} ${zone}`);
     // Luxon moves a time that the clocks skip to the hour after.
     for (const [instant, time] of [
       [start, window.windowStart],

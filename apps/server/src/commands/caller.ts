@@ -64,5 +64,7 @@ export function admitAccount(account: Account | undefined, functionName: string)
 export function replyTo(userId: string, result: Result<Outcome<unknown>>): Result<Reply> {
   if (!result.ok) return result;
   const own = channel.user(userId);
-  return ok({ documents: result.value.documents.filter(({ audience }) => audience.includes(own)) });
+  return ok({
+    documents: result.value.documents().filter(({ audience }) => audience.includes(own)),
+  });
 }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { type Document, type Store, type Stored, StoreUnavailableError } from '../store/store';
 import type { Debts } from './debts';
 import { type Entry, erased, type Kind, type Owed } from './entry';
-import { nextEntry, projectionOf } from './next-entry';
+import { nextEntry, projectionOf, stamped } from './next-entry';
 import { Turns } from './turns';
 
 /** A conflict means that another server's commit went through, so this many is a fault. */
@@ -18,7 +18,7 @@ export type Decide<State> = (
 export interface Outcome<State> {
   state: State;
   /** Those that changed; or all of them, when a command is repeated and nothing does. */
-  documents: Document[];
+  documents(): Document[];
 }
 
 interface Options<State> {
@@ -101,9 +101,9 @@ export class Ledger<State extends object> {
     const owed = this.stillOwed(stored);
     const unchanged = stored !== undefined && state === stored.state;
     const all = (version: number) =>
-      [...projectionOf(kind, state).values()].map((document) => ({ ...document, version }));
+      [...projectionOf(kind, state).values()].map((document) => stamped(document, version));
     if (unchanged && !needsTidying(stored, owed, now))
-      return { state, documents: all(stored.version) };
+      return { state, documents: () => all(stored.version) };
 
     const version = (stored?.version ?? 0) + 1;
     const { entry, derived, urgent } = nextEntry(kind, {
@@ -119,7 +119,7 @@ export class Ledger<State extends object> {
     if (!committed) return undefined;
     if (committed.complete) this.written.set(id, version);
     for (const debt of urgent) debts.start(debt, id);
-    return { state, documents: unchanged ? all(version) : derived };
+    return { state, documents: () => (unchanged ? all(version) : derived) };
   }
 
   // What this server has seen done is struck off with the next commit, which saves a write.

@@ -26,13 +26,14 @@ export interface NextEntry<State> {
   urgent: Debt[];
 }
 
-// A state is projected when it is made, and is compared with when the next one is.
-const projections = new WeakMap<object, Map<string, Projected>>();
+type Projection = ReadonlyMap<string, Projected>;
 
-export function projectionOf<State extends object>(
-  kind: Kind<State>,
-  state: State,
-): Map<string, Projected> {
+const NOTHING: Projection = new Map();
+
+// A state is projected when it is made, and is compared with when the next one is.
+const projections = new WeakMap<object, Projection>();
+
+export function projectionOf<State extends object>(kind: Kind<State>, state: State): Projection {
   const projection =
     projections.get(state) ??
     new Map(kind.project(state).map((document) => [document._id, document]));
@@ -47,8 +48,10 @@ export function nextEntry<State extends object>(
 ): NextEntry<State> {
   const { id, version, before, decision, now } = draft;
   const { state, notices = [], effects = [] } = decision;
-  const projection = projectionOf(kind, state);
-  const changed = changedIds(before ? projectionOf(kind, before) : new Map(), projection);
+  const changed =
+    before === state
+      ? []
+      : changedIds(before ? projectionOf(kind, before) : NOTHING, projectionOf(kind, state));
   const debts = effects.map((effect, position) => ({
     key: `${id}.${version}.${position}`,
     effect,
@@ -59,7 +62,7 @@ export function nextEntry<State extends object>(
     documentIds: [...new Set([...draft.owed.documentIds, ...changed])],
     inbox: [
       ...draft.owed.inbox,
-      ...notices.map((notice) => ({ ...notice, requestId: id, occasion: version, at: now })),
+      ...notices.map((notice) => ({ requestId: id, occasion: version, at: now, ...notice })),
     ],
     debts: [...draft.owed.debts, ...debts],
   };
@@ -80,13 +83,20 @@ export function nextEntry<State extends object>(
       owed,
       dueAt,
     },
-    derived: derivedDocuments(toWrite, projection, version),
+    derived: derivedDocuments(
+      toWrite,
+      toWrite.documentIds.length > 0 ? projectionOf(kind, state) : NOTHING,
+      version,
+    ),
     urgent: debts.filter(({ effect }) => !effect.delayMs),
   };
 }
 
-function changedIds(before: Map<string, Projected>, after: Map<string, Projected>): string[] {
-  if (before === after) return [];
+export function stamped(document: Projected, version: number): Document {
+  return { version, ...document };
+}
+
+function changedIds(before: Projection, after: Projection): string[] {
   const gone = [...before.keys()].filter((id) => !after.has(id));
   return [...gone, ...[...after.keys()].filter((id) => !dequal(before.get(id), after.get(id)))];
 }
@@ -94,7 +104,7 @@ function changedIds(before: Map<string, Projected>, after: Map<string, Projected
 // In the projection's order, so that the Request stays last.
 function derivedDocuments(
   { documentIds, inbox }: Owed,
-  projection: Map<string, Projected>,
+  projection: Projection,
   version: number,
 ): Document[] {
   const owedIds = new Set(documentIds);
@@ -103,7 +113,7 @@ function derivedDocuments(
   return [
     ...stubs,
     ...inbox.map(notification),
-    ...current.map((document) => ({ ...document, version })),
+    ...current.map((document) => stamped(document, version)),
   ];
 }
 

@@ -7,8 +7,16 @@ export function wallClock(
   instant: number,
   utcOffsetMinutes: number,
 ): { date: string; time: string } {
-  const iso = new Date(instant + utcOffsetMinutes * MINUTE).toISOString();
-  return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
+  const at = new Date(instant + utcOffsetMinutes * MINUTE);
+  // Every command reads the clock several times, and `toISOString` takes four times as long.
+  return {
+    date: `${String(at.getUTCFullYear()).padStart(4, '0')}-${twoDigits(at.getUTCMonth() + 1)}-${twoDigits(at.getUTCDate())}`,
+    time: `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}`,
+  };
+}
+
+function twoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 export function instantOf(date: string, time: string, utcOffsetMinutes: number): number {

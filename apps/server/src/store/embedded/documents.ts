@@ -73,12 +73,12 @@ export function createDocuments(parts: Parts): Documents {
     const { _id: id } = document;
     const { person } = options;
     const at = now();
-    const body: RawDocument = { ...document };
+    const seq = writer.nextSeq();
+    const rev = nextRev(previous, seq);
+    const body: RawDocument = { _rev: rev, ...document };
     const by = person && { person, oldDoc: previous ? bodyOf(previous) : null };
     const { grants, expiresAt, channels: names } = applyRules(body, at, by);
 
-    const seq = writer.nextSeq();
-    const rev = nextRev(previous, seq);
     const stubs = stubsAfter(body, previous, options.attachments);
     body._rev = rev;
     if (stubs || body._attachments) body._attachments = stubs;

@@ -11,6 +11,7 @@ import {
 import { formatCursor, parseCursor } from './cursor';
 import type { Engine } from './engine';
 import { bodyOf, type Revision } from './revision';
+import { emptyLog } from './write-ahead-log';
 import { explain } from './writer';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
@@ -86,7 +87,7 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
     async scrub() {
       await filer.empty();
       try {
-        if (sql.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0) return;
+        if (await emptyLog(sql)) return;
       } catch (error) {
         throw error instanceof Sqlite.SqliteError ? explain(error) : error;
       }

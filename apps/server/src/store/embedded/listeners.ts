@@ -31,7 +31,6 @@ export class Listeners {
   }
 
   remove(topics: string[], wake: Wake): void {
-    this.due.delete(wake);
     for (const topic of topics) {
       const wakes = this.byTopic.get(topic);
       if (wakes?.delete(wake) && wakes.size === 0) this.byTopic.delete(topic);

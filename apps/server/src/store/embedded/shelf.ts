@@ -1,4 +1,4 @@
-import { isIndex } from '@junk-market/domain';
+import { isIndex, isReadOften } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
 import { filedReader, idOf } from './filed';
 import type { Connection } from './format';
@@ -38,7 +38,13 @@ export function createShelf(sql: Connection): Shelf {
       return loaded;
     },
 
-    peek: (id) => cache.peek(id) ?? read(id)?.revision,
+    peek(id) {
+      const cached = cache.peek(id);
+      if (cached) return cached;
+      const loaded = read(id)?.revision;
+      if (loaded?.channels.some(([name]) => isReadOften(name))) cache.set(id, loaded);
+      return loaded;
+    },
 
     noteFiled({ id, revision }) {
       // What only devices read would push out what the server's indexes lead it to.

@@ -3,6 +3,9 @@ import type { Connection } from './format';
 import { type Change, formatChanges } from './journal';
 import type { Call, Outcome, Scribe, Tables } from './scribe/scribe';
 
+/** With this many writes waiting, the disk starts on them while the turn's others are decided. */
+const ENOUGH_TO_START = 8;
+
 interface Job {
   /** Drafts its changes, and returns what announces its result. */
   draft(): () => void;
@@ -28,6 +31,7 @@ export class Writer {
   private queue: Job[] = [];
   private readonly toRetry: Job[] = [];
   private underWay: Promise<void> | undefined;
+  private readonly draftAll: (jobs: Job[]) => void;
   private readonly listeners: ((changes: Iterable<Change>) => void)[] = [];
 
   constructor(
@@ -37,6 +41,10 @@ export class Writer {
     const head = 'SELECT max(head, (SELECT ifnull(max(seq), 0) FROM journal)) FROM sequence';
     this.head = Number(sql.prepare(head).pluck().get());
     this.lastDrafted = this.head;
+    // It only reads. The transaction saves taking a lock for each lookup.
+    this.draftAll = sql.transaction((jobs: Job[]) => {
+      for (const job of jobs) this.afterCommit(job.draft());
+    });
   }
 
   /** The latest change that readers may see. The tables can be one commit ahead of it. */
@@ -55,7 +63,9 @@ export class Writer {
         const result = work();
         return () => resolve(result);
       };
-      if (this.queue.push({ draft, reject }) === 1) setImmediate(() => this.flush());
+      const waiting = this.queue.push({ draft, reject });
+      if (waiting === 1) setImmediate(() => this.flush());
+      else if (waiting === ENOUGH_TO_START) queueMicrotask(() => this.flush());
     });
   }
 
@@ -108,12 +118,7 @@ export class Writer {
     let outcome: Outcome | Promise<Outcome>;
     try {
       if (!this.sql.open) throw new StoreUnavailableError('The database is closed.');
-      this.sql.exec('BEGIN');
-      try {
-        for (const job of jobs) this.afterCommit(job.draft());
-      } finally {
-        this.sql.exec('COMMIT');
-      }
+      this.draftAll(jobs);
       if (draft.changes.size > 0) {
         this.ask('appendJournal', this.lastDrafted, formatChanges(draft.changes.values()));
       }

@@ -26,19 +26,16 @@ export async function sendChanges(
 
 function rowJson(row: FeedRow, includeDocs: boolean): string {
   const { id, rev, removed, revoked } = row;
-  const deleted = row.removal?.deleted ? true : undefined;
-  const seq = row.at === row.seq ? row.seq : formatCursor(row);
-  const head = JSON.stringify({
-    seq,
-    id,
-    deleted,
-    removed,
-    revoked,
-    changes: rev ? [{ rev }] : [],
-  });
-  if (!includeDocs || !rev) return head;
+  const deleted = row.removal?.deleted;
+  const seq = row.at === row.seq ? row.seq : `"${formatCursor(row)}"`;
+  const head =
+    `"seq":${seq},"id":${JSON.stringify(id)},"changes":[${rev ? `{"rev":"${rev}"}` : ''}]` +
+    (deleted ? ',"deleted":true' : '') +
+    (removed ? `,"removed":${JSON.stringify(removed)}` : '') +
+    (revoked ? ',"revoked":true' : '');
+  if (!includeDocs || !rev) return `{${head}}`;
   const doc =
     row.revision?.json ??
     JSON.stringify({ _id: id, _rev: rev, [deleted ? '_deleted' : '_removed']: true });
-  return `${head.slice(0, -1)},"doc":${doc}}`;
+  return `{${head},"doc":${doc}}`;
 }

@@ -35,9 +35,8 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate
     const deadline = performance.now() + query.waitMs;
     let page = engine.feed(rights, query);
     while (page.rows.length === 0 && query.waitMs > 0) {
-      const topics = [personTopic(userId), ...rights.current.keys()];
       const timeoutMs = Math.max(1, Math.ceil(deadline - performance.now()));
-      if (!(await polls.wait(reply, { userId, topics, timeoutMs }))) break;
+      if (!(await polls.wait(reply, { userId, rights, timeoutMs }))) break;
       // The session or its grants may have ended during the wait.
       ({ rights } = gate.admit(request, reply));
       page = engine.feed(rights, query);

@@ -44,7 +44,7 @@ export function createScribe(sql: Connection): Scribe {
   return {
     commit(calls) {
       try {
-        return { results: transact(calls) };
+        return { results: transact.immediate(calls) };
       } catch (error) {
         if (!(error instanceof Sqlite.SqliteError)) throw error;
         return { fault: { code: error.code, message: error.message } };
