@@ -33,7 +33,7 @@ await server.advance(PAUSE_MS);
 const before = new Map(documents.ids().map((id) => [id, documents.peek(id).rev]));
 let mostChannels = 0;
 writer.onCommit(() => {
-  const counts = documents.ids().map((id) => documents.peek(id).channels.size);
+  const counts = documents.ids().map((id) => documents.peek(id).channels.length);
   mostChannels = Math.max(mostChannels, ...counts);
 });
 const form = { items: [NEWSPAPER, FRIDGE] };

@@ -1,14 +1,17 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { formatCursor, parseCursor } from '../../apps/server/src/store/embedded/cursor';
-import { doc, openEmbedded, scratchFolder, unique } from './harness';
+import { createEmbeddedStore } from '../../apps/server/src/store/embedded/embedded-store';
+import { openEngine } from '../../apps/server/src/store/embedded/engine';
+import { createScribe } from '../../apps/server/src/store/embedded/scribe/scribe';
+import { doc, scratchFolder, unique } from './harness';
 
 const channels = fc.subarray(['a', 'b', 'c']);
 const action = fc.oneof(
   fc.record({ write: fc.nat(4), audience: channels }),
   fc.record({ remove: fc.nat(4) }),
   fc.record({ grantor: fc.nat(1), granted: channels }),
-  fc.record({ readPage: fc.integer({ min: 1, max: 3 }) }),
+  fc.record({ readPage: fc.integer({ min: 1, max: 3 }), inNextCommit: fc.boolean() }),
   fc.record({ fileAllBut: fc.nat(5), restart: fc.nat(9).map((roll) => roll === 0) }),
 );
 
@@ -21,10 +24,26 @@ const RETURNS_AFTER_REVOCATION = [
   { write: 0, audience: ['c'] },
 ];
 
+/** Runs `reads` where a thread's commit leaves readers: on disk, and not yet announced. */
+function openWithLateReads(dataDir, reads) {
+  const engine = openEngine(dataDir, Date.now, (sql) => {
+    const scribe = createScribe(sql.exec('PRAGMA synchronous = OFF'));
+    return {
+      async commit(calls) {
+        const outcome = await scribe.commit(calls);
+        for (const read of reads.splice(0)) read();
+        return outcome;
+      },
+    };
+  });
+  return { engine, store: createEmbeddedStore(engine) };
+}
+
 test('however writes, grants, pages, filing and restarts interleave, a reader ends with exactly what they may see', async () => {
   const dataDir = scratchFolder();
-  let { store, engine, close } = openEmbedded(dataDir);
-  onTestFinished(() => close());
+  const lateReads = [];
+  let { store, engine } = openWithLateReads(dataDir, lateReads);
+  onTestFinished(() => engine.close());
 
   const converges = fc.asyncProperty(
     fc.array(action, { maxLength: 50, size: 'max' }),
@@ -34,6 +53,7 @@ test('however writes, grants, pages, filing and restarts interleave, a reader en
       const written = new Map<string, { audience: string[]; version: number }>();
       const grantors: string[][] = [];
       const held = new Map<string, number>();
+      const leaks = [];
       let cursor = '0';
       const mayRead = (id: string) =>
         written.get(id)?.audience.some((name) => grantors.flat().includes(name));
@@ -42,7 +62,7 @@ test('however writes, grants, pages, filing and restarts interleave, a reader en
         const query = { since: parseCursor(cursor), limit, revocations: true };
         const { rows, last } = engine.feed(engine.access.of(userId), query);
         for (const { id, revision } of rows) {
-          expect(Boolean(revision)).toBe(Boolean(revision && mayRead(id)));
+          if (revision && !mayRead(id)) leaks.push(id);
           if (revision) held.set(id, JSON.parse(revision.json).version);
           else held.delete(id);
         }
@@ -51,27 +71,35 @@ test('however writes, grants, pages, filing and restarts interleave, a reader en
       }
 
       for (const [version, step] of actions.entries()) {
-        if ('readPage' in step) readPage(step.readPage);
+        if (step.inNextCommit) lateReads.push(() => readPage(step.readPage));
+        else if ('readPage' in step) readPage(step.readPage);
         else if ('fileAllBut' in step) {
           await engine.filer.fileUpTo(engine.writer.seq - step.fileAllBut);
-          if (step.restart)
-            ({ store, engine, close } = await close().then(() => openEmbedded(dataDir)));
+          if (!step.restart) continue;
+          await engine.close();
+          ({ store, engine } = openWithLateReads(dataDir, lateReads));
         } else if ('remove' in step) {
-          written.delete(own(step.remove));
           await store.remove([own(step.remove)]);
+          written.delete(own(step.remove));
         } else if ('write' in step) {
-          written.set(own(step.write), { audience: step.audience, version });
           await store.putNewer([doc(own(step.write), step.audience.map(own), { version })]);
+          written.set(own(step.write), { audience: step.audience, version });
         } else {
-          grantors[step.grantor] = step.granted;
           const grants = [{ userId, channels: step.granted.map(own) }];
           await store.putNewer([doc(own(`grant${step.grantor}`), [], { version, grants })]);
+          grantors[step.grantor] = step.granted;
         }
       }
+      lateReads.length = 0;
       while (readPage(2) > 0);
+      expect(leaks).toEqual([]);
       const readable = [...written].filter(([id]) => mayRead(id));
       expect(held).toEqual(new Map(readable.map(([id, { version }]) => [id, version])));
     },
   );
-  await fc.assert(converges, { seed: 1, numRuns: 300, examples: [[RETURNS_AFTER_REVOCATION]] });
+  await fc.assert(converges, {
+    seed: 1,
+    numRuns: 400,
+    examples: [[RETURNS_AFTER_REVOCATION]],
+  });
 });

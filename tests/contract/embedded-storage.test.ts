@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
@@ -173,6 +174,22 @@ test('after a scrub, the folder holds no byte of anything overwritten, erased or
   const kept = new Set(live.values());
   expect([...onDisk].filter((secret) => !kept.has(secret))).toEqual([]);
   expect(onDisk.size).toBeGreaterThan(100);
+});
+
+test('a scrub waits for a backup that is reading, and writes go on meanwhile', async () => {
+  const { store, dataDir } = open();
+  await store.putNewer([doc('a', [], { text: 'a secret' })]);
+  const backup = new Sqlite(join(dataDir, DATABASE_FILE), { readonly: true });
+  backup.exec('BEGIN; SELECT count(*) FROM journal');
+  await store.remove(['a']);
+
+  const scrubbed = store.scrub();
+  await sleep(300);
+  await store.putNewer([doc('b', [])]);
+  expect(everyByteIn(dataDir)).toContain('a secret');
+  backup.close();
+  await scrubbed;
+  expect(everyByteIn(dataDir)).not.toContain('a secret');
 });
 
 test('the sweep clears expired documents and sessions, then the records of their removal', async () => {
