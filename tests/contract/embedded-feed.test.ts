@@ -24,6 +24,16 @@ const RETURNS_AFTER_REVOCATION = [
   { write: 0, audience: ['c'] },
 ];
 
+const REMOVED_DURING_REVOCATION = [
+  { write: 4, audience: ['c'] },
+  { grantor: 0, granted: ['c'] },
+  { write: 0, audience: ['c'] },
+  { readPage: 2 },
+  { grantor: 0, granted: [] },
+  { readPage: 2, inNextCommit: true },
+  { remove: 4 },
+];
+
 /** Runs `reads` where a thread's commit leaves readers: on disk, and not yet announced. */
 function openWithLateReads(dataDir, reads) {
   const engine = openEngine(dataDir, Date.now, (sql) => {
@@ -100,6 +110,6 @@ test('however writes, grants, pages, filing and restarts interleave, a reader en
   await fc.assert(converges, {
     seed: 1,
     numRuns: 400,
-    examples: [[RETURNS_AFTER_REVOCATION]],
+    examples: [[RETURNS_AFTER_REVOCATION], [REMOVED_DURING_REVOCATION]],
   });
 });

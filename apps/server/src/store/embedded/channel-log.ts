@@ -52,8 +52,8 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
   const joins = sql.prepare<[string], Member>(
     'SELECT id, joined AS seq FROM members WHERE channel = ?',
   );
-  const joinsEndedFrom = sql.prepare<[string, number], Member>(
-    'SELECT id, joined AS seq FROM removals WHERE channel = ? AND seq >= ?',
+  const joinsEndedFrom = sql.prepare<[string, number, number], Member>(
+    'SELECT id, joined AS seq FROM removals WHERE channel = ? AND seq BETWEEN ? AND ?',
   );
   const newest = sql
     .prepare<{ channel: string }, [member: number, removal: number]>(
@@ -144,7 +144,7 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
       [
         ...stillFiled(() => joins.iterate(channel)),
         ...unfiledIn(channel, (revision) => joinedAt(revision.channels, channel) ?? 0),
-        ...joinsEndedFrom.all(channel, at),
+        ...joinsEndedFrom.all(channel, at, writer.seq),
       ]
         .filter(({ seq }) => seq > after && seq < at)
         .sort(inOrder),
