@@ -1,3 +1,4 @@
+import './warm-intl';
 // Expo's runtime must be in place before anything is downloaded.
 import 'expo';
 // Routes load on demand. Those imported here are in the first script, so Sign-in needs no other.

@@ -80,7 +80,7 @@ export function ListScreen<Item>({
             }
             refreshing={refreshing}
             onRefresh={onRefresh && refresh}
-            initialNumToRender={4}
+            initialNumToRender={3}
             maxToRenderPerBatch={4}
             windowSize={7}
             // Android would tear down a map in the header each time it scrolls out of sight.

@@ -1,10 +1,11 @@
-import { documentSchema, type MarketDocument } from '@junk-market/domain';
+import { channel, documentSchema, type MarketDocument } from '@junk-market/domain';
 import { z } from 'zod';
 import type { Connection } from './connection';
-import { TIMEOUT_MS } from './http';
+import { type Reply, TIMEOUT_MS } from './http';
 
 /** Under the minute after which many proxies drop an idle request. */
 const POLL_WAIT_MS = 55_000;
+const LONG_POLL = { feed: 'longpoll', timeout: POLL_WAIT_MS };
 const PAGE_SIZE = 500;
 
 const pageSchema = z.object({
@@ -40,12 +41,12 @@ export async function fetchChanges(
       ...(since === undefined
         ? { active_only: true }
         : { since, limit: PAGE_SIZE, revocations: true }),
-      ...(wait && { feed: 'longpoll', timeout: POLL_WAIT_MS }),
+      ...(wait && LONG_POLL),
     },
     timeout: (wait || since === undefined ? POLL_WAIT_MS : 0) + TIMEOUT_MS,
     signal,
   });
-  const page = reply?.status === 200 ? pageSchema.safeParse(reply.data).data : undefined;
+  const page = pageOf(reply);
   if (!page) return undefined;
 
   const changes: Changes = {
@@ -65,6 +66,25 @@ export async function fetchChanges(
   return changes;
 }
 
+/** Waits on the person's own channel alone, and fetches no document. Undefined if it failed. */
+export async function awaitOwnNews(
+  connection: Connection,
+  { since, signal }: { since: string; signal: AbortSignal },
+): Promise<boolean | undefined> {
+  const only = {
+    filter: 'sync_gateway/bychannel',
+    channels: channel.user(connection.session.userId),
+  };
+  const reply = await connection.send({
+    url: connection.documentUrl('_changes'),
+    params: { since, limit: 1, revocations: true, ...only, ...LONG_POLL },
+    timeout: POLL_WAIT_MS + TIMEOUT_MS,
+    signal,
+  });
+  const page = pageOf(reply);
+  return page && page.results.length > 0;
+}
+
 /** Undefined if the database did not say. */
 export async function fetchDocument(
   connection: Connection,
@@ -73,6 +93,10 @@ export async function fetchDocument(
   const reply = await connection.send({ url: connection.documentUrl(id) });
   if (reply?.status === 403 || reply?.status === 404) return 'gone';
   return reply?.status === 200 ? readBody(reply.data) : undefined;
+}
+
+function pageOf(reply: Reply): z.infer<typeof pageSchema> | undefined {
+  return reply?.status === 200 ? pageSchema.safeParse(reply.data).data : undefined;
 }
 
 async function documentOf(

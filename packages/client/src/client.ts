@@ -14,7 +14,7 @@ import {
 import { z } from 'zod';
 import type { Cache } from './cache';
 import { Connection, type Status } from './connection';
-import { LocationSharing, markRead } from './direct-writes';
+import { LocationSharing, putReadMark } from './direct-writes';
 import { clockOf, type Environment, type KeyValueStore } from './environment';
 import { Functions } from './functions';
 import { Replica } from './replica';
@@ -22,6 +22,7 @@ import { type Session, sessionHeaders, signOut } from './session';
 import { Sync } from './sync';
 
 const SAVE_DELAY_MS = 400;
+const MOST_DIRECT_MARKS = 2;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface PhotoUpload {
@@ -161,8 +162,16 @@ export class MarketClient {
     };
   }
 
-  markRead(entries: readonly Doc<'notification'>[]): Promise<void> {
-    return markRead(this.connection, this.cache, entries);
+  async markRead(entries: readonly Doc<'notification'>[]): Promise<void> {
+    const unread = entries.filter(({ read }) => !read);
+    this.cache.apply(unread.map((entry) => ({ ...entry, read: true })));
+    if (unread.length <= MOST_DIRECT_MARKS) {
+      for (const entry of unread) await putReadMark(this.connection, entry);
+      return;
+    }
+    // Not through `send`: nobody tapped, so a tap whose reply was lost must stay the same command.
+    const input = { commandId: this.environment.newId(), ids: unread.map(({ _id }) => _id) };
+    await this.post('/api/commands/readInbox', input, z.unknown());
   }
 
   /** Stops for good, and leaves the device's data for the next start. */

@@ -8,24 +8,17 @@ import type { Connection } from './connection';
 const SHORTEST_PING_GAP = 25_000;
 const OLDEST_PING = 2 * MINUTE;
 
-export async function markRead(
+/** The entry as the feed brought it usually still is the stored one, which saves fetching that. */
+export async function putReadMark(
   connection: Connection,
-  cache: Cache,
-  entries: readonly Doc<'notification'>[],
+  entry: Doc<'notification'>,
 ): Promise<void> {
-  const unread = entries.filter((entry) => !entry.read);
-  cache.apply(unread.map((entry) => ({ ...entry, read: true })));
-  for (const { _id } of unread) {
-    const url = connection.documentUrl(_id);
-    const stored = await connection.sendPatiently({ url });
-    if (!stored) return;
-    if (stored.status !== 200) continue;
-    await connection.sendPatiently({
-      method: 'PUT',
-      url,
-      data: { ...(stored.data as object), read: true },
-    });
-  }
+  const url = connection.documentUrl(entry._id);
+  const put = (stored: object) =>
+    connection.sendPatiently({ method: 'PUT', url, data: { ...stored, read: true } });
+  if (entry._rev && (await put(entry))?.status !== 409) return;
+  const stored = await connection.sendPatiently({ url });
+  if (stored?.status === 200) await put(stored.data as object);
 }
 
 /** Shares the buyer's position with the one job that they are travelling to. */

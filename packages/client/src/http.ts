@@ -16,6 +16,8 @@ export function request(environment: Environment, config: AxiosRequestConfig): P
       withCredentials: environment.isBrowser,
       ...(environment.adapter && { adapter: environment.adapter }),
       ...config,
+      // The list that axios would name adds to every poll and ping, and changes no answer.
+      headers: { Accept: '*/*', ...config.headers },
     })
     .catch((error: unknown) => {
       if (axios.isAxiosError(error)) return undefined;

@@ -1,11 +1,16 @@
-import { fetchChanges } from './changes';
+import { MINUTE } from '@junk-market/domain';
+import { awaitOwnNews, fetchChanges } from './changes';
 import type { Connection } from './connection';
 import type { Clock } from './environment';
 import { backoffMs } from './http';
 import type { Replica } from './replica';
 
+/** How long a listing that has gone may stay on show to someone who is on the road. */
+const LONGEST_PARTIAL_WAIT = 5 * MINUTE;
+
 /** Keeps the replica up to date, and decides whether the app is online. */
 export class Sync {
+  private pulledAt = 0;
   private running: AbortController | undefined;
 
   constructor(
@@ -49,9 +54,27 @@ export class Sync {
       const reached = await this.catchUp(signal);
       if (!reached && !signal.aborted) this.connection.update({ network: 'offline' });
       firstTryOver();
-      if (reached) while (await this.pull(true, signal)) failures = 0;
+      if (reached) while (await this.awaitChanges(signal)) failures = 0;
       await this.clock.sleep(backoffMs(failures++), signal);
     }
+  }
+
+  /** On the road, the whole feed would send each of a collector's own pings back to them. */
+  private async awaitChanges(signal: AbortSignal): Promise<boolean> {
+    const since = this.replica.cursorFor(this.epoch(), this.connection.now());
+    if (since === undefined || !this.allPingsAreOwn()) return this.pull(true, signal);
+    const hasNews = await awaitOwnNews(this.connection, { since, signal });
+    if (hasNews === undefined || signal.aborted) return false;
+    const isStale = this.connection.now() - this.pulledAt > LONGEST_PARTIAL_WAIT;
+    return hasNews || isStale ? this.pull(false, signal) : true;
+  }
+
+  private allPingsAreOwn(): boolean {
+    const journeys = this.replica.cache
+      .ofType('request')
+      .filter(({ stage }) => stage === 'travelling');
+    const { userId } = this.connection.session;
+    return journeys.length > 0 && journeys.every(({ buyer }) => buyer?.id === userId);
   }
 
   /** A sign-in starts one too: a database that forgot its user cannot say what they have lost. */
@@ -69,7 +92,8 @@ export class Sync {
     // Another pull may have moved the cursor, and this page could bring back what that one removed.
     const overtaken = this.replica.cursorFor(epoch, this.connection.now()) !== since;
     if (overtaken || this.epoch() !== epoch) return this.pull(false, signal);
-    this.replica.advance(changes, { epoch, at: this.connection.now(), afresh });
+    this.pulledAt = this.connection.now();
+    this.replica.advance(changes, { epoch, at: this.pulledAt, afresh });
     return changes.more ? this.pull(false, signal) : true;
   }
 }

@@ -151,6 +151,10 @@ export const documentSchema = z.discriminatedUnion('type', [
     event: eventSchema,
     read: z.boolean(),
     createdAt: instantSchema,
+    // A read mark must repeat these.
+    _rev: z.string().optional(),
+    audience: z.array(z.string()).optional(),
+    expiresAt: instantSchema.optional(),
   }),
   document('catalogue', { materials: z.array(materialSchema) }),
   document('site', siteSchema.shape),

@@ -9,6 +9,9 @@ import { sendRefusal } from './answers';
 /** The names of the build's scripts and assets hold a hash of their content. */
 const HASHED = /[.-][0-9a-f]{32}\./;
 
+/** Chrome would otherwise describe itself in three more headers of every poll and ping. */
+const NO_CLIENT_HINTS = 'ch-ua=(), ch-ua-mobile=(), ch-ua-platform=()';
+
 /** Only pages carry the long security headers, which would double the cost of an idle long poll. */
 export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string }> = async (
   app,
@@ -36,7 +39,7 @@ export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string
     },
     // Google's sign-in needs its pop-up, and to know which site opened it.
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
-    referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+    referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: settings.PUBLIC_URL?.startsWith('https:')
       ? { includeSubDomains: false }
       : false,
@@ -47,6 +50,7 @@ export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string
     cacheControl: false,
     suppressWarning: true,
     setHeaders: (reply, path) => {
+      if (path.includes('index.html')) reply.header('permissions-policy', NO_CLIENT_HINTS);
       reply.header(
         'cache-control',
         HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',

@@ -24,7 +24,8 @@ export const commands = {
   startPayouts: z.object({ email: z.email('emailInvalid').max(254).optional() }),
   checkPayouts: z.object({}),
   report: reportSchema,
-  readInbox: z.object({}),
+  /** Without `ids`, every entry. */
+  readInbox: z.object({ ids: z.array(z.string().max(250)).optional() }),
   ...openingCommands,
   ...dealCommands,
 };

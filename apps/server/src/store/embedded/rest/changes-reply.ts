@@ -4,8 +4,8 @@ import type { FastifyReply } from 'fastify';
 import { formatCursor } from '../cursor';
 import type { FeedPage, FeedRow } from '../feed';
 
-/** Compressing a wake-up's few rows would cost more time than sending them. */
-const COMPRESS_FROM_LENGTH = 4096;
+/** A new listing with its inbox entry is shorter, as thousands are sent that at once. */
+const COMPRESS_FROM_LENGTH = 1600;
 
 const compress = promisify(gzip);
 
