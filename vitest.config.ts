@@ -15,6 +15,9 @@ const SUITES = [
   'providers',
 ];
 
+/** These change no global, so a worker loads the server's code once for all their files. */
+const SHARING_MODULES = ['a11y', 'acceptance', 'faults', 'install', 'server'];
+
 class InOrderOfSuites extends BaseSequencer {
   override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
     const place = ({ project }: TestSpecification) => [...SUITES, 'unit'].indexOf(project.name);
@@ -41,7 +44,11 @@ export default defineConfig({
       },
       ...SUITES.map((name) => ({
         extends: true as const,
-        test: { name, include: [`tests/${name}/**/*.test.ts`] },
+        test: {
+          name,
+          include: [`tests/${name}/**/*.test.ts`],
+          isolate: !SHARING_MODULES.includes(name),
+        },
       })),
     ],
   },

@@ -127,6 +127,24 @@ test('an index that is read whole lists each document once, filed or not', async
   expect(rowsIn(engine, 'members')).toBe(2);
 });
 
+test('many long jobs at once leave turns of the event loop for others', async () => {
+  const { store } = open();
+  let turns = 0;
+  let ticker;
+  const tick = () => {
+    turns += 1;
+    ticker = setImmediate(tick);
+  };
+  tick();
+  const job = async (_, n) => {
+    for (let version = 1; version <= 40; version++)
+      await store.putNewer([doc(`n${n}`, [], { version })]);
+  };
+  await Promise.all(Array.from({ length: 32 }, job));
+  clearImmediate(ticker);
+  expect(turns).toBeGreaterThanOrEqual(20);
+});
+
 test('a write that fails does not fail those sharing its transaction', async () => {
   const { store } = open();
   const results = await Promise.allSettled([

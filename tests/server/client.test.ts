@@ -1,4 +1,5 @@
 // The client against the real server over HTTP, on a network and a clock that each test controls.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { finishSignOut, MarketClient, signIn, storedSession } from '@junk-market/client';
 import { DAY, MINUTE } from '@junk-market/domain';
 import axios, { AxiosError } from 'axios';
@@ -273,6 +274,43 @@ test('a new epoch makes a following client sync afresh, and drop what the databa
     .poll(() => phone.client.cache.ofType('request'))
     .toMatchObject([{ requestId, stage: 'open' }]);
 });
+
+test('on the road a collector is not sent their own pings, and still hears the seller', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+  const [{ client }, sellersPhone] = [await phoneOf(buyer), await phoneOf(seller)];
+  await Promise.all([client.start(), sellersPhone.client.start()]);
+
+  await client.location.report(north(1));
+  await expect
+    .poll(() => sellersPhone.client.cache.ofType('locationPing'))
+    .toMatchObject([north(1)]);
+  await sleep(100);
+  expect(client.cache.ofType('locationPing')).toEqual([]);
+
+  await seller.send('sendMessage', { requestId, text: 'The blue gate' });
+  await expect
+    .poll(() => client.cache.ofType('message'))
+    .toMatchObject([{ text: 'The blue gate' }]);
+});
+
+test.each([1, 30])(
+  'marking %i entries as read takes one request, and marks no other',
+  async (count) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+    for (let sent = 0; sent < count; sent++)
+      await seller.send('sendMessage', { requestId, text: 'Hi' });
+    const { client, requests } = await phoneOf(buyer);
+
+    await client.markRead(
+      client.cache.ofType('notification').filter(({ event }) => event === 'message.new'),
+    );
+    expect(requests).toHaveLength(1);
+    const stored = await buyer.documents('notification', requestId);
+    expect(stored.filter(({ read }) => read).map(({ event }) => event)).toEqual(
+      Array(count).fill('message.new'),
+    );
+  },
+);
 
 test('a position is sent at most every 25 seconds, by the server’s clock', async () => {
   const { seller, buyer, requestId } = await saleAt(server, 'travelling');

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { channel, type Doc, documentId, index, ok } from '@junk-market/domain';
 import { type Account, type Deal, project } from '@junk-market/domain/server';
 import type { QueryHandler } from '../commands/caller';
@@ -5,7 +6,11 @@ import type { FiledReport } from '../commands/report';
 import type { Entry } from '../ledger/entry';
 import type { Market } from '../market';
 import { readChannels } from '../store/read-channels';
+import { slices } from '../store/slices';
 import type { Document } from '../store/store';
+
+/** Other people's commands run in between. */
+const DEALS_PER_TURN = 200;
 
 /** How a document is stored and routed, which says nothing of the person and can name others. */
 const ENVELOPE = ['_id', '_rev', '_attachments', 'version', 'audience', 'grants', 'expiresAt'];
@@ -31,6 +36,15 @@ function partIn(deal: Deal, userId: string): object {
   };
 }
 
+async function partsIn(deals: Deal[], userId: string): Promise<object[]> {
+  const parts: object[] = [];
+  for (const some of slices(deals, DEALS_PER_TURN)) {
+    if (parts.length > 0) await nextTurn();
+    parts.push(...some.map((deal) => partIn(deal, userId)));
+  }
+  return parts;
+}
+
 async function positionsOf({ store }: Market, deals: Deal[], userId: string): Promise<object[]> {
   const ids = deals.map(({ id }) => documentId.ping(id));
   const pings = await store.getMany<Doc<'locationPing'> & Document>(ids);
@@ -49,7 +63,7 @@ export const myData: QueryHandler<'myData'> = async (market, caller) => {
   return ok({
     exportedAt: now(),
     profile: profileOf(caller),
-    requests: deals.map((deal) => partIn(deal, id)),
+    requests: await partsIn(deals, id),
     lastPositions: await positionsOf(market, deals, id),
     photos: own
       .filter(({ type, ownerId }) => type === 'photo' && ownerId === id)

@@ -1,11 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { ok, refuse } from '@junk-market/domain';
 import pLimit from 'p-limit';
 import type { Market } from '../market';
+import { slices } from '../store/slices';
 import { type Due, Schedule } from './schedule';
 
 const ROUND_EVERY_MS = 1000;
 const RECORDS_AT_ONCE = 32;
+const RECORDS_PER_TURN = 256;
 
 /** Passes deadlines and settles debts that were left. Every server runs one, and none leads. */
 export class Worker {
@@ -39,7 +41,11 @@ export class Worker {
     return this.oneAtATime(async () => {
       const due = await this.schedule.dueAt(this.market.now());
       const limit = pLimit(RECORDS_AT_ONCE);
-      await Promise.all(due.map((record) => limit(() => this.visit(record))));
+      for (const some of slices(due, RECORDS_PER_TURN)) {
+        await Promise.all(some.map((record) => limit(() => this.visit(record))));
+        // A visit that writes nothing does not let other people's commands in by itself.
+        if (some.length === RECORDS_PER_TURN) await nextTurn();
+      }
     });
   }
 

@@ -30,6 +30,7 @@ export class Writer {
   private draft = new Draft();
   private queue: Job[] = [];
   private readonly toRetry: Job[] = [];
+  private writesThisTurn = 0;
   private underWay: Promise<void> | undefined;
   private readonly draftAll: (jobs: Job[]) => void;
   private readonly listeners: ((changes: Iterable<Change>) => void)[] = [];
@@ -63,9 +64,8 @@ export class Writer {
         const result = work();
         return () => resolve(result);
       };
-      const waiting = this.queue.push({ draft, reject });
-      if (waiting === 1) setImmediate(() => this.flush());
-      else if (waiting === ENOUGH_TO_START) queueMicrotask(() => this.flush());
+      this.queue.push({ draft, reject });
+      this.scheduleFlush();
     });
   }
 
@@ -111,6 +111,17 @@ export class Writer {
 
   async finish(): Promise<void> {
     for (this.flush(); this.underWay; ) await this.underWay;
+  }
+
+  // Only one flush in a turn comes early, or a long job would never let the next turn begin.
+  private scheduleFlush(): void {
+    this.writesThisTurn += 1;
+    if (this.writesThisTurn === ENOUGH_TO_START) queueMicrotask(() => this.flush());
+    if (this.writesThisTurn > 1) return;
+    setImmediate(() => {
+      this.writesThisTurn = 0;
+      this.flush();
+    });
   }
 
   private commit(jobs: Job[]): void {
