@@ -31,7 +31,10 @@ export function gatewayEnv({ connection: { url, password, admin } }: TestGateway
   };
 }
 
-export async function createDatabase(identityProviders: IdentityProvider[]): Promise<TestGateway> {
+export async function createDatabase(
+  identityProviders: IdentityProvider[],
+  settings = {},
+): Promise<TestGateway> {
   if (!TEST_GATEWAY_ADMIN_URL) throw new Error('TEST_GATEWAY_URL needs TEST_GATEWAY_ADMIN_URL.');
   const name = `test-${randomUUID()}`;
   const password = randomUUID();
@@ -50,7 +53,7 @@ export async function createDatabase(identityProviders: IdentityProvider[]): Pro
     url: '/',
     // A server's own try-out provider cannot answer before that server has its database.
     params: { disable_oidc_validation: true },
-    data: { ...gatewayDatabase(plan), index: { num_replicas: 0 } },
+    data: { ...gatewayDatabase(plan), index: { num_replicas: 0 }, ...settings },
   });
   await createPrincipals(admin, password);
   return {
