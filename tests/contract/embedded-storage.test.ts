@@ -127,6 +127,22 @@ test('an index that is read whole lists each document once, filed or not', async
   expect(rowsIn(engine, 'members')).toBe(2);
 });
 
+test('a write that comes while the database closes is refused', async () => {
+  const { store, engine } = open();
+  const early = store.putNewer([doc('early', [])]);
+  const closing = engine.close();
+  await expect(store.putNewer([doc('late', [])])).rejects.toThrow('The database is closed');
+  await Promise.all([early, closing]);
+});
+
+test('a channel is lost to the writes that share a commit with its withdrawal', async () => {
+  const { store, engine } = open();
+  await store.putNewer([doc('job', [], { grants: [{ userId: 'ann', channels: ['travel'] }] })]);
+  const mayPing = () => engine.writer.write(() => engine.access.stillHas('ann', 'travel'));
+  const [before, , after] = await Promise.all([mayPing(), store.remove(['job']), mayPing()]);
+  expect({ before, after }).toEqual({ before: true, after: false });
+});
+
 test('many long jobs at once leave turns of the event loop for others', async () => {
   const { store } = open();
   let turns = 0;

@@ -16,7 +16,7 @@ export async function putReadMark(
   const url = connection.documentUrl(entry._id);
   const put = (stored: object) =>
     connection.sendPatiently({ method: 'PUT', url, data: { ...stored, read: true } });
-  if (entry._rev && (await put(entry))?.status !== 409) return;
+  if (entry._rev && (await put(entry))?.status === 201) return;
   const stored = await connection.sendPatiently({ url });
   if (stored?.status === 200) await put(stored.data as object);
 }

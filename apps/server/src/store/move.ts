@@ -37,7 +37,7 @@ interface Checkpoint extends Document {
   copied: number;
 }
 
-/** Copies a stopped embedded installation to an empty store. The source is left as it is. */
+/** Copies a stopped embedded installation to an empty store. The source keeps all its data. */
 export async function moveInstallation(
   engine: Engine,
   target: Store,

@@ -23,6 +23,8 @@ type Grants = Routing['grants'];
 
 export interface Access {
   of(userId: string): Rights;
+  /** Inside a write, which may share its commit with the one that takes the channel away. */
+  stillHas(userId: string, channel: string): boolean;
   /** Replaces what one document grants, inside a write. */
   replace(before: Grants, after: Grants, seq: number, at: number): void;
   forgetPerson(userId: string): Promise<void>;
@@ -53,6 +55,9 @@ export function createAccess({ sql, writer, listeners }: Parts): Access {
 
   return {
     of: (userId) => cache.memo(userId),
+
+    stillHas: (userId, name) =>
+      cache.memo(userId).current.has(name) && !writer.hasAsked('withdraw', userId, name),
 
     replace(before, after, seq, at) {
       if (before.length + after.length === 0) return;

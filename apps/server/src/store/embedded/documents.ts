@@ -75,6 +75,7 @@ export function createDocuments(parts: Parts): Documents {
     const at = now();
     const seq = writer.nextSeq();
     const rev = nextRev(previous, seq);
+    // Adding a field after a spread is slow in V8, so `_rev` takes its place first.
     const body: RawDocument = { _rev: rev, ...document };
     const by = person && { person, oldDoc: previous ? bodyOf(previous) : null };
     const { grants, expiresAt, channels: names } = applyRules(body, at, by);

@@ -63,7 +63,7 @@ export function openEngine(
   }
 
   async function close(): Promise<void> {
-    await writer.finish();
+    await writer.close();
     await scribe.close?.();
     closeFolder();
   }

@@ -1,4 +1,5 @@
 import type { RawDocument } from '@junk-market/domain';
+// The scribe's thread loads this file, and has no need of the rest of the domain.
 import { isReadWhole } from '@junk-market/domain/access/channels';
 import type { Routing } from '../apply-rules';
 

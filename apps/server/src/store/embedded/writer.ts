@@ -1,7 +1,7 @@
 import { StoreUnavailableError } from '../store';
 import type { Connection } from './format';
 import { type Change, formatChanges } from './journal';
-import type { Call, Outcome, Scribe, Tables } from './scribe/scribe';
+import type { Call, Fault, Outcome, Scribe, Tables } from './scribe/scribe';
 
 /** With this many writes waiting, the disk starts on them while the turn's others are decided. */
 const ENOUGH_TO_START = 8;
@@ -31,12 +31,13 @@ export class Writer {
   private queue: Job[] = [];
   private readonly toRetry: Job[] = [];
   private writesThisTurn = 0;
+  private closed = false;
   private underWay: Promise<void> | undefined;
   private readonly draftAll: (jobs: Job[]) => void;
   private readonly listeners: ((changes: Iterable<Change>) => void)[] = [];
 
   constructor(
-    private readonly sql: Connection,
+    sql: Connection,
     private readonly scribe: Scribe,
   ) {
     const head = 'SELECT max(head, (SELECT ifnull(max(seq), 0) FROM journal)) FROM sequence';
@@ -81,7 +82,7 @@ export class Writer {
     return draft.results[position] as ReturnType<Tables[N]>;
   }
 
-  // The next five belong inside a write.
+  // The next six belong inside a write.
 
   nextSeq(): number {
     return ++this.lastDrafted;
@@ -99,6 +100,13 @@ export class Writer {
     this.draft.calls.push([name, args]);
   }
 
+  /** Whether the draft holds a call that starts with these arguments. */
+  hasAsked(name: keyof Tables, ...first: unknown[]): boolean {
+    return this.draft.calls.some(
+      ([asked, args]) => asked === name && first.every((arg, position) => arg === args[position]),
+    );
+  }
+
   afterCommit(effect: () => void): void {
     this.draft.effects.push(effect);
   }
@@ -109,8 +117,10 @@ export class Writer {
     }
   }
 
-  async finish(): Promise<void> {
+  /** Commits what is waiting, and refuses whatever comes later. */
+  async close(): Promise<void> {
     for (this.flush(); this.underWay; ) await this.underWay;
+    this.closed = true;
   }
 
   // Only one flush in a turn comes early, or a long job would never let the next turn begin.
@@ -128,7 +138,7 @@ export class Writer {
     const { draft } = this;
     let outcome: Outcome | Promise<Outcome>;
     try {
-      if (!this.sql.open) throw new StoreUnavailableError('The database is closed.');
+      if (this.closed) throw new StoreUnavailableError('The database is closed.');
       this.draftAll(jobs);
       if (draft.changes.size > 0) {
         this.ask('appendJournal', this.lastDrafted, formatChanges(draft.changes.values()));
@@ -169,8 +179,9 @@ export class Writer {
 }
 
 /** Turns a failure of the disk into the port's error. */
-export function explain({ code, message }: { code: string; message: string }): Error {
-  if (code.startsWith('SQLITE_CONSTRAINT')) return new Error(message);
+export function explain({ code, message }: Fault): Error {
+  if (!code?.startsWith('SQLITE_') || code.startsWith('SQLITE_CONSTRAINT'))
+    return new Error(message);
   const outOfSpace = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE'];
   const cause = outOfSpace.includes(code) ? 'its disk is full or over quota' : message;
   return new StoreUnavailableError(`The database cannot write: ${cause} (${code}).`);

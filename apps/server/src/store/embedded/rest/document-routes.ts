@@ -31,7 +31,7 @@ export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Ga
     if (previous?.rev !== rev) {
       return new RestError(409, rev ? 'Document revision conflict' : 'Document exists');
     }
-    const hasAccess = (channel: string) => access.of(userId).current.has(channel);
+    const hasAccess = (channel: string) => access.stillHas(userId, channel);
     try {
       return documents.put(document, previous, { person: { userId, hasAccess } });
     } catch (error) {

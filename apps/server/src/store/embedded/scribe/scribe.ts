@@ -1,4 +1,3 @@
-import Sqlite from 'better-sqlite3';
 import type { Connection } from '../format';
 import { accessWrites } from './access';
 import { attachmentWrites } from './attachments';
@@ -13,8 +12,13 @@ export type Tables = ReturnType<typeof openTables>;
 
 export type Call = [name: keyof Tables, args: unknown[]];
 
+export interface Fault {
+  code?: string;
+  message: string;
+}
+
 /** Plain data, so that it can cross between threads. */
-export type Outcome = { results: unknown[] } | { fault: { code: string; message: string } };
+export type Outcome = { results: unknown[] } | { fault: Fault };
 
 export interface Scribe {
   /** Makes the calls in one transaction. The next must wait for its outcome. */
@@ -46,8 +50,8 @@ export function createScribe(sql: Connection): Scribe {
       try {
         return { results: transact.immediate(calls) };
       } catch (error) {
-        if (!(error instanceof Sqlite.SqliteError)) throw error;
-        return { fault: { code: error.code, message: error.message } };
+        const { code, message } = error as Fault;
+        return { fault: { code, message } };
       }
     },
   };

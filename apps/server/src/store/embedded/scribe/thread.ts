@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { Connection } from '../format';
 import { type Call, createScribe, type Outcome, type Scribe } from './scribe';
 
 /** A lone command is on disk sooner than another thread could be woken for it. */
-const LONGEST_AT_ONCE = 16_000;
+const MOST_QUICK_CHARACTERS = 16_000;
 const QUICK_CALLS: Call[0][] = ['appendJournal', 'grant', 'withdraw', 'recordRemoval'];
 
 /**
@@ -16,6 +15,7 @@ export function startScribeThread(program: URL, sql: Connection): Scribe {
     workerData: sql.name,
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
+  const exited = new Promise((resolve) => thread.once('exit', resolve));
   const here = createScribe(sql);
   return {
     commit(calls) {
@@ -26,11 +26,13 @@ export function startScribeThread(program: URL, sql: Connection): Scribe {
 
     async close() {
       thread.postMessage('close');
-      await once(thread, 'exit');
+      await exited;
     },
   };
 }
 
 function isQuick([name, args]: Call): boolean {
-  return QUICK_CALLS.includes(name) && args.every((arg) => `${arg}`.length <= LONGEST_AT_ONCE);
+  return (
+    QUICK_CALLS.includes(name) && args.every((arg) => `${arg}`.length <= MOST_QUICK_CHARACTERS)
+  );
 }
