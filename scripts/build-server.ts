@@ -22,6 +22,7 @@ const { metafile } = await build({
   // Node keeps each script's text, at two bytes a character if one comment is not ASCII.
   minifyWhitespace: true,
   lineLimit: 120,
+  legalComments: 'external',
   platform: 'node',
   target: 'node20',
   format: 'esm',

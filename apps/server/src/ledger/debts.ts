@@ -1,6 +1,7 @@
 import { HOUR } from '@junk-market/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { atMost } from '../at-most';
 import type { Debt } from './entry';
 import { GRACE_MS } from './next-entry';
 
@@ -15,7 +16,7 @@ type Outcome = 'done' | Pick<Debt, 'dueAt' | 'attempts'>;
  */
 export class Debts {
   private readonly running = new Map<string, Promise<void>>();
-  private readonly outcomes = new LRUCache<string, Outcome>({ max: 50_000 });
+  private readonly outcomes = new LRUCache<string, Outcome>(atMost(50_000));
 
   constructor(
     private readonly settle: Settle,

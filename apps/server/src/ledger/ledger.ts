@@ -1,6 +1,7 @@
 import { ok, type Result } from '@junk-market/domain';
 import type { Decision } from '@junk-market/domain/server';
 import { LRUCache } from 'lru-cache';
+import { atMost } from '../at-most';
 import { type Document, type Store, type Stored, StoreUnavailableError } from '../store/store';
 import type { Debts } from './debts';
 import { type Entry, erased, type Kind, type Owed } from './entry';
@@ -34,7 +35,7 @@ interface Options<State> {
 export class Ledger<State extends object> {
   private readonly turns = new Turns();
   /** For each record, the version whose documents this server saw written. */
-  private readonly written = new LRUCache<string, number>({ max: 50_000 });
+  private readonly written = new LRUCache<string, number>(atMost(50_000));
 
   constructor(private readonly options: Options<State>) {}
 

@@ -1,5 +1,6 @@
 import { channel } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
+import { atMost } from '../../at-most';
 import type { Routing } from '../apply-rules';
 import type { Connection } from './format';
 import { type Listeners, personTopic } from './listeners';
@@ -44,7 +45,7 @@ export function createAccess({ sql, writer, listeners }: Parts): Access {
      FROM access WHERE user_id = :userId AND since <= :head`,
   );
   const cache = new LRUCache<string, Rights>({
-    max: 20_000,
+    ...atMost(20_000),
     memoMethod: (userId) => toRights(periods.all({ userId, head: writer.seq })),
   });
 

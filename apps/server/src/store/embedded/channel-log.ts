@@ -1,5 +1,6 @@
 import { isIndex } from '@junk-market/domain';
 import { LRUCache } from 'lru-cache';
+import { atMost } from '../../at-most';
 import type { Connection } from './format';
 import type { Change } from './journal';
 import type { Listeners } from './listeners';
@@ -63,7 +64,7 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
     .raw();
 
   const latest = new LRUCache<string, Latest>({
-    max: 30_000,
+    ...atMost(30_000),
     memoMethod(channel) {
       const [filed = 0, removal = 0] = newest.get({ channel }) ?? [];
       const lastUnfiled = unfiledIn(channel, placeIn).at(-1)?.seq ?? 0;

@@ -8,7 +8,7 @@ export const DATABASE_FILE = 'market.sqlite';
 const LOCK_FILE = 'market.lock';
 
 const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-                  PRAGMA wal_autocheckpoint = 16000; PRAGMA cache_size = -4000; PRAGMA temp_store = MEMORY`;
+                  PRAGMA wal_autocheckpoint = 16000; PRAGMA cache_size = -2000; PRAGMA temp_store = MEMORY`;
 
 /** The folder cannot be opened, for a reason that its operator can act on. */
 export class DataFolderError extends Error {}

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { atMost } from '../../at-most';
 import { SESSION_LIFETIME_MS } from '../session-cookie';
 import type { Connection } from './format';
 import { type Listeners, personTopic } from './listeners';
@@ -30,7 +31,7 @@ export function createSessionTable({ sql, writer, listeners, now }: Parts): Sess
   const select = sql.prepare<[string], Session>(
     'SELECT user_id AS userId, expires_at AS expiresAt FROM sessions WHERE hash = ?',
   );
-  const cache = new LRUCache<string, Session>({ max: 20_000 });
+  const cache = new LRUCache<string, Session>(atMost(20_000));
   const expiry = () => now() + SESSION_LIFETIME_MS;
 
   function ended(userId: string): void {

@@ -13,7 +13,7 @@ const QUICK_CALLS: Call[0][] = ['appendJournal', 'grant', 'withdraw', 'recordRem
 export function startScribeThread(program: URL, sql: Connection): Scribe {
   const thread = new Worker(program, {
     workerData: sql.name,
-    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
   const exited = new Promise((resolve) => thread.once('exit', resolve));
   const here = createScribe(sql);
