@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { channel, type Doc, documentId, index, ok } from '@junk-market/domain';
 import { type Account, type Deal, project } from '@junk-market/domain/server';
 import type { QueryHandler } from '../commands/caller';
@@ -6,10 +5,9 @@ import type { FiledReport } from '../commands/report';
 import type { Entry } from '../ledger/entry';
 import type { Market } from '../market';
 import { readChannels } from '../store/read-channels';
-import { slices } from '../store/slices';
+import { slicesInTurns } from '../store/slices';
 import type { Document } from '../store/store';
 
-/** Other people's commands run in between. */
 const DEALS_PER_TURN = 200;
 
 /** How a document is stored and routed, which says nothing of the person and can name others. */
@@ -38,8 +36,7 @@ function partIn(deal: Deal, userId: string): object {
 
 async function partsIn(deals: Deal[], userId: string): Promise<object[]> {
   const parts: object[] = [];
-  for (const some of slices(deals, DEALS_PER_TURN)) {
-    if (parts.length > 0) await nextTurn();
+  for await (const some of slicesInTurns(deals, DEALS_PER_TURN)) {
     parts.push(...some.map((deal) => partIn(deal, userId)));
   }
   return parts;

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ok, refuse } from '@junk-market/domain';
 import pLimit from 'p-limit';
 import type { Market } from '../market';
-import { slices } from '../store/slices';
+import { slicesInTurns } from '../store/slices';
 import { type Due, Schedule } from './schedule';
 
 const ROUND_EVERY_MS = 1000;
@@ -41,10 +41,9 @@ export class Worker {
     return this.oneAtATime(async () => {
       const due = await this.schedule.dueAt(this.market.now());
       const limit = pLimit(RECORDS_AT_ONCE);
-      for (const some of slices(due, RECORDS_PER_TURN)) {
+      // A visit that writes nothing does not let other people's commands in by itself.
+      for await (const some of slicesInTurns(due, RECORDS_PER_TURN)) {
         await Promise.all(some.map((record) => limit(() => this.visit(record))));
-        // A visit that writes nothing does not let other people's commands in by itself.
-        if (some.length === RECORDS_PER_TURN) await nextTurn();
       }
     });
   }

@@ -9,6 +9,9 @@ export interface Change {
   revision: Revision | undefined;
 }
 
+/** As SQL, over the table `sequence`: the latest change, whether or not it has been filed. */
+export const LATEST_CHANGE = 'max(head, (SELECT ifnull(max(seq), 0) FROM journal))';
+
 type Heading = [id: string, seq: number, expiresAt?: number | null, header?: Header];
 
 /** Each change is two lines of JSON: a heading, and the document unless it was deleted. */

@@ -1,6 +1,6 @@
 import { StoreUnavailableError } from '../store';
 import type { Connection } from './format';
-import { type Change, formatChanges } from './journal';
+import { type Change, formatChanges, LATEST_CHANGE } from './journal';
 import type { Call, Fault, Outcome, Scribe, Tables } from './scribe/scribe';
 
 /** With this many writes waiting, the disk starts on them while the turn's others are decided. */
@@ -40,8 +40,7 @@ export class Writer {
     sql: Connection,
     private readonly scribe: Scribe,
   ) {
-    const head = 'SELECT max(head, (SELECT ifnull(max(seq), 0) FROM journal)) FROM sequence';
-    this.head = Number(sql.prepare(head).pluck().get());
+    this.head = Number(sql.prepare(`SELECT ${LATEST_CHANGE} FROM sequence`).pluck().get());
     this.lastDrafted = this.head;
     // It only reads. The transaction saves taking a lock for each lookup.
     this.draftAll = sql.transaction((jobs: Job[]) => {

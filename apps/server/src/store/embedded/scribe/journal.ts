@@ -1,12 +1,11 @@
 import type { Connection } from '../format';
+import { LATEST_CHANGE } from '../journal';
 
 export function journalWrites(sql: Connection) {
   const insert = sql.prepare('INSERT INTO journal VALUES (?, ?)');
   const drop = sql.prepare('DELETE FROM journal WHERE seq <= ?');
   const clear = sql.prepare('DELETE FROM journal');
-  const saveHead = sql.prepare(
-    'UPDATE sequence SET head = max(head, (SELECT ifnull(max(seq), 0) FROM journal))',
-  );
+  const saveHead = sql.prepare(`UPDATE sequence SET head = ${LATEST_CHANGE}`);
 
   return {
     appendJournal(lastSeq: number, changes: string): void {
