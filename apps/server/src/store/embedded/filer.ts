@@ -6,7 +6,7 @@ import type { Unfiled } from './unfiled';
 import type { Writer } from './writer';
 
 /** Other people's commands run between two steps. */
-const DOCUMENTS_PER_STEP = 200;
+const DOCUMENTS_PER_STEP = 64;
 
 interface Parts {
   writer: Writer;
