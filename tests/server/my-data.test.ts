@@ -65,6 +65,18 @@ test('each person gets what is theirs, and nothing that they may not see', async
   expect(await seenBy(rival)).toEqual(['buyer', 'rival', 'rivalHome', 'rivalQuote', 'report']);
 });
 
+test('it travels compressed, but only to a caller who accepts that', async () => {
+  const { seller } = await saleAt(server, 'completed');
+  const fetched = (accepted) =>
+    seller.call('POST', '/api/queries/myData', {}, { 'accept-encoding': accepted });
+  const [zipped, plain] = [await fetched('gzip'), await fetched('identity')];
+  expect([zipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual([
+    'gzip',
+    null,
+  ]);
+  expect(zipped.body.requests).toEqual(plain.body.requests);
+});
+
 test('it lists their photos and inbox, and keeps a sale that has left the devices', async () => {
   const { seller, requestId } = await saleAt(server, 'completed');
   const { photos, inbox } = await seller.query('myData');

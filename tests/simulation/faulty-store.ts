@@ -64,7 +64,7 @@ export function faultyStore(world, line) {
   return {
     commitsAtomically,
     commit,
-    putNewer,
+    putNewer: (documents) => putNewer([...documents]),
     remove: (ids) => inBulk(ids, store.remove),
     changes: (channels, request) => read(() => changes(channels, request)),
     get: (id) => read(() => store.get(id)),

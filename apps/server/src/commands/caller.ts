@@ -15,8 +15,10 @@ import type { Outcome } from '../ledger/ledger';
 import type { Market } from '../market';
 import type { Document } from '../store/store';
 
+type Content = Omit<Document, 'audience' | 'grants'>;
+
 export interface Reply {
-  documents: Document[];
+  documents: Content[];
   clientSecret?: string;
   url?: string;
 }
@@ -64,7 +66,11 @@ export function admitAccount(account: Account | undefined, functionName: string)
 export function replyTo(userId: string, result: Result<Outcome<unknown>>): Result<Reply> {
   if (!result.ok) return result;
   const own = channel.user(userId);
-  return ok({
-    documents: result.value.documents().filter(({ audience }) => audience.includes(own)),
-  });
+  const documents = result.value.documents().filter(({ audience }) => audience.includes(own));
+  return ok({ documents: documents.map(withoutRouting) });
+}
+
+// It is a quarter of a reply, and of no use to a device.
+function withoutRouting({ audience, grants, ...content }: Document): Content {
+  return content;
 }

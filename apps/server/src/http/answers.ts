@@ -6,6 +6,7 @@ import {
   refuse,
 } from '@junk-market/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { compressFrom } from '../compression';
 import { ServiceError } from '../providers/service';
 import { StoreUnavailableError } from '../store/store';
 
@@ -36,6 +37,9 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   storeUnavailable: 503,
 };
 
+/** For a page of history or an export. A command's reply is usually shorter, and not worth the time. */
+export const compressLongAnswers = compressFrom(() => 2000);
+
 export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
   const { code, field, params } = refusal;
   return reply
@@ -43,8 +47,9 @@ export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply
     .send({ code, message: describeRefusal(refusal), field, params });
 }
 
-export function answer(reply: FastifyReply, result: Result<unknown>): FastifyReply {
-  return result.ok ? reply.send(result.value) : sendRefusal(reply, result);
+/** What a handler returns. A reply is slower to return than a body, since it is then awaited. */
+export function answer(reply: FastifyReply, result: Result<unknown>): unknown {
+  return result.ok ? result.value : sendRefusal(reply, result);
 }
 
 export function answerError(

@@ -3,12 +3,13 @@ import type { FastifyPluginAsync } from 'fastify';
 import { runCommand } from '../commands/run-command';
 import type { Market } from '../market';
 import { runQuery } from '../queries/run-query';
-import { answer } from './answers';
+import { answer, compressLongAnswers } from './answers';
 import { door, RATES } from './door';
 
 type OwnDoors<Name extends string> = Partial<Record<Name, ReturnType<typeof door>>>;
 
 export const functionRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  app.addHook('onSend', compressLongAnswers);
   const commandDoor = door(market.sessions, RATES.commands);
   const ownCommandDoors: OwnDoors<CommandName> = {
     report: door(market.sessions, RATES.reports),

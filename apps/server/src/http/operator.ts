@@ -7,7 +7,7 @@ import { admit } from '../commands/caller';
 import type { Market } from '../market';
 import { runAction, runView } from '../operator/run';
 import { attachmentHeaders } from '../store/attachment-headers';
-import { answer, sendRefusal } from './answers';
+import { answer, compressLongAnswers, sendRefusal } from './answers';
 import { door, RATES } from './door';
 
 /** The longest FAQ, before and after an edit, in a script of three bytes a letter. */
@@ -20,6 +20,7 @@ const photoPath = z.object({
 });
 
 export const operatorRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
+  app.addHook('onSend', compressLongAnswers);
   app.addHook('onRequest', door(market.sessions, RATES.queries));
   app.addHook('onRequest', async ({ userId }, reply) => {
     const caller = await admit(market, userId, 'operator');

@@ -16,8 +16,11 @@ export function useRestConventions(app: FastifyInstance): void {
     { parseAs: 'string', bodyLimit: BODY_LIMIT_BYTES },
     (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
   );
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ raw }, reply, done) => {
     reply.header('cache-control', 'no-store');
+    // HTTP/1.1 keeps a connection open without being told, which saves each poll and ping 49 bytes.
+    if (raw.httpVersion === '1.1' && reply.raw.shouldKeepAlive)
+      reply.raw.removeHeader('connection');
     done();
   });
   app.setErrorHandler((error: FastifyError, request, reply) => {

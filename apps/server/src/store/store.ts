@@ -66,7 +66,7 @@ export interface Store {
    * only after all the others. Attachments stay, unless the new type is `erased`. Rejects if any
    * document may be missing; calling it again is safe.
    */
-  putNewer(documents: Document[]): Promise<void>;
+  putNewer(documents: Iterable<Document>): Promise<void>;
 
   /** Deletes whichever of the documents exist, with their attachments. */
   remove(ids: string[]): Promise<void>;

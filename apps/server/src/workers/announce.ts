@@ -7,9 +7,10 @@ import {
   wantsAny,
 } from '@junk-market/domain';
 import { type BuyerArea, type Deal, hiddenPeople, type Reach } from '@junk-market/domain/server';
-import { notification, notificationId } from '../ledger/entry';
+import { type InboxEntry, notification, notificationId } from '../ledger/entry';
 import type { Market } from '../market';
 import { readChannels } from '../store/read-channels';
+import type { Document } from '../store/store';
 import type { Handler } from './effects';
 
 /** Those whose cells hold the request, and who want it. */
@@ -42,15 +43,18 @@ export async function nearbyBuyers(
   return idsWithinReach(await willingBuyers(market, deal, reach), reach.place);
 }
 
+// Made as they are written, so that thousands are never in memory together.
+function* entriesFor(userIds: string[], entry: Omit<InboxEntry, 'userId'>): Iterable<Document> {
+  for (const userId of userIds) yield notification({ userId, ...entry });
+}
+
 export const announce: Handler<'announce'> = async (market, { id, effect }) => {
   const deal = await market.deals.read(id);
   if (!deal || !OPEN.includes(deal.stage)) return;
   const entry = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
   const areas = await willingBuyers(market, deal, deal);
   const buyers = idsWithinReach(areas, deal.place);
-  await market.store.putNewer(
-    buyers.map((userId) => notification({ ...entry, userId, at: deal.updatedAt })),
-  );
+  await market.store.putNewer(entriesFor(buyers, { ...entry, at: deal.updatedAt }));
   if (effect.before) {
     // An edit has taken the request out of their feeds, so it leaves their inboxes too.
     const still = new Set(buyers);

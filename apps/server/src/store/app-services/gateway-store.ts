@@ -44,7 +44,7 @@ export function createGatewayStore(gateway: Gateway): Store {
       }
     },
 
-    putNewer: (documents) => putNewer(documents),
+    putNewer: (documents) => putNewer([...documents]),
 
     remove: (ids) =>
       writeAll(

@@ -44,9 +44,11 @@ export function createAccess({ sql, writer, listeners }: Parts): Access {
     `SELECT channel, since, iif(until <= :head, until, NULL) AS until
      FROM access WHERE user_id = :userId AND since <= :head`,
   );
+  // Neighbours read the same twenty cells, and one copy of each name stays in the processor's cache.
+  const names = new LRUCache<string, string>({ max: 1000, memoMethod: (name) => name });
   const cache = new LRUCache<string, Rights>({
     ...atMost(20_000),
-    memoMethod: (userId) => toRights(periods.all({ userId, head: writer.seq })),
+    memoMethod: (userId) => toRights(periods.all({ userId, head: writer.seq }), names),
   });
 
   function changed(userId: string): void {
@@ -89,10 +91,10 @@ export function canRead(rights: Rights, { channels }: Revision): boolean {
   return channels.some(([name]) => rights.current.has(name));
 }
 
-function toRights(rows: Row[]): Rights {
+function toRights(rows: Row[], names: LRUCache<string, string>): Rights {
   const rights: Rights = { current: new Map([[channel.everyone, 0]]), ended: [] };
   for (const { channel: name, since, until } of rows) {
-    if (until === null) rights.current.set(name, since);
+    if (until === null) rights.current.set(names.memo(name), since);
     else rights.ended.push({ channel: name, since, until });
   }
   return rights;

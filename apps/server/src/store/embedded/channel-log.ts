@@ -82,7 +82,7 @@ export function createChannelLog({ sql, writer, listeners, unfiled }: Parts) {
       const seq = revision ? seqOf(revision, channel) : 0;
       if (seq > after) found.push({ id, seq });
     }
-    return found.sort(inOrder);
+    return found.length > 1 ? found.sort(inOrder) : found;
   }
 
   function* stillFiled(rows: () => Iterable<Member>): Iterable<Member> {

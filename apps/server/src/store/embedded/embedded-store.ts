@@ -24,7 +24,7 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
     documents.put(document, previous);
   }
 
-  async function writeEach<T>(items: T[], write: (item: T) => void): Promise<void> {
+  async function writeEach<T>(items: Iterable<T>, write: (item: T) => void): Promise<void> {
     for (const slice of slices(items, WRITES_PER_TRANSACTION)) {
       await writer.write(() => {
         for (const item of slice) write(item);

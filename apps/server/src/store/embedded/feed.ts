@@ -66,21 +66,24 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
     }
   }
 
-  function* sources(rights: Rights, query: FeedQuery): Iterable<Iterable<Candidate>> {
+  function sources(rights: Rights, query: FeedQuery): Iterable<Candidate>[] {
     const { since } = query;
-    if (query.ownRowId && since.at === 0) yield [{ id: query.ownRowId, at: 1, seq: 1 }];
+    const all: Iterable<Candidate>[] = [];
+    if (query.ownRowId && since.at === 0) all.push([{ id: query.ownRowId, at: 1, seq: 1 }]);
     const wanted = query.channels && new Set(query.channels);
-    for (const [channel, granted] of rights.current) {
-      if (wanted?.has(channel) === false) continue;
+    rights.current.forEach((granted, channel) => {
+      if (wanted?.has(channel) === false) return;
       const seen = seenUpTo(since, granted);
-      if (!log.changedAfter(channel, seen)) continue;
-      for (const list of log.members(channel, seen)) yield members(list, granted);
-      if (!query.activeOnly) yield removals(channel, granted, since);
-    }
+      if (!log.changedAfter(channel, seen)) return;
+      for (const list of log.members(channel, seen)) all.push(members(list, granted));
+      if (!query.activeOnly) all.push(removals(channel, granted, since));
+    });
     for (const period of query.revocations ? rights.ended : []) {
       const isNews = since.at > 0 && period.until > seenUpTo(since, 0);
-      if (isNews && wanted?.has(period.channel) !== false) yield revocations(period, since, rights);
+      if (isNews && wanted?.has(period.channel) !== false)
+        all.push(revocations(period, since, rights));
     }
+    return all;
   }
 
   function toRow(candidate: Candidate, rights: Rights): FeedRow {

@@ -1,26 +1,25 @@
-const WAKES_PER_TURN = 100;
+import { type Wake, WakeQueue } from './wake-queue';
 
+/** A topic with more listeners than this is an area. */
+const CROWD = 100;
 /**
- * A topic with more listeners than one turn wakes is an area, and most of them are about to get an
- * inbox entry for the same listing. Waiting for it gives each of them one reply in place of two.
+ * Most of a crowd are about to get an inbox entry for the same listing. Waiting for it gives each
+ * of them one reply in place of two.
  */
 const CROWD_WAIT_MS = 750;
-
-type Wake = () => void;
 
 /** Stands among a poll's topics for the person's own grants and sessions. */
 export const personTopic = (userId: string): string => `_user/${userId}`;
 
 /** Wakes held long polls by topic. */
 export class Listeners {
+  readonly queue = new WakeQueue();
   private readonly byTopic = new Map<string, Set<Wake>>();
-  private readonly due = new Set<Wake>();
   private readonly crowdsWaiting = new Set<string>();
-  private draining = false;
 
   touch(topic: string): void {
     const waiting = this.byTopic.get(topic)?.size ?? 0;
-    if (waiting > WAKES_PER_TURN) this.wakeLater(topic);
+    if (waiting > CROWD) this.wakeLater(topic);
     else if (waiting > 0) this.wake(topic);
   }
 
@@ -47,20 +46,6 @@ export class Listeners {
   }
 
   private wake(topic: string): void {
-    for (const wake of this.byTopic.get(topic) ?? []) this.due.add(wake);
-    if (!this.draining) queueMicrotask(() => this.drain());
-    this.draining = true;
-  }
-
-  // A listing can wake thousands, and other people's commands get a turn in between.
-  private drain(): void {
-    let budget = WAKES_PER_TURN;
-    for (const wake of this.due) {
-      if (budget-- === 0) break;
-      this.due.delete(wake);
-      wake();
-    }
-    this.draining = this.due.size > 0;
-    if (this.draining) setImmediate(() => this.drain());
+    this.queue.add(this.byTopic.get(topic) ?? []);
   }
 }

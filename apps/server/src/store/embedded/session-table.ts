@@ -54,7 +54,7 @@ export function createSessionTable({ sql, writer, listeners, now }: Parts): Sess
     },
 
     async create(userId) {
-      const sessionId = randomBytes(20).toString('hex');
+      const sessionId = randomBytes(20).toString('base64url');
       if (await writer.call('addSession', hash(sessionId), userId, expiry())) ended(userId);
       return sessionId;
     },

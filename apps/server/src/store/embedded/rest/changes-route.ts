@@ -1,12 +1,16 @@
 import type { FastifyInstance } from 'fastify';
+import { compressFrom } from '../../../compression';
 import { changesParameters } from '../../changes-parameters';
 import { parseCursor } from '../cursor';
 import type { Engine } from '../engine';
 import type { FeedQuery } from '../feed';
 import { personTopic } from '../listeners';
-import { sendChanges } from './changes-reply';
+import { changesJson } from './changes-json';
 import type { Gate } from './gate';
 import { HeldPolls } from './held-polls';
+
+/** A new listing with its inbox entry goes to a crowd as it is, so that the last of them hears sooner. */
+const COMPRESS_FROM_LENGTH = { usually: 1000, inACrowd: 2000 };
 
 function toFeedQuery(
   query: unknown,
@@ -29,7 +33,12 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate
   const polls = new HeldPolls(engine.listeners);
   app.addHook('preClose', async () => polls.releaseAll());
 
-  app.get('/_changes', async (request, reply) => {
+  const { queue } = engine.listeners;
+  const onSend = compressFrom(() => COMPRESS_FROM_LENGTH[queue.isBusy ? 'inACrowd' : 'usually']);
+
+  app.get<{ Querystring: { feed?: string } }>('/_changes', { onSend }, async (request, reply) => {
+    // The first of a crowd poll again while the last are still waiting to hear.
+    if (queue.isBusy && request.query.feed === 'longpoll') await queue.giveWay();
     let { userId, rights } = gate.admit(request, reply);
     const query = toFeedQuery(request.query, userId);
     const deadline = performance.now() + query.waitMs;
@@ -42,6 +51,8 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate
       page = engine.feed(rights, query);
     }
     if (page.rows.length > 0) gate.countReply(userId, reply);
-    return sendChanges(reply, page, query.includeDocs);
+    // Returned, the body would be kept alive by this long-lived promise until a full collection.
+    reply.type('application/json').send(changesJson(page, query.includeDocs));
+    if (!reply.sent) await reply;
   });
 }

@@ -22,6 +22,7 @@ interface Watcher {
 export class HeldPolls {
   private readonly byPerson = new Map<string, Watcher>();
   private forgotIdleAt = performance.now();
+  private released = false;
 
   constructor(private readonly listeners: Listeners) {}
 
@@ -30,6 +31,9 @@ export class HeldPolls {
     reply: FastifyReply,
     { userId, rights, timeoutMs }: { userId: string; rights: Rights; timeoutMs: number },
   ): Promise<boolean> {
+    // Either may have happened while the poll was giving way.
+    if (this.released) reply.header('connection', 'close');
+    if (this.released || reply.raw.destroyed) return Promise.resolve(false);
     if (performance.now() - this.forgotIdleAt > FORGET_IDLE_EVERY_MS) this.forgetIdle();
     const watcher = this.watch(userId, rights);
     if (watcher.polls.length >= DATABASE_LIMITS.heldPolls) {
@@ -50,6 +54,7 @@ export class HeldPolls {
 
   /** Answers every poll and hangs up, so that the server can stop. */
   releaseAll(): void {
+    this.released = true;
     for (const { reply, end } of [...this.byPerson.values()].flatMap(({ polls }) => polls)) {
       reply.header('connection', 'close');
       end(false);
