@@ -312,6 +312,75 @@ test.each([1, 30])(
   },
 );
 
+test("nobody can mark another person's entries as read", async () => {
+  const { seller, buyer } = await saleAt(server, 'accepted');
+  const ids = (await seller.documents('notification')).map(({ _id }) => _id);
+  await buyer.send('readInbox', { ids: [...ids, '_user/nobody', 'notification:none'] });
+  expect((await seller.documents('notification')).map(({ read }) => read)).toEqual([false]);
+});
+
+test('on the road, a position that gets no answer shows that the phone is offline', async () => {
+  const { buyer } = await saleAt(server, 'travelling');
+  const phone = await phoneOf(buyer);
+  await phone.client.start();
+  await expect.poll(() => isHoldingPoll(phone)).toBe(true);
+
+  phone.network = noAnswer;
+  await phone.client.location.report(north(1));
+  await expect.poll(() => phone.client.status.network).toBe('offline');
+});
+
+test('on the road, a proxy that cuts the long wait short costs no news', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+  const phone = await phoneOf(buyer);
+  phone.network = async (config) =>
+    config.params?.filter ? { status: 504, headers: {}, config } : overHttp(config);
+  await phone.client.start();
+  const { wake } = await nextWait(phone);
+  await seller.send('sendMessage', { requestId, text: 'The blue gate' });
+
+  wake();
+  await expect.poll(() => phone.client.cache.ofType('message')).toHaveLength(1);
+  expect(phone.client.status.network).toBe('online');
+});
+
+async function seeMessages(count) {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  for (let sent = 0; sent < count; sent++)
+    await seller.send('sendMessage', { requestId, text: 'Hi' });
+  const phone = await phoneOf(buyer);
+  const news = () =>
+    phone.client.cache.ofType('notification').filter(({ event }) => event === 'message.new');
+  for (const entry of news()) phone.client.markSeen([entry]);
+  expect(news().map(({ read }) => read)).toEqual(Array(count).fill(true));
+  const storedAsRead = async () =>
+    (await buyer.documents('notification', requestId)).filter(({ read }) => read).length;
+  return { phone, storedAsRead };
+}
+
+test('entries seen on screen are sent together, when the app is left', async () => {
+  const { phone, storedAsRead } = await seeMessages(3);
+  expect(phone.requests).toEqual([]);
+
+  phone.client.pause();
+  await expect.poll(storedAsRead).toBe(3);
+  expect(phone.requests).toHaveLength(1);
+});
+
+test.each([1, 3])('%i marks that could not be sent go at the next start', async (count) => {
+  const { phone, storedAsRead } = await seeMessages(count);
+  phone.network = noAnswer;
+  phone.client.pause();
+  await nextWait(phone);
+  phone.client.close();
+
+  phone.network = overHttp;
+  const reopened = new MarketClient(phone.device, storedSession(phone.device));
+  clients.push(reopened);
+  await reopened.start();
+  await expect.poll(storedAsRead).toBe(count);
+});
+
 test('a position is sent at most every 25 seconds, by the server’s clock', async () => {
   const { seller, buyer, requestId } = await saleAt(server, 'travelling');
   const phone = await phoneOf(buyer);

@@ -1,11 +1,15 @@
-import { channel, documentSchema, type MarketDocument } from '@junk-market/domain';
+import { channel, documentSchema, type MarketDocument, MINUTE } from '@junk-market/domain';
 import { z } from 'zod';
 import type { Connection } from './connection';
 import { type Reply, TIMEOUT_MS } from './http';
 
 /** Under the minute after which many proxies drop an idle request. */
 const POLL_WAIT_MS = 55_000;
-const LONG_POLL = { feed: 'longpoll', timeout: POLL_WAIT_MS };
+/**
+ * On the road, pings keep the connection in use and find out if it dies. This is also how long a
+ * listing that has gone may stay on show there.
+ */
+const OWN_NEWS_WAIT_MS = 4 * MINUTE;
 const PAGE_SIZE = 500;
 
 const pageSchema = z.object({
@@ -41,7 +45,7 @@ export async function fetchChanges(
       ...(since === undefined
         ? { active_only: true }
         : { since, limit: PAGE_SIZE, revocations: true }),
-      ...(wait && LONG_POLL),
+      ...(wait && { feed: 'longpoll', timeout: POLL_WAIT_MS }),
     },
     timeout: (wait || since === undefined ? POLL_WAIT_MS : 0) + TIMEOUT_MS,
     signal,
@@ -66,23 +70,29 @@ export async function fetchChanges(
   return changes;
 }
 
-/** Waits on the person's own channel alone, and fetches no document. Undefined if it failed. */
+/** Waits on the person's own channel alone, and fetches no document. False if it failed. */
 export async function awaitOwnNews(
   connection: Connection,
   { since, signal }: { since: string; signal: AbortSignal },
-): Promise<boolean | undefined> {
+): Promise<boolean> {
   const only = {
     filter: 'sync_gateway/bychannel',
     channels: channel.user(connection.session.userId),
   };
   const reply = await connection.send({
     url: connection.documentUrl('_changes'),
-    params: { since, limit: 1, revocations: true, ...only, ...LONG_POLL },
-    timeout: POLL_WAIT_MS + TIMEOUT_MS,
+    params: {
+      since,
+      limit: 1,
+      revocations: true,
+      ...only,
+      feed: 'longpoll',
+      timeout: OWN_NEWS_WAIT_MS,
+    },
+    timeout: OWN_NEWS_WAIT_MS + TIMEOUT_MS,
     signal,
   });
-  const page = pageOf(reply);
-  return page && page.results.length > 0;
+  return pageOf(reply) !== undefined;
 }
 
 /** Undefined if the database did not say. */

@@ -14,15 +14,15 @@ import {
 import { z } from 'zod';
 import type { Cache } from './cache';
 import { Connection, type Status } from './connection';
-import { LocationSharing, putReadMark } from './direct-writes';
 import { clockOf, type Environment, type KeyValueStore } from './environment';
 import { Functions } from './functions';
+import { LocationSharing } from './location-sharing';
+import { ReadMarks } from './read-marks';
 import { Replica } from './replica';
 import { type Session, sessionHeaders, signOut } from './session';
 import { Sync } from './sync';
 
 const SAVE_DELAY_MS = 400;
-const MOST_DIRECT_MARKS = 2;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 export interface PhotoUpload {
@@ -49,6 +49,7 @@ export class MarketClient {
   private readonly replica: Replica;
   private readonly sync: Sync;
   private readonly functions: Functions;
+  private readonly readMarks: ReadMarks;
   private readonly listeners = new Set<() => void>();
   private saveDue = false;
 
@@ -73,7 +74,15 @@ export class MarketClient {
     this.cache = this.replica.cache;
     this.sync = new Sync(this.connection, this.replica, clockOf(environment));
     this.functions = new Functions(this.connection, this.cache, environment.newId);
-    this.location = new LocationSharing(this.connection, this.cache);
+    this.location = new LocationSharing(this.connection, this.cache, () => this.sync.recheck());
+    const { connection, cache, store, functions } = this;
+    this.readMarks = new ReadMarks({
+      connection,
+      cache,
+      store,
+      functions,
+      newId: environment.newId,
+    });
   }
 
   get status(): Status {
@@ -102,6 +111,7 @@ export class MarketClient {
   /** Follows the feed. Call it again on reconnecting, on return to the foreground, or to refresh. */
   async start(): Promise<void> {
     await this.sync.start();
+    void this.readMarks.send();
     await this.location.flush();
   }
 
@@ -109,6 +119,7 @@ export class MarketClient {
   pause(): void {
     this.sync.stop();
     this.save();
+    void this.readMarks.send();
   }
 
   /** The device knows that it has no network, sooner than a request can find out. */
@@ -162,16 +173,14 @@ export class MarketClient {
     };
   }
 
-  async markRead(entries: readonly Doc<'notification'>[]): Promise<void> {
-    const unread = entries.filter(({ read }) => !read);
-    this.cache.apply(unread.map((entry) => ({ ...entry, read: true })));
-    if (unread.length <= MOST_DIRECT_MARKS) {
-      for (const entry of unread) await putReadMark(this.connection, entry);
-      return;
-    }
-    // Not through `send`: nobody tapped, so a tap whose reply was lost must stay the same command.
-    const input = { commandId: this.environment.newId(), ids: unread.map(({ _id }) => _id) };
-    await this.post('/api/commands/readInbox', input, z.unknown());
+  markRead(entries: readonly Doc<'notification'>[]): Promise<void> {
+    this.markSeen(entries);
+    return this.readMarks.send();
+  }
+
+  /** As `markRead`, for what a screen shows anyway. To save data, they all go at the next pause. */
+  markSeen(entries: readonly Doc<'notification'>[]): void {
+    this.readMarks.note(entries);
   }
 
   /** Stops for good, and leaves the device's data for the next start. */

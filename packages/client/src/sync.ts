@@ -1,16 +1,11 @@
-import { MINUTE } from '@junk-market/domain';
 import { awaitOwnNews, fetchChanges } from './changes';
 import type { Connection } from './connection';
 import type { Clock } from './environment';
 import { backoffMs } from './http';
 import type { Replica } from './replica';
 
-/** How long a listing that has gone may stay on show to someone who is on the road. */
-const LONGEST_PARTIAL_WAIT = 5 * MINUTE;
-
 /** Keeps the replica up to date, and decides whether the app is online. */
 export class Sync {
-  private pulledAt = 0;
   private running: AbortController | undefined;
 
   constructor(
@@ -29,6 +24,11 @@ export class Sync {
     return new Promise(
       (firstTryOver) => void this.follow(signal, firstTryOver).finally(firstTryOver),
     );
+  }
+
+  /** Another request has had no answer, so the poll that is held may be dead too. */
+  recheck(): void {
+    if (this.running) void this.start();
   }
 
   stop(): void {
@@ -63,10 +63,8 @@ export class Sync {
   private async awaitChanges(signal: AbortSignal): Promise<boolean> {
     const since = this.replica.cursorFor(this.epoch(), this.connection.now());
     if (since === undefined || !this.allPingsAreOwn()) return this.pull(true, signal);
-    const hasNews = await awaitOwnNews(this.connection, { since, signal });
-    if (hasNews === undefined || signal.aborted) return false;
-    const isStale = this.connection.now() - this.pulledAt > LONGEST_PARTIAL_WAIT;
-    return hasNews || isStale ? this.pull(false, signal) : true;
+    const waited = await awaitOwnNews(this.connection, { since, signal });
+    return waited && this.pull(false, signal);
   }
 
   private allPingsAreOwn(): boolean {
@@ -92,8 +90,7 @@ export class Sync {
     // Another pull may have moved the cursor, and this page could bring back what that one removed.
     const overtaken = this.replica.cursorFor(epoch, this.connection.now()) !== since;
     if (overtaken || this.epoch() !== epoch) return this.pull(false, signal);
-    this.pulledAt = this.connection.now();
-    this.replica.advance(changes, { epoch, at: this.pulledAt, afresh });
+    this.replica.advance(changes, { epoch, at: this.connection.now(), afresh });
     return changes.more ? this.pull(false, signal) : true;
   }
 }

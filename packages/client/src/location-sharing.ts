@@ -1,4 +1,3 @@
-// The two things that the app writes to the database itself.
 import { type Doc, documentId, MINUTE, type Point } from '@junk-market/domain';
 import type { Cache } from './cache';
 import { fetchDocument } from './changes';
@@ -7,19 +6,6 @@ import type { Connection } from './connection';
 /** A little under 30 s, so that a device that reports every 30 s is never skipped. */
 const SHORTEST_PING_GAP = 25_000;
 const OLDEST_PING = 2 * MINUTE;
-
-/** The entry as the feed brought it usually still is the stored one, which saves fetching that. */
-export async function putReadMark(
-  connection: Connection,
-  entry: Doc<'notification'>,
-): Promise<void> {
-  const url = connection.documentUrl(entry._id);
-  const put = (stored: object) =>
-    connection.sendPatiently({ method: 'PUT', url, data: { ...stored, read: true } });
-  if (entry._rev && (await put(entry))?.status === 201) return;
-  const stored = await connection.sendPatiently({ url });
-  if (stored?.status === 200) await put(stored.data as object);
-}
 
 /** Shares the buyer's position with the one job that they are travelling to. */
 export class LocationSharing {
@@ -30,6 +16,7 @@ export class LocationSharing {
   constructor(
     private readonly connection: Connection,
     private readonly cache: Cache,
+    private readonly onNoAnswer: () => void,
   ) {}
 
   /** The job that they set out for last. Tracking should run exactly while there is one. */
@@ -71,9 +58,10 @@ export class LocationSharing {
       const stored = await this.connection.send({ url });
       reply = await put((stored?.data as { _rev?: string } | undefined)?._rev);
     }
-    if (reply?.status === 201)
+    if (!reply) this.onNoAnswer();
+    else if (reply.status === 201)
       this.sent = { requestId, at: queued.at, rev: (reply.data as { rev: string }).rev };
-    else if (reply?.status === 403 || reply?.status === 409) await this.rereadJob(requestId);
+    else if (reply.status === 403 || reply.status === 409) await this.rereadJob(requestId);
   }
 
   // A refused ping is how a phone in a pocket learns that the seller has cancelled.
