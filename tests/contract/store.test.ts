@@ -117,6 +117,23 @@ onServedDatabases((db) => {
     expect(await idsIn([channel], { catchUp: true })).toHaveLength(2);
   });
 
+  test('a quiet channel catches up while others are being written to', async () => {
+    const quiet = unique('live');
+    await db.store.putNewer([doc(`${quiet}:1`, [quiet])]);
+    let busy = true;
+    const writers = Array.from({ length: 4 }, async () => {
+      while (busy) await db.store.putNewer([doc(unique('other'), ['elsewhere'])]);
+    });
+    try {
+      for (let read = 0; read < 10; read++) {
+        expect(await idsIn([quiet], { catchUp: true })).toEqual([`${quiet}:1`]);
+      }
+    } finally {
+      busy = false;
+      await Promise.all(writers);
+    }
+  });
+
   test('a channel is read in pages', async () => {
     const channel = unique('month');
     await db.store.putNewer(Array.from({ length: 7 }, (_, n) => doc(`${channel}:${n}`, [channel])));

@@ -156,12 +156,18 @@ const ERASED = { type: 'erased' };
 
 function addChannelQuery(app: FastifyInstance, { writer, feed }: Engine, faults: GatewayFaults) {
   const commits: { at: number; seq: number }[] = [];
+  let caughtUpAt = 0;
   writer.onCommit(() => commits.push({ at: performance.now(), seq: writer.seq }));
 
   app.post<{ Body: { channels: string; since: string; limit: number; request_plus: boolean } }>(
     '/_changes',
     async ({ body: { channels, since, limit, request_plus } }) => {
-      const horizon = performance.now() - (request_plus ? 0 : (faults.lagMs ?? 0));
+      if (request_plus) {
+        if (channels !== '*') throw new Error('a busy gateway would never answer this');
+        caughtUpAt = performance.now();
+        return { results: [], last_seq: since };
+      }
+      const horizon = Math.max(caughtUpAt, performance.now() - (faults.lagMs ?? 0));
       const visible = commits.findLast(({ at }) => at <= horizon)?.seq ?? 0;
       const rights = { current: new Map(channels.split(',').map((name) => [name, 0])), ended: [] };
       const query = { since: parseCursor(since.replace(/^0::/, '')), limit };

@@ -12,6 +12,11 @@ import type { Gateway } from './gateway';
 /** Room in each reply for rows about documents that have left. */
 const SPARE_ROWS = 200;
 
+const BY_CHANNEL = 'sync_gateway/bychannel';
+const BEYOND_ANY_CHANGE = String(Number.MAX_SAFE_INTEGER);
+/** A gateway gives up on a missing change after five seconds. */
+const CATCH_UP_TIMEOUT_MS = 6000;
+
 interface Row {
   id: string;
   seq: number | string;
@@ -25,6 +30,7 @@ export async function queryChannels(
   channels: string[],
   page: PageRequest,
 ): Promise<ChannelPage<Document>> {
+  if (page.catchUp) await catchUp(gateway);
   const { ids, cursor, more } = await findCandidates(gateway, channels, page);
   const isInChannels = (document: Stored) =>
     applyRules({ ...document }, 0).channels.some((name) => channels.includes(name));
@@ -32,11 +38,24 @@ export async function queryChannels(
   return { documents: [...found.values()].filter(isInChannels), cursor, more };
 }
 
+/**
+ * Waits until the feed holds every earlier write. `request_plus` looks again only when one of its
+ * channels changes, so on a busy gateway a query of quiet ones would never end. `*` has them all.
+ */
+async function catchUp(gateway: Gateway): Promise<void> {
+  await gateway.sendWithRetries({
+    method: 'POST',
+    url: '/_changes',
+    data: { filter: BY_CHANNEL, channels: '*', since: BEYOND_ANY_CHANGE, request_plus: true },
+    timeout: CATCH_UP_TIMEOUT_MS,
+  });
+}
+
 // `active_only` is not used, because with a limit it loses rows before 3.3.7, 4.0.7 and 4.1.1.
 async function findCandidates(
   gateway: Gateway,
   channels: string[],
-  { since = '0', limit = DEFAULT_PAGE_SIZE, catchUp = false }: PageRequest,
+  { since = '0', limit = DEFAULT_PAGE_SIZE }: PageRequest,
 ) {
   const ids = new Set<string>();
   let cursor = since;
@@ -47,11 +66,10 @@ async function findCandidates(
       method: 'POST',
       url: '/_changes',
       data: {
-        filter: 'sync_gateway/bychannel',
+        filter: BY_CHANNEL,
         channels: channels.join(','),
         since: cursor,
         limit: asked,
-        request_plus: catchUp && cursor === since,
       },
     });
     for (const { id, seq, deleted, removed } of data.results) {
