@@ -226,6 +226,19 @@ test('a scrub waits for a backup that is reading, and writes go on meanwhile', a
   expect(everyByteIn(dataDir)).not.toContain('a secret');
 });
 
+test('what no scrub has followed is gone within the hour', async () => {
+  let now = 1_800_000_000_000;
+  const { store, engine, dataDir } = open(scratchFolder(), () => now);
+  await store.putNewer([doc('a', [], { text: 'a secret' })]);
+  await store.remove(['a']);
+  await engine.sweep();
+  expect(everyByteIn(dataDir)).toContain('a secret');
+
+  now += DAY / 24;
+  await engine.sweep();
+  expect(everyByteIn(dataDir)).not.toContain('a secret');
+});
+
 test('the sweep clears expired documents and sessions, then the records of their removal', async () => {
   let now = 1_800_000_000_000;
   const { store, engine, sessions } = open(scratchFolder(), () => now);

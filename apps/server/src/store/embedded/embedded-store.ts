@@ -1,18 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import Sqlite from 'better-sqlite3';
 import { slices } from '../slices';
-import {
-  DEFAULT_PAGE_SIZE,
-  type Document,
-  type Store,
-  type Stored,
-  StoreUnavailableError,
-} from '../store';
+import { DEFAULT_PAGE_SIZE, type Document, type Store, type Stored } from '../store';
 import { formatCursor, parseCursor } from './cursor';
 import type { Engine } from './engine';
 import { bodyOf, type Revision } from './revision';
-import { emptyLog } from './write-ahead-log';
-import { explain } from './writer';
+import { scrub } from './scrub';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
 const WRITES_PER_TRANSACTION = 200;
@@ -82,17 +74,7 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
 
     getAttachment: async (id, name) => documents.attachment(id, name),
 
-    // Slots are blanked as they are given up, so once the journal is filed only the write-ahead log
-    // still holds the past.
-    async scrub() {
-      await filer.empty();
-      try {
-        if (await emptyLog(sql)) return;
-      } catch (error) {
-        throw error instanceof Sqlite.SqliteError ? explain(error) : error;
-      }
-      throw new StoreUnavailableError('Erased data stays in the log while a backup reads it.');
-    },
+    scrub: () => scrub(sql, filer),
   };
 }
 

@@ -7,6 +7,7 @@ import { createFiler, type Filer } from './filer';
 import { type Connection, openDataFolder } from './format';
 import { Listeners } from './listeners';
 import { createScribe, type Scribe } from './scribe/scribe';
+import { scrub } from './scrub';
 import { createSessionTable, type SessionTable } from './session-table';
 import { createShelf } from './shelf';
 import { Unfiled } from './unfiled';
@@ -14,6 +15,8 @@ import { Writer } from './writer';
 
 /** An app that was away for longer cannot learn what left its feed, and must sync afresh. */
 const REMOVALS_KEPT_MS = 60 * 24 * 60 * 60 * 1000;
+/** Makes up for a purge whose own scrub was cut short, by a crash or a long backup. */
+const SCRUB_EVERY_MS = 60 * 60 * 1000;
 const SWEPT_PER_TRANSACTION = 200;
 
 /** The parts of the embedded database, under both the store and the REST routes. */
@@ -50,6 +53,8 @@ export function openEngine(
   const sessions = createSessionTable(parts);
   const feed = createFeed(channels, documents, () => writer.seq);
 
+  let scrubbedAt = now();
+
   async function sweep(): Promise<void> {
     for (let counts = [1]; counts.some(Boolean); ) {
       await filer.fileUpTo(writer.seq);
@@ -60,6 +65,9 @@ export function openEngine(
         writer.call('forgetEndedAccess', now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION),
       ]);
     }
+    if (now() - scrubbedAt < SCRUB_EVERY_MS) return;
+    await scrub(sql, filer);
+    scrubbedAt = now();
   }
 
   async function close(): Promise<void> {
