@@ -57,11 +57,11 @@ test('money under way is settled before the purge', async () => {
 
 test('an inbox entry that lands after the purge is cleared away too', async () => {
   const { seller, requestId } = await saleAt(server, 'quoted');
-  const [entry] = await seller.documents('notification', requestId);
+  const { store } = server.market;
+  const entry = await store.get((await seller.documents('notification', requestId))[0]._id);
   await seller.send('requestDeletion');
   await server.advance(HOUR);
   await server.advance(DAY);
-  const { store } = server.market;
   expect(await store.get(entry._id)).toBeUndefined();
 
   await store.putNewer([entry]);
