@@ -312,6 +312,13 @@ test.each([1, 30])(
   },
 );
 
+test('a copy of one’s data may take a minute to arrive', async () => {
+  const phone = await phoneOf(await newSeller(server));
+  phone.network = (config) =>
+    config.timeout > MINUTE ? overHttp(config) : Promise.reject(new Error('It would time out'));
+  expect(await phone.client.query('myData', {})).toMatchObject({ ok: true });
+});
+
 test("nobody can mark another person's entries as read", async () => {
   const { seller, buyer } = await saleAt(server, 'accepted');
   const ids = (await seller.documents('notification')).map(({ _id }) => _id);

@@ -16,6 +16,7 @@ import type { Cache } from './cache';
 import { Connection, type Status } from './connection';
 import { clockOf, type Environment, type KeyValueStore } from './environment';
 import { Functions } from './functions';
+import { TIMEOUT_MS } from './http';
 import { LocationSharing } from './location-sharing';
 import { ReadMarks } from './read-marks';
 import { Replica } from './replica';
@@ -23,7 +24,8 @@ import { type Session, sessionHeaders, signOut } from './session';
 import { Sync } from './sync';
 
 const SAVE_DELAY_MS = 400;
-const UPLOAD_TIMEOUT_MS = 120_000;
+/** For megabytes on a slow line, or a year of sales to add up. */
+const LONG_TIMEOUT_MS = 120_000;
 
 export interface PhotoUpload {
   /** A request's id, or `PROFILE_PHOTOS`. */
@@ -138,12 +140,20 @@ export class MarketClient {
 
   query<N extends QueryName>(name: N, input: QueryInput<N>): Promise<Result<QueryOutput<N>>> {
     const output: z.ZodType = queries[name].output;
-    return this.post(`/api/queries/${name}`, input, output as z.ZodType<QueryOutput<N>>);
+    return this.post(`/api/queries/${name}`, input, output as z.ZodType<QueryOutput<N>>, {
+      isLong: name === 'myData',
+    });
   }
 
   /** Any server function that is safe to repeat. */
-  post<T>(url: string, data: unknown, output: z.ZodType<T>): Promise<Result<T>> {
-    return this.functions.call({ method: 'POST', url, data }, output);
+  post<T>(
+    url: string,
+    data: unknown,
+    output: z.ZodType<T>,
+    { isLong = false } = {},
+  ): Promise<Result<T>> {
+    const timeout = isLong ? LONG_TIMEOUT_MS : TIMEOUT_MS;
+    return this.functions.call({ method: 'POST', url, data, timeout }, output);
   }
 
   uploadPhoto({ scope, photoId, body, onProgress }: PhotoUpload): Promise<Result<unknown>> {
@@ -153,7 +163,7 @@ export class MarketClient {
         url: `/api/photos/${scope}/${photoId}`,
         data: body,
         headers: { 'Content-Type': 'image/jpeg' },
-        timeout: UPLOAD_TIMEOUT_MS,
+        timeout: LONG_TIMEOUT_MS,
         onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
       },
       z.unknown(),

@@ -24,7 +24,10 @@ export function ask<N extends ViewName>(
   input: ViewInput<N>,
 ): Promise<Result<ViewOutput<N>>> {
   const output: z.ZodType = operatorViews[name].output;
-  return client.post(`/api/operator/${name}`, input, output as z.ZodType<ViewOutput<N>>);
+  const isLong = name === 'figures' || name.startsWith('export');
+  return client.post(`/api/operator/${name}`, input, output as z.ZodType<ViewOutput<N>>, {
+    isLong,
+  });
 }
 
 /** Screens stay mounted behind one another, and colleagues work meanwhile. */
