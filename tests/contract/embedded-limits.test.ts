@@ -69,13 +69,19 @@ test('stopping the server answers held polls', async () => {
 function wakeCrowd({ engine }) {
   const { queue } = engine.listeners;
   let busy = true;
-  const next = () => busy && queue.add([next]);
+  const next = () => {
+    if (busy) queue.add([next]);
+    return true;
+  };
+  // The queue's patience runs on this clock, and must not end on a slow machine.
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
   next();
   const givingWay = vi.spyOn(queue, 'giveWay');
   return {
     holdsBack: (polls) => expect.poll(() => givingWay.mock.calls.length).toBe(polls),
     finish() {
       busy = false;
+      clock.mockRestore();
     },
   };
 }

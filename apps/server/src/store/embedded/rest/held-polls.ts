@@ -3,6 +3,7 @@ import { RestError } from '../../rest-error';
 import type { Rights } from '../access';
 import { DATABASE_LIMITS } from '../limits';
 import { type Listeners, personTopic } from '../listeners';
+import type { Wake } from '../wake-queue';
 
 const FORGET_IDLE_EVERY_MS = 60_000;
 
@@ -15,7 +16,7 @@ interface Poll {
 interface Watcher {
   rights: Rights;
   polls: Poll[];
-  wake(): void;
+  wake: Wake;
 }
 
 /** The long polls now waiting, by person. */
@@ -68,7 +69,9 @@ export class HeldPolls {
       rights,
       polls: [],
       wake() {
-        for (const { end } of watcher.polls) end(true);
+        const { polls } = watcher;
+        for (const { end } of polls) end(true);
+        return polls.length > 0;
       },
     };
     const topics = topicsOf(userId, rights);
