@@ -3,8 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Engine } from './engine';
 
 /** A change waits one round to be filed, since its document is often written again meanwhile. */
-const ROUND_MS = 1000;
-const ROUNDS_PER_SWEEP = 60;
+const ROUND_MS = 2000;
+const ROUNDS_PER_SWEEP = 30;
 
 /** Files the journal and sweeps, in the background. Returns what stops it. */
 export function keepHouse(engine: Engine, log: Pick<FastifyBaseLogger, 'error'>): () => void {

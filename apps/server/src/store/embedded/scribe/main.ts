@@ -7,6 +7,8 @@ import { type Call, createScribe } from './scribe';
 const LULL_MS = 20;
 
 const sql = connect(workerData);
+// Filing comes back to the same pages of each index, step after step.
+sql.pragma('cache_size = -16000');
 const scribe = createScribe(sql);
 const inALull = setTimeout(() => checkpoint(sql), LULL_MS);
 
