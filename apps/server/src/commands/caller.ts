@@ -70,7 +70,7 @@ export function replyTo(userId: string, result: Result<Outcome<unknown>>): Resul
   return ok({ documents: documents.map(withoutRouting) });
 }
 
-// It is a quarter of a reply, and of no use to a device.
+// It is a sixth of a reply, and of no use to a device.
 function withoutRouting({ audience, grants, ...content }: Document): Content {
   return content;
 }
