@@ -1,6 +1,7 @@
 // What must be true of the database and the services, once all that is owed has been done.
 import { isDeepStrictEqual } from 'node:util';
 import { DAY } from '@junk-market/domain';
+import { project } from '@junk-market/domain/server';
 import { checkInbox } from './check-inbox';
 import { BEFORE_CONFIRMING, isActive, OPEN } from './privacy';
 
@@ -13,6 +14,7 @@ export async function checkRecords(world) {
   const { history, store, engine } = world;
   world.stored = await store.getMany(engine.documents.ids());
   for (const deal of history.deals.values()) {
+    checkDocuments(world, deal);
     checkQuotes(world, deal);
     checkPayments(world, deal);
     checkInbox(world, deal);
@@ -21,6 +23,16 @@ export async function checkRecords(world) {
   checkCommands(world);
   for (const { state } of history.accounts.values()) checkAccount(world, state);
   for (const userId of history.purged) checkPurged(world, userId);
+}
+
+// The ledger writes only what it takes to have changed.
+function checkDocuments(world, { state }) {
+  for (const document of project(state)) {
+    const { _rev, _attachments, version, ...stored } =
+      world.stored.find(({ _id }) => _id === document._id) ?? {};
+    const [is, shouldBe] = JSON.parse(JSON.stringify([stored, document]));
+    world.expect(isDeepStrictEqual(is, shouldBe), 'documents follow their deal', document._id);
+  }
 }
 
 function checkQuotes(world, { id, state, winners }) {

@@ -16,6 +16,7 @@ import {
   nextDeadline,
   project,
   projectAccount,
+  projectChat,
 } from '@junk-market/domain/server';
 import type { FastifyBaseLogger } from 'fastify';
 import { Debts } from './ledger/debts';
@@ -55,6 +56,7 @@ export function createMarket(services: Services): Market {
     kind: {
       type: 'deal',
       project,
+      additions: projectChat,
       indexes: dealIndexes,
       deadline: (deal) => nextDeadline(deal)?.at,
     },

@@ -39,6 +39,8 @@ export interface Entry<State> extends Document {
 export interface Kind<State> {
   type: 'deal' | 'account';
   project(state: State): Projected[];
+  /** A short cut: what a change adds, if it is known to leave every other document as it is. */
+  additions?(before: State, state: State): Projected[] | undefined;
   indexes(state: State): string[];
   grants?(state: State): Grant[];
   deadline?(state: State): number | undefined;

@@ -34,9 +34,7 @@ const NOTHING: Projection = new Map();
 const projections = new WeakMap<object, Projection>();
 
 export function projectionOf<State extends object>(kind: Kind<State>, state: State): Projection {
-  const projection =
-    projections.get(state) ??
-    new Map(kind.project(state).map((document) => [document._id, document]));
+  const projection = projections.get(state) ?? byId(kind.project(state));
   projections.set(state, projection);
   return projection;
 }
@@ -46,12 +44,9 @@ export function nextEntry<State extends object>(
   kind: Kind<State>,
   draft: Draft<State>,
 ): NextEntry<State> {
-  const { id, version, before, decision, now } = draft;
+  const { id, version, decision, now } = draft;
   const { state, notices = [], effects = [] } = decision;
-  const changed =
-    before === state
-      ? []
-      : changedIds(before ? projectionOf(kind, before) : NOTHING, projectionOf(kind, state));
+  const [was, is] = toCompare(kind, draft);
   const debts = effects.map((effect, position) => ({
     key: `${id}.${version}.${position}`,
     effect,
@@ -59,7 +54,7 @@ export function nextEntry<State extends object>(
     attempts: 0,
   }));
   const toWrite: Owed = {
-    documentIds: [...new Set([...draft.owed.documentIds, ...changed])],
+    documentIds: [...new Set([...draft.owed.documentIds, ...changedIds(was, is)])],
     inbox: [
       ...draft.owed.inbox,
       ...notices.map((notice) => ({ requestId: id, occasion: version, at: now, ...notice })),
@@ -85,7 +80,7 @@ export function nextEntry<State extends object>(
     },
     derived: derivedDocuments(
       toWrite,
-      toWrite.documentIds.length > 0 ? projectionOf(kind, state) : NOTHING,
+      draft.owed.documentIds.length > 0 ? projectionOf(kind, state) : is,
       version,
     ),
     urgent: debts.filter(({ effect }) => !effect.delayMs),
@@ -94,6 +89,20 @@ export function nextEntry<State extends object>(
 
 export function stamped(document: Projected, version: number): Document {
   return { version, ...document };
+}
+
+function byId(documents: Projected[]): Projection {
+  return new Map(documents.map((document) => [document._id, document]));
+}
+
+/** The documents before and after a change. Those that it cannot have touched may be in neither. */
+function toCompare<State extends object>(
+  kind: Kind<State>,
+  { before, decision: { state } }: Draft<State>,
+): [Projection, Projection] {
+  const added = before === state ? [] : before && kind.additions?.(before, state);
+  if (added) return [NOTHING, byId(added)];
+  return [before ? projectionOf(kind, before) : NOTHING, projectionOf(kind, state)];
 }
 
 function changedIds(before: Projection, after: Projection): string[] {

@@ -5,7 +5,7 @@ import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
 import { troubleOf } from '../operator/trouble';
 import { type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
-import type { Bill } from './entities';
+import type { Bill, Message } from './entities';
 import { ENDED, LIVE, OPEN, statusOf } from './stages';
 import { summaryOf } from './summary';
 import { otherRole } from './transitions';
@@ -39,6 +39,23 @@ export function project(deal: Deal): Projected[] {
   };
   const parts = [photos, listing, items, shared, quotes, bills, payments, ratings, messages];
   return [summary, ...parts.flatMap((documents) => documents(view)), request(view)];
+}
+
+/**
+ * The documents of the new messages, if a change did nothing but add those. Chat is most of a
+ * deal's changes, and has someone waiting for each.
+ */
+export function projectChat(before: Deal, deal: Deal): Projected[] | undefined {
+  // Documents take only the time of the first quote from the log, and a quote changes more than that.
+  const isSame = (field: keyof Deal) =>
+    field === 'messages' || field === 'log' || deal[field] === before[field];
+  const onlyAdds =
+    !deal.archived &&
+    (Object.keys(deal) as (keyof Deal)[]).every(isSame) &&
+    before.messages.every((message, position) => message === deal.messages[position]);
+  if (!onlyAdds) return undefined;
+  const parties = partyIds(deal).map(channel.user);
+  return deal.messages.slice(before.messages.length).map(messageIn(deal.id, parties));
 }
 
 /** The indexes that hold the deal itself. */
@@ -189,13 +206,17 @@ function ratings({ deal, requestId, parties }: View): Derived[] {
 }
 
 function messages({ deal, requestId, parties }: View): Derived[] {
-  return deal.messages.map((message) => ({
+  return deal.messages.map(messageIn(requestId, parties));
+}
+
+function messageIn(requestId: string, audience: string[]): (message: Message) => Derived {
+  return (message) => ({
     _id: documentId.part('message', requestId, message.id),
     type: 'message',
-    audience: parties,
+    audience,
     requestId,
     ...message,
-  }));
+  });
 }
 
 function request(view: View): Unstamped<Doc<'request'>> {
