@@ -1,4 +1,5 @@
 import {
+  type Answer,
   type CommandInput,
   type CommandName,
   type CommandReply,
@@ -139,19 +140,12 @@ export class MarketClient {
   }
 
   query<N extends QueryName>(name: N, input: QueryInput<N>): Promise<Result<QueryOutput<N>>> {
-    const output: z.ZodType = queries[name].output;
-    return this.post(`/api/queries/${name}`, input, output as z.ZodType<QueryOutput<N>>, {
-      isLong: name === 'myData',
-    });
+    const answer: Answer<unknown> = queries[name];
+    return this.post(`/api/queries/${name}`, input, answer as Answer<QueryOutput<N>>);
   }
 
   /** Any server function that is safe to repeat. */
-  post<T>(
-    url: string,
-    data: unknown,
-    output: z.ZodType<T>,
-    { isLong = false } = {},
-  ): Promise<Result<T>> {
+  post<T>(url: string, data: unknown, { output, isLong }: Answer<T>): Promise<Result<T>> {
     const timeout = isLong ? LONG_TIMEOUT_MS : TIMEOUT_MS;
     return this.functions.call({ method: 'POST', url, data, timeout }, output);
   }

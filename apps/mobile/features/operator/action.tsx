@@ -45,7 +45,7 @@ function ActionDialog<N extends ActionName>(props: ActionDialogProps<N>): ReactN
     const body = check<object>(schemas.input, { ...input, commandId, reason });
     if (!body.ok) return setRefusal(body);
     setBusy(true);
-    const result = await client.post(`/api/operator/${action}`, body.value, schemas.output);
+    const result = await client.post(`/api/operator/${action}`, body.value, schemas);
     setRefusal(result.ok ? undefined : result);
     await Promise.all([client.start(), queries.invalidateQueries({ queryKey: [CONSOLE_KEY] })]);
     setBusy(false);

@@ -1,5 +1,5 @@
 import type { MarketClient } from '@junk-market/client';
-import type { Result } from '@junk-market/domain';
+import type { Answer, Result } from '@junk-market/domain';
 import {
   operatorViews,
   type ViewInput,
@@ -9,7 +9,6 @@ import {
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import type { z } from 'zod';
 import { useClient } from '@/market/client';
 import { useRefusalText } from '@/market/refusal-text';
 import { unwrap } from '@/market/server-query';
@@ -23,11 +22,8 @@ export function ask<N extends ViewName>(
   name: N,
   input: ViewInput<N>,
 ): Promise<Result<ViewOutput<N>>> {
-  const output: z.ZodType = operatorViews[name].output;
-  const isLong = name === 'figures' || name.startsWith('export');
-  return client.post(`/api/operator/${name}`, input, output as z.ZodType<ViewOutput<N>>, {
-    isLong,
-  });
+  const answer: Answer<unknown> = operatorViews[name];
+  return client.post(`/api/operator/${name}`, input, answer as Answer<ViewOutput<N>>);
 }
 
 /** Screens stay mounted behind one another, and colleagues work meanwhile. */

@@ -10,6 +10,12 @@ export const monthSchema = z.string().regex(/^20\d\d(0[1-9]|1[0-2])$/);
 const commentCursorSchema = z.object({ month: monthSchema, skip: z.int().min(0) });
 const nothing = z.object({});
 
+/** An answer that `isLong` can run to megabytes, or add up a year of sales. */
+export interface Answer<T> {
+  output: z.ZodType<T>;
+  isLong?: boolean;
+}
+
 /** Each is `POST /api/queries/<name>`, so that no address or position stands in a URL. */
 export const queries = {
   me: {
@@ -106,7 +112,7 @@ export const queries = {
     }),
   },
   /** Everything held about the caller. */
-  myData: { input: nothing, output: z.record(z.string(), z.unknown()) },
+  myData: { input: nothing, output: z.record(z.string(), z.unknown()), isLong: true },
 };
 
 export type QueryName = keyof typeof queries;

@@ -18,7 +18,7 @@ import {
 export const LONGEST_PRICE_LIST = 500_000;
 
 const nothing = z.object({});
-const csv = z.object({ text: z.string() });
+const csv = { output: z.object({ text: z.string() }), isLong: true };
 
 /** The rows that have waited longest, and the number of them all. */
 function queue<S extends z.ZodType>(row: S) {
@@ -61,16 +61,17 @@ export const operatorViews = {
   figures: {
     input: z.object({ until: monthSchema }),
     output: z.object({ months: z.array(monthFiguresSchema) }),
+    isLong: true,
   },
   /** While there is any problem, there are no prices. */
   previewPrices: {
     input: z.object({ text: z.string().max(LONGEST_PRICE_LIST) }),
     output: z.object({ prices: z.array(priceChangeSchema), problems: z.array(problemSchema) }),
   },
-  exportMonths: { input: z.object({ until: monthSchema }), output: csv },
-  exportMaterials: { input: z.object({ until: monthSchema }), output: csv },
-  exportSales: { input: z.object({ month: monthSchema }), output: csv },
-  exportPrices: { input: nothing, output: csv },
+  exportMonths: { input: z.object({ until: monthSchema }), ...csv },
+  exportMaterials: { input: z.object({ until: monthSchema }), ...csv },
+  exportSales: { input: z.object({ month: monthSchema }), ...csv },
+  exportPrices: { input: nothing, ...csv },
 };
 
 export type ViewName = keyof typeof operatorViews;
