@@ -14,7 +14,7 @@ const FEATURES = {
 export type Area = keyof typeof FEATURES | 'shell';
 
 function areaOf(file: string): string {
-  const feature = readFileSync(APP + file, 'utf8').match(/@\/features\/([\w-]+)/)?.[1];
+  const feature = readFileSync(APP + file, 'utf8').match(/@\/features\/([\w-]+)/)?.[1] ?? '';
   return Object.entries(FEATURES).find(([, owned]) => owned.includes(feature))?.[0] ?? 'shell';
 }
 
@@ -27,9 +27,10 @@ function patternOf(file: string): RegExp {
   return new RegExp(`^${path || '/'}$`);
 }
 
-/** The route files of an area that none of `paths` leads to. */
-export function unvisitedRoutes(area: Area, paths: readonly string[]): string[] {
+/** The route files, of one area or of all, that none of `paths` leads to. */
+export function unvisitedRoutes(paths: readonly string[], area?: Area): string[] {
   return readdirSync(APP, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .filter((file) => areaOf(file) === area && !paths.some((path) => patternOf(file).test(path)));
+    .filter((file) => !area || areaOf(file) === area)
+    .filter((file) => !paths.some((path) => patternOf(file).test(path)));
 }

@@ -51,6 +51,6 @@ export function walk(area: Area, tour: Tour): void {
   });
 
   test('every route has a stop', () => {
-    expect(unvisitedRoutes(area, visited)).toEqual([]);
+    expect(unvisitedRoutes(visited, area)).toEqual([]);
   });
 }

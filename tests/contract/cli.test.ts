@@ -4,14 +4,13 @@ import { endpointCommand } from '../../apps/server/src/cli/setup-endpoint';
 import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
 import { compileSyncFunction } from '../../scripts/sync-function';
-import { startStandIn } from '../stand-ins/stand-in';
+import { startCapella } from '../stand-ins/capella';
 import { freePort, gatewayEnv, startTryOutGateway } from '../support/gateway';
 import { Person } from '../support/person';
 import { newBuyer, quote, saleAt } from '../support/sale';
 import { scratchFolder } from './harness';
 
 const syncFunction = compileSyncFunction();
-const APP_SERVICE = '/v4/organizations/o/projects/p/clusters/c/appservices/a';
 const SERVICE = {
   PUBLIC_URL: 'https://market.example.org',
   CURRENCY: 'THB',
@@ -36,39 +35,15 @@ async function run(command: typeof moveCommand, line: string, env: Record<string
   return log.mock.calls.join('\n');
 }
 
-/** Built from the request and response types of Couchbase's Terraform provider. */
-async function startCapella() {
-  const existing = new Set<string>();
-  let state = 'Offline';
-  const capella = await startStandIn((app) => {
-    for (const kind of ['appEndpoints', 'adminUsers', 'allowedcidrs']) {
-      app.post(`${APP_SERVICE}/${kind}`, async (_request, reply) => {
-        reply.code(existing.has(kind) ? 409 : 201);
-        existing.add(kind);
-        return {};
-      });
-    }
-    const endpoint = `${APP_SERVICE}/appEndpoints/market`;
-    app.put(endpoint, (_request, reply) => reply.code(204).send());
-    app.get(endpoint, async () => ({
-      state,
-      publicURL: 'wss://apps.example.org:4984/market',
-      adminURL: `${capella.url}/market`,
-    }));
-    app.post(`${endpoint}/activationStatus`, (_request, reply) => {
-      state = 'Online';
-      return reply.code(202).send();
-    });
-    app.put('/market/:kind/:name', (_request, reply) => reply.code(201).send());
-  });
+async function onCapella() {
+  const capella = await startCapella();
   onTestFinished(capella.close);
-  const ids = '--organization o --project p --cluster c --app-service a';
-  const line = `setup --bucket junk ${ids} --allow 203.0.113.7/32 --api-url ${capella.url}`;
+  const line = `setup --bucket junk ${capella.flags} --allow 203.0.113.7/32`;
   return { ...capella, setUp: (env = SERVICE) => run(endpointCommand, line, env) };
 }
 
 test('endpoint setup creates the endpoint and its users, and a second run updates it', async () => {
-  const capella = await startCapella();
+  const capella = await onCapella();
   expect(await capella.setUp()).toContain('APP_SERVICES_URL=https://apps.example.org:4984/market');
   const [created] = capella.callsTo('/appEndpoints');
   expect(created).toMatchObject({
@@ -94,7 +69,7 @@ test('endpoint setup creates the endpoint and its users, and a second run update
 });
 
 test("endpoint setup names a missing setting before it starts, and passes on Capella's refusal", async () => {
-  const capella = await startCapella();
+  const capella = await onCapella();
   await expect(capella.setUp({ ...SERVICE, CAPELLA_API_KEY: '' })).rejects.toThrow(
     /^CAPELLA_API_KEY/,
   );
