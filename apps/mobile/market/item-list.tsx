@@ -2,6 +2,7 @@ import type { Item } from '@junk-market/domain';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { Gradually } from '@/ui/gradually';
 import { Row, Stack } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Text } from '@/ui/text';
@@ -43,20 +44,22 @@ export function ItemList({ items, note }: ItemListProps): ReactNode {
   };
   return (
     <Stack role="list">
-      {items.map((item, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
-        <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
-          <MaterialPicture name={item.materialId} size="medium" />
-          <Stack gap="xs" grow>
-            <Stack gap="none">
-              <Text bold>{nameOf(item)}</Text>
-              <Text>{amountOf(item)}</Text>
-              {item.note ? <Text tone="faded">{item.note}</Text> : null}
+      <Gradually screenful={6}>
+        {items.map((item, index) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
+          <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
+            <MaterialPicture name={item.materialId} size="medium" />
+            <Stack gap="xs" grow>
+              <Stack gap="none">
+                <Text bold>{nameOf(item)}</Text>
+                <Text>{amountOf(item)}</Text>
+                {item.note ? <Text tone="faded">{item.note}</Text> : null}
+              </Stack>
+              {note?.(item, index)}
             </Stack>
-            {note?.(item, index)}
-          </Stack>
-        </Row>
-      ))}
+          </Row>
+        ))}
+      </Gradually>
     </Stack>
   );
 }

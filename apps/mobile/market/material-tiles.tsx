@@ -1,8 +1,28 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Grid } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { useStable } from '@/ui/stable';
 import { Tile } from '@/ui/tile';
-import { type NamedMaterial, useMaterials } from './materials';
+import { type NamedMaterial, useOfferedMaterials } from './materials';
+
+interface MaterialTileProps {
+  material: NamedMaterial;
+  selected?: boolean;
+  caption?: string | undefined;
+  onPress(material: NamedMaterial): void;
+}
+
+export const MaterialTile = memo(function MaterialTile(props: MaterialTileProps): ReactNode {
+  const { material, onPress, ...tile } = props;
+  return (
+    <Tile
+      {...tile}
+      label={material.name}
+      picture={<MaterialPicture name={material.id} />}
+      onPress={() => onPress(material)}
+    />
+  );
+});
 
 interface MaterialTilesProps {
   /** Names the group for a screen reader. */
@@ -15,15 +35,15 @@ interface MaterialTilesProps {
 
 export function MaterialTiles(props: MaterialTilesProps): ReactNode {
   const { label, selected, onToggle, children } = props;
+  const toggle = useStable(onToggle);
   return (
     <Grid label={label}>
-      {useMaterials().offered.map((material) => (
-        <Tile
+      {useOfferedMaterials().map((material) => (
+        <MaterialTile
           key={material.id}
-          label={material.name}
-          picture={<MaterialPicture name={material.id} />}
+          material={material}
           selected={selected.includes(material.id)}
-          onPress={() => onToggle(material)}
+          onPress={toggle}
         />
       ))}
       {children}

@@ -12,8 +12,6 @@ import { useClientValue } from './client';
 export type NamedMaterial = Material & { name: string };
 
 export interface Materials {
-  /** Those that can be chosen, in the catalogue's order. */
-  offered: readonly NamedMaterial[];
   /** Also finds one that is no longer offered. */
   find(id: string | undefined): NamedMaterial | undefined;
   /** An item's or a bill line's name: its material's in the reader's language, or else as typed. */
@@ -21,20 +19,46 @@ export interface Materials {
   categoryName(category: Category): string;
 }
 
-export function useMaterials(): Materials {
+interface Naming {
+  all: readonly Material[];
+  named(material: Material): NamedMaterial;
+  categoryName: Materials['categoryName'];
+}
+
+function useNaming(): Naming {
   const { t } = useTranslation('market');
   const catalogue = useClientValue(({ cache }) => cache.get('catalogue', documentId.catalogue));
-  return useMemo(() => {
-    const named = (catalogue?.materials ?? BUILT_IN_MATERIALS).map((material) => {
-      const { id, name } = material;
-      return { ...material, name: name || (isBuiltInMaterial(id) ? t(`material.${id}`) : id) };
-    });
-    const byId = new Map<string | undefined, NamedMaterial>(named.map((each) => [each.id, each]));
-    return {
-      offered: named.filter(({ hidden }) => !hidden),
-      find: (id) => byId.get(id),
-      nameOf: ({ name, materialId }) => byId.get(materialId)?.name ?? name,
+  return useMemo(
+    () => ({
+      all: catalogue?.materials ?? BUILT_IN_MATERIALS,
+      named(material) {
+        const { id, name } = material;
+        return { ...material, name: name || (isBuiltInMaterial(id) ? t(`material.${id}`) : id) };
+      },
       categoryName: (category) => t(`category.${category}`),
+    }),
+    [catalogue, t],
+  );
+}
+
+/** Those that can be chosen, in the catalogue's order. */
+export function useOfferedMaterials(): readonly NamedMaterial[] {
+  const { all, named } = useNaming();
+  return useMemo(() => all.filter(({ hidden }) => !hidden).map(named), [all, named]);
+}
+
+/** Each row of a list calls this, so it names only what it is asked for. */
+export function useMaterials(): Materials {
+  const { all, named, categoryName } = useNaming();
+  return useMemo(() => {
+    const find = (id: string | undefined) => {
+      const material = all.find((each) => each.id === id);
+      return material && named(material);
     };
-  }, [catalogue, t]);
+    return {
+      find,
+      nameOf: ({ name, materialId }) => find(materialId)?.name ?? name,
+      categoryName,
+    };
+  }, [all, named, categoryName]);
 }

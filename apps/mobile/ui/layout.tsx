@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColumnWidth } from './column-width';
+import { Gradually } from './gradually';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { type Space, space } from './tokens';
@@ -62,6 +63,7 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
 }
 
 const CELL_WIDTH = 104;
+const CELLS_AT_FIRST = 21;
 
 interface GridProps {
   /** Names the group for a screen reader. */
@@ -79,7 +81,9 @@ export function Grid({ label, of = 'tiles', children }: GridProps): ReactNode {
   const cell = [styles.cell, { width: `${Math.floor(10_000 / count) / 100}%` as const }];
   return (
     <View role="group" aria-label={label} style={styles.grid}>
-      {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
+      <Gradually screenful={CELLS_AT_FIRST}>
+        {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
+      </Gradually>
     </View>
   );
 }

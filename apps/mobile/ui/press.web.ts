@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { Press } from './press';
+import { useStable } from './stable';
 
 /** Safari lacks this, and opens a keyboard or a file chooser only within the tap itself. */
 const canWait = 'scheduler' in globalThis;
@@ -10,12 +11,9 @@ const canWait = 'scheduler' in globalThis;
  */
 export function usePress(action: () => void): Press {
   const [pending, setPending] = useState(false);
-  const latest = useRef(action);
-  useEffect(() => {
-    latest.current = action;
-  });
+  const latestAction = useStable(action);
   const act = () => {
-    latest.current();
+    latestAction();
     setPending(false);
   };
   return {

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Gradually } from './gradually';
 import { Icon } from './icon';
 import { Figure, Text } from './text';
 import { themedStyles, useStyles } from './theme';
@@ -66,26 +67,28 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
   const styles = useStyles(themed);
   return (
     <View role="list">
-      {steps.map(({ key, label, time, done }, index) => (
-        <View key={key} role="listitem" style={styles.step}>
-          <View style={styles.margin}>
-            <View style={[styles.hole, styles.tickHole, done && styles.punched]}>
-              {done && <Icon icon={Check} tone="paper" size="small" />}
+      <Gradually screenful={12}>
+        {steps.map(({ key, label, time, done }, index) => (
+          <View key={key} role="listitem" style={styles.step}>
+            <View style={styles.margin}>
+              <View style={[styles.hole, styles.tickHole, done && styles.punched]}>
+                {done && <Icon icon={Check} tone="paper" size="small" />}
+              </View>
+              {index < steps.length - 1 && <View style={styles.thread} />}
             </View>
-            {index < steps.length - 1 && <View style={styles.thread} />}
+            <View style={styles.words}>
+              <Text bold={done} tone={done ? 'ink' : 'faded'}>
+                {label}
+              </Text>
+              {time ? (
+                <Figure variant="caption" tone="faded">
+                  {time}
+                </Figure>
+              ) : null}
+            </View>
           </View>
-          <View style={styles.words}>
-            <Text bold={done} tone={done ? 'ink' : 'faded'}>
-              {label}
-            </Text>
-            {time ? (
-              <Figure variant="caption" tone="faded">
-                {time}
-              </Figure>
-            ) : null}
-          </View>
-        </View>
-      ))}
+        ))}
+      </Gradually>
     </View>
   );
 }

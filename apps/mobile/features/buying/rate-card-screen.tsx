@@ -1,18 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useUser } from '@/market/client';
-import { type NamedMaterial, useMaterials } from '@/market/materials';
+import { MaterialTile } from '@/market/material-tiles';
+import { type NamedMaterial, useOfferedMaterials } from '@/market/materials';
 import { Grid, Section } from '@/ui/layout';
-import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { Tile } from '@/ui/tile';
 import { RateDialog } from './rate-dialog';
 import { useRateText } from './wording';
 
 export function RateCardScreen(): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'rateCard' });
-  const { offered } = useMaterials();
+  const offered = useOfferedMaterials();
   const { rateCard } = useUser();
   const rateText = useRateText(useConfig().currency);
   const [editing, setEditing] = useState<NamedMaterial>();
@@ -24,12 +23,11 @@ export function RateCardScreen(): ReactNode {
           {materials.map((material) => {
             const entry = entryOf(material);
             return (
-              <Tile
+              <MaterialTile
                 key={material.id}
-                label={material.name}
+                material={material}
                 caption={entry && rateText(entry.unitPrice, entry.unit)}
-                picture={<MaterialPicture name={material.id} />}
-                onPress={() => setEditing(material)}
+                onPress={setEditing}
               />
             );
           })}

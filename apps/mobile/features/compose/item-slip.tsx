@@ -1,6 +1,6 @@
 import { categorySchema, fitsUnit, LIMITS, type Point, unitSchema } from '@junk-market/domain';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { QuantityField } from '@/market/amount-fields';
@@ -28,17 +28,22 @@ const STEPS = {
 interface ItemProps {
   item: DraftItem;
   onChange(change: Partial<DraftItem>): void;
-  errorOf(field: keyof DraftItem): string | undefined;
+  error: string | undefined;
 }
 
-interface ItemSlipProps extends ItemProps {
+interface ItemSlipProps {
+  item: DraftItem;
   number: number;
   place: Point | undefined;
-  onRemove(): void;
+  nameError: string | undefined;
+  amountError: string | undefined;
+  onChange(key: string, change: Partial<DraftItem>): void;
+  onRemove(key: string): void;
 }
 
-export function ItemSlip({ number, place, onRemove, ...props }: ItemSlipProps): ReactNode {
-  const { item, onChange } = props;
+export const ItemSlip = memo(function ItemSlip(props: ItemSlipProps): ReactNode {
+  const { item, number, place, nameError, amountError, onRemove } = props;
+  const onChange = (change: Partial<DraftItem>) => props.onChange(item.key, change);
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
   const name = useMaterials().nameOf(item).trim() || t('unnamed', { number });
   return (
@@ -52,12 +57,12 @@ export function ItemSlip({ number, place, onRemove, ...props }: ItemSlipProps): 
           variant="quiet"
           label={t('remove')}
           accessibilityLabel={t('removeNamed', { name })}
-          onPress={onRemove}
+          onPress={() => onRemove(item.key)}
         />
       </Row>
       <GuidePrice point={place} materialId={item.materialId} />
-      {!item.materialId && <OwnWords {...props} />}
-      <Amount {...props} name={name} />
+      {!item.materialId && <OwnWords item={item} onChange={onChange} error={nameError} />}
+      <Amount item={item} onChange={onChange} error={amountError} name={name} />
       <Disclosure label={t('more')} initiallyOpen={Boolean(item.note || item.typedQty)}>
         <QuantityField
           label={t('exact')}
@@ -75,9 +80,9 @@ export function ItemSlip({ number, place, onRemove, ...props }: ItemSlipProps): 
       </Disclosure>
     </Slip>
   );
-}
+});
 
-function OwnWords({ item, onChange, errorOf }: ItemProps): ReactNode {
+function OwnWords({ item, onChange, error }: ItemProps): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
   const { categoryName } = useMaterials();
   return (
@@ -87,7 +92,7 @@ function OwnWords({ item, onChange, errorOf }: ItemProps): ReactNode {
         autoFocus={item.name === ''}
         value={item.name}
         onChangeText={(name) => onChange({ name })}
-        error={errorOf('name')}
+        error={error}
       />
       <Choice
         label={t('category')}
@@ -105,7 +110,7 @@ function OwnWords({ item, onChange, errorOf }: ItemProps): ReactNode {
   );
 }
 
-function Amount({ item, name, onChange, errorOf }: ItemProps & { name: string }): ReactNode {
+function Amount({ item, name, onChange, error }: ItemProps & { name: string }): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
   const format = useFormat();
   const material = useMaterials().find(item.materialId);
@@ -118,7 +123,7 @@ function Amount({ item, name, onChange, errorOf }: ItemProps & { name: string })
       <Stepper
         label={name}
         hideLabel
-        error={errorOf('estQty')}
+        error={error}
         value={typed.ok && fitsUnit(typed.value, item.unit) ? typed.value : item.estQty}
         steps={STEPS[item.unit].map((whole) => whole * 1000)}
         format={(value) =>

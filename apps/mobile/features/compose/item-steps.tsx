@@ -6,7 +6,9 @@ import type { NamedMaterial } from '@/market/materials';
 import type { DraftItem } from '@/market/request-drafts';
 import { Banner } from '@/ui/banner';
 import { FieldError } from '@/ui/field';
+import { Gradually } from '@/ui/gradually';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { useStable } from '@/ui/stable';
 import { Text } from '@/ui/text';
 import { Tile } from '@/ui/tile';
 import { type ChangeDraft, freeTextItem, itemOfMaterial, type StepProps } from './draft';
@@ -55,21 +57,26 @@ export function MaterialsStep({ draft, onChange, errorOf }: StepProps): ReactNod
 
 export function AmountsStep({ draft, onChange, errorOf }: StepProps): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
-  const { change, remove } = itemEdits(onChange);
+  const edits = itemEdits(onChange);
+  const change = useStable(edits.change);
+  const remove = useStable(edits.remove);
   return (
     <>
       <Text tone="faded">{t(draft.items.length > 0 ? 'hint' : 'none')}</Text>
-      {draft.items.map((item, index) => (
-        <ItemSlip
-          key={item.key}
-          item={item}
-          number={index + 1}
-          place={draft.place}
-          onChange={(fields) => change(item.key, fields)}
-          onRemove={() => remove(item.key)}
-          errorOf={(field) => errorOf(`items.${index}.${field}`)}
-        />
-      ))}
+      <Gradually screenful={2}>
+        {draft.items.map((item, index) => (
+          <ItemSlip
+            key={item.key}
+            item={item}
+            number={index + 1}
+            place={draft.place}
+            nameError={errorOf(`items.${index}.name`)}
+            amountError={errorOf(`items.${index}.estQty`)}
+            onChange={change}
+            onRemove={remove}
+          />
+        ))}
+      </Gradually>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useSite } from '@/market/documents';
 import { OperatorContact } from '@/market/operator-contact';
 import { ReadAloud } from '@/market/read-aloud';
 import { Button } from '@/ui/button';
+import { Gradually } from '@/ui/gradually';
 import { Section, Stack } from '@/ui/layout';
 import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
@@ -78,15 +79,17 @@ function Found({ query }: { query: string }): ReactNode {
 function Answers({ answers, openFirst }: { answers: Answer[]; openFirst?: boolean }): ReactNode {
   return (
     <Slip gap="sm">
-      {answers.map(({ id, icon, question, answer }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Rule />}
-          <Disclosure icon={icon} label={question} initiallyOpen={openFirst && index === 0}>
-            <Text selectable>{answer}</Text>
-            <ReadAloud text={answer} />
-          </Disclosure>
-        </Fragment>
-      ))}
+      <Gradually screenful={12}>
+        {answers.map(({ id, icon, question, answer }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Rule />}
+            <Disclosure icon={icon} label={question} initiallyOpen={openFirst && index === 0}>
+              <Text selectable>{answer}</Text>
+              <ReadAloud text={answer} />
+            </Disclosure>
+          </Fragment>
+        ))}
+      </Gradually>
     </Slip>
   );
 }

@@ -1,7 +1,7 @@
 import { faultsOf, siteSchema } from '@junk-market/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LANGUAGES } from '@/i18n/languages';
@@ -10,8 +10,10 @@ import { useRefusalText } from '@/market/refusal-text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { Gradually } from '@/ui/gradually';
 import { goBack, Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
+import { useStable } from '@/ui/stable';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { ActionButton } from './action';
@@ -26,36 +28,38 @@ const formSchema = z.array(
 type Entry = z.infer<typeof formSchema>[number];
 
 interface EntrySlipProps {
-  number: number;
+  at: number;
   entry: Entry;
+  questionError: string | undefined;
+  answerError: string | undefined;
   /** With no entry, it is removed. */
-  onChange(...entry: Entry[]): void;
-  errorOf(field: keyof Entry): string | undefined;
+  onReplace(at: number, ...entry: Entry[]): void;
 }
 
-function EntrySlip({ number, entry, onChange, errorOf }: EntrySlipProps): ReactNode {
+const EntrySlip = memo(function EntrySlip(props: EntrySlipProps): ReactNode {
+  const { at, entry, onReplace } = props;
   const { t } = useTranslation('operator', { keyPrefix: 'faq' });
   const typed = (field: 'question' | 'answer') => ({
     label: t(field),
     value: entry[field],
-    onChangeText: (text: string) => onChange({ ...entry, [field]: text }),
-    error: errorOf(field),
+    onChangeText: (text: string) => onReplace(at, { ...entry, [field]: text }),
+    error: props[`${field}Error`],
   });
   const languages = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
   return (
-    <Slip accessibilityLabel={t('numbered', { number })}>
+    <Slip accessibilityLabel={t('numbered', { number: at + 1 })}>
       <TextField {...typed('question')} />
       <TextField {...typed('answer')} multiline />
       <Choice
         label={t('language')}
         options={[{ value: EVERY_LANGUAGE, label: t('everyLanguage') }, ...languages]}
         value={entry.language ?? EVERY_LANGUAGE}
-        onChange={(language) => onChange({ ...entry, language: language || undefined })}
+        onChange={(language) => onReplace(at, { ...entry, language: language || undefined })}
       />
-      <Button variant="quiet" icon={Trash} label={t('remove')} onPress={() => onChange()} />
+      <Button variant="quiet" icon={Trash} label={t('remove')} onPress={() => onReplace(at)} />
     </Slip>
   );
-}
+});
 
 export function FaqScreen(): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'faq' });
@@ -67,6 +71,9 @@ export function FaqScreen(): ReactNode {
   const faults = faultsOf(siteSchema.shape.faq, form);
   const errorAt = (path: string) =>
     tried ? refusalText(faults.find(({ field }) => field === path)) : undefined;
+  const replace = useStable((at: number, ...next: Entry[]) =>
+    change([...form.slice(0, at), ...next, ...form.slice(at + 1)]),
+  );
   const prepare = () => {
     setTried(true);
     return faults.length > 0 ? undefined : { seen: edit.seen, value: form };
@@ -95,16 +102,19 @@ export function FaqScreen(): ReactNode {
       }
     >
       <Text tone="faded">{t('about')}</Text>
-      {form.map((entry, at) => (
-        <EntrySlip
-          // biome-ignore lint/suspicious/noArrayIndexKey: an entry is known by its position
-          key={at}
-          number={at + 1}
-          entry={entry}
-          onChange={(...next) => change([...form.slice(0, at), ...next, ...form.slice(at + 1)])}
-          errorOf={(field) => errorAt(`${at}.${field}`)}
-        />
-      ))}
+      <Gradually screenful={2}>
+        {form.map((entry, at) => (
+          <EntrySlip
+            // biome-ignore lint/suspicious/noArrayIndexKey: an entry is known by its position
+            key={at}
+            at={at}
+            entry={entry}
+            questionError={errorAt(`${at}.question`)}
+            answerError={errorAt(`${at}.answer`)}
+            onReplace={replace}
+          />
+        ))}
+      </Gradually>
       <Button
         icon={Plus}
         label={t('add')}

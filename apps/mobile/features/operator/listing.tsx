@@ -1,4 +1,5 @@
 import { Children, type ReactNode } from 'react';
+import { Gradually } from '@/ui/gradually';
 import { Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -12,5 +13,9 @@ interface ListingProps {
 export function Listing({ title, empty, children }: ListingProps): ReactNode {
   const filled = Children.toArray(children).length > 0;
   if (!filled && !empty) return null;
-  return <Section title={title}>{filled ? children : <Text tone="faded">{empty}</Text>}</Section>;
+  return (
+    <Section title={title}>
+      {filled ? <Gradually screenful={6}>{children}</Gradually> : <Text tone="faded">{empty}</Text>}
+    </Section>
+  );
 }

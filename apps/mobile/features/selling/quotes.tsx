@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadAloud } from '@/market/read-aloud';
 import { Button } from '@/ui/button';
+import { Gradually } from '@/ui/gradually';
 import { Section } from '@/ui/layout';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Hint } from '@/ui/text';
@@ -25,20 +26,22 @@ export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }
   const count = quotes.length;
   const shown = showAll ? quotes : quotes.slice(0, SHOWN_AT_FIRST);
   const spoken = [t('spoken.count', { count }), ...shown.map((quote) => wordsOf(quote).spoken)];
+  const slips = shown.map((quote, index) => (
+    <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
+  ));
   return (
     <>
       {count > 0 && (
         <Section title={t('title')} action={<ReadAloud text={spoken.join(' ')} />}>
           <Hint text={t('order')} />
-          {shown.map((quote, index) => (
-            <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
-          ))}
+          <Gradually screenful={3}>{slips.slice(0, SHOWN_AT_FIRST)}</Gradually>
+          {showAll && <Gradually screenful={3}>{slips.slice(SHOWN_AT_FIRST)}</Gradually>}
           {shown.length < count && (
             <Button label={t('showAll', { count })} onPress={() => setShowAll(true)} />
           )}
         </Section>
       )}
-      <Comparison items={job.items} quotes={shown} />
+      <Comparison key={String(showAll)} items={job.items} quotes={shown} />
       {seen && (
         <AcceptDialog
           job={job}

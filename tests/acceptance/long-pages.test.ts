@@ -1,0 +1,70 @@
+// Long pages are drawn a few rows at a time, and their rows are memoised. None may be lost or stale.
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { type App, button, field, group, startApp } from '../support/app';
+import { newOperator } from '../support/operator';
+import { newBuyer, newSeller, publish, quote } from '../support/sale';
+
+let app: App;
+let operator;
+beforeAll(async () => {
+  app = await startApp();
+  operator = await newOperator(app.server);
+});
+afterEach(() => app.closePages());
+afterAll(() => app.close());
+
+const numbers = (count) => Array.from({ length: count }, (_, at) => at + 1);
+
+test('the last materials of a long catalogue can be chosen, one after another', async () => {
+  for (const n of numbers(60)) {
+    const value = { id: `scrap${n}`, name: `Scrap ${n}`, category: 'metal', unit: 'kg' };
+    await operator.act('saveMaterial', { value: { ...value, typicalQty: 1000 } });
+  }
+  const buyer = await newBuyer(app.server);
+  const page = await app.open(buyer, '/filter');
+  for (const name of ['Scrap 60', 'Scrap 59', 'Copper']) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await buyer.documents('user'))[0].wantedMaterials)
+    .toEqual(['scrap60', 'scrap59', 'copper']);
+});
+
+test('"Show all" brings every quote, and every rate to compare', async () => {
+  const seller = await newSeller(app.server);
+  const requestId = await publish(seller);
+  for (const n of numbers(20)) {
+    await quote(await newBuyer(app.server, `Buyer ${n}`), requestId, { rates: [1000 - n] });
+  }
+  const page = await app.open(seller, `/request/${requestId}`);
+  await button(page, /^Show all/).click();
+  await expect.poll(() => button(page, /^Accept/).count()).toBe(20);
+  await expect
+    .poll(() =>
+      group(page, /Newspaper/)
+        .getByText(/^Buyer \d+$/)
+        .count(),
+    )
+    .toBe(20);
+});
+
+test('edits to several entries of a long FAQ are all saved', async () => {
+  const faq = numbers(30).map((n) => ({ question: `Why ${n}?`, answer: 'Because.' }));
+  await operator.act('saveFaq', { seen: [], value: faq });
+  const page = await app.open(operator, '/operator/faq');
+  await field(page, 'Answer').nth(29).fill('Last.');
+  await button(page, 'Remove this question').first().click();
+  await field(page, 'Answer').first().fill('Second.');
+  await button(page, 'Save the answers').click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox').fill('Tidied');
+  await button(dialog, 'Save the answers').click();
+  await expect
+    .poll(async () => (await operator.documents('site'))[0].faq)
+    .toEqual([
+      { ...faq[1], answer: 'Second.' },
+      ...faq.slice(2, 29),
+      { ...faq[29], answer: 'Last.' },
+    ]);
+});
