@@ -59,5 +59,5 @@ test('finds nothing on a sound page', async () => {
 
 test('finds a route that no stop visits', () => {
   const paths = ['/home', '/compose/1', '/request/1', '/review/1', '/tracking'];
-  expect(unvisitedRoutes('selling', paths)).toEqual([expect.stringContaining('tracking')]);
+  expect(unvisitedRoutes(paths, 'selling')).toEqual([expect.stringContaining('tracking')]);
 });
