@@ -4,21 +4,13 @@ import { endpointCommand } from '../../apps/server/src/cli/setup-endpoint';
 import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
 import { compileSyncFunction } from '../../scripts/sync-function';
-import { startCapella } from '../stand-ins/capella';
+import { ENDPOINT_SETTINGS, startCapella } from '../stand-ins/capella';
 import { freePort, gatewayEnv, startTryOutGateway } from '../support/gateway';
 import { Person } from '../support/person';
 import { newBuyer, quote, saleAt } from '../support/sale';
 import { scratchFolder } from './harness';
 
 const syncFunction = compileSyncFunction();
-const SERVICE = {
-  PUBLIC_URL: 'https://market.example.org',
-  CURRENCY: 'THB',
-  GOOGLE_CLIENT_ID: '1234-web.apps.googleusercontent.com',
-  APP_SERVICES_PASSWORD: 'server-secret',
-  APP_SERVICES_ADMIN_PASSWORD: 'admin-secret',
-  CAPELLA_API_KEY: 'key',
-};
 
 beforeEach(() => void vi.stubGlobal('SYNC_FUNCTION', syncFunction));
 afterEach(() => {
@@ -39,7 +31,7 @@ async function onCapella() {
   const capella = await startCapella();
   onTestFinished(capella.close);
   const line = `setup --bucket junk ${capella.flags} --allow 203.0.113.7/32`;
-  return { ...capella, setUp: (env = SERVICE) => run(endpointCommand, line, env) };
+  return { ...capella, setUp: (env = ENDPOINT_SETTINGS) => run(endpointCommand, line, env) };
 }
 
 test('endpoint setup creates the endpoint and its users, and a second run updates it', async () => {
@@ -51,8 +43,10 @@ test('endpoint setup creates the endpoint and its users, and a second run update
     params: {
       bucket: 'junk',
       scopes: { _default: { collections: { _default: { accessControlFunction: syncFunction } } } },
-      cors: { origin: [SERVICE.PUBLIC_URL] },
-      oidc: [{ issuer: 'https://accounts.google.com', clientId: SERVICE.GOOGLE_CLIENT_ID }],
+      cors: { origin: [ENDPOINT_SETTINGS.PUBLIC_URL] },
+      oidc: [
+        { issuer: 'https://accounts.google.com', clientId: ENDPOINT_SETTINGS.GOOGLE_CLIENT_ID },
+      ],
     },
   });
   expect(capella.callsTo('/allowedcidrs')).toMatchObject([{ params: { cidr: '203.0.113.7/32' } }]);
@@ -70,7 +64,7 @@ test('endpoint setup creates the endpoint and its users, and a second run update
 
 test("endpoint setup names a missing setting before it starts, and passes on Capella's refusal", async () => {
   const capella = await onCapella();
-  await expect(capella.setUp({ ...SERVICE, CAPELLA_API_KEY: '' })).rejects.toThrow(
+  await expect(capella.setUp({ ...ENDPOINT_SETTINGS, CAPELLA_API_KEY: '' })).rejects.toThrow(
     /^CAPELLA_API_KEY/,
   );
   expect(capella.calls).toEqual([]);
@@ -79,7 +73,9 @@ test("endpoint setup names a missing setting before it starts, and passes on Cap
 });
 
 test('endpoint print gives the calls that configure a self-hosted gateway', async () => {
-  expect(JSON.parse(await run(endpointCommand, 'print --bucket junk', SERVICE))).toMatchObject([
+  expect(
+    JSON.parse(await run(endpointCommand, 'print --bucket junk', ENDPOINT_SETTINGS)),
+  ).toMatchObject([
     { method: 'PUT', path: '/market/', body: { bucket: 'junk', sync: syncFunction } },
     { method: 'PUT', path: '/market/_role/server' },
     { method: 'PUT', path: '/market/_user/junk-market-server' },

@@ -2,6 +2,16 @@ import { type StandIn, startStandIn } from './stand-in';
 
 const APP_SERVICE = '/v4/organizations/o/projects/p/clusters/c/appservices/a';
 
+/** All that the `endpoint` commands need. */
+export const ENDPOINT_SETTINGS = {
+  PUBLIC_URL: 'https://market.example.org',
+  CURRENCY: 'THB',
+  GOOGLE_CLIENT_ID: '1234-web.apps.googleusercontent.com',
+  APP_SERVICES_PASSWORD: 'server-secret',
+  APP_SERVICES_ADMIN_PASSWORD: 'admin-secret',
+  CAPELLA_API_KEY: 'key',
+};
+
 /** Built from the request and response types of Couchbase's Terraform provider. */
 export async function startCapella() {
   const existing = new Set<string>();
