@@ -14,7 +14,7 @@ const { metafile } = await build({
   absWorkingDir: root,
   entryPoints: {
     'junk-market': `${root}apps/server/src/main.ts`,
-    scribe: `${root}apps/server/src/store/embedded/scribe/main.ts`,
+    scribe: `${root}apps/server/src/store/sqlite/scribe/main.ts`,
   },
   outdir,
   bundle: true,

@@ -1,6 +1,6 @@
 // What one sale leaves in the database: the figures behind docs/scaling.md.
 import { KEPT_ON_DEVICES } from '@junk-market/domain/deal/deadlines';
-import { bodyOf } from '../apps/server/src/store/embedded/revision';
+import { bodyOf } from '../apps/server/src/store/sqlite/revision';
 import { FRIDGE, NEWSPAPER, newBuyer, newSeller, quote, saleAt } from './support/sale';
 import { startTestServer } from './support/server';
 

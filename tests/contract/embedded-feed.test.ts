@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { formatCursor, parseCursor } from '../../apps/server/src/store/embedded/cursor';
-import { createEmbeddedStore } from '../../apps/server/src/store/embedded/embedded-store';
-import { openEngine } from '../../apps/server/src/store/embedded/engine';
-import { createScribe } from '../../apps/server/src/store/embedded/scribe/scribe';
+import { formatCursor, parseCursor } from '../../apps/server/src/store/sqlite/cursor';
+import { createEmbeddedStore } from '../../apps/server/src/store/sqlite/embedded-store';
+import { openEngine } from '../../apps/server/src/store/sqlite/engine';
+import { createScribe } from '../../apps/server/src/store/sqlite/scribe/scribe';
 import { doc, scratchFolder, unique } from './harness';
 
 const channels = fc.subarray(['a', 'b', 'c']);

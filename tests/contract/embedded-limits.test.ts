@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { MOST_ROWS_PER_REPLY } from '../../apps/server/src/store/changes-parameters';
-import { DATABASE_LIMITS } from '../../apps/server/src/store/embedded/limits';
+import { DATABASE_LIMITS } from '../../apps/server/src/store/sqlite/limits';
 import {
   doc,
   type Issuer,

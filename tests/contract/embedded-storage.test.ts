@@ -5,9 +5,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { DATABASE_FILE, FORMAT_VERSION } from '../../apps/server/src/store/embedded/format';
 import { readChannels } from '../../apps/server/src/store/read-channels';
 import { slices } from '../../apps/server/src/store/slices';
+import { DATABASE_FILE, FORMAT_VERSION } from '../../apps/server/src/store/sqlite/format';
 import { StoreUnavailableError } from '../../apps/server/src/store/store';
 import { doc, erased, openEmbedded, scratchFolder } from './harness';
 

@@ -9,7 +9,7 @@ import { afterAll, beforeAll, describe, onTestFinished } from 'vitest';
 import { identityProviders } from '../../apps/server/src/providers/identity/identity';
 import { openAppServices } from '../../apps/server/src/store/app-services';
 import type { Database, IdentityProvider } from '../../apps/server/src/store/database';
-import { openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
+import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import type { Document } from '../../apps/server/src/store/store';
 import { startGoogle } from '../stand-ins/sign-in';
 import { hasRealGateway, startGateway } from '../support/gateway';

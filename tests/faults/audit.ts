@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { channel } from '@junk-market/domain';
 import { project, projectAccount } from '@junk-market/domain/server';
 import { expect } from 'vitest';
-import { openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
 import { readChannels } from '../../apps/server/src/store/read-channels';
+import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { newFolder } from './server-process';
 
 const PROJECTIONS = { deal: project, account: projectAccount };

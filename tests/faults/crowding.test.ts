@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { LIMITS, MINUTE } from '@junk-market/domain';
 import { afterAll, expect, test } from 'vitest';
-import { CALLS_AT_ONCE, RATES } from '../../apps/server/src/http/door';
-import { UPLOADS } from '../../apps/server/src/http/upload-places';
-import { DATABASE_LIMITS } from '../../apps/server/src/store/embedded/limits';
+import { CALLS_AT_ONCE, RATES } from '../../apps/server/src/http/require-session';
+import { UPLOADS } from '../../apps/server/src/http/upload-limits';
+import { DATABASE_LIMITS } from '../../apps/server/src/store/sqlite/limits';
 import { newId } from '../support/person';
 import { newSeller } from '../support/sale';
 import { SMALL_PHOTO } from './photos';
@@ -15,7 +15,7 @@ afterAll(() => server.close());
 
 const photoPath = () => `/api/photos/${newId()}/${newId()}`;
 
-/** A call behind each door. It is counted whatever its body holds. */
+/** A call for each rate. It is counted whatever its body holds. */
 const DOORS = {
   commands: ['POST', '/api/commands/cancel'],
   queries: ['POST', '/api/queries/me'],

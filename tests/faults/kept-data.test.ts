@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { DAY, ENDED, MINUTE } from '@junk-market/domain';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { DATABASE_FILE } from '../../apps/server/src/store/embedded/format';
+import { DATABASE_FILE } from '../../apps/server/src/store/sqlite/format';
 import { startServices } from '../stand-ins/services';
 import { acceptance, quote } from '../support/sale';
 import { startTestServer } from '../support/server';

@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest';
-import { RATES } from '../../apps/server/src/http/door';
+import { RATES } from '../../apps/server/src/http/require-session';
 import { ADDRESSES } from '../stand-ins/addresses';
 import { esriError, startEsri } from '../stand-ins/esri';
 import { startOpenMaps } from '../stand-ins/open-maps';

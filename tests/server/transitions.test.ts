@@ -8,7 +8,7 @@ import {
   situationOf,
 } from '@junk-market/domain/server';
 import { expect, test } from 'vitest';
-import { atlas } from '../../apps/server/src/atlas';
+import { geography } from '../../apps/server/src/geography';
 import { CENTRE, NEWSPAPER, tomorrow } from '../support/sale';
 
 const START = Date.parse('2027-01-05T03:00Z');
@@ -16,7 +16,7 @@ const account = (id) =>
   openAccount(
     id,
     { displayName: id, activeRole: 'buyer', area: { home: CENTRE, radiusKm: 5 } },
-    { now: START, atlas },
+    { now: START, geography },
   ).value.state;
 const PEOPLE = { seller: account('seller'), buyer: account('buyer') };
 const lastOf = (list) => list.at(-1) ?? {};
@@ -69,7 +69,13 @@ function* movesFrom({ deal, now }) {
     for (const type of Object.keys(TRANSITIONS)) {
       for (const input of INPUTS[type]?.(deal, now) ?? [{}]) {
         const command = { type, commandId: `command${deal.log.length}`, ...input };
-        const result = decide(deal, command, { now, actor, counterpart, cashAllowed: true, atlas });
+        const result = decide(deal, command, {
+          now,
+          actor,
+          counterpart,
+          cashAllowed: true,
+          geography,
+        });
         expect(result.ok, `${by} ${type} in ${stateOf(deal)}`).toBe(
           can(situationOf(deal), party, type),
         );
@@ -109,7 +115,7 @@ function walk() {
     doorCode: '1234',
   };
   const first = {
-    deal: openDeal(opening, { now: START, actor: PEOPLE.seller, atlas }).value.state,
+    deal: openDeal(opening, { now: START, actor: PEOPLE.seller, geography }).value.state,
     now: START,
   };
   const graph = new Map();

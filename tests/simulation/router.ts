@@ -17,7 +17,7 @@ export class Router {
     const add = (method) => (path, given, handler) =>
       this.routes.set(`${method} ${prefix}${path}`, {
         scope,
-        hasDoor: !!given.onRequest,
+        needsSession: !!given.onRequest,
         handler: handler ?? given,
       });
     const app = {
@@ -49,7 +49,7 @@ export class Router {
     };
     const reply = new Reply(request);
     try {
-      if (route.hasDoor) await this.identify(request, reply);
+      if (route.needsSession) await this.identify(request, reply);
       const value = reply.sent ? reply : await route.handler(request, reply);
       if (!reply.sent) reply.send(value);
     } catch (error) {
@@ -59,7 +59,7 @@ export class Router {
     return reply.response;
   }
 
-  /** Takes the place of the door, whose rate limits run on the real clock. */
+  /** Takes the place of `requireSession`, whose rate limits run on the real clock. */
   private async identify(request, reply) {
     request.userId = await this.world.sessions.identify(readSessionCookie(request.headers.cookie));
     if (!request.userId) sendRefusal(reply, refuse('signInRequired'));

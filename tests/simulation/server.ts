@@ -2,7 +2,7 @@ import { configRoutes } from '../../apps/server/src/http/config';
 import { functionRoutes } from '../../apps/server/src/http/functions';
 import { stripeWebhookRoutes } from '../../apps/server/src/http/stripe-webhook';
 import { createMarket } from '../../apps/server/src/market';
-import { Worker } from '../../apps/server/src/workers/worker';
+import { Worker } from '../../apps/server/src/outbox/worker';
 import { faultyStore, storeDown } from './faulty-store';
 import { Line } from './line';
 import { Router } from './router';

@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
+import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { checkDevices } from './check-devices';
 import { checkRecords } from './check-records';
 import { LONGEST_LAG_MS } from './faulty-store';

@@ -1,7 +1,7 @@
 import { openInstallation } from '../../apps/server/src/installation';
 import { ServiceError } from '../../apps/server/src/providers/service';
 import { readSettings } from '../../apps/server/src/settings';
-import { restRoutes } from '../../apps/server/src/store/embedded/rest/routes';
+import { restRoutes } from '../../apps/server/src/store/sqlite/rest/routes';
 import { StoreUnavailableError } from '../../apps/server/src/store/store';
 import { History } from './history';
 import { Privacy } from './privacy';

@@ -9,10 +9,10 @@ import {
   SERVER_USER,
 } from '../../apps/server/src/store/app-services/gateway';
 import type { IdentityProvider } from '../../apps/server/src/store/database';
-import { type EmbeddedDatabase, openEmbeddedDatabase } from '../../apps/server/src/store/embedded';
-import { parseCursor } from '../../apps/server/src/store/embedded/cursor';
-import type { Engine } from '../../apps/server/src/store/embedded/engine';
-import { bodyOf } from '../../apps/server/src/store/embedded/revision';
+import { type EmbeddedDatabase, openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
+import { parseCursor } from '../../apps/server/src/store/sqlite/cursor';
+import type { Engine } from '../../apps/server/src/store/sqlite/engine';
+import { bodyOf } from '../../apps/server/src/store/sqlite/revision';
 
 const PASSWORD = 'stand-in';
 const ADMIN_USER = 'junk-market-admin';

@@ -1,5 +1,5 @@
-import { activeClient } from '@/market/active-client';
-import { FIRST_TAB } from '@/market/first-tab';
+import { activeClient } from '@/market/session/active-client';
+import { FIRST_TAB } from '@/market/session/first-tab';
 import './market-routes';
 
 /** Points the address at the person's first tab, which saves drawing two redirects to it. */

@@ -8,7 +8,7 @@ import '@/app/sign-in';
 import './offline-copy';
 import { storedSession } from '@junk-market/client/session';
 import { i18n } from '@/i18n/language';
-import { environment } from '@/market/environment';
+import { environment } from '@/market/session/environment';
 
 /** React holds each `Suspense` fallback for 300 ms, so all that Home needs is loaded before it draws. */
 async function loadMarket(): Promise<void> {

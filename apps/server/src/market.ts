@@ -19,12 +19,12 @@ import {
   projectChat,
 } from '@junk-market/domain/server';
 import type { FastifyBaseLogger } from 'fastify';
-import { Debts } from './ledger/debts';
-import { Ledger, type Outcome } from './ledger/ledger';
+import { settleDebt, suitServices } from './outbox/handlers';
+import { Debts } from './outbox/runner';
 import type { Providers } from './providers/providers';
+import { type Outcome, Repository } from './records/repository';
 import type { Settings } from './settings';
 import type { Sessions, Store } from './store/store';
-import { settleDebt, suitServices } from './workers/effects';
 
 /** The adapters that the entry point has picked. */
 export interface Services {
@@ -40,8 +40,8 @@ export interface Services {
 
 /** All that a server function works with. It holds no state that it could not rebuild. */
 export interface Market extends Services {
-  deals: Ledger<Deal>;
-  accounts: Ledger<Account>;
+  deals: Repository<Deal>;
+  accounts: Repository<Account>;
   debts: Debts;
   tellDeal(requestId: string, command: SystemCommand): Promise<Result<Outcome<Deal>>>;
   tellAccount(userId: string, command: AccountSystemCommand): Promise<Result<Outcome<Account>>>;
@@ -51,7 +51,7 @@ export function createMarket(services: Services): Market {
   const { store, providers, log, now } = services;
   const debts = new Debts((debt, id) => settleDebt(market, debt, id), now, log);
   const shared = { store, debts, now, amend: suitServices(providers) };
-  const deals = new Ledger<Deal>({
+  const deals = new Repository<Deal>({
     ...shared,
     kind: {
       type: 'deal',
@@ -61,7 +61,7 @@ export function createMarket(services: Services): Market {
       deadline: (deal) => nextDeadline(deal)?.at,
     },
   });
-  const accounts = new Ledger<Account>({
+  const accounts = new Repository<Account>({
     ...shared,
     kind: {
       type: 'account',

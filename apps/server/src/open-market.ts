@@ -6,7 +6,7 @@ import { loadProviders } from './providers/providers';
 import type { Settings } from './settings';
 import { appServicesConnection } from './store/app-services/settings';
 import type { Database } from './store/database';
-import { openEmbeddedDatabase } from './store/embedded';
+import { openEmbeddedDatabase } from './store/sqlite';
 
 export interface OpenMarket {
   market: Market;

@@ -6,9 +6,9 @@ import type { Metrics } from './http/metrics';
 import { createLog } from './log';
 import type { Market } from './market';
 import { openMarket } from './open-market';
+import { Worker } from './outbox/worker';
 import type { Settings } from './settings';
 import type { Database } from './store/database';
-import { Worker } from './workers/worker';
 
 export interface RunningServer {
   /** Where it listens on this computer. */

@@ -1,6 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useServerQuery } from '@/market/hooks/server-query';
+import { OperatorContact } from '@/market/people/operator-contact';
 import {
   ConfigContext,
   UserContext,
@@ -8,10 +11,7 @@ import {
   useClientValue,
   useConfig,
   useOnline,
-} from '@/market/client';
-import { OperatorContact } from '@/market/operator-contact';
-import { useRefusalText } from '@/market/refusal-text';
-import { useServerQuery } from '@/market/server-query';
+} from '@/market/session/client';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { KeepToSettling } from './deleting-screen';

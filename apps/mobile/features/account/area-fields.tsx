@@ -2,7 +2,7 @@ import { placeSchema, type WorkingArea } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { PlacePicker } from '@/market/place-picker';
+import { PlacePicker } from '@/market/fields/place-picker';
 import { Text } from '@/ui/text';
 import { RadiusStepper } from './fields';
 

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '@/market/client';
-import { CommandButton } from '@/market/command-button';
+import { useUser } from '@/market/session/client';
+import { CommandButton } from '@/market/widgets/command-button';
 import { toast } from '@/ui/announcer';
 import { Avatar } from '@/ui/avatar';
 import { Row } from '@/ui/layout';

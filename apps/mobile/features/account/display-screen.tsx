@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LanguageChoice } from '@/market/language-choice';
+import { LanguageChoice } from '@/market/fields/language-choice';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';

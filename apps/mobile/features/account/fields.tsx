@@ -4,7 +4,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useRefusalText } from '@/market/refusal-text';
+import { useRefusalText } from '@/market/hooks/refusal-text';
 import { Choice } from '@/ui/choice';
 import { Stepper } from '@/ui/stepper';
 import { TextField } from '@/ui/text-field';

@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { signOut } from '@/market/sign-out';
+import { useClient } from '@/market/session/client';
+import { signOut } from '@/market/session/sign-out';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 

@@ -11,8 +11,8 @@ import {
   unitSchema,
 } from '@junk-market/domain';
 import { z } from 'zod';
-import type { AmountText } from '@/market/amount-fields';
-import { pickedPhotosSchema } from '@/market/picked-photos';
+import { pickedPhotosSchema } from '@/market/drafts/picked-photos';
+import type { AmountText } from '@/market/fields/amount-fields';
 
 const draftLineSchema = z.object({
   key: z.string(),

@@ -1,7 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '@/market/client';
+import { useOnline } from '@/market/session/client';
 import { useCardPayment } from '@/platform/card';
 import type { CardResult, CardSetup } from '@/platform/card/types';
 import { Banner } from '@/ui/banner';

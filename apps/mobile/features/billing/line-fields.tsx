@@ -3,9 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { faultToShow, MoneyField, QuantityField, useFocusOnTry } from '@/market/amount-fields';
-import { useLineWorking } from '@/market/bill-slip';
-import { useRefusalText } from '@/market/refusal-text';
+import { useLineWorking } from '@/market/deal/bill-slip';
+import {
+  faultToShow,
+  MoneyField,
+  QuantityField,
+  useFocusOnTry,
+} from '@/market/fields/amount-fields';
+import { useRefusalText } from '@/market/hooks/refusal-text';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Columns, Row, Stack } from '@/ui/layout';

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMaterials } from '@/market/materials';
+import { useMaterials } from '@/market/hooks/materials';
 import { IconButton } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Row } from '@/ui/layout';

@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useClient } from '@/market/client';
-import { CommandDialog } from '@/market/command-button';
-import { useOtherName } from '@/market/person-line';
+import { useOtherName } from '@/market/people/person-line';
+import { useClient } from '@/market/session/client';
+import { CommandDialog } from '@/market/widgets/command-button';
 import { Photo } from '@/ui/photo';
 import { LeaderRow } from '@/ui/slip';
 

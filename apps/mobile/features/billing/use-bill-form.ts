@@ -7,10 +7,10 @@ import {
   sum,
 } from '@junk-market/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { useAmountText } from '@/market/amount-fields';
-import { useUser } from '@/market/client';
-import { useDraft } from '@/market/draft';
-import { type ChangePhotos, forgetPhotos, markMissing } from '@/market/picked-photos';
+import { useDraft } from '@/market/drafts/draft';
+import { type ChangePhotos, forgetPhotos, markMissing } from '@/market/drafts/picked-photos';
+import { useAmountText } from '@/market/fields/amount-fields';
+import { useUser } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import {
   type BillDraft,

@@ -3,8 +3,8 @@ import { sum, type WorkingArea } from '@junk-market/domain';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useItemSummary } from '@/market/item-list';
-import { MarketMap } from '@/market/market-map';
+import { useItemSummary } from '@/market/deal/item-list';
+import { MarketMap } from '@/market/widgets/market-map';
 
 interface FeedMapProps {
   feed: readonly FeedEntry[];

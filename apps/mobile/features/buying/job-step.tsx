@@ -7,11 +7,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useAfterPause } from '@/market/after-pause';
-import { useOnline } from '@/market/client';
-import { CommandButton } from '@/market/command-button';
-import { ChatButton } from '@/market/job-contact';
-import { SaleLinks } from '@/market/sale-links';
+import { ChatButton } from '@/market/deal/job-contact';
+import { SaleLinks } from '@/market/deal/sale-links';
+import { useAfterPause } from '@/market/hooks/after-pause';
+import { useOnline } from '@/market/session/client';
+import { CommandButton } from '@/market/widgets/command-button';
 import { Button } from '@/ui/button';
 import { StartTravel } from './start-travel';
 

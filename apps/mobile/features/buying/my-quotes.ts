@@ -1,7 +1,7 @@
 import type { Doc } from '@junk-market/domain';
 import { useMemo } from 'react';
-import { useClient } from '@/market/client';
-import { useDocuments } from '@/market/documents';
+import { useDocuments } from '@/market/hooks/documents';
+import { useClient } from '@/market/session/client';
 
 /** My quote on each request, by the request's id. */
 export function useMyQuotes(): ReadonlyMap<string, Doc<'quote'>> {

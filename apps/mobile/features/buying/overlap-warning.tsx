@@ -1,7 +1,7 @@
 import { BEFORE_ARRIVAL, overlaps, type Span } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowText } from '@/market/pickup-facts';
+import { useWindowText } from '@/market/deal/pickup-facts';
 import { Banner } from '@/ui/banner';
 import { usePickups } from './pickups';
 

@@ -8,7 +8,7 @@ import {
   refuse,
 } from '@junk-market/domain';
 import { z } from 'zod';
-import type { AmountText } from '@/market/amount-fields';
+import type { AmountText } from '@/market/fields/amount-fields';
 
 export const quoteDraftSchema = z.object({
   /** The listing's revision, whose items the rates stand for. */

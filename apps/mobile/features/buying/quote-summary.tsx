@@ -2,7 +2,7 @@ import type { Doc } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { ItemList } from '@/market/item-list';
+import { ItemList } from '@/market/deal/item-list';
 import { LeaderRow, Rule } from '@/ui/slip';
 import { Figure, Text } from '@/ui/text';
 import { useRateText } from './wording';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfig, useUser } from '@/market/client';
-import { MaterialTile } from '@/market/material-tiles';
-import { type NamedMaterial, useOfferedMaterials } from '@/market/materials';
+import { MaterialTile } from '@/market/fields/material-tiles';
+import { type NamedMaterial, useOfferedMaterials } from '@/market/hooks/materials';
+import { useConfig, useUser } from '@/market/session/client';
 import { Grid, Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';

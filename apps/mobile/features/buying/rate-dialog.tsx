@@ -4,12 +4,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { faultToShow, MoneyField, useAmountText } from '@/market/amount-fields';
-import { useConfig, useUser } from '@/market/client';
-import { CommandButton, CommandDialog } from '@/market/command-button';
-import { GuidePrice } from '@/market/guide-price';
-import type { NamedMaterial } from '@/market/materials';
-import { useRefusalText } from '@/market/refusal-text';
+import { faultToShow, MoneyField, useAmountText } from '@/market/fields/amount-fields';
+import type { NamedMaterial } from '@/market/hooks/materials';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useConfig, useUser } from '@/market/session/client';
+import { CommandButton, CommandDialog } from '@/market/widgets/command-button';
+import { GuidePrice } from '@/market/widgets/guide-price';
 import { Stack } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 

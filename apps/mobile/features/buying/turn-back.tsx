@@ -4,8 +4,8 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CommandDialog } from '@/market/command-button';
-import { useOtherName } from '@/market/person-line';
+import { useOtherName } from '@/market/people/person-line';
+import { CommandDialog } from '@/market/widgets/command-button';
 import { Button } from '@/ui/button';
 
 const ICONS = { cantCome: Undo, nobodyHome: DoorClosed };

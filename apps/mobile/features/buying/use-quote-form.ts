@@ -2,9 +2,9 @@ import { type CommandInput, type Doc, newCardEntries, withEntries } from '@junk-
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAmountText } from '@/market/amount-fields';
-import { useClient, useUser } from '@/market/client';
-import { useDraft } from '@/market/draft';
+import { useDraft } from '@/market/drafts/draft';
+import { useAmountText } from '@/market/fields/amount-fields';
+import { useClient, useUser } from '@/market/session/client';
 import { toast } from '@/ui/announcer';
 import {
   type QuoteDraft,

@@ -1,7 +1,7 @@
 import type { Job } from '@junk-market/client';
 import type { SavedAddress, Unit } from '@junk-market/domain';
-import type { NamedMaterial } from '@/market/materials';
-import type { DraftItem, RequestDraft } from '@/market/request-drafts';
+import type { DraftItem, RequestDraft } from '@/market/drafts/request-drafts';
+import type { NamedMaterial } from '@/market/hooks/materials';
 import { randomId } from '@/platform/random';
 
 export type ChangeDraft = (update: (draft: RequestDraft) => Partial<RequestDraft>) => void;

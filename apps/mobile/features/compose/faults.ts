@@ -7,7 +7,7 @@ import {
   spanAtOffset,
   windowFault,
 } from '@junk-market/domain';
-import type { DraftItem, RequestDraft } from '@/market/request-drafts';
+import type { DraftItem, RequestDraft } from '@/market/drafts/request-drafts';
 
 interface Reading {
   locale: string;

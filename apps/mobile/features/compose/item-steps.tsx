@@ -1,9 +1,9 @@
 import { LIMITS } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MaterialTiles } from '@/market/material-tiles';
-import type { NamedMaterial } from '@/market/materials';
-import type { DraftItem } from '@/market/request-drafts';
+import type { DraftItem } from '@/market/drafts/request-drafts';
+import { MaterialTiles } from '@/market/fields/material-tiles';
+import type { NamedMaterial } from '@/market/hooks/materials';
 import { Banner } from '@/ui/banner';
 import { FieldError } from '@/ui/field';
 import { Gradually } from '@/ui/gradually';

@@ -1,11 +1,11 @@
 import { check, type Refusal, requestFormSchema } from '@junk-market/domain';
 import { useState } from 'react';
 import { useFormat } from '@/i18n/use-format';
-import { useClient, useNow } from '@/market/client';
-import { useCommand } from '@/market/command';
-import { useRefusalText } from '@/market/refusal-text';
-import type { RequestDraft } from '@/market/request-drafts';
-import { useServerQuery } from '@/market/server-query';
+import type { RequestDraft } from '@/market/drafts/request-drafts';
+import { useCommand } from '@/market/hooks/command';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useServerQuery } from '@/market/hooks/server-query';
+import { useClient, useNow } from '@/market/session/client';
 import { faultsOfDraft, formOf } from './faults';
 
 export interface Submission {

@@ -25,7 +25,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Catalogue } from '@/i18n/catalogue';
 import { useLanguage } from '@/i18n/language';
-import { useSite } from '@/market/documents';
+import { useSite } from '@/market/hooks/documents';
 import type { Glyph } from '@/ui/icon';
 import type { Searchable } from './search';
 

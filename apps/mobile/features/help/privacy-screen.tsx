@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OperatorContact } from '@/market/operator-contact';
-import { usePublicConfig } from '@/market/public-config';
+import { OperatorContact } from '@/market/people/operator-contact';
+import { usePublicConfig } from '@/market/session/public-config';
 import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';

@@ -2,9 +2,9 @@ import type { Sale } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { useFormat } from '@/i18n/use-format';
-import { useLineWorking } from '@/market/bill-slip';
-import { useMaterials } from '@/market/materials';
-import { usePersonName } from '@/market/person-line';
+import { useLineWorking } from '@/market/deal/bill-slip';
+import { useMaterials } from '@/market/hooks/materials';
+import { usePersonName } from '@/market/people/person-line';
 import type { PrintedSlip } from '@/ui/printed-slip';
 
 /** Enough of the request's id to tell two receipts apart, and short enough to read out. */

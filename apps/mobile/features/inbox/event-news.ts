@@ -2,8 +2,8 @@ import { type Doc, MINUTE, pushTopicOf } from '@junk-market/domain';
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { useDocuments } from '@/market/documents';
+import { useDocuments } from '@/market/hooks/documents';
+import { useClient } from '@/market/session/client';
 import { announce, toast } from '@/ui/announcer';
 import { EVENT_ICONS } from './event-icons';
 

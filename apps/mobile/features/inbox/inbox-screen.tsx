@@ -1,9 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useNow, useOnline, useUser } from '@/market/client';
-import { CommandButton } from '@/market/command-button';
-import { useDocuments } from '@/market/documents';
+import { useDocuments } from '@/market/hooks/documents';
+import { useClient, useNow, useOnline, useUser } from '@/market/session/client';
+import { CommandButton } from '@/market/widgets/command-button';
 import { ListScreen } from '@/ui/list-screen';
 import { EmptyInboxScene } from '@/ui/pictures/scenes';
 import { EmptyState } from '@/ui/states';

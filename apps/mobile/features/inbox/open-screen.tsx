@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useClientValue } from '@/market/client';
-import { MissingRequest } from '@/market/job-gate';
+import { MissingRequest } from '@/market/deal/job-gate';
+import { useClient, useClientValue } from '@/market/session/client';
 import { Screen } from '@/ui/screen';
 import { LoadingState } from '@/ui/states';
 import { screenFor } from './destination';

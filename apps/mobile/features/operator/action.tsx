@@ -7,8 +7,8 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useOnline } from '@/market/client';
-import { useRefusalText } from '@/market/refusal-text';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useClient, useOnline } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import { toast } from '@/ui/announcer';
 import { Button, type ButtonProps } from '@/ui/button';

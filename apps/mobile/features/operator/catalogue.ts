@@ -1,7 +1,7 @@
 import { documentId, type Material, type Unit } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useClientValue, useConfig } from '@/market/client';
+import { useClientValue, useConfig } from '@/market/session/client';
 
 /** Stands in the address of a material's screen for one that is yet to be added. */
 export const NEW_MATERIAL = 'new';

@@ -4,7 +4,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useNow } from '@/market/client';
+import { useNow } from '@/market/session/client';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Columns, Section } from '@/ui/layout';

@@ -7,9 +7,9 @@ import {
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useConfig } from '@/market/client';
-import { MarketMap } from '@/market/market-map';
-import { useMaterials } from '@/market/materials';
+import { useMaterials } from '@/market/hooks/materials';
+import { useConfig } from '@/market/session/client';
+import { MarketMap } from '@/market/widgets/market-map';
 import { BarChart } from '@/ui/bar-chart';
 import { Choice } from '@/ui/choice';
 import { Section } from '@/ui/layout';

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useDraft } from '@/market/draft';
+import { useDraft } from '@/market/drafts/draft';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { useRefusalText } from '@/market/refusal-text';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useClient } from '@/market/session/client';
 import { Button } from '@/ui/button';
 import { Disclosure } from '@/ui/rows';
 import { Slip } from '@/ui/slip';

@@ -3,9 +3,9 @@ import { operatorViews, type ViewOutput } from '@junk-market/domain/operator/vie
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { useMaterials } from '@/market/materials';
-import { useRefusalText } from '@/market/refusal-text';
+import { useMaterials } from '@/market/hooks/materials';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useClient } from '@/market/session/client';
 import { pickTextFile } from '@/platform/files';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

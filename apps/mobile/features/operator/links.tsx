@@ -5,7 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePersonName } from '@/market/person-line';
+import { usePersonName } from '@/market/people/person-line';
 import { Fact } from '@/ui/fact';
 import { LinkRow } from '@/ui/rows';
 

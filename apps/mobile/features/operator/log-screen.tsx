@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
-import { MoreButton } from '@/market/more-button';
-import { useRefusalText } from '@/market/refusal-text';
-import { unwrap } from '@/market/server-query';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { unwrap } from '@/market/hooks/server-query';
+import { useClient } from '@/market/session/client';
+import { MoreButton } from '@/market/widgets/more-button';
 import { ListScreen } from '@/ui/list-screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { leaveConsole } from './console-tabs';

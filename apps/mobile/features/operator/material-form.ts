@@ -9,7 +9,7 @@ import {
 } from '@junk-market/domain';
 import { withMaterial } from '@junk-market/domain/operator/catalogue';
 import { z } from 'zod';
-import type { AmountText } from '@/market/amount-fields';
+import type { AmountText } from '@/market/fields/amount-fields';
 
 /** Its fields are named as the material's are, so that a refusal finds its place. */
 export const materialFormSchema = z.object({

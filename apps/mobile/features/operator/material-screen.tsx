@@ -1,11 +1,11 @@
 import { categorySchema, isBuiltInMaterial, unitSchema, wallClock } from '@junk-market/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MoneyField, QuantityField, useAmountText } from '@/market/amount-fields';
-import { useConfig, useNow } from '@/market/client';
-import { useRouteId } from '@/market/job-gate';
-import { useMaterials } from '@/market/materials';
-import { useRefusalText } from '@/market/refusal-text';
+import { useRouteId } from '@/market/deal/job-gate';
+import { MoneyField, QuantityField, useAmountText } from '@/market/fields/amount-fields';
+import { useMaterials } from '@/market/hooks/materials';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { useConfig, useNow } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import { Banner } from '@/ui/banner';
 import { Choice } from '@/ui/choice';

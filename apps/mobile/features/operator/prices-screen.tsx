@@ -5,7 +5,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useMaterials } from '@/market/materials';
+import { useMaterials } from '@/market/hooks/materials';
 import { Button } from '@/ui/button';
 import { Columns, Stack } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useNow } from '@/market/client';
+import { useNow } from '@/market/session/client';
 import { Row, Stack } from '@/ui/layout';
 import { Rule, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';

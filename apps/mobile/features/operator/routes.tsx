@@ -2,7 +2,7 @@
 // two of those share into the chunk that everyone downloads.
 import { Redirect } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
-import { useUser } from '@/market/client';
+import { useUser } from '@/market/session/client';
 import { LoadingState } from '@/ui/states';
 import type { ConsoleProps } from './screens';
 

@@ -9,9 +9,9 @@ import {
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { useClient } from '@/market/client';
-import { useRefusalText } from '@/market/refusal-text';
-import { unwrap } from '@/market/server-query';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { unwrap } from '@/market/hooks/server-query';
+import { useClient } from '@/market/session/client';
 import { Banner } from '@/ui/banner';
 import { ErrorState, LoadingState } from '@/ui/states';
 

@@ -5,7 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { RatingSummary, VerifiedMark } from '@/market/person-line';
+import { RatingSummary, VerifiedMark } from '@/market/people/person-line';
 import { Avatar } from '@/ui/avatar';
 import { Stack } from '@/ui/layout';
 import { LeaderRow, Rule, Slip } from '@/ui/slip';

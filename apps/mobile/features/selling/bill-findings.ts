@@ -2,7 +2,7 @@ import type { Job } from '@junk-market/client';
 import { type BillLine, type Doc, type LineFlag, reviewBill } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useMaterials } from '@/market/materials';
+import { useMaterials } from '@/market/hooks/materials';
 
 export interface Warning {
   title: string;

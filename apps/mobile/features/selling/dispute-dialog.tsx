@@ -2,9 +2,9 @@ import type { Doc, Refusal } from '@junk-market/domain';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CommandDialog } from '@/market/command-button';
-import { ReasonField } from '@/market/reason-field';
-import { useRefusalText } from '@/market/refusal-text';
+import { ReasonField } from '@/market/fields/reason-field';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { CommandDialog } from '@/market/widgets/command-button';
 
 const USUAL_REASONS = ['weight', 'rate', 'missing'] as const;
 

@@ -1,8 +1,8 @@
 import type { Job } from '@junk-market/client';
 import { can, type DealAction, ENDED, OPEN } from '@junk-market/domain';
 import { useEffect, useMemo } from 'react';
-import { useJobs } from '@/market/documents';
-import { type RequestDraft, useRequestDrafts } from '@/market/request-drafts';
+import { type RequestDraft, useRequestDrafts } from '@/market/drafts/request-drafts';
+import { useJobs } from '@/market/hooks/documents';
 
 export type HomeRow = { id: string; job: Job } | { id: string; draft: RequestDraft };
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '@/market/client';
+import { useClient } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';

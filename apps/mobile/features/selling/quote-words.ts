@@ -1,8 +1,8 @@
 import { type Doc, ratingAverage } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useMaterials } from '@/market/materials';
-import { usePersonName } from '@/market/person-line';
+import { useMaterials } from '@/market/hooks/materials';
+import { usePersonName } from '@/market/people/person-line';
 
 export interface QuoteWords {
   name: string;

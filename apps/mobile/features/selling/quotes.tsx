@@ -2,7 +2,7 @@ import type { Job } from '@junk-market/client';
 import type { Doc } from '@junk-market/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReadAloud } from '@/market/read-aloud';
+import { ReadAloud } from '@/market/widgets/read-aloud';
 import { Button } from '@/ui/button';
 import { Gradually } from '@/ui/gradually';
 import { Section } from '@/ui/layout';

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
-import { useClient, useOnline } from '@/market/client';
+import { useClient, useOnline } from '@/market/session/client';
 import { openSettings } from '@/platform/links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';

@@ -1,5 +1,5 @@
 // Loaded without any screen too, when the system wakes the app only to deliver a position.
-import { activeClient } from '@/market/active-client';
+import { activeClient } from '@/market/session/active-client';
 import { handlePositions, stopTracking } from '@/platform/location';
 
 handlePositions(async (position) => {

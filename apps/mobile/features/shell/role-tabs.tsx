@@ -7,8 +7,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClientValue, useUser } from '@/market/client';
-import { FIRST_TAB } from '@/market/first-tab';
+import { useClientValue, useUser } from '@/market/session/client';
+import { FIRST_TAB } from '@/market/session/first-tab';
 import { TabNavigator } from '@/ui/tabs';
 
 const ICONS = {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClientValue } from '@/market/client';
+import { useClientValue } from '@/market/session/client';
 import { onForegroundChange } from '@/platform/foreground';
 import { locationPermission, startTracking, stopTracking } from '@/platform/location';
 import './report-positions';

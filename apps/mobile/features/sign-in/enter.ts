@@ -1,8 +1,8 @@
 import { request } from '@junk-market/client/http';
 import { signIn, storedSession } from '@junk-market/client/session';
 import { jwtDecode } from 'jwt-decode';
-import { environment } from '@/market/environment';
-import { type Identity, storeIdentity } from '@/market/identity';
+import { environment } from '@/market/session/environment';
+import { type Identity, storeIdentity } from '@/market/session/identity';
 import type { SignInResult } from '@/platform/sign-in/types';
 
 /** Trades a sign-in service's token for a session. Resolves to whether it could. */

@@ -1,7 +1,7 @@
 import { storedSession } from '@junk-market/client/session';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { environment } from '@/market/environment';
+import { environment } from '@/market/session/environment';
 
 export function FrontDoor(): ReactNode {
   return <Redirect href={storedSession(environment) ? '/start' : '/sign-in'} />;

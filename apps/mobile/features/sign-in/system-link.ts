@@ -1,5 +1,5 @@
 import { storedSession } from '@junk-market/client/session';
-import { environment } from '@/market/environment';
+import { environment } from '@/market/session/environment';
 
 /** The path of `junkmarket://job/1` or `https://host/job/1`. */
 const LINK = /^(?:https?:\/\/[^/?#]*|[\w.+-]+:)\/*([^?#]*)/;

@@ -4,7 +4,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SecondWindowButton } from '@/market/second-window';
+import { SecondWindowButton } from '@/market/widgets/second-window';
 import type { SignInResult } from '@/platform/sign-in/types';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';

@@ -34,7 +34,7 @@ export async function launch(url = null) {
 export async function quit() {
   phone.diskFull = true;
   await cleanupAsync();
-  require('@/market/active-client').releaseClient();
+  require('@/market/session/active-client').releaseClient();
   phone.diskFull = false;
   // A move that the router has not yet made would otherwise be the next launch's first.
   require('expo-router/build/global-state/routingQueue').routingQueue.queue = [];

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { type Settings, SetupError } from '../settings';
-import { DATABASE_FILE } from '../store/embedded/format';
+import { DATABASE_FILE } from '../store/sqlite/format';
 
 /** A command that is run in the wrong folder must not quietly work on a new, empty database. */
 export function existingDatabase({ DATA_DIR }: Settings): string {

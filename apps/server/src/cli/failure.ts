@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { ServiceError } from '../providers/service';
 import { SetupError } from '../settings';
-import { DataFolderError } from '../store/embedded/format';
 import { MoveError } from '../store/move';
+import { DataFolderError } from '../store/sqlite/format';
 import { StoreUnavailableError } from '../store/store';
 
 /** 78 is EX_CONFIG of sysexits.h: starting again will not help until a setting changes. */

@@ -2,8 +2,8 @@ import { Command } from 'commander';
 import { readSettings, SetupError } from '../settings';
 import { connectAsServer } from '../store/app-services';
 import { appServicesConnection } from '../store/app-services/settings';
-import { openEngine } from '../store/embedded/engine';
 import { moveInstallation } from '../store/move';
+import { openEngine } from '../store/sqlite/engine';
 import { existingDatabase } from './data-folder';
 
 export function moveCommand(): Command {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { check, describeRefusal, index, type Result } from '@junk-market/domain';
 import { reasonSchema } from '@junk-market/domain/operator/actions';
 import type { Account } from '@junk-market/domain/server';
-import type { Entry } from '../ledger/entry';
 import type { Market } from '../market';
 import { audited } from '../operator/audit';
 import { findPerson } from '../operator/cases';
 import { onPerson } from '../operator/moderation';
+import type { Entry } from '../records/record';
 import { readChannels } from '../store/read-channels';
 import { CommandError } from './failure';
 

@@ -7,7 +7,7 @@ import {
   refuse,
 } from '@junk-market/domain';
 import { type Account, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
-import { atlas } from '../atlas';
+import { geography } from '../geography';
 import type { Market } from '../market';
 import { admitAccount, type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
@@ -20,7 +20,7 @@ export async function register(
 ): Promise<Result<Reply>> {
   const { type: _type, commandId: _commandId, ...form } = command;
   const result = await market.accounts.change(userId, (account, now) => {
-    if (!account) return openAccount(userId, form, { now, atlas });
+    if (!account) return openAccount(userId, form, { now, geography });
     return standingOf(account) === 'suspended' ? refuse('suspended') : ok({ state: account });
   });
   return replyTo(userId, result);
@@ -38,7 +38,7 @@ export async function accountCommand(
     const account = admitted.value;
     const target =
       command.type === 'block' ? await market.accounts.read(command.userId) : undefined;
-    const decided = decideAccount(account, command, { now, atlas, target });
+    const decided = decideAccount(account, command, { now, geography, target });
     if (
       !decided.ok ||
       decided.value.state === account ||

@@ -11,8 +11,8 @@ import {
   SETTLING_ACTIONS,
 } from '@junk-market/domain';
 import { type Account, standingOf } from '@junk-market/domain/server';
-import type { Outcome } from '../ledger/ledger';
 import type { Market } from '../market';
+import type { Outcome } from '../records/repository';
 import type { Document } from '../store/store';
 
 type Content = Omit<Document, 'audience' | 'grants'>;

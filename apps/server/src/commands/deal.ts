@@ -6,10 +6,10 @@ import {
   decide,
   type Facts,
 } from '@junk-market/domain/server';
-import { atlas } from '../atlas';
+import { geography } from '../geography';
 import { readSite } from '../installation';
-import type { Outcome } from '../ledger/ledger';
 import type { Market } from '../market';
+import type { Outcome } from '../records/repository';
 import { type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
 
@@ -23,7 +23,7 @@ export function changeDeal(
     const counterpartId = counterpartOf(deal, command, actor.id);
     const counterpart = counterpartId ? await market.accounts.read(counterpartId) : undefined;
     const cashAllowed = command.type === 'markPaid' && (await readSite(market.store)).cashAllowed;
-    const facts: Facts = { now, actor, counterpart, cashAllowed, atlas };
+    const facts: Facts = { now, actor, counterpart, cashAllowed, geography };
     const decided = decide(deal, command, facts);
     if (!decided.ok || decided.value.state === deal) return decided;
     return (await missingPhotoOf(market, actor, command)) ?? decided;

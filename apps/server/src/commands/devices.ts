@@ -1,6 +1,6 @@
 import { index } from '@junk-market/domain';
 import type { Account } from '@junk-market/domain/server';
-import type { Entry } from '../ledger/entry';
+import type { Entry } from '../records/record';
 import { readChannels } from '../store/read-channels';
 import { accountCommand } from './account';
 import type { CommandHandler } from './caller';

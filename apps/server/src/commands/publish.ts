@@ -9,9 +9,9 @@ import {
   refuse,
 } from '@junk-market/domain';
 import { type Account, decideAccountForSystem, isDone, openDeal } from '@junk-market/domain/server';
-import { atlas } from '../atlas';
+import { geography } from '../geography';
 import type { Market } from '../market';
-import { liveDealsOf } from '../workers/departures';
+import { liveDealsOf } from '../outbox/handlers/departures';
 import { type CommandHandler, type Reply, replyTo } from './caller';
 import { copyPhotos, missingPhoto } from './photos';
 
@@ -62,7 +62,7 @@ async function open(
     if (deal) return isDone(deal, actor.id, commandId) ? ok({ state: deal }) : refuse('changed');
     const doorCode = String(randomInt(10_000)).padStart(4, '0');
     const opening = { requestId, commandId, form, doorCode, currency: market.settings.CURRENCY };
-    const opened = openDeal(opening, { now, actor, atlas, cashAllowed: true });
+    const opened = openDeal(opening, { now, actor, geography, cashAllowed: true });
     if (!opened.ok) return opened;
     const address = { place: form.place, access: form.access };
     const count = { type: 'countRequest', requestId, address } as const;

@@ -4,34 +4,34 @@ import { runCommand } from '../commands/run-command';
 import type { Market } from '../market';
 import { runQuery } from '../queries/run-query';
 import { answer, compressLongAnswers } from './answers';
-import { door, RATES } from './door';
+import { RATES, requireSession } from './require-session';
 
-type OwnDoors<Name extends string> = Partial<Record<Name, ReturnType<typeof door>>>;
+type OwnGuards<Name extends string> = Partial<Record<Name, ReturnType<typeof requireSession>>>;
 
 export const functionRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
   app.addHook('onSend', compressLongAnswers);
-  const commandDoor = door(market.sessions, RATES.commands);
-  const ownCommandDoors: OwnDoors<CommandName> = {
-    report: door(market.sessions, RATES.reports),
-    addDevice: door(market.sessions, RATES.devices),
+  const commandGuard = requireSession(market.sessions, RATES.commands);
+  const ownCommandGuards: OwnGuards<CommandName> = {
+    report: requireSession(market.sessions, RATES.reports),
+    addDevice: requireSession(market.sessions, RATES.devices),
   };
   for (const name of Object.keys(commands) as CommandName[]) {
-    const onRequest = ownCommandDoors[name] ?? commandDoor;
+    const onRequest = ownCommandGuards[name] ?? commandGuard;
     app.post(`/api/commands/${name}`, { onRequest }, async ({ userId, body }, reply) =>
       answer(reply, await runCommand(market, { userId, name, body })),
     );
   }
 
-  const queryDoor = door(market.sessions, RATES.queries);
+  const queryGuard = requireSession(market.sessions, RATES.queries);
   // Esri bills each of these, while suggestions are free.
-  const addressDoor = door(market.sessions, RATES.addresses);
-  const ownQueryDoors: OwnDoors<QueryName> = {
-    findPlace: addressDoor,
-    describePoint: addressDoor,
-    myData: door(market.sessions, RATES.dataExports),
+  const addressGuard = requireSession(market.sessions, RATES.addresses);
+  const ownQueryGuards: OwnGuards<QueryName> = {
+    findPlace: addressGuard,
+    describePoint: addressGuard,
+    myData: requireSession(market.sessions, RATES.dataExports),
   };
   for (const name of Object.keys(queries) as QueryName[]) {
-    const onRequest = ownQueryDoors[name] ?? queryDoor;
+    const onRequest = ownQueryGuards[name] ?? queryGuard;
     app.post(`/api/queries/${name}`, { onRequest }, async ({ userId, body }, reply) =>
       answer(reply, await runQuery(market, { userId, name, body })),
     );

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { onResponseHookHandler } from 'fastify';
 import { Counter, collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { Worker } from '../outbox/worker';
 import { SetupError } from '../settings';
-import type { Worker } from '../workers/worker';
 import { isFromThisComputer } from './guards';
 
 /** A long poll is slow on purpose, and would drown the other timings. */

@@ -8,7 +8,7 @@ import type { Market } from '../market';
 import { runAction, runView } from '../operator/run';
 import { attachmentHeaders } from '../store/attachment-headers';
 import { answer, compressLongAnswers, sendRefusal } from './answers';
-import { door, RATES } from './door';
+import { RATES, requireSession } from './require-session';
 
 /** The longest FAQ, before and after an edit, in a script of three bytes a letter. */
 const bodyLimit = 2 * 1024 * 1024;
@@ -21,7 +21,7 @@ const photoPath = z.object({
 
 export const operatorRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
   app.addHook('onSend', compressLongAnswers);
-  app.addHook('onRequest', door(market.sessions, RATES.queries));
+  app.addHook('onRequest', requireSession(market.sessions, RATES.queries));
   app.addHook('onRequest', async ({ userId }, reply) => {
     const caller = await admit(market, userId, 'operator');
     if (!caller.ok) return sendRefusal(reply, caller);

@@ -8,8 +8,8 @@ import type { Market } from '../market';
 import { paymentCode } from '../queries/payment-code';
 import { attachmentHeaders } from '../store/attachment-headers';
 import { answer, answerError, sendRefusal } from './answers';
-import { door, RATES } from './door';
-import { limitUploads } from './upload-places';
+import { RATES, requireSession } from './require-session';
+import { limitUploads } from './upload-limits';
 
 const photoPath = z.object({
   scope: z.union([idSchema, z.literal(PROFILE_PHOTOS)]),
@@ -17,7 +17,7 @@ const photoPath = z.object({
 });
 
 const uploadRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
-  app.addHook('onRequest', door(market.sessions, RATES.photos));
+  app.addHook('onRequest', requireSession(market.sessions, RATES.photos));
   limitUploads(app);
   // The bytes say what the picture is; the type that a phone declares is often wrong.
   app.removeAllContentTypeParsers();
@@ -51,7 +51,7 @@ export const photoRoutes: FastifyPluginAsync<{ market: Market }> = async (app, {
 
   app.get<{ Params: { requestId: string } }>(
     '/api/requests/:requestId/payment-code',
-    { onRequest: door(market.sessions, RATES.queries) },
+    { onRequest: requireSession(market.sessions, RATES.queries) },
     async ({ userId, params }, reply) => {
       const caller = await admit(market, userId, 'paymentCode');
       const picture = caller.ok

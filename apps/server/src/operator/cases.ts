@@ -10,9 +10,9 @@ import {
   personIn,
 } from '@junk-market/domain/server';
 import type { FiledReport } from '../commands/report';
-import type { Entry } from '../ledger/entry';
 import type { Market } from '../market';
 import { tryOutUserId } from '../providers/identity/try-out';
+import type { Entry } from '../records/record';
 import type { Document, Store } from '../store/store';
 import { logAbout } from './audit';
 import { namer, type View } from './handler';

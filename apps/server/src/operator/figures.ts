@@ -8,14 +8,14 @@ import {
 import type { Summary } from '@junk-market/domain/server';
 import { LRUCache } from 'lru-cache';
 import { readMaterials } from '../installation';
-import { Turns } from '../ledger/turns';
+import { KeyedMutex } from '../keyed-mutex';
 import type { Store } from '../store/store';
 import type { View } from './handler';
 import { holdsAny, scan } from './scan';
 
 /** Counts a month again only once something in it has changed, and one month at a time. */
 class Counts {
-  private readonly turns = new Turns();
+  private readonly mutex = new KeyedMutex();
   private readonly kept = new LRUCache<string, { figures: MonthFigures; cursor: string }>({
     max: 60,
   });
@@ -23,7 +23,7 @@ class Counts {
   constructor(private readonly store: Store) {}
 
   of(month: string): Promise<MonthFigures> {
-    return this.turns.take('count', async () => {
+    return this.mutex.run('count', async () => {
       const channels = [index.month(month)];
       const kept = this.kept.get(month);
       if (kept && !(await holdsAny(this.store, channels, kept.cursor))) return kept.figures;

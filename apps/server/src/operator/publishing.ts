@@ -11,7 +11,7 @@ import {
 import type { ActionName } from '@junk-market/domain/operator/actions';
 import { withMaterial, withPrices } from '@junk-market/domain/operator/catalogue';
 import { dequal } from 'dequal';
-import { utcOffsetAt } from '../atlas';
+import { utcOffsetAt } from '../geography';
 import type { Market } from '../market';
 import type { Document, Stored } from '../store/store';
 import type { Plan } from './audit';

@@ -1,8 +1,8 @@
 import { coarsePoint, index, monthsAround, ok } from '@junk-market/domain';
 import { type GuidePrice, guidePricesOf, guideSpan } from '@junk-market/domain/server';
 import { LRUCache } from 'lru-cache';
-import { atlas } from '../atlas';
 import type { QueryHandler } from '../commands/caller';
+import { geography } from '../geography';
 import { readMaterials } from '../installation';
 import type { Market } from '../market';
 import { salesIn } from './history';
@@ -24,7 +24,7 @@ function answersOf(market: Market): Answers {
 
 /** Cells do not overlap, so asking from two points compares no two sets that share a sale. */
 export const guidePrices: QueryHandler<'guidePrices'> = async (market, _caller, point) => {
-  const cell = atlas.cellsOf(coarsePoint(point)).at(-1) ?? '';
+  const cell = geography.cellsOf(coarsePoint(point)).at(-1) ?? '';
   const span = guideSpan(market.now());
   const materials = await readMaterials(market.store);
   const workOut = async () => {

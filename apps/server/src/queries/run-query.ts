@@ -7,8 +7,8 @@ import {
   type Result,
 } from '@junk-market/domain';
 import { standingOf } from '@junk-market/domain/server';
-import { utcOffsetAt } from '../atlas';
 import { admit, type QueryHandler } from '../commands/caller';
+import { utcOffsetAt } from '../geography';
 import type { Market } from '../market';
 import { guidePrices } from './guide-prices';
 import { history, monthlyTotals, receipt } from './history';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dequal } from 'dequal';
 import { INSTALLATION_ID } from '../installation';
-import { createEmbeddedStore } from './embedded/embedded-store';
-import type { Engine } from './embedded/engine';
 import { slices } from './slices';
+import { createEmbeddedStore } from './sqlite/embedded-store';
+import type { Engine } from './sqlite/engine';
 import type { Attachment, Document, Store } from './store';
 
 const PROGRESS_ID = 'move';

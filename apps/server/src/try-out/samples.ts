@@ -14,9 +14,9 @@ import {
   wallClock,
 } from '@junk-market/domain';
 import type { FastifyPluginAsync } from 'fastify';
-import { utcOffsetAt } from '../atlas';
 import { uploadPhoto } from '../commands/photos';
 import { runCommand } from '../commands/run-command';
+import { utcOffsetAt } from '../geography';
 import type { Market } from '../market';
 import { tryOutUserId } from '../providers/identity/try-out';
 import { type SampleScene, samplePhoto } from './sample-photos';

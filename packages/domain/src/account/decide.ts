@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Atlas } from '../deal/deal';
+import type { Geography } from '../deal/deal';
 import type { Decision, Effect } from '../decision';
 import { LIMITS } from '../limits';
 import { addTally, EMPTY_TALLY } from '../person';
@@ -16,7 +16,7 @@ const PURGE_DELAY = DAY;
 
 export interface AccountFacts {
   now: number;
-  atlas: Atlas;
+  geography: Geography;
   /** The person that a `block` names, if they exist. */
   target?: Account;
 }
@@ -29,16 +29,16 @@ function twice(effect: Effect): Effect[] {
   return [effect, { ...effect, delayMs: MINUTE }];
 }
 
-function withPreferences(preferences: Preferences, atlas: Atlas): Result<Chosen> {
+function withPreferences(preferences: Preferences, geography: Geography): Result<Chosen> {
   const { area, activeRole } = preferences;
   if (!area && activeRole === 'buyer') return refuse('areaRequired', undefined, 'area');
-  return ok({ preferences, cells: area ? atlas.cover(area.home, feedRadiusKm(area)) : [] });
+  return ok({ preferences, cells: area ? geography.cover(area.home, feedRadiusKm(area)) : [] });
 }
 
 export function openAccount(
   id: string,
   form: z.infer<typeof registerSchema>,
-  { now, atlas }: AccountFacts,
+  { now, geography }: AccountFacts,
 ): Result<Decision<Account>> {
   const defaults = {
     rateCard: [],
@@ -48,7 +48,7 @@ export function openAccount(
     mutedTopics: [],
     savedAddresses: [],
   };
-  const chosen = withPreferences({ ...defaults, ...form }, atlas);
+  const chosen = withPreferences({ ...defaults, ...form }, geography);
   if (!chosen.ok) return chosen;
   return ok({
     state: {
@@ -91,7 +91,7 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
   switch (command.type) {
     case 'updateProfile': {
       const { type: _type, commandId: _commandId, ...given } = command;
-      const chosen = withPreferences({ ...account.preferences, ...given }, facts.atlas);
+      const chosen = withPreferences({ ...account.preferences, ...given }, facts.geography);
       return chosen.ok ? countMove(account, chosen.value, facts.now) : chosen;
     }
     case 'setPaymentCode':

@@ -55,7 +55,7 @@ export interface Deal extends Progress {
 }
 
 /** Time zones and map cells need tables too heavy for the app, so the server supplies them. */
-export interface Atlas {
+export interface Geography {
   resolveWindow(window: LocalWindow, place: Point): Result<PickupWindow>;
   cellsOf(point: Point): string[];
   /** The cells of one size that a circle touches. */
@@ -69,7 +69,7 @@ export interface Facts {
   /** The account that `counterpartOf` names, if it still exists. */
   counterpart?: Account;
   cashAllowed: boolean;
-  atlas: Atlas;
+  geography: Geography;
 }
 
 export interface Step {

@@ -1,6 +1,6 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
-import { DataFolderError } from '../embedded/format';
+import { DataFolderError } from '../sqlite/format';
 import { type Progress, seal } from './seal';
 
 const PAGES_PER_STEP = 1000;

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type Installation, openInstallation } from '../../installation';
 import type { Settings } from '../../settings';
-import { createEmbeddedStore } from '../embedded/embedded-store';
-import { openEngine } from '../embedded/engine';
-import { DATABASE_FILE, DataFolderError, FORMAT_VERSION, lockFolder } from '../embedded/format';
+import { createEmbeddedStore } from '../sqlite/embedded-store';
+import { openEngine } from '../sqlite/engine';
+import { DATABASE_FILE, DataFolderError, FORMAT_VERSION, lockFolder } from '../sqlite/format';
 import { type Progress, readSeal, readWithProgress, unseal } from './seal';
 
 interface Options {

@@ -17,9 +17,9 @@ export interface Opening {
 export function checkedWindow(
   local: LocalWindow,
   place: Point,
-  { atlas, now }: Facts,
+  { geography, now }: Facts,
 ): Result<PickupWindow> {
-  const window = atlas.resolveWindow(local, place);
+  const window = geography.resolveWindow(local, place);
   return (window.ok && windowFault(window.value, now)) || window;
 }
 
@@ -27,7 +27,7 @@ function listed(form: RequestForm, facts: Facts) {
   const { photoIds, items, place, access } = form;
   const window = checkedWindow(form.window, place, facts);
   if (!window.ok) return window;
-  const cells = facts.atlas.cellsOf(coarsePoint(place));
+  const cells = facts.geography.cellsOf(coarsePoint(place));
   return ok({
     photoIds,
     items,

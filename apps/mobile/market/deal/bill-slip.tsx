@@ -1,0 +1,85 @@
+import type { Bill, BillLine, Role } from '@junk-market/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
+import { useMaterials } from '@/market/hooks/materials';
+import { Gradually } from '@/ui/gradually';
+import { Stack } from '@/ui/layout';
+import { MaterialPicture } from '@/ui/pictures/material-picture';
+import { Readout } from '@/ui/readout';
+import { LeaderRow, Rule, Slip } from '@/ui/slip';
+import { Text } from '@/ui/text';
+
+/** How a line's amount comes about: "21 kg × 10.00". */
+export function useLineWorking(currency: string): (line: BillLine) => string {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  return ({ qty, unit, unitPrice }) =>
+    t('bill.working', {
+      quantity: format.quantity(qty, unit),
+      unitPrice: format.money(unitPrice, currency),
+    });
+}
+
+function Weighings({ line }: { line: BillLine }): ReactNode {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const { weighings = [], unit } = line;
+  if (weighings.length < 2) return null;
+  const each = weighings.map((weight) => format.quantity(weight, unit));
+  return (
+    <Text variant="caption" tone="faded">
+      {t('bill.weighings', { weighings: each.join(' + ') })}
+    </Text>
+  );
+}
+
+interface BillSlipProps {
+  bill: Pick<Bill, 'lines' | 'total'>;
+  currency: string;
+  /** The reader's, which decides the way the money goes. */
+  role: Role;
+  /** In place of "You receive" or "You pay". */
+  totalLabel?: string;
+  /** Drawn under a line, such as its flags. */
+  note?(line: BillLine, index: number): ReactNode;
+  /** Drawn under the total. */
+  children?: ReactNode;
+}
+
+export function BillSlip(props: BillSlipProps): ReactNode {
+  const { bill, currency, role, totalLabel, note, children } = props;
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const { nameOf } = useMaterials();
+  const workingOf = useLineWorking(currency);
+  return (
+    <Slip>
+      <Stack role="list">
+        <Gradually screenful={9}>
+          {bill.lines.map((line, index) => (
+            // biome-ignore lint/suspicious/noArrayIndexKey: a line is known by its position
+            <Stack key={index} role="listitem">
+              <LeaderRow
+                leading={<MaterialPicture name={line.materialId} size="medium" />}
+                label={nameOf(line)}
+                detail={workingOf(line)}
+                value={format.money(line.amount, currency)}
+              >
+                <Weighings line={line} />
+                {note?.(line, index)}
+              </LeaderRow>
+            </Stack>
+          ))}
+        </Gradually>
+      </Stack>
+      <Rule />
+      <Readout
+        label={totalLabel ?? t(`bill.${role}`)}
+        value={format.money(bill.total, currency)}
+        note={bill.total === 0 ? t('bill.donation') : undefined}
+      />
+      {children}
+    </Slip>
+  );
+}

@@ -1,0 +1,149 @@
+import type { Job } from '@junk-market/client';
+import { can, type DealAction, LIMITS, type LocalWindow, utcOffsetOf } from '@junk-market/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Hand from 'lucide-react-native/icons/hand';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonField } from '@/market/fields/reason-field';
+import { WindowPicker } from '@/market/fields/window-picker';
+import { useHitch } from '@/market/hooks/hitch';
+import { useOtherName } from '@/market/people/person-line';
+import { CommandDialog } from '@/market/widgets/command-button';
+import { Button, type ButtonProps } from '@/ui/button';
+import { TextField } from '@/ui/text-field';
+
+const USUAL_REASONS = ['price', 'weight', 'items'] as const;
+
+interface ExitDialogProps {
+  job: Job;
+  onClose(): void;
+}
+
+function CancelDialog({ job: { request, role }, onClose }: ExitDialogProps): ReactNode {
+  const { t } = useTranslation('job');
+  const [reason, setReason] = useState('');
+  return (
+    <CommandDialog
+      command="cancel"
+      input={{ requestId: request.requestId, reason }}
+      title={t(`cancel.${role}.title`)}
+      message={t(`cancel.${role}.message`)}
+      confirm={{ label: t('cancel.confirm'), variant: 'danger' }}
+      closeLabel={t('cancel.keep')}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('cancel.reason')}
+        value={reason}
+        onChangeText={setReason}
+        maxLength={LIMITS.textLength}
+      />
+    </CommandDialog>
+  );
+}
+
+function NewTimeDialog({ job, onClose }: ExitDialogProps): ReactNode {
+  const { t } = useTranslation(['job', 'wording']);
+  const { requestId, window: present } = job.request;
+  const [window, setWindow] = useState<LocalWindow>();
+  const [tried, setTried] = useState(false);
+  const prepare = () => {
+    setTried(true);
+    return window && { requestId, window };
+  };
+  return (
+    <CommandDialog
+      command="proposeTime"
+      input={prepare}
+      title={t('newTime.action')}
+      message={t('newTime.message', { name: useOtherName(job) })}
+      confirm={{ label: t('newTime.send') }}
+      onClose={onClose}
+    >
+      <WindowPicker
+        hideLabel
+        value={window}
+        onChange={setWindow}
+        utcOffsetMinutes={utcOffsetOf(present)}
+        error={tried && !window ? t('wording:refusal.windowRequired') : undefined}
+      />
+    </CommandDialog>
+  );
+}
+
+function NoDealDialog({ job, onClose }: ExitDialogProps): ReactNode {
+  const { t } = useTranslation('job');
+  const [reason, setReason] = useState('');
+  const usual = USUAL_REASONS.map((name) => t(`noDeal.usual.${name}`));
+  return (
+    <CommandDialog
+      command="proposeNoDeal"
+      input={{ requestId: job.request.requestId, reason }}
+      title={t('noDeal.title')}
+      message={t('noDeal.message', { name: useOtherName(job) })}
+      confirm={{ label: t('noDeal.send'), variant: 'danger' }}
+      onClose={onClose}
+    >
+      <ReasonField usual={usual} value={reason} onChange={setReason} />
+    </CommandDialog>
+  );
+}
+
+interface ExitProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
+  job: Job;
+  action: DealAction;
+  Dialog: ComponentType<ExitDialogProps>;
+}
+
+function Exit({ job, action, Dialog, ...look }: ExitProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  // An open dialog outlives its button, so that a lost race is told and not just gone.
+  return (
+    <>
+      {can(job.request, job.role, action) && <Button {...look} onPress={() => setOpen(true)} />}
+      {open && <Dialog job={job} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function NewTimeButton({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('job');
+  return (
+    <Exit
+      job={job}
+      action="proposeTime"
+      Dialog={NewTimeDialog}
+      icon={CalendarClock}
+      label={t('newTime.action')}
+    />
+  );
+}
+
+/** The ways off the usual path that are open to this party now. */
+export function JobExits({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('job');
+  // The notice of a hitch offers the new time itself.
+  const hitch = useHitch(job);
+  return (
+    <>
+      {!hitch && <NewTimeButton job={job} />}
+      <Exit
+        job={job}
+        action="proposeNoDeal"
+        Dialog={NoDealDialog}
+        variant="danger"
+        icon={Hand}
+        label={t('noDeal.action')}
+      />
+      <Exit
+        job={job}
+        action="cancel"
+        Dialog={CancelDialog}
+        variant="danger"
+        icon={CircleX}
+        label={t(`cancel.${job.role}.action`)}
+      />
+    </>
+  );
+}

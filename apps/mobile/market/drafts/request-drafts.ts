@@ -1,0 +1,66 @@
+import {
+  accessSchema,
+  categorySchema,
+  localWindowSchema,
+  pointSchema,
+  unitSchema,
+} from '@junk-market/domain';
+import { useCallback } from 'react';
+import { z } from 'zod';
+import { useClient } from '@/market/session/client';
+import { useDraft } from './draft';
+import { forgetPhotos, pickedPhotosSchema } from './picked-photos';
+
+const draftItemSchema = z.object({
+  key: z.string(),
+  name: z.string(),
+  category: categorySchema,
+  materialId: z.string().optional(),
+  estQty: z.number(),
+  /** What stands in the exact amount's field, which may not be a number yet. */
+  typedQty: z.string().optional(),
+  unit: unitSchema,
+  isGuess: z.boolean().optional(),
+  note: z.string().optional(),
+});
+export type DraftItem = z.infer<typeof draftItemSchema>;
+
+const requestDraftSchema = z.object({
+  /** Changes to a published request, rather than a new one. */
+  isEdit: z.boolean(),
+  photos: pickedPhotosSchema,
+  items: z.array(draftItemSchema),
+  place: pointSchema.extend({ addressText: z.string() }).optional(),
+  access: accessSchema,
+  window: z.record(localWindowSchema.keyof(), z.string()).optional(),
+});
+export type RequestDraft = z.infer<typeof requestDraftSchema>;
+
+const draftsSchema = z.record(z.string(), requestDraftSchema);
+const NONE: Record<string, RequestDraft> = {};
+
+interface RequestDrafts {
+  /** By the id that each request will have, so that publishing one twice cannot make two. */
+  drafts: Record<string, RequestDraft>;
+  unsaved: boolean;
+  change(id: string, update: (stored: RequestDraft | undefined) => RequestDraft | undefined): void;
+  discard(id: string): void;
+}
+
+export function useRequestDrafts(): RequestDrafts {
+  const { userId } = useClient();
+  const { draft: drafts = NONE, unsaved, save } = useDraft('requests', draftsSchema);
+  const change = useCallback<RequestDrafts['change']>(
+    (id, update) =>
+      save(({ [id]: stored, ...others } = NONE) => {
+        const next = update(stored);
+        return next ? { [id]: next, ...others } : others;
+      }),
+    [save],
+  );
+  const discard = useCallback(
+    (id: string) => change(id, (stored) => void forgetPhotos(userId, stored?.photos ?? [])),
+    [change, userId],
+  );
+  return { drafts, unsaved, change, discard };
+}

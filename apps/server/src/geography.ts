@@ -1,0 +1,70 @@
+import { distanceKm, endDateOf, ok, type Point, refuse } from '@junk-market/domain';
+import type { Geography } from '@junk-market/domain/server';
+import timeZoneAt from '@photostructure/tz-lookup';
+import { cellToBoundary, cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
+import { LRUCache } from 'lru-cache';
+import { DateTime } from 'luxon';
+
+/** Each H3 resolution serves the radii that it covers with about a dozen cells. */
+const RESOLUTIONS = [
+  { resolution: 7, upToKm: 3.5 },
+  { resolution: 6, upToKm: 9 },
+  { resolution: 5, upToKm: Infinity },
+] as const;
+
+/** Asking a time zone for its offset is slow, and a town's requests name the same few times. */
+const readings = new LRUCache<string, DateTime>({
+  max: 1000,
+  memoMethod(key) {
+    const [reading = '', zone] = key.split(' ');
+    return DateTime.fromISO(reading, { zone });
+  },
+});
+
+export const geography: Geography = {
+  resolveWindow(window, { lat, lng }) {
+    const zone = timeZoneAt(lat, lng);
+    const start = readings.memo(`${window.pickupDate}T${window.windowStart} ${zone}`);
+    const end = readings.memo(`${endDateOf(window)}T${window.windowEnd} ${zone}`);
+    // Luxon moves a time that the clocks skip to the hour after.
+    for (const [instant, time] of [
+      [start, window.windowStart],
+      [end, window.windowEnd],
+    ] as const) {
+      if (instant.hour !== Number(time.slice(0, 2)) || instant.minute !== Number(time.slice(3))) {
+        return refuse('timeSkipped', { time }, 'window');
+      }
+    }
+    return ok({ ...window, startsAt: start.toMillis(), endsAt: end.toMillis(), timeZone: zone });
+  },
+
+  cellsOf: ({ lat, lng }) =>
+    RESOLUTIONS.map(({ resolution }) => latLngToCell(lat, lng, resolution)),
+
+  // Growing outwards from neighbour to neighbour needs no special case at the date line or the poles.
+  cover(centre, radiusKm) {
+    const { resolution } = RESOLUTIONS.find(({ upToKm }) => radiusKm <= upToKm) ?? RESOLUTIONS[2];
+    const cells = [latLngToCell(centre.lat, centre.lng, resolution)];
+    const seen = new Set(cells);
+    for (const cell of cells) {
+      for (const neighbour of gridDisk(cell, 1)) {
+        if (!seen.has(neighbour) && mayTouch(neighbour, centre, radiusKm)) cells.push(neighbour);
+        seen.add(neighbour);
+      }
+    }
+    return cells.sort();
+  },
+};
+
+export function utcOffsetAt({ lat, lng }: Point, instant: number): number {
+  return DateTime.fromMillis(instant, { zone: timeZoneAt(lat, lng) }).offset;
+}
+
+function mayTouch(cell: string, centre: Point, radiusKm: number): boolean {
+  const toPoint = ([lat, lng]: [number, number]): Point => ({ lat, lng });
+  const middle = toPoint(cellToLatLng(cell));
+  const cellRadiusKm = Math.max(
+    ...cellToBoundary(cell).map((corner) => distanceKm(middle, toPoint(corner))),
+  );
+  return distanceKm(centre, middle) <= radiusKm + cellRadiusKm;
+}

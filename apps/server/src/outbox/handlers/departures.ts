@@ -1,0 +1,46 @@
+// What follows when a person leaves, is suspended, or blocks another.
+import { index, type SystemCommand } from '@junk-market/domain';
+import { type Deal, hasBlocked, standingOf } from '@junk-market/domain/server';
+import type { Market } from '../../market';
+import type { Entry } from '../../records/record';
+import { readChannels } from '../../store/read-channels';
+import type { Handler } from '.';
+
+export async function liveDealsOf({ store }: Market, userId: string): Promise<Deal[]> {
+  const entries = await readChannels<Entry<Deal>>(store, [index.live(userId)]);
+  return entries.map(({ state }) => state);
+}
+
+async function tellLiveDeals(
+  market: Market,
+  userId: string,
+  command: SystemCommand,
+): Promise<void> {
+  for (const { id } of await liveDealsOf(market, userId)) await market.tellDeal(id, command);
+}
+
+export const leaveDeals: Handler<'leaveDeals'> = async (market, { id }) => {
+  const account = await market.accounts.read(id);
+  if (!account || standingOf(account) === 'active') return;
+  await tellLiveDeals(market, id, { type: 'removeParty', userId: id });
+};
+
+export const endSessions: Handler<'endSessions'> = async ({ accounts, sessions }, { id }) => {
+  if ((await accounts.read(id))?.suspended) await sessions.revoke(id);
+  return undefined;
+};
+
+/** Copies the block as it stands now, so the order in which a block and an unblock run is free. */
+export const mirrorBlock: Handler<'mirrorBlock'> = async (market, { id, effect: { userId } }) => {
+  const account = await market.accounts.read(id);
+  if (!account) return;
+  const blocked = hasBlocked(account, userId);
+  // A copy of a leaver's block could land after the purge that was to take it away.
+  if (blocked && account.deletionRequestedAt !== undefined) return;
+  const copied = await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
+  // Their purge came first, and knew nothing of this block.
+  if (!copied.ok) await market.tellAccount(id, { type: 'forgetPerson', userId });
+  else if (blocked) await tellLiveDeals(market, id, { type: 'separate', userIds: [id, userId] });
+  const latest = await market.accounts.read(id);
+  return !latest || blocked === hasBlocked(latest, userId) ? undefined : 'later';
+};
