@@ -55,3 +55,8 @@ export function windowFault({ startsAt, endsAt }: Span, now: number): Refusal | 
   }
   return undefined;
 }
+
+/** From half an hour before the window starts until two hours after it ends. */
+export function isAroundWindow({ startsAt, endsAt }: Span, at: number): boolean {
+  return at >= startsAt - 30 * MINUTE && at <= endsAt + 2 * HOUR;
+}
