@@ -69,6 +69,23 @@ onServedDatabases((db) => {
     expect((await idsIn([channel])).at(-1)).toBe(`${channel}:229`);
   });
 
+  test('ids lists every document with a prefix, once, as soon as it is written', async () => {
+    const type = unique('deal');
+    const names = [...Array.from({ length: 450 }, (_, n) => `r${n}`), 'Z', '_x', 'a:b', '%C3%A9'];
+    const wanted = names.map((name) => `${type}:${name}`);
+    const others = [type, `${type}s:1`, `${type.toUpperCase()}:1`, `x:${type}`, `${type}:gone`];
+    await db.store.putNewer([...wanted, ...others].map((id) => doc(id, [])));
+    await db.store.remove([`${type}:gone`]);
+    const listed = async (prefix: string) => {
+      const found: string[] = [];
+      for await (const page of db.store.ids(prefix)) found.push(...page);
+      return found.sort();
+    };
+    expect(await listed(`${type}:`)).toEqual(wanted.sort());
+    expect(await listed(`${type}:a:`)).toEqual([`${type}:a:b`]);
+    expect(await listed(unique('absent'))).toEqual([]);
+  });
+
   test('a removed id is absent, and can be used again', async () => {
     const id = unique('upload');
     await db.store.createWithAttachments(doc(id, [], { version: 5 }), { full: FILE });

@@ -69,6 +69,7 @@ export function faultyStore(world, line) {
     changes: (channels, request) => read(() => changes(channels, request)),
     get: (id) => read(() => store.get(id)),
     getMany: (ids) => read(() => store.getMany(ids)),
+    ids: (prefix) => store.ids(prefix),
     getAttachment: (id, name) => read(() => store.getAttachment(id, name)),
     createWithAttachments: (document, attachments) =>
       write(() => store.createWithAttachments(document, attachments)),

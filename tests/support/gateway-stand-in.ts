@@ -137,6 +137,12 @@ function addDocumentCalls(app: FastifyInstance, engine: Engine, faults: GatewayF
     return reply.code(201).send(await writer.write(() => body.docs.map(row)));
   });
 
+  app.get<{ Querystring: Record<string, string> }>('/_all_docs', async ({ query }) => {
+    const [from, to] = [JSON.parse(query.startkey), JSON.parse(query.endkey)];
+    const ids = documents.ids().filter((id) => id >= from && id <= to);
+    return { rows: ids.slice(0, Number(query.limit)).map((id) => ({ id })) };
+  });
+
   app.post<{ Body: { keys: string[] } }>('/_all_docs', async ({ body }) => ({
     rows: body.keys.map((key) => {
       if (faults.failRow?.(key, '_all_docs')) return { key, ...broken };

@@ -51,6 +51,9 @@ export interface Store {
   /** Those of the documents that exist. */
   getMany<D extends Document>(ids: string[]): Promise<Stored<D>[]>;
 
+  /** The ids of all documents that start with `prefix`, in pages and in no set order. Never lags. */
+  ids(prefix: string): AsyncIterable<string[]>;
+
   /**
    * Compare-and-swap: writes `document` if its stored revision is `rev` (or it is absent and `rev`
    * is undefined), and resolves to undefined if not. Then writes `derived` as `putNewer` does.

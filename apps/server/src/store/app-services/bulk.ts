@@ -47,6 +47,24 @@ async function readSlice(gateway: Gateway, keys: string[]): Promise<Stored[]> {
   return answered.flatMap(({ doc }) => doc ?? []).map(({ _cv, ...doc }) => doc);
 }
 
+/** Pages of the ids that start with `prefix`. A gateway brings this index up to date first. */
+export async function* listIds(gateway: Gateway, prefix: string): AsyncIterable<string[]> {
+  const endkey = JSON.stringify(`${prefix}\uffff`);
+  for (let last: string | undefined, more = true; more; ) {
+    const { data } = await gateway.sendWithRetries<{ rows?: { id: string }[] }>({
+      url: '/_all_docs',
+      params: { startkey: JSON.stringify(last ?? prefix), endkey, limit: DOCUMENTS_PER_CALL },
+    });
+    if (!data.rows) throw new StoreUnavailableError('App Services cut a list of documents short.');
+    const ids = data.rows.map(({ id }) => id);
+    // The range includes its start, and a gateway that uses views orders ids without regard to case.
+    const page = ids.filter((id) => id !== last && id.startsWith(prefix));
+    if (page.length > 0) yield page;
+    more = ids.length === DOCUMENTS_PER_CALL;
+    last = ids.at(-1);
+  }
+}
+
 /**
  * Writes what `plan` makes of each item, given the stored documents. A bulk write is not atomic and
  * its reply can be lost, so what may have failed is read and planned again.

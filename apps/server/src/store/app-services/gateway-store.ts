@@ -5,7 +5,7 @@ import {
   type Stored,
   StoreUnavailableError,
 } from '../store';
-import { type Found, readAll, successor, writeAll } from './bulk';
+import { type Found, listIds, readAll, successor, writeAll } from './bulk';
 import { queryChannels } from './channel-query';
 import { type Gateway, pathOf } from './gateway';
 
@@ -29,6 +29,8 @@ export function createGatewayStore(gateway: Gateway): Store {
     getMany,
 
     get: async <D extends Document>(id: string) => (await getMany<D>([id]))[0],
+
+    ids: (prefix) => listIds(gateway, prefix),
 
     async commit(document, rev, derived = []) {
       const found = await readAll(gateway, [document._id, ...derived.map(({ _id }) => _id)]);

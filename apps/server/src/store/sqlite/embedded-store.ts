@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { slices } from '../slices';
+import { slices, slicesInTurns } from '../slices';
 import { DEFAULT_PAGE_SIZE, type Document, type Store, type Stored } from '../store';
 import { formatCursor, parseCursor } from './cursor';
 import type { Engine } from './engine';
@@ -35,6 +35,12 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
     async getMany<D extends Document>(ids: string[]) {
       return ids.flatMap((id) => documents.get(id) ?? []).map(stored<D>);
     },
+
+    ids: (prefix) =>
+      slicesInTurns(
+        documents.ids().filter((id) => id.startsWith(prefix)),
+        DEFAULT_PAGE_SIZE,
+      ),
 
     commit: (document, rev, derived = []) =>
       writer.write(() => {
