@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/fallback-screens';
+export { NotFoundScreen as default } from '@/features/shell/fallback-screens';

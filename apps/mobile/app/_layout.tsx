@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { UiRoot } from '@/ui/root';
+import { AppRoot } from '@/features/shell/app-root';
 import { StackNavigator } from '@/ui/stack-navigator';
 
-export { CrashScreen as ErrorBoundary } from '@/ui/fallback-screens';
+export { CrashScreen as ErrorBoundary } from '@/features/shell/fallback-screens';
 
 export default function RootLayout(): ReactNode {
   return (
-    <UiRoot>
+    <AppRoot>
       <StackNavigator />
-    </UiRoot>
+    </AppRoot>
   );
 }

@@ -1,1 +1,1 @@
-export { FrontDoor as default } from '@/features/sign-in/front-door';
+export { RootRedirect as default } from '@/features/sign-in/root-redirect';

@@ -1,6 +1,6 @@
+import { clearImageCache } from '../ui/image';
 import { forgetSharedFiles } from './files';
-import { photoShelf } from './photos/shelf';
-import { forgetPictures } from './picture';
+import { photoStore } from './photos/store';
 import { clearDeliveredPushes } from './push';
 import { accountStore } from './storage';
 
@@ -8,8 +8,8 @@ import { accountStore } from './storage';
 export async function wipeAccount(accountId: string): Promise<void> {
   accountStore(accountId).clear();
   await Promise.allSettled([
-    photoShelf(accountId).clear(),
-    forgetPictures(),
+    photoStore(accountId).clear(),
+    clearImageCache(),
     forgetSharedFiles(),
     clearDeliveredPushes(),
   ]);

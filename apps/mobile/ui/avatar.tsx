@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Picture } from '@/platform/picture';
+import { ImageView } from './image';
 import { Text } from './text';
 import { themedStyles, useStyles } from './theme';
 import { sizes } from './tokens';
@@ -21,7 +21,7 @@ export function Avatar({ name, url, large }: AvatarProps): ReactNode {
       <Text bold tone="onDigits" style={typeStyle(large ? 'title' : 'heading', 1)}>
         {initial.toUpperCase()}
       </Text>
-      {url ? <Picture uri={url} label="" style={StyleSheet.absoluteFill} /> : null}
+      {url ? <ImageView uri={url} label="" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
-import { useDialogTurn } from './dialog-turn';
+import { useCanShowDialog } from './can-show-dialog';
 import { useFieldInView } from './field-in-view';
 import { Stack } from './layout';
 import { Slip } from './slip';
@@ -47,7 +47,7 @@ function OpenDialog({
   const scroller = useRef<ScrollView>(null);
   const sheet = useRef<View>(null);
   const fieldInView = useFieldInView(scroller, sheet);
-  if (!useDialogTurn()) return null;
+  if (!useCanShowDialog()) return null;
   return (
     <Modal
       transparent

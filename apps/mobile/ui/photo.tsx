@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Picture } from '@/platform/picture';
-import type { PictureProps } from '@/platform/picture/types';
+import { ImageView } from './image';
+import type { ImageViewProps } from './image/types';
 import { themedStyles, useStyles } from './theme';
 import { sizes } from './tokens';
 
-interface PhotoProps extends Omit<PictureProps, 'style' | 'fit'> {
+interface PhotoProps extends Omit<ImageViewProps, 'style' | 'fit'> {
   /** `thumb` is a small square, `cell` a square as wide as its place, `whole` is never cropped. */
   size?: 'thumb' | 'cell' | 'whole';
 }
@@ -12,7 +12,7 @@ interface PhotoProps extends Omit<PictureProps, 'style' | 'fit'> {
 export function Photo({ size = 'cell', ...picture }: PhotoProps): ReactNode {
   const styles = useStyles(themed);
   return (
-    <Picture
+    <ImageView
       {...picture}
       fit={size === 'whole' ? 'contain' : 'cover'}
       style={[styles.frame, size === 'thumb' ? styles.thumb : styles.square]}

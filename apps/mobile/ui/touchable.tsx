@@ -7,7 +7,6 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { usePress } from './press';
 import { sizes } from './tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -32,14 +31,13 @@ function pressOnSpace(onPress: () => void): object {
 /** The base of all that can be tapped: thumb-sized, sinks when pressed, works by keyboard. */
 export function Touchable({ role = 'button', onPress, style, ...rest }: TouchableProps): ReactNode {
   const needsSpace = Platform.OS === 'web' && TOGGLE_ROLES.has(role) && !rest.disabled;
-  const { pending, press } = usePress(onPress);
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={() => onPress()}
       {...(needsSpace ? pressOnSpace(onPress) : undefined)}
       {...rest}
-      style={({ pressed }) => [styles.target, style, (pressed || pending) && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '@/market/fields/language-choice';
+import { setTextSize, useTextSize } from '@/platform/text-size';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
-import { setTextSize, useTextSize } from '@/ui/text-size';
 import { TEXT_SIZES, type TextSize } from '@/ui/tokens';
 
 const SIZE_NAMES = {

@@ -1,17 +1,17 @@
 import type { MarketClient } from '@junk-market/client';
-import { takingTurns } from '@/platform/in-turn';
 import { pushToken, requestPush } from '@/platform/push';
+import { createSerialQueue } from '@/platform/serial-queue';
 
 const TOKEN_KEY = 'pushToken';
 
 /** A token that is still being added is not yet stored, so nothing would remove it. */
-const inTurn = takingTurns();
+const enqueue = createSerialQueue();
 
 /** Tells the server where to push, if this device may be pushed to. It never prompts. */
 export async function registerDevice(client: MarketClient, changedToken?: string): Promise<void> {
   const token = changedToken ?? (await pushToken());
   if (!token) return;
-  await inTurn(async () => {
+  await enqueue(async () => {
     if (token !== client.store.getString(TOKEN_KEY)) await removeToken(client);
     const added = await client.send('addDevice', { token });
     if (added.ok) client.store.set(TOKEN_KEY, token);
@@ -19,7 +19,7 @@ export async function registerDevice(client: MarketClient, changedToken?: string
 }
 
 export function unregisterDevice(client: MarketClient): Promise<void> {
-  return inTurn(() => removeToken(client));
+  return enqueue(() => removeToken(client));
 }
 
 async function removeToken(client: MarketClient): Promise<void> {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { takingTurns } from '../in-turn';
 import { permissionOf } from '../native-result';
+import { createSerialQueue } from '../serial-queue';
 import type { Permission } from '../types';
 import {
   FIX_TIMEOUT_MS,
@@ -79,13 +79,13 @@ async function stop(): Promise<void> {
 }
 
 /** A stop that overtook a slow start would leave the phone sharing its location. */
-const inTurn = takingTurns();
+const enqueue = createSerialQueue();
 
 /** Asks for permission if need be. Call it while the app is on screen; twice does no harm. */
 export function startTracking(notice: TrackingNotice): Promise<TrackingStart> {
-  return inTurn(() => start(notice));
+  return enqueue(() => start(notice));
 }
 
 export function stopTracking(): Promise<void> {
-  return inTurn(stop);
+  return enqueue(stop);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { randomId } from '../random';
 import { capturePhotos } from './capture';
-import { photoShelf } from './shelf';
+import { photoStore } from './store';
 import type { PhotoRequest, PickResult } from './types';
 
 export type { PhotoRequest, PickResult, Unreadable } from './types';
@@ -12,7 +12,7 @@ export async function pickPhotos(accountId: string, request: PhotoRequest): Prom
   if (captured.status !== 'picked') return captured;
   const keep = async (jpeg: ArrayBuffer) => {
     const photoId = randomId();
-    await photoShelf(accountId).put(photoId, jpeg);
+    await photoStore(accountId).put(photoId, jpeg);
     return photoId;
   };
   try {
@@ -25,19 +25,19 @@ export async function pickPhotos(accountId: string, request: PhotoRequest): Prom
 
 /** A kept photo as a body that axios sends with progress. Undefined when it is gone. */
 export function readPhoto(accountId: string, photoId: string): Promise<ArrayBuffer | undefined> {
-  return photoShelf(accountId).read(photoId);
+  return photoStore(accountId).read(photoId);
 }
 
 export function discardPhoto(accountId: string, photoId: string): Promise<void> {
-  return photoShelf(accountId).remove(photoId);
+  return photoStore(accountId).remove(photoId);
 }
 
-/** An address for `Picture` to show a kept photo from. Undefined while loading, or if it is gone. */
+/** An address for `ImageView` to show a kept photo from. Undefined while loading, or if it is gone. */
 export function useKeptPhoto(accountId: string, photoId: string): string | undefined {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     let current = true;
-    const showing = photoShelf(accountId)
+    const showing = photoStore(accountId)
       .show(photoId)
       .catch(() => undefined);
     void showing.then((shown) => current && setUri(shown?.uri));

@@ -25,7 +25,7 @@ export type PickResult =
   { status: 'picked'; photoIds: string[]; unreadable: Unreadable[] } | NoPhotos;
 
 /** Where one account's photos wait for their upload. */
-export interface Shelf {
+export interface PhotoStore {
   put(photoId: string, jpeg: ArrayBuffer): Promise<void>;
   read(photoId: string): Promise<ArrayBuffer | undefined>;
   /** An address to show the photo from, and what to call when it is no longer shown. */

@@ -6,9 +6,9 @@ import axios from 'axios';
 import { Platform } from 'react-native';
 import { saveFile } from '@/platform/files';
 import { discardPhoto, pickPhotos, readPhoto, useKeptPhoto } from '@/platform/photos';
-import { Picture } from '@/platform/picture';
 import { accountStore } from '@/platform/storage';
 import { wipeAccount } from '@/platform/wipe';
+import { ImageView } from '@/ui/image';
 import { killApp, phone } from '../phone/state';
 
 const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 3);
@@ -85,7 +85,7 @@ test('a kept photo can be shown until it is discarded', async () => {
 });
 
 test("a server's picture is asked for with the session", () => {
-  render(<Picture uri="https://market.test/a" cookie="session=1" label="Cans" style={{}} />);
+  render(<ImageView uri="https://market.test/a" cookie="session=1" label="Cans" style={{}} />);
   expect(screen.getByLabelText('Cans').props.source.headers).toEqual({ Cookie: 'session=1' });
 });
 

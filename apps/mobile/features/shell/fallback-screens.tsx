@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from './button';
-import { startAgain } from './page';
-import { UiRoot } from './root';
-import { Screen } from './screen';
-import { EmptyState, ErrorState } from './states';
-import { space } from './tokens';
+import { Button } from '@/ui/button';
+import { startAgain } from '@/ui/page';
+import { Screen } from '@/ui/screen';
+import { EmptyState, ErrorState } from '@/ui/states';
+import { space } from '@/ui/tokens';
+import { AppRoot } from './app-root';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +28,11 @@ export function NotFoundScreen(): ReactNode {
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <UiRoot>
+    <AppRoot>
       <ScrollView role="main" contentContainerStyle={styles.page}>
         <ErrorState message={t('crashed')} onRetry={() => startAgain(retry)} />
       </ScrollView>
-    </UiRoot>
+    </AppRoot>
   );
 }
 

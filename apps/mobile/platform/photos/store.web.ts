@@ -1,8 +1,8 @@
 import { del, delMany, get, keys, set } from 'idb-keyval';
 import { accountFolder } from '../storage';
-import type { Shelf } from './types';
+import type { PhotoStore } from './types';
 
-export function photoShelf(accountId: string): Shelf {
+export function photoStore(accountId: string): PhotoStore {
   const prefix = `${accountFolder(accountId)}/`;
   const read = (photoId: string) => get<ArrayBuffer>(prefix + photoId);
   return {

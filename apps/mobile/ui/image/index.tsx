@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PictureProps } from './types';
+import type { ImageViewProps } from './types';
 
-export function Picture({ uri, cookie, label, fit = 'cover', style }: PictureProps): ReactNode {
+export function ImageView({ uri, cookie, label, fit = 'cover', style }: ImageViewProps): ReactNode {
   return (
     <View style={[{ overflow: 'hidden' }, style]}>
       {uri && (
@@ -20,6 +20,6 @@ export function Picture({ uri, cookie, label, fit = 'cover', style }: PicturePro
   );
 }
 
-export async function forgetPictures(): Promise<void> {
+export async function clearImageCache(): Promise<void> {
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useLanguage } from '@/i18n/language';
-import { Announcer } from './announcer';
-import { ColumnWidth } from './column-width';
-import { useFigureFont } from './load-font';
-import { useTextSize } from './text-size';
-import { ThemeProvider, useTheme } from './theme';
+import { useTextSize } from '@/platform/text-size';
+import { Announcer } from '@/ui/announcer';
+import { ColumnWidth } from '@/ui/column-width';
+import { useFigureFont } from '@/ui/load-font';
+import { ThemeProvider, useTheme } from '@/ui/theme';
 
 function Ground({ children }: { children: ReactNode }): ReactNode {
   const { colors, rtl } = useTheme();
@@ -22,7 +22,7 @@ function Ground({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Gives the theme, the language and toasts to all beneath it. */
-export function UiRoot({ children }: { children: ReactNode }): ReactNode {
+export function AppRoot({ children }: { children: ReactNode }): ReactNode {
   const { rtl } = useLanguage();
   const textSize = useTextSize();
   const fontReady = useFigureFont();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PictureProps } from './types';
+import type { ImageViewProps } from './types';
 
-export function Picture({ uri, label, fit = 'cover', style }: PictureProps): ReactNode {
+export function ImageView({ uri, label, fit = 'cover', style }: ImageViewProps): ReactNode {
   return (
     <View style={[{ overflow: 'hidden' }, style]}>
       {uri && (
@@ -19,4 +19,4 @@ export function Picture({ uri, label, fit = 'cover', style }: PictureProps): Rea
 }
 
 /** A page cannot empty the browser's cache; only the server's response headers govern it. */
-export async function forgetPictures(): Promise<void> {}
+export async function clearImageCache(): Promise<void> {}

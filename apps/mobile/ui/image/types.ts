@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export interface PictureProps {
+export interface ImageViewProps {
   /** With none, only the frame is drawn. */
   uri: string | undefined;
   /** The session, as a Cookie header. A phone's image loader has no cookie jar; a browser does. */

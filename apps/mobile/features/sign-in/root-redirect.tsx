@@ -3,6 +3,6 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { environment } from '@/market/session/environment';
 
-export function FrontDoor(): ReactNode {
+export function RootRedirect(): ReactNode {
   return <Redirect href={storedSession(environment) ? '/start' : '/sign-in'} />;
 }

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { accountFolder } from '../storage';
-import type { Shelf } from './types';
+import type { PhotoStore } from './types';
 
-export function photoShelf(accountId: string): Shelf {
+export function photoStore(accountId: string): PhotoStore {
   // Not the cache folder, which the system empties when it likes.
   const folder = new Directory(Paths.document, accountFolder(accountId));
   const fileOf = (photoId: string) => new File(folder, `${photoId}.jpg`);

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { deviceStore } from '@/platform/storage';
 import { onChangeElsewhere } from '@/platform/storage/other-windows';
-import { TEXT_SIZES, type TextSize } from './tokens';
+import { TEXT_SIZES, type TextSize } from '../ui/tokens';
 
 const KEY = 'textSize';
 const listeners = new Set<() => void>();
