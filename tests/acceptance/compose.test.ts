@@ -176,6 +176,44 @@ describe('publishing', () => {
     expect(await seller.documents('request')).toHaveLength(2);
   });
 
+  it.each(['in the form', 'on Home'])(
+    'keeps what was changed after a lost reply, when the news arrives %s',
+    async (where) => {
+      const { seller, requestId, page } = await returningSeller();
+      await fillIn(page);
+      await page.route('**/commands/publish', (route) => route.abort());
+      const sent = page.waitForRequest('**/commands/publish');
+      await button(page, 'Publish').click();
+      const command = (await sent).postDataJSON();
+      await sees(page, 'You are offline');
+      await tile(page, 'Fridge').click();
+      if (where === 'on Home') await page.goto('/home');
+      await seller.send('publish', command);
+      if (where === 'on Home') await button(page, /without your later changes/).click();
+
+      await sees(page, 'This request was published without your later changes.');
+      await button(page, 'Save changes').click();
+      await sees(page, 'Changes saved');
+      const items = await seller.documents('requestItem', requestId);
+      expect(items.map(({ name }) => name).sort()).toEqual(['Copper', 'Fridge']);
+    },
+  );
+
+  it('keeps what was changed while the reply was on its way', async () => {
+    const { page } = await returningSeller();
+    await fillIn(page);
+    await page.route('**/commands/publish', async (route) => {
+      await tile(page, 'Fridge').click();
+      await route.continue();
+    });
+    const answered = page.waitForResponse('**/commands/publish');
+    await button(page, 'Publish').click();
+    await answered;
+    await page.locator('[aria-busy="true"]').waitFor({ state: 'detached' });
+    await button(page, 'Save changes').click();
+    await sees(button(page, /Fridge/), /^Open$/);
+  });
+
   it('leaves no draft when the app is killed while Publish is under way', async () => {
     const { seller, page } = await returningSeller();
     await fillIn(page);

@@ -146,6 +146,70 @@ test.each([
   expect(await buyer.documents('message', requestId)).toHaveLength(1);
 });
 
+/** The server carries out the command, and the phone never hears. */
+async function sendUnheard(phone, name, input) {
+  phone.device.clock.sleep = async () => {};
+  phone.network = (config) => overHttp(config).then(noAnswer);
+  expect(await phone.client.send(name, input)).toMatchObject({ code: 'offline' });
+  phone.network = overHttp;
+}
+
+test('the same bill sent after a dispute is a new bill, though the first reply was lost', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'arrived');
+  const phone = await phoneOf(buyer);
+  const bill = { requestId, lines: [{ name: 'Paper', unit: 'kg', qty: 1000, unitPrice: 500 }] };
+  await sendUnheard(phone, 'sendBill', bill);
+  await seller.send('disputeBill', { requestId, billNumber: 1, reason: 'Too light' });
+  await phone.client.catchUp();
+
+  expect(await phone.client.send('sendBill', bill)).toMatchObject({ ok: true });
+  expect((await seller.get(`request:${requestId}`)).stage).toBe('billSent');
+});
+
+test('Mark paid after "Not received" is a new payment, though the first reply was lost', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'billConfirmed');
+  const phone = await phoneOf(buyer);
+  await sendUnheard(phone, 'markPaid', { requestId, method: 'cash' });
+  const [{ id: paymentId }] = await seller.documents('payment', requestId);
+  await seller.send('answerPayment', { requestId, paymentId, received: false });
+  await phone.client.catchUp();
+
+  await phone.client.send('markPaid', { requestId, method: 'cash' });
+  expect(await seller.documents('payment', requestId)).toHaveLength(2);
+});
+
+test('a message is sent again only once it has been answered', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  const phone = await phoneOf(seller);
+  const yes = { requestId, text: 'Yes' };
+  await sendUnheard(phone, 'sendMessage', yes);
+  await phone.client.catchUp();
+  await sendUnheard(phone, 'sendMessage', yes);
+  expect(await buyer.documents('message', requestId)).toHaveLength(1);
+
+  await buyer.send('sendMessage', { requestId, text: 'And the fridge?' });
+  await phone.client.catchUp();
+  await phone.client.send('sendMessage', yes);
+  expect(await buyer.documents('message', requestId)).toHaveLength(3);
+});
+
+test('block, unblock and block again ends blocked, though no reply came', async () => {
+  const { seller, buyer } = await saleAt(server, 'open');
+  const phone = await phoneOf(seller);
+  for (const name of ['block', 'unblock', 'block'])
+    await sendUnheard(phone, name, { userId: buyer.id });
+  expect((await seller.get(`user:${seller.id}`)).blocked).toHaveLength(1);
+});
+
+test('a retry stays the same command while something else goes through', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  const phone = await phoneOf(seller);
+  await sendUnheard(phone, 'sendMessage', { requestId, text: 'Ring twice' });
+  await phone.client.send('updateProfile', { paused: true });
+  await phone.client.send('sendMessage', { requestId, text: 'Ring twice' });
+  expect(await buyer.documents('message', requestId)).toHaveLength(1);
+});
+
 test('a page that was overtaken does not bring back a listing that has gone', async () => {
   const { seller, buyer } = await saleAt(server, 'open');
   const phone = await phoneOf(buyer);

@@ -5,8 +5,10 @@ import {
   check,
   commandReplySchema,
   commands,
+  documentId,
   isRefusalCode,
   ok,
+  openingCommands,
   type Result,
   refuse,
 } from '@junk-market/domain';
@@ -21,10 +23,17 @@ const refusalSchema = z.object({
   params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
 });
 
+interface Attempt {
+  /** The command, its input, and what the person could see when they sent it. */
+  intent: string;
+  commandId: string;
+  sending?: Promise<Result<CommandReply>>;
+}
+
 /** Calls to the server functions. Nothing here throws: every failure is a refusal to show. */
 export class Functions {
-  private readonly underWay = new Map<string, Promise<Result<CommandReply>>>();
-  private readonly undecidedIds = new Map<string, string>();
+  /** The last command that is not known to be done: for each request, and for the account. */
+  private readonly attempts = new Map<string | undefined, Attempt>();
 
   constructor(
     private readonly connection: Connection,
@@ -45,33 +54,55 @@ export class Functions {
     return refuse(refusal.code, refusal.params, refusal.field);
   }
 
-  /** Repeated taps share one command, and so does a tap after a reply that was lost. */
+  /**
+   * A second tap, or a tap after a lost reply, repeats the command under the same id. It is a new
+   * command once the person has sent another on that subject, or can see that it has moved on.
+   */
   send<N extends CommandName>(name: N, input: CommandInput<N>): Promise<Result<CommandReply>> {
-    const checked = check<object>(commands[name], input);
+    const checked = check<{ requestId?: string }>(commands[name] as z.ZodType<object>, input);
     if (!checked.ok) return Promise.resolve(checked);
-    const key = JSON.stringify([name, checked.value]);
-    const sending =
-      this.underWay.get(key) ??
-      this.sendOnce(name, checked.value, key).finally(() => this.underWay.delete(key));
-    this.underWay.set(key, sending);
-    return sending;
+    const { requestId } = checked.value;
+    // A request is published only once, so its arrival does not make the same tap a new command.
+    const seen = name in openingCommands ? [] : this.versionsSeen(requestId);
+    const intent = JSON.stringify([name, checked.value, seen]);
+    const last = this.attempts.get(requestId);
+    const attempt: Attempt = last?.intent === intent ? last : { intent, commandId: this.newId() };
+    this.attempts.set(requestId, attempt);
+    attempt.sending ??= this.post(name, checked.value, attempt.commandId).then((result) => {
+      attempt.sending = undefined;
+      // A refusal keeps the id, since an earlier try may have gone through unheard.
+      if (result.ok && this.attempts.get(requestId) === attempt) this.attempts.delete(requestId);
+      return result;
+    });
+    return attempt.sending;
   }
 
-  private async sendOnce(
+  private async post(
     name: CommandName,
     input: object,
-    key: string,
+    commandId: string,
   ): Promise<Result<CommandReply>> {
-    const commandId = this.undecidedIds.get(key) ?? this.newId();
     const result = await this.call(
       { method: 'POST', url: `/api/commands/${name}`, data: { ...input, commandId } },
       commandReplySchema,
     );
-    // Once another command has gone through, the same tap means something new.
-    if (result.ok) this.undecidedIds.clear();
-    // Any refusal may be of a retry whose first try went through unheard.
-    else this.undecidedIds.set(key, commandId);
     if (result.ok) this.cache.apply(result.value.documents);
     return result;
+  }
+
+  /** What the device shows of a request, or with no id of the account. */
+  private versionsSeen(requestId: string | undefined): string[] {
+    const { userId } = this.connection.session;
+    if (!requestId) return [`${this.cache.get('user', documentId.user(userId))?.version}`];
+    const request = this.cache.get('request', documentId.request(requestId));
+    const role = request?.sellerId === userId ? 'seller' : 'buyer';
+    return (
+      this.cache
+        .ofRequest(requestId)
+        // The feed may bring a message while its text still waits in the field beside an error.
+        .filter((document) => document.type !== 'message' || document.by !== role)
+        .flatMap((document) => ('version' in document ? `${document._id} ${document.version}` : []))
+        .sort()
+    );
   }
 }

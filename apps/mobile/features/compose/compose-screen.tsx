@@ -3,14 +3,18 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
 import { useRouteId } from '@/market/deal/job-gate';
 import { useRequestDrafts } from '@/market/drafts/request-drafts';
+import { formOf, isPublishedAs } from '@/market/drafts/request-input';
 import { useJob } from '@/market/hooks/documents';
 import { useUser } from '@/market/session/client';
 import { toast } from '@/ui/announcer';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { goBack, Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
+import { DiscardButton } from './discard-button';
 import { blankDraft, type ChangeDraft, draftOfJob } from './draft';
 import { RequestForm } from './request-form';
 
@@ -26,13 +30,18 @@ function Composer({ id }: { id: string }): ReactNode {
   const { drafts, unsaved, change, discard } = useRequestDrafts();
   // Nothing is stored before the first change, so that a look at the form leaves no draft behind.
   const [start] = useState(() => drafts[id] ?? (job ? draftOfJob(job) : blankDraft(latestAddress)));
-  const draft = drafts[id] ?? start;
+  const { locale } = useFormat();
+  const kept = drafts[id] ?? start;
+  // The feed brings the request even when the reply to Publish was lost.
+  const arrived = job !== undefined && !kept.isEdit;
+  const changedLater = arrived && !isPublishedAs(kept, job, locale);
+  const draft = changedLater ? { ...kept, isEdit: true } : kept;
   const finished = useRef(false);
 
   const onChange: ChangeDraft = (update) => {
     if (!finished.current) change(id, (stored = start) => ({ ...stored, ...update(stored) }));
   };
-  const leave = () => (draft.isEdit ? goBack(`/request/${id}`) : router.dismissTo('/home'));
+  const leave = () => (kept.isEdit ? goBack(`/request/${id}`) : router.dismissTo('/home'));
   const finish = (message?: string) => {
     if (finished.current) return;
     finished.current = true;
@@ -40,21 +49,34 @@ function Composer({ id }: { id: string }): ReactNode {
     leave();
     discard(id);
   };
-  const onSent = () => finish(t(draft.isEdit ? 'changesSaved' : 'published'));
+  const wasEdit = useRef(false);
+  useEffect(() => {
+    if (draft.isEdit) wasEdit.current = true;
+  }, [draft.isEdit]);
+  const onDone = () => finish(t(wasEdit.current ? 'changesSaved' : 'published'));
+  // The form stays open if it was changed while the reply was on its way.
+  const input = JSON.stringify(formOf(draft, locale));
+  const latestInput = useRef(input);
+  useEffect(() => {
+    latestInput.current = input;
+  }, [input]);
+  const onSent = () => latestInput.current === input && onDone();
 
-  // The feed brings the request even when the reply to Publish was lost.
-  const published = job !== undefined && !draft.isEdit;
-  const onPublished = useEffectEvent(onSent);
+  const published = arrived && !changedLater;
+  const onPublished = useEffectEvent(onDone);
   useEffect(() => {
     if (published) onPublished();
   }, [published]);
 
-  if (job && draft.isEdit && !can(job.request, job.role, 'edit')) return <Locked id={id} />;
+  const notice = changedLater ? t('changedLater') : undefined;
+  if (job && draft.isEdit && !can(job.request, job.role, 'edit'))
+    return <Locked id={id} notice={notice} onDiscard={() => finish()} />;
   return (
     <RequestForm
       requestId={id}
       draft={draft}
       unsaved={unsaved}
+      notice={notice}
       onChange={onChange}
       onSent={onSent}
       onDiscard={() => finish()}
@@ -67,7 +89,13 @@ function Composer({ id }: { id: string }): ReactNode {
   );
 }
 
-function Locked({ id }: { id: string }): ReactNode {
+interface LockedProps {
+  id: string;
+  notice: string | undefined;
+  onDiscard(): void;
+}
+
+function Locked({ id, notice, onDiscard }: LockedProps): ReactNode {
   const { t } = useTranslation('compose');
   const open = () => router.dismissTo(`/request/${id}`);
   return (
@@ -76,7 +104,9 @@ function Locked({ id }: { id: string }): ReactNode {
       back="/home"
       actions={<Button variant="primary" label={t('locked.open')} onPress={open} />}
     >
+      <Banner kind="warning" message={notice} />
       <EmptyState icon={Lock} title={t('locked.title')} message={t('locked.message')} />
+      {notice && <DiscardButton isEdit onDiscard={onDiscard} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import type { DraftItem } from '@/market/drafts/request-drafts';
+import { amountOf } from '@/market/drafts/request-input';
 import { QuantityField } from '@/market/fields/amount-fields';
 import { useMaterials } from '@/market/hooks/materials';
 import { GuidePrice } from '@/market/widgets/guide-price';
@@ -18,7 +19,6 @@ import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { inUnit } from './draft';
-import { amountOf } from './faults';
 
 const STEPS = {
   kg: [0.5, 1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 300, 500],

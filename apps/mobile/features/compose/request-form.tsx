@@ -34,6 +34,8 @@ interface RequestFormProps {
   draft: RequestDraft;
   /** The device has no room for the draft. */
   unsaved: boolean;
+  /** Says that a Publish went through before the form was last changed. */
+  notice: string | undefined;
   onChange: ChangeDraft;
   onSent(): void;
   onSaveDraft(): void;
@@ -41,7 +43,7 @@ interface RequestFormProps {
 }
 
 export function RequestForm(props: RequestFormProps): ReactNode {
-  const { requestId, draft, unsaved, onChange, onSent, onSaveDraft, onDiscard } = props;
+  const { requestId, draft, unsaved, notice, onChange, onSent, onSaveDraft, onDiscard } = props;
   const { t } = useTranslation('compose');
   const submission = useSubmission(requestId, draft);
   const { errorOf, utcOffsetMinutes } = submission;
@@ -113,7 +115,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       headerAction={
         !draft.isEdit && <Button variant="quiet" label={t('saveDraft')} onPress={onSaveDraft} />
       }
-      actions={<Actions draft={draft} submission={submission} onSubmit={submit} />}
+      actions={<Actions draft={draft} notice={notice} submission={submission} onSubmit={submit} />}
     >
       <Banner kind="warning" message={unsaved ? t('unsaved') : undefined} />
       <Panes first={sections.slice(0, 2)} second={sections.slice(2)} />
@@ -124,18 +126,22 @@ export function RequestForm(props: RequestFormProps): ReactNode {
 
 interface ActionsProps {
   draft: RequestDraft;
+  notice: string | undefined;
   submission: Submission;
   onSubmit(): void;
 }
 
-function Actions({ draft, submission, onSubmit }: ActionsProps): ReactNode {
+function Actions({ draft, notice, submission, onSubmit }: ActionsProps): ReactNode {
   const { t } = useTranslation(['compose', 'common']);
   const refusalText = useRefusalText();
   const online = useOnline();
-  const { busy, refusal } = submission;
+  const { busy } = submission;
+  // The notice explains why a second Publish was refused.
+  const refusal = notice && submission.refusal?.code === 'changed' ? undefined : submission.refusal;
   const heldForPhotos = allUploaded(draft.photos) ? undefined : t('photos.notUp');
   return (
     <>
+      <Banner kind="warning" message={notice} />
       {refusal?.code === 'photoMissing' ? (
         <Banner message={t('photos.sentAgain')} />
       ) : (

@@ -2,11 +2,12 @@ import { check, type Refusal, requestFormSchema } from '@junk-market/domain';
 import { useState } from 'react';
 import { useFormat } from '@/i18n/use-format';
 import type { RequestDraft } from '@/market/drafts/request-drafts';
+import { formOf } from '@/market/drafts/request-input';
 import { useCommand } from '@/market/hooks/command';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useServerQuery } from '@/market/hooks/server-query';
 import { useClient, useNow } from '@/market/session/client';
-import { faultsOfDraft, formOf } from './faults';
+import { faultsOfDraft } from './faults';
 
 export interface Submission {
   utcOffsetMinutes: number;

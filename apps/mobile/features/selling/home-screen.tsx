@@ -32,7 +32,7 @@ export function HomeScreen(): ReactNode {
     <ListScreen
       title={t('title')}
       items={useHomeRows()}
-      keyOf={({ id }) => id}
+      keyOf={(row) => ('job' in row ? row.id : `draft ${row.id}`)}
       renderItem={renderRow}
       onRefresh={() => client.start()}
       empty={

@@ -64,9 +64,16 @@ export const RequestSlip = memo(function RequestSlip({ job }: { job: Job }): Rea
 interface DraftSlipProps {
   id: string;
   draft: RequestDraft;
+  /** An earlier version of the draft has been published. */
+  published: boolean;
 }
 
-export const DraftSlip = memo(function DraftSlip({ id, draft }: DraftSlipProps): ReactNode {
+export const DraftSlip = memo(function DraftSlip({
+  id,
+  draft,
+  published,
+}: DraftSlipProps): ReactNode {
+  const changedLater = useTranslation('compose').t('changedLater');
   const { t } = useTranslation('selling', { keyPrefix: 'home' });
   const summary = useItemSummary()(draft.items.filter(({ name }) => name.trim()));
   const [photo] = draft.photos;
@@ -77,7 +84,7 @@ export const DraftSlip = memo(function DraftSlip({ id, draft }: DraftSlipProps):
         stamp={<Stamp label={t('draft')} icon={Pencil} tone="faded" />}
         title={summary || t('untitled')}
       />
-      <Text>{t('draftHint')}</Text>
+      <Text>{published ? changedLater : t('draftHint')}</Text>
     </Slip>
   );
 });

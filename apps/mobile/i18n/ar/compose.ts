@@ -57,6 +57,7 @@ export const compose: Translation<'compose'> = {
   },
   publish: 'نشر',
   published: 'تم النشر. نُبلغ الآن المشترين القريبين منك.',
+  changedLater: 'نُشر هذا الطلب من دون تغييراتك الأخيرة.',
   saveChanges: 'حفظ التغييرات',
   changesSaved: 'تم حفظ التغييرات',
   saveDraft: 'حفظ المسودة',

@@ -58,6 +58,7 @@ export const compose: Translation<'compose'> = {
   },
   publish: 'Publicar',
   published: 'Publicado. Estamos avisando a los recicladores cercanos.',
+  changedLater: 'Este anuncio se publicó sin tus últimos cambios.',
   saveChanges: 'Guardar cambios',
   changesSaved: 'Cambios guardados',
   saveDraft: 'Guardar borrador',

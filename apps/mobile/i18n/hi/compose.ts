@@ -57,6 +57,7 @@ export const compose: Translation<'compose'> = {
   },
   publish: 'पोस्ट करें',
   published: 'पोस्ट हो गई। आस-पास के कबाड़ीवालों को खबर जा रही है।',
+  changedLater: 'यह पोस्ट हो चुकी है, पर आपके बाद के बदलाव इसमें नहीं हैं।',
   saveChanges: 'बदलाव सेव करें',
   changesSaved: 'बदलाव सेव हो गए',
   saveDraft: 'ड्राफ़्ट सेव करें',

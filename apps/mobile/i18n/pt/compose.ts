@@ -58,6 +58,7 @@ export const compose: Translation<'compose'> = {
   },
   publish: 'Publicar',
   published: 'Publicado. Estamos avisando os catadores por perto.',
+  changedLater: 'Este anúncio foi publicado sem as suas últimas mudanças.',
   saveChanges: 'Salvar mudanças',
   changesSaved: 'Mudanças salvas',
   saveDraft: 'Salvar rascunho',

@@ -57,6 +57,7 @@ export const compose: Translation<'compose'> = {
   },
   publish: 'ลงประกาศ',
   published: 'ลงประกาศแล้ว กำลังแจ้งคนรับซื้อใกล้คุณ',
+  changedLater: 'ประกาศนี้ลงไปแล้ว โดยยังไม่รวมสิ่งที่คุณแก้ไขทีหลัง',
   saveChanges: 'บันทึกการแก้ไข',
   changesSaved: 'บันทึกการแก้ไขแล้ว',
   saveDraft: 'บันทึกฉบับร่าง',
