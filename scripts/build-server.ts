@@ -12,10 +12,7 @@ const outdir = resolve(process.env.SERVER_DIR ?? `${root}dist`);
 await rm(`${outdir}/chunks`, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: root,
-  entryPoints: {
-    'junk-market': `${root}apps/server/src/main.ts`,
-    scribe: `${root}apps/server/src/store/sqlite/scribe/main.ts`,
-  },
+  entryPoints: { 'junk-market': `${root}apps/server/src/main.ts` },
   outdir,
   bundle: true,
   metafile: true,

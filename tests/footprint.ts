@@ -30,19 +30,21 @@ for (const person of [seller, ...buyers]) {
 }
 
 await server.advance(PAUSE_MS);
-const before = new Map(documents.ids().map((id) => [id, documents.peek(id).rev]));
+const before = new Map(documents.ids().map((id) => [id, documents.get(id).rev]));
 let mostChannels = 0;
-writer.onCommit(() => {
-  const counts = documents.ids().map((id) => documents.peek(id).channels.length);
-  mostChannels = Math.max(mostChannels, ...counts);
-});
+const put = documents.put;
+documents.put = (document, ...rest) => {
+  const rev = put(document, ...rest);
+  mostChannels = Math.max(mostChannels, documents.get(document._id).channels.length);
+  return rev;
+};
 const form = { items: [NEWSPAPER, FRIDGE] };
 const { requestId } = await saleAt(server, 'completed', { seller, buyer, form });
 await server.advance(PAUSE_MS);
 
 const byKind = {};
 for (const id of documents.ids()) {
-  const revision = documents.peek(id);
+  const revision = documents.get(id);
   const writes = Number.parseInt(revision.rev, 10) - Number.parseInt(before.get(id) ?? '0', 10);
   if (writes === 0) continue;
   const { type, event } = bodyOf(revision);
@@ -68,6 +70,6 @@ await server.advance(KEPT_ON_DEVICES);
 const archivingWrites = writer.seq - headBeforeArchiving;
 await server.database.engine.sweep();
 const kept = documents.ids().filter((id) => id.includes(requestId));
-const keptBytes = kept.reduce((sum, id) => sum + documents.peek(id).json.length, 0);
+const keptBytes = kept.reduce((sum, id) => sum + documents.get(id).json.length, 0);
 console.log({ archivingWrites, keptDocuments: kept.length, keptBytes });
 await server.close();

@@ -3,7 +3,6 @@ import { expect, onTestFinished, test } from 'vitest';
 import { formatCursor, parseCursor } from '../../apps/server/src/store/sqlite/cursor';
 import { createEmbeddedStore } from '../../apps/server/src/store/sqlite/embedded-store';
 import { openEngine } from '../../apps/server/src/store/sqlite/engine';
-import { createScribe } from '../../apps/server/src/store/sqlite/scribe/scribe';
 import { doc, scratchFolder, unique } from './harness';
 
 const channels = fc.subarray(['a', 'b', 'c']);
@@ -12,7 +11,7 @@ const action = fc.oneof(
   fc.record({ remove: fc.nat(4) }),
   fc.record({ grantor: fc.nat(1), granted: channels }),
   fc.record({ readPage: fc.integer({ min: 1, max: 3 }), inNextCommit: fc.boolean() }),
-  fc.record({ fileAllBut: fc.nat(5), restart: fc.nat(9).map((roll) => roll === 0) }),
+  fc.record({ restart: fc.nat(9).map((roll) => roll === 0) }),
 );
 
 const RETURNS_AFTER_REVOCATION = [
@@ -34,22 +33,19 @@ const REMOVED_DURING_REVOCATION = [
   { remove: 4 },
 ];
 
-/** Runs `reads` where a thread's commit leaves readers: on disk, and not yet announced. */
+/** Runs `reads` while a write is waiting for its commit. */
 function openWithLateReads(dataDir, reads) {
-  const engine = openEngine(dataDir, Date.now, (sql) => {
-    const scribe = createScribe(sql.exec('PRAGMA synchronous = OFF'));
-    return {
-      async commit(calls) {
-        const outcome = await scribe.commit(calls);
-        for (const read of reads.splice(0)) read();
-        return outcome;
-      },
-    };
-  });
+  const engine = openEngine(dataDir, Date.now);
+  engine.sql.pragma('synchronous = OFF');
+  const flush = engine.writer.flush.bind(engine.writer);
+  engine.writer.flush = () => {
+    for (const read of reads.splice(0)) read();
+    flush();
+  };
   return { engine, store: createEmbeddedStore(engine) };
 }
 
-test('however writes, grants, pages, filing and restarts interleave, a reader ends with exactly what they may see', async () => {
+test('however writes, grants, pages, rollbacks and restarts interleave, a reader ends with exactly what they may see', async () => {
   const dataDir = scratchFolder();
   const lateReads = [];
   let { store, engine } = openWithLateReads(dataDir, lateReads);
@@ -83,8 +79,13 @@ test('however writes, grants, pages, filing and restarts interleave, a reader en
       for (const [version, step] of actions.entries()) {
         if (step.inNextCommit) lateReads.push(() => readPage(step.readPage));
         else if ('readPage' in step) readPage(step.readPage);
-        else if ('fileAllBut' in step) {
-          await engine.filer.fileUpTo(engine.writer.seq - step.fileAllBut);
+        else if ('restart' in step) {
+          const grants = [{ userId, channels: ['a', 'b', 'c'].map(own) }];
+          const undone = [
+            doc(own(0), [own('a')], { version, grants }),
+            doc(own(1), [], { version, n: 1n }),
+          ];
+          await expect(store.putNewer(undone)).rejects.toThrow('BigInt');
           if (!step.restart) continue;
           await engine.close();
           ({ store, engine } = openWithLateReads(dataDir, lateReads));

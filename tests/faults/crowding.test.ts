@@ -3,7 +3,7 @@ import { LIMITS, MINUTE } from '@junk-market/domain';
 import { afterAll, expect, test } from 'vitest';
 import { CALLS_AT_ONCE, RATES } from '../../apps/server/src/http/require-session';
 import { UPLOADS } from '../../apps/server/src/http/upload-limits';
-import { DATABASE_LIMITS } from '../../apps/server/src/store/sqlite/limits';
+import { READ_LIMITS } from '../../apps/server/src/store/read-limiter';
 import { newId } from '../support/person';
 import { newSeller } from '../support/sale';
 import { SMALL_PHOTO } from './photos';
@@ -99,13 +99,12 @@ test.each(['_changes', 'catalogue'])(
     const person = await newSeller(server);
     const get = () =>
       `GET /market/${path} HTTP/1.1\r\nHost: 127.0.0.1\r\nCookie: ${person.cookie}\r\n\r\n`;
-    const { repliesAtOnce } = DATABASE_LIMITS;
     // A held poll goes first on the connection, so the replies behind it cannot leave.
     const { last_seq } = await person.changes();
     const poll = get().replace(path, `_changes?feed=longpoll&since=${last_seq}`);
     const status = async () => (await person.call('GET', `/market/${path}`)).status;
 
-    const socket = sendRaw(server, poll + get().repeat(repliesAtOnce));
+    const socket = sendRaw(server, poll + get().repeat(READ_LIMITS.atOnce));
     await expect.poll(status).toBe(429);
     await once(socket.destroy(), 'close');
     // A server that has stopped reading a connection learns of its end when it next writes to it.

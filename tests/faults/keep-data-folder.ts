@@ -136,10 +136,6 @@ const { last_seq: cursor } = await buyer.changes();
 await addThePresent();
 await addDebts();
 
-// As after a crash, the last changes stay in the journal, so that its format is kept too.
-const { filer, sql } = server.database.engine;
-filer.empty = async () => {};
-assert(sql.prepare('SELECT 1 FROM journal').get(), 'The kept folder must have a journal');
 await server.close();
 await services.close();
 

@@ -24,10 +24,8 @@ export class Server {
     return this.router.handle(request);
   }
 
-  /** One round of the worker, and of the database's filing, which leaves the last few changes. */
+  /** One round of the worker. */
   work() {
-    const { filer, writer } = this.world.engine;
-    filer.fileUpTo(writer.seq - 10).catch(this.world.failed);
     this.worker.round().catch(this.world.failed);
   }
 

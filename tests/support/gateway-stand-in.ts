@@ -163,7 +163,11 @@ const ERASED = { type: 'erased' };
 function addChannelQuery(app: FastifyInstance, { writer, feed }: Engine, faults: GatewayFaults) {
   const commits: { at: number; seq: number }[] = [];
   let caughtUpAt = 0;
-  writer.onCommit(() => commits.push({ at: performance.now(), seq: writer.seq }));
+  const flush = writer.flush.bind(writer);
+  writer.flush = () => {
+    flush();
+    commits.push({ at: performance.now(), seq: writer.seq });
+  };
 
   app.post<{ Body: { channels: string; since: string; limit: number; request_plus: boolean } }>(
     '/_changes',
@@ -176,9 +180,15 @@ function addChannelQuery(app: FastifyInstance, { writer, feed }: Engine, faults:
       const horizon = Math.max(caughtUpAt, performance.now() - (faults.lagMs ?? 0));
       const visible = commits.findLast(({ at }) => at <= horizon)?.seq ?? 0;
       const rights = { current: new Map(channels.split(',').map((name) => [name, 0])), ended: [] };
-      const query = { since: parseCursor(since.replace(/^0::/, '')), limit };
-      const rows = feed(rights, query)
-        .rows.filter(({ seq }) => seq <= visible)
+      // A gateway's page is bounded in rows only.
+      let page = feed(rights, { since: parseCursor(since.replace(/^0::/, '')), limit });
+      const all = [...page.rows];
+      while (page.more && all.length < limit) {
+        page = feed(rights, { since: page.last, limit: limit - all.length });
+        all.push(...page.rows);
+      }
+      const rows = all
+        .filter(({ seq }) => seq <= visible)
         .slice(0, faults.cutFeed?.(since) ? 1 : undefined)
         .map(({ id, seq, removed }) => ({ id, seq: `0::${seq}`, removed }));
       const ownRow = since === '0' ? [{ id: `_user/${SERVER_USER}`, seq: '0::0' }] : [];

@@ -4,11 +4,10 @@ import { loadEnvFile } from './cli/env-file';
 import { describeFailure } from './cli/failure';
 
 const webDir = fileURLToPath(new URL('web', import.meta.url));
-const scribeProgram = new URL('scribe.js', import.meta.url);
 
 async function start(): Promise<void> {
   const { serve } = await import('./cli/serve');
-  await serve({ webDir, scribeProgram });
+  await serve({ webDir });
 }
 
 try {

@@ -17,7 +17,6 @@ export interface OpenMarket {
 interface Place extends Pick<Market, 'now' | 'log'> {
   /** Where the server listens on this computer. */
   url: string;
-  scribeProgram?: URL;
 }
 
 /** Picks the adapters that the settings ask for. The caller closes the database. */
@@ -37,10 +36,7 @@ export async function openMarket(settings: Settings, place: Place): Promise<Open
   }
 }
 
-async function openDatabase(
-  settings: Settings,
-  { url, now, log, scribeProgram }: Place,
-): Promise<Database> {
+async function openDatabase(settings: Settings, { url, now, log }: Place): Promise<Database> {
   const { PUBLIC_URL, DATA_DIR } = settings;
   const secureCookies = PUBLIC_URL?.startsWith('https:') ?? false;
   const connection = appServicesConnection(settings);
@@ -55,7 +51,6 @@ async function openDatabase(
       ...(PUBLIC_URL ? [] : [tryOutProvider(url)]),
     ],
     secureCookies,
-    scribeProgram,
     now,
     log,
   });

@@ -22,8 +22,6 @@ export interface RunningServer {
 export interface Surroundings {
   /** The built web app, unless `WEB_DIR` names another. */
   webDir: string;
-  /** The built program of the embedded database's second thread. */
-  scribeProgram?: URL;
   now?: () => number;
   log?: FastifyBaseLogger;
 }
@@ -33,18 +31,13 @@ export async function startServer(
   surroundings: Surroundings,
 ): Promise<RunningServer> {
   const { PUBLIC_URL, LISTEN_ADDRESS, PORT, METRICS_PORT, WEB_DIR, LOG_LEVEL } = settings;
-  const { now = Date.now, log = createLog(LOG_LEVEL), scribeProgram } = surroundings;
+  const { now = Date.now, log = createLog(LOG_LEVEL) } = surroundings;
   const listener = await listen(PUBLIC_URL ? LISTEN_ADDRESS : '127.0.0.1', PORT);
   const url = `http://127.0.0.1:${listener.port}`;
   let opened: Database | undefined;
   let metrics: Metrics | undefined;
   try {
-    const { market, database, installation } = await openMarket(settings, {
-      url,
-      now,
-      log,
-      scribeProgram,
-    });
+    const { market, database, installation } = await openMarket(settings, { url, now, log });
     opened = database;
     const worker = new Worker(market);
     if (METRICS_PORT) {

@@ -38,7 +38,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
 };
 
 /** For a page of history or an export. A command's reply is usually shorter, and not worth the time. */
-export const compressLongAnswers = compressFrom(() => 2000);
+export const compressLongAnswers = compressFrom(2000);
 
 export function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
   const { code, field, params } = refusal;

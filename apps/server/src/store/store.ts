@@ -28,10 +28,13 @@ export interface ChannelPage<D extends Document> {
   documents: Stored<D>[];
   /** Opaque. Passing it back gives what changed since. */
   cursor: string;
+  /** Whether to read on. A short page does not mean the end. */
   more: boolean;
 }
 
 export const DEFAULT_PAGE_SIZE = 1000;
+/** A page ends once its documents reach this size, even if it is shorter than its `limit`. */
+export const PAGE_BYTES = 256_000;
 
 export interface Attachment {
   contentType: string;

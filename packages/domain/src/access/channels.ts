@@ -30,13 +30,3 @@ export const index = {
 export function isIndex(channelName: string): boolean {
   return (channelName.split('.', 1)[0] ?? '') in index;
 }
-
-/** Every request that is published reads these indexes, so their documents are worth caching. */
-export function isReadOften(channelName: string): boolean {
-  return channelName.startsWith('buyers.');
-}
-
-/** Nothing follows these indexes from a cursor, so a store need not reorder them at each change. */
-export function isReadWhole(channelName: string): boolean {
-  return channelName.startsWith('live.') || channelName.startsWith('past.');
-}

@@ -4,7 +4,7 @@ import { atMost } from '../../at-most';
 import type { Routing } from '../apply-rules';
 import type { Connection } from './format';
 import { type Listeners, personTopic } from './listeners';
-import type { Revision } from './revision';
+import type { Header } from './revision';
 import type { Writer } from './writer';
 
 /** A stretch of changes during which a person could read a channel. */
@@ -22,56 +22,64 @@ export interface Rights {
 
 type Grants = Routing['grants'];
 
+/** All but `of` are called inside a write. */
 export interface Access {
   of(userId: string): Rights;
-  /** Inside a write, which may share its commit with the one that takes the channel away. */
-  stillHas(userId: string, channel: string): boolean;
-  /** Replaces what one document grants, inside a write. */
+  /** Replaces what one document grants. */
   replace(before: Grants, after: Grants, seq: number, at: number): void;
-  forgetPerson(userId: string): Promise<void>;
-}
-
-interface Parts {
-  sql: Connection;
-  writer: Writer;
-  listeners: Listeners;
+  forgetEnded(before: number, limit: number): number;
+  forgetPerson(userId: string): void;
 }
 
 type Row = Omit<Period, 'until'> & { until: number | null };
 
-export function createAccess({ sql, writer, listeners }: Parts): Access {
-  const periods = sql.prepare<{ userId: string; head: number }, Row>(
-    `SELECT channel, since, iif(until <= :head, until, NULL) AS until
-     FROM access WHERE user_id = :userId AND since <= :head`,
+const CURRENT_PERIOD = 'user_id = ? AND channel = ? AND until IS NULL';
+
+/** A person has a channel for as long as any document grants it. */
+export function createAccess(sql: Connection, writer: Writer, listeners: Listeners): Access {
+  const select = sql.prepare<[string], Row>(
+    'SELECT channel, since, until FROM access WHERE user_id = ?',
   );
-  // Neighbours read the same twenty cells, and one copy of each name stays in the processor's cache.
-  const names = new LRUCache<string, string>({ max: 1000, memoMethod: (name) => name });
+  const begin = sql.prepare('INSERT INTO access VALUES (?, ?, ?, 1, NULL, NULL)');
+  const addGrantors = sql.prepare(
+    `UPDATE access SET grantors = grantors + ? WHERE ${CURRENT_PERIOD}`,
+  );
+  const end = sql.prepare(
+    `UPDATE access SET until = ?, ended_at = ? WHERE ${CURRENT_PERIOD} AND grantors = 0`,
+  );
+  const deleteEnded = sql.prepare('DELETE FROM access WHERE ended_at < ? LIMIT ?');
+  const deleteEndedOf = sql.prepare('DELETE FROM access WHERE user_id = ? AND until IS NOT NULL');
+
   const cache = new LRUCache<string, Rights>({
     ...atMost(20_000),
-    memoMethod: (userId) => toRights(periods.all({ userId, head: writer.seq }), names),
+    memoMethod: (userId) => toRights(select.all(userId)),
   });
+  writer.clearOnRollback(cache);
 
   function changed(userId: string): void {
     cache.delete(userId);
-    listeners.touch(personTopic(userId));
+    listeners.notify(personTopic(userId));
   }
 
   return {
     of: (userId) => cache.memo(userId),
 
-    stillHas: (userId, name) =>
-      cache.memo(userId).current.has(name) && !writer.hasAsked('withdraw', userId, name),
-
     replace(before, after, seq, at) {
-      if (before.length + after.length === 0) return;
-      const [granted, withdrawn] = [without(after, before), without(before, after)];
-      for (const [userId, name] of granted) writer.ask('grant', userId, name, seq);
-      for (const [userId, name] of withdrawn) writer.ask('withdraw', userId, name, seq, at);
-      for (const [userId] of [...granted, ...withdrawn]) writer.afterCommit(() => changed(userId));
+      for (const [userId, name] of without(after, before)) {
+        if (addGrantors.run(1, userId, name).changes === 0) begin.run(userId, name, seq);
+        changed(userId);
+      }
+      for (const [userId, name] of without(before, after)) {
+        addGrantors.run(-1, userId, name);
+        end.run(seq, at, userId, name);
+        changed(userId);
+      }
     },
 
-    async forgetPerson(userId) {
-      await writer.call('forgetAccessOf', userId);
+    forgetEnded: (before, limit) => deleteEnded.run(before, limit).changes,
+
+    forgetPerson(userId) {
+      deleteEndedOf.run(userId);
       cache.delete(userId);
     },
   };
@@ -87,14 +95,14 @@ function without(grants: Grants, others: Grants): Grants {
   return left;
 }
 
-export function canRead(rights: Rights, { channels }: Revision): boolean {
+export function canRead(rights: Rights, { channels }: Header): boolean {
   return channels.some(([name]) => rights.current.has(name));
 }
 
-function toRights(rows: Row[], names: LRUCache<string, string>): Rights {
+function toRights(rows: Row[]): Rights {
   const rights: Rights = { current: new Map([[channel.everyone, 0]]), ended: [] };
   for (const { channel: name, since, until } of rows) {
-    if (until === null) rights.current.set(names.memo(name), since);
+    if (until === null) rights.current.set(name, since);
     else rights.ended.push({ channel: name, since, until });
   }
   return rights;

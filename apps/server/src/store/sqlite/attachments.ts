@@ -1,6 +1,6 @@
 import type { Attachment } from '../store';
 import type { Connection } from './format';
-import type { Writer } from './writer';
+import type { Slot, Slots } from './slots';
 
 /** A document's `_attachments`, which describe them without their bytes. */
 export type Stubs = Record<string, { content_type: string; length: number; stub: true }>;
@@ -11,10 +11,14 @@ export interface Attachments {
   removeAll(id: string): void;
 }
 
-export function createAttachments(sql: Connection, writer: Writer): Attachments {
+export function createAttachments(sql: Connection, slots: Slots): Attachments {
   const select = sql.prepare<[string, string], Attachment>(
     `SELECT content_type AS contentType, substr(bytes, 1, length) AS data
      FROM attachments JOIN slots USING (slot) WHERE id = ? AND name = ?`,
+  );
+  const insert = sql.prepare('INSERT INTO attachments VALUES (?, ?, ?, ?, ?, ?)');
+  const remove = sql.prepare<[string], Slot>(
+    'DELETE FROM attachments WHERE id = ? RETURNING slot, size',
   );
 
   return {
@@ -23,12 +27,15 @@ export function createAttachments(sql: Connection, writer: Writer): Attachments 
     add(id, attachments) {
       const stubs: Stubs = {};
       for (const [name, { contentType, data }] of Object.entries(attachments)) {
-        writer.ask('attach', id, name, contentType, data);
+        const { slot, size } = slots.write(data);
+        insert.run(id, name, contentType, slot, size, data.length);
         stubs[name] = { content_type: contentType, length: data.length, stub: true };
       }
       return stubs;
     },
 
-    removeAll: (id) => writer.ask('detachAll', id),
+    removeAll(id) {
+      for (const slot of remove.all(id)) slots.release(slot);
+    },
   };
 }

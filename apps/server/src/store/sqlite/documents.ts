@@ -3,10 +3,9 @@ import { applyRules, type Person } from '../apply-rules';
 import type { Attachment } from '../store';
 import type { Access } from './access';
 import type { Attachments } from './attachments';
-import type { ChannelLog } from './channel-log';
-import { bodyOf, type Revision } from './revision';
-import type { Shelf } from './shelf';
-import type { Unfiled } from './unfiled';
+import type { Channels } from './channels';
+import type { DocumentTable } from './document-table';
+import { bodyOf, nextRev, type Revision } from './revision';
 import type { Writer } from './writer';
 
 interface PutOptions {
@@ -15,51 +14,31 @@ interface PutOptions {
   attachments?: Record<string, Attachment>;
 }
 
-export interface Documents {
+/** `put`, `remove` and `removeExpired` are called inside a write. */
+export interface Documents extends Pick<DocumentTable, 'header' | 'ids'> {
   get(id: string): Revision | undefined;
-  /** As `get`, for scans, which would push the busy documents out of the cache. */
-  peek(id: string): Revision | undefined;
-  /** Every id, in order. */
-  ids(): string[];
   attachment(id: string, name: string): Attachment | undefined;
-  /** Replaces `previous`, the current revision. Throws `ForbiddenWrite` before changing anything. */
+  /**
+   * Replaces `previous`, which must be the current revision, and returns the new `_rev`. Throws
+   * `ForbiddenWrite` before changing anything.
+   */
   put(document: { _id: string }, previous: Revision | undefined, options?: PutOptions): string;
   remove(id: string): void;
-  /** Finds only those that are filed. */
   removeExpired(limit: number): number;
 }
 
 interface Parts {
   writer: Writer;
-  unfiled: Unfiled;
-  shelf: Shelf;
+  table: DocumentTable;
   attachments: Attachments;
-  channels: ChannelLog;
+  channels: Channels;
   access: Access;
   now(): number;
 }
 
+/** Writes a document together with its attachments, its channels and what it grants. */
 export function createDocuments(parts: Parts): Documents {
-  const { writer, unfiled, shelf, attachments, channels, access, now } = parts;
-
-  writer.onCommit((changes) => {
-    for (const change of changes) {
-      unfiled.add(change);
-      channels.noteCommitted(change);
-    }
-  });
-
-  const unfiledChange = (id: string) => writer.drafted(id) ?? unfiled.get(id);
-
-  function get(id: string): Revision | undefined {
-    const change = unfiledChange(id);
-    return change ? change.revision : shelf.get(id);
-  }
-
-  function peek(id: string): Revision | undefined {
-    const change = unfiledChange(id);
-    return change ? change.revision : shelf.peek(id);
-  }
+  const { writer, table, attachments, channels, access, now } = parts;
 
   function stubsAfter(body: RawDocument, previous?: Revision, added?: PutOptions['attachments']) {
     if (added) return attachments.add(body._id, added);
@@ -75,53 +54,45 @@ export function createDocuments(parts: Parts): Documents {
     const at = now();
     const seq = writer.nextSeq();
     const rev = nextRev(previous, seq);
-    // Adding a field after a spread is slow in V8, so `_rev` takes its place first.
+    // `_rev` comes first because V8 is slow to add a field after a spread. It is then set again,
+    // since the rules must see the new revision and never one from the caller.
     const body: RawDocument = { _rev: rev, ...document };
+    body._rev = rev;
     const by = person && { person, oldDoc: previous ? bodyOf(previous) : null };
     const { grants, expiresAt, channels: names } = applyRules(body, at, by);
 
     const stubs = stubsAfter(body, previous, options.attachments);
-    body._rev = rev;
     if (stubs || body._attachments) body._attachments = stubs;
     const json = JSON.stringify(body);
-    const joined = channels.record({ id, seq, rev, at, channels: names }, previous?.channels);
-    const revision = { rev, seq, channels: joined, grants, expiresAt, json, parsed: body };
-    writer.add({ id, seq, revision });
+    const memberships = channels.record({ id, seq, rev, at, channels: names }, previous);
     access.replace(previous?.grants ?? [], grants, seq, at);
+    const revision = { rev, seq, channels: memberships, grants, json, parsed: body };
+    table.save(id, revision, expiresAt, previous && table.get(id));
     return rev;
   }
 
   function remove(id: string): void {
-    const previous = get(id);
-    if (!previous) return;
+    const row = table.get(id);
+    if (!row) return;
     const seq = writer.nextSeq();
     const at = now();
-    channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous.channels);
-    access.replace(previous.grants, [], seq, at);
+    channels.record({ id, seq, at, rev: nextRev(row.revision, seq) }, row.revision);
+    access.replace(row.revision.grants, [], seq, at);
     attachments.removeAll(id);
-    writer.add({ id, seq, revision: undefined });
+    table.remove(id, row);
   }
 
   return {
-    get,
+    get: (id) => table.get(id)?.revision,
+    header: table.header,
+    ids: table.ids,
+    attachment: attachments.get,
     put,
     remove,
-    peek,
-    ids: () =>
-      [
-        ...shelf.ids().filter((id) => !unfiled.get(id)),
-        ...unfiled.all().flatMap(({ id, revision }) => (revision ? id : [])),
-      ].sort(),
-    attachment: attachments.get,
     removeExpired(limit) {
-      const ids = shelf.expired(now(), limit).filter((id) => !unfiledChange(id));
+      const ids = table.expiredIds(now(), limit);
       for (const id of ids) remove(id);
       return ids.length;
     },
   };
-}
-
-// The change's number keeps a revision unique even when a deleted id is used again.
-function nextRev(previous: Revision | undefined, seq: number): string {
-  return `${Number.parseInt(previous?.rev ?? '0', 10) + 1}-${seq.toString(16)}`;
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { slices, slicesInTurns } from '../slices';
+import { slices } from '../slices';
 import { DEFAULT_PAGE_SIZE, type Document, type Store, type Stored } from '../store';
 import { formatCursor, parseCursor } from './cursor';
 import type { Engine } from './engine';
@@ -9,7 +9,7 @@ import { scrub } from './scrub';
 /** Long jobs are cut up, so that other people's commands run in between. */
 const WRITES_PER_TRANSACTION = 200;
 
-export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Engine): Store {
+export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
   function putIfNewer(document: Document): void {
     const previous = documents.get(document._id);
     if (previous && stored(previous).version >= document.version) return;
@@ -36,11 +36,13 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
       return ids.flatMap((id) => documents.get(id) ?? []).map(stored<D>);
     },
 
-    ids: (prefix) =>
-      slicesInTurns(
-        documents.ids().filter((id) => id.startsWith(prefix)),
-        DEFAULT_PAGE_SIZE,
-      ),
+    async *ids(prefix) {
+      const pageFrom = (from: string) => documents.ids(prefix, { from, limit: DEFAULT_PAGE_SIZE });
+      // Adding a NUL gives the first string that sorts after an id.
+      for (let page = pageFrom(prefix); page.length > 0; page = pageFrom(`${page.at(-1)}\0`)) {
+        yield page;
+      }
+    },
 
     commit: (document, rev, derived = []) =>
       writer.write(() => {
@@ -60,8 +62,8 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
       { since = '0', limit = DEFAULT_PAGE_SIZE } = {},
     ) {
       const rights = { current: new Map(channels.map((name) => [name, 0])), ended: [] };
-      const { rows, last } = feed(rights, { since: parseCursor(since), limit, activeOnly: true });
-      const more = rows.length === limit;
+      const query = { since: parseCursor(since), limit, activeOnly: true };
+      const { rows, last, more } = feed(rights, query);
       // Reading a long channel lets other people's commands run between its pages.
       if (more) await nextTurn();
       return {
@@ -80,7 +82,7 @@ export function createEmbeddedStore({ sql, writer, documents, feed, filer }: Eng
 
     getAttachment: async (id, name) => documents.attachment(id, name),
 
-    scrub: () => scrub(sql, filer),
+    scrub: () => scrub(sql),
   };
 }
 

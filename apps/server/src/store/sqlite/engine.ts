@@ -1,16 +1,14 @@
 import { type Access, createAccess } from './access';
 import { createAttachments } from './attachments';
-import { createChannelLog } from './channel-log';
+import { createChannels } from './channels';
+import { createDocumentTable } from './document-table';
 import { createDocuments, type Documents } from './documents';
 import { createFeed, type Feed } from './feed';
-import { createFiler, type Filer } from './filer';
 import { type Connection, openDataFolder } from './format';
 import { Listeners } from './listeners';
-import { createScribe, type Scribe } from './scribe/scribe';
 import { scrub } from './scrub';
 import { createSessionTable, type SessionTable } from './session-table';
-import { createShelf } from './shelf';
-import { Unfiled } from './unfiled';
+import { createSlots } from './slots';
 import { Writer } from './writer';
 
 /** An app that was away for longer cannot learn what left its feed, and must sync afresh. */
@@ -23,7 +21,6 @@ const SWEPT_PER_TRANSACTION = 200;
 export interface Engine {
   sql: Connection;
   writer: Writer;
-  filer: Filer;
   listeners: Listeners;
   access: Access;
   documents: Documents;
@@ -35,46 +32,39 @@ export interface Engine {
   close(): Promise<void>;
 }
 
-export function openEngine(
-  dataDir: string,
-  now: () => number,
-  openScribe: (sql: Connection) => Scribe = createScribe,
-): Engine {
+export function openEngine(dataDir: string, now: () => number): Engine {
   const { sql, close: closeFolder } = openDataFolder(dataDir);
-  const scribe = openScribe(sql);
-  const writer = new Writer(sql, scribe);
+  const writer = new Writer(sql);
   const listeners = new Listeners();
-  const parts = { sql, writer, listeners, now, unfiled: new Unfiled(sql), shelf: createShelf(sql) };
-  const channels = createChannelLog(parts);
-  const access = createAccess(parts);
-  const attachments = createAttachments(sql, writer);
-  const documents = createDocuments({ ...parts, channels, access, attachments });
-  const filer = createFiler({ ...parts, channels });
-  const sessions = createSessionTable(parts);
+  const slots = createSlots(sql);
+  const table = createDocumentTable(sql, writer, slots);
+  const attachments = createAttachments(sql, slots);
+  const channels = createChannels(sql, writer, listeners);
+  const access = createAccess(sql, writer, listeners);
+  const documents = createDocuments({ writer, table, attachments, channels, access, now });
+  const sessions = createSessionTable({ sql, writer, listeners, now });
   const feed = createFeed(channels, documents, () => writer.seq);
 
   let scrubbedAt = now();
 
+  const sweepSome = (): number =>
+    documents.removeExpired(SWEPT_PER_TRANSACTION) +
+    sessions.removeExpired(SWEPT_PER_TRANSACTION) +
+    channels.forgetRemovals(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION) +
+    access.forgetEnded(now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION);
+
   async function sweep(): Promise<void> {
-    for (let counts = [1]; counts.some(Boolean); ) {
-      await filer.fileUpTo(writer.seq);
-      counts = await Promise.all([
-        writer.write(() => documents.removeExpired(SWEPT_PER_TRANSACTION)),
-        writer.call('removeExpiredSessions', now(), SWEPT_PER_TRANSACTION),
-        writer.call('forgetRemovals', now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION),
-        writer.call('forgetEndedAccess', now() - REMOVALS_KEPT_MS, SWEPT_PER_TRANSACTION),
-      ]);
-    }
-    if (now() - scrubbedAt < SCRUB_EVERY_MS) return;
-    await scrub(sql, filer);
+    while ((await writer.write(sweepSome)) > 0);
+    // The clock may have been set back since the last scrub.
+    if (Math.abs(now() - scrubbedAt) < SCRUB_EVERY_MS) return;
+    await scrub(sql);
     scrubbedAt = now();
   }
 
   async function close(): Promise<void> {
-    await writer.close();
-    await scribe.close?.();
+    writer.flush();
     closeFolder();
   }
 
-  return { sql, writer, filer, listeners, access, documents, sessions, feed, now, sweep, close };
+  return { sql, writer, listeners, access, documents, sessions, feed, now, sweep, close };
 }

@@ -1,5 +1,6 @@
+import { PAGE_BYTES } from '../store';
 import { canRead, type Period, type Rights } from './access';
-import type { ChannelLog, Member, Removal } from './channel-log';
+import type { Channels, Removal } from './channels';
 import { comparePositions, type Position, seenUpTo } from './cursor';
 import type { Documents } from './documents';
 import { joinedAt, type Revision } from './revision';
@@ -32,20 +33,29 @@ export interface FeedRow extends Candidate {
 export interface FeedPage {
   rows: FeedRow[];
   last: Position;
+  /** Whether rows follow `last`. */
+  more: boolean;
+  /** The size of the documents that were loaded for it. */
+  bytes: number;
 }
 
 export type Feed = (rights: Rights, query: FeedQuery) => FeedPage;
 
-/** Merges a reader's channels into one feed, with back-fill and revocation. */
-export function createFeed(log: ChannelLog, documents: Documents, head: () => number): Feed {
-  function* members(list: Iterable<Member>, granted: number): Iterable<Candidate> {
-    for (const { id, seq } of list) yield { id, seq, at: Math.max(seq, granted) };
+/**
+ * Merges a reader's channels into one feed. A new grant brings in the older documents of its
+ * channel, and one that has ended brings a `revoked` row for each document that the reader lost.
+ */
+export function createFeed(channels: Channels, documents: Documents, head: () => number): Feed {
+  function* members(channel: string, granted: number, seen: number): Iterable<Candidate> {
+    for (const { id, seq } of channels.members(channel, seen)) {
+      yield { id, seq, at: Math.max(seq, granted) };
+    }
   }
 
   function* removals(channel: string, granted: number, since: Position): Iterable<Candidate> {
-    for (const removal of log.removals(channel, Math.max(granted, seenUpTo(since, 0)))) {
+    for (const removal of channels.removals(channel, Math.max(granted, seenUpTo(since, 0)))) {
       const { id, seq } = removal;
-      const hasReturned = joinedAt(documents.peek(id)?.channels ?? [], channel);
+      const hasReturned = joinedAt(documents.header(id)?.channels ?? [], channel);
       if (!hasReturned) yield { id, seq, at: seq, removal, removed: [channel] };
     }
   }
@@ -53,15 +63,15 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
   function* revocations(period: Period, since: Position, rights: Rights): Iterable<Candidate> {
     const { channel, until } = period;
     const isLost = (id: string) => {
-      const revision = documents.peek(id);
-      return !revision || !canRead(rights, revision);
+      const header = documents.header(id);
+      return !header || !canRead(rights, header);
     };
-    for (const removal of log.removals(channel, Math.max(period.since, seenUpTo(since, 0)))) {
+    for (const removal of channels.removals(channel, Math.max(period.since, seenUpTo(since, 0)))) {
       const { id, seq } = removal;
       if (seq >= until) break;
       if (isLost(id)) yield { id, seq, at: seq, removal, revoked: true };
     }
-    for (const { id, seq } of log.heldAt(channel, until, seenUpTo(since, until))) {
+    for (const { id, seq } of channels.heldAt(channel, until, seenUpTo(since, until))) {
       if (isLost(id)) yield { id, seq, at: until, revoked: true };
     }
   }
@@ -74,8 +84,8 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
     rights.current.forEach((granted, channel) => {
       if (wanted?.has(channel) === false) return;
       const seen = seenUpTo(since, granted);
-      if (!log.changedAfter(channel, seen)) return;
-      for (const list of log.members(channel, seen)) all.push(members(list, granted));
+      if (!channels.changedAfter(channel, seen)) return;
+      all.push(members(channel, granted, seen));
       if (!query.activeOnly) all.push(removals(channel, granted, since));
     });
     for (const period of query.revocations ? rights.ended : []) {
@@ -88,19 +98,28 @@ export function createFeed(log: ChannelLog, documents: Documents, head: () => nu
 
   function toRow(candidate: Candidate, rights: Rights): FeedRow {
     const { id, seq, at, removed, removal, revoked } = candidate;
-    const current = removal?.deleted ? undefined : documents.peek(id);
-    const revision = current && canRead(rights, current) ? current : undefined;
+    // Most documents that have left a channel cannot be read, so their bodies are not loaded.
+    const hasLeft = removal || revoked;
+    const current = hasLeft ? documents.header(id) : documents.get(id);
+    const isReadable = current && !removal?.deleted && canRead(rights, current);
+    const revision = isReadable ? documents.get(id) : undefined;
     const rev = revision?.rev ?? removal?.rev ?? current?.rev;
     return { id, seq, at, removed, removal, revoked, rev, revision };
   }
 
   return (rights, query) => {
-    const page = merge(sources(rights, query), query.limit);
-    const end = { at: head(), seq: head() };
-    return {
-      rows: page.map((candidate) => toRow(candidate, rights)),
-      last: page[query.limit - 1] ?? end,
-    };
+    // One candidate past the limit shows whether more follow.
+    const candidates = merge(sources(rights, query), query.limit + 1);
+    const rows: FeedRow[] = [];
+    let bytes = 0;
+    for (const candidate of candidates) {
+      const row = toRow(candidate, rights);
+      bytes += Buffer.byteLength(row.revision?.json ?? '');
+      if (rows.push(row) === query.limit || bytes >= PAGE_BYTES) break;
+    }
+    const more = rows.length < candidates.length;
+    const last = (more && rows.at(-1)) || { at: head(), seq: head() };
+    return { rows, last, more, bytes };
   };
 }
 

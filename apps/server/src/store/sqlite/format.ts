@@ -1,63 +1,23 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { MIGRATIONS } from './migrations';
 
 export type Connection = Sqlite.Database;
 
 export const DATABASE_FILE = 'market.sqlite';
 const LOCK_FILE = 'market.lock';
 
-const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-                  PRAGMA wal_autocheckpoint = 16000; PRAGMA cache_size = -2000; PRAGMA temp_store = MEMORY`;
+const SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 4000;`;
 
 /** The folder cannot be opened, for a reason that its operator can act on. */
 export class DataFolderError extends Error {}
-
-/** Entry n takes the stored format from version n to n + 1. Released entries never change. */
-const MIGRATIONS = [
-  `CREATE TABLE sequence (head INTEGER NOT NULL) STRICT;
-   INSERT INTO sequence VALUES (1); -- change 1 is each reader's own row in their feed
-
-   CREATE TABLE slots (slot INTEGER PRIMARY KEY, bytes BLOB NOT NULL) STRICT;
-   CREATE TABLE free_slots (
-     size INTEGER, slot INTEGER, PRIMARY KEY (size, slot)
-   ) STRICT, WITHOUT ROWID;
-
-   CREATE TABLE documents (
-     key TEXT PRIMARY KEY, slot INTEGER NOT NULL, size INTEGER NOT NULL, expires_at INTEGER
-   ) STRICT, WITHOUT ROWID;
-   CREATE INDEX documents_by_expiry ON documents (expires_at) WHERE expires_at IS NOT NULL;
-
-   CREATE TABLE attachments (
-     id TEXT, name TEXT, content_type TEXT NOT NULL,
-     slot INTEGER NOT NULL, size INTEGER NOT NULL, length INTEGER NOT NULL, PRIMARY KEY (id, name)
-   ) STRICT, WITHOUT ROWID;
-
-   CREATE TABLE members (
-     channel TEXT, seq INTEGER, id TEXT NOT NULL, joined INTEGER NOT NULL,
-     PRIMARY KEY (channel, seq)
-   ) STRICT, WITHOUT ROWID;
-
-   CREATE TABLE removals (
-     channel TEXT, seq INTEGER, id TEXT NOT NULL, joined INTEGER NOT NULL, rev TEXT NOT NULL,
-     deleted INTEGER NOT NULL, removed_at INTEGER NOT NULL, PRIMARY KEY (channel, seq)
-   ) STRICT, WITHOUT ROWID;
-   CREATE INDEX removals_by_age ON removals (removed_at);
-
-   CREATE TABLE access (
-     user_id TEXT, channel TEXT, since INTEGER, grantors INTEGER NOT NULL,
-     until INTEGER, ended_at INTEGER, PRIMARY KEY (user_id, channel, since)
-   ) STRICT, WITHOUT ROWID;
-   CREATE INDEX access_by_age ON access (ended_at) WHERE ended_at IS NOT NULL;
-
-   CREATE TABLE sessions (
-     hash TEXT PRIMARY KEY, user_id TEXT NOT NULL, expires_at INTEGER NOT NULL
-   ) STRICT, WITHOUT ROWID;
-   CREATE INDEX sessions_by_user ON sessions (user_id);
-   CREATE INDEX sessions_by_expiry ON sessions (expires_at);`,
-
-  'CREATE TABLE journal (seq INTEGER PRIMARY KEY, changes TEXT NOT NULL) STRICT;',
-];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
@@ -85,11 +45,6 @@ export function openDataFolder(dataDir: string): DataFolder {
   return { sql, close };
 }
 
-/** A further connection, for another thread of the process that has opened the folder. */
-export function connect(file: string): Connection {
-  return new Sqlite(file).exec(SETTINGS);
-}
-
 // The system drops this lock when its process dies, and the database stays open to a backup.
 export function lockFolder(dataDir: string): Connection {
   const lock = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 });
@@ -114,7 +69,10 @@ function migrate(sql: Connection, dataDir: string): void {
   sql.exec(SETTINGS);
   if (version === FORMAT_VERSION) return;
   sql.transaction(() => {
-    for (const migration of MIGRATIONS.slice(version)) sql.exec(migration);
+    for (const migration of MIGRATIONS.slice(version)) {
+      if (typeof migration === 'string') sql.exec(migration);
+      else migration(sql);
+    }
     sql.pragma(`user_version = ${FORMAT_VERSION}`);
   })();
 }

@@ -3,19 +3,17 @@ import type { Database, IdentityProvider } from '../database';
 import type { Sessions } from '../store';
 import { createEmbeddedStore } from './embedded-store';
 import { type Engine, openEngine } from './engine';
-import { keepHouse } from './housekeeping';
 import { createTokenVerifier } from './id-tokens';
 import { restRoutes } from './rest/routes';
-import { startScribeThread } from './scribe/thread';
 
 export { DataFolderError } from './format';
+
+const SWEEP_EVERY_MS = 60_000;
 
 export interface EmbeddedOptions {
   dataDir: string;
   identityProviders: IdentityProvider[];
   secureCookies: boolean;
-  /** The built `scribe/main.ts`. Without it, every commit runs on the caller's thread. */
-  scribeProgram?: URL;
   now(): number;
   log: Pick<FastifyBaseLogger, 'error'>;
 }
@@ -27,14 +25,14 @@ export interface EmbeddedDatabase extends Database {
 
 /** Throws `DataFolderError` if the folder is in use, damaged, or from a newer version. */
 export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase {
-  const { now, log, secureCookies, scribeProgram } = options;
+  const { now, log, secureCookies } = options;
   const verifyIdToken = createTokenVerifier(options.identityProviders, now);
-  const engine = openEngine(
-    options.dataDir,
-    now,
-    scribeProgram && ((sql) => startScribeThread(scribeProgram, sql)),
-  );
-  const stopHousekeeping = keepHouse(engine, log);
+  const engine = openEngine(options.dataDir, now);
+  const sweeper = setInterval(() => {
+    engine.sweep().catch((err) => {
+      if (engine.sql.open) log.error({ err }, 'The database could not be tidied');
+    });
+  }, SWEEP_EVERY_MS).unref();
 
   return {
     engine,
@@ -42,20 +40,18 @@ export function openEmbeddedDatabase(options: EmbeddedOptions): EmbeddedDatabase
     sessions: createSessions(engine),
     routes: restRoutes(engine, { verifyIdToken, secureCookies }),
     async close() {
-      stopHousekeeping();
-      // This only shortens the next start, which reads whatever is left in the journal.
-      await engine.filer.empty().catch(() => undefined);
+      clearInterval(sweeper);
       await engine.close();
     },
   };
 }
 
-function createSessions({ sessions, access }: Engine): Sessions {
+function createSessions({ sessions, access, writer }: Engine): Sessions {
   return {
     identify: async (sessionId) => sessions.find(sessionId)?.userId,
     revoke: sessions.endAll,
     async removeUser(userId) {
-      await Promise.all([sessions.endAll(userId), access.forgetPerson(userId)]);
+      await Promise.all([sessions.endAll(userId), writer.write(() => access.forgetPerson(userId))]);
     },
   };
 }

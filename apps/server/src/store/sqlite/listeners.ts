@@ -1,51 +1,48 @@
-import { type Wake, WakeQueue } from './wake-queue';
+/** A new listing can wake thousands of polls. Other people's commands run between two batches. */
+const WAKES_PER_TURN = 50;
 
-/** A topic with more listeners than this is an area. */
-const CROWD = 100;
-/**
- * Most of a crowd are about to get an inbox entry for the same listing. Waiting for it gives each
- * of them one reply in place of two.
- */
-const CROWD_WAIT_MS = 750;
+type Listener = () => void;
 
-/** Stands among a poll's topics for the person's own grants and sessions. */
+/** The topic for a change to a person's grants or sessions. Every other topic is a channel. */
 export const personTopic = (userId: string): string => `_user/${userId}`;
 
-/** Wakes held long polls by topic. */
+/** Tells long polls that a topic has changed. They hear on a later turn, and so after the commit. */
 export class Listeners {
-  readonly queue = new WakeQueue();
-  private readonly byTopic = new Map<string, Set<Wake>>();
-  private readonly crowdsWaiting = new Set<string>();
+  private readonly byTopic = new Map<string, Set<Listener>>();
+  private readonly due = new Set<Listener>();
+  private nextBatch: NodeJS.Immediate | undefined;
 
-  touch(topic: string): void {
-    const waiting = this.byTopic.get(topic)?.size ?? 0;
-    if (waiting > CROWD) this.wakeLater(topic);
-    else if (waiting > 0) this.wake(topic);
-  }
-
-  add(topics: string[], wake: Wake): void {
+  add(topics: string[], listener: Listener): void {
     for (const topic of topics) {
-      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(wake));
+      this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(listener));
     }
   }
 
-  remove(topics: string[], wake: Wake): void {
+  remove(topics: string[], listener: Listener): void {
+    this.due.delete(listener);
     for (const topic of topics) {
-      const wakes = this.byTopic.get(topic);
-      if (wakes?.delete(wake) && wakes.size === 0) this.byTopic.delete(topic);
+      const listeners = this.byTopic.get(topic);
+      if (listeners?.delete(listener) && listeners.size === 0) this.byTopic.delete(topic);
     }
   }
 
-  private wakeLater(topic: string): void {
-    if (this.crowdsWaiting.has(topic)) return;
-    this.crowdsWaiting.add(topic);
-    setTimeout(() => {
-      this.crowdsWaiting.delete(topic);
-      this.wake(topic);
-    }, CROWD_WAIT_MS).unref();
+  notify(topic: string): void {
+    for (const listener of this.byTopic.get(topic) ?? []) this.due.add(listener);
+    this.schedule();
   }
 
-  private wake(topic: string): void {
-    this.queue.add(this.byTopic.get(topic) ?? []);
+  private schedule(): void {
+    if (this.due.size > 0) this.nextBatch ??= setImmediate(() => this.wakeBatch());
+  }
+
+  private wakeBatch(): void {
+    this.nextBatch = undefined;
+    let woken = 0;
+    for (const listener of this.due) {
+      this.due.delete(listener);
+      listener();
+      if (++woken === WAKES_PER_TURN) break;
+    }
+    this.schedule();
   }
 }

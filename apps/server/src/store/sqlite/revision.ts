@@ -1,31 +1,24 @@
 import type { RawDocument } from '@junk-market/domain';
-// The scribe's thread loads this file, and has no need of the rest of the domain.
-import { isReadWhole } from '@junk-market/domain/access/channels';
 import type { Routing } from '../apply-rules';
 
 /** A channel, and the change at which a document joined it. */
 export type Membership = [channel: string, joined: number];
 
-/** The current revision of a document. No earlier one is kept. */
-export interface Revision extends Pick<Routing, 'grants' | 'expiresAt'> {
+/** What is stored about a document besides its body. */
+export interface Header {
   rev: string;
+  /** The change that wrote this revision. */
   seq: number;
   channels: Membership[];
+  grants: Routing['grants'];
+}
+
+/** The current revision of a document. No earlier one is kept. */
+export interface Revision extends Header {
   /** The whole document with `_id` and `_rev`, ready to splice into a reply. */
   json: string;
+  /** Filled in by `bodyOf`. */
   parsed: RawDocument | undefined;
-}
-
-/** How a revision's routing is stored, in a slot and in the journal alike. */
-export type Header = [rev: string, seq: number, channels: Membership[], grants: Routing['grants']];
-
-export function headerOf({ rev, seq, channels, grants }: Revision): Header {
-  return [rev, seq, channels, grants];
-}
-
-export function storedRevision(header: Header, expiresAt: number | null, json: string): Revision {
-  const [rev, seq, channels, grants] = header;
-  return { rev, seq, channels, grants, expiresAt, json, parsed: undefined };
 }
 
 export function bodyOf(revision: Revision): RawDocument {
@@ -37,7 +30,7 @@ export function joinedAt(channels: Membership[], channel: string): number | unde
   return channels.find(([name]) => name === channel)?.[1];
 }
 
-/** Where a revision stands in one of its channels. */
-export function placeIn({ seq, channels }: Revision, channel: string): number {
-  return isReadWhole(channel) ? (joinedAt(channels, channel) ?? 0) : seq;
+// The change's number keeps a revision unique even when a deleted id is used again.
+export function nextRev(previous: Header | undefined, seq: number): string {
+  return `${Number.parseInt(previous?.rev ?? '0', 10) + 1}-${seq.toString(16)}`;
 }

@@ -1,20 +1,31 @@
-import Sqlite from 'better-sqlite3';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { StoreUnavailableError } from '../store';
-import type { Filer } from './filer';
 import type { Connection } from './format';
-import { emptyLog } from './write-ahead-log';
-import { explain } from './writer';
+import { toStoreError } from './writer';
 
-/**
- * Slots are blanked as they are given up, so once the journal is filed only the write-ahead log
- * still holds the past.
- */
-export async function scrub(sql: Connection, filer: Filer): Promise<void> {
-  await filer.empty();
-  try {
-    if (await emptyLog(sql)) return;
-  } catch (error) {
-    throw error instanceof Sqlite.SqliteError ? explain(error) : error;
+const TRIES = 50;
+const RETRY_MS = 200;
+/** Short, because the whole server waits while SQLite does. */
+const BUSY_TIMEOUT_MS = 20;
+
+/** Empties the write-ahead log, which is the only place that still holds overwritten slots. */
+export async function scrub(sql: Connection): Promise<void> {
+  for (let tries = 0; tries < TRIES && sql.open; tries++) {
+    if (truncateLog(sql)) return;
+    await sleep(RETRY_MS);
   }
   throw new StoreUnavailableError('Erased data stays in the log while a backup reads it.');
+}
+
+/** False if another program, such as a backup, is reading the log. */
+function truncateLog(sql: Connection): boolean {
+  const usualTimeout = sql.pragma('busy_timeout', { simple: true });
+  sql.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  try {
+    return sql.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } catch (error) {
+    throw toStoreError(error);
+  } finally {
+    sql.pragma(`busy_timeout = ${usualTimeout}`);
+  }
 }

@@ -1,8 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
-import { atMost } from '../../at-most';
 import { SESSION_LIFETIME_MS } from '../session-cookie';
 import type { Connection } from './format';
+import { DATABASE_LIMITS } from './limits';
 import { type Listeners, personTopic } from './listeners';
 import type { Writer } from './writer';
 
@@ -17,6 +16,8 @@ export interface SessionTable {
   renew(sessionId: string): Promise<void>;
   end(sessionId: string, userId: string): Promise<void>;
   endAll(userId: string): Promise<void>;
+  /** Call it inside a write. */
+  removeExpired(limit: number): number;
 }
 
 interface Parts {
@@ -28,51 +29,45 @@ interface Parts {
 
 /** Only hashes are stored, so a copy of the data folder signs nobody in. */
 export function createSessionTable({ sql, writer, listeners, now }: Parts): SessionTable {
-  const select = sql.prepare<[string], Session>(
-    'SELECT user_id AS userId, expires_at AS expiresAt FROM sessions WHERE hash = ?',
+  const select = sql.prepare<[string, number], Session>(
+    `SELECT user_id AS userId, expires_at AS expiresAt FROM sessions
+     WHERE hash = ? AND expires_at > ?`,
   );
-  const cache = new LRUCache<string, Session>(atMost(20_000));
+  const insert = sql.prepare('INSERT INTO sessions VALUES (?, ?, ?)');
+  const extend = sql.prepare('UPDATE sessions SET expires_at = ? WHERE hash = ?');
+  const remove = sql.prepare('DELETE FROM sessions WHERE hash = ?');
+  const removeExpired = sql.prepare('DELETE FROM sessions WHERE expires_at <= ? LIMIT ?');
+  const removeOldest = sql.prepare(
+    'DELETE FROM sessions WHERE user_id = ? ORDER BY expires_at DESC LIMIT -1 OFFSET ?',
+  );
   const expiry = () => now() + SESSION_LIFETIME_MS;
 
-  function ended(userId: string): void {
-    for (const [sessionId, session] of [...cache.entries()]) {
-      if (session.userId === userId) cache.delete(sessionId);
-    }
-    listeners.touch(personTopic(userId));
-  }
-
-  function load(sessionId: string): Session | undefined {
-    const session = select.get(hash(sessionId));
-    if (session) cache.set(sessionId, session);
-    return session;
+  function keepNewest(userId: string, count: number): void {
+    if (removeOldest.run(userId, count).changes > 0) listeners.notify(personTopic(userId));
   }
 
   return {
-    find(sessionId) {
-      const session = cache.get(sessionId) ?? load(sessionId);
-      return session && session.expiresAt > now() ? session : undefined;
-    },
+    find: (sessionId) => select.get(hash(sessionId), now()),
 
-    async create(userId) {
-      const sessionId = randomBytes(20).toString('base64url');
-      if (await writer.call('addSession', hash(sessionId), userId, expiry())) ended(userId);
-      return sessionId;
-    },
+    create: (userId) =>
+      writer.write(() => {
+        const sessionId = randomBytes(20).toString('base64url');
+        keepNewest(userId, DATABASE_LIMITS.sessions - 1);
+        insert.run(hash(sessionId), userId, expiry());
+        return sessionId;
+      }),
 
-    async renew(sessionId) {
-      await writer.call('extendSession', hash(sessionId), expiry());
-      cache.delete(sessionId);
-    },
+    renew: (sessionId) => writer.write(() => void extend.run(expiry(), hash(sessionId))),
 
-    async end(sessionId, userId) {
-      await writer.call('removeSession', hash(sessionId));
-      ended(userId);
-    },
+    end: (sessionId, userId) =>
+      writer.write(() => {
+        remove.run(hash(sessionId));
+        listeners.notify(personTopic(userId));
+      }),
 
-    async endAll(userId) {
-      await writer.call('removeSessionsOf', userId);
-      ended(userId);
-    },
+    endAll: (userId) => writer.write(() => keepNewest(userId, 0)),
+
+    removeExpired: (limit) => removeExpired.run(now(), limit).changes,
   };
 }
 

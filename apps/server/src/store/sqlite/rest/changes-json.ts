@@ -5,7 +5,7 @@ export function changesJson(page: FeedPage, includeDocs: boolean): string {
   // `join` would copy every document once more.
   let rows = '';
   for (const row of page.rows) rows += (rows && ',') + rowJson(row, includeDocs);
-  return `{"results":[${rows}],"last_seq":"${formatCursor(page.last)}"}`;
+  return `{"results":[${rows}],"last_seq":"${formatCursor(page.last)}","pending":${page.more}}`;
 }
 
 function rowJson(row: FeedRow, includeDocs: boolean): string {

@@ -5,12 +5,11 @@ import { parseCursor } from '../cursor';
 import type { Engine } from '../engine';
 import type { FeedQuery } from '../feed';
 import { personTopic } from '../listeners';
+import type { Callers } from './callers';
 import { changesJson } from './changes-json';
-import type { Gate } from './gate';
 import { HeldPolls } from './held-polls';
 
-/** A new listing with its inbox entry goes to a crowd as it is, so that the last of them hears sooner. */
-const COMPRESS_FROM_LENGTH = { usually: 1000, inACrowd: 2000 };
+const COMPRESS_FROM_LENGTH = 1000;
 
 function toFeedQuery(
   query: unknown,
@@ -29,29 +28,26 @@ function toFeedQuery(
   };
 }
 
-export function addChangesRoute(app: FastifyInstance, engine: Engine, gate: Gate): void {
-  const polls = new HeldPolls(engine.listeners);
+export function addChangesRoute(app: FastifyInstance, engine: Engine, callers: Callers): void {
+  const polls = new HeldPolls(engine);
   app.addHook('preClose', async () => polls.releaseAll());
 
-  const { queue } = engine.listeners;
-  const onSend = compressFrom(() => COMPRESS_FROM_LENGTH[queue.isBusy ? 'inACrowd' : 'usually']);
-
-  app.get<{ Querystring: { feed?: string } }>('/_changes', { onSend }, async (request, reply) => {
-    // The first of a crowd poll again while the last are still waiting to hear.
-    if (queue.isBusy && request.query.feed === 'longpoll') await queue.giveWay();
-    let { userId, rights } = gate.admit(request, reply);
+  const onSend = compressFrom(COMPRESS_FROM_LENGTH);
+  app.get('/_changes', { onSend }, async (request, reply) => {
+    const { userId } = callers.authenticate(request, reply);
+    await callers.reads.admit(userId, reply);
     const query = toFeedQuery(request.query, userId);
     const deadline = performance.now() + query.waitMs;
-    let page = engine.feed(rights, query);
+    let page = engine.feed(engine.access.of(userId), query);
     while (page.rows.length === 0 && query.waitMs > 0) {
       const timeoutMs = Math.max(1, Math.ceil(deadline - performance.now()));
-      if (!(await polls.wait(reply, { userId, rights, timeoutMs }))) break;
+      if (!(await polls.wait(reply, userId, timeoutMs))) break;
       // The session or its grants may have ended during the wait.
-      ({ rights } = gate.admit(request, reply));
-      page = engine.feed(rights, query);
+      callers.authenticate(request, reply);
+      page = engine.feed(engine.access.of(userId), query);
     }
-    if (page.rows.length > 0) gate.countReply(userId, reply);
-    // Returned, the body would be kept alive by this long-lived promise until a full collection.
+    callers.reads.count(userId, page.bytes);
+    // The body is sent and not returned: an old promise would keep it in memory until a full collection.
     reply.type('application/json').send(changesJson(page, query.includeDocs));
     if (!reply.sent) await reply;
   });

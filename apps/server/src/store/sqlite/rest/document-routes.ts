@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { ForbiddenWrite } from '../../apply-rules';
 import { attachmentHeaders } from '../../attachment-headers';
 import { RestError } from '../../rest-error';
-import { canRead, type Rights } from '../access';
+import { canRead } from '../access';
 import type { Engine } from '../engine';
 import type { Revision } from '../revision';
-import type { Gate } from './gate';
+import type { Callers } from './callers';
 
 interface DocumentRequest {
   Params: { id: string; name: string };
@@ -15,13 +15,13 @@ interface DocumentRequest {
 
 const documentBody = z.looseObject({ _rev: z.string().optional() });
 
-export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Gate): void {
+export function addDocumentRoutes(app: FastifyInstance, engine: Engine, callers: Callers): void {
   const { documents, access, writer } = engine;
 
-  function read(id: string, rev: string | undefined, rights: Rights): Revision {
+  function read(id: string, rev: string | undefined, userId: string): Revision {
     const revision = documents.get(id);
     if (!revision || (rev && rev !== revision.rev)) throw new RestError(404, 'missing');
-    if (!canRead(rights, revision)) throw new RestError(403, 'forbidden');
+    if (!canRead(access.of(userId), revision)) throw new RestError(403, 'forbidden');
     return revision;
   }
 
@@ -31,7 +31,7 @@ export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Ga
     if (previous?.rev !== rev) {
       return new RestError(409, rev ? 'Document revision conflict' : 'Document exists');
     }
-    const hasAccess = (channel: string) => access.stillHas(userId, channel);
+    const hasAccess = (channel: string) => access.of(userId).current.has(channel);
     try {
       return documents.put(document, previous, { person: { userId, hasAccess } });
     } catch (error) {
@@ -41,25 +41,27 @@ export function addDocumentRoutes(app: FastifyInstance, engine: Engine, gate: Ga
   }
 
   app.get<DocumentRequest>('/:id', async (request, reply) => {
-    const { userId, rights } = gate.admit(request, reply);
-    gate.countReply(userId, reply);
-    const { json, rev } = read(request.params.id, request.query.rev, rights);
+    const { userId } = callers.authenticate(request, reply);
+    await callers.reads.admit(userId, reply);
+    const { json, rev } = read(request.params.id, request.query.rev, userId);
+    callers.reads.count(userId, Buffer.byteLength(json));
     return reply.type('application/json').header('etag', `"${rev}"`).send(json);
   });
 
   app.get<DocumentRequest>('/:id/:name', async (request, reply) => {
     const { id, name } = request.params;
-    const { userId, rights } = gate.admit(request, reply);
-    gate.countReply(userId, reply);
-    read(id, request.query.rev, rights);
+    const { userId } = callers.authenticate(request, reply);
+    await callers.reads.admit(userId, reply);
+    read(id, request.query.rev, userId);
     const attachment = documents.attachment(id, name);
     if (!attachment) throw new RestError(404, 'missing attachment');
+    callers.reads.count(userId, attachment.data.length);
     return reply.headers(attachmentHeaders(attachment.contentType)).send(attachment.data);
   });
 
   app.put<DocumentRequest>('/:id', async (request, reply) => {
-    const { userId } = gate.admit(request, reply);
-    await gate.countWrite(userId);
+    const { userId } = callers.authenticate(request, reply);
+    await callers.countWrite(userId);
     const { id } = request.params;
     // The rules pass over `_cv`, which is a gateway's own field, so it must not be stored.
     const { _cv, ...body } = documentBody.parse(request.body);

@@ -1,98 +1,51 @@
 import type { FastifyReply } from 'fastify';
+import { ConcurrencyLimit } from '../../../concurrency-limit';
 import { RestError } from '../../rest-error';
-import type { Rights } from '../access';
+import type { Engine } from '../engine';
 import { DATABASE_LIMITS } from '../limits';
-import { type Listeners, personTopic } from '../listeners';
-import type { Wake } from '../wake-queue';
+import { personTopic } from '../listeners';
 
-const FORGET_IDLE_EVERY_MS = 60_000;
-
-interface Poll {
-  reply: FastifyReply;
-  end(hasNews: boolean): void;
-}
-
-/** It listens on between two polls, since joining some twenty topics costs as much as a reply. */
-interface Watcher {
-  rights: Rights;
-  polls: Poll[];
-  wake: Wake;
-}
-
-/** The long polls now waiting, by person. */
+/** The long polls that are waiting for a change. */
 export class HeldPolls {
-  private readonly byPerson = new Map<string, Watcher>();
-  private forgotIdleAt = performance.now();
-  private released = false;
+  private readonly perPerson = new ConcurrencyLimit(DATABASE_LIMITS.heldPolls);
+  /** Each reply, with the function that ends its wait. */
+  private readonly waiting = new Map<FastifyReply, () => void>();
+  private stopping = false;
 
-  constructor(private readonly listeners: Listeners) {}
+  constructor(private readonly engine: Engine) {}
 
-  /** Resolves to true when a channel has news, and to false when the poll should end without. */
-  wait(
-    reply: FastifyReply,
-    { userId, rights, timeoutMs }: { userId: string; rights: Rights; timeoutMs: number },
-  ): Promise<boolean> {
-    // Either may have happened while the poll was giving way.
-    if (this.released) reply.header('connection', 'close');
-    if (this.released || reply.raw.destroyed) return Promise.resolve(false);
-    if (performance.now() - this.forgotIdleAt > FORGET_IDLE_EVERY_MS) this.forgetIdle();
-    const watcher = this.watch(userId, rights);
-    if (watcher.polls.length >= DATABASE_LIMITS.heldPolls) {
+  /** Resolves to true when something may have changed for the person, and to false if the poll is over. */
+  wait(reply: FastifyReply, userId: string, timeoutMs: number): Promise<boolean> {
+    if (this.stopping) reply.header('connection', 'close');
+    if (this.stopping || reply.raw.destroyed) return Promise.resolve(false);
+    if (!this.perPerson.enter(userId)) {
       throw new RestError(429, `One person may hold ${DATABASE_LIMITS.heldPolls} long polls`);
     }
+    const { listeners, access } = this.engine;
+    const topics = [personTopic(userId), ...access.of(userId).current.keys()];
     return new Promise((resolve) => {
-      const end = (hasNews = false) => {
+      const end = (changed = false) => {
         clearTimeout(timer);
         reply.raw.off('close', end);
-        watcher.polls = watcher.polls.filter((poll) => poll.end !== end);
-        resolve(hasNews);
+        listeners.remove(topics, wake);
+        this.waiting.delete(reply);
+        this.perPerson.leave(userId);
+        resolve(changed);
       };
+      const wake = () => end(true);
       const timer = setTimeout(end, timeoutMs);
       reply.raw.on('close', end);
-      watcher.polls = [...watcher.polls, { reply, end }];
+      listeners.add(topics, wake);
+      this.waiting.set(reply, end);
     });
   }
 
-  /** Answers every poll and hangs up, so that the server can stop. */
+  /** Answers every poll and closes its connection, so that the server can stop. */
   releaseAll(): void {
-    this.released = true;
-    for (const { reply, end } of [...this.byPerson.values()].flatMap(({ polls }) => polls)) {
+    this.stopping = true;
+    for (const [reply, end] of this.waiting) {
       reply.header('connection', 'close');
-      end(false);
+      end();
     }
   }
-
-  private watch(userId: string, rights: Rights): Watcher {
-    const known = this.byPerson.get(userId);
-    if (known?.rights === rights) return known;
-    const watcher: Watcher = known ?? {
-      rights,
-      polls: [],
-      wake() {
-        const { polls } = watcher;
-        for (const { end } of polls) end(true);
-        return polls.length > 0;
-      },
-    };
-    const topics = topicsOf(userId, rights);
-    const lost = topicsOf(userId, watcher.rights).filter((topic) => !topics.includes(topic));
-    this.listeners.remove(lost, watcher.wake);
-    this.listeners.add(topics, watcher.wake);
-    watcher.rights = rights;
-    this.byPerson.set(userId, watcher);
-    return watcher;
-  }
-
-  private forgetIdle(): void {
-    this.forgotIdleAt = performance.now();
-    for (const [userId, { rights, polls, wake }] of this.byPerson) {
-      if (polls.length > 0) continue;
-      this.listeners.remove(topicsOf(userId, rights), wake);
-      this.byPerson.delete(userId);
-    }
-  }
-}
-
-function topicsOf(userId: string, rights: Rights): string[] {
-  return [personTopic(userId), ...rights.current.keys()];
 }

@@ -2,9 +2,9 @@ import type { FastifyPluginAsync } from 'fastify';
 import { useRestConventions } from '../../rest-conventions';
 import type { Engine } from '../engine';
 import type { VerifyIdToken } from '../id-tokens';
+import { createCallers } from './callers';
 import { addChangesRoute } from './changes-route';
 import { addDocumentRoutes } from './document-routes';
-import { createGate } from './gate';
 import { addSessionRoutes } from './session-routes';
 
 interface Options {
@@ -16,9 +16,9 @@ interface Options {
 export function restRoutes(engine: Engine, options: Options): FastifyPluginAsync {
   return async (app) => {
     useRestConventions(app);
-    const gate = createGate(engine, options.secureCookies);
-    addSessionRoutes(app, engine, { gate, verifyIdToken: options.verifyIdToken });
-    addChangesRoute(app, engine, gate);
-    addDocumentRoutes(app, engine, gate);
+    const callers = createCallers(engine, options.secureCookies);
+    addSessionRoutes(app, engine, { callers, verifyIdToken: options.verifyIdToken });
+    addChangesRoute(app, engine, callers);
+    addDocumentRoutes(app, engine, callers);
   };
 }

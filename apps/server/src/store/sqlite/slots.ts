@@ -1,7 +1,9 @@
-import type { Connection } from '../format';
+import type { Database } from 'better-sqlite3';
 
-const HEADROOM = 1.5;
-const MOST_SLACK = 2;
+/** Content that has outgrown one slot, as a deal does, will go on growing. */
+const GROWTH_FACTOR = 1.5;
+/** Content moves out of a slot that is more than this many times too large. */
+const MOST_OVERSIZE = 2;
 
 export interface Slot {
   slot: number;
@@ -16,10 +18,10 @@ export interface Slots {
 
 /**
  * Holds every document body and attachment. Deleting or resizing a row makes SQLite rebalance its
- * pages, which strews copies of neighbouring rows where even `secure_delete` misses them. So these
+ * pages, which leaves copies of neighbouring rows where even `secure_delete` misses them. So these
  * rows are only appended, or overwritten at the same size, and erasing needs no VACUUM.
  */
-export function createSlots(sql: Connection): Slots {
+export function createSlots(sql: Database): Slots {
   const append = sql.prepare('INSERT INTO slots (bytes) VALUES (?)');
   const overwrite = sql.prepare('UPDATE slots SET bytes = ? WHERE slot = ?');
   const addFree = sql.prepare('INSERT INTO free_slots VALUES (?, ?)');
@@ -43,13 +45,12 @@ export function createSlots(sql: Connection): Slots {
 
   function write(content: Uint8Array | string, previous?: Slot): Slot {
     const length = Buffer.byteLength(content);
-    if (previous && length <= previous.size && previous.size <= sizeClass(length) * MOST_SLACK) {
+    if (previous && length <= previous.size && previous.size <= sizeClass(length) * MOST_OVERSIZE) {
       overwrite.run(padded(content, previous.size), previous.slot);
       return previous;
     }
     if (previous) release(previous);
-    // What has outgrown one slot, as a deal does, will go on growing.
-    const size = sizeClass(previous && length > previous.size ? length * HEADROOM : length);
+    const size = sizeClass(previous && length > previous.size ? length * GROWTH_FACTOR : length);
     return { slot: allocate(padded(content, size)), size };
   }
 
