@@ -63,7 +63,7 @@ test('a quote leads to the collector’s record and past comments', async () => 
     viewport: { width: 390, height: 3000 },
   });
   await sees(page, 'Turned up 21 of 22');
-  await sees(page, 'Paid as quoted 20 of 21');
+  await sees(page, 'Kept to the quote 20 of 21');
   await shown(page, '21 jobs done').click();
   for (const text of ['What people said', 'Verified', '(21 ratings)', '21 of 22', 'Comment 2.']) {
     await sees(page, text);

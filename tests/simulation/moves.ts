@@ -53,7 +53,10 @@ const JOB_COMMANDS = {
   turnBack: [2, ({ dice }) => ({ reason: dice.pick(['cantCome', 'nobodyHome']) })],
   arrive: [40],
   sendBill: [40, ({ dice }) => ({ lines: [someLine(dice)] })],
-  confirmBill: [40, ({ job }) => ({ billNumber: job.bill?.number })],
+  confirmBill: [
+    40,
+    ({ dice, job }) => ({ billNumber: job.bill?.number, missingItemsGone: dice.chance(0.3) }),
+  ],
   disputeBill: [5, ({ job }) => ({ billNumber: job.bill?.number, reason: 'Too light' })],
   proposeNoDeal: [1, () => ({ reason: 'Wet paper' })],
   agreeNoDeal: [5],
@@ -63,7 +66,7 @@ const JOB_COMMANDS = {
     60,
     ({ dice, job }) => ({ paymentId: job.payments.at(-1)?.id, received: dice.chance(0.85) }),
   ],
-  rate: [30, ({ dice }) => ({ stars: 1 + dice.below(5) })],
+  rate: [30, ({ world, dice }) => ({ stars: 1 + dice.below(5), comment: world.newId() })],
   sendMessage: [3, ({ world }) => ({ text: world.newId() })],
 };
 
@@ -164,6 +167,18 @@ const ASIDES = {
     (world, { id }) => operator(world).tellAccount(id, { type: 'setSuspended', suspended: false }),
   ],
   close: [1, (world, _, requestId) => operator(world).tellDeal(requestId, { type: 'close' })],
+  strikeMark: [
+    3,
+    (world, _, requestId) => {
+      const mark = world.dice.pick(['missedPickup', 'brokenQuote']);
+      return operator(world).tellDeal(requestId, { type: 'strikeMark', mark });
+    },
+  ],
+  removeComment: [
+    2,
+    (world, { role }, requestId) =>
+      operator(world).tellDeal(requestId, { type: 'removeComment', by: role }),
+  ],
   refund: [
     6,
     (world) => {

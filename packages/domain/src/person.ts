@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Counts from finished deals. */
+/** Counts from deals that were paid or cancelled. */
 export const tallySchema = z.object({
   ratingCount: z.number(),
   ratingSum: z.number(),
@@ -8,6 +8,7 @@ export const tallySchema = z.object({
   /** Pickups that a buyer either came to or missed through their own doing. */
   pickupsDue: z.number(),
   pickupsMade: z.number(),
+  /** Jobs in which a buyer's quote was put to the test, whether or not they ended in payment. */
   billsPaid: z.number(),
   billsAsQuoted: z.number(),
 });

@@ -19,6 +19,15 @@ async function busyMarket(server) {
   const messageId = documents.find(({ type }) => type === 'message').id;
   const subject = { kind: 'message', requestId, messageId };
   await seller.send('report', { subject, reason: 'abuse', note: 'He would not leave my gate.' });
+  const sold = await saleAt(server, 'paid', { buyer, offer: { price: 16_000 } });
+  const rated = { requestId: sold.requestId, stars: 1 };
+  await buyer.send('rate', { ...rated, comment: 'I know where you live.' });
+  await sold.seller.send('rate', rated);
+  const [comment] = (await seller.query('person', { userId: sold.seller.id })).comments;
+  await seller.send('report', {
+    subject: { kind: 'comment', userId: sold.seller.id, ...comment },
+    reason: 'abuse',
+  });
   const leaver = await newSeller(server, 'Tomás');
   const listing = await publish(leaver);
   await operator.act('removeListing', { requestId: listing, reason: 'Gas cylinders are not junk' });
@@ -30,7 +39,7 @@ async function busyMarket(server) {
   const faq = [{ question: 'Do you take tyres?', answer: 'No. The depot on Mill Road does.' }];
   await operator.act('saveFaq', { seen: [], value: faq, reason: 'Asked every week' });
   await server.settle();
-  return { operator, requestId, buyerId: buyer.id };
+  return { operator, requestId, markedId: sold.requestId, buyerId: buyer.id };
 }
 
 const markets = new WeakMap();
@@ -68,6 +77,7 @@ function importing(name, buffer): Stop {
 export const operatorTour: Tour = [
   stop('console-queues', () => '', 'h2'),
   stop('console-deal', ({ requestId }) => `/deal/${requestId}`, 'img'),
+  stop('console-marks', ({ markedId }) => `/deal/${markedId}`, 'img'),
   stop('console-person', ({ buyerId }) => `/person/${buyerId}`, 'h2'),
   stop('console-charts', () => '/charts', '[role=listitem]'),
   stop('console-prices', () => '/prices', 'main svg'),

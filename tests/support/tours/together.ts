@@ -1,5 +1,5 @@
 import { DAY } from '@junk-market/domain';
-import { newBuyer, newSeller, saleAt, tomorrow } from '../sale';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, saleAt, tomorrow } from '../sale';
 import { dialogAt, type Stop, type Tour } from './tour';
 
 const kilos = (name, materialId, kg, unitPrice) => ({
@@ -90,6 +90,28 @@ export const togetherTour: Tour = [
   stop('record', 'group', async (server) => {
     const { seller, buyer } = await regulars(server);
     return [seller, `/person/${buyer.id}`];
+  }),
+  dialogAt(
+    stop('report-comment', 'group', async (server) => {
+      const { seller, buyer, requestId } = await saleAt(server, 'paid');
+      await seller.send('rate', { requestId, stars: 4, comment: COMMENTS[0] });
+      await buyer.send('rate', { requestId, stars: 5 });
+      return [seller, `/person/${buyer.id}`];
+    }),
+    /^Report this comment/,
+  ),
+  stop('rate-late', 'radiogroup', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'paid');
+    await buyer.send('rate', { requestId, stars: 2, comment: 'The paper was wet.' });
+    await server.advance(2 * DAY);
+    return [seller, `/rate/${requestId}`];
+  }),
+  stop('review-unchecked', 'radiogroup', async (server) => {
+    const { seller, requestId } = await saleAt(server, 'billSent', {
+      form: { items: [{ ...NEWSPAPER, isGuess: true }, FRIDGE] },
+      lines: [kilos('Newspaper', 'newspaper', 12, 500), kilos('Cardboard', 'cardboard', 4, 400)],
+    });
+    return [seller, `/review/${requestId}`];
   }),
   stop('receipt', 'listitem', async (server) => {
     const { seller, requestId } = await regulars(server);

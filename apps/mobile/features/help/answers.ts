@@ -13,9 +13,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -60,6 +62,8 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   change: ['everyone', CalendarClock],
   offline: ['everyone', WifiOff],
   reading: ['everyone', ALargeSmall],
+  record: ['everyone', Star],
+  comment: ['everyone', MessageSquareWarning],
   trouble: ['everyone', Flag],
   leave: ['everyone', UserRoundX],
 };

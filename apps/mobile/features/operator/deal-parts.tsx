@@ -1,4 +1,6 @@
 import type { DealFile } from '@junk-market/domain/operator/records';
+import Eraser from 'lucide-react-native/icons/eraser';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,6 +83,32 @@ export function Payments({ deal: { requestId, payments, currency } }: Part): Rea
   );
 }
 
+/** What the deal holds against the collector's record. */
+export function Marks({ deal: { requestId, marks } }: Part): ReactNode {
+  const { t } = useTranslation('operator', { keyPrefix: 'deal.marks' });
+  return (
+    <Listing title={t('title')}>
+      {marks.map(({ mark, struck }) => (
+        <Slip key={mark} gap="sm">
+          <Text bold struck={struck}>
+            {t(mark)}
+          </Text>
+          {struck ? (
+            <Text tone="faded">{t('struck')}</Text>
+          ) : (
+            <ActionButton
+              action="strikeMark"
+              icon={Eraser}
+              about={t(mark)}
+              input={{ requestId, mark }}
+            />
+          )}
+        </Slip>
+      ))}
+    </Listing>
+  );
+}
+
 /** The chat and the ratings. */
 export function Words({ deal }: Part): ReactNode {
   const { t } = useTranslation(['operator', 'job']);
@@ -102,11 +130,21 @@ export function Words({ deal }: Part): ReactNode {
         ))}
       </Listing>
       <Listing title={t('deal.ratings')}>
-        {deal.ratings.map(({ by, stars, comment }) => (
+        {deal.ratings.map(({ by, stars, comment, withheld, late }) => (
           <Slip key={by} gap="xs">
             <Text bold>{t('deal.ratingBy', { name: nameOf(deal[by]) })}</Text>
             <Stars value={stars} />
             {comment ? <Text>{comment}</Text> : null}
+            {withheld && <Text tone="faded">{t('job:rating.withheld')}</Text>}
+            {late && <Text tone="faded">{t('job:rating.late')}</Text>}
+            {comment && !withheld ? (
+              <ActionButton
+                action="removeComment"
+                icon={EyeOff}
+                variant="danger"
+                input={{ requestId: deal.requestId, by }}
+              />
+            ) : null}
           </Slip>
         ))}
       </Listing>

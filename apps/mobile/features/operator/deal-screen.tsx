@@ -15,7 +15,7 @@ import { Screen } from '@/ui/screen';
 import { Rule, Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
 import { ActionButton } from './action';
-import { Bills, History, Payments, Quotes, Words } from './deal-parts';
+import { Bills, History, Marks, Payments, Quotes, Words } from './deal-parts';
 import { DealStatus } from './deal-slip';
 import { PersonLink } from './links';
 import { LogAbout } from './log-slip';
@@ -64,6 +64,7 @@ export function DealScreen(): ReactNode {
             first={
               <>
                 <Overview deal={deal} />
+                <Marks deal={deal} />
                 <Payments deal={deal} />
                 <Bills deal={deal} />
                 <Quotes deal={deal} />

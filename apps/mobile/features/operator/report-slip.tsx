@@ -1,5 +1,6 @@
 import type { ReportRow } from '@junk-market/domain/operator/records';
 import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
   const { t } = useTranslation(['operator', 'job']);
   const format = useFormat();
   const now = useNow();
-  const { id, subject, resolved } = report;
+  const { id, subject, rating, resolved } = report;
   const reason = t(`job:safety.reasons.${report.reason}`);
   return (
     <Slip gap="sm" accessibilityLabel={reason}>
@@ -44,13 +45,20 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
       </Row>
       <Text bold>{reason}</Text>
       <Quotation label={t('report.message')} text={report.message} />
+      {subject.kind === 'comment' && (
+        <Quotation label={t('report.comment')} text={subject.comment} />
+      )}
       <Quotation label={t('report.note')} text={report.note} />
       <Rule />
       <Stack gap="none">
         <PersonLink person={report.reported} hint={t('report.reported')} />
         <PersonLink person={report.reporter} hint={t('report.reporter')} />
         {'requestId' in subject && <DealLink requestId={subject.requestId} />}
+        {rating && <DealLink requestId={rating.requestId} />}
       </Stack>
+      {rating && !resolved && (
+        <ActionButton action="removeComment" icon={EyeOff} variant="danger" input={rating} />
+      )}
       {!resolved && <ActionButton action="resolveReport" icon={Check} input={{ reportId: id }} />}
     </Slip>
   );

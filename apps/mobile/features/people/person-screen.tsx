@@ -1,29 +1,21 @@
-import type { QueryInput, QueryOutput } from '@junk-market/domain';
+import { type QueryInput, sum } from '@junk-market/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import UserX from 'lucide-react-native/icons/user-x';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/use-format';
 import { useRouteId } from '@/market/deal/job-gate';
-import { RatingNote } from '@/market/deal/rating-note';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { unwrap } from '@/market/hooks/server-query';
 import { SafetyMenu } from '@/market/people/safety-menu';
 import { useClient } from '@/market/session/client';
 import { MoreButton } from '@/market/widgets/more-button';
+import { Stack } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { CommentRow } from './comment-row';
 import { RecordSlip } from './record-slip';
-
-type Comment = QueryOutput<'person'>['comments'][number];
-
-const CommentRow = memo(function CommentRow({ comment }: { comment: Comment }) {
-  const { t } = useTranslation('history');
-  const month = useFormat().month(comment.month);
-  return <RatingNote caption={t(`record.by.${comment.by}`, { month })} rating={comment} />;
-});
 
 export function PersonScreen(): ReactNode {
   const { t } = useTranslation('history');
@@ -59,6 +51,7 @@ export function PersonScreen(): ReactNode {
       </Screen>
     );
   }
+  const withheld = sum(data.pages.map((page) => page.withheld));
   return (
     <ListScreen
       {...frame}
@@ -69,11 +62,16 @@ export function PersonScreen(): ReactNode {
         )
       }
       summary={<RecordSlip card={card} />}
-      header={<Text variant="heading">{t('record.comments')}</Text>}
+      header={
+        <Stack gap="xs">
+          <Text variant="heading">{t('record.comments')}</Text>
+          {withheld > 0 && <Text tone="faded">{t('record.withheld', { total: withheld })}</Text>}
+        </Stack>
+      }
       items={data.pages.flatMap(({ comments }) => comments).map((comment, at) => ({ comment, at }))}
       keyOf={({ at }) => String(at)}
-      renderItem={({ comment }) => <CommentRow comment={comment} />}
-      empty={<Text tone="faded">{t('record.noComments')}</Text>}
+      renderItem={({ comment }) => <CommentRow userId={userId} comment={comment} />}
+      empty={withheld === 0 && <Text tone="faded">{t('record.noComments')}</Text>}
       footer={<MoreButton label={t('record.earlier')} pages={record} />}
       onRefresh={refetch}
     />

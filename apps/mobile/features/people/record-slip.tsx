@@ -17,7 +17,7 @@ export function RecordSlip({ card }: { card: PersonCard }): ReactNode {
   const { name, avatarUrl, verified, tally } = card;
   const shares = [
     { key: 'turnedUp', icon: MapPinCheck, part: tally.pickupsMade, whole: tally.pickupsDue },
-    { key: 'paidAsQuoted', icon: Scale, part: tally.billsAsQuoted, whole: tally.billsPaid },
+    { key: 'keptQuote', icon: Scale, part: tally.billsAsQuoted, whole: tally.billsPaid },
   ] as const;
   return (
     <Slip>

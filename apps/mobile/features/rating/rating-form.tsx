@@ -10,6 +10,7 @@ import { useRefusalText } from '@/market/hooks/refusal-text';
 import { otherParty, useOtherName } from '@/market/people/person-line';
 import { CommandButton } from '@/market/widgets/command-button';
 import { Avatar } from '@/ui/avatar';
+import { Banner } from '@/ui/banner';
 import { Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Rule, Slip } from '@/ui/slip';
@@ -37,6 +38,7 @@ export function RatingForm({ job }: { job: Job }): ReactNode {
     return refusal.field === 'stars' || refusal.field === 'comment';
   };
   const errorOf = (field: string) => (fault?.field === field ? refusalText(fault) : undefined);
+  const isLate = job.ratings.some(({ by }) => by !== job.role);
   const question = t('rating.question', { name });
   return (
     <Screen
@@ -54,6 +56,7 @@ export function RatingForm({ job }: { job: Job }): ReactNode {
         />
       }
     >
+      {isLate && <Banner message={t('rating.willNotCount', { name })} />}
       <Slip>
         <Stack align="center">
           <Avatar name={name} url={otherParty(job)?.avatarUrl} large />
@@ -74,7 +77,7 @@ export function RatingForm({ job }: { job: Job }): ReactNode {
         <Rule />
         <TextField
           label={t('rating.comment')}
-          hint={t('rating.commentHint')}
+          hint={isLate ? undefined : t('rating.commentHint')}
           multiline
           value={draft.comment}
           onChangeText={(comment) => change({ comment })}

@@ -12,6 +12,10 @@ export interface Warning {
 /** The review of a bill in words, for the eye and for the ear. */
 export interface BillFindings {
   warnings: Warning[];
+  /** About quoted items that the bill leaves out. */
+  missing: Warning | undefined;
+  /** What could not be checked, in sentences. */
+  unchecked: string[];
   /** For each line in order. */
   flags: string[][];
   spoken: string;
@@ -24,12 +28,18 @@ export function useBillFindings(job: Job, bill: Doc<'bill'>, quote: Doc<'quote'>
   const money = (amount: number) => format.money(amount, bill.currency);
   const rate = (price: number, { unit }: BillLine) =>
     t(`job:guidePrice.rate.${unit}`, { price: money(price) });
-  const { farFromQuote, lineFlags, missingItems } = reviewBill(bill, job.items, quote);
+  const names = (things: Parameters<typeof nameOf>[0][]) =>
+    things.map(nameOf).join(t('job:items.separator'));
+  const { farFromQuote, lumpSum, lineFlags, missingItems, guessedItems, unquotedLines } =
+    reviewBill(bill, job.items, quote);
 
   const flagText = (flag: LineFlag, line: BillLine) => {
     if (flag.kind === 'unitChanged') return t('review.flag.unitChanged');
     if (flag.kind === 'rateBelowQuote') {
       return t('review.flag.rateBelowQuote', { rate: rate(flag.quotedRate, line) });
+    }
+    if (flag.kind === 'farBelowGuess') {
+      return t('review.flag.farBelowGuess', { estimate: format.quantity(flag.estQty, line.unit) });
     }
     const { billedQty, estQty } = flag;
     return t(billedQty < estQty ? 'review.flag.less' : 'review.flag.more', {
@@ -40,17 +50,24 @@ export function useBillFindings(job: Job, bill: Doc<'bill'>, quote: Doc<'quote'>
   const flags = bill.lines.map((line, at) => (lineFlags[at] ?? []).map((f) => flagText(f, line)));
 
   const total = money(bill.total);
+  const against = t('review.against', { quote: money(quote.price), total });
   const warnings: Warning[] = [];
   if (farFromQuote) {
-    warnings.push({
-      title: t(bill.total < quote.price ? 'review.lower' : 'review.higher'),
-      message: t('review.against', { quote: money(quote.price), total }),
-    });
-  }
-  if (missingItems.length > 0) {
-    const items = missingItems.map(nameOf).join(t('job:items.separator'));
-    warnings.push({ title: t('review.missing', { items }), message: t('review.missingHint') });
-  }
+    const title = t(bill.total < quote.price ? 'review.lower' : 'review.higher');
+    warnings.push({ title, message: against });
+  } else if (lumpSum === 'cut') warnings.push({ title: t('review.cut'), message: against });
+  const missing =
+    missingItems.length > 0
+      ? {
+          title: t('review.missing', { items: names(missingItems) }),
+          message: t('review.missingHint'),
+        }
+      : undefined;
+  const unchecked = [
+    lumpSum === 'reduced' && t('review.unchecked.reduced'),
+    guessedItems.length > 0 && t('review.unchecked.guessed', { items: names(guessedItems) }),
+    unquotedLines.length > 0 && t('review.unchecked.unquoted', { items: names(unquotedLines) }),
+  ].flatMap((sentence) => sentence || []);
 
   const spokenLines = bill.lines.flatMap((line, at) => [
     t('review.spoken.line', {
@@ -64,7 +81,10 @@ export function useBillFindings(job: Job, bill: Doc<'bill'>, quote: Doc<'quote'>
   const spoken = [
     ...spokenLines,
     bill.total === 0 ? t('job:bill.donation') : t('review.spoken.total', { total }),
-    ...warnings.flatMap(({ title, message }) => [t('sentence', { words: title }), message]),
+    ...warnings
+      .concat(missing ?? [])
+      .flatMap(({ title, message }) => [t('sentence', { words: title }), message]),
+    ...unchecked,
   ].join(' ');
-  return { warnings, flags, spoken };
+  return { warnings, missing, unchecked, flags, spoken };
 }

@@ -12,13 +12,14 @@ interface DisputeDialogProps {
   /** It stays mounted while closed, so that a look back at the bill loses nothing typed. */
   visible: boolean;
   bill: Doc<'bill'>;
+  missingItemsGone: boolean;
   buyerName: string;
   onDone(): void;
   onClose(): void;
 }
 
 export function DisputeDialog(props: DisputeDialogProps): ReactNode {
-  const { visible, bill, buyerName, onDone, onClose } = props;
+  const { visible, bill, missingItemsGone, buyerName, onDone, onClose } = props;
   const { t } = useTranslation('selling', { keyPrefix: 'dispute' });
   const refusalText = useRefusalText();
   const [reason, setReason] = useState('');
@@ -31,7 +32,7 @@ export function DisputeDialog(props: DisputeDialogProps): ReactNode {
   return (
     <CommandDialog
       command="disputeBill"
-      input={{ requestId: bill.requestId, billNumber: bill.number, reason }}
+      input={{ requestId: bill.requestId, billNumber: bill.number, reason, missingItemsGone }}
       title={t('title')}
       message={t('message', { name: buyerName })}
       confirm={{ label: t('send'), icon: Send }}

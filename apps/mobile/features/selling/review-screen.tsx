@@ -24,7 +24,8 @@ import { Screen } from '@/ui/screen';
 import { LeaderRow } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
 import { BillChanges } from './bill-changes';
-import { type BillFindings, useBillFindings } from './bill-findings';
+import { useBillFindings } from './bill-findings';
+import { BillVerdict, type MissingItemsAnswer } from './bill-verdict';
 import { DisputeDialog } from './dispute-dialog';
 import { useMoneyDue } from './money-due';
 
@@ -44,13 +45,23 @@ function Review({ job }: { job: Job }): ReactNode {
   const [disputing, setDisputing] = useState(false);
   const { request, acceptedQuote } = job;
   const [bill, earlier] = job.bills.filter(({ status }) => status !== 'draft').reverse();
+  // Held by bill number, since a corrected bill may leave out something else.
+  const [goneFromBill, setGoneFromBill] = useState<number>();
+  const answer: MissingItemsAnswer = {
+    gone: !!bill && goneFromBill === bill.number,
+    onChange: (gone) => setGoneFromBill(gone ? bill?.number : undefined),
+  };
   const detail = `/request/${request.requestId}` as const;
   const toDetail = () => router.dismissTo(detail);
   const answers = bill && can(request, 'seller', 'confirmBill') && (
     <>
       <CommandButton
         command="confirmBill"
-        input={{ requestId: request.requestId, billNumber: bill.number }}
+        input={{
+          requestId: request.requestId,
+          billNumber: bill.number,
+          missingItemsGone: answer.gone,
+        }}
         variant="primary"
         icon={Check}
         label={t(bill.total === 0 ? 'review.confirmDonation' : 'review.confirm')}
@@ -85,7 +96,13 @@ function Review({ job }: { job: Job }): ReactNode {
         />
       )}
       {bill && acceptedQuote ? (
-        <CheckedBill job={job} bill={bill} earlier={earlier} quote={acceptedQuote} />
+        <CheckedBill
+          job={job}
+          bill={bill}
+          earlier={earlier}
+          quote={acceptedQuote}
+          answer={answer}
+        />
       ) : (
         <EmptyState icon={ReceiptText} title={t('review.none')} message={t('review.noneHint')} />
       )}
@@ -93,6 +110,7 @@ function Review({ job }: { job: Job }): ReactNode {
         <DisputeDialog
           visible={disputing}
           bill={bill}
+          missingItemsGone={answer.gone}
           buyerName={name}
           onDone={toDetail}
           onClose={() => setDisputing(false)}
@@ -108,9 +126,10 @@ interface CheckedBillProps {
   /** The disputed bill that this one corrects. */
   earlier: Doc<'bill'> | undefined;
   quote: Doc<'quote'>;
+  answer: MissingItemsAnswer;
 }
 
-function CheckedBill({ job, bill, earlier, quote }: CheckedBillProps): ReactNode {
+function CheckedBill({ job, bill, earlier, quote, answer }: CheckedBillProps): ReactNode {
   const { t } = useTranslation('selling');
   const format = useFormat();
   const findings = useBillFindings(job, bill, quote);
@@ -119,7 +138,7 @@ function CheckedBill({ job, bill, earlier, quote }: CheckedBillProps): ReactNode
       first={
         <>
           {bill.status === 'sent' && earlier && <BillChanges disputed={earlier} bill={bill} />}
-          {bill.status === 'sent' && <Verdict {...findings} />}
+          {bill.status === 'sent' && <BillVerdict findings={findings} answer={answer} />}
           <ReadAloud text={findings.spoken} />
         </>
       }
@@ -152,15 +171,4 @@ function CheckedBill({ job, bill, earlier, quote }: CheckedBillProps): ReactNode
       }
     />
   );
-}
-
-/** Stands above the bill, since Confirm is in reach before a long bill has been scrolled through. */
-function Verdict({ warnings, flags }: BillFindings): ReactNode {
-  const { t } = useTranslation('selling', { keyPrefix: 'review' });
-  const count = flags.filter((ofLine) => ofLine.length > 0).length;
-  if (warnings.length > 0) {
-    return warnings.map((warning) => <Banner key={warning.title} kind="warning" {...warning} />);
-  }
-  if (count > 0) return <Banner kind="warning" message={t('flagged', { count })} />;
-  return <Banner kind="success" message={t('allWell')} />;
 }

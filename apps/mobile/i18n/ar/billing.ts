@@ -11,6 +11,8 @@ export const billing: Translation<'billing'> = {
     weighing: 'الوزنة {{number}}',
     weighMore: 'وزنة أخرى',
     amount: 'المبلغ',
+    breaksQuote:
+      'هذه الفاتورة أقل من عرضك، أو ينقصها شيء شمله عرضك. قد يظهر إرسالها في ملف تعاملاتك.',
     belowQuote: 'كان عرضك {{price}}. سيرى البائع أن هذا أقل.',
     remove: 'إزالة {{name}}',
     removeTitle: 'هل تريد إزالة {{name}}؟',

@@ -62,10 +62,11 @@ export const history: Translation<'history'> = {
     title: 'ملف التعاملات',
     jobsDone: 'المهام المنجزة',
     turnedUp: 'الحضور',
-    paidAsQuoted: 'الدفع حسب العرض',
+    keptQuote: 'الالتزام بالعرض',
     share: '{{part}} من {{whole}}',
     verified: 'تحققت إدارة السوق من هذا الحساب.',
     comments: 'ما قاله الناس',
+    withheld: 'تعليقات غير معروضة: {{total}}. وتبقى نجومها محسوبة.',
     noComments: 'لا تعليقات بعد.',
     by: {
       seller: 'بائع، {{month}}',

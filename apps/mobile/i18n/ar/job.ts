@@ -107,7 +107,7 @@ export const job: Translation<'job'> = {
     jobsDone_many: '{{count}} مهمة منجزة',
     jobsDone_other: '{{count}} مهمة منجزة',
     turnedUp: 'الحضور: {{made}} من {{due}}',
-    paidAsQuoted: 'الدفع حسب العرض: {{kept}} من {{paid}}',
+    keptQuote: 'الالتزام بالعرض: {{kept}} من {{paid}}',
     handle: 'للتواصل: {{handle}}',
   },
   doorCode: {
@@ -195,6 +195,7 @@ export const job: Translation<'job'> = {
       person: 'الإبلاغ عن هذا الشخص',
       request: 'الإبلاغ عن هذا الطلب',
       message: 'الإبلاغ عن هذه الرسالة',
+      comment: 'الإبلاغ عن هذا التعليق',
     },
     why: 'ما المشكلة؟',
     reasons: {
@@ -212,6 +213,7 @@ export const job: Translation<'job'> = {
     blockTitle: 'هل تريد حظر {{name}}؟',
     blockMessage:
       'لن يرى أحدكما طلبات الآخر أو عروضه أو رسائله. وتُلغى أي مهمة بينكما، إلا إذا تأكدت فاتورتها.',
+    blockCounts: 'إن كنت المشتري في تلك المهمة، يُحسب هذا إلغاءً منك.',
     blockConfirm: 'حظر',
     blocked: 'تم حظر {{name}}.',
     unblock: 'رفع الحظر عن {{name}}',
@@ -278,6 +280,10 @@ export const job: Translation<'job'> = {
     waiting: 'سترى تقييم {{name}} لك بعد إرساله.',
     mine: 'تقييمك لـ {{name}}',
     theirs: 'تقييم {{name}} لك',
+    willNotCount:
+      'يمكنك الآن رؤية تقييم {{name}}، لذلك لن يُحسب تقييمك في ملف التعاملات. وتبقى قراءته ممكنة للطرف الآخر.',
+    late: 'غير محسوب: جاء بعد ظهور التقييم الآخر.',
+    withheld: 'التعليق غير معروض.',
     notRated: 'لم يصل تقييم من {{name}} لهذه الصفقة.',
     notYet: {
       title: 'لا شيء للتقييم',

@@ -9,6 +9,8 @@ export const billing = {
     weighing: 'Weighing {{number}}',
     weighMore: 'Weigh more',
     amount: 'Amount',
+    breaksQuote:
+      'This bill pays less than you quoted, or leaves out something you quoted for. Sending it can show on your record.',
     belowQuote: 'You quoted {{price}}. The seller will see that this is lower.',
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',

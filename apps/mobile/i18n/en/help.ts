@@ -41,7 +41,7 @@ export const help = {
     choose: {
       question: 'Which quote should I choose?',
       answer:
-        'The highest price is first. Also look at the stars, how often that collector turned up, and how often they paid what they quoted. Nobody comes until you accept.',
+        'The highest price is first. Also look at the stars, how often that collector turned up, and how often they kept to their quote. Nobody comes until you accept.',
       words: 'best offer price compare rating trust',
     },
     noQuotes: {
@@ -145,6 +145,18 @@ export const help = {
       answer:
         'Open Profile, then “Language and text size”. Quotes, bills and these answers can also be read aloud: tap the loudspeaker.',
       words: 'bigger large font eyes see read listen speak',
+    },
+    record: {
+      question: 'What counts on a collector’s record?',
+      answer:
+        'A job counts once it is paid. Cancelling, blocking the seller or not coming counts as a missed pickup. Every bill counts, even after Dispute or No deal: a lower price, or leaving out something the seller has, breaks the quote. If a mark is unfair, ask the people who run this market to remove it.',
+      words: 'reputation score history turned up mark unfair',
+    },
+    comment: {
+      question: 'A rating or a comment is unfair',
+      answer:
+        'Tap the flag beside a comment to report it. The people who run this market can remove it. A comment from someone you block is not shown, but their stars count. A rating made after seeing the other side’s does not count.',
+      words: 'review revenge threat insult delete',
     },
     trouble: {
       question: 'Someone was rude or dishonest',

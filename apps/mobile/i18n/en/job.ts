@@ -91,7 +91,7 @@ export const job = {
     jobsDone_one: '{{count}} job done',
     jobsDone_other: '{{count}} jobs done',
     turnedUp: 'Turned up {{made}} of {{due}}',
-    paidAsQuoted: 'Paid as quoted {{kept}} of {{paid}}',
+    keptQuote: 'Kept to the quote {{kept}} of {{paid}}',
     handle: 'Contact: {{handle}}',
   },
   doorCode: {
@@ -176,6 +176,7 @@ export const job = {
       person: 'Report this person',
       request: 'Report this request',
       message: 'Report this message',
+      comment: 'Report this comment',
     },
     why: 'What is wrong?',
     reasons: {
@@ -193,6 +194,7 @@ export const job = {
     blockTitle: 'Block {{name}}?',
     blockMessage:
       'You will not see each other’s requests, quotes or messages. A job between you is cancelled, unless its bill is confirmed.',
+    blockCounts: 'If you are the collector of that job, this counts as your cancellation.',
     blockConfirm: 'Block',
     blocked: '{{name}} is blocked.',
     unblock: 'Unblock {{name}}',
@@ -256,6 +258,10 @@ export const job = {
     waiting: 'You will see the rating from {{name}} when they have rated too.',
     mine: 'You rated {{name}}',
     theirs: '{{name}} rated you',
+    willNotCount:
+      'You can already see the rating from {{name}}, so yours will not count on their record. They can still read it.',
+    late: 'Not counted: it came after the other rating was shown.',
+    withheld: 'The comment is not shown.',
     notRated: '{{name}} did not rate this sale.',
     notYet: { title: 'Nothing to rate', message: 'You can rate each other once the sale is paid.' },
     done: 'Done',

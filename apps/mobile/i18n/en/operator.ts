@@ -17,6 +17,15 @@ export const operator = {
       effect:
         'The whole payment goes back from the seller to the collector. This cannot be undone.',
     },
+    strikeMark: {
+      label: 'Strike the mark',
+      effect: 'It then counts neither for nor against the collector. This cannot be undone.',
+    },
+    removeComment: {
+      label: 'Remove the comment',
+      effect:
+        'It leaves the public record and the receipts. Its stars still count. This cannot be undone.',
+    },
     suspend: {
       label: 'Suspend',
       effect:
@@ -61,6 +70,8 @@ export const operator = {
     closeDeal: 'Deal closed',
     removeListing: 'Listing removed',
     refund: 'Refund ordered',
+    strikeMark: 'Mark struck',
+    removeComment: 'Comment removed',
     suspend: 'Person suspended',
     reinstate: 'Suspension lifted',
     verify: 'Marked as verified',
@@ -90,9 +101,10 @@ export const operator = {
     nothing: 'No person or deal has this ID',
   },
   report: {
-    kind: { person: 'Person', request: 'Request', message: 'Message' },
+    kind: { person: 'Person', request: 'Request', message: 'Message', comment: 'Comment' },
     resolved: 'Resolved',
     message: 'The reported message',
+    comment: 'The reported comment',
     note: 'The reporter says',
     reported: 'Reported',
     reporter: 'Sent the report',
@@ -149,6 +161,12 @@ export const operator = {
     refund: { owed: 'Being refunded', done: 'Refunded' },
     atStripe: 'At Stripe: {{id}}',
     ratings: 'Ratings',
+    marks: {
+      title: 'Marks on the collector’s record',
+      missedPickup: 'Did not turn up',
+      brokenQuote: 'Did not keep to the quote',
+      struck: 'An operator struck this mark.',
+    },
     ratingBy: 'From {{name}}',
     history: 'History',
     stepBy: '{{step}} ({{name}})',
@@ -182,6 +200,8 @@ export const operator = {
       sendMessage: 'Message sent',
       reminder: 'Reminder sent',
       close: 'Closed by an operator',
+      strikeMark: 'Mark struck',
+      removeComment: 'Comment removed',
       removeParty: 'Someone was suspended or deleted',
       separate: 'One side blocked the other',
       forget: 'Someone’s data was erased',

@@ -113,6 +113,7 @@ export const selling = {
     quoted: 'The quote was',
     lower: 'The total is more than 20% below the quote',
     higher: 'The total is more than 20% above the quote',
+    cut: 'The bill is below the price that was quoted',
     against: 'The quote was {{quote}}. The bill is {{total}}.',
     flagged_one: '{{count}} line needs a closer look. It is marked below.',
     flagged_other: '{{count}} lines need a closer look. They are marked below.',
@@ -121,10 +122,23 @@ export const selling = {
       rateBelowQuote: 'Lower rate than quoted. The quote was {{rate}}.',
       less: '{{percent}} less than your estimate of {{estimate}}.',
       more: '{{percent}} more than your estimate of {{estimate}}.',
+      farBelowGuess: 'Less than half of the usual amount, about {{estimate}}. Look at the scale.',
       unitChanged: 'Counted in another unit than in your request.',
     },
     missing: 'Not on the bill: {{items}}',
     missingHint: 'Do not hand over what is not billed.',
+    stillHave: {
+      question: 'Do you still have any of this to sell?',
+      yes: 'Yes, I have it',
+      no: 'No, it is gone',
+    },
+    unchecked: {
+      title: 'Check this yourself',
+      reduced:
+        'The total is below the quote, for a smaller amount than you listed. The app cannot tell if that amount is right.',
+      guessed: 'You were not sure of the amount, so the app cannot check it: {{items}}.',
+      unquoted: 'This was not in the quote, so the app cannot check its price: {{items}}.',
+    },
     scale: 'Photo of the scale',
     changes: {
       title: 'What changed since your dispute',

@@ -11,6 +11,8 @@ export const billing: Translation<'billing'> = {
     weighing: 'Pesada {{number}}',
     weighMore: 'Pesar más',
     amount: 'Importe',
+    breaksQuote:
+      'Esta cuenta paga menos de lo que ofreciste, o deja fuera algo de tu oferta. Enviarla puede verse en tu reputación.',
     belowQuote: 'Ofreciste {{price}}. Quien vende verá que esto es menos.',
     remove: 'Quitar {{name}}',
     removeTitle: '¿Quitar {{name}}?',

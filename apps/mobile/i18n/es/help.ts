@@ -43,7 +43,7 @@ export const help: Translation<'help'> = {
     choose: {
       question: '¿Qué oferta elijo?',
       answer:
-        'El precio más alto va primero. Mira también las estrellas, cuántas veces se presentó esa persona y cuántas pagó lo ofrecido. Nadie va hasta que aceptes.',
+        'El precio más alto va primero. Mira también las estrellas, cuántas veces se presentó esa persona y cuántas cumplió su oferta. Nadie va hasta que aceptes.',
       words: 'mejor precio comparar escoger calificación confianza',
     },
     noQuotes: {
@@ -147,6 +147,18 @@ export const help: Translation<'help'> = {
       answer:
         'Abre “Perfil” y luego “Idioma y tamaño de letra”. También puedes escuchar las ofertas, las cuentas y estas respuestas: toca el altavoz.',
       words: 'agrandar grande pequeña vista leer voz español',
+    },
+    record: {
+      question: '¿Qué cuenta en la reputación de un reciclador?',
+      answer:
+        'Un trabajo cuenta cuando se paga. Cancelar, bloquear a quien vende o no ir cuenta como recolección perdida. Toda cuenta enviada vale, aunque se reclame o no haya trato: bajar el precio, o dejar fuera algo que la persona tiene, incumple la oferta. Si una falta es injusta, pide a quienes administran este mercado que la quiten.',
+      words: 'historial puntaje presentó falta injusta',
+    },
+    comment: {
+      question: 'Una calificación o un comentario es injusto',
+      answer:
+        'Toca la bandera junto a un comentario para reportarlo. Quienes administran este mercado pueden quitarlo. El comentario de alguien que bloqueas no se muestra, pero sus estrellas cuentan. Una calificación hecha después de ver la de la otra parte no cuenta.',
+      words: 'reseña venganza amenaza insulto borrar',
     },
     trouble: {
       question: 'Alguien me trató mal o me engañó',

@@ -59,10 +59,11 @@ export const history: Translation<'history'> = {
     title: 'Reputación',
     jobsDone: 'Trabajos hechos',
     turnedUp: 'Se presentó',
-    paidAsQuoted: 'Pagó lo ofrecido',
+    keptQuote: 'Cumplió la oferta',
     share: '{{part}} de {{whole}}',
     verified: 'Perfil revisado por la administración del mercado.',
     comments: 'Lo que dice la gente',
+    withheld: 'Comentarios que no se muestran: {{total}}. Sus estrellas sí cuentan.',
     noComments: 'Aún no hay comentarios.',
     by: {
       seller: 'Alguien que vendió, {{month}}',

@@ -101,7 +101,7 @@ export const job: Translation<'job'> = {
     jobsDone_many: '{{count}} trabajos hechos',
     jobsDone_other: '{{count}} trabajos hechos',
     turnedUp: 'Se presentó {{made}} de {{due}}',
-    paidAsQuoted: 'Pagó lo ofrecido {{kept}} de {{paid}}',
+    keptQuote: 'Cumplió la oferta {{kept}} de {{paid}}',
     handle: 'Contacto: {{handle}}',
   },
   doorCode: {
@@ -190,6 +190,7 @@ export const job: Translation<'job'> = {
       person: 'Reportar a esta persona',
       request: 'Reportar este anuncio',
       message: 'Reportar este mensaje',
+      comment: 'Reportar este comentario',
     },
     why: '¿Qué pasa?',
     reasons: {
@@ -207,6 +208,7 @@ export const job: Translation<'job'> = {
     blockTitle: '¿Bloquear a {{name}}?',
     blockMessage:
       'No verán los anuncios, ofertas ni mensajes de la otra persona. Si tienen un trabajo, se cancela, salvo que su cuenta esté confirmada.',
+    blockCounts: 'Si tú recolectas en ese trabajo, cuenta como cancelación tuya.',
     blockConfirm: 'Bloquear',
     blocked: 'Bloqueaste a {{name}}.',
     unblock: 'Desbloquear a {{name}}',
@@ -274,6 +276,10 @@ export const job: Translation<'job'> = {
     waiting: 'Verás la calificación de {{name}} cuando también califique.',
     mine: 'Calificaste a {{name}}',
     theirs: '{{name}} te calificó',
+    willNotCount:
+      'Ya puedes ver la calificación de {{name}}, así que la tuya no contará en su reputación. Igual podrá leerla.',
+    late: 'No cuenta: llegó después de mostrarse la otra calificación.',
+    withheld: 'El comentario no se muestra.',
     notRated: '{{name}} no calificó esta venta.',
     notYet: {
       title: 'Nada que calificar',

@@ -27,6 +27,15 @@ export const operator: Translation<'operator'> = {
       label: 'Reembolsar a la tarjeta',
       effect: 'Todo el pago vuelve de quien vendió al reciclador. No se puede deshacer.',
     },
+    strikeMark: {
+      label: 'Quitar la falta',
+      effect: 'Ya no contará ni a favor ni en contra del reciclador. No se puede deshacer.',
+    },
+    removeComment: {
+      label: 'Quitar el comentario',
+      effect:
+        'Sale de la reputación pública y de los recibos. Sus estrellas siguen contando. No se puede deshacer.',
+    },
     suspend: {
       label: 'Suspender',
       effect:
@@ -87,6 +96,8 @@ export const operator: Translation<'operator'> = {
     closeDeal: 'Venta cerrada',
     removeListing: 'Anuncio quitado',
     refund: 'Reembolso ordenado',
+    strikeMark: 'Falta quitada',
+    removeComment: 'Comentario quitado',
     suspend: 'Persona suspendida',
     reinstate: 'Suspensión levantada',
     verify: 'Perfil verificado',
@@ -129,9 +140,11 @@ export const operator: Translation<'operator'> = {
       person: 'Persona',
       request: 'Anuncio',
       message: 'Mensaje',
+      comment: 'Comentario',
     },
     resolved: 'Resuelto',
     message: 'El mensaje reportado',
+    comment: 'El comentario reportado',
     note: 'Quien reporta dice',
     reported: 'Persona reportada',
     reporter: 'Envió el reporte',
@@ -195,6 +208,12 @@ export const operator: Translation<'operator'> = {
     },
     atStripe: 'En Stripe: {{id}}',
     ratings: 'Calificaciones',
+    marks: {
+      title: 'Faltas en la reputación del reciclador',
+      missedPickup: 'No se presentó',
+      brokenQuote: 'No cumplió la oferta',
+      struck: 'La administración quitó esta falta.',
+    },
     ratingBy: 'De {{name}}',
     history: 'Historial',
     stepBy: '{{step}} ({{name}})',
@@ -228,6 +247,8 @@ export const operator: Translation<'operator'> = {
       sendMessage: 'Mensaje enviado',
       reminder: 'Recordatorio enviado',
       close: 'Cerrada por la administración',
+      strikeMark: 'Falta quitada',
+      removeComment: 'Comentario quitado',
       removeParty: 'Se suspendió o eliminó a alguien',
       separate: 'Una parte bloqueó a la otra',
       forget: 'Se borraron los datos de alguien',

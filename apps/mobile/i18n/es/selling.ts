@@ -122,6 +122,7 @@ export const selling: Translation<'selling'> = {
     quoted: 'La oferta era',
     lower: 'El total está más de 20% por debajo de la oferta',
     higher: 'El total está más de 20% por encima de la oferta',
+    cut: 'La cuenta es menor que el precio ofrecido',
     against: 'La oferta era de {{quote}}. La cuenta es de {{total}}.',
     flagged_one: 'Revisa bien {{count}} línea. Está marcada abajo.',
     flagged_many: 'Revisa bien {{count}} líneas. Están marcadas abajo.',
@@ -131,10 +132,24 @@ export const selling: Translation<'selling'> = {
       rateBelowQuote: 'Precio menor que el ofrecido. La oferta era de {{rate}}.',
       less: '{{percent}} menos que tu cálculo de {{estimate}}.',
       more: '{{percent}} más que tu cálculo de {{estimate}}.',
+      farBelowGuess: 'Menos de la mitad de lo habitual, unos {{estimate}}. Mira la balanza.',
       unitChanged: 'Se contó en una unidad distinta a la de tu anuncio.',
     },
     missing: 'No está en la cuenta: {{items}}',
     missingHint: 'No entregues lo que no esté en la cuenta.',
+    stillHave: {
+      question: '¿Todavía tienes algo de esto para vender?',
+      yes: 'Sí, lo tengo',
+      no: 'No, ya no',
+    },
+    unchecked: {
+      title: 'Revisa esto por tu cuenta',
+      reduced:
+        'El total es menor que la oferta, por una cantidad menor que la que anunciaste. La app no puede saber si esa cantidad es correcta.',
+      guessed: 'No sabías bien la cantidad, así que la app no puede revisarla: {{items}}.',
+      unquoted:
+        'Esto no estaba en la oferta, así que la app no puede revisar su precio: {{items}}.',
+    },
     scale: 'Foto de la balanza',
     changes: {
       title: 'Qué cambió desde tu reclamo',

@@ -11,6 +11,8 @@ export const billing: Translation<'billing'> = {
     weighing: 'तौल {{number}}',
     weighMore: 'और तौलें',
     amount: 'रकम',
+    breaksQuote:
+      'इस बिल में आपके ऑफ़र से कम दाम है, या ऑफ़र की कोई चीज़ छूटी है। इसे भेजना आपके रिकॉर्ड में दिख सकता है।',
     belowQuote: 'आपका ऑफ़र {{price}} था। बेचने वाले को दिखेगा कि यह कम है।',
     remove: '{{name}} हटाएँ',
     removeTitle: '{{name}} हटाएँ?',

@@ -58,10 +58,11 @@ export const history: Translation<'history'> = {
     title: 'रिकॉर्ड',
     jobsDone: 'पूरे किए काम',
     turnedUp: 'वादे पर पहुँचे',
-    paidAsQuoted: 'ऑफ़र जितना दिया',
+    keptQuote: 'ऑफ़र निभाया',
     share: '{{whole}} में से {{part}}',
     verified: 'बाज़ार के संचालकों ने जाँच की है।',
     comments: 'लोगों ने क्या कहा',
+    withheld: 'नहीं दिखाई गई टिप्पणियाँ: {{total}}। उनके स्टार फिर भी गिने जाते हैं।',
     noComments: 'अभी कोई राय नहीं।',
     by: {
       seller: 'एक बेचने वाले, {{month}}',

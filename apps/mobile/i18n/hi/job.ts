@@ -99,7 +99,7 @@ export const job: Translation<'job'> = {
     jobsDone_one: '{{count}} काम पूरा',
     jobsDone_other: '{{count}} काम पूरे',
     turnedUp: '{{due}} में से {{made}} बार वादे पर पहुँचे',
-    paidAsQuoted: '{{paid}} में से {{kept}} बार ऑफ़र जितना दिया',
+    keptQuote: '{{paid}} में से {{kept}} बार ऑफ़र निभाया',
     handle: 'संपर्क: {{handle}}',
   },
   doorCode: {
@@ -187,6 +187,7 @@ export const job: Translation<'job'> = {
       person: 'इस व्यक्ति की शिकायत करें',
       request: 'इस पोस्ट की शिकायत करें',
       message: 'इस मैसेज की शिकायत करें',
+      comment: 'इस टिप्पणी की शिकायत करें',
     },
     why: 'क्या गड़बड़ है?',
     reasons: {
@@ -204,6 +205,7 @@ export const job: Translation<'job'> = {
     blockTitle: '{{name}} को ब्लॉक करें?',
     blockMessage:
       'आपको एक-दूसरे की पोस्ट, ऑफ़र या मैसेज नहीं दिखेंगे। आपस का काम रद्द हो जाएगा, अगर उसका बिल पक्का नहीं हुआ है।',
+    blockCounts: 'अगर उस काम में आप कबाड़ीवाले हैं, तो इसे आपका रद्द करना माना जाएगा।',
     blockConfirm: 'ब्लॉक करें',
     blocked: '{{name}} को ब्लॉक कर दिया।',
     unblock: '{{name}} को अनब्लॉक करें',
@@ -270,6 +272,10 @@ export const job: Translation<'job'> = {
     waiting: '{{name}} की रेटिंग आने पर आपको दिखेगी।',
     mine: 'आपने {{name}} को रेटिंग दी',
     theirs: '{{name}} ने आपको रेटिंग दी',
+    willNotCount:
+      'आप {{name}} की दी रेटिंग देख सकते हैं, इसलिए आपकी रेटिंग उनके रिकॉर्ड में नहीं गिनी जाएगी। वे इसे पढ़ फिर भी सकेंगे।',
+    late: 'गिनी नहीं गई: यह दूसरी रेटिंग दिखने के बाद दी गई।',
+    withheld: 'टिप्पणी नहीं दिखाई जाती।',
     notRated: '{{name}} ने इस सौदे की रेटिंग नहीं दी।',
     notYet: {
       title: 'अभी रेटिंग नहीं दे सकते',

@@ -27,6 +27,15 @@ export const operator: Translation<'operator'> = {
       label: 'कार्ड पर पैसे लौटाएँ',
       effect: 'पूरी रकम बेचने वाले से कबाड़ीवाले को लौटेगी। यह वापस नहीं होगा।',
     },
+    strikeMark: {
+      label: 'निशान हटाएँ',
+      effect: 'फिर यह कबाड़ीवाले के न पक्ष में गिना जाएगा, न खिलाफ़। इसे वापस नहीं लिया जा सकता।',
+    },
+    removeComment: {
+      label: 'टिप्पणी हटाएँ',
+      effect:
+        'यह सार्वजनिक रिकॉर्ड और रसीदों से हट जाएगी। इसके स्टार गिने जाते रहेंगे। इसे वापस नहीं लिया जा सकता।',
+    },
     suspend: {
       label: 'रोक लगाएँ',
       effect:
@@ -86,6 +95,8 @@ export const operator: Translation<'operator'> = {
     closeDeal: 'सौदा बंद किया',
     removeListing: 'पोस्ट हटाई',
     refund: 'पैसे लौटाने को कहा',
+    strikeMark: 'निशान हटाया',
+    removeComment: 'टिप्पणी हटाई',
     suspend: 'रोक लगाई',
     reinstate: 'रोक हटाई',
     verify: 'जाँच का निशान दिया',
@@ -128,9 +139,11 @@ export const operator: Translation<'operator'> = {
       person: 'व्यक्ति',
       request: 'पोस्ट',
       message: 'मैसेज',
+      comment: 'टिप्पणी',
     },
     resolved: 'निपट गई',
     message: 'जिस मैसेज की शिकायत है',
+    comment: 'जिस टिप्पणी की शिकायत है',
     note: 'शिकायत करने वाले का कहना है',
     reported: 'जिसकी शिकायत है',
     reporter: 'जिसने शिकायत की',
@@ -194,6 +207,12 @@ export const operator: Translation<'operator'> = {
     },
     atStripe: 'Stripe पर: {{id}}',
     ratings: 'रेटिंग',
+    marks: {
+      title: 'कबाड़ीवाले के रिकॉर्ड पर निशान',
+      missedPickup: 'नहीं पहुँचे',
+      brokenQuote: 'ऑफ़र नहीं निभाया',
+      struck: 'संचालक ने यह निशान हटा दिया।',
+    },
     ratingBy: '{{name}} की ओर से',
     history: 'अब तक क्या हुआ',
     stepBy: '{{step}} ({{name}})',
@@ -227,6 +246,8 @@ export const operator: Translation<'operator'> = {
       sendMessage: 'मैसेज भेजा',
       reminder: 'याद दिलाया',
       close: 'संचालक ने बंद किया',
+      strikeMark: 'निशान हटाया',
+      removeComment: 'टिप्पणी हटाई',
       removeParty: 'किसी पर रोक लगी या खाता मिटा',
       separate: 'एक पक्ष ने दूसरे को ब्लॉक किया',
       forget: 'किसी का डेटा मिटाया गया',

@@ -11,6 +11,8 @@ export const billing: Translation<'billing'> = {
     weighing: 'Pesagem {{number}}',
     weighMore: 'Pesar mais',
     amount: 'Valor',
+    breaksQuote:
+      'Esta nota paga menos do que você ofereceu, ou deixa de fora algo da oferta. Enviá-la pode aparecer na sua reputação.',
     belowQuote: 'Você ofereceu {{price}}. Quem vende verá que este é menor.',
     remove: 'Remover {{name}}',
     removeTitle: 'Remover {{name}}?',

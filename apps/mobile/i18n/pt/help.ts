@@ -43,7 +43,7 @@ export const help: Translation<'help'> = {
     choose: {
       question: 'Qual oferta eu escolho?',
       answer:
-        'O maior preço vem primeiro. Veja também as estrelas, quantas vezes a pessoa compareceu e quantas pagou o que ofereceu. Ninguém vem antes de você aceitar.',
+        'O maior preço vem primeiro. Veja também as estrelas, quantas vezes a pessoa compareceu e quantas cumpriu a oferta. Ninguém vem antes de você aceitar.',
       words: 'melhor proposta comparar escolher avaliação confiança',
     },
     noQuotes: {
@@ -147,6 +147,18 @@ export const help: Translation<'help'> = {
       answer:
         'Abra “Perfil” e depois “Idioma e tamanho da letra”. Você também pode ouvir as ofertas, as notas e estas respostas: toque no alto-falante.',
       words: 'aumentar maior fonte enxergar ler escutar voz português',
+    },
+    record: {
+      question: 'O que conta na reputação de um catador?',
+      answer:
+        'Um serviço conta quando é pago. Cancelar, bloquear quem vende ou não ir conta como coleta perdida. Toda nota conta, mesmo contestada ou sem acordo: baixar o preço, ou deixar de fora algo que a pessoa tem, descumpre a oferta. Se uma falta for injusta, peça a quem administra este mercado para retirá-la.',
+      words: 'histórico pontuação compareceu falta injusta',
+    },
+    comment: {
+      question: 'Uma avaliação ou um comentário é injusto',
+      answer:
+        'Toque na bandeira ao lado de um comentário para denunciá-lo. Quem administra este mercado pode removê-lo. O comentário de quem você bloqueia não aparece, mas as estrelas contam. Uma avaliação feita depois de ver a da outra parte não conta.',
+      words: 'resenha vingança ameaça insulto apagar',
     },
     trouble: {
       question: 'Alguém me tratou mal ou me enganou',

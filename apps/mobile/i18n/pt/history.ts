@@ -59,10 +59,11 @@ export const history: Translation<'history'> = {
     title: 'Reputação',
     jobsDone: 'Serviços feitos',
     turnedUp: 'Compareceu',
-    paidAsQuoted: 'Pagou o que ofereceu',
+    keptQuote: 'Cumpriu a oferta',
     share: '{{part}} de {{whole}}',
     verified: 'Perfil conferido pela administração do mercado.',
     comments: 'O que disseram',
+    withheld: 'Comentários não mostrados: {{total}}. As estrelas deles ainda contam.',
     noComments: 'Nenhum comentário ainda.',
     by: {
       seller: 'Alguém que vendeu, {{month}}',

@@ -101,7 +101,7 @@ export const job: Translation<'job'> = {
     jobsDone_many: '{{count}} serviços feitos',
     jobsDone_other: '{{count}} serviços feitos',
     turnedUp: 'Compareceu em {{made}} de {{due}}',
-    paidAsQuoted: 'Pagou o que ofereceu em {{kept}} de {{paid}}',
+    keptQuote: 'Cumpriu a oferta em {{kept}} de {{paid}}',
     handle: 'Contato: {{handle}}',
   },
   doorCode: {
@@ -189,6 +189,7 @@ export const job: Translation<'job'> = {
       person: 'Denunciar esta pessoa',
       request: 'Denunciar este anúncio',
       message: 'Denunciar esta mensagem',
+      comment: 'Denunciar este comentário',
     },
     why: 'Qual é o problema?',
     reasons: {
@@ -206,6 +207,7 @@ export const job: Translation<'job'> = {
     blockTitle: 'Bloquear {{name}}?',
     blockMessage:
       'Vocês não verão os anúncios, as ofertas nem as mensagens um do outro. Um serviço entre vocês é cancelado, a menos que a nota já esteja confirmada.',
+    blockCounts: 'Se você é o catador desse serviço, isso conta como cancelamento seu.',
     blockConfirm: 'Bloquear',
     blocked: 'Você bloqueou {{name}}.',
     unblock: 'Desbloquear {{name}}',
@@ -273,6 +275,10 @@ export const job: Translation<'job'> = {
     waiting: 'Você verá a avaliação de {{name}} assim que for enviada.',
     mine: 'Você avaliou {{name}}',
     theirs: '{{name}} avaliou você',
+    willNotCount:
+      'Você já pode ver a avaliação de {{name}}, então a sua não contará na reputação dessa pessoa. Ela ainda poderá lê-la.',
+    late: 'Não conta: veio depois que a outra avaliação foi mostrada.',
+    withheld: 'O comentário não é mostrado.',
     notRated: '{{name}} não avaliou esta venda.',
     notYet: {
       title: 'Nada para avaliar',

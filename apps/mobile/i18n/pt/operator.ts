@@ -27,6 +27,15 @@ export const operator: Translation<'operator'> = {
       label: 'Estornar o cartão',
       effect: 'O pagamento inteiro volta de quem vendeu para o catador. Não dá para desfazer.',
     },
+    strikeMark: {
+      label: 'Retirar a falta',
+      effect: 'Ela deixa de contar a favor ou contra o catador. Não dá para desfazer.',
+    },
+    removeComment: {
+      label: 'Remover o comentário',
+      effect:
+        'Ele sai da reputação pública e dos recibos. As estrelas continuam contando. Não dá para desfazer.',
+    },
     suspend: {
       label: 'Suspender',
       effect:
@@ -87,6 +96,8 @@ export const operator: Translation<'operator'> = {
     closeDeal: 'Venda encerrada',
     removeListing: 'Anúncio removido',
     refund: 'Estorno pedido',
+    strikeMark: 'Falta retirada',
+    removeComment: 'Comentário removido',
     suspend: 'Pessoa suspensa',
     reinstate: 'Suspensão retirada',
     verify: 'Perfil verificado',
@@ -129,9 +140,11 @@ export const operator: Translation<'operator'> = {
       person: 'Pessoa',
       request: 'Anúncio',
       message: 'Mensagem',
+      comment: 'Comentário',
     },
     resolved: 'Resolvida',
     message: 'A mensagem denunciada',
+    comment: 'O comentário denunciado',
     note: 'Quem denunciou diz',
     reported: 'Pessoa denunciada',
     reporter: 'Fez a denúncia',
@@ -195,6 +208,12 @@ export const operator: Translation<'operator'> = {
     },
     atStripe: 'Na Stripe: {{id}}',
     ratings: 'Avaliações',
+    marks: {
+      title: 'Faltas na reputação do catador',
+      missedPickup: 'Não compareceu',
+      brokenQuote: 'Não cumpriu a oferta',
+      struck: 'A administração retirou esta falta.',
+    },
     ratingBy: 'De {{name}}',
     history: 'Histórico',
     stepBy: '{{step}} ({{name}})',
@@ -228,6 +247,8 @@ export const operator: Translation<'operator'> = {
       sendMessage: 'Mensagem enviada',
       reminder: 'Lembrete enviado',
       close: 'Encerrada pela administração',
+      strikeMark: 'Falta retirada',
+      removeComment: 'Comentário removido',
       removeParty: 'Alguém foi suspenso ou excluído',
       separate: 'Uma parte bloqueou a outra',
       forget: 'Os dados de alguém foram apagados',

@@ -121,6 +121,7 @@ export const selling: Translation<'selling'> = {
     quoted: 'A oferta era',
     lower: 'O total está mais de 20% abaixo da oferta',
     higher: 'O total está mais de 20% acima da oferta',
+    cut: 'A nota está abaixo do preço oferecido',
     against: 'A oferta era de {{quote}}. A nota é de {{total}}.',
     flagged_one: 'Olhe bem {{count}} linha. Ela está marcada abaixo.',
     flagged_many: 'Olhe bem {{count}} linhas. Elas estão marcadas abaixo.',
@@ -130,10 +131,23 @@ export const selling: Translation<'selling'> = {
       rateBelowQuote: 'Preço menor que o oferecido. A oferta era de {{rate}}.',
       less: '{{percent}} a menos que sua estimativa de {{estimate}}.',
       more: '{{percent}} a mais que sua estimativa de {{estimate}}.',
+      farBelowGuess: 'Menos da metade do habitual, cerca de {{estimate}}. Olhe a balança.',
       unitChanged: 'Contado em uma medida diferente da do seu anúncio.',
     },
     missing: 'Fora da nota: {{items}}',
     missingHint: 'Não entregue o que não está na nota.',
+    stillHave: {
+      question: 'Você ainda tem algo disto para vender?',
+      yes: 'Sim, tenho',
+      no: 'Não, não tenho mais',
+    },
+    unchecked: {
+      title: 'Confira isto você mesmo',
+      reduced:
+        'O total está abaixo da oferta, por uma quantidade menor que a anunciada. O app não sabe se essa quantidade está certa.',
+      guessed: 'Você não sabia a quantidade, então o app não pode conferi-la: {{items}}.',
+      unquoted: 'Isto não estava na oferta, então o app não pode conferir o preço: {{items}}.',
+    },
     scale: 'Foto da balança',
     changes: {
       title: 'O que mudou desde a sua contestação',

@@ -11,6 +11,7 @@ export const billing: Translation<'billing'> = {
     weighing: 'ชั่งครั้งที่ {{number}}',
     weighMore: 'ชั่งเพิ่ม',
     amount: 'เป็นเงิน',
+    breaksQuote: 'บิลนี้จ่ายน้อยกว่าที่คุณเสนอ หรือขาดของที่เสนอราคาไว้ ถ้าส่งไปอาจแสดงในผลงานของคุณ',
     belowQuote: 'คุณเสนอไว้ {{price}} คนขายจะเห็นว่าราคานี้ต่ำกว่า',
     remove: 'เอาออก: {{name}}',
     removeTitle: 'เอา {{name}} ออกไหม',

@@ -56,10 +56,11 @@ export const history: Translation<'history'> = {
     title: 'ผลงาน',
     jobsDone: 'งานที่สำเร็จ',
     turnedUp: 'มาตามนัด',
-    paidAsQuoted: 'จ่ายตามที่เสนอ',
+    keptQuote: 'ทำตามราคาที่เสนอ',
     share: '{{part}} จาก {{whole}}',
     verified: 'ผู้ดูแลตลาดตรวจสอบแล้ว',
     comments: 'คนอื่นว่าอย่างไร',
+    withheld: 'ความเห็นที่ไม่แสดง: {{total}} แต่ดาวยังนับอยู่',
     noComments: 'ยังไม่มีความเห็น',
     by: {
       seller: 'คนขาย {{month}}',

@@ -97,7 +97,7 @@ export const job: Translation<'job'> = {
     ratings_other: '({{count}} รีวิว)',
     jobsDone_other: 'สำเร็จ {{count}} งาน',
     turnedUp: 'มาตามนัด {{made}} จาก {{due}}',
-    paidAsQuoted: 'จ่ายตามที่เสนอ {{kept}} จาก {{paid}}',
+    keptQuote: 'ทำตามราคาที่เสนอ {{kept}} จาก {{paid}}',
     handle: 'ติดต่อ: {{handle}}',
   },
   doorCode: {
@@ -185,6 +185,7 @@ export const job: Translation<'job'> = {
       person: 'รายงานคนนี้',
       request: 'รายงานประกาศนี้',
       message: 'รายงานข้อความนี้',
+      comment: 'รายงานความเห็นนี้',
     },
     why: 'มีปัญหาอะไร',
     reasons: {
@@ -202,6 +203,7 @@ export const job: Translation<'job'> = {
     blockTitle: 'บล็อก {{name}} ไหม',
     blockMessage:
       'คุณทั้งสองจะไม่เห็นประกาศ ราคาที่เสนอ หรือข้อความของกันและกัน งานที่นัดกันไว้จะถูกยกเลิก เว้นแต่ยืนยันบิลแล้ว',
+    blockCounts: 'ถ้าคุณเป็นคนรับซื้อของงานนั้น จะนับว่าคุณเป็นฝ่ายยกเลิก',
     blockConfirm: 'บล็อก',
     blocked: 'บล็อก {{name}} แล้ว',
     unblock: 'เลิกบล็อก {{name}}',
@@ -268,6 +270,9 @@ export const job: Translation<'job'> = {
     waiting: 'คุณจะเห็นคะแนนจาก {{name}} เมื่อเขาให้คะแนนแล้ว',
     mine: 'คุณให้คะแนน {{name}}',
     theirs: '{{name}} ให้คะแนนคุณ',
+    willNotCount: 'คุณเห็นคะแนนจาก {{name}} แล้ว คะแนนของคุณจึงไม่นับในผลงานของเขา แต่เขายังอ่านได้',
+    late: 'ไม่นับ เพราะให้หลังจากเห็นคะแนนของอีกฝ่ายแล้ว',
+    withheld: 'ไม่แสดงความเห็นนี้',
     notRated: '{{name}} ไม่ได้ให้คะแนนครั้งนี้',
     notYet: {
       title: 'ยังให้คะแนนไม่ได้',

@@ -1,7 +1,7 @@
 import type { Rating, Role } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { Slip } from '@/ui/slip';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -9,10 +9,14 @@ import { Text } from '@/ui/text';
 interface RatingNoteProps {
   /** Who gave it. */
   caption: string;
-  rating: Pick<Rating, 'stars' | 'comment'>;
+  rating: Pick<Rating, 'stars' | 'comment' | 'withheld' | 'late'>;
+  /** A small button beside the comment. */
+  action?: ReactNode;
 }
 
-export function RatingNote({ caption, rating: { stars, comment } }: RatingNoteProps): ReactNode {
+export function RatingNote({ caption, rating, action }: RatingNoteProps): ReactNode {
+  const { t } = useTranslation('job');
+  const { stars, comment, withheld, late } = rating;
   return (
     <Slip gap="sm" accessibilityLabel={caption}>
       <Row justify="between">
@@ -21,7 +25,16 @@ export function RatingNote({ caption, rating: { stars, comment } }: RatingNotePr
         </Text>
         <Stars value={stars} />
       </Row>
-      {comment ? <Text>{comment}</Text> : null}
+      {comment ? (
+        <Row wrap={false} align="start">
+          <Stack grow>
+            <Text>{comment}</Text>
+          </Stack>
+          {action}
+        </Row>
+      ) : null}
+      {withheld && <Text tone="faded">{t('rating.withheld')}</Text>}
+      {late && <Text tone="faded">{t('rating.late')}</Text>}
     </Slip>
   );
 }

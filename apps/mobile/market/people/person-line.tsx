@@ -91,7 +91,7 @@ function TrackRecord({ tally, role }: { tally: Tally; role: Role }): ReactNode {
       )}
       {collects && tally.billsPaid > 0 && (
         <Fact icon={Scale} {...look}>
-          {t('person.paidAsQuoted', { kept: tally.billsAsQuoted, paid: tally.billsPaid })}
+          {t('person.keptQuote', { kept: tally.billsAsQuoted, paid: tally.billsPaid })}
         </Fact>
       )}
     </>

@@ -53,12 +53,17 @@ function SafetyButtons(props: SafetyProps & { onChoose(step: Step): void }): Rea
 function BlockDialog({ person, onClose }: { person: PersonCard; onClose(): void }): ReactNode {
   const { t } = useTranslation('job');
   const { id, name } = person;
+  const collects = useUser().roles.includes('buyer');
   return (
     <CommandDialog
       command="block"
       input={{ userId: id }}
       title={t('safety.blockTitle', { name })}
-      message={t('safety.blockMessage')}
+      message={
+        collects
+          ? `${t('safety.blockMessage')} ${t('safety.blockCounts')}`
+          : t('safety.blockMessage')
+      }
       confirm={{ label: t('safety.blockConfirm'), icon: Ban, variant: 'danger' }}
       onDone={() => toast(t('safety.blocked', { name }))}
       onClose={onClose}

@@ -1,31 +1,46 @@
-import { index, ok, type Report, refuse } from '@junk-market/domain';
+import { index, ok, type Report, type Role, refuse } from '@junk-market/domain';
 import { partyOf, personIn } from '@junk-market/domain/server';
 import type { Market } from '../market';
+import { saleOfComment } from '../queries/person';
 import type { Document } from '../store/store';
 import type { CommandHandler } from './caller';
 
-export interface FiledReport extends Document, Report {
-  reporterId: string;
+/** What a report's subject leads to. The reporter is never told. */
+interface Target {
   reportedId: string;
+  /** Where a reported comment is. */
+  rating?: { requestId: string; by: Role };
+}
+
+export interface FiledReport extends Document, Report, Target {
+  reporterId: string;
   createdAt: number;
 }
 
-/** It names its subject and copies none of it, and goes when either person's data is purged. */
+/** The reporter, the person reported, and the person whom a reported comment is about. */
+export function peopleIn({
+  reporterId,
+  reportedId,
+  subject,
+}: Pick<FiledReport, 'reporterId' | 'reportedId' | 'subject'>): string[] {
+  return [...new Set([reporterId, reportedId, ...('userId' in subject ? [subject.userId] : [])])];
+}
+
+/** A report is removed when the data of anyone in it is purged. */
 export const report: CommandHandler<'report'> = async (
   market,
   actor,
   { commandId, subject, reason, note },
 ) => {
-  const reportedId = await personBehind(market, actor.id, subject);
-  if (!reportedId || reportedId === actor.id) return refuse('notFound');
+  const target = await targetOf(market, actor.id, subject);
+  if (!target?.reportedId || target.reportedId === actor.id) return refuse('notFound');
+  const about = { reporterId: actor.id, ...target, subject };
   const filed: FiledReport = {
     _id: `report:${actor.id}:${commandId}`,
     type: 'report',
     version: 1,
-    audience: [index.queue('reports'), index.past(actor.id), index.past(reportedId)],
-    reporterId: actor.id,
-    reportedId,
-    subject,
+    audience: [index.queue('reports'), ...peopleIn(about).map(index.past)],
+    ...about,
     reason,
     note,
     createdAt: market.now(),
@@ -34,10 +49,24 @@ export const report: CommandHandler<'report'> = async (
   return ok({ documents: [] });
 };
 
+async function targetOf(
+  market: Market,
+  reporterId: string,
+  subject: Report['subject'],
+): Promise<Target | undefined> {
+  if (subject.kind !== 'comment') {
+    const reportedId = await personBehind(market, reporterId, subject);
+    return reportedId ? { reportedId } : undefined;
+  }
+  const { by } = subject;
+  const sale = await saleOfComment(market, subject);
+  return sale && { reportedId: sale[by].id, rating: { requestId: sale.requestId, by } };
+}
+
 async function personBehind(
   { accounts, deals }: Market,
   reporterId: string,
-  subject: Report['subject'],
+  subject: Exclude<Report['subject'], { kind: 'comment' }>,
 ): Promise<string | undefined> {
   if (subject.kind === 'person') return (await accounts.read(subject.userId))?.id;
   const deal = await deals.read(subject.requestId);

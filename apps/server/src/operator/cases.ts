@@ -7,7 +7,9 @@ import {
   cardOf,
   type Deal,
   isRefundable,
+  marksOf,
   personIn,
+  ratingsOf,
 } from '@junk-market/domain/server';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
@@ -108,6 +110,8 @@ export const deal: View<'deal'> = async (market, { requestId }) => {
     ...dealRow(found),
     addressText: found.place.addressText,
     payments: found.payments.map((payment) => ({ ...payment, refundable: isRefundable(payment) })),
+    ratings: ratingsOf(found),
+    marks: marksOf(found),
     history: found.log.map(({ type, at, by }) => ({
       type,
       at,

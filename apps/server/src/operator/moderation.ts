@@ -11,8 +11,14 @@ import {
   type SystemCommand,
 } from '@junk-market/domain';
 import type { ActionInput, ActionName } from '@junk-market/domain/operator/actions';
-import { type Account, type Deal, decideForSystem, idsOf } from '@junk-market/domain/server';
-import type { FiledReport } from '../commands/report';
+import {
+  type Account,
+  type Deal,
+  decideForSystem,
+  idsOf,
+  marksOf,
+} from '@junk-market/domain/server';
+import { type FiledReport, peopleIn } from '../commands/report';
 import type { Market } from '../market';
 import type { Plan } from './audit';
 
@@ -79,6 +85,18 @@ export const moderation = {
       worked: (_before, { payments }) =>
         payments.some(({ id, refund }) => id === paymentId && refund),
     }),
+  strikeMark: (market, { requestId, mark }) =>
+    onDeal(market, {
+      requestId,
+      command: { type: 'strikeMark', mark },
+      worked: (_before, after) => marksOf(after).some((each) => each.mark === mark && each.struck),
+    }),
+  removeComment: (market, { requestId, by }) =>
+    onDeal(market, {
+      requestId,
+      command: { type: 'removeComment', by },
+      worked: (_before, { ratings }) => ratings.some((each) => each.by === by && each.withheld),
+    }),
 
   // Only the command line can shut an operator out, so that they cannot lock each other out.
   suspend: (market, { userId }) =>
@@ -99,14 +117,14 @@ export const moderation = {
     const stored = await store.get<FiledReport>(reportId);
     if (!stored) return refuse('notFound');
     const { _rev, ...report } = stored;
-    const { subject, reporterId, reportedId, version } = report;
+    const { subject, rating, reportedId, version } = report;
     const audience = report.audience.filter((name) => name !== index.queue('reports'));
     return ok({
       subject: {
         userId: reportedId,
-        ...('requestId' in subject && { requestId: subject.requestId }),
+        requestId: 'requestId' in subject ? subject.requestId : rating?.requestId,
       },
-      people: [reporterId, reportedId],
+      people: peopleIn(report),
       // It can lose only to a colleague's resolving it or to a purge, and either ends the matter.
       run: async () => ok(await store.commit({ ...report, audience, version: version + 1 }, _rev)),
     });

@@ -1,5 +1,5 @@
 import { channel, type Doc, documentId, index, ok } from '@junk-market/domain';
-import { type Account, type Deal, project } from '@junk-market/domain/server';
+import { type Account, type Deal, partyOf, project } from '@junk-market/domain/server';
 import type { QueryHandler } from '../commands/caller';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
@@ -27,9 +27,11 @@ function partIn(deal: Deal, userId: string): object {
   const documents = project({ ...deal, archived: false }).filter(
     ({ type, audience }) => type !== 'photo' && audience.includes(channel.user(userId)),
   );
+  const rating = deal.ratings.find(({ by }) => by === partyOf(deal, userId));
   return {
     requestId: deal.id,
     documents: documents.map(contentOf),
+    withheldComment: rating?.withheld ? rating.comment : undefined,
     actions: deal.log.filter(({ by }) => by === userId).map(({ type, at }) => ({ type, at })),
   };
 }

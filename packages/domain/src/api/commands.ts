@@ -4,12 +4,15 @@ import { dealCommands, openingCommands } from '../deal/commands';
 import { documentSchema } from '../documents';
 import { idSchema, optionalText, userIdSchema } from '../fields';
 import { LIMITS } from '../limits';
+import { commentSchema } from './queries';
 
 export const reportSchema = z.object({
   subject: z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('person'), userId: userIdSchema }),
     z.object({ kind: z.literal('request'), requestId: idSchema }),
     z.object({ kind: z.literal('message'), requestId: idSchema, messageId: z.string().max(16) }),
+    /** A comment as the `person` query gave it for `userId`. */
+    commentSchema.extend({ kind: z.literal('comment'), userId: userIdSchema }),
   ]),
   reason: z.enum(['cheating', 'abuse', 'unsafe', 'spam', 'other']),
   note: optionalText(LIMITS.textLength),

@@ -8,6 +8,16 @@ import { personCardSchema } from '../person';
 
 export const monthSchema = z.string().regex(/^20\d\d(0[1-9]|1[0-2])$/);
 const commentCursorSchema = z.object({ month: monthSchema, skip: z.int().min(0) });
+
+/** A comment on a person's record. It has no id, which could lead to its author or the sale. */
+export const commentSchema = z.object({
+  stars: z.number(),
+  comment: z.string().max(LIMITS.textLength),
+  by: roleSchema,
+  month: monthSchema,
+});
+export type PublicComment = z.infer<typeof commentSchema>;
+
 const nothing = z.object({});
 
 /** An answer that `isLong` can run to megabytes, or add up a year of sales. */
@@ -67,9 +77,9 @@ export const queries = {
     input: z.object({ userId: userIdSchema, from: commentCursorSchema.optional() }),
     output: z.object({
       card: personCardSchema,
-      comments: z.array(
-        z.object({ stars: z.number(), comment: z.string(), by: roleSchema, month: monthSchema }),
-      ),
+      comments: z.array(commentSchema),
+      /** How many comments this page leaves out, because of a block or an operator. */
+      withheld: z.number(),
       next: commentCursorSchema.optional(),
     }),
   },

@@ -65,7 +65,6 @@ function cardEffects(before: Deal, after: Deal): Effect[] {
 }
 
 function credits(before: Deal, after: Deal): Effect[] {
-  if (!ENDED.includes(before.stage) && !ENDED.includes(after.stage)) return [];
   return (['seller', 'buyer'] as const).flatMap((role) => {
     const delta = addTally(tallyOf(after, role), tallyOf(before, role), -1);
     if (Object.values(delta).every((count) => count === 0)) return [];

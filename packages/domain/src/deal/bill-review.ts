@@ -5,15 +5,22 @@ import type { BillLine, BillLineInput, Item } from './parts';
 export type LineFlag =
   | { kind: 'rateBelowQuote'; quotedRate: number }
   | { kind: 'farFromEstimate'; estQty: number; billedQty: number }
+  | { kind: 'farBelowGuess'; estQty: number }
   | { kind: 'unitChanged' };
 
 export interface BillReview {
   /** The total is more than 20% from the quote. */
   farFromQuote: boolean;
+  /** The total is below a lump sum: `reduced` if smaller amounts explain that, and `cut` if not. */
+  lumpSum?: 'cut' | 'reduced';
   /** For each line in order. */
   lineFlags: LineFlag[][];
   /** Items that the buyer quoted for and that no line weighs. */
   missingItems: Item[];
+  /** Billed items whose amount the seller only guessed, so that it cannot be checked. */
+  guessedItems: Item[];
+  /** Lines that the quote does not cover, so that their price cannot be checked. */
+  unquotedLines: BillLine[];
 }
 
 type Priced = Pick<Bill, 'lines' | 'total'>;
@@ -25,41 +32,90 @@ export function priceBill(inputs: readonly BillLineInput[]): Priced {
 }
 
 export function reviewBill(bill: Priced, items: readonly Item[], quote: Offer): BillReview {
-  const itemIndexes = bill.lines.map((line) => itemIndexOf(line, items));
-  const lineFlags = bill.lines.map((line, position): LineFlag[] => {
-    const index = itemIndexes[position] ?? -1;
-    const item = items[index];
-    if (!item) return [];
-    if (line.unit !== item.unit) return [{ kind: 'unitChanged' }];
-    const sameItem = bill.lines.filter(
-      (other, at) => itemIndexes[at] === index && other.unit === item.unit,
-    );
-    const billedQty = sum(sameItem.map(({ qty }) => qty));
-    const quotedRate = quote.rates?.[index] ?? 0;
-    const flags: LineFlag[] = [];
-    if (line.unitPrice < quotedRate) flags.push({ kind: 'rateBelowQuote', quotedRate });
-    if (!item.isGuess && isFarFrom(billedQty, item.estQty)) {
-      flags.push({ kind: 'farFromEstimate', estQty: item.estQty, billedQty });
-    }
-    return flags;
+  const billed = items.map((item, index): BilledItem => {
+    const lines = bill.lines.filter((line) => itemIndexOf(line, items) === index);
+    const inItsUnit = lines.filter(({ unit }) => unit === item.unit);
+    return {
+      item,
+      lines,
+      qty: sum(inItsUnit.map(({ qty }) => qty)),
+      amount: sum(inItsUnit.map(({ amount }) => amount)),
+      quotedRate: quote.rates?.[index],
+    };
   });
+  const quoted = billed.filter(({ quotedRate }) => quotedRate !== null);
   return {
     farFromQuote: isFarFrom(bill.total, quote.price),
-    lineFlags,
-    missingItems: items.filter(
-      (_, index) => quote.rates?.[index] !== null && !itemIndexes.includes(index),
-    ),
+    lumpSum: quote.rates ? undefined : reviewLumpSum(bill.total, quote.price, billed),
+    lineFlags: bill.lines.map((line) => flagsOf(line, billed[itemIndexOf(line, items)])),
+    missingItems: quoted.filter(({ lines }) => lines.length === 0).map(({ item }) => item),
+    guessedItems: billed.filter(({ item, qty }) => item.isGuess && qty > 0).map(({ item }) => item),
+    unquotedLines: bill.lines.filter((line) => !quoted.some(({ lines }) => lines.includes(line))),
   };
 }
 
-/** A lump sum is kept unless the bill falls more than 20% short of it; rates, if each is paid. */
-export function keepsQuote(bill: Priced, items: readonly Item[], quote: Offer): boolean {
-  const { farFromQuote, lineFlags, missingItems } = reviewBill(bill, items, quote);
-  if (!quote.rates) return !(farFromQuote && bill.total < quote.price);
-  // Dropping a quoted item and billing it under another name is a lower rate in disguise.
-  const renamed =
-    missingItems.length > 0 && bill.lines.some((line) => itemIndexOf(line, items) < 0);
-  return !renamed && lineFlags.flat().every(({ kind }) => kind === 'farFromEstimate');
+/** An item of the request, with what the bill says about it. */
+interface BilledItem {
+  item: Item;
+  lines: BillLine[];
+  /** This and `amount` add up the lines that use the item's own unit. */
+  qty: number;
+  amount: number;
+  /** Null if the buyer said that they would not take it. */
+  quotedRate: number | null | undefined;
+}
+
+function flagsOf(line: BillLine, billed: BilledItem | undefined): LineFlag[] {
+  if (!billed) return [];
+  const { item, qty, quotedRate } = billed;
+  const { estQty, isGuess } = item;
+  if (line.unit !== item.unit) return [{ kind: 'unitChanged' }];
+  const flags: LineFlag[] = [];
+  if (quotedRate && line.unitPrice < quotedRate) flags.push({ kind: 'rateBelowQuote', quotedRate });
+  if (isGuess && qty * 2 < estQty) flags.push({ kind: 'farBelowGuess', estQty });
+  if (!isGuess && isFarFrom(qty, estQty)) {
+    flags.push({ kind: 'farFromEstimate', estQty, billedQty: qty });
+  }
+  return flags;
+}
+
+function reviewLumpSum(total: number, price: number, billed: BilledItem[]): BillReview['lumpSum'] {
+  if (total >= price) return undefined;
+  // What the amounts that fell short of the request would have added, at the bill's own rates.
+  const shortfalls = billed.map(({ item: { estQty }, qty, amount }) =>
+    qty > 0 && qty < estQty ? Math.ceil((amount * (estQty - qty)) / qty) : 0,
+  );
+  return total + sum(shortfalls) < price ? 'cut' : 'reduced';
+}
+
+/** Whether the bill pays the quoted prices, for all that was quoted and that the seller has. */
+export function keepsQuote(
+  bill: Priced & Pick<Bill, 'missingItemsGone'>,
+  items: readonly Item[],
+  quote: Offer,
+): boolean {
+  const { farFromQuote, lumpSum, lineFlags, missingItems } = reviewBill(bill, items, quote);
+  const isIncomplete = missingItems.length > 0;
+  if (quote.rates) {
+    const lowersRate = lineFlags
+      .flat()
+      .some(({ kind }) => kind === 'rateBelowQuote' || kind === 'unitChanged');
+    return !lowersRate && (!isIncomplete || !!bill.missingItemsGone);
+  }
+  if (!lumpSum) return true;
+  // A lump sum does not say what each item is worth, so it binds no more once one is gone.
+  return isIncomplete ? !!bill.missingItemsGone : lumpSum === 'reduced' && !farFromQuote;
+}
+
+/** Whether any amount is far below what the request says. */
+export function hasShortAmount({ lineFlags }: BillReview): boolean {
+  return lineFlags
+    .flat()
+    .some(
+      (flag) =>
+        flag.kind === 'farBelowGuess' ||
+        (flag.kind === 'farFromEstimate' && flag.billedQty < flag.estQty),
+    );
 }
 
 /** Pairs each line with its earlier self. Unchanged lines are left out. */

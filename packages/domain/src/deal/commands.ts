@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, moneySchema, optionalText, requiredText } from '../fields';
+import { idSchema, moneySchema, optionalText, type Role, requiredText } from '../fields';
 import { LIMITS } from '../limits';
 import { localWindowSchema } from '../time/window';
 import {
@@ -7,6 +7,7 @@ import {
   billLineInputSchema,
   interruptionReasonSchema,
   itemSchema,
+  type Mark,
   phraseSchema,
   placeSchema,
   ratesSchema,
@@ -15,6 +16,11 @@ import {
 const onRequest = z.object({ requestId: idSchema });
 const reason = requiredText(LIMITS.textLength, 'reasonRequired');
 const partId = z.string().max(16);
+const billAnswer = onRequest.extend({
+  billNumber: z.int(),
+  /** The seller no longer has the quoted items that the bill leaves out. */
+  missingItemsGone: z.boolean().optional(),
+});
 
 export const requestFormSchema = z.object({
   photoIds: z
@@ -59,8 +65,8 @@ export const dealCommands = {
     lines: z.array(billLineInputSchema).min(1, 'lineRequired').max(LIMITS.billLines),
     scalePhotoId: idSchema.optional(),
   }),
-  confirmBill: onRequest.extend({ billNumber: z.int() }),
-  disputeBill: onRequest.extend({ billNumber: z.int(), reason }),
+  confirmBill: billAnswer,
+  disputeBill: billAnswer.extend({ reason }),
   proposeNoDeal: onRequest.extend({ reason }),
   agreeNoDeal: onRequest,
   withdrawNoDeal: onRequest,
@@ -95,8 +101,10 @@ export type SystemCommand =
   | { type: 'refund'; paymentId: string }
   | { type: 'refunded'; paymentId: string }
   | { type: 'close' }
+  | { type: 'strikeMark'; mark: Mark }
+  | { type: 'removeComment'; by: Role }
   /** The person was deleted or suspended. */
   | { type: 'removeParty'; userId: string }
   /** One of the two blocked the other. */
-  | { type: 'separate'; userIds: [string, string] }
+  | { type: 'separate'; blockerId: string; blockedId: string }
   | { type: 'forget'; userId: string };

@@ -8,7 +8,7 @@ import type { Result } from '../refusal';
 import type { LocalWindow, PickupWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
 import type { Bill, Message, Payment, Progress, Quote, Rating } from './entities';
-import type { Access, Item, Place } from './parts';
+import type { Access, Item, Mark, Place } from './parts';
 import type { Party, Situation } from './transitions';
 
 export interface LogEntry {
@@ -44,6 +44,8 @@ export interface Deal extends Progress {
   handles: Partial<Record<Role, string>>;
   /** Parties who were suspended or deleted while money was owed. They lose the shared address. */
   lockedOut: string[];
+  /** Marks that an operator took off the collector's record. */
+  struckMarks?: Mark[];
   /** The reminders already sent. */
   reminded: string[];
   /** Its documents have left the devices, and its photos are deleted. */

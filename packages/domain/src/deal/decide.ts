@@ -66,6 +66,7 @@ export function counterpartOf(
       return deal.quotes.find(({ id }) => id === command.quoteId)?.buyer.id;
     case 'quote':
     case 'markPaid':
+    case 'rate':
     case 'sendMessage':
       return deal.seller.id === actorId ? personIn(deal, 'buyer')?.id : deal.seller.id;
     default:

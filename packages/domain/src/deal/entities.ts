@@ -35,6 +35,8 @@ export const billSchema = z.object({
   scalePhotoId: z.string().optional(),
   status: z.enum(['draft', 'sent', 'confirmed', 'disputed']),
   disputeReason: z.string().optional(),
+  /** The seller answered that they no longer have the quoted items that this bill leaves out. */
+  missingItemsGone: z.boolean().optional(),
   sentAt: instantSchema.optional(),
 });
 export type Bill = z.infer<typeof billSchema>;
@@ -59,6 +61,10 @@ export const ratingSchema = z.object({
   by: roleSchema,
   stars: z.number(),
   comment: z.string().optional(),
+  /** The comment is not shown: its author was blocked, or an operator removed it. */
+  withheld: z.boolean().optional(),
+  /** It was made after the other rating was revealed, and does not count. Derived, not stored. */
+  late: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Rating = z.infer<typeof ratingSchema>;

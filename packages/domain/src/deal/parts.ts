@@ -94,6 +94,10 @@ export const phraseSchema = z.enum([
 ]);
 export type Phrase = z.infer<typeof phraseSchema>;
 
+/** What a deal can put against a collector's record. */
+export const markSchema = z.enum(['missedPickup', 'brokenQuote']);
+export type Mark = z.infer<typeof markSchema>;
+
 export const cancellationSchema = z.object({
   cause: z.enum(['seller', 'buyer', 'noShow', 'noDeal', 'unresolved', 'operator', 'partyLeft']),
   reason: z.string().optional(),

@@ -6,6 +6,7 @@ import { coarsePoint, type Point } from '../geo/distance';
 import { troubleOf } from '../operator/trouble';
 import { type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
 import type { Bill, Message } from './entities';
+import { shownRatings } from './ratings';
 import { ENDED, LIVE, OPEN, statusOf } from './stages';
 import { summaryOf } from './summary';
 import { otherRole } from './transitions';
@@ -191,7 +192,7 @@ function payments({ deal, requestId, parties }: View): Derived[] {
 }
 
 function ratings({ deal, requestId, parties }: View): Derived[] {
-  return deal.ratings.map((rating) => {
+  return shownRatings(deal).map((rating) => {
     const author = personIn(deal, rating.by);
     return {
       _id: documentId.part('rating', requestId, rating.by),

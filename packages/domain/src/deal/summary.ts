@@ -6,6 +6,7 @@ import type { Point } from '../geo/distance';
 import { monthKey, wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
 import { confirmedBill, type Deal, partyIds, personIn } from './deal';
+import { shownRatings } from './ratings';
 import type { Sale } from './sale';
 import { SOLD } from './stages';
 import { keptPayment } from './steps/payments';
@@ -67,7 +68,7 @@ export function saleOf(deal: Deal): Sale | undefined {
     currency: deal.currency,
     method: payment?.method,
     refunded: payment !== kept,
-    ratings: deal.stage === 'completed' ? deal.ratings : [],
+    ratings: deal.stage === 'completed' ? shownRatings(deal) : [],
   };
 }
 

@@ -1,38 +1,100 @@
 import type { Role } from '../fields';
 import { EMPTY_TALLY, type Tally } from '../person';
-import { keepsQuote } from './bill-review';
+import { isAroundWindow } from '../time/window';
+import { hasShortAmount, keepsQuote, reviewBill } from './bill-review';
 import { acceptedQuote, confirmedBill, type Deal } from './deal';
+import type { Bill } from './entities';
+import { type Mark, markSchema } from './parts';
+import { ratingsOf } from './ratings';
+import { SOLD } from './stages';
 
-/** What a deal adds to one party's record. It counts once it has ended. */
+/** `none` means that the deal counts neither for nor against the collector. */
+type Verdict = 'good' | 'bad' | 'none';
+
+const VERDICTS: Record<Mark, (deal: Deal) => Verdict> = {
+  missedPickup: pickupVerdict,
+  brokenQuote: quoteVerdict,
+};
+
+/** What a deal adds to one party's record. It counts once it is paid or cancelled. */
 export function tallyOf(deal: Deal, role: Role): Tally {
-  if (deal.stage !== 'completed' && deal.stage !== 'cancelled') return EMPTY_TALLY;
-  const done = deal.stage === 'completed';
-  const rating = deal.ratings.find(({ by }) => by !== role);
+  if (!isCounted(deal)) return EMPTY_TALLY;
+  // A total that moved before the ratings are revealed would give a hidden one away.
+  const revealed = deal.stage === 'completed' ? ratingsOf(deal) : [];
+  const rating = revealed.find(({ by, late }) => by !== role && !late);
   const tally = {
     ...EMPTY_TALLY,
-    jobsDone: Number(done),
+    jobsDone: Number(SOLD.includes(deal.stage)),
     ratingCount: Number(!!rating),
     ratingSum: rating?.stars ?? 0,
   };
-  const quote = acceptedQuote(deal);
-  if (role === 'seller' || !quote) return tally;
+  if (role === 'seller') return tally;
 
-  const came = deal.reachedAt.arrived !== undefined;
-  const bill = done ? confirmedBill(deal) : undefined;
+  const pickup = standingVerdict(deal, 'missedPickup');
+  const quote = standingVerdict(deal, 'brokenQuote');
   return {
     ...tally,
-    pickupsDue: Number(came || buyerStayedAway(deal)),
-    pickupsMade: Number(came),
-    billsPaid: Number(!!bill),
-    billsAsQuoted: Number(!!bill && keepsQuote(bill, deal.items, quote)),
+    pickupsDue: Number(pickup !== 'none'),
+    pickupsMade: Number(pickup === 'good'),
+    billsPaid: Number(quote !== 'none'),
+    billsAsQuoted: Number(quote === 'good'),
   };
 }
 
-function buyerStayedAway({ cancellation, interruptions, reachedAt, window }: Deal): boolean {
-  const lastReport = interruptions.at(-1)?.reason;
-  if (lastReport === 'nobodyHome') return false;
-  if (cancellation?.cause !== 'seller')
-    return cancellation?.cause === 'buyer' || cancellation?.cause === 'noShow';
-  // A seller who gives up waiting does not clear the buyer's record.
-  return lastReport === 'cantCome' || (reachedAt.cancelled ?? 0) > window.endsAt;
+/** What the deal holds against its collector, including what an operator has struck. */
+export function marksOf(deal: Deal): { mark: Mark; struck: boolean }[] {
+  if (!isCounted(deal)) return [];
+  return markSchema.options
+    .filter((mark) => VERDICTS[mark](deal) === 'bad')
+    .map((mark) => ({ mark, struck: !!deal.struckMarks?.includes(mark) }));
+}
+
+function isCounted({ stage, acceptedQuoteId }: Deal): boolean {
+  return acceptedQuoteId !== undefined && (SOLD.includes(stage) || stage === 'cancelled');
+}
+
+function standingVerdict(deal: Deal, mark: Mark): Verdict {
+  const verdict = VERDICTS[mark](deal);
+  return verdict === 'bad' && deal.struckMarks?.includes(mark) ? 'none' : verdict;
+}
+
+function pickupVerdict(deal: Deal): Verdict {
+  const { cancellation, reachedAt, window } = deal;
+  if (reachedAt.arrived !== undefined) return 'good';
+  const cause = cancellation?.cause;
+  const report = reportForWindow(deal);
+  const foundNobody = report?.reason === 'nobodyHome' && isAroundWindow(window, report.at);
+  if (foundNobody || cause === 'operator') return 'none';
+  if (cause === 'buyer' || cause === 'noShow') return 'bad';
+  // A seller who gives up on a collector who has already failed to come does not clear their record.
+  return report || (reachedAt.cancelled ?? 0) > window.endsAt ? 'bad' : 'none';
+}
+
+/** The collector's last report of turning back, unless the pickup was moved after it. */
+function reportForWindow({ interruptions, window, listedWindow, log }: Deal) {
+  const lastStep = log.findLast(({ type }) => type === 'turnBack' || type === 'answerTime');
+  const wasMoved = lastStep?.type === 'answerTime' && window.startsAt !== listedWindow.startsAt;
+  return wasMoved ? undefined : interruptions.at(-1);
+}
+
+/** A job counts once however many versions its bill had, so that repeating one earns nothing. */
+function quoteVerdict(deal: Deal): Verdict {
+  const { stage, cancellation, reachedAt, items } = deal;
+  const quote = acceptedQuote(deal);
+  if (!quote || reachedAt.arrived === undefined) return 'none';
+  const confirmed = confirmedBill(deal);
+  const leftUnpaid = stage === 'cancelled' && (confirmed || cancellation?.cause === 'buyer');
+  if (leftUnpaid) return 'bad';
+
+  const bills = countedBills(deal);
+  if (bills.length === 0) return 'none';
+  // A short amount is believed only if the seller went on to accept that little.
+  const isBelieved = (bill: Bill) =>
+    (confirmed && confirmed.total <= bill.total) || !hasShortAmount(reviewBill(bill, items, quote));
+  return bills.every((bill) => keepsQuote(bill, items, quote) && isBelieved(bill)) ? 'good' : 'bad';
+}
+
+/** Every bill that was sent, but for those that the collector replaced before the seller answered. */
+function countedBills({ bills }: Deal): Bill[] {
+  return bills.filter((bill) => bill.status === 'disputed' || bill === bills.at(-1));
 }

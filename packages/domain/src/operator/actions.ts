@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { markSchema } from '../deal/parts';
 import {
   idSchema,
   materialIdSchema,
   moneySchema,
   requiredText,
+  roleSchema,
   unitSchema,
   userIdSchema,
 } from '../fields';
@@ -42,6 +44,8 @@ export const operatorActions = {
   closeDeal: onDeal,
   removeListing: onDeal,
   refund: action({ requestId: idSchema, paymentId: z.string().max(16) }),
+  strikeMark: action({ requestId: idSchema, mark: markSchema }),
+  removeComment: action({ requestId: idSchema, by: roleSchema }),
   suspend: onPerson,
   reinstate: onPerson,
   verify: onPerson,

@@ -9,9 +9,9 @@ import {
   quoteSchema,
   ratingSchema,
 } from '../deal/entities';
-import { itemSchema } from '../deal/parts';
+import { itemSchema, markSchema } from '../deal/parts';
 import { stageSchema } from '../deal/stages';
-import { instantSchema } from '../fields';
+import { instantSchema, roleSchema } from '../fields';
 import { personCardSchema } from '../person';
 import { loggedActionSchema } from './actions';
 
@@ -29,6 +29,8 @@ export const reportRowSchema = z.object({
   reported: namedSchema,
   /** The words of a reported message. */
   message: z.string().optional(),
+  /** Where a reported comment is. */
+  rating: z.object({ requestId: z.string(), by: roleSchema }).optional(),
   createdAt: instantSchema,
   resolved: z.boolean(),
 });
@@ -73,6 +75,7 @@ export const dealFileSchema = z.object({
   bills: z.array(billSchema),
   payments: z.array(paymentSchema.extend({ refundable: z.boolean() })),
   ratings: z.array(ratingSchema),
+  marks: z.array(z.object({ mark: markSchema, struck: z.boolean() })),
   messages: z.array(messageSchema),
   history: z.array(z.object({ type: z.string(), at: instantSchema, by: namedSchema.optional() })),
   log: z.array(logRowSchema),

@@ -40,7 +40,8 @@ export const mirrorBlock: Handler<'mirrorBlock'> = async (market, { id, effect: 
   const copied = await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
   // Their purge came first, and knew nothing of this block.
   if (!copied.ok) await market.tellAccount(id, { type: 'forgetPerson', userId });
-  else if (blocked) await tellLiveDeals(market, id, { type: 'separate', userIds: [id, userId] });
+  else if (blocked)
+    await tellLiveDeals(market, id, { type: 'separate', blockerId: id, blockedId: userId });
   const latest = await market.accounts.read(id);
   return !latest || blocked === hasBlocked(latest, userId) ? undefined : 'later';
 };

@@ -25,26 +25,30 @@ export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
     });
   },
 
-  confirmBill(deal, { billNumber }) {
+  confirmBill(deal, { billNumber, missingItemsGone }) {
     const bill = sentBill(deal, billNumber);
     if (!bill) return refuse('changed');
     const isDonation = bill.total === 0;
     return ok({
       changes: {
         stage: isDonation ? 'paid' : 'billConfirmed',
-        bills: amend(deal.bills, bill, { status: 'confirmed' }),
+        bills: amend(deal.bills, bill, { status: 'confirmed', missingItemsGone }),
       },
       notices: tell(deal, 'buyer', isDonation ? 'payment.done' : 'bill.confirmed'),
     });
   },
 
-  disputeBill(deal, { billNumber, reason }) {
+  disputeBill(deal, { billNumber, reason, missingItemsGone }) {
     const bill = sentBill(deal, billNumber);
     if (!bill) return refuse('changed');
     return ok({
       changes: {
         stage: 'arrived',
-        bills: amend(deal.bills, bill, { status: 'disputed', disputeReason: reason }),
+        bills: amend(deal.bills, bill, {
+          status: 'disputed',
+          disputeReason: reason,
+          missingItemsGone,
+        }),
       },
       notices: tell(deal, 'buyer', 'bill.disputed'),
     });

@@ -1,6 +1,9 @@
 import type { SystemCommand } from '../commands';
 import { amend, confirmedBill, type Deal, partyOf, type Step, tell } from '../deal';
+import type { Mark } from '../parts';
+import { withholdComment } from '../ratings';
 import { ENDED, LIVE, OPEN } from '../stages';
+import { marksOf } from '../tally';
 import { cancelDeal } from './exits';
 import { forget } from './forget';
 import { isRefundable, recordCardOutcome } from './payments';
@@ -21,10 +24,14 @@ export function systemStep(deal: Deal, command: SystemCommand): Step | undefined
       return [...OPEN, ...LIVE].includes(deal.stage)
         ? cancelDeal(deal, { cause: 'operator' })
         : undefined;
+    case 'strikeMark':
+      return strikeMark(deal, command.mark);
+    case 'removeComment':
+      return withholdComment(deal, command.by);
     case 'removeParty':
       return removeParty(deal, command.userId);
     case 'separate':
-      return separate(deal, command.userIds);
+      return separate(deal, command.blockerId, command.blockedId);
     case 'forget':
       return forget(deal, command.userId);
     default:
@@ -60,9 +67,18 @@ function removeParty(deal: Deal, userId: string): Step | undefined {
   return cancelDeal(deal, { cause: 'partyLeft' }, userId);
 }
 
-function separate(deal: Deal, userIds: [string, string]): Step | undefined {
-  const other = userIds.find((id) => id !== deal.seller.id);
-  if (!other || !userIds.includes(deal.seller.id) || ENDED.includes(deal.stage)) return undefined;
-  if (partyOf(deal, other) === 'bidder') return withdrawQuoteOf(deal, other);
-  return confirmedBill(deal) ? undefined : cancelDeal(deal, { cause: 'partyLeft' });
+function separate(deal: Deal, blockerId: string, blockedId: string): Step | undefined {
+  const sellerBlocked = blockerId === deal.seller.id;
+  if ((!sellerBlocked && blockedId !== deal.seller.id) || ENDED.includes(deal.stage))
+    return undefined;
+  const collectorId = sellerBlocked ? blockedId : blockerId;
+  if (partyOf(deal, collectorId) === 'bidder') return withdrawQuoteOf(deal, collectorId);
+  if (confirmedBill(deal)) return withholdComment(deal, sellerBlocked ? 'buyer' : 'seller');
+  // A collector who blocks drops the job as surely as one who cancels it.
+  return cancelDeal(deal, { cause: sellerBlocked ? 'partyLeft' : 'buyer' });
+}
+
+function strikeMark(deal: Deal, mark: Mark): Step | undefined {
+  const stands = marksOf(deal).some((each) => each.mark === mark && !each.struck);
+  return stands ? { changes: { struckMarks: [...(deal.struckMarks ?? []), mark] } } : undefined;
 }
