@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
 import { inspect } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { openAppServices } from '../../apps/server/src/store/app-services';
@@ -59,6 +61,33 @@ test('a cursor taken during a lag misses nothing afterwards', async () => {
   expect(lagging.documents).toEqual([]);
   faults.lagMs = 0;
   expect((await store.changes(['due'], { since: lagging.cursor })).documents).toHaveLength(1);
+});
+
+test("a gateway's long reply reaches a browser as it comes, and is not held whole", async () => {
+  const chunk = Buffer.alloc(100_000, ' ');
+  const polls: ServerResponse[] = [];
+  const gateway = createServer(({ url }, reply) => {
+    if (url === '/_session') return reply.end('{"userCtx":{"name":"ann"}}');
+    // This reply never ends, so it can only arrive as a stream.
+    for (let count = 0; count < 10; count++) reply.write(chunk);
+    return polls.push(reply);
+  });
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void gateway.close().closeAllConnections());
+  const url = `http://127.0.0.1:${gateway.address().port}`;
+  const served = await serve(openAppServices({ url, password: '', admin: { url } }));
+  onTestFinished(served.close);
+
+  const http = httpClient(served.url, { cookie: 'SyncGatewaySession=any' });
+  const { status, data } = await http.get('/_changes', { responseType: 'stream' });
+  expect(status).toBe(200);
+  let received = 0;
+  for await (const { length } of data) {
+    received += length;
+    if (received === 10 * chunk.length) break;
+  }
+  // The browser has hung up, and so must the server.
+  await expect.poll(() => polls[0].destroyed).toBe(true);
 });
 
 test('a gateway that is down gives an error with the cause and without the password', async () => {

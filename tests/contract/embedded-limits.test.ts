@@ -1,6 +1,9 @@
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { MOST_ROWS_PER_REPLY } from '../../apps/server/src/store/changes-parameters';
+import { READ_LIMITS } from '../../apps/server/src/store/read-limiter';
+import { slices } from '../../apps/server/src/store/slices';
 import { DATABASE_LIMITS } from '../../apps/server/src/store/sqlite/limits';
+import { PAGE_BYTES } from '../../apps/server/src/store/store';
 import {
   doc,
   type Issuer,
@@ -11,6 +14,17 @@ import {
   signIn,
   startIssuer,
 } from './harness';
+
+/** The `_rev` of each document at the moment that the access rules saw it. */
+const routed = vi.hoisted(() => ({ revisions: [] }));
+vi.mock('@junk-market/domain', async (original) => {
+  const domain = await original();
+  const route = (document, ...rest) => {
+    routed.revisions.push(document._rev);
+    domain.route(document, ...rest);
+  };
+  return { ...domain, route };
+});
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -101,6 +115,45 @@ test('a reply holds a bounded number of rows, and its cursor leads to the rest',
   expect((await person.pull({ limit: 5000 })).length).toBeLessThanOrEqual(MOST_ROWS_PER_REPLY);
   await person.pull();
   expect(person.held.size).toBe(1200);
+});
+
+test('a reply ends at a size, says whether more follows, and always holds a row', async () => {
+  const db = await start();
+  const { http, changes } = await db.signIn();
+  let since = (await changes()).last;
+  const sizes = [0.6, 0.6, 3, 0.1, 0.1];
+  const text = (size) => 'ก'.repeat((size * PAGE_BYTES) / 3);
+  await db.store.putNewer(sizes.map((size, n) => doc(`n${n}`, ['!'], { text: text(size) })));
+  const pages = [];
+  for (let pending = true; pending; ) {
+    const { data } = await http.get('/_changes', { params: { since, include_docs: true } });
+    pages.push(data.results.map(({ id }) => id));
+    ({ last_seq: since, pending } = data);
+  }
+  expect(pages).toEqual([['n0', 'n1'], ['n2'], ['n3', 'n4']]);
+});
+
+test('a read that is over the limit is refused before the feed is read', async () => {
+  const db = await start();
+  const { http } = await db.signIn();
+  const calls = READ_LIMITS.bytesPerMinute / READ_LIMITS.bytesPerCall;
+  const feed = vi.spyOn(db.engine, 'feed');
+  const statuses = [];
+  for (const some of slices(Array(calls + 1).keys(), 20)) {
+    statuses.push(
+      ...(await Promise.all(some.map(async () => (await http.get('/_changes')).status))),
+    );
+  }
+  expect(statuses).toEqual([...Array(calls).fill(200), 429]);
+  expect(feed).toHaveBeenCalledTimes(calls);
+});
+
+test('the access rules see the new revision, never one from the body', async () => {
+  const db = await start();
+  const { documents, writer } = db.engine;
+  const rev = await writer.write(() => documents.put({ ...doc('a', []), _rev: '99-mine' }));
+  expect(routed.revisions.at(-1)).toBe(rev);
+  expect(rev).toMatch(/^1-/);
 });
 
 test('one session too many ends the one unused for longest', async () => {

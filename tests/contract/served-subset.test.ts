@@ -1,5 +1,7 @@
 // What this server's own routes add to a gateway's behaviour, on either database.
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { READ_LIMITS } from '../../apps/server/src/store/read-limiter';
 import { doc, erased, httpClient, onServedDatabases, unique } from './harness';
 
 onServedDatabases((db) => {
@@ -82,6 +84,26 @@ onServedDatabases((db) => {
     expect((await buyer.http.put('/ping:job', { ...ping, _attachments })).status).toBe(403);
     expect((await buyer.http.put('/ping:job', { text: 'x'.repeat(20_000) })).status).toBe(413);
     expect((await buyer.http.put('/ping:job', ping)).status).toBe(201);
+  });
+
+  test("one person's reads are limited in bytes over all their sessions, and nobody else's", async () => {
+    const [busy, other] = [await db.signIn(), await db.signIn()];
+    const channel = unique('album');
+    for (const person of [busy, other]) await db.grant(person, [channel]);
+    const id = unique('photo:');
+    const data = randomBytes(2_000_000);
+    await db.store.createWithAttachments(doc(id, [channel]), {
+      full: { contentType: 'image/jpeg', data },
+    });
+    const read = ({ http }) => http.get(`/${id}/full`, { responseType: 'arraybuffer' });
+
+    for (let bytes = 0; bytes < READ_LIMITS.bytesPerMinute; bytes += data.length) {
+      expect(data.equals((await read(busy)).data)).toBe(true);
+    }
+    const { status, headers } = await (await db.signIn(busy.userId)).http.get('/_changes');
+    expect(status).toBe(429);
+    expect(Number(headers['retry-after'])).toBeGreaterThan(0);
+    expect((await read(other)).status).toBe(200);
   });
 
   test('a large feed travels compressed', async () => {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readChannels } from '../../apps/server/src/store/read-channels';
 import { doc, erased, onServedDatabases, unique } from './harness';
 
 const FILE = { contentType: 'image/jpeg', data: Buffer.from([0, 255, 0, 7, 0]) };
@@ -149,6 +150,18 @@ onServedDatabases((db) => {
       busy = false;
       await Promise.all(writers);
     }
+  });
+
+  test('a page of large documents ends early, and the next pages bring the rest', async () => {
+    const channel = unique('month');
+    const text = 'ก'.repeat(2000);
+    const ids = Array.from({ length: 250 }, (_, n) => `${channel}:${n}`);
+    await db.store.putNewer(ids.map((id) => doc(id, [channel], { text })));
+    const first = await db.store.changes([channel], { catchUp: true });
+    expect(first.documents.length).toBeLessThanOrEqual(100);
+    expect(first.more).toBe(true);
+    const all = await readChannels(db.store, [channel]);
+    expect(all.map(({ _id }) => _id).sort()).toEqual(ids.sort());
   });
 
   test('a channel is read in pages', async () => {

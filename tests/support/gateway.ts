@@ -1,6 +1,6 @@
 import { tryOutProvider } from '../../apps/server/src/providers/identity/try-out';
 import type { IdentityProvider } from '../../apps/server/src/store/database';
-import { freePort as unusedPort } from '../../bench/support/process';
+import { freePort as unusedPort } from './free-port';
 import { everydayFaults, startGatewayStandIn } from './gateway-stand-in';
 
 import { createDatabase, hasRealGateway, type TestGateway } from './real-gateway';

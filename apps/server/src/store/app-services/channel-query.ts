@@ -1,8 +1,10 @@
 import { applyRules } from '../apply-rules';
+import { slices } from '../slices';
 import {
   type ChannelPage,
   DEFAULT_PAGE_SIZE,
   type Document,
+  PAGE_BYTES,
   type PageRequest,
   type Stored,
 } from '../store';
@@ -11,6 +13,9 @@ import type { Gateway } from './gateway';
 
 /** Room in each reply for rows about documents that have left. */
 const SPARE_ROWS = 200;
+
+/** A gateway cannot bound a reply in bytes, so a page's size is checked after each of these reads. */
+const DOCUMENTS_PER_READ = 100;
 
 const BY_CHANNEL = 'sync_gateway/bychannel';
 const BEYOND_ANY_CHANGE = String(Number.MAX_SAFE_INTEGER);
@@ -31,11 +36,28 @@ export async function queryChannels(
   page: PageRequest,
 ): Promise<ChannelPage<Document>> {
   if (page.catchUp) await catchUp(gateway);
-  const { ids, cursor, more } = await findCandidates(gateway, channels, page);
+  const { candidates, cursor, more } = await findCandidates(gateway, channels, page);
   const isInChannels = (document: Stored) =>
     applyRules({ ...document }, 0).channels.some((name) => channels.includes(name));
-  const found = await readAll(gateway, ids);
-  return { documents: [...found.values()].filter(isInChannels), cursor, more };
+  const documents: Stored[] = [];
+  let bytes = 0;
+  for (const rows of slices(candidates, DOCUMENTS_PER_READ)) {
+    const found = [
+      ...(
+        await readAll(
+          gateway,
+          rows.map(({ id }) => id),
+        )
+      ).values(),
+    ];
+    documents.push(...found.filter(isInChannels));
+    bytes += Buffer.byteLength(JSON.stringify(found));
+    const last = rows.at(-1);
+    if (bytes >= PAGE_BYTES && last !== candidates.at(-1)) {
+      return { documents, cursor: String(last?.seq), more: true };
+    }
+  }
+  return { documents, cursor, more };
 }
 
 /**
@@ -57,11 +79,11 @@ async function findCandidates(
   channels: string[],
   { since = '0', limit = DEFAULT_PAGE_SIZE }: PageRequest,
 ) {
-  const ids = new Set<string>();
+  const byId = new Map<string, Row>();
   let cursor = since;
   // A failing feed cuts its reply short without saying so, so the end is believed only when seen twice.
   for (let shortReplies = 0; shortReplies < 2 && channels.length > 0; ) {
-    const asked = limit - ids.size + SPARE_ROWS;
+    const asked = limit - byId.size + SPARE_ROWS;
     const { data } = await gateway.sendWithRetries<{ results: Row[]; last_seq: string }>({
       method: 'POST',
       url: '/_changes',
@@ -72,13 +94,15 @@ async function findCandidates(
         limit: asked,
       },
     });
-    for (const { id, seq, deleted, removed } of data.results) {
+    for (const row of data.results) {
+      const { id, seq, deleted, removed } = row;
       const hasLeft = deleted || channels.every((name) => removed?.includes(name));
-      if (!hasLeft && !id.startsWith('_')) ids.add(id);
-      if (ids.size === limit) return { ids: [...ids], cursor: String(seq), more: true };
+      if (!hasLeft && !id.startsWith('_') && !byId.has(id)) byId.set(id, row);
+      if (byId.size === limit)
+        return { candidates: [...byId.values()], cursor: String(seq), more: true };
     }
     shortReplies = data.results.length < asked ? shortReplies + 1 : 0;
     cursor = data.last_seq;
   }
-  return { ids: [...ids], cursor, more: false };
+  return { candidates: [...byId.values()], cursor, more: false };
 }

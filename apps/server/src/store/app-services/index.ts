@@ -9,7 +9,7 @@ export interface AppServicesOptions extends AppServicesConnection {
   secureCookies: boolean;
 }
 
-/** Holds no state, so any number of servers can share one App Endpoint. */
+/** Caches no document, so any number of servers can share one App Endpoint. */
 export function openAppServices(options: AppServicesOptions): Database {
   const { url, secureCookies } = options;
   return {

@@ -14,7 +14,7 @@ const documentBody = z.looseObject({});
 export function proxyRoutes(url: string, secureCookies: boolean): FastifyPluginAsync {
   return async (app) => {
     useRestConventions(app);
-    const { forward, hangUpAll } = createForwarder(url, secureCookies);
+    const { forward, forwardRead, hangUpAll } = createForwarder(url, secureCookies);
     app.addHook('preClose', async () => hangUpAll());
 
     app.route({
@@ -34,18 +34,18 @@ export function proxyRoutes(url: string, secureCookies: boolean): FastifyPluginA
       // No limit is added, since some versions lose rows when one meets `active_only`.
       const params = { ...given, limit: query.limit && given.limit };
       const waitMs = params.feed === 'longpoll' ? params.timeout : 0;
-      return forward(reply, { path: '/_changes', params, waitMs });
+      return forwardRead(reply, { path: '/_changes', params, waitMs });
     });
 
     // `rev` is left out, because the gateway serves earlier revisions from its cache.
     app.get<DocumentRequest>('/:id', ({ params }, reply) =>
-      forward(reply, { path: documentPath(params.id) }),
+      forwardRead(reply, { path: documentPath(params.id) }),
     );
 
     // A sync function cannot stop people attaching files to their own pings and inbox entries.
     app.get<DocumentRequest>('/:id/:name', ({ params: { id, name } }, reply) => {
       if (!id.startsWith('photo:')) throw new RestError(404, 'missing attachment');
-      return forward(reply, { path: documentPath(id, name), isAttachment: true });
+      return forwardRead(reply, { path: documentPath(id, name), isAttachment: true });
     });
 
     app.put<DocumentRequest>('/:id', ({ params, query, body }, reply) => {
