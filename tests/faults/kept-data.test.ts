@@ -1,14 +1,11 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { readdirSync, rmSync } from 'node:fs';
 import { DAY, ENDED, MINUTE } from '@junk-market/domain';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { DATABASE_FILE } from '../../apps/server/src/store/sqlite/format';
 import { startServices } from '../stand-ins/services';
 import { acceptance, quote } from '../support/sale';
 import { startTestServer } from '../support/server';
 import { everyDocument, expectWhole } from './audit';
-import { CONTENTS, contentsOf, DATABASE_COPY, KEPT_DIR, personAt } from './kept-folder';
+import { CONTENTS, contentsOf, KEPT_DIR, personAt, unpack, unpackDatabase } from './kept-folder';
 import { newFolder } from './server-process';
 
 const LINES = [{ name: 'Paper', qty: 30_000, unit: 'kg', unitPrice: 500 }];
@@ -31,10 +28,9 @@ function movesOn({ id: requestId, quotes, payments }, seller, buyer) {
 }
 
 describe.each(readdirSync(KEPT_DIR))('the data folder of version %s', (version) => {
-  const unpack = (file) => gunzipSync(readFileSync(join(KEPT_DIR, version, file)));
-  const kept = JSON.parse(unpack(CONTENTS));
+  const kept = JSON.parse(unpack(version, CONTENTS));
   const folder = { dataDir: newFolder(), now: () => kept.madeAt };
-  writeFileSync(join(folder.dataDir, DATABASE_FILE), unpack(DATABASE_COPY));
+  unpackDatabase(version, folder.dataDir);
   afterAll(() => rmSync(folder.dataDir, { recursive: true }));
 
   test('has every document, photo and session, and goes on with every feed', async () => {

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
 import { serve } from '../contract/harness';
 import { Person } from '../support/person';
 import { asJson, everyDocument, inspectCopy } from './audit';
@@ -8,6 +11,16 @@ import { asJson, everyDocument, inspectCopy } from './audit';
 export const KEPT_DIR = fileURLToPath(new URL('kept', import.meta.url));
 export const DATABASE_COPY = 'market.sqlite.gz';
 export const CONTENTS = 'contents.json.gz';
+
+export const unpack = (version, file) => gunzipSync(readFileSync(join(KEPT_DIR, version, file)));
+
+/** The database comes with its write-ahead log, if its server was killed. */
+export function unpackDatabase(version, dataDir) {
+  for (const file of readdirSync(join(KEPT_DIR, version))) {
+    if (!file.includes('.sqlite')) continue;
+    writeFileSync(join(dataDir, file.replace(/\.gz$/, '')), unpack(version, file));
+  }
+}
 
 export const personAt = (site, { id, name, cookie }) => new Person(site, id, name, cookie);
 
