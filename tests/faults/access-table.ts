@@ -49,6 +49,10 @@ export const ACCESS = {
     reads: [...PUBLIC, 'own user'],
     calls: { ...OUTSIDER, quote: 'areaRequired' },
   },
+  'a buyer too far away, while it is open': {
+    reads: [...PUBLIC, 'own user'],
+    calls: { ...OUTSIDER, quote: 'outOfArea' },
+  },
   'a stranger, during the job': { reads: [...PUBLIC, 'own user'], calls: OUTSIDER },
   'a nearby buyer, while it is open': {
     reads: [...OWN, ...ADVERT],

@@ -4,7 +4,7 @@ import { operatorViews } from '@junk-market/domain/operator/views';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { serverWithServices } from '../providers/harness';
 import { newId, Person } from '../support/person';
-import { ADDRESS } from '../support/sale';
+import { ADDRESS, newBuyer, north } from '../support/sale';
 import { ACCESS, inputsFor } from './access-table';
 import { SMALL_PHOTO } from './photos';
 import { watchedSale } from './watched-sale';
@@ -47,6 +47,10 @@ const SCENES = {
   'a signed-out caller': ['paymentClaimed', () => new Person(server, newId(), '', '')],
   'someone with no profile': ['paymentClaimed', () => Person.signIn(server, newId())],
   'a stranger, while it is open': ['quoted', ({ stranger }) => stranger],
+  'a buyer too far away, while it is open': [
+    'quoted',
+    () => newBuyer(server, 'Far', { home: north(-9500) }),
+  ],
   'a stranger, during the job': ['paymentClaimed', ({ stranger }) => stranger],
   'a nearby buyer, while it is open': ['quoted', ({ neighbour }) => neighbour],
   'a nearby buyer, during the job': ['paymentClaimed', ({ neighbour }) => neighbour],
@@ -87,8 +91,9 @@ describe.each(Object.entries(ACCESS))('%s', (name, { reads, calls }) => {
   let documents;
   let readable;
 
-  function kindOf({ _id, type, buyerId }) {
-    const isOwn = type === 'quote' ? buyerId === caller.id : _id.includes(caller.id);
+  function kindOf({ _id, type, buyerId, userId }) {
+    const owner = type === 'quote' ? buyerId : userId;
+    const isOwn = owner === caller.id || _id.includes(caller.id);
     return isOwn ? `own ${type}` : type;
   }
   const opens = async (path) => (await caller.call('GET', `/market/${path}`)).status === 200;

@@ -1,13 +1,14 @@
 import { copyFileSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { channel } from '@junk-market/domain';
-import { project, projectAccount } from '@junk-market/domain/server';
+import { project, projectAccount, projectMessages } from '@junk-market/domain/server';
 import { expect } from 'vitest';
+import { storedIds } from '../../apps/server/src/records/stored-id';
 import { readChannels } from '../../apps/server/src/store/read-channels';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { newFolder } from './server-process';
 
-const PROJECTIONS = { deal: project, account: projectAccount };
+const PROJECTIONS = { deal: project, chat: projectMessages, account: projectAccount };
 /** Written beside a deal, and not derived from it. */
 const LOOSE_TYPES = ['notification', 'locationPing', 'note'];
 
@@ -42,8 +43,11 @@ export async function expectWhole(database) {
   const all = await everyDocument(database);
   const stored = new Map(all.map((document) => [document._id, document]));
   const records = all.filter(({ type }) => type in PROJECTIONS);
+  const storedId = storedIds(stored.get('installation').secret);
   const derived = new Map(
-    records.flatMap(({ type, state }) => PROJECTIONS[type](state)).map((each) => [each._id, each]),
+    records
+      .flatMap(({ type, state }) => PROJECTIONS[type](state))
+      .map((each) => [storedId(each._id), { ...each, _id: storedId(each._id) }]),
   );
   for (const [id, document] of derived) {
     const { _rev, _attachments, version, ...content } = stored.get(id) ?? {};

@@ -86,13 +86,13 @@ async function addThePresent() {
   await server.settle();
 }
 
-/** Every kind of debt, committed by a server that then settles none, as if it had crashed. */
-async function addDebts() {
+/** Every kind of task, committed by a server that then runs none, as if it had crashed. */
+async function addTasks() {
   const payment = await paidByCard();
   const [suspended, leaving] = [await sale('accepted'), await sale('accepted')];
   const forgotten = await sale('completed');
   await server.settle();
-  server.market.debts.start = () => {};
+  server.market.tasks.start = () => {};
   await operate('refund', payment);
   await operate('suspend', { userId: suspended.seller.id });
   await leaving.seller.send('requestDeletion');
@@ -112,7 +112,7 @@ async function addDebts() {
 function assertEveryKind(documents) {
   const missing = (all, found) => all.filter((kind) => !found.includes(kind));
   const types = documentSchema.options.map(({ shape }) => shape.type.value);
-  const debts = documents.flatMap(({ owed }) => owed?.debts ?? []);
+  const tasks = documents.flatMap(({ pending }) => pending?.tasks ?? []);
   const stages = documents.map(({ state }) => state?.stage);
   assert.deepEqual(
     [
@@ -123,18 +123,18 @@ function assertEveryKind(documents) {
       ...missing(stageSchema.options, stages),
       ...missing(
         Object.keys(HANDLERS),
-        debts.map(({ effect }) => effect.kind),
+        tasks.map(({ effect }) => effect.kind),
       ),
     ],
     [],
-    'The kept folder must have every type of document, stage and kind of debt',
+    'The kept folder must have every type of document, stage and kind of task',
   );
 }
 
 await addThePast();
 const { last_seq: cursor } = await buyer.changes();
 await addThePresent();
-await addDebts();
+await addTasks();
 
 await server.close();
 await services.close();

@@ -1,6 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
-import { DAY, ENDED, MINUTE } from '@junk-market/domain';
+import { DAY, ENDED, HOUR, MINUTE, OPEN } from '@junk-market/domain';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { startServices } from '../stand-ins/services';
 import { acceptance, quote } from '../support/sale';
 import { startTestServer } from '../support/server';
@@ -41,7 +42,41 @@ describe.each(readdirSync(KEPT_DIR))('the data folder of version %s', (version) 
     expect(feeds).toEqual(kept.feeds);
   });
 
-  test('has its debts settled, and its live sales can be finished', async () => {
+  test('has its records upgraded, with every message and read mark, whatever its clock did', async () => {
+    const dataDir = newFolder();
+    unpackDatabase(version, dataDir);
+    // A clock that ran ahead left this mark, and all that was due before it was passed over.
+    const database = openEmbeddedDatabase({ dataDir, identityProviders: [], now: folder.now });
+    const mark = {
+      ...kept.documents.schedule,
+      version: 1e6,
+      clearedUntil: kept.madeAt + 400 * DAY,
+    };
+    await database.store.putNewer([mark]);
+    await database.close();
+    const server = await startTestServer({ env: { DATA_DIR: dataDir }, startsAt: kept.madeAt });
+    onTestFinished(() => server.close().then(() => rmSync(dataDir, { recursive: true })));
+
+    const contentOf = (documents, wanted) =>
+      documents
+        .filter(({ type }) => type === wanted)
+        .map(({ _id, _rev, version, ...content }) => content);
+    const upgraded = await everyDocument(server.database);
+    for (const type of ['message', 'notification', 'requestItem']) {
+      const before = contentOf(Object.values(kept.documents), type);
+      expect(before).not.toEqual([]);
+      expect(contentOf(upgraded, type)).toEqual(expect.arrayContaining(before));
+    }
+    await expectWhole(server.database);
+
+    await server.advance(29 * DAY);
+    await server.advance(HOUR);
+    const later = await everyDocument(server.database);
+    expect(later.filter(({ state }) => state?.deletionRequestedAt)).toEqual([]);
+    expect(later.filter(({ state }) => OPEN.includes(state?.stage))).toEqual([]);
+  });
+
+  test('has its tasks done, and its live sales can be finished', async () => {
     const services = await startServices();
     const { ledger } = services.stripe;
     for (const [id, account] of kept.stripe.accounts) ledger.accounts.set(id, account);
@@ -69,7 +104,7 @@ describe.each(readdirSync(KEPT_DIR))('the data folder of version %s', (version) 
 
     for (const wait of [DAY, DAY, DAY]) await server.advance(wait);
     const documents = await everyDocument(server.database);
-    expect(documents.flatMap(({ owed }) => owed?.debts ?? [])).toEqual([]);
+    expect(documents.flatMap(({ pending }) => pending?.tasks ?? [])).toEqual([]);
     const sold = documents.filter(({ state }) => state?.stage === 'completed');
     expect((await buyer.get(`user:${buyer.id}`)).tally.jobsDone).toBe(sold.length);
     await expectWhole(server.database);

@@ -218,8 +218,8 @@ test('a read mark nested thousands deep is refused, not walked', async () => {
 test('a ping carries nothing but its own fields', async () => {
   const { buyer, seller, requestId } = await saleAt(server, 'travelling');
   const ping = { type: 'locationPing', requestId, buyerId: buyer.id, ...CENTRE, at: server.now() };
-  await buyer.call('PUT', `/market/ping:${requestId}`, { ...ping, _cv: thai(5000) });
-  const { _id, _rev, ...stored } = await seller.get(`ping:${requestId}`);
+  await buyer.call('PUT', `/market/${await buyer.pingId(requestId)}`, { ...ping, _cv: thai(5000) });
+  const { _id, _rev, ...stored } = await seller.get(await seller.pingId(requestId));
   expect(stored).toEqual(ping);
 });
 

@@ -21,6 +21,8 @@ export class ServerProcess {
   child;
   /** A command that the server's own is appended to. */
   wrapper = [];
+  /** How far its system clock is from the true time. It takes effect at the next `skip`. */
+  clockError = 0;
   private skipped = 0;
 
   constructor(readonly dataDir = newFolder()) {}
@@ -56,7 +58,7 @@ export class ServerProcess {
 
   async skip(ms) {
     this.skipped += ms;
-    this.child.send(this.skipped);
+    this.child.send({ skipped: this.skipped, clockError: this.clockError });
     return (await once(this.child, 'message'))[0];
   }
 

@@ -36,7 +36,12 @@ test('a whole sale, with failing services, a failing database and bad input, log
 
   const json = { 'content-type': 'application/json' };
   await seller.call('POST', '/api/commands/publish', Buffer.from(`{${echo}`), json);
-  await buyer.call('PUT', `/market/ping:${requestId}`, Buffer.from(`{${echo}`), json);
+  await buyer.call(
+    'PUT',
+    `/market/${await buyer.pingId(requestId)}`,
+    Buffer.from(`{${echo}`),
+    json,
+  );
   await seller.call('GET', `/api/${encodeURIComponent(echo)}`);
   await seller.call('POST', '/webhooks/stripe', { echo });
   await expect(Person.withToken(server, `${idToken}x`, 'Malee')).rejects.toThrow('401');

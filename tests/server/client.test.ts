@@ -465,7 +465,7 @@ test('a position is sent at most every 25 seconds, by the server’s clock', asy
   await phone.client.location.report(north(1));
   expect(pingsSent(phone)).toBe(2);
 
-  const ping = await seller.get(`ping:${requestId}`);
+  const ping = await seller.get(await seller.pingId(requestId));
   expect(ping).toMatchObject(north(1));
   expect(Math.abs(ping.at - start)).toBeLessThan(DAY / 2);
 });

@@ -75,7 +75,7 @@ test('a command that was let in just before the deletion is refused after it', a
   await leaver.send('requestDeletion');
 
   const command = { type: 'addDevice', commandId: newId(), token: 'phone' };
-  expect(await accountCommand(server.market, admitted, command)).toMatchObject({
+  expect(await accountCommand(server.market, { actor: admitted }, command)).toMatchObject({
     code: 'beingDeleted',
   });
 });

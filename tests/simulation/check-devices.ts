@@ -33,7 +33,11 @@ export async function checkDevices(world) {
     );
     compare('the inbox', idsOf(client.cache.ofType('notification')), idsOf(inbox));
     for (const deal of history.deals.values()) {
-      compare(deal.id, shownJob(client, deal.id), expectedJob(deal, account));
+      compare(
+        deal.id,
+        shownJob(client, deal.id),
+        expectedJob(deal, history.chats.get(deal.id)?.state, account),
+      );
     }
   }
 }
@@ -91,7 +95,7 @@ function shownJob({ cache, userId }, requestId) {
   };
 }
 
-function expectedJob({ state, sellerId, buyerId }, { id }) {
+function expectedJob({ state, sellerId, buyerId }, chat, { id }) {
   // A purge that was interrupted has taken its person out of some deals.
   if (state.archived || !state.log.some(({ by }) => by === id))
     return { job: undefined, quotes: [], address: undefined, doorCode: undefined };
@@ -99,7 +103,7 @@ function expectedJob({ state, sellerId, buyerId }, { id }) {
   const shares = role && LIVE.includes(state.stage) && !state.lockedOut.includes(id);
   const ratings = state.ratings.filter(({ by }) => by === role || state.stage === 'completed');
   return {
-    job: role && describeJob({ ...state, ratings }),
+    job: role && describeJob({ ...state, ratings, messages: chat?.messages ?? [] }),
     quotes: brief(
       state.quotes.filter(({ buyer }) => role === 'seller' || buyer.id === id),
       describeQuote,

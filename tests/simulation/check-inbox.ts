@@ -51,8 +51,12 @@ export function checkInbox(world, deal) {
   }
 }
 
-function eventsDue({ steps, sellerId, buyerId }) {
-  return steps.flatMap(({ type, by }) => {
+function eventsDue({ steps, messages, sellerId, buyerId }) {
+  const writings = messages.map(({ by }) => ({
+    type: 'sendMessage',
+    by: by === 'seller' ? sellerId : buyerId,
+  }));
+  return [...steps, ...writings].flatMap(({ type, by }) => {
     const [event, whom] = TOLD_OF[type] ?? [];
     const other = by === sellerId ? buyerId : sellerId;
     const people = {

@@ -1,7 +1,7 @@
-// What must be true of the database and the services, once all that is owed has been done.
+// What must be true of the database and the services, once every task has been done.
 import { isDeepStrictEqual } from 'node:util';
 import { DAY } from '@junk-market/domain';
-import { project } from '@junk-market/domain/server';
+import { project, projectMessages } from '@junk-market/domain/server';
 import { checkInbox } from './check-inbox';
 import { checkTally } from './check-tally';
 import { BEFORE_CONFIRMING, isActive, OPEN } from './privacy';
@@ -9,7 +9,7 @@ import { BEFORE_CONFIRMING, isActive, OPEN } from './privacy';
 const MONEY = 'every payment is recorded once and equals its bill';
 const DEPARTURES = 'whoever leaves or is blocked is out of the sale';
 /** These leave no command id behind, since doing one again changes nothing. */
-const UNLOGGED = ['register', 'startPayouts'];
+const UNLOGGED = ['register', 'startPayouts', 'requestDeletion'];
 
 export async function checkRecords(world) {
   const { history, store, engine } = world;
@@ -29,9 +29,11 @@ export async function checkRecords(world) {
   for (const userId of history.purged) checkPurged(world, userId);
 }
 
-// The ledger writes only what it takes to have changed.
+// A repository writes only what it takes to have changed.
 function checkDocuments(world, { state }) {
-  for (const document of project(state)) {
+  const chat = world.history.chats.get(state.id)?.state;
+  for (const named of [...project(state), ...(chat ? projectMessages(chat) : [])]) {
+    const document = { ...named, _id: world.servers[0].market.storedId(named._id) };
     const { _rev, _attachments, version, ...stored } =
       world.stored.find(({ _id }) => _id === document._id) ?? {};
     const [is, shouldBe] = JSON.parse(JSON.stringify([stored, document]));

@@ -3,6 +3,7 @@ export class History {
   /** By request: its latest record, and who its parties were, which a purge takes out of it. */
   readonly deals = new Map();
   readonly accounts = new Map();
+  readonly chats = new Map();
   readonly purged = new Set();
   /** Those who ever moved, blocked, were blocked or were suspended. */
   readonly disturbed = new Set();
@@ -19,6 +20,7 @@ export class History {
     const { _id, type } = document;
     this.noteChannels(document);
     if (type === 'deal') this.dealChanged(document);
+    else if (type === 'chat') this.chatChanged(document);
     else if (type === 'account') this.accountChanged(document);
     else if (type === 'notification') this.inbox.set(_id, document);
     else if (_id.startsWith('account:')) this.accountErased(_id.slice('account:'.length));
@@ -33,7 +35,11 @@ export class History {
     return joined ? Math.min(...channels.map((name) => joined.get(name) ?? Infinity)) : 0;
   }
 
-  timesDone({ requestId, commandId }) {
+  timesDone({ name, requestId, commandId }) {
+    if (name === 'sendMessage') {
+      const sent = this.deals.get(requestId)?.messages ?? [];
+      return sent.filter((message) => message.commandId === commandId).length;
+    }
     if (!requestId) return this.accountCommands.get(commandId) ?? 0;
     const log = this.deals.get(requestId)?.state.log ?? [];
     return log.filter((entry) => entry.commandId === commandId).length;
@@ -64,6 +70,7 @@ export class History {
     }
     const [buyerId] = deal.winners;
     deal.steps ??= [];
+    deal.messages ??= [];
     for (const step of state.log.slice(deal.steps.length)) {
       deal.steps.push(step);
       this.world.reached.add(step.type);
@@ -74,10 +81,20 @@ export class History {
     this.world.privacy.dealChanged(deal);
   }
 
+  /** The deal's `messages` are all that were ever written, also those that a purge has erased. */
+  private chatChanged(entry) {
+    const deal = this.deals.get(entry.id);
+    deal.messages.push(...entry.state.messages.slice(deal.messages.length));
+    this.chats.set(entry.id, entry);
+    this.world.reached.add('sendMessage');
+  }
+
   private accountChanged(entry) {
     const { id, state, version } = entry;
-    const before = this.accounts.get(id)?.state.recentCommandIds ?? [];
-    for (const commandId of state.recentCommandIds.filter((each) => !before.includes(each))) {
+    const commandIds = (account) =>
+      account?.recent.filter(({ kind }) => kind === 'command').map(({ key }) => key) ?? [];
+    const before = commandIds(this.accounts.get(id)?.state);
+    for (const commandId of commandIds(state).filter((each) => !before.includes(each))) {
       this.accountCommands.set(commandId, this.timesDone({ commandId }) + 1);
     }
     const homeOf = (account) => account.preferences.area?.home.lat;
@@ -86,7 +103,7 @@ export class History {
       this.disturbed.add(id);
     this.accounts.set(id, entry);
     this.world.note(
-      `  ${id} v${version} owes ${entry.owed.debts.map(({ effect }) => effect.kind)}`,
+      `  ${id} v${version} has tasks ${entry.pending.tasks.map(({ effect }) => effect.kind)}`,
     );
     this.world.privacy.accountChanged(state);
   }

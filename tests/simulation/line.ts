@@ -33,7 +33,7 @@ export class Line {
     return result;
   }
 
-  private crash() {
+  crash() {
     if (!this.isCut) this.onCrash();
     this.isCut = true;
   }

@@ -13,7 +13,7 @@ const SECRETS = /secret-id\d+|\b1[34]\.\d{7}\b/g;
 
 /**
  * Judges every reply, by the type of each document and by the secrets in its text. Without
- * transactions a right outlasts its end until the debts are settled, and from then on it must be gone.
+ * transactions a right outlasts its end until the tasks are done, and from then on it must be gone.
  */
 export class Privacy {
   private readonly secrets = new Map();

@@ -40,7 +40,7 @@ const SABOTAGES = {
     breaks: 'rating totals equal the ratings',
     sabotage: rewriting((document) =>
       document.type === 'account'
-        ? { ...document, state: { ...document.state, credited: [] } }
+        ? { ...document, state: { ...document.state, counted: [] } }
         : document,
     ),
   },

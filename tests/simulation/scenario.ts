@@ -27,6 +27,11 @@ const chapter = fc.record({
   turns: fc.integer({ min: 10, max: 26 }),
   /** Whether the faults stop, and the promises are checked, before time moves on. */
   settles: fc.constantFrom(true, false, false),
+  /** One server's clock is this far out, for a moment or until the chapter is over. */
+  clockJump: fc.record({
+    ms: fc.constantFrom(0, 0, 0, 0, 2 * DAY, -2 * DAY, 3 * HOUR, -3 * HOUR),
+    lasts: fc.boolean(),
+  }),
   pause: fc.constantFrom(0, 0, 2 * MINUTE, 2 * MINUTE, HOUR, 5 * HOUR, DAY + HOUR, 2 * DAY),
 });
 

@@ -1,8 +1,11 @@
+import { steadyClock } from '../../apps/server/src/clock';
 import { configRoutes } from '../../apps/server/src/http/config';
 import { functionRoutes } from '../../apps/server/src/http/functions';
 import { stripeWebhookRoutes } from '../../apps/server/src/http/stripe-webhook';
 import { createMarket } from '../../apps/server/src/market';
+import { HANDLERS } from '../../apps/server/src/outbox/handlers';
 import { Worker } from '../../apps/server/src/outbox/worker';
+import { storedIds } from '../../apps/server/src/records/stored-id';
 import { faultyStore, storeDown } from './faulty-store';
 import { Line } from './line';
 import { Router } from './router';
@@ -10,6 +13,8 @@ import { Router } from './router';
 /** The real server functions and worker. After a crash it starts again, remembering nothing. */
 export class Server {
   market;
+  /** How far its system clock is from the true time, besides its skew. */
+  clockErrorMs = 0;
   private worker;
   private router;
 
@@ -18,6 +23,13 @@ export class Server {
     private readonly clockSkewMs,
   ) {
     this.start();
+  }
+
+  /** Puts its clock right, as an operator would: with a restart, so that it is believed at once. */
+  mendClock() {
+    if (this.clockErrorMs === 0) return;
+    this.clockErrorMs = 0;
+    this.line.crash();
   }
 
   handle(request) {
@@ -33,19 +45,27 @@ export class Server {
     const { world } = this;
     const { settings, installation, sessions, log } = world;
     const line = new Line(world, () => this.start());
-    const market = createMarket({
-      settings,
-      log,
-      origin: world.origin,
-      store: world.sabotage(faultyStore(world, line)),
-      sessions: {
-        identify: sessions.identify,
-        revoke: (userId) => line.write(() => sessions.revoke(userId), storeDown),
-        removeUser: (userId) => line.write(() => sessions.removeUser(userId), storeDown),
+    this.line = line;
+    const market = createMarket(
+      {
+        settings,
+        log,
+        origin: world.origin,
+        storedId: storedIds(installation.secret),
+        store: world.sabotage(faultyStore(world, line)),
+        sessions: {
+          identify: sessions.identify,
+          revoke: (userId) => line.write(() => sessions.revoke(userId), storeDown),
+          removeUser: (userId) => line.write(() => sessions.removeUser(userId), storeDown),
+        },
+        providers: { cards: world.stripe.portFor(line), push: world.novu.portFor(line) },
+        now: steadyClock(
+          () => world.clock.now() + this.clockSkewMs + this.clockErrorMs,
+          world.clock.now,
+        ),
       },
-      providers: { cards: world.stripe.portFor(line), push: world.novu.portFor(line) },
-      now: () => world.clock.now() + this.clockSkewMs,
-    });
+      HANDLERS,
+    );
     this.market = market;
     this.worker = new Worker(market);
     this.router = new Router(world)

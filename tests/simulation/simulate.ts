@@ -1,6 +1,8 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR } from '@junk-market/domain';
+import { JUMP_BELIEVED_AFTER } from '../../apps/server/src/clock';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { checkDevices } from './check-devices';
 import { checkRecords } from './check-records';
@@ -13,7 +15,7 @@ import { Scheduler } from './scheduler';
 import { World } from './world';
 
 const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
-/** Just before midnight, so that many runs cross from one day's index to the next. */
+
 const START = Date.parse('2030-01-30T23:59:30Z');
 const MOST_ROUNDS_TO_SETTLE = 200;
 const SELLER_MOVES_NEXT = ['quoted', 'billSent', 'paymentClaimed'];
@@ -58,8 +60,10 @@ async function story(world) {
   await gatherPeople(world);
   // A buyer who is not yet in the index finds a request in their feed, but is not told of it.
   await clock.sleep(LONGEST_LAG_MS);
-  for (const { turns, settles, pause } of scenario.chapters) {
+  for (const { turns, settles, pause, clockJump } of scenario.chapters) {
+    const server = await jumpClock(world, clockJump);
     await underFaults(world, turns);
+    server.mendClock();
     if (settles) await settleAndCheck(world);
     await clock.sleep(pause);
   }
@@ -68,6 +72,18 @@ async function story(world) {
   // The deadlines and purges that have come due meet the faults too.
   await underFaults(world, 3);
   await settleAndCheck(world);
+}
+
+async function jumpClock(world, { ms, lasts }) {
+  const server = world.anyServer();
+  if (ms === 0) return server;
+  world.reached.add(`clock${ms > 0 ? 'Ahead' : 'Behind'}${lasts ? '' : 'Briefly'}`);
+  server.clockErrorMs = ms;
+  server.work();
+  await world.clock.sleep(lasts ? JUMP_BELIEVED_AFTER : 4000);
+  if (!lasts) server.clockErrorMs = 0;
+  server.work();
+  return server;
 }
 
 async function gatherPeople(world) {
@@ -130,29 +146,31 @@ async function settleAndCheck(world) {
   await world.clock.idle();
 }
 
-/** With the faults over, the workers must finish all that is owed, unaided. */
+/** With the faults over, the workers must finish all that is pending, unaided. */
 async function settle(world) {
   const { clock, history } = world;
   for (let round = 0; round < MOST_ROUNDS_TO_SETTLE; round++) {
     const entries = [
       ...history.accounts.values(),
+      ...history.chats.values(),
       ...[...history.deals.values()].map(({ entry }) => entry),
     ];
     const unfinished = entries.filter((entry) => isUnfinished(world, entry));
     if (unfinished.length === 0) return;
     const next = Math.min(...unfinished.map(({ dueAt }) => dueAt ?? 0));
-    await clock.sleep(Math.max(next - clock.now(), 0) + 1000);
+    // A wrong clock may have put a task off, but by no more than an hour.
+    await clock.sleep(Math.min(Math.max(next - clock.now(), 0), HOUR) + 1000);
     world.anyServer().work();
     await clock.idle();
   }
   world.expect(
     false,
-    'what is owed gets done',
+    'whatever is due gets done',
     `${MOST_ROUNDS_TO_SETTLE} rounds did not finish it`,
   );
 }
 
-function isUnfinished({ clock, stripe }, { state, owed, dueAt }) {
+function isUnfinished({ clock, stripe }, { state, pending, dueAt }) {
   const mayWait = ({ effect: { kind, paymentId } }) => {
     if (kind !== 'watchIntent') return kind === 'purge';
     const { intent, providerRef } = state.payments.find(({ id }) => id === paymentId);
@@ -160,7 +178,7 @@ function isUnfinished({ clock, stripe }, { state, owed, dueAt }) {
   };
   return (
     dueAt <= clock.now() ||
-    owed.documentIds.length + owed.inbox.length > 0 ||
-    !owed.debts.every(mayWait)
+    pending.documentNames.length + pending.inbox.length > 0 ||
+    !pending.tasks.every(mayWait)
   );
 }

@@ -21,6 +21,10 @@ const COVERAGE = {
   repeatedCommand: 0.5,
   lostRace: 0.5,
   pushed: 0.1,
+  clockAhead: 0.05,
+  clockBehind: 0.05,
+  clockAheadBriefly: 0.05,
+  clockBehindBriefly: 0.05,
   ...Object.fromEntries(FAULTS.map((fault) => [fault, 0.05])),
 };
 

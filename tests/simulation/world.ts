@@ -42,7 +42,7 @@ export class World {
   }
 
   async open() {
-    this.installation = await openInstallation(this.store, this.settings, this.clock.now());
+    this.installation = await openInstallation(this.store, this.settings);
     this.servers = [new Server(this, 0), new Server(this, this.scenario.clockSkewMs)];
     // An ID token is simply its user's id.
     const routes = restRoutes(this.engine, { verifyIdToken: async (token) => token });

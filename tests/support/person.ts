@@ -83,15 +83,18 @@ export class Person {
     return bodyOf(id, await this.call('GET', `/market/${id}`));
   }
 
-  /** The raw feed. */
+  /** The raw feed, with its pages joined. */
   async changes(since = 0) {
-    return bodyOf(
+    const page = bodyOf(
       '_changes',
       await this.call(
         'GET',
         `/market/_changes?include_docs=true&revocations=true&request_plus=true&since=${since}`,
       ),
     );
+    if (!page.pending) return page;
+    const rest = await this.changes(page.last_seq);
+    return { ...rest, results: [...page.results, ...rest.results] };
   }
 
   /** What their feed holds now: of one type, and of one request, if given. */
@@ -112,8 +115,13 @@ export class Person {
     return (await this.documents('notification', requestId)).map(({ event }) => event);
   }
 
+  /** Only a party to a live job is told this. */
+  async pingId(requestId) {
+    return (await this.documents('contact', requestId))[0]?.pingId ?? `ping:${requestId}`;
+  }
+
   async ping(requestId, { lat, lng }, at = Date.now()) {
-    const path = `/market/ping:${requestId}`;
+    const path = `/market/${await this.pingId(requestId)}`;
     const { _rev } = (await this.call('GET', path)).body;
     return this.call('PUT', path, {
       type: 'locationPing',

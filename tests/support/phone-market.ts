@@ -72,7 +72,7 @@ const operations = {
 
 process.on('message', async ({ id, name, args }) => {
   try {
-    await server.market.debts.idle();
+    await server.market.tasks.idle();
     process.send({ id, value: await operations[name](...args) });
   } catch (error) {
     process.send({ id, error: String(error) });

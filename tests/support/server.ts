@@ -12,12 +12,17 @@ export const WEB_DIR =
   process.env.WEB_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** The real server, in this process, on a fresh data folder and a clock that a test can move on. */
-export async function startTestServer({ env = {}, webDir = WEB_DIR, startsAt = Date.now() } = {}) {
+export async function startTestServer({
+  env = {},
+  webDir = WEB_DIR,
+  startsAt = Date.now(),
+  clock = Date.now,
+} = {}) {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'junk-market-'));
   const logs = [];
   const log = createLog(env.LOG_LEVEL ?? 'info', { write: (line) => logs.push(JSON.parse(line)) });
-  let skipped = startsAt - Date.now();
-  const now = () => Date.now() + skipped;
+  let skipped = startsAt - clock();
+  const now = () => clock() + skipped;
   const gateway = process.env.TEST_GATEWAY_URL ? await onRealGateway(env) : undefined;
   const start = (PORT) =>
     startServer(
@@ -45,9 +50,9 @@ export async function startTestServer({ env = {}, webDir = WEB_DIR, startsAt = D
     /** Waits until all that is due has been done, and all that this set off in turn. */
     async settle() {
       do {
-        await running.market.debts.idle();
+        await running.market.tasks.idle();
         await running.worker.round();
-      } while (running.market.debts.busy);
+      } while (running.market.tasks.busy);
     },
 
     /** Moves the clock on, and lets the worker find out in its own time. */

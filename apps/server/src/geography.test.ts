@@ -1,9 +1,13 @@
 import {
   COARSE_ERROR_KM,
+  circleAround,
   coarsePoint,
   distanceKm,
-  feedRadiusKm,
+  distanceToCellKm,
+  isInArea,
   MINUTE,
+  mayBeInArea,
+  shownDistanceKm,
   windowFault,
 } from '@junk-market/domain';
 import fc from 'fast-check';
@@ -79,7 +83,8 @@ describe.each([
         (home, radiusKm, share, bearing) => {
           const pickup = travel(home, radiusKm * share, bearing);
           const coarse = coarsePoint(pickup);
-          const cells = geography.cover(home, feedRadiusKm({ home, radiusKm }));
+          const circle = circleAround({ home, radiusKm });
+          const cells = geography.cover(circle.centre, circle.radiusKm);
           expect(distanceKm(home, pickup)).toBeCloseTo(radiusKm * share, 3);
           expect(distanceKm(pickup, coarse)).toBeLessThanOrEqual(COARSE_ERROR_KM);
           expect(geography.cellsOf(coarse).filter((cell) => cells.includes(cell))).toHaveLength(1);
@@ -87,6 +92,29 @@ describe.each([
         },
       ),
       { seed: 20270105, numRuns: 400 },
+    );
+  });
+
+  test('take in a request when any point of its coarse cell is within the radius', () => {
+    fc.assert(
+      fc.property(
+        fc.record({ lat, lng }),
+        between(1, 20),
+        between(0, 2 * Math.PI),
+        (home, km, bearing) => {
+          const pickup = travel(home, km, bearing);
+          const coarse = coarsePoint(pickup);
+          const area = { home, radiusKm: km + 1e-6 };
+          expect(isInArea(area, pickup)).toBe(true);
+          expect(mayBeInArea(area, pickup)).toBe(true);
+          expect(distanceToCellKm(home, coarse)).toBe(distanceToCellKm(home, pickup));
+          expect(distanceToCellKm(home, pickup)).toBeGreaterThan(
+            distanceKm(home, coarse) - COARSE_ERROR_KM,
+          );
+          expect(shownDistanceKm(area, pickup)).toBeLessThanOrEqual(area.radiusKm);
+        },
+      ),
+      { seed: 20270105, numRuns: 2000 },
     );
   });
 });

@@ -1,4 +1,4 @@
-import { distanceKm, endDateOf, ok, type Point, refuse } from '@junk-market/domain';
+import { coarsePoint, distanceKm, endDateOf, ok, type Point, refuse } from '@junk-market/domain';
 import type { Geography } from '@junk-market/domain/server';
 import timeZoneAt from '@photostructure/tz-lookup';
 import { cellToBoundary, cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
@@ -7,8 +7,8 @@ import { DateTime } from 'luxon';
 
 /** Each H3 resolution serves the radii that it covers with about a dozen cells. */
 const RESOLUTIONS = [
-  { resolution: 7, upToKm: 3.5 },
-  { resolution: 6, upToKm: 9 },
+  { resolution: 7, upToKm: 3.8 },
+  { resolution: 6, upToKm: 9.3 },
   { resolution: 5, upToKm: Infinity },
 ] as const;
 
@@ -22,8 +22,8 @@ const readings = new LRUCache<string, DateTime>({
 });
 
 export const geography: Geography = {
-  resolveWindow(window, { lat, lng }) {
-    const zone = timeZoneAt(lat, lng);
+  resolveWindow(window, place) {
+    const zone = zoneOf(place);
     const start = readings.memo(`${window.pickupDate}T${window.windowStart} ${zone}`);
     const end = readings.memo(`${endDateOf(window)}T${window.windowEnd} ${zone}`);
     // Luxon moves a time that the clocks skip to the hour after.
@@ -56,8 +56,14 @@ export const geography: Geography = {
   },
 };
 
-export function utcOffsetAt({ lat, lng }: Point, instant: number): number {
-  return DateTime.fromMillis(instant, { zone: timeZoneAt(lat, lng) }).offset;
+/** A listing shows its zone, so that must not tell on which side of a border in its cell a home is. */
+function zoneOf(place: Point): string {
+  const { lat, lng } = coarsePoint(place);
+  return timeZoneAt(lat, lng);
+}
+
+export function utcOffsetAt(place: Point, instant: number): number {
+  return DateTime.fromMillis(instant, { zone: zoneOf(place) }).offset;
 }
 
 function mayTouch(cell: string, centre: Point, radiusKm: number): boolean {

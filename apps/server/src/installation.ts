@@ -9,30 +9,25 @@ import {
   type Routed,
   type Site,
 } from '@junk-market/domain';
+import { RECORD_FORMAT } from './records/record';
 import { type Settings, SetupError } from './settings';
 import type { Document, Store } from './store/store';
 
 export const INSTALLATION_ID = 'installation';
-export const SCHEDULE_ID = 'schedule';
 
 export interface Installation extends Document {
   /** Changes on a restore or a move. An app that sees a new one syncs afresh. */
   epoch: string;
   tryOut: boolean;
   currency: string;
-}
-
-export interface ScheduleMark extends Document {
-  /** Nothing is due on any day before the one that holds this instant. */
-  clearedUntil: number;
+  /** The key of the hash in private documents' ids. */
+  secret: string;
+  /** Every record has at least this format. */
+  format: number;
 }
 
 /** Sets up an empty database, and refuses one that was set up for something else. */
-export async function openInstallation(
-  store: Store,
-  settings: Settings,
-  now: number,
-): Promise<Installation> {
+export async function openInstallation(store: Store, settings: Settings): Promise<Installation> {
   const wanted = { tryOut: !settings.PUBLIC_URL, currency: settings.CURRENCY };
   const existing = await store.get<Installation>(INSTALLATION_ID);
   if (!existing) {
@@ -44,24 +39,20 @@ export async function openInstallation(
       materials: BUILT_IN_MATERIALS,
     };
     const site = { _id: documentId.site, type: 'site', ...forEveryone, ...DEFAULT_SITE };
-    const schedule = {
-      _id: SCHEDULE_ID,
-      type: 'schedule',
-      version: 1,
-      audience: [],
-      clearedUntil: now,
-    };
+
     const installation = {
       _id: INSTALLATION_ID,
       type: 'installation',
       version: 1,
       audience: [],
       epoch: randomUUID(),
+      secret: randomUUID(),
+      format: RECORD_FORMAT,
       ...wanted,
     };
     // Another server may be doing the same, so the winner's is read back.
-    await store.putNewer([catalogue, site, schedule, installation]);
-    return openInstallation(store, settings, now);
+    await store.putNewer([catalogue, site, installation]);
+    return openInstallation(store, settings);
   }
   if (existing.tryOut !== wanted.tryOut) {
     throw new SetupError(
@@ -74,6 +65,9 @@ export async function openInstallation(
     throw new SetupError(
       `CURRENCY: is ${wanted.currency}, but this data’s prices are in ${existing.currency}`,
     );
+  }
+  if (existing.format > RECORD_FORMAT) {
+    throw new SetupError('This data was written by a newer version. Upgrade this server first.');
   }
   return existing;
 }

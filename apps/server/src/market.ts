@@ -2,27 +2,24 @@ import {
   type AccountSystemCommand,
   ok,
   type Result,
-  refuse,
   type SystemCommand,
 } from '@junk-market/domain';
 import {
   type Account,
-  accountGrants,
-  accountIndexes,
+  type Chat,
   type Deal,
-  dealIndexes,
   decideAccountForSystem,
   decideForSystem,
-  nextDeadline,
-  project,
-  projectAccount,
-  projectChat,
+  type Effect,
 } from '@junk-market/domain/server';
 import type { FastifyBaseLogger } from 'fastify';
-import { settleDebt, suitServices } from './outbox/handlers';
-import { Debts } from './outbox/runner';
+import { withoutPushes, withPushes } from './outbox/push-effects';
+import { TaskRunner } from './outbox/runner';
+import type { Task } from './outbox/task';
 import type { Providers } from './providers/providers';
+import { ACCOUNTS, CHATS, DEALS } from './records/kinds';
 import { type Outcome, Repository } from './records/repository';
+import type { StoredId } from './records/stored-id';
 import type { Settings } from './settings';
 import type { Sessions, Store } from './store/store';
 
@@ -32,6 +29,7 @@ export interface Services {
   /** Where people reach this server. */
   origin: string;
   store: Store;
+  storedId: StoredId;
   sessions: Sessions;
   providers: Providers;
   log: FastifyBaseLogger;
@@ -41,48 +39,50 @@ export interface Services {
 /** All that a server function works with. It holds no state that it could not rebuild. */
 export interface Market extends Services {
   deals: Repository<Deal>;
+  chats: Repository<Chat>;
   accounts: Repository<Account>;
-  debts: Debts;
+  /** All of the above, for the worker. */
+  repositories: Pick<Repository<object>, 'kind' | 'catchUp'>[];
+  tasks: TaskRunner;
   tellDeal(requestId: string, command: SystemCommand): Promise<Result<Outcome<Deal>>>;
   tellAccount(userId: string, command: AccountSystemCommand): Promise<Result<Outcome<Account>>>;
 }
 
-export function createMarket(services: Services): Market {
-  const { store, providers, log, now } = services;
-  const debts = new Debts((debt, id) => settleDebt(market, debt, id), now, log);
-  const shared = { store, debts, now, amend: suitServices(providers) };
-  const deals = new Repository<Deal>({
-    ...shared,
-    kind: {
-      type: 'deal',
-      project,
-      additions: projectChat,
-      indexes: dealIndexes,
-      deadline: (deal) => nextDeadline(deal)?.at,
-    },
-  });
-  const accounts = new Repository<Account>({
-    ...shared,
-    kind: {
-      type: 'account',
-      project: projectAccount,
-      indexes: accountIndexes,
-      grants: accountGrants,
-    },
-  });
+/** `id` is the request or the person whose record holds the task. */
+export interface TaskOf<K extends Effect['kind']> extends Task {
+  id: string;
+  effect: Extract<Effect, { kind: K }>;
+}
+
+/** May run more than once, and on two servers at a time. `later` asks to be run again. */
+export type Handler<K extends Effect['kind']> = (
+  market: Market,
+  task: TaskOf<K>,
+) => Promise<'later' | undefined>;
+
+export type Handlers = { [K in Effect['kind']]: Handler<K> };
+
+export function createMarket(services: Services, handlers: Handlers): Market {
+  const { store, storedId, providers, log, now } = services;
+  const perform = (task: Task, id: string) =>
+    (handlers[task.effect.kind] as Handler<Effect['kind']>)(market, { ...task, id });
+  const tasks = new TaskRunner(perform, now, log);
+  const amend = providers.push ? withPushes : withoutPushes;
+  const options = { store, storedId, tasks, now, amend };
+  const deals = new Repository(DEALS, options);
+  const chats = new Repository(CHATS, options);
+  const accounts = new Repository(ACCOUNTS, options);
   const market: Market = {
     ...services,
     deals,
+    chats,
     accounts,
-    debts,
+    repositories: [deals, chats, accounts],
+    tasks,
     tellDeal: (requestId, command) =>
-      deals.change(requestId, (deal, at) =>
-        deal ? ok(decideForSystem(deal, command, at)) : refuse('notFound'),
-      ),
+      deals.update(requestId, (deal, at) => ok(decideForSystem(deal, command, at))),
     tellAccount: (userId, command) =>
-      accounts.change(userId, (account, at) =>
-        account ? decideAccountForSystem(account, command, at) : refuse('notFound'),
-      ),
+      accounts.update(userId, (account, at) => decideAccountForSystem(account, command, at)),
   };
   return market;
 }

@@ -1,8 +1,11 @@
 import { type Installation, openInstallation } from './installation';
 import { createMarket, type Market } from './market';
+import { migrate } from './migrations/migrate';
+import { HANDLERS } from './outbox/handlers';
 import { identityProviders } from './providers/identity/identity';
 import { tryOutProvider } from './providers/identity/try-out';
 import { loadProviders } from './providers/providers';
+import { storedIds } from './records/stored-id';
 import type { Settings } from './settings';
 import { appServicesConnection } from './store/app-services/settings';
 import type { Database } from './store/database';
@@ -26,9 +29,13 @@ export async function openMarket(settings: Settings, place: Place): Promise<Open
   const database = await openDatabase(settings, place);
   try {
     const { store, sessions } = database;
-    const installation = await openInstallation(store, settings, now());
+    const installation = await migrate(store, await openInstallation(store, settings), place);
+    const storedId = storedIds(installation.secret);
     const origin = settings.PUBLIC_URL ?? url;
-    const market = createMarket({ settings, origin, store, sessions, providers, log, now });
+    const market = createMarket(
+      { settings, origin, store, storedId, sessions, providers, log, now },
+      HANDLERS,
+    );
     return { market, database, installation };
   } catch (error) {
     await database.close();

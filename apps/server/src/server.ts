@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
+import { steadyClock } from './clock';
 import { createApp } from './http/app';
 import { listen } from './http/listener';
 import type { Metrics } from './http/metrics';
@@ -31,7 +32,7 @@ export async function startServer(
   surroundings: Surroundings,
 ): Promise<RunningServer> {
   const { PUBLIC_URL, LISTEN_ADDRESS, PORT, METRICS_PORT, WEB_DIR, LOG_LEVEL } = settings;
-  const { now = Date.now, log = createLog(LOG_LEVEL) } = surroundings;
+  const { now = steadyClock(), log = createLog(LOG_LEVEL) } = surroundings;
   const listener = await listen(PUBLIC_URL ? LISTEN_ADDRESS : '127.0.0.1', PORT);
   const url = `http://127.0.0.1:${listener.port}`;
   let opened: Database | undefined;

@@ -44,7 +44,9 @@ export class LocationSharing {
     const last = this.sent?.requestId === requestId ? this.sent : undefined;
     if (last && queued.at - last.at < SHORTEST_PING_GAP) return;
 
-    const url = this.connection.documentUrl(documentId.ping(requestId));
+    const contact = this.cache.ofRequest(requestId).find((doc) => doc.type === 'contact');
+    if (!contact) return;
+    const url = this.connection.documentUrl(contact.pingId);
     const ping = {
       type: 'locationPing',
       requestId,

@@ -2,8 +2,7 @@
 import {
   type Doc,
   type DocumentType,
-  distanceKm,
-  feedRadiusKm,
+  isInArea,
   type MarketDocument,
   type Role,
   shownDistanceKm,
@@ -91,10 +90,10 @@ export function feedOf(
         listing.window.endsAt > now &&
         !hidden.has(listing.sellerId) &&
         wantsAny(user.wantedMaterials, listing.items) &&
-        distanceKm(area.home, listing) <= feedRadiusKm(area),
+        isInArea(area, listing),
     )
     .sort((a, b) => b.createdAt - a.createdAt)
-    .map((listing) => ({ listing, distanceKm: shownDistanceKm(area.home, listing) }));
+    .map((listing) => ({ listing, distanceKm: shownDistanceKm(area, listing) }));
 }
 
 // A part's id is the number of the change that made it.

@@ -16,7 +16,8 @@ export type Effect = { delayMs?: number } & (
   | { kind: 'announce'; before?: Reach }
   | { kind: 'pushNearby' }
   | { kind: 'push'; notices: Notice[] }
-  | { kind: 'credit'; userId: string; delta: Tally }
+  | { kind: 'addToTally'; userId: string; delta: Tally }
+  | { kind: 'archiveChat' }
   /** Follows a card payment until it can no longer change, and cancels it once it is unwanted. */
   | { kind: 'watchIntent'; paymentId: string }
   | { kind: 'refund'; paymentId: string }

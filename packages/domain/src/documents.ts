@@ -22,13 +22,14 @@ import { windowSchema } from './time/window';
 export const PROFILE_PHOTOS = 'profile';
 export type PhotoSize = 'full' | 'thumb';
 
+/** The server adds a keyed hash to the ids of parts and contacts, so a device finds those by type. */
 export const documentId = {
   user: (userId: string) => `user:${userId}`,
   request: (requestId: string) => `request:${requestId}`,
   listing: (requestId: string) => `listing:${requestId}`,
   address: (requestId: string) => `address:${requestId}`,
   contact: (requestId: string) => `contact:${requestId}`,
-  ping: (requestId: string) => `ping:${requestId}`,
+  ping: (pingName: string) => `ping:${pingName}`,
   summary: (requestId: string) => `summary:${requestId}`,
   photo: (scope: string, photoId: string) => `photo:${scope}:${photoId}`,
   part: (
@@ -115,6 +116,8 @@ export const documentSchema = z.discriminatedUnion('type', [
     ...ofRequest,
     doorCode: z.string(),
     handles: z.partialRecord(roleSchema, z.string()),
+    /** Where the buyer writes their position. */
+    pingId: z.string(),
   }),
   document('photo', { ownerId: z.string() }),
   document('quote', {
@@ -128,6 +131,7 @@ export const documentSchema = z.discriminatedUnion('type', [
   document('bill', {
     ...ofRequest,
     ...billSchema.shape,
+    id: z.string(),
     buyerId: z.string(),
     sellerId: z.string(),
     currency: z.string(),

@@ -22,6 +22,7 @@ export * from './deal/workday';
 export * from './documents';
 export * from './events';
 export * from './fields';
+export * from './geo/area';
 export * from './geo/distance';
 export * from './geo/driving';
 export * from './geo/round';

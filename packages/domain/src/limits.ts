@@ -10,6 +10,11 @@ export const LIMITS = {
   repeatsPerPerson: 20,
   openRequests: 20,
   requestsPerDay: 10,
+  /** Of all of one person's requests together. */
+  editsPerDay: 10,
+  accountChangesPerDay: 1000,
+  /** Of one and the same person. */
+  unblocksPerDay: 3,
   daysAhead: 60,
   windowHours: 12,
   radiusKm: { min: 1, max: 20 },

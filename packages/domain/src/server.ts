@@ -2,6 +2,8 @@
 export * from './account/account';
 export * from './account/decide';
 export * from './account/project';
+export type { RecentAction } from './account/recent';
+export * from './chat/chat';
 export * from './deal/deadlines';
 export * from './deal/deal';
 export * from './deal/decide';

@@ -74,7 +74,7 @@ function Particulars({ listing }: { listing: Doc<'listing'> }): ReactNode {
     <Slip gap="sm">
       <PhotoStrip scope={listing.requestId} photoIds={listing.photos} />
       <WindowFact window={listing.window} />
-      {area && <Fact icon={MapPin}>{distanceText(shownDistanceKm(area.home, listing))}</Fact>}
+      {area && <Fact icon={MapPin}>{distanceText(shownDistanceKm(area, listing))}</Fact>}
       <AccessFacts access={listing.access} />
     </Slip>
   );

@@ -6,8 +6,7 @@ import type { Market } from '../market';
 import { audited } from '../operator/audit';
 import { findPerson } from '../operator/cases';
 import { onPerson } from '../operator/moderation';
-import type { Entry } from '../records/record';
-import { readChannels } from '../store/read-channels';
+
 import { CommandError } from './failure';
 
 interface Naming {
@@ -61,9 +60,7 @@ export async function removeOperator(market: Market, naming: Naming): Promise<st
   return [`${describe(await setOperator(market, naming, false))} is no longer an operator.`];
 }
 
-export async function listOperators({ store }: Market): Promise<string[]> {
-  const operators = await readChannels<Entry<Account>>(store, [index.operators]);
-  return operators.length > 0
-    ? operators.map(({ state }) => describe(state))
-    : ['There is no operator yet.'];
+export async function listOperators({ accounts }: Market): Promise<string[]> {
+  const operators = await accounts.readIndex(index.operators);
+  return operators.length > 0 ? operators.map(describe) : ['There is no operator yet.'];
 }

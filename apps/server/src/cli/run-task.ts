@@ -41,7 +41,7 @@ async function performHere(settings: Settings, task: Task): Promise<string[]> {
   try {
     return await performTask(market, task);
   } finally {
-    await market.debts.idle();
+    await market.tasks.idle();
     await database.close();
   }
 }

@@ -6,7 +6,7 @@ import {
   type Result,
   refuse,
 } from '@junk-market/domain';
-import { type Account, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
+import { type Caller, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
 import { geography } from '../geography';
 import type { Market } from '../market';
 import { admitAccount, type Reply, replyTo } from './caller';
@@ -28,7 +28,7 @@ export async function register(
 
 export async function accountCommand(
   market: Market,
-  { id }: Account,
+  { actor: { id } }: Caller,
   command: AccountCommand,
 ): Promise<Result<Reply>> {
   const result = await market.accounts.change(id, async (latest, now) => {

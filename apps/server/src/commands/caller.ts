@@ -10,7 +10,7 @@ import {
   refuse,
   SETTLING_ACTIONS,
 } from '@junk-market/domain';
-import { type Account, standingOf } from '@junk-market/domain/server';
+import { type Account, type Caller, standingOf } from '@junk-market/domain/server';
 import type { Market } from '../market';
 import type { Outcome } from '../records/repository';
 import type { Document } from '../store/store';
@@ -25,13 +25,13 @@ export interface Reply {
 
 export type CommandHandler<N extends CommandName> = (
   market: Market,
-  actor: Account,
+  caller: Caller,
   command: Command<N>,
 ) => Promise<Result<Reply>>;
 
-export type QueryHandler<N extends QueryName, Caller = Account> = (
+export type QueryHandler<N extends QueryName, Asker = Account> = (
   market: Market,
-  caller: Caller,
+  caller: Asker,
   input: QueryInput<N>,
 ) => Promise<Result<QueryOutput<N>>>;
 

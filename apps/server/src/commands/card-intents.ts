@@ -1,4 +1,4 @@
-import { type CardOutcome, ok, type Payment, refuse } from '@junk-market/domain';
+import { type CardOutcome, ok, type Payment } from '@junk-market/domain';
 import { type Deal, decideForSystem } from '@junk-market/domain/server';
 import type { Market } from '../market';
 import type { CardIntent } from '../providers/cards/cards';
@@ -49,8 +49,7 @@ export async function closeUnsent(
   { deals }: Market,
   { requestId, paymentId }: PaymentRef,
 ): Promise<void> {
-  await deals.change(requestId, (deal, now) => {
-    if (!deal) return refuse('notFound');
+  await deals.update(requestId, (deal, now) => {
     if (deal.payments.some(({ id, providerRef }) => id === paymentId && providerRef)) {
       return ok({ state: deal });
     }

@@ -1,6 +1,7 @@
 import { can, type DealCommand, ok, type Payment, type Result, refuse } from '@junk-market/domain';
 import {
   type Account,
+  type Caller,
   confirmedBill,
   type Deal,
   isDone,
@@ -19,7 +20,7 @@ import { changeDeal, dealCommand } from './deal';
 /** The deal, if the command can go ahead on it. Only then is Stripe asked anything. */
 async function payableDeal(
   { deals }: Market,
-  actor: Account,
+  { actor }: Caller,
   { requestId, type }: DealCommand,
 ): Promise<Deal | undefined> {
   const deal = await deals.read(requestId);
@@ -41,13 +42,13 @@ async function settleOpenIntent(
 
 export const startCardPayment: CommandHandler<'startCardPayment'> = async (
   market,
-  actor,
+  caller,
   command,
 ) => {
   const { cards } = market.providers;
   if (!cards) return refuse('cardOff');
-  const deal = await payableDeal(market, actor, command);
-  if (!deal) return dealCommand(market, actor, command);
+  const deal = await payableDeal(market, caller, command);
+  if (!deal) return dealCommand(market, caller, command);
 
   const obstacle = amountObstacle(confirmedBill(deal)?.total ?? 0, deal.currency);
   if (obstacle) return refuse(obstacle);
@@ -58,11 +59,17 @@ export const startCardPayment: CommandHandler<'startCardPayment'> = async (
   ]);
   if (!payout?.ready) return refuse('cardSellerNotReady');
 
-  const started = await changeDeal(market, actor, command);
+  const started = await changeDeal(market, caller, command);
   if (!started.ok) return started;
   const payment = openCardPayment(started.value.state);
   if (!payment) return refuse('changed');
-  return handOutIntent(market, { cards, actor, deal, payment, destination: payout.accountId });
+  return handOutIntent(market, {
+    cards,
+    actor: caller.actor,
+    deal,
+    payment,
+    destination: payout.accountId,
+  });
 };
 
 interface Attempt {
@@ -106,14 +113,14 @@ async function intentFor(
 }
 
 /** Cancels the card first. If Stripe is down, cash goes ahead and the worker cancels it later. */
-export const markPaid: CommandHandler<'markPaid'> = async (market, actor, command) => {
+export const markPaid: CommandHandler<'markPaid'> = async (market, caller, command) => {
   const { cards } = market.providers;
-  const deal = cards && (await payableDeal(market, actor, command));
-  if (cards && deal && !isDone(deal, actor.id, command.commandId)) {
+  const deal = cards && (await payableDeal(market, caller, command));
+  if (cards && deal && !isDone(deal, caller.actor.id, command.commandId)) {
     const card = await settleOpenIntent(market, deal, (id) => cards.cancelIntent(id)).catch(
       logged(market.log),
     );
     if (card?.status === 'waiting') return refuse('cardUnderWay');
   }
-  return dealCommand(market, actor, command);
+  return dealCommand(market, caller, command);
 };

@@ -29,7 +29,11 @@ async function openPayout(
 }
 
 /** Gives the address of Stripe's onboarding, or of the seller's dashboard once that is done. */
-export const startPayouts: CommandHandler<'startPayouts'> = async (market, actor, { email }) => {
+export const startPayouts: CommandHandler<'startPayouts'> = async (
+  market,
+  { actor },
+  { email },
+) => {
   const { cards } = market.providers;
   if (!cards) return refuse('cardOff');
   const known = await refreshPayout(market, actor.id);
@@ -43,7 +47,7 @@ export const startPayouts: CommandHandler<'startPayouts'> = async (market, actor
 };
 
 /** For a seller who comes back from Stripe ahead of its webhook. */
-export const checkPayouts: CommandHandler<'checkPayouts'> = async (market, actor) => {
+export const checkPayouts: CommandHandler<'checkPayouts'> = async (market, { actor }) => {
   await refreshPayout(market, actor.id);
   return ok({ documents: [] });
 };

@@ -1,6 +1,6 @@
-import { type DealCommand, type Refusal, type Result, refuse } from '@junk-market/domain';
+import type { DealCommand, Refusal, Result } from '@junk-market/domain';
 import {
-  type Account,
+  type Caller,
   counterpartOf,
   type Deal,
   decide,
@@ -13,38 +13,55 @@ import type { Outcome } from '../records/repository';
 import { type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
 
+interface Attempt {
+  caller: Caller;
+  deal: Deal;
+  command: DealCommand;
+  now: number;
+}
+
+export async function factsFor(market: Market, attempt: Attempt): Promise<Facts> {
+  const { caller, deal, command, now } = attempt;
+  const counterpartId = counterpartOf(deal, command, caller.actor.id);
+  const counterpart = counterpartId ? await market.accounts.read(counterpartId) : undefined;
+  const cashAllowed = command.type === 'markPaid' && (await readSite(market.store)).cashAllowed;
+  return { ...caller, now, counterpart, cashAllowed, geography };
+}
+
 export function changeDeal(
   market: Market,
-  actor: Account,
+  caller: Caller,
   command: DealCommand,
 ): Promise<Result<Outcome<Deal>>> {
-  return market.deals.change(command.requestId, async (deal, now) => {
-    if (!deal) return refuse('notFound');
-    const counterpartId = counterpartOf(deal, command, actor.id);
-    const counterpart = counterpartId ? await market.accounts.read(counterpartId) : undefined;
-    const cashAllowed = command.type === 'markPaid' && (await readSite(market.store)).cashAllowed;
-    const facts: Facts = { now, actor, counterpart, cashAllowed, geography };
-    const decided = decide(deal, command, facts);
+  return market.deals.update(command.requestId, async (deal, now) => {
+    const decided = decide(deal, command, await factsFor(market, { caller, deal, command, now }));
     if (!decided.ok || decided.value.state === deal) return decided;
-    return (await missingPhotoOf(market, actor, command)) ?? decided;
+    return (await outsideRefusal(market, caller, command)) ?? decided;
   });
 }
 
 export async function dealCommand(
   market: Market,
-  actor: Account,
+  caller: Caller,
   command: DealCommand,
 ): Promise<Result<Reply>> {
-  return replyTo(actor.id, await changeDeal(market, actor, command));
+  return replyTo(caller.actor.id, await changeDeal(market, caller, command));
 }
 
-function missingPhotoOf(
+/** What a deal cannot know: whether photos are uploaded, and how often its seller has edited today. */
+async function outsideRefusal(
   market: Market,
-  { id: ownerId }: Account,
+  { actor }: Caller,
   command: DealCommand,
-): Promise<Refusal | undefined> | undefined {
-  const scope = command.requestId;
-  if (command.type === 'edit') return missingPhoto(market, { scope, ownerId }, command.photoIds);
-  if (command.type !== 'sendBill' || !command.scalePhotoId) return undefined;
-  return missingPhoto(market, { scope, ownerId }, [command.scalePhotoId]);
+): Promise<Refusal | undefined> {
+  const album = { scope: command.requestId, ownerId: actor.id };
+  if (command.type === 'sendBill' && command.scalePhotoId) {
+    return missingPhoto(market, album, [command.scalePhotoId]);
+  }
+  if (command.type !== 'edit') return undefined;
+  const { requestId, commandId, photoIds } = command;
+  const counted =
+    (await missingPhoto(market, album, photoIds)) ??
+    (await market.tellAccount(actor.id, { type: 'countEdit', key: `${requestId}.${commandId}` }));
+  return counted.ok ? undefined : counted;
 }

@@ -1,5 +1,6 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import {
+  index,
   LIMITS,
   OPEN,
   ok,
@@ -8,10 +9,16 @@ import {
   type Result,
   refuse,
 } from '@junk-market/domain';
-import { type Account, decideAccountForSystem, isDone, openDeal } from '@junk-market/domain/server';
+import {
+  type Account,
+  type Caller,
+  decideAccountForSystem,
+  isDone,
+  openDeal,
+} from '@junk-market/domain/server';
 import { geography } from '../geography';
 import type { Market } from '../market';
-import { liveDealsOf } from '../outbox/handlers/departures';
+
 import { type CommandHandler, type Reply, replyTo } from './caller';
 import { copyPhotos, missingPhoto } from './photos';
 
@@ -23,17 +30,19 @@ interface Publication {
   readyPhotos(): Promise<Refusal | undefined>;
 }
 
-export const publish: CommandHandler<'publish'> = (market, actor, command) => {
+export const publish: CommandHandler<'publish'> = (market, caller, command) => {
   const { requestId, commandId, photoIds } = command;
-  const readyPhotos = () => missingPhoto(market, { scope: requestId, ownerId: actor.id }, photoIds);
-  return open(market, actor, { requestId, commandId, form: command, readyPhotos });
+  const readyPhotos = () =>
+    missingPhoto(market, { scope: requestId, ownerId: caller.actor.id }, photoIds);
+  return open(market, caller, { requestId, commandId, form: command, readyPhotos });
 };
 
 export const repost: CommandHandler<'repost'> = async (
   market,
-  actor,
+  caller,
   { requestId, commandId, fromRequestId, window },
 ) => {
+  const { actor } = caller;
   const earlier = await market.deals.read(fromRequestId);
   if (earlier?.seller.id !== actor.id || earlier.archived) return refuse('notFound');
   if (earlier.stage !== 'cancelled' && earlier.stage !== 'expired') return refuse('changed');
@@ -44,7 +53,7 @@ export const repost: CommandHandler<'repost'> = async (
     await copyPhotos(market, { from: fromRequestId, to: album }, photoIds);
     return missingPhoto(market, album, photoIds);
   };
-  return open(market, actor, {
+  return open(market, caller, {
     requestId,
     commandId,
     form: { photoIds, items, place, access, window },
@@ -54,15 +63,23 @@ export const repost: CommandHandler<'repost'> = async (
 
 async function open(
   market: Market,
-  actor: Account,
+  caller: Caller,
   publication: Publication,
 ): Promise<Result<Reply>> {
+  const { actor } = caller;
   const { requestId, commandId, form, readyPhotos } = publication;
   const result = await market.deals.change(requestId, async (deal, now) => {
     if (deal) return isDone(deal, actor.id, commandId) ? ok({ state: deal }) : refuse('changed');
     const doorCode = String(randomInt(10_000)).padStart(4, '0');
-    const opening = { requestId, commandId, form, doorCode, currency: market.settings.CURRENCY };
-    const opened = openDeal(opening, { now, actor, geography, cashAllowed: true });
+    const opening = {
+      requestId,
+      commandId,
+      form,
+      doorCode,
+      pingKey: newPingKey(),
+      currency: market.settings.CURRENCY,
+    };
+    const opened = openDeal(opening, { ...caller, now, geography, cashAllowed: true });
     if (!opened.ok) return opened;
     const address = { place: form.place, access: form.access };
     const count = { type: 'countRequest', requestId, address } as const;
@@ -77,8 +94,12 @@ async function open(
   return replyTo(actor.id, result);
 }
 
+export function newPingKey(): string {
+  return randomUUID().slice(-12);
+}
+
 async function tooManyOpen(market: Market, { id }: Account): Promise<Refusal | undefined> {
-  const open = (await liveDealsOf(market, id)).filter(
+  const open = (await market.deals.readIndex(index.live(id))).filter(
     ({ seller, stage }) => seller.id === id && OPEN.includes(stage),
   );
   return open.length < LIMITS.openRequests

@@ -6,7 +6,7 @@ import type { CommandHandler } from './caller';
 type Entry = Document & { read?: boolean };
 
 /** Marks many entries as read, which would take the app a request for each. The feed brings them. */
-export const readInbox: CommandHandler<'readInbox'> = async ({ store }, actor, { ids }) => {
+export const readInbox: CommandHandler<'readInbox'> = async ({ store }, { actor }, { ids }) => {
   const own = channel.user(actor.id);
   const candidates = ids
     ? await store.getMany<Entry>([...new Set(ids)].filter((id) => id.startsWith('notification:')))

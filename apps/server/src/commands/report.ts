@@ -29,7 +29,7 @@ export function peopleIn({
 /** A report is removed when the data of anyone in it is purged. */
 export const report: CommandHandler<'report'> = async (
   market,
-  actor,
+  { actor },
   { commandId, subject, reason, note },
 ) => {
   const target = await targetOf(market, actor.id, subject);
@@ -64,14 +64,14 @@ async function targetOf(
 }
 
 async function personBehind(
-  { accounts, deals }: Market,
+  { accounts, deals, chats }: Market,
   reporterId: string,
   subject: Exclude<Report['subject'], { kind: 'comment' }>,
 ): Promise<string | undefined> {
   if (subject.kind === 'person') return (await accounts.read(subject.userId))?.id;
   const deal = await deals.read(subject.requestId);
   if (!deal || subject.kind === 'request') return deal?.seller.id;
-  const message = deal.messages.find(({ id }) => id === subject.messageId);
+  const message = (await chats.read(deal.id))?.messages.find(({ id }) => id === subject.messageId);
   return message && partyOf(deal, reporterId) !== 'bidder'
     ? personIn(deal, message.by)?.id
     : undefined;

@@ -14,6 +14,7 @@ import { accountCommand, register } from './account';
 import { admit, type CommandHandler, type Reply } from './caller';
 import { markPaid, startCardPayment } from './card-payments';
 import { checkPayouts, startPayouts } from './card-payouts';
+import { sendMessage } from './chat';
 import { dealCommand } from './deal';
 import { addDevice } from './devices';
 import { publish, repost } from './publish';
@@ -30,6 +31,7 @@ const HANDLERS: { [N in Name]: CommandHandler<N> } = {
   ...each(accountCommands, accountCommand),
   ...each(dealCommands, dealCommand),
   addDevice,
+  sendMessage,
   startCardPayment,
   markPaid,
   startPayouts,
@@ -55,6 +57,10 @@ export async function runCommand(
   if (name === 'register') return register(market, userId, command as Command<'register'>);
   const actor = await admit(market, userId, name);
   return actor.ok
-    ? (HANDLERS[name] as CommandHandler<Name>)(market, actor.value, command as Command<Name>)
+    ? (HANDLERS[name] as CommandHandler<Name>)(
+        market,
+        { callerId: userId, actor: actor.value },
+        command as Command<Name>,
+      )
     : actor;
 }

@@ -17,6 +17,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   crossSite: 403,
   tryOutIsLocal: 403,
   ownRequest: 403,
+  outOfArea: 403,
   unreachablePerson: 403,
   profileRequired: 403,
   suspended: 403,

@@ -100,8 +100,15 @@ async function rowsOf(market: Market, entries: Entry[], notes: Note[]): Promise<
 }
 
 /** What operators have done about a person or a request, newest first. */
-export async function logAbout(market: Market, id: string): Promise<LogRow[]> {
-  const notes = await readChannels<Note>(market.store, [about(id)]);
+export async function logAbout(
+  market: Market,
+  subject: 'userId' | 'requestId',
+  id: string,
+): Promise<LogRow[]> {
+  // A request's id is chosen on the device, so it can equal a person's.
+  const notes = (await readChannels<Note>(market.store, [about(id)])).filter(
+    (note) => note[subject] === id,
+  );
   const entries = await market.store.getMany<Entry>(notes.map(({ entryId }) => entryId));
   return rowsOf(market, entries, notes);
 }

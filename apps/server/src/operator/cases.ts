@@ -14,7 +14,7 @@ import {
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
 import { tryOutUserId } from '../providers/identity/try-out';
-import type { Entry } from '../records/record';
+import type { StoredRecord } from '../records/record';
 import type { Document, Store } from '../store/store';
 import { logAbout } from './audit';
 import { namer, type View } from './handler';
@@ -34,7 +34,7 @@ async function reportRows(market: Market, reports: FiledReport[]): Promise<Repor
     market,
     reports.flatMap(({ reporterId, reportedId }) => [reporterId, reportedId]),
   );
-  const chats = await market.deals.readMany(
+  const chats = await market.chats.readMany(
     reports.flatMap(({ subject }) => (subject.kind === 'message' ? [subject.requestId] : [])),
   );
   const messageOf = ({ subject }: FiledReport) =>
@@ -71,10 +71,10 @@ export const queues: View<'queues'> = async (market) => {
   const { store } = market;
   const [reports, deals, deletions] = await Promise.all([
     readQueue<FiledReport, FiledReport>(store, 'reports', (report) => report),
-    readQueue(store, 'deals', ({ state }: Entry<Deal>) =>
+    readQueue(store, 'deals', ({ state }: StoredRecord<Deal>) =>
       troubleOf(state) ? [dealRow(state)] : [],
     ),
-    readQueue(store, 'deletions', ({ id, state }: Entry<Account>) => ({
+    readQueue(store, 'deletions', ({ id, state }: StoredRecord<Account>) => ({
       id,
       name: state.preferences.displayName,
       requestedAt: state.deletionRequestedAt ?? 0,
@@ -95,9 +95,10 @@ export const find: View<'find'> = async (market, { text }) => {
     .replace(/[?#].*/, '')
     .replace(/\/$/, '')
     .replace(/.*\//, '');
-  if (await market.deals.read(id)) return ok({ found: { kind: 'deal', id } });
+  // People come first, since a request's id is chosen on the device and can equal a person's.
   const account = await findPerson(market, id);
-  return ok({ found: account && { kind: 'person', id: account.id } });
+  if (account) return ok({ found: { kind: 'person', id: account.id } });
+  return ok({ found: (await market.deals.read(id)) && { kind: 'deal', id } });
 };
 
 export const deal: View<'deal'> = async (market, { requestId }) => {
@@ -109,6 +110,7 @@ export const deal: View<'deal'> = async (market, { requestId }) => {
     ...found,
     ...dealRow(found),
     addressText: found.place.addressText,
+    messages: (await market.chats.read(requestId))?.messages ?? [],
     payments: found.payments.map((payment) => ({ ...payment, refundable: isRefundable(payment) })),
     ratings: ratingsOf(found),
     marks: marksOf(found),
@@ -117,7 +119,7 @@ export const deal: View<'deal'> = async (market, { requestId }) => {
       at,
       by: by === undefined ? undefined : named(by),
     })),
-    log: await logAbout(market, requestId),
+    log: await logAbout(market, 'requestId', requestId),
   });
 };
 
@@ -127,7 +129,7 @@ export const person: View<'person'> = async (market, { userId }) => {
   let deals: DealRow[] = [];
   let reports: FiledReport[] = [];
   const channels = [index.live(userId), index.past(userId)];
-  await scan<Entry<Deal> | FiledReport>(market.store, channels, (page) => {
+  await scan<StoredRecord<Deal> | FiledReport>(market.store, channels, (page) => {
     for (const held of page) {
       if ('state' in held) deals.push(dealRow(held.state));
       else if (held.reportedId === userId) reports.push(held);
@@ -141,6 +143,6 @@ export const person: View<'person'> = async (market, { userId }) => {
     isBuyer: account.preferences.area !== undefined,
     deals,
     reports: await reportRows(market, reports),
-    log: await logAbout(market, userId),
+    log: await logAbout(market, 'userId', userId),
   });
 };

@@ -42,8 +42,7 @@ async function onDeal({ deals }: Market, change: DealChange): Promise<Result<Pla
     subject: { requestId },
     people: idsOf(found.seller, ...found.quotes.map(({ buyer }) => buyer)),
     run: () =>
-      deals.change(requestId, (deal, now) => {
-        if (!deal) return refuse('notFound');
+      deals.update(requestId, (deal, now) => {
         const decision = decideForSystem(deal, command, now);
         return worked(deal, decision.state) ? ok(decision) : refuse('changed');
       }),

@@ -1,43 +1,41 @@
-import { HOUR } from '@junk-market/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { atMost } from '../at-most';
-import { GRACE_MS } from '../records/next-record';
-import type { Debt } from '../records/record';
+import { nextTry, type Task } from './task';
 
 /** `later` asks to be called again after a growing wait. So does throwing, which is also logged. */
-export type Settle = (debt: Debt, id: string) => Promise<'later' | undefined>;
+export type Perform = (task: Task, recordId: string) => Promise<'later' | undefined>;
 
-type Outcome = 'done' | Pick<Debt, 'dueAt' | 'attempts'>;
+type Outcome = 'done' | ReturnType<typeof nextTry>;
 
 /**
- * Runs debts, and remembers how each went until the next commit of its record writes that down.
- * Forgetting is safe: the debt is merely run again.
+ * Runs tasks, and remembers how each went until the next commit of its record writes that down.
+ * Forgetting is safe: the task is merely run again.
  */
-export class Debts {
+export class TaskRunner {
   private readonly running = new Map<string, Promise<void>>();
   private readonly outcomes = new LRUCache<string, Outcome>(atMost(50_000));
 
   constructor(
-    private readonly settle: Settle,
+    private readonly perform: Perform,
     private readonly now: () => number,
     private readonly log: FastifyBaseLogger,
   ) {}
 
-  /** The debts that are left, with their next tries. Each is the same object unless it has been tried. */
-  remaining(debts: readonly Debt[]): Debt[] {
-    return debts.flatMap((debt) => {
-      const outcome = this.outcomes.peek(debt.key);
+  /** The tasks that are left, with their next tries. One that was not tried is the same object. */
+  remaining(tasks: readonly Task[]): Task[] {
+    return tasks.flatMap((task) => {
+      const outcome = this.outcomes.peek(task.key);
       if (outcome === 'done') return [];
-      return outcome && outcome.attempts > debt.attempts ? { ...debt, ...outcome } : debt;
+      return outcome && outcome.attempts > task.attempts ? { ...task, ...outcome } : task;
     });
   }
 
-  start(debt: Debt, id: string): void {
-    if (this.running.has(debt.key) || this.outcomes.get(debt.key) === 'done') return;
+  start(task: Task, recordId: string): void {
+    if (this.running.has(task.key) || this.outcomes.get(task.key) === 'done') return;
     this.running.set(
-      debt.key,
-      this.run(debt, id).finally(() => this.running.delete(debt.key)),
+      task.key,
+      this.run(task, recordId).finally(() => this.running.delete(task.key)),
     );
   }
 
@@ -49,18 +47,14 @@ export class Debts {
     while (this.busy) await Promise.all(this.running.values());
   }
 
-  private async run(debt: Debt, id: string): Promise<void> {
-    const result = await this.settle(debt, id).catch((err: unknown) => {
+  private async run(task: Task, recordId: string): Promise<void> {
+    const result = await this.perform(task, recordId).catch((err: unknown) => {
       this.log.error(
-        { err, effect: debt.effect.kind, attempts: debt.attempts + 1 },
-        'Owed work failed, and will be tried again',
+        { err, effect: task.effect.kind, attempts: task.attempts + 1 },
+        'A task failed, and will be tried again',
       );
       return 'later' as const;
     });
-    const wait = Math.min(GRACE_MS * 2 ** debt.attempts, HOUR);
-    this.outcomes.set(
-      debt.key,
-      result === 'later' ? { dueAt: this.now() + wait, attempts: debt.attempts + 1 } : 'done',
-    );
+    this.outcomes.set(task.key, result === 'later' ? nextTry(task, this.now()) : 'done');
   }
 }

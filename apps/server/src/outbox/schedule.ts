@@ -1,88 +1,49 @@
-import { DAY, dayKey, HOUR, index } from '@junk-market/domain';
-import { SCHEDULE_ID, type ScheduleMark } from '../installation';
-import type { Entry } from '../records/record';
+import { HOUR, index } from '@junk-market/domain';
+import type { StoredRecord } from '../records/record';
 import type { Store } from '../store/store';
 
-export interface Due {
-  type: string;
-  id: string;
-  dueAt: number;
+/** Two servers' clocks that are both right differ by far less. */
+const MOST_CLOCK_SKEW = HOUR;
+
+export type Timing = Pick<StoredRecord<unknown>, 'type' | 'id' | 'savedAt' | 'dueAt'>;
+
+/** A record that was saved by a clock that ran ahead is due too, so that its tasks are timed anew. */
+export function isDue({ dueAt, savedAt }: Timing, now: number): boolean {
+  return dueAt !== undefined && (dueAt <= now || savedAt > now + MOST_CLOCK_SKEW);
 }
 
-interface FollowedDay {
-  start: number;
-  cursor: string | undefined;
-  followedSince: number;
-}
-
-/** This server's copy of the `due` indexes, from the oldest unfinished day up to today. */
+/**
+ * This server's copy of the `due` index, which holds every record that has a deadline or a task.
+ * It follows the order of writes and not the time, so a wrong clock cannot make it pass one over.
+ */
 export class Schedule {
-  private readonly days: FollowedDay[] = [];
-  private readonly entries = new Map<string, Due>();
-
+  private readonly timings = new Map<string, Timing>();
+  private cursor: string | undefined;
   private readAt: number | undefined;
 
   constructor(private readonly store: Store) {}
 
   /** Reads what has changed, and gives the records that may be due. */
-  async dueAt(now: number): Promise<Due[]> {
-    await this.followUpTo(now);
-    for (const day of this.days) await this.read(day);
-    await this.dropFinishedDay(now);
+  async dueAt(now: number): Promise<Timing[]> {
+    for (let more = true; more; ) {
+      const since = this.cursor;
+      const page = await this.store.changes<StoredRecord<unknown>>([index.due], { since });
+      for (const record of page.documents) this.update(record);
+      ({ cursor: this.cursor, more } = page);
+    }
     this.readAt = now;
-    return [...this.entries.values()].filter(({ dueAt }) => dueAt <= now);
+    return [...this.timings.values()].filter((timing) => isDue(timing, now));
   }
 
   /** Everything that fell due before this instant is known to be done. Undefined until first read. */
   get doneUntil(): number | undefined {
-    const { readAt, entries } = this;
-    return readAt && [...entries.values()].reduce((at, { dueAt }) => Math.min(at, dueAt), readAt);
+    const { readAt, timings } = this;
+    const earliest = (at: number, { dueAt = at }: Timing) => Math.min(at, dueAt);
+    return readAt && [...timings.values()].reduce(earliest, readAt);
   }
 
-  /** A record that has moved to a later time comes back through that day's index. */
-  visited({ type, id }: Due, nextDueAt: number | undefined, now: number): void {
-    if (nextDueAt === undefined || dayKey(nextDueAt) > dayKey(now))
-      this.entries.delete(`${type}:${id}`);
-    else this.entries.set(`${type}:${id}`, { type, id, dueAt: nextDueAt });
-  }
-
-  private async followUpTo(now: number): Promise<void> {
-    const last = this.days.at(-1);
-    const from = last
-      ? last.start + DAY
-      : ((await this.store.get<ScheduleMark>(SCHEDULE_ID))?.clearedUntil ?? now);
-    for (let start = from - (from % DAY); start <= now; start += DAY) {
-      this.days.push({ start, cursor: undefined, followedSince: now });
-    }
-  }
-
-  private async read(day: FollowedDay): Promise<void> {
-    for (let more = true; more; ) {
-      const page = await this.store.changes<Entry<unknown>>([index.due(dayKey(day.start))], {
-        since: day.cursor,
-      });
-      for (const { _id, type, id, dueAt } of page.documents) {
-        if (dueAt !== undefined) this.entries.set(_id, { type, id, dueAt });
-      }
-      day.cursor = page.cursor;
-      more = page.more;
-    }
-  }
-
-  // Indexes lag and clocks differ, so a day is left only well after it has been seen empty.
-  private async dropFinishedDay(now: number): Promise<void> {
-    const [oldest] = this.days;
-    if (!oldest || now < oldest.start + DAY + HOUR || now < oldest.followedSince + HOUR) return;
-    const clearedUntil = oldest.start + DAY;
-    if ([...this.entries.values()].some(({ dueAt }) => dueAt < clearedUntil)) return;
-    const mark: ScheduleMark = {
-      _id: SCHEDULE_ID,
-      type: 'schedule',
-      version: clearedUntil / DAY,
-      audience: [],
-      clearedUntil,
-    };
-    await this.store.putNewer([mark]);
-    this.days.shift();
+  update({ type, id, savedAt, dueAt }: Timing): void {
+    if (dueAt === undefined) this.timings.delete(`${type}:${id}`);
+    else this.timings.set(`${type}:${id}`, { type, id, savedAt, dueAt });
   }
 }

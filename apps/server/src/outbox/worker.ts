@@ -1,15 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ok, refuse } from '@junk-market/domain';
+
 import pLimit from 'p-limit';
 import type { Market } from '../market';
 import { slicesInTurns } from '../store/slices';
-import { type Due, Schedule } from './schedule';
+import { Schedule, type Timing } from './schedule';
 
 const ROUND_EVERY_MS = 1000;
 const RECORDS_AT_ONCE = 32;
 const RECORDS_PER_TURN = 256;
 
-/** Passes deadlines and settles debts that were left. Every server runs one, and none leads. */
+/** Passes deadlines and runs tasks that were left. Every server runs one, and none leads. */
 export class Worker {
   private readonly schedule: Schedule;
   private readonly createdAt: number;
@@ -36,7 +36,7 @@ export class Worker {
     }
   }
 
-  /** Visits each record that is due now. The debts that it starts go on after it. */
+  /** Visits each record that is due now. The tasks that it starts go on after it. */
   round(): Promise<void> {
     return this.oneAtATime(async () => {
       const due = await this.schedule.dueAt(this.market.now());
@@ -50,23 +50,17 @@ export class Worker {
 
   async stop(): Promise<void> {
     this.stopping.abort();
-    await this.oneAtATime(() => this.market.debts.idle());
+    await this.oneAtATime(() => this.market.tasks.idle());
   }
 
-  private async visit(due: Due): Promise<void> {
-    const { deals, accounts, tellDeal, log, now } = this.market;
+  private async visit({ type, id }: Timing): Promise<void> {
+    const { repositories, log } = this.market;
     if (this.stopping.signal.aborted) return;
     try {
-      // A change that changes nothing still writes what is owed, and strikes off what is done.
-      if (due.type === 'deal') await tellDeal(due.id, { type: 'checkDeadlines' });
-      else await accounts.change(due.id, (state) => (state ? ok({ state }) : refuse('notFound')));
-      this.schedule.visited(
-        due,
-        await (due.type === 'deal' ? deals : accounts).collect(due.id),
-        now(),
-      );
+      const record = await repositories.find(({ kind }) => kind.type === type)?.catchUp(id);
+      this.schedule.update(record ?? { type, id, savedAt: 0 });
     } catch (err) {
-      log.error({ err, record: due.type }, 'A record that is due could not be settled');
+      log.error({ err, record: type }, 'A record that is due could not be brought up to date');
     }
   }
 }

@@ -1,9 +1,17 @@
 import { channel, type Doc, documentId, index, ok } from '@junk-market/domain';
-import { type Account, type Deal, partyOf, project } from '@junk-market/domain/server';
+import {
+  type Account,
+  type Chat,
+  type Deal,
+  partyOf,
+  pingNameOf,
+  project,
+  projectMessages,
+} from '@junk-market/domain/server';
 import type { QueryHandler } from '../commands/caller';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
-import type { Entry } from '../records/record';
+import type { StoredRecord } from '../records/record';
 import { readChannels } from '../store/read-channels';
 import { slicesInTurns } from '../store/slices';
 import type { Document } from '../store/store';
@@ -18,13 +26,14 @@ function contentOf(document: object): object {
 }
 
 /** Without who has blocked them, which is those people's own business. */
-function profileOf({ blockedBy, cells, credited, recentCommandIds, ...own }: Account): object {
+function profileOf({ blockedBy, cells, counted, ...own }: Account): object {
   return own;
 }
 
 /** What their devices were sent of a request, also after it has left them, and what they did. */
-function partIn(deal: Deal, userId: string): object {
-  const documents = project({ ...deal, archived: false }).filter(
+function partIn(deal: Deal, chat: Chat | undefined, userId: string): object {
+  const messages = chat ? projectMessages({ ...chat, archived: false }) : [];
+  const documents = [...project({ ...deal, archived: false }), ...messages].filter(
     ({ type, audience }) => type !== 'photo' && audience.includes(channel.user(userId)),
   );
   const rating = deal.ratings.find(({ by }) => by === partyOf(deal, userId));
@@ -36,16 +45,18 @@ function partIn(deal: Deal, userId: string): object {
   };
 }
 
-async function partsIn(deals: Deal[], userId: string): Promise<object[]> {
+async function partsIn(market: Market, deals: Deal[], userId: string): Promise<object[]> {
   const parts: object[] = [];
   for await (const some of slicesInTurns(deals, DEALS_PER_TURN)) {
-    parts.push(...some.map((deal) => partIn(deal, userId)));
+    const chats = await market.chats.readMany(some.map(({ id }) => id));
+    const chatOf = new Map(chats.map((chat) => [chat.id, chat]));
+    parts.push(...some.map((deal) => partIn(deal, chatOf.get(deal.id), userId)));
   }
   return parts;
 }
 
 async function positionsOf({ store }: Market, deals: Deal[], userId: string): Promise<object[]> {
-  const ids = deals.map(({ id }) => documentId.ping(id));
+  const ids = deals.map((deal) => documentId.ping(pingNameOf(deal)));
   const pings = await store.getMany<Doc<'locationPing'> & Document>(ids);
   return pings.filter(({ buyerId }) => buyerId === userId).map(contentOf);
 }
@@ -53,7 +64,7 @@ async function positionsOf({ store }: Market, deals: Deal[], userId: string): Pr
 export const myData: QueryHandler<'myData'> = async (market, caller) => {
   const { store, origin, now } = market;
   const { id } = caller;
-  const held = await readChannels<Entry<Deal> | FiledReport>(store, [
+  const held = await readChannels<StoredRecord<Deal> | FiledReport>(store, [
     index.live(id),
     index.past(id),
   ]);
@@ -62,7 +73,7 @@ export const myData: QueryHandler<'myData'> = async (market, caller) => {
   return ok({
     exportedAt: now(),
     profile: profileOf(caller),
-    requests: await partsIn(deals, id),
+    requests: await partsIn(market, deals, id),
     lastPositions: await positionsOf(market, deals, id),
     photos: own
       .filter(({ type, ownerId }) => type === 'photo' && ownerId === id)

@@ -1,12 +1,16 @@
-import { ok, type Result } from '@junk-market/domain';
+import { ok, type Result, refuse } from '@junk-market/domain';
 import type { Decision } from '@junk-market/domain/server';
 import { LRUCache } from 'lru-cache';
 import { atMost } from '../at-most';
 import { KeyedMutex } from '../keyed-mutex';
-import type { Debts } from '../outbox/runner';
+import type { TaskRunner } from '../outbox/runner';
+import { isDue } from '../outbox/schedule';
+import { readChannels } from '../store/read-channels';
 import { type Document, type Store, type Stored, StoreUnavailableError } from '../store/store';
-import { nextEntry, projectionOf, stamped } from './next-record';
-import { type Entry, erased, type Kind, type Owed } from './record';
+import { nextRecord } from './next-record';
+import { projectionOf, toStored } from './projection';
+import { erased, type Pending, type RecordKind, type StoredRecord } from './record';
+import type { StoredId } from './stored-id';
 
 /** A conflict means that another server's commit went through, so this many is a fault. */
 const MOST_CONFLICTS = 100;
@@ -22,37 +26,45 @@ export interface Outcome<State> {
   documents(): Document[];
 }
 
-interface Options<State> {
-  kind: Kind<State>;
+export interface RepositoryOptions {
   store: Store;
-  debts: Debts;
+  tasks: TaskRunner;
+  storedId: StoredId;
   now(): number;
-  /** Adds to or trims a decision's effects, to suit the services that are set up. */
-  amend(decision: Decision<State>): Decision<State>;
+  /** Adds to or trims a decision's effects, to fit the services that are set up. */
+  amend<State>(decision: Decision<State>): Decision<State>;
 }
 
-/** Keeps deals, or accounts: one compare-and-swap for each change, then whatever that change owes. */
+type Loaded<State> = Stored<StoredRecord<State>>;
+
+/** Keeps one kind of record: one compare-and-swap for each change, then its documents and tasks. */
 export class Repository<State extends object> {
   private readonly mutex = new KeyedMutex();
   /** For each record, the version whose documents this server saw written. */
   private readonly written = new LRUCache<string, number>(atMost(50_000));
 
-  constructor(private readonly options: Options<State>) {}
+  constructor(
+    readonly kind: RecordKind<State>,
+    private readonly options: RepositoryOptions,
+  ) {}
 
   async read(id: string): Promise<State | undefined> {
-    return (await this.entry(id))?.state;
+    return (await this.record(id))?.state;
   }
 
   async readMany(ids: readonly string[]): Promise<State[]> {
-    const entries = await this.options.store.getMany<Entry<State>>(
-      ids.map((id) => this.documentId(id)),
-    );
-    return entries.flatMap(({ state }) => state ?? []);
+    const documentIds = ids.map((id) => this.documentId(id));
+    return this.statesOf(await this.options.store.getMany(documentIds));
   }
 
-  async entry(id: string): Promise<Stored<Entry<State>> | undefined> {
+  /** On a gateway an index may lag, so decide on what `change` reads and not on these. */
+  async readIndex(...indexes: string[]): Promise<State[]> {
+    return this.statesOf(await readChannels(this.options.store, indexes));
+  }
+
+  async record(id: string): Promise<Loaded<State> | undefined> {
     const stored = await this.load(id);
-    return stored?.type === this.options.kind.type ? stored : undefined;
+    return stored?.type === this.kind.type ? stored : undefined;
   }
 
   /** `decide` is called again whenever another server commits first. */
@@ -70,79 +82,91 @@ export class Repository<State extends object> {
     });
   }
 
-  /** Starts the debts that are due. Resolves to when the record next needs a worker. */
-  async collect(id: string): Promise<number | undefined> {
-    const { debts, now } = this.options;
-    const entry = await this.entry(id);
-    for (const debt of debts.remaining(entry?.owed.debts ?? [])) {
-      if (debt.dueAt <= now()) debts.start(debt, id);
+  /** As `change`, for a record that must exist. */
+  update(
+    id: string,
+    decide: (state: State, now: number) => ReturnType<Decide<State>>,
+  ): Promise<Result<Outcome<State>>> {
+    return this.change(id, (state, now) => (state ? decide(state, now) : refuse('notFound')));
+  }
+
+  /** Passes the deadlines, writes the pending documents and starts the tasks that are due. */
+  async catchUp(id: string): Promise<StoredRecord<State> | undefined> {
+    const { tasks, now } = this.options;
+    await this.update(id, (state, at) => ok(this.kind.deadlines?.pass(state, at) ?? { state }));
+    const record = await this.record(id);
+    for (const task of tasks.remaining(record?.pending.tasks ?? [])) {
+      if (task.dueAt <= now()) tasks.start(task, id);
     }
-    return entry?.dueAt;
+    return record;
   }
 
   /** Replaces a record and its documents with stubs. The version goes on rising if it is made again. */
   erase(id: string): Promise<void> {
-    const { kind, store } = this.options;
+    const { store, storedId } = this.options;
     return this.mutex.run(id, async () => {
-      for (let entry = await this.entry(id); entry; entry = await this.entry(id)) {
-        const version = entry.version + 1;
-        const ids = new Set([...projectionOf(kind, entry.state).keys(), ...entry.owed.documentIds]);
-        await store.putNewer([...ids].map((documentId) => erased(documentId, version)));
-        await store.commit(erased(entry._id, version), entry._rev);
+      for (let record = await this.record(id); record; record = await this.record(id)) {
+        const version = record.version + 1;
+        const projected = projectionOf(this.kind, record.state).keys();
+        const names = new Set([...projected, ...record.pending.documentNames]);
+        await store.putNewer([...names].map((name) => erased(storedId(name), version)));
+        await store.commit(erased(record._id, version), record._rev);
       }
     });
   }
 
   private async commit(
-    { id, stored, now }: { id: string; stored: Stored<Entry<State>> | undefined; now: number },
+    { id, stored, now }: { id: string; stored: Loaded<State> | undefined; now: number },
     decision: Decision<State>,
   ): Promise<Outcome<State> | undefined> {
-    const { kind, store, debts } = this.options;
+    const { store, tasks, storedId } = this.options;
     const { state } = decision;
-    const owed = this.stillOwed(stored);
+    const pending = this.stillPending(stored);
     const unchanged = stored !== undefined && state === stored.state;
     const all = (version: number) =>
-      [...projectionOf(kind, state).values()].map((document) => stamped(document, version));
-    if (unchanged && !needsTidying(stored, owed, now))
+      [...projectionOf(this.kind, state).values()].map((each) => toStored(each, version, storedId));
+    if (unchanged && !needsSaving(stored, pending, now)) {
       return { state, documents: () => all(stored.version) };
+    }
 
     const version = (stored?.version ?? 0) + 1;
-    const { entry, derived, urgent } = nextEntry(kind, {
-      id,
-      version,
-      before: stored?.state,
-      decision,
-      owed,
-      atomic: store.commitsAtomically,
-      now,
-    });
-    const committed = await store.commit(entry, stored?._rev, derived);
+    const atomic = store.commitsAtomically;
+    const change = { id, version, before: stored?.state, decision, pending, atomic, storedId, now };
+    const { record, derived, urgent } = nextRecord(this.kind, change);
+    const committed = await store.commit(record, stored?._rev, derived);
     if (!committed) return undefined;
-    if (committed.complete) this.written.set(id, version);
-    for (const debt of urgent) debts.start(debt, id);
+    if (committed.complete && !atomic) this.written.set(id, version);
+    for (const task of urgent) tasks.start(task, id);
     return { state, documents: () => (unchanged ? all(version) : derived) };
   }
 
-  // What this server has seen done is struck off with the next commit, which saves a write.
-  private stillOwed(stored: Entry<State> | undefined): Owed {
-    if (!stored?.owed) return { documentIds: [], inbox: [], debts: [] };
-    const debts = this.options.debts.remaining(stored.owed.debts);
+  // What this server has seen done is dropped with the next commit, which saves a write.
+  private stillPending(stored: StoredRecord<State> | undefined): Pending {
+    if (!stored?.pending) return { documentNames: [], inbox: [], tasks: [] };
+    const tasks = this.options.tasks.remaining(stored.pending.tasks);
     const allWritten = this.written.get(stored.id) === stored.version;
-    return allWritten ? { documentIds: [], inbox: [], debts } : { ...stored.owed, debts };
+    return allWritten ? { documentNames: [], inbox: [], tasks } : { ...stored.pending, tasks };
   }
 
-  /** A stub has the envelope of an entry and none of its other fields. */
-  private load(id: string): Promise<Stored<Entry<State>> | undefined> {
-    return this.options.store.get<Entry<State>>(this.documentId(id));
+  /** The stub of an erased record has its id and version, and none of its other fields. */
+  private load(id: string): Promise<Loaded<State> | undefined> {
+    return this.options.store.get<StoredRecord<State>>(this.documentId(id));
   }
 
   private documentId(id: string): string {
-    return `${this.options.kind.type}:${id}`;
+    return this.options.storedId(`${this.kind.type}:${id}`);
+  }
+
+  private statesOf(documents: Document[]): State[] {
+    const records = documents.filter(({ type }) => type === this.kind.type);
+    return records.map((record) => (record as StoredRecord<State>).state);
   }
 }
 
-function needsTidying({ dueAt, owed: recorded }: Entry<unknown>, owed: Owed, now: number): boolean {
-  if (dueAt === undefined || dueAt > now) return false;
-  const debtsTried = recorded.debts.some((debt, position) => debt !== owed.debts[position]);
-  return debtsTried || recorded.documentIds.length + recorded.inbox.length > 0;
+/** A record that is due is saved again unless all that it waits for is a task under way. */
+function needsSaving(record: StoredRecord<unknown>, left: Pending, now: number): boolean {
+  if (!isDue(record, now)) return false;
+  const { documentNames, inbox, tasks } = record.pending;
+  const tasksTried = tasks.some((task, position) => task !== left.tasks[position]);
+  return tasksTried || documentNames.length + inbox.length > 0 || record.savedAt > now;
 }

@@ -5,12 +5,13 @@ export const channel = {
   request: (requestId: string) => `request.${requestId}`,
   area: (cell: string) => `area.${cell}`,
   /** Holds no documents: it is the buyer's licence to write location pings. */
-  travel: (requestId: string) => `travel.${requestId}`,
+  travel: (pingName: string) => `travel.${pingName}`,
 } as const;
 
-/** Channels that only server functions read. Days are `YYYYMMDD` and months `YYYYMM`, in UTC. */
+/** Channels that only server functions read. Months are `YYYYMM`. */
 export const index = {
-  due: (day: string) => `due.${day}`,
+  /** The records that have a deadline or a task. */
+  due: 'due',
   buyers: (cell: string) => `buyers.${cell}`,
   /** The unfinished deals that name a person. */
   live: (userId: string) => `live.${userId}`,

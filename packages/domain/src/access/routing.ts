@@ -6,6 +6,8 @@ import { channel } from './channels';
 export const SERVER_ROLE = 'server';
 
 const PING_LIFETIME_SECONDS = 6 * 60 * 60;
+/** Over eight hours on the road. The seller's phone downloads each one. */
+export const MOST_PINGS_PER_JOB = 1000;
 
 export interface Grant {
   userId: string;
@@ -59,17 +61,21 @@ const PING_FIELDS = ['type', 'requestId', 'buyerId', 'lat', 'lng', 'at'];
 
 function checkPing(doc: RawDocument, api: SyncApi): void {
   const { requestId, buyerId } = doc;
+  const name = doc._id.slice('ping:'.length);
   const wellFormed =
     typeof requestId === 'string' &&
     typeof buyerId === 'string' &&
-    doc._id === `ping:${requestId}` &&
+    doc._id === `ping:${name}` &&
+    name.split('.')[0] === requestId &&
     isWithin(doc.lat, 90) &&
     isWithin(doc.lng, 180) &&
     isWithin(doc.at, 1e14) &&
     bodyFields(doc).every((field) => PING_FIELDS.indexOf(field) >= 0);
   if (!wellFormed) api.forbid('malformed location ping');
   api.requireUser(buyerId);
-  api.requireAccess(channel.travel(requestId));
+  api.requireAccess(channel.travel(name));
+  // A revision starts with its number.
+  if (parseInt(String(doc._rev), 10) > MOST_PINGS_PER_JOB) api.forbid('too many location pings');
 }
 
 function checkReadMark(doc: RawDocument, oldDoc: RawDocument, api: SyncApi): void {

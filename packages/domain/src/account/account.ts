@@ -1,6 +1,7 @@
 import type { Standing } from '../documents';
 import type { PersonCard, Tally } from '../person';
 import type { Preferences } from './preferences';
+import type { RecentAction } from './recent';
 
 /** All that is held about one person outside their deals. Only the server holds it. */
 export interface Account {
@@ -9,13 +10,9 @@ export interface Account {
   /** The map cells that their working area touches. */
   cells: string[];
   tally: Tally;
-  /** Credits whose deals may still try to repeat them. */
-  credited: string[];
-  /** Those of the last 24 hours. */
-  recentRequests: { requestId: string; at: number }[];
-  /** When their cells changed, in the 24 hours up to the latest change. */
-  recentMoves: number[];
-  recentCommandIds: string[];
+  /** The tasks that have added to the tally, for as long as their deals may repeat them. */
+  counted: { requestId: string; key: string }[];
+  recent: RecentAction[];
   blocked: { id: string; name: string }[];
   blockedBy: string[];
   /** Push tokens, oldest first. */

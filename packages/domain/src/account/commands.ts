@@ -35,8 +35,14 @@ export type AccountCommand<A extends AccountAction = AccountAction> = {
 /** What the server itself asks of an account. Repeating one changes nothing. */
 export type AccountSystemCommand =
   | { type: 'countRequest'; requestId: string; address: SavedAddress }
-  /** `settled` names earlier credits that their deals can never repeat. */
-  | { type: 'credit'; key: string; delta: Tally; settled: string[] }
+  | { type: 'countEdit'; key: string }
+  /** `finished` names earlier tasks that their deals can never repeat. */
+  | {
+      type: 'addToTally';
+      task: { requestId: string; key: string };
+      delta: Tally;
+      finished: string[];
+    }
   | { type: 'setBlockedBy'; userId: string; blocked: boolean }
   | { type: 'forgetPerson'; userId: string }
   | { type: 'dropDevice'; token: string }

@@ -1,15 +1,20 @@
 import type { z } from 'zod';
 import type { Geography } from '../deal/deal';
 import type { Decision, Effect } from '../decision';
+import { circleAround } from '../geo/area';
 import { LIMITS } from '../limits';
 import { addTally, EMPTY_TALLY } from '../person';
 import { ok, type Result, refuse } from '../refusal';
 import { DAY, MINUTE } from '../time/calendar';
 import { type Account, hasBlocked } from './account';
-import type { AccountCommand, AccountSystemCommand, registerSchema } from './commands';
-import { feedRadiusKm, type Preferences, type SavedAddress } from './preferences';
-
-const REMEMBERED_COMMANDS = 20;
+import type {
+  AccountAction,
+  AccountCommand,
+  AccountSystemCommand,
+  registerSchema,
+} from './commands';
+import type { Preferences, SavedAddress } from './preferences';
+import { isRecent, type RecentAction, withAction } from './recent';
 
 /** Long enough for every index to have caught up, and for the other parties to see who has left. */
 const PURGE_DELAY = DAY;
@@ -22,7 +27,8 @@ export interface AccountFacts {
 }
 
 type Chosen = Pick<Account, 'preferences' | 'cells'>;
-type Step = Result<{ changes: Partial<Account>; effects?: Effect[] }>;
+type Changes = { changes: Partial<Account>; effects?: Effect[] };
+type Step = Result<Changes>;
 
 /** The second pass finds a deal that was being written, or not yet indexed, during the first. */
 function twice(effect: Effect): Effect[] {
@@ -32,7 +38,19 @@ function twice(effect: Effect): Effect[] {
 function withPreferences(preferences: Preferences, geography: Geography): Result<Chosen> {
   const { area, activeRole } = preferences;
   if (!area && activeRole === 'buyer') return refuse('areaRequired', undefined, 'area');
-  return ok({ preferences, cells: area ? geography.cover(area.home, feedRadiusKm(area)) : [] });
+  return ok({ preferences, cells: cellsOf(preferences, geography) });
+}
+
+export function cellsOf({ area }: Preferences, geography: Geography): string[] {
+  if (!area) return [];
+  const { centre, radiusKm } = circleAround(area);
+  return geography.cover(centre, radiusKm);
+}
+
+/** Adds an action to a step, or refuses the step if that is one too many. */
+function counting(account: Account, action: RecentAction, step: Changes): Step {
+  const recent = withAction(account.recent, action);
+  return recent.ok ? ok({ ...step, changes: { ...step.changes, recent: recent.value } }) : recent;
 }
 
 export function openAccount(
@@ -55,10 +73,8 @@ export function openAccount(
       id,
       ...chosen.value,
       tally: EMPTY_TALLY,
-      credited: [],
-      recentRequests: [],
-      recentMoves: [],
-      recentCommandIds: [],
+      counted: [],
+      recent: [],
       blocked: [],
       blockedBy: [],
       devices: [],
@@ -75,19 +91,30 @@ export function decideAccount(
   command: AccountCommand,
   facts: AccountFacts,
 ): Result<Decision<Account>> {
-  if (account.recentCommandIds.includes(command.commandId)) return ok({ state: account });
-  const step = stepOf(account, command, facts);
-  if (!step.ok) return step;
-  const recentCommandIds = [...account.recentCommandIds, command.commandId].slice(
-    -REMEMBERED_COMMANDS,
-  );
-  return ok({
-    state: { ...account, ...step.value.changes, recentCommandIds },
-    effects: step.value.effects,
-  });
+  // Asking twice to be deleted changes nothing, and no limit may stand in its way.
+  if (command.type === 'requestDeletion') {
+    return decideAccountForSystem(account, { type: 'delete' }, facts.now);
+  }
+  const action = { kind: 'command', key: command.commandId, at: facts.now } as const;
+  if (isRecent(account.recent, action)) return ok({ state: account });
+  const recent = withAction(account.recent, action);
+  if (!recent.ok) return recent;
+  const remembering = { ...account, recent: recent.value };
+  return after(remembering, stepOf(remembering, command, facts));
 }
 
-function stepOf(account: Account, command: AccountCommand, facts: AccountFacts): Step {
+function after(account: Account, step: Step | undefined): Result<Decision<Account>> {
+  if (!step) return ok({ state: account });
+  return step.ok
+    ? ok({ state: { ...account, ...step.value.changes }, effects: step.value.effects })
+    : step;
+}
+
+function stepOf(
+  account: Account,
+  command: AccountCommand<Exclude<AccountAction, 'requestDeletion'>>,
+  facts: AccountFacts,
+): Step | undefined {
   switch (command.type) {
     case 'updateProfile': {
       const { type: _type, commandId: _commandId, ...given } = command;
@@ -104,20 +131,13 @@ function stepOf(account: Account, command: AccountCommand, facts: AccountFacts):
       return setDevices(without(account.devices, command.token));
     case 'block':
       return block(account, facts.target);
-    case 'unblock': {
-      const blocked = account.blocked.filter(({ id }) => id !== command.userId);
-      return ok({
-        changes: { blocked },
-        effects: [{ kind: 'mirrorBlock', userId: command.userId }],
-      });
-    }
-    case 'requestDeletion':
-      return startDeletion(account, facts.now);
+    case 'unblock':
+      return unblock(account, command.userId, facts.now);
   }
 }
 
-function startDeletion(account: Account, now: number): Step {
-  if (account.deletionRequestedAt !== undefined) return ok({ changes: {} });
+function startDeletion(account: Account, now: number): Step | undefined {
+  if (account.deletionRequestedAt !== undefined) return undefined;
   return ok({
     changes: { deletionRequestedAt: now, devices: [] },
     effects: [
@@ -128,13 +148,17 @@ function startDeletion(account: Account, now: number): Step {
   });
 }
 
-/** The database remembers each cell that a person has left, and a move shows them new listings. */
 function countMove(account: Account, chosen: Chosen, now: number): Step {
-  if (chosen.cells.join() === account.cells.join()) return ok({ changes: chosen });
-  const recent = account.recentMoves.filter((at) => at > now - DAY);
-  return recent.length < LIMITS.movesPerDay
-    ? ok({ changes: { ...chosen, recentMoves: [...recent, now] } })
-    : refuse('tooOftenToday', { max: LIMITS.movesPerDay });
+  const step = { changes: chosen };
+  if (chosen.cells.join() === account.cells.join()) return ok(step);
+  return counting(account, { kind: 'move', key: '', at: now }, step);
+}
+
+function unblock(account: Account, userId: string, now: number): Step | undefined {
+  if (!hasBlocked(account, userId)) return undefined;
+  const blocked = account.blocked.filter(({ id }) => id !== userId);
+  const step: Changes = { changes: { blocked }, effects: [{ kind: 'mirrorBlock', userId }] };
+  return counting(account, { kind: 'unblock', key: userId, at: now }, step);
 }
 
 function block(account: Account, target: Account | undefined): Step {
@@ -154,11 +178,7 @@ export function decideAccountForSystem(
   command: AccountSystemCommand,
   now: number,
 ): Result<Decision<Account>> {
-  const step = systemStepOf(account, command, now);
-  if (!step) return ok({ state: account });
-  return step.ok
-    ? ok({ state: { ...account, ...step.value.changes }, effects: step.value.effects })
-    : step;
+  return after(account, systemStepOf(account, command, now));
 }
 
 function systemStepOf(
@@ -169,13 +189,17 @@ function systemStepOf(
   switch (command.type) {
     case 'countRequest':
       return countRequest(account, command, now);
-    case 'credit': {
-      if (account.credited.includes(command.key)) return undefined;
-      const credited = [
-        ...account.credited.filter((key) => !command.settled.includes(key)),
-        command.key,
-      ];
-      return ok({ changes: { credited, tally: addTally(account.tally, command.delta) } });
+    case 'countEdit': {
+      const action = { kind: 'edit', key: command.key, at: now } as const;
+      return isRecent(account.recent, action)
+        ? undefined
+        : counting(account, action, { changes: {} });
+    }
+    case 'addToTally': {
+      const { task, delta, finished } = command;
+      if (account.counted.some(({ key }) => key === task.key)) return undefined;
+      const counted = [...account.counted.filter(({ key }) => !finished.includes(key)), task];
+      return ok({ changes: { counted, tally: addTally(account.tally, delta) } });
     }
     case 'setBlockedBy': {
       if (account.blockedBy.includes(command.userId) === command.blocked) return undefined;
@@ -209,26 +233,19 @@ function systemStepOf(
   }
 }
 
-/** Cancelled requests count too, so that posting and cancelling cannot flood the neighbours. */
 function countRequest(
   account: Account,
   { requestId, address }: { requestId: string; address: SavedAddress },
   now: number,
 ): Step | undefined {
-  const recent = account.recentRequests.filter(({ at }) => at > now - DAY);
-  if (recent.some((request) => request.requestId === requestId)) return undefined;
-  if (recent.length >= LIMITS.requestsPerDay)
-    return refuse('tooManyRequestsToday', { max: LIMITS.requestsPerDay });
+  const action = { kind: 'request', key: requestId, at: now } as const;
+  if (isRecent(account.recent, action)) return undefined;
   const others = account.preferences.savedAddresses.filter(
     ({ place }) => place.lat !== address.place.lat || place.lng !== address.place.lng,
   );
   const savedAddresses = [address, ...others].slice(0, LIMITS.savedAddresses);
-  return ok({
-    changes: {
-      recentRequests: [...recent, { requestId, at: now }],
-      preferences: { ...account.preferences, savedAddresses },
-    },
-  });
+  const preferences = { ...account.preferences, savedAddresses };
+  return counting(account, action, { changes: { preferences } });
 }
 
 function setDevices(devices: string[]): Step {

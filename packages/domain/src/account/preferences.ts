@@ -10,7 +10,6 @@ import {
   roleSchema,
   unitSchema,
 } from '../fields';
-import { COARSE_ERROR_KM, coarsePoint, distanceKm, type Point } from '../geo/distance';
 import { LIMITS } from '../limits';
 import { OTHER_MATERIAL } from '../materials';
 
@@ -60,21 +59,4 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export function wantsAny(wantedMaterials: readonly string[], items: readonly Item[]): boolean {
   if (wantedMaterials.length === 0) return true;
   return items.some((item) => wantedMaterials.includes(item.materialId ?? OTHER_MATERIAL));
-}
-
-/** Decides who is notified, from the exact pickup point. */
-export function isWithinArea({ home, radiusKm }: WorkingArea, pickup: Point): boolean {
-  return distanceKm(home, pickup) <= radiusKm;
-}
-
-/** Counted between coarse points, or a seller could find a lone buyer's home by moving the pin. */
-export function shownBuyerCount(areas: readonly WorkingArea[], pickup: Point): number {
-  const coarse = coarsePoint(pickup);
-  return areas.filter(({ home, radiusKm }) => distanceKm(coarsePoint(home), coarse) <= radiusKm)
-    .length;
-}
-
-/** Decides the feed, which knows only the coarse point, so that it holds all that was notified. */
-export function feedRadiusKm({ radiusKm }: WorkingArea): number {
-  return radiusKm + COARSE_ERROR_KM;
 }

@@ -19,7 +19,8 @@ export function apply(decision: Decision<Deal>, step: Step, entry: LogEntry): De
       ...(decision.effects ?? []),
       ...(step.effects ?? []),
       ...cardEffects(before, state),
-      ...credits(before, state),
+      ...tallyEffects(before, state),
+      ...chatEffects(before, state),
     ],
   };
 }
@@ -64,12 +65,17 @@ function cardEffects(before: Deal, after: Deal): Effect[] {
   });
 }
 
-function credits(before: Deal, after: Deal): Effect[] {
+function chatEffects(before: Deal, after: Deal): Effect[] {
+  const mayHaveChat = after.acceptedQuoteId !== undefined;
+  return mayHaveChat && before.archived !== after.archived ? [{ kind: 'archiveChat' }] : [];
+}
+
+function tallyEffects(before: Deal, after: Deal): Effect[] {
   return (['seller', 'buyer'] as const).flatMap((role) => {
     const delta = addTally(tallyOf(after, role), tallyOf(before, role), -1);
     if (Object.values(delta).every((count) => count === 0)) return [];
     return idsOf(personIn(after, role)).map(
-      (userId): Effect => ({ kind: 'credit', userId, delta }),
+      (userId): Effect => ({ kind: 'addToTally', userId, delta }),
     );
   });
 }

@@ -7,7 +7,7 @@ import { FORGOTTEN, type PersonCard } from '../person';
 import type { Result } from '../refusal';
 import type { LocalWindow, PickupWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
-import type { Bill, Message, Payment, Progress, Quote, Rating } from './entities';
+import type { Bill, Payment, Progress, Quote, Rating } from './entities';
 import type { Access, Item, Mark, Place } from './parts';
 import type { Party, Situation } from './transitions';
 
@@ -15,8 +15,10 @@ export interface LogEntry {
   /** A command, or the deadline that passed. */
   type: string;
   at: number;
-  /** Absent when the server acted. */
+  /** The party who acted. Absent when the server did. */
   by?: string;
+  /** Whoever sent the command for them, if they did not themselves. */
+  calledBy?: string;
   commandId?: string;
 }
 
@@ -39,8 +41,9 @@ export interface Deal extends Progress {
   bills: Bill[];
   payments: Payment[];
   ratings: Rating[];
-  messages: Message[];
   doorCode: string;
+  /** Part of the location ping's id, so that no outsider can ask whether the buyer has set out. */
+  pingKey: string;
   handles: Partial<Record<Role, string>>;
   /** Parties who were suspended or deleted while money was owed. They lose the shared address. */
   lockedOut: string[];
@@ -64,10 +67,16 @@ export interface Geography {
   cover(centre: Point, radiusKm: number): string[];
 }
 
-/** All that deciding may know of the world outside the deal. */
-export interface Facts {
-  now: number;
+export interface Caller {
+  /** Who is signed in and sent the command. */
+  callerId: string;
+  /** The party in whose name it is done. */
   actor: Account;
+}
+
+/** All that deciding may know of the world outside the deal. */
+export interface Facts extends Caller {
+  now: number;
   /** The account that `counterpartOf` names, if it still exists. */
   counterpart?: Account;
   cashAllowed: boolean;
@@ -84,6 +93,18 @@ export interface Step {
 export type Steps<A extends DealAction> = {
   [K in A]: (deal: Deal, command: DealCommand<K>, facts: Facts) => Result<Step>;
 };
+
+export function logEntry(
+  { type, commandId }: { type: string; commandId: string },
+  { callerId, actor, now }: Facts,
+): LogEntry {
+  const calledBy = callerId === actor.id ? undefined : callerId;
+  return { type, at: now, by: actor.id, calledBy, commandId };
+}
+
+export function pingNameOf({ id, pingKey }: Deal): string {
+  return `${id}.${pingKey}`;
+}
 
 export function acceptedQuote(deal: Deal): Quote | undefined {
   return deal.quotes.find(({ id }) => id === deal.acceptedQuoteId);
@@ -139,7 +160,7 @@ export function situationOf(
   };
 }
 
-/** The id for a quote, payment, message or proposal: the number of the change that makes it. */
+/** The id for a quote, payment or proposal: the number of the change that makes it. */
 export function nextPartId(deal: Deal): string {
   return String(deal.log.length + 1);
 }

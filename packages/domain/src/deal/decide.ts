@@ -7,6 +7,7 @@ import { nextDeadline } from './deadlines';
 import {
   type Deal,
   type Facts,
+  logEntry,
   partyOf,
   personIn,
   type Step,
@@ -40,9 +41,7 @@ export function decide(deal: Deal, command: DealCommand, facts: Facts): Result<D
   const current = passDeadlines(deal, facts.now);
   const step =
     refusalOf(current.state, type, facts.actor.id) ?? stepOf(current.state, command, facts);
-  return step.ok
-    ? ok(apply(current, step.value, { type, at: facts.now, by: facts.actor.id, commandId }))
-    : step;
+  return step.ok ? ok(apply(current, step.value, logEntry(command, facts))) : step;
 }
 
 export function decideForSystem(deal: Deal, command: SystemCommand, now: number): Decision<Deal> {
@@ -75,7 +74,7 @@ export function counterpartOf(
 }
 
 // Each passes at its own time, so the result is the same however late the worker is.
-function passDeadlines(deal: Deal, now: number): Decision<Deal> {
+export function passDeadlines(deal: Deal, now: number): Decision<Deal> {
   let decision: Decision<Deal> = { state: deal };
   for (let due = nextDeadline(deal); due && due.at <= now; due = nextDeadline(decision.state)) {
     decision = apply(decision, due.fire(), { type: due.name, at: due.at });
@@ -102,7 +101,9 @@ function refusalOf(deal: Deal, action: DealAction, userId: string): Refusal | un
     return refuse('alreadyRated');
   if (deal.archived || !can(situationOf(deal), party, action)) return refuse('changed');
 
-  const max = action === 'sendMessage' ? LIMITS.messagesPerPerson : LIMITS.repeatsPerPerson;
+  // The chat has a limit of its own.
+  if (action === 'sendMessage') return undefined;
+  const max = LIMITS.repeatsPerPerson;
   const repeats = deal.log.filter(({ type, by }) => type === action && by === userId).length;
   return repeats >= max ? refuse('repeatedTooOften', { max }) : undefined;
 }

@@ -4,8 +4,8 @@ import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
 import { troubleOf } from '../operator/trouble';
-import { type Deal, idsOf, partyIds, personIn, situationOf } from './deal';
-import type { Bill, Message } from './entities';
+import { type Deal, idsOf, partyIds, personIn, pingNameOf, situationOf } from './deal';
+import type { Bill } from './entities';
 import { shownRatings } from './ratings';
 import { ENDED, LIVE, OPEN, statusOf } from './stages';
 import { summaryOf } from './summary';
@@ -38,25 +38,8 @@ export function project(deal: Deal): Projected[] {
     parties: partyIds(deal).map(channel.user),
     nearby: OPEN.includes(deal.stage) ? deal.cells.map(channel.area) : [],
   };
-  const parts = [photos, listing, items, shared, quotes, bills, payments, ratings, messages];
+  const parts = [photos, listing, items, shared, quotes, bills, payments, ratings];
   return [summary, ...parts.flatMap((documents) => documents(view)), request(view)];
-}
-
-/**
- * The documents of the new messages, if a change did nothing but add those. Chat is most of a
- * deal's changes, and has someone waiting for each.
- */
-export function projectChat(before: Deal, deal: Deal): Projected[] | undefined {
-  // Documents take only the time of the first quote from the log, and a quote changes more than that.
-  const isSame = (field: keyof Deal) =>
-    field === 'messages' || field === 'log' || deal[field] === before[field];
-  const onlyAdds =
-    !deal.archived &&
-    (Object.keys(deal) as (keyof Deal)[]).every(isSame) &&
-    before.messages.every((message, position) => message === deal.messages[position]);
-  if (!onlyAdds) return undefined;
-  const parties = partyIds(deal).map(channel.user);
-  return deal.messages.slice(before.messages.length).map(messageIn(deal.id, parties));
 }
 
 /** The indexes that hold the deal itself. */
@@ -143,12 +126,15 @@ function shared({ deal, requestId }: View): Derived[] {
       requestId,
       doorCode,
       handles,
+      pingId: documentId.ping(pingNameOf(deal)),
     },
   ];
 }
 
 function quotes({ deal, requestId }: View): Derived[] {
-  const about = { window: deal.listedWindow, items: deal.items };
+  // Each change to a quote sends this again, so it leaves out the notes.
+  const items = deal.items.map(({ note, ...item }) => item);
+  const about = { window: deal.listedWindow, items };
   return deal.quotes.map((quote) => ({
     _id: documentId.part('quote', requestId, quote.id),
     type: 'quote',
@@ -167,6 +153,7 @@ function bills({ deal, requestId, buyerId, parties }: View): Derived[] {
     type: 'bill',
     audience,
     requestId,
+    id: String(bill.number),
     ...bill,
     buyerId,
     sellerId: deal.seller.id,
@@ -186,7 +173,7 @@ function payments({ deal, requestId, parties }: View): Derived[] {
     audience: parties,
     requestId,
     ...payment,
-    billId: documentId.part('bill', requestId, deal.bills.length),
+    billId: String(deal.bills.length),
     currency: deal.currency,
   }));
 }
@@ -203,20 +190,6 @@ function ratings({ deal, requestId, parties }: View): Derived[] {
       fromUserId: author?.id ?? '',
       toUserId: personIn(deal, otherRole(rating.by))?.id ?? '',
     };
-  });
-}
-
-function messages({ deal, requestId, parties }: View): Derived[] {
-  return deal.messages.map(messageIn(requestId, parties));
-}
-
-function messageIn(requestId: string, audience: string[]): (message: Message) => Derived {
-  return (message) => ({
-    _id: documentId.part('message', requestId, message.id),
-    type: 'message',
-    audience,
-    requestId,
-    ...message,
   });
 }
 
@@ -250,7 +223,10 @@ function grants({ deal, requestId, buyerId }: View): Grant[] {
       const travels = userId === buyerId && deal.stage === 'travelling';
       return {
         userId,
-        channels: [channel.request(requestId), ...(travels ? [channel.travel(requestId)] : [])],
+        channels: [
+          channel.request(requestId),
+          ...(travels ? [channel.travel(pingNameOf(deal))] : []),
+        ],
       };
     });
 }

@@ -21,19 +21,44 @@ export function distanceKm(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
-/** The centre of the fixed grid cell, about 300 m wide, that holds a point. */
+/** From `min` to `max` degrees. */
+type Range = [min: number, max: number];
+
+/** The fixed grid cell, about 300 m wide, that holds a point. */
+function cellOf(point: Point): { lat: Range; lng: Range } {
+  const lat = rangeAround(point.lat, 90, COARSE_STEP_DEGREES);
+  const columns = Math.ceil((360 * Math.cos(middle(lat) * RADIANS)) / COARSE_STEP_DEGREES);
+  return { lat, lng: rangeAround(point.lng, 180, 360 / columns) };
+}
+
+/** The centre of a point's cell. */
 export function coarsePoint(point: Point): Point {
-  const lat = cellCentre(point.lat, 90, COARSE_STEP_DEGREES);
-  const columns = Math.ceil((360 * Math.cos(lat * RADIANS)) / COARSE_STEP_DEGREES);
-  return { lat, lng: cellCentre(point.lng, 180, 360 / columns) };
+  const { lat, lng } = cellOf(point);
+  return { lat: middle(lat), lng: middle(lng) };
 }
 
-/** Between coarse points and to the nearest 0.5 km, so that it cannot locate a home. */
-export function shownDistanceKm(a: Point, b: Point): number {
-  return Math.round(distanceKm(coarsePoint(a), coarsePoint(b)) * 2) / 2;
+/** From `from` to the nearest point of the cell that holds `point`. */
+export function distanceToCellKm(from: Point, point: Point): number {
+  const cell = cellOf(point);
+  const turns = Math.round((from.lng - cell.lng[0]) / 360);
+  const lng = clamp(from.lng - 360 * turns, cell.lng);
+  // The shortest way to a meridian bends towards the pole.
+  const nearestOnMeridian = Math.atan2(
+    Math.tan(from.lat * RADIANS),
+    Math.cos((lng - from.lng) * RADIANS),
+  );
+  return distanceKm(from, { lat: clamp(nearestOnMeridian / RADIANS, cell.lat), lng });
 }
 
-function cellCentre(degrees: number, bound: number, step: number): number {
+function rangeAround(degrees: number, bound: number, step: number): Range {
   const cell = Math.floor(Math.min(degrees + bound, 2 * bound - step / 2) / step);
-  return Math.round(((cell + 0.5) * step - bound) * 1e5) / 1e5;
+  return [cell * step - bound, (cell + 1) * step - bound];
+}
+
+function middle([min, max]: Range): number {
+  return Math.round(((min + max) / 2) * 1e5) / 1e5;
+}
+
+function clamp(value: number, [min, max]: Range): number {
+  return Math.min(Math.max(value, min), max);
 }

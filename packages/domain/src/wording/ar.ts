@@ -43,6 +43,7 @@ export const wording: Wording = {
     priceOrRates: 'اكتب سعرًا واحدًا، أو سعرًا لكل غرض',
     ownRequest: 'لا يمكنك تقديم عرض على طلبك',
     areaRequired: 'حدد منطقة عملك أولًا',
+    outOfArea: 'هذا الطلب خارج منطقة عملك',
     tooManyQuotes: 'بلغ هذا الطلب الحد الأقصى للعروض: {{max}}',
     lineRequired: 'أضف بندًا واحدًا على الأقل',
     weighingsMismatch: 'مجموع الوزنات لا يساوي الكمية',

@@ -47,6 +47,7 @@ export const wording = {
     priceOrRates: 'Give either one price, or a rate for each item',
     ownRequest: 'You cannot quote on your own request',
     areaRequired: 'Set your working area first',
+    outOfArea: 'This request is outside your working area',
     tooManyQuotes: 'This request already has {{max}} quotes',
     lineRequired: 'Add at least one line',
     weighingsMismatch: 'The weighings do not add up to the amount',

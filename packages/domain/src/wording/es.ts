@@ -45,6 +45,7 @@ export const wording: Wording = {
     priceOrRates: 'Da un solo precio, o uno por cada artículo',
     ownRequest: 'No puedes ofertar en tu propio anuncio',
     areaRequired: 'Primero elige tu zona de trabajo',
+    outOfArea: 'Esta solicitud está fuera de tu zona de trabajo',
     tooManyQuotes: 'Este anuncio ya tiene {{max}} ofertas',
     lineRequired: 'Agrega al menos una línea',
     weighingsMismatch: 'Las pesadas no suman la cantidad',

@@ -44,6 +44,7 @@ export const wording: Wording = {
     priceOrRates: 'या तो एक दाम दें, या हर चीज़ का रेट',
     ownRequest: 'अपनी ही पोस्ट पर ऑफ़र नहीं दे सकते',
     areaRequired: 'पहले अपना काम का इलाका चुनें',
+    outOfArea: 'यह अनुरोध आपके काम के इलाके से बाहर है',
     tooManyQuotes: 'इस पोस्ट पर पहले ही {{max}} ऑफ़र हैं',
     lineRequired: 'कम से कम एक लाइन जोड़ें',
     weighingsMismatch: 'तौलों का जोड़ मात्रा से नहीं मिलता',

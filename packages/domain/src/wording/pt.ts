@@ -44,6 +44,7 @@ export const wording: Wording = {
     priceOrRates: 'Dê um preço só, ou um preço para cada item',
     ownRequest: 'Você não pode fazer oferta no seu próprio anúncio',
     areaRequired: 'Defina sua área de coleta primeiro',
+    outOfArea: 'Este pedido está fora da sua área de coleta',
     tooManyQuotes: 'Este anúncio já tem {{max}} ofertas',
     lineRequired: 'Adicione pelo menos uma linha',
     weighingsMismatch: 'A soma das pesagens não bate com a quantidade',

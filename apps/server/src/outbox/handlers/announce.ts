@@ -1,67 +1,64 @@
-import {
-  index,
-  isWithinArea,
-  OPEN,
-  type Point,
-  shownBuyerCount,
-  wantsAny,
-} from '@junk-market/domain';
+import { index, isInArea, mayBeInArea, OPEN, shownBuyerCount, wantsAny } from '@junk-market/domain';
 import { type BuyerArea, type Deal, hiddenPeople, type Reach } from '@junk-market/domain/server';
-import type { Market } from '../../market';
-import { type InboxEntry, notification, notificationId } from '../../records/record';
+import type { Handler, Market } from '../../market';
+import { notification } from '../../records/inbox';
+import { erased } from '../../records/record';
 import { readChannels } from '../../store/read-channels';
 import type { Document } from '../../store/store';
-import type { Handler } from '.';
 
-/** Those whose cells hold the request, and who want it. */
-async function willingBuyers(market: Market, deal: Deal, reach: Reach): Promise<BuyerArea[]> {
+/** The collectors who want the request and may be near it, judged by their coarse homes alone. */
+async function candidates(market: Market, deal: Deal, reach: Reach): Promise<BuyerArea[]> {
   const [seller, areas] = await Promise.all([
     market.accounts.read(deal.seller.id),
     readChannels<BuyerArea>(market.store, reach.cells.map(index.buyers)),
   ]);
   const excluded = new Set([deal.seller.id, ...(seller ? hiddenPeople(seller) : [])]);
   return areas.filter(
-    ({ userId, wantedMaterials }) =>
-      !excluded.has(userId) && wantsAny(wantedMaterials, reach.items),
+    (area) =>
+      !excluded.has(area.userId) &&
+      wantsAny(area.wantedMaterials, reach.items) &&
+      mayBeInArea(area, reach.place),
   );
 }
 
-// Sorted, because the store writes neighbouring ids faster.
-function idsWithinReach(areas: BuyerArea[], place: Point): string[] {
-  return areas
-    .filter((area) => isWithinArea(area, place))
-    .map(({ userId }) => userId)
-    .sort();
+function idsInReach(areas: BuyerArea[], { place }: Deal): string[] {
+  return areas.filter((area) => isInArea(area, place)).map(({ userId }) => userId);
 }
 
-/** The ids of the buyers who are to hear of a request. */
-export async function nearbyBuyers(
-  market: Market,
-  deal: Deal,
-  reach: Reach = deal,
-): Promise<string[]> {
-  return idsWithinReach(await willingBuyers(market, deal, reach), reach.place);
+/** The ids of the collectors who are to hear of a request. */
+export async function nearbyBuyers(market: Market, deal: Deal): Promise<string[]> {
+  return idsInReach(await candidates(market, deal, deal), deal);
 }
 
-// Made as they are written, so that thousands are never in memory together.
-function* entriesFor(userIds: string[], entry: Omit<InboxEntry, 'userId'>): Iterable<Document> {
-  for (const userId of userIds) yield notification({ userId, ...entry });
-}
-
-export const announce: Handler<'announce'> = async (market, { id, effect }) => {
+/**
+ * Writes one document for each candidate: an inbox entry, or a stub for someone who is out of reach.
+ * A seller can count writes by her feed's cursor, so their number must not depend on exact homes.
+ */
+export const announce: Handler<'announce'> = async (market, { id, effect: { before } }) => {
+  const { store, storedId } = market;
   const deal = await market.deals.read(id);
   if (!deal || !OPEN.includes(deal.stage)) return;
-  const entry = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
-  const areas = await willingBuyers(market, deal, deal);
-  const buyers = idsWithinReach(areas, deal.place);
-  await market.store.putNewer(entriesFor(buyers, { ...entry, at: deal.updatedAt }));
-  if (effect.before) {
-    // An edit has taken the request out of their feeds, so it leaves their inboxes too.
-    const still = new Set(buyers);
-    const left = (await nearbyBuyers(market, deal, effect.before)).filter(
-      (userId) => !still.has(userId),
-    );
-    await market.store.remove(left.map((userId) => notificationId({ ...entry, userId })));
-  }
+  const areas = await candidates(market, deal, deal);
+  const earlier = before ? await candidates(market, deal, before) : [];
+  const told = new Set(idsInReach(areas, deal));
+  const news = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
+  const entries = [...new Set([...areas, ...earlier].map(({ userId }) => userId))].map((userId) =>
+    notification({ userId, at: deal.updatedAt, ...news }, storedId),
+  );
+  const read = deal.revision > 1 ? await readAmong(market, entries) : new Set();
+  // Marking an entry as read can raise its version by one, so each revision takes two.
+  const version = 2 * deal.revision - 1;
+  await store.putNewer(
+    entries.map((entry) =>
+      told.has(entry.userId)
+        ? { ...entry, version, read: read.has(entry._id) }
+        : { ...erased(entry._id, version), expiresAt: entry.expiresAt },
+    ),
+  );
   await market.tellDeal(id, { type: 'buyersTold', count: shownBuyerCount(areas, deal.place) });
 };
+
+async function readAmong({ store }: Market, entries: Document[]): Promise<Set<string>> {
+  const stored = await store.getMany<Document & { read?: boolean }>(entries.map(({ _id }) => _id));
+  return new Set(stored.filter(({ read }) => read).map(({ _id }) => _id));
+}

@@ -1,10 +1,9 @@
 import { closeUnsent, readPayment, recordIntent } from '../../commands/card-intents';
-import type { Market } from '../../market';
+import type { Handler, Market } from '../../market';
 import type { Cards } from '../../providers/cards/cards';
 import { ServiceError } from '../../providers/service';
-import type { Handler } from '.';
 
-/** Money that is under way stays owed, and is logged, until the keys are back. */
+/** Money that is under way keeps its task, and is logged, until the keys are back. */
 function cardsOf({ providers }: Market): Cards {
   if (!providers.cards) throw new ServiceError('Stripe', 'STRIPE_SECRET_KEY is no longer set');
   return providers.cards;

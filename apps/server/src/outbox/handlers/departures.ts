@@ -1,22 +1,15 @@
 // What follows when a person leaves, is suspended, or blocks another.
 import { index, type SystemCommand } from '@junk-market/domain';
-import { type Deal, hasBlocked, standingOf } from '@junk-market/domain/server';
-import type { Market } from '../../market';
-import type { Entry } from '../../records/record';
-import { readChannels } from '../../store/read-channels';
-import type { Handler } from '.';
-
-export async function liveDealsOf({ store }: Market, userId: string): Promise<Deal[]> {
-  const entries = await readChannels<Entry<Deal>>(store, [index.live(userId)]);
-  return entries.map(({ state }) => state);
-}
+import { hasBlocked, standingOf } from '@junk-market/domain/server';
+import type { Handler, Market } from '../../market';
 
 async function tellLiveDeals(
   market: Market,
   userId: string,
   command: SystemCommand,
 ): Promise<void> {
-  for (const { id } of await liveDealsOf(market, userId)) await market.tellDeal(id, command);
+  for (const { id } of await market.deals.readIndex(index.live(userId)))
+    await market.tellDeal(id, command);
 }
 
 export const leaveDeals: Handler<'leaveDeals'> = async (market, { id }) => {

@@ -1,30 +1,36 @@
-import { channel, DAY, documentId, index, MONEY_OWED } from '@junk-market/domain';
-import { type Account, type Deal, hiddenPeople, partyOf } from '@junk-market/domain/server';
-import type { Market } from '../../market';
-import type { Entry } from '../../records/record';
+import { channel, DAY, documentId, index, MONEY_OWED, ok } from '@junk-market/domain';
+import {
+  type Account,
+  type Deal,
+  emptyChat,
+  hiddenPeople,
+  partyOf,
+  pingNameOf,
+} from '@junk-market/domain/server';
+import type { Handler, Market } from '../../market';
+import type { StoredRecord } from '../../records/record';
 import { readChannels } from '../../store/read-channels';
 import type { Document } from '../../store/store';
-import type { Handler } from '.';
 
 /** The purge waits for money and for outside services, but never so long as to pass 30 days. */
 const LONGEST_WAIT = 28 * DAY;
 
-/** Every step can be repeated, and the account that holds this debt goes last. */
+/** Every step can be repeated, and the account that holds this task goes last. */
 export const purge: Handler<'purge'> = async (market, { id, key }) => {
-  const { accounts, store, sessions, debts } = market;
-  const entry = await accounts.entry(id);
-  const requestedAt = entry?.state.deletionRequestedAt;
-  if (!entry || requestedAt === undefined) return;
+  const { accounts, store, sessions, tasks } = market;
+  const record = await accounts.record(id);
+  const requestedAt = record?.state.deletionRequestedAt;
+  if (!record || requestedAt === undefined) return;
 
   const held = await readChannels(store, [index.live(id), index.past(id)]);
   const deals = held.filter(isDeal).map(({ state }) => state);
-  const otherDebts = debts.remaining(entry.owed.debts).some((debt) => debt.key !== key);
+  const otherTasks = tasks.remaining(record.pending.tasks).some((task) => task.key !== key);
   const mustWait =
-    otherDebts || deals.some((deal) => partyOf(deal, id) !== 'bidder' && hasMoneyUnderWay(deal));
+    otherTasks || deals.some((deal) => partyOf(deal, id) !== 'bidder' && hasMoneyUnderWay(deal));
   if (mustWait && market.now() < requestedAt + LONGEST_WAIT) return 'later';
 
   await sessions.removeUser(id);
-  await forgetEverywhere(market, entry.state, deals);
+  await forgetEverywhere(market, record.state, deals);
   // What is left in their channels belongs to no record: inbox entries, unused photos, reports.
   const left = await readChannels(store, [channel.user(id), index.uploads(id)]);
   const loose = left.filter(
@@ -37,10 +43,14 @@ export const purge: Handler<'purge'> = async (market, { id, key }) => {
   await store.scrub();
 };
 
-/** An entry that a deal still owed at the purge, or that no index held yet, outlives it. */
-export const clearInbox: Handler<'clearInbox'> = async ({ deals, store }, { id, effect }) => {
-  const owed = (await deals.entry(id))?.owed.inbox ?? [];
-  if (owed.some(({ userId }) => userId === effect.userId)) return 'later';
+/** An entry that was still pending at the purge, or that no index held yet, outlives it. */
+export const clearInbox: Handler<'clearInbox'> = async (
+  { deals, chats, store },
+  { id, effect },
+) => {
+  const records = await Promise.all([deals.record(id), chats.record(id)]);
+  const pending = records.flatMap((record) => record?.pending.inbox ?? []);
+  if (pending.some(({ userId }) => userId === effect.userId)) return 'later';
   const left = await readChannels<Document & { requestId?: string }>(store, [
     channel.user(effect.userId),
   ]);
@@ -53,14 +63,17 @@ async function forgetEverywhere(market: Market, account: Account, deals: Deal[])
   for (const deal of deals) {
     const { id } = deal;
     await market.tellDeal(id, { type: 'removeParty', userId });
-    if (partyOf(deal, userId) !== 'bidder') await market.store.remove([documentId.ping(id)]);
+    if (partyOf(deal, userId) !== 'bidder') {
+      await market.store.remove([documentId.ping(pingNameOf(deal))]);
+      await market.chats.update(id, (chat) => ok({ state: emptyChat(chat) }));
+    }
     await market.tellDeal(id, { type: 'forget', userId });
   }
   for (const other of hiddenPeople(account))
     await market.tellAccount(other, { type: 'forgetPerson', userId });
 }
 
-function isDeal(document: Document): document is Entry<Deal> & { _rev: string } {
+function isDeal(document: Document): document is StoredRecord<Deal> & { _rev: string } {
   return document.type === 'deal';
 }
 

@@ -1,9 +1,8 @@
 import { type MarketEvent, type Notice, OPEN, pushTopicOf } from '@junk-market/domain';
 import { type Account, standingOf, wordingIn } from '@junk-market/domain/server';
 import { dequal } from 'dequal';
-import type { Market } from '../../market';
+import type { Handler, Market, TaskOf } from '../../market';
 import type { PushMessage } from '../../providers/push/push';
-import type { Handler, Task } from '.';
 import { nearbyBuyers } from './announce';
 
 const TITLE = 'Junk Market';
@@ -17,7 +16,7 @@ function wantsPush(account: Account, event: MarketEvent): boolean {
   return reachable && pushEnabled && !mutedTopics.includes(pushTopicOf(event));
 }
 
-type Occasion = Pick<Task<'push'>, 'id' | 'key' | 'attempts'>;
+type Occasion = Pick<TaskOf<'push'>, 'id' | 'key' | 'attempts'>;
 
 /** One message for each event and language. */
 async function messagesFor(market: Market, { id, key }: Occasion, notices: Notice[]) {

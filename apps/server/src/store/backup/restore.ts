@@ -70,7 +70,7 @@ async function startNewEpoch(dataDir: string, settings: Settings): Promise<void>
   const engine = openEngine(dataDir, Date.now);
   try {
     const store = createEmbeddedStore(engine);
-    const old = await openInstallation(store, settings, Date.now());
+    const old = await openInstallation(store, settings);
     const renewed: Installation = { ...old, version: old.version + 1, epoch: randomUUID() };
     await store.putNewer([renewed]);
   } finally {

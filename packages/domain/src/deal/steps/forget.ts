@@ -25,7 +25,7 @@ function without(deal: Deal, userId: string): Partial<Deal> {
   }
   const shared: Partial<Deal> = {
     log,
-    messages: [],
+
     handles: {},
     lockedOut: deal.lockedOut.filter((id) => id !== userId),
     ratings: deal.ratings.map((rating) => ({ ...rating, comment: undefined })),

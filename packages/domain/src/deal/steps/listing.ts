@@ -4,7 +4,7 @@ import { coarsePoint, type Point } from '../../geo/distance';
 import { ok, type Result } from '../../refusal';
 import { type LocalWindow, type PickupWindow, windowFault } from '../../time/window';
 import type { RequestForm } from '../commands';
-import type { Deal, Facts, Steps } from '../deal';
+import { type Deal, type Facts, logEntry, type Steps } from '../deal';
 
 export interface Opening {
   requestId: string;
@@ -12,6 +12,7 @@ export interface Opening {
   form: RequestForm;
   currency: string;
   doorCode: string;
+  pingKey: string;
 }
 
 export function checkedWindow(
@@ -42,7 +43,7 @@ function listed(form: RequestForm, facts: Facts) {
 }
 
 export function openDeal(
-  { requestId, commandId, form, currency, doorCode }: Opening,
+  { requestId, commandId, form, currency, doorCode, pingKey }: Opening,
   facts: Facts,
 ): Result<Decision<Deal>> {
   const listing = listed(form, facts);
@@ -52,6 +53,7 @@ export function openDeal(
     ...listing.value,
     currency,
     doorCode,
+    pingKey,
     stage: 'open',
     reachedAt: { open: facts.now },
     revision: 1,
@@ -59,13 +61,13 @@ export function openDeal(
     bills: [],
     payments: [],
     ratings: [],
-    messages: [],
+
     interruptions: [],
     handles: {},
     lockedOut: [],
     reminded: [],
     archived: false,
-    log: [{ type: 'publish', at: facts.now, by: facts.actor.id, commandId }],
+    log: [logEntry({ type: 'publish', commandId }, facts)],
     createdAt: facts.now,
   };
   return ok({ state, effects: [{ kind: 'announce' }, { kind: 'pushNearby' }] });

@@ -1,6 +1,6 @@
 import { canDealWith, cardOf } from '../../account/account';
 import type { MarketEvent, Notice } from '../../events';
-import { shownDistanceKm } from '../../geo/distance';
+import { isInArea, shownDistanceKm } from '../../geo/area';
 import { LIMITS } from '../../limits';
 import { ok, type Result, refuse } from '../../refusal';
 import type { DealCommand } from '../commands';
@@ -43,6 +43,7 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
   quote(deal, command, { actor, counterpart, now }) {
     const { area } = actor.preferences;
     if (!area) return refuse('areaRequired');
+    if (!isInArea(area, deal.place)) return refuse('outOfArea');
     if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
     if (command.listingRevision !== deal.revision) return refuse('changed');
     const price = priceOf(command, deal);
@@ -59,7 +60,7 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
       rates: command.rates,
       message: command.message || undefined,
       status: 'active',
-      distanceKm: shownDistanceKm(area.home, deal.place),
+      distanceKm: shownDistanceKm(area, deal.place),
       // A quote that is raised to match a rival's does not go ahead of it.
       createdAt:
         earlier?.status === 'active' && earlier.price === price.value ? earlier.createdAt : now,

@@ -1,6 +1,6 @@
 import { canDealWith, hasBlocked } from '../../account/account';
 import { ok, refuse } from '../../refusal';
-import { nextPartId, roleOf, type Steps, tell } from '../deal';
+import { roleOf, type Steps, tell } from '../deal';
 import type { Rating } from '../entities';
 import { otherRole } from '../transitions';
 
@@ -18,13 +18,7 @@ export const socialSteps: Steps<'rate' | 'sendMessage'> = {
     });
   },
 
-  sendMessage(deal, { text, phrase }, { actor, counterpart, now }) {
-    if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
-    const by = roleOf(deal, actor);
-    const message = { id: nextPartId(deal), by, text, phrase, createdAt: now };
-    return ok({
-      changes: { messages: [...deal.messages, message] },
-      notices: tell(deal, otherRole(by), 'message.new'),
-    });
-  },
+  // The message itself goes to the request's chat, in `decideMessage`.
+  sendMessage: (_deal, _command, { actor, counterpart }) =>
+    canDealWith(actor, counterpart) ? ok({ changes: {} }) : refuse('unreachablePerson'),
 };

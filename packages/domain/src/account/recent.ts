@@ -1,0 +1,54 @@
+import { LIMITS } from '../limits';
+import { ok, type RefusalCode, type Result, refuse } from '../refusal';
+import { DAY } from '../time/calendar';
+
+interface Allowance {
+  max: number;
+  refusal?: RefusalCode;
+  /** The limit is for each key, such as each person, and not for all together. */
+  forEachKey?: boolean;
+}
+
+/** What a person may do only so often in 24 hours. */
+const ALLOWANCES = {
+  /** Each id is remembered for those 24 hours, so this also bounds the account's size. */
+  command: { max: LIMITS.accountChangesPerDay },
+  /** Every collector nearby downloads each of these two. Cancelled requests count too. */
+  request: { max: LIMITS.requestsPerDay, refusal: 'tooManyRequestsToday' },
+  edit: { max: LIMITS.editsPerDay },
+  /** The database remembers each cell that a person has left, and a move shows them new listings. */
+  move: { max: LIMITS.movesPerDay },
+  /** Each wakes the other person's phone. Blocking itself is never refused for this. */
+  unblock: { max: LIMITS.unblocksPerDay, forEachKey: true },
+} satisfies Record<string, Allowance>;
+
+export interface RecentAction {
+  kind: keyof typeof ALLOWANCES;
+  key: string;
+  at: number;
+}
+
+/** An action that a wrong clock dated far ahead stops counting too. */
+function stillCounts({ at }: RecentAction, now: number): boolean {
+  return Math.abs(now - at) < DAY;
+}
+
+export function isRecent(
+  recent: readonly RecentAction[],
+  { kind, key, at }: RecentAction,
+): boolean {
+  return recent.some((each) => each.kind === kind && each.key === key && stillCounts(each, at));
+}
+
+/** The last 24 hours' actions with this one, unless it is one too many. */
+export function withAction(
+  recent: readonly RecentAction[],
+  action: RecentAction,
+): Result<RecentAction[]> {
+  const { max, refusal = 'tooOftenToday', forEachKey }: Allowance = ALLOWANCES[action.kind];
+  const kept = recent.filter((each) => stillCounts(each, action.at));
+  const alike = kept.filter(
+    ({ kind, key }) => kind === action.kind && (!forEachKey || key === action.key),
+  );
+  return alike.length < max ? ok([...kept, action]) : refuse(refusal, { max });
+}
