@@ -6,6 +6,7 @@ import {
   type Doc,
   documentId,
   type Material,
+  type Point,
   type Routed,
   type Site,
 } from '@junk-market/domain';
@@ -74,6 +75,20 @@ export async function openInstallation(store: Store, settings: Settings): Promis
 
 export async function readSite(store: Store): Promise<Site> {
   return (await store.get<Doc<'site'> & Routed>(documentId.site)) ?? DEFAULT_SITE;
+}
+
+/** The operator's place for the market, or `MAP_CENTRE` until there is one. */
+export function centreOf({ place }: Site, settings: Settings): Point {
+  return place ? { lat: place.lat, lng: place.lng } : settings.MAP_CENTRE;
+}
+
+export async function readCentre(market: { store: Store; settings: Settings }): Promise<Point> {
+  return centreOf(await readSite(market.store), market.settings);
+}
+
+/** The address changes with the logo, so a browser may keep the picture for good. */
+export function logoUrlOf({ logoId }: Site): string | undefined {
+  return logoId && `/api/logo/${logoId}/icon-192.png`;
 }
 
 export async function readMaterials(store: Store): Promise<Material[]> {

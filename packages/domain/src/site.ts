@@ -1,9 +1,22 @@
 import { z } from 'zod';
-import { requiredText } from './fields';
+import { idSchema, pointSchema, requiredText } from './fields';
 import { LIMITS } from './limits';
+import { LANGUAGE_CODES } from './wording/languages';
+
+export const languageSchema = z.enum(LANGUAGE_CODES);
+
+/** Where the market works: the middle of its area, and what people there call it. */
+export const placeSchema = pointSchema.extend({ name: requiredText(LIMITS.nameLength) });
+export type MarketPlace = z.infer<typeof placeSchema>;
 
 /** What the operator publishes to everyone signed in. */
 export const siteSchema = z.object({
+  /** Without one, the market goes by the app's own name in the reader's language. */
+  name: requiredText(LIMITS.nameLength).optional(),
+  logoId: idSchema.optional(),
+  /** For readers whose own language is unknown or not offered. */
+  language: languageSchema.optional(),
+  place: placeSchema.optional(),
   /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
   cashAllowed: z.boolean(),
   contact: z.string().trim().max(LIMITS.textLength),

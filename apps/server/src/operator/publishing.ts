@@ -12,6 +12,7 @@ import type { ActionName } from '@junk-market/domain/operator/actions';
 import { withMaterial, withPrices } from '@junk-market/domain/operator/catalogue';
 import { dequal } from 'dequal';
 import { utcOffsetAt } from '../geography';
+import { readCentre } from '../installation';
 import type { Market } from '../market';
 import type { Document, Stored } from '../store/store';
 import type { Plan } from './audit';
@@ -54,8 +55,9 @@ function saving<K extends keyof Site>(field: K) {
     );
 }
 
-function today({ settings, now }: Market): string {
-  return wallClock(now(), utcOffsetAt(settings.MAP_CENTRE, now())).date;
+async function today(market: Market): Promise<string> {
+  const now = market.now();
+  return wallClock(now, utcOffsetAt(await readCentre(market), now)).date;
 }
 
 export const publishing = {
@@ -70,14 +72,16 @@ export const publishing = {
           return next.ok ? ok({ materials: next.value }) : next;
         }),
     }),
-  importPrices: async (market, { prices }) =>
-    ok({
+  importPrices: async (market, { prices }) => {
+    const date = await today(market);
+    return ok({
       run: () =>
         publish(market, 'catalogue', ({ materials }) => {
-          const next = withPrices(materials, prices, today(market));
+          const next = withPrices(materials, prices, date);
           return next.ok ? ok({ materials: next.value }) : next;
         }),
-    }),
+    });
+  },
   allowCash: (market) => onSite(market, () => ok({ cashAllowed: true })),
   banCash: (market) => onSite(market, () => ok({ cashAllowed: false })),
   saveContact: saving('contact'),

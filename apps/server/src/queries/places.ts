@@ -1,5 +1,6 @@
 import { LIMITS, ok, type Point } from '@junk-market/domain';
 import type { QueryHandler } from '../commands/caller';
+import { readCentre } from '../installation';
 import type { Market } from '../market';
 import { logged } from '../providers/service';
 
@@ -20,15 +21,16 @@ function fitted(address: string): string {
 export const suggestPlaces: QueryHandler<'suggestPlaces', string> = async (
   market,
   userId,
-  { text, near = market.settings.MAP_CENTRE },
+  input,
 ) => {
+  const { text, near = await readCentre(market) } = input;
   const query = { text, near: roughly(near), language: await languageOf(market, userId) };
   const found = (await market.providers.maps?.geocoder.suggest(query)) ?? [];
   return ok({ suggestions: found.map(({ text, key }) => ({ text: fitted(text), key })) });
 };
 
 export const findPlace: QueryHandler<'findPlace', string> = async (market, userId, input) => {
-  const near = roughly(market.settings.MAP_CENTRE);
+  const near = roughly(await readCentre(market));
   const query = { ...input, near, language: await languageOf(market, userId) };
   const found = await market.providers.maps?.geocoder.find(query);
   return ok({ place: found && { ...found.point, addressText: fitted(found.text) } });

@@ -17,6 +17,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { uploadPhoto } from '../commands/photos';
 import { runCommand } from '../commands/run-command';
 import { utcOffsetAt } from '../geography';
+import { readCentre } from '../installation';
 import type { Market } from '../market';
 import { tryOutUserId } from '../providers/identity/try-out';
 import { type SampleScene, samplePhoto } from './sample-photos';
@@ -112,7 +113,7 @@ async function addSamples(market: Market): Promise<void> {
   for (const { name, role } of SAMPLE_PEOPLE) {
     if (await market.accounts.read(tryOutUserId(name))) continue;
     const send = sender(market, name, 'profile');
-    const area = role === 'buyer' ? { home: homeOf(market, name), radiusKm: 5 } : undefined;
+    const area = role === 'buyer' ? { home: await homeOf(market, name), radiusKm: 5 } : undefined;
     await send('register', { displayName: name, activeRole: role, locale: 'en', area });
     await send('updateProfile', { rateCard: rateCardOf(market, name) });
   }
@@ -125,7 +126,7 @@ async function addRequest(
 ): Promise<void> {
   const requestId = `${scene}${dayKey(market.now())}`;
   if (await market.deals.read(requestId)) return;
-  const point = homeOf(market, seller);
+  const point = await homeOf(market, seller);
   const today = wallClock(market.now(), utcOffsetAt(point, market.now())).date;
   const items = sample.items.flatMap(([materialId, name, amount]): Item[] =>
     BUILT_IN_MATERIALS.filter(({ id }) => id === materialId).map(({ category, unit }) => ({
@@ -168,9 +169,10 @@ function sender(market: Market, person: Name, occasion: string) {
     });
 }
 
-function homeOf({ settings: { MAP_CENTRE } }: Market, name: Name): Point {
+async function homeOf(market: Market, name: Name): Promise<Point> {
   const [north, east] = HOMES[name];
-  return { lat: MAP_CENTRE.lat + north, lng: MAP_CENTRE.lng + east };
+  const { lat, lng } = await readCentre(market);
+  return { lat: lat + north, lng: lng + east };
 }
 
 function rateCardOf({ settings }: Market, name: Name): RateCard {
