@@ -6,8 +6,8 @@ import { LANGUAGE_CODES } from './wording/languages';
 export const languageSchema = z.enum(LANGUAGE_CODES);
 
 /** Where the market works: the middle of its area, and what people there call it. */
-export const placeSchema = pointSchema.extend({ name: requiredText(LIMITS.nameLength) });
-export type MarketPlace = z.infer<typeof placeSchema>;
+export const marketPlaceSchema = pointSchema.extend({ name: requiredText(LIMITS.nameLength) });
+export type MarketPlace = z.infer<typeof marketPlaceSchema>;
 
 /** What the operator publishes to everyone signed in. */
 export const siteSchema = z.object({
@@ -16,7 +16,7 @@ export const siteSchema = z.object({
   logoId: idSchema.optional(),
   /** For readers whose own language is unknown or not offered. */
   language: languageSchema.optional(),
-  place: placeSchema.optional(),
+  place: marketPlaceSchema.optional(),
   /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
   cashAllowed: z.boolean(),
   contact: z.string().trim().max(LIMITS.textLength),
