@@ -1,64 +1,26 @@
 // The client against the real server over HTTP, on a network and a clock that each test controls.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { finishSignOut, MarketClient, signIn, storedSession } from '@junk-market/client';
+import { finishSignOut, signIn, storedSession } from '@junk-market/client';
 import { DAY, MINUTE } from '@junk-market/domain';
-import axios, { AxiosError } from 'axios';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { INSTALLATION_ID } from '../../apps/server/src/installation';
-import { newDevice } from '../support/device';
 import { newId, Person } from '../support/person';
+import {
+  idTokenOf,
+  nextWait,
+  noAnswer,
+  openClient,
+  overHttp,
+  phoneOf,
+} from '../support/phone-client';
 import { CENTRE, newSeller, north, publish, saleAt } from '../support/sale';
 import { startTestServer } from '../support/server';
 
-const overHttp = axios.getAdapter('http');
-const noAnswer = () => Promise.reject(new AxiosError('No answer'));
-const SAVE_DELAY_MS = 400;
-
 let server;
-const clients = [];
 beforeAll(async () => {
   server = await startTestServer();
 });
-afterEach(() => {
-  for (const client of clients.splice(0)) client.close();
-});
 afterAll(() => server.close());
-
-async function idTokenOf({ name }) {
-  const { body } = await new Person(server, '', name, '').call('POST', '/try-out/token', { name });
-  return body.idToken;
-}
-
-/** `network` carries each request, and no wait ends until the test calls its `wake`. */
-async function phoneOf(person, renewToken?) {
-  const phone = { requests: [], waits: [], clockError: 0, network: overHttp };
-  const sleep = (ms, signal) =>
-    new Promise((wake) => {
-      if (ms !== SAVE_DELAY_MS) phone.waits.push({ ms, wake });
-      if (signal.aborted) wake();
-      else signal.addEventListener('abort', wake, { once: true });
-    });
-  phone.device = newDevice({
-    serverUrl: server.url,
-    newId,
-    clock: { now: () => server.now() + phone.clockError, sleep },
-    adapter(config) {
-      phone.requests.push(config);
-      return phone.network(config);
-    },
-  });
-  const session = await signIn(phone.device, await idTokenOf(person));
-  phone.client = new MarketClient(phone.device, session, renewToken);
-  clients.push(phone.client);
-  await phone.client.catchUp();
-  phone.requests.length = 0;
-  return phone;
-}
-
-async function nextWait(phone) {
-  await expect.poll(() => phone.waits.length, { interval: 2 }).toBeGreaterThan(0);
-  return phone.waits.shift();
-}
 
 /** Holds back the reply to the next request for `path`. Resolves, once it is in, to what lets it go. */
 function holdReply(phone, path) {
@@ -117,7 +79,7 @@ test('offline, a command is refused at once, and a restarted app shows what it h
 
   expect(await client.send('cancel', { requestId })).toMatchObject({ code: 'offline' });
   client.close();
-  const restarted = new MarketClient(device, storedSession(device));
+  const restarted = openClient(device);
   expect(restarted.hasSynced).toBe(true);
   expect(restarted.cache.get('request', `request:${requestId}`).stage).toBe('open');
   expect(requests).toEqual([]);
@@ -251,7 +213,7 @@ test('calls that find the session over share one renewal, and go through', async
 
 test.each([
   ['no token', async () => undefined],
-  ['another account’s token', () => idTokenOf({ name: newId() })],
+  ['another account’s token', () => idTokenOf({ site: server, name: newId() })],
 ])('a renewal that gets %s ends the session, and keeps the drafts', async (_what, renewToken) => {
   const seller = await newSeller(server);
   const { client, device } = await phoneOf(seller, renewToken);
@@ -286,11 +248,8 @@ test('after signing out in the middle of a request, nothing of that account is l
   const deliver = await holding;
 
   await client.signOut();
-  const next = new MarketClient(
-    device,
-    await signIn(device, await idTokenOf(await newSeller(server))),
-  );
-  clients.push(next);
+  await signIn(device, await idTokenOf(await newSeller(server)));
+  const next = openClient(device);
   deliver();
 
   expect(await sending).toMatchObject({ ok: false });
@@ -446,8 +405,7 @@ test.each([1, 3])('%i marks that could not be sent go at the next start', async 
   phone.client.close();
 
   phone.network = overHttp;
-  const reopened = new MarketClient(phone.device, storedSession(phone.device));
-  clients.push(reopened);
+  const reopened = openClient(phone.device);
   await reopened.start();
   await expect.poll(storedAsRead).toBe(count);
 });

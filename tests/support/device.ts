@@ -1,3 +1,5 @@
+import { APP_VERSION } from '@junk-market/client/version';
+
 function memoryStore() {
   const values = new Map();
   return {
@@ -13,6 +15,7 @@ function memoryStore() {
 export function newDevice(environment) {
   const accountStores = new Map();
   return {
+    appVersion: APP_VERSION,
     isBrowser: false,
     deviceStore: memoryStore(),
     accountStore(userId) {

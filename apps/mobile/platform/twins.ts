@@ -20,4 +20,5 @@ export type Twins = [
   Twin<typeof import('./sign-in/google'), typeof import('./sign-in/google.web')>,
   Twin<typeof import('./storage/open'), typeof import('./storage/open.web')>,
   Twin<typeof import('./storage/other-windows'), typeof import('./storage/other-windows.web')>,
+  Twin<typeof import('./update'), typeof import('./update.web')>,
 ];

@@ -67,7 +67,7 @@ export class Cache {
 
   private put(document: MarketDocument): void {
     const held = this.byId.get(document._id);
-    // A command's reply and the feed race each other.
+    // A command's reply can arrive after the feed has brought a newer version.
     if (held && 'version' in held && 'version' in document && held.version > document.version)
       return;
     this.byId.set(document._id, document);

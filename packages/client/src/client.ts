@@ -25,7 +25,7 @@ import { type Session, sessionHeaders, signOut } from './session';
 import { Sync } from './sync';
 
 const SAVE_DELAY_MS = 400;
-/** For megabytes on a slow line, or a year of sales to add up. */
+/** For a photo or an export on a slow connection, or a query over a year of sales. */
 const LONG_TIMEOUT_MS = 120_000;
 
 export interface PhotoUpload {
@@ -101,7 +101,7 @@ export class MarketClient {
     return this.cache.get('user', documentId.user(this.userId));
   }
 
-  /** Hears every change of the cache or the status. */
+  /** Calls `listener` after every change of the cache or the status. */
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -125,7 +125,7 @@ export class MarketClient {
     void this.readMarks.send();
   }
 
-  /** The device knows that it has no network, sooner than a request can find out. */
+  /** Call it when the device reports no network, which it knows before a request times out. */
   noticeOffline(): void {
     this.connection.update({ network: 'offline' });
   }
@@ -182,7 +182,7 @@ export class MarketClient {
     return this.readMarks.send();
   }
 
-  /** As `markRead`, for what a screen shows anyway. To save data, they all go at the next pause. */
+  /** Like `markRead`, but to save data the server is told only at the next pause or start. */
   markSeen(entries: readonly Doc<'notification'>[]): void {
     this.readMarks.note(entries);
   }

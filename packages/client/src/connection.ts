@@ -1,4 +1,5 @@
 import type { ServerConfig } from '@junk-market/domain';
+import { isOlder } from '@junk-market/domain/api/version';
 import type { AxiosRequestConfig } from 'axios';
 import { clockOf, type Environment } from './environment';
 import { backoffMs, type Reply, request } from './http';
@@ -12,7 +13,9 @@ import {
 } from './session';
 
 const ATTEMPTS = 3;
-const PASSING_FAULTS = [502, 503, 504];
+const TEMPORARY_FAULTS = [502, 503, 504];
+/** Holds the version of the app that last received something that it could not read. */
+const UNREADABLE_KEY = 'unreadableIn';
 
 export interface Status {
   network: 'connecting' | 'online' | 'offline';
@@ -20,6 +23,8 @@ export interface Status {
   session: 'active' | 'expired' | 'ended';
   /** Absent only if the device has lost its copy and is offline. */
   config: ServerConfig | undefined;
+  /** `required`: the server refuses this app. `advised`: a newer one sent what it cannot read. */
+  update: 'none' | 'advised' | 'required';
 }
 
 interface Options {
@@ -29,7 +34,7 @@ interface Options {
   onChange(): void;
 }
 
-/** One account's line to the server. Once it is closed, no reply gets through. */
+/** One account's connection to the server. Once it is closed, no reply gets through. */
 export class Connection {
   status: Status;
   session: Session;
@@ -39,11 +44,17 @@ export class Connection {
 
   constructor(private readonly options: Options) {
     this.session = options.session;
+    const config = storedConfig(options.environment);
     this.status = {
       network: 'connecting',
       session: 'active',
-      config: storedConfig(options.environment),
+      config,
+      update: this.updateFor(config),
     };
+  }
+
+  get appVersion(): string {
+    return this.options.environment.appVersion;
   }
 
   get closed(): AbortSignal {
@@ -66,9 +77,16 @@ export class Connection {
     const config = await fetchConfig(this.options.environment, signal);
     if (config) {
       this.clockOffset += config.now - this.now();
-      this.update({ config });
+      this.update({ config, update: this.updateFor(config) });
     }
     return config;
+  }
+
+  /** Remembers that the app could not read something, and asks whether the server is newer. */
+  noteUnreadable(): void {
+    if (!this.isCurrent()) return;
+    this.options.environment.accountStore(this.session.userId).set(UNREADABLE_KEY, this.appVersion);
+    void this.refreshConfig(this.closed);
   }
 
   async send(config: AxiosRequestConfig): Promise<Reply> {
@@ -81,13 +99,25 @@ export class Connection {
   }
 
   /** Only for requests that are safe to repeat. */
-  async sendPatiently(config: AxiosRequestConfig): Promise<Reply> {
+  async sendWithRetries(config: AxiosRequestConfig): Promise<Reply> {
     for (let attempt = 1; ; attempt++) {
       const reply = await this.send(config);
-      const settled = reply && !PASSING_FAULTS.includes(reply.status);
+      const settled = reply && !TEMPORARY_FAULTS.includes(reply.status);
       if (settled || attempt === ATTEMPTS || this.closed.aborted) return reply;
       await clockOf(this.options.environment).sleep(backoffMs(attempt), this.closed);
     }
+  }
+
+  /** Reads from the database. Over the rate limit it waits, and then reads again. */
+  async read(config: AxiosRequestConfig, signal: AbortSignal = this.closed): Promise<Reply> {
+    for (let refusals = 0; !signal.aborted; refusals++) {
+      const reply = await this.send({ ...config, signal });
+      if (reply?.status !== 429) return reply;
+      this.update({ network: 'online' });
+      const askedMs = 1000 * (Number(reply.headers['retry-after']) || 0);
+      await clockOf(this.options.environment).sleep(askedMs + backoffMs(refusals), signal);
+    }
+    return undefined;
   }
 
   documentUrl(id: string): string {
@@ -105,6 +135,13 @@ export class Connection {
 
   close(): void {
     this.closing.abort();
+  }
+
+  private updateFor({ oldestApp, version }: Partial<ServerConfig> = {}): Status['update'] {
+    if (oldestApp && isOlder(this.appVersion, oldestApp)) return 'required';
+    const store = this.options.environment.accountStore(this.session.userId);
+    const hasSkipped = store.getString(UNREADABLE_KEY) === this.appVersion;
+    return hasSkipped && version && isOlder(this.appVersion, version) ? 'advised' : 'none';
   }
 
   private async sendOnce(config: AxiosRequestConfig): Promise<Reply> {

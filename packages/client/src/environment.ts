@@ -16,6 +16,7 @@ export interface Clock {
 /** What the client needs of the device that it runs on. */
 export interface Environment {
   serverUrl: string;
+  appVersion: string;
   /** A browser keeps the session cookie itself, and reaches the database through the server. */
   isBrowser: boolean;
   deviceStore: KeyValueStore;
@@ -42,10 +43,4 @@ const systemClock: Clock = {
 
 export function clockOf(environment: Environment): Clock {
   return environment.clock ?? systemClock;
-}
-
-/** Reads back what `JSON.stringify` stored under a key of the client's own. */
-export function readStored<T>(store: KeyValueStore, key: string): T | undefined {
-  const text = store.getString(key);
-  return text === undefined ? undefined : (JSON.parse(text) as T);
 }

@@ -6,22 +6,42 @@ import {
   commandReplySchema,
   commands,
   documentId,
+  documentSchema,
   isRefusalCode,
   ok,
   openingCommands,
   type Result,
   refuse,
 } from '@junk-market/domain';
+import { APP_VERSION_HEADER } from '@junk-market/domain/api/version';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import type { Cache } from './cache';
 import type { Connection } from './connection';
+import type { Reply } from './http';
 
 const refusalSchema = z.object({
   code: z.string(),
   field: z.string().optional(),
   params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
 });
+
+/** The documents are read one by one, since a command is done even if one of them is unknown. */
+const replySchema = commandReplySchema.extend({ documents: z.array(z.unknown()) });
+
+function resultOf<T>(reply: Reply, output: z.ZodType<T>): Result<T> {
+  if (!reply) return refuse('offline');
+  if (reply.status === 200) {
+    // A public hotspot answers 200 with its own page.
+    if (typeof reply.data === 'string') return refuse('offline');
+    const parsed = output.safeParse(reply.data);
+    return parsed.success ? ok(parsed.data) : refuse('appTooOld');
+  }
+  const refusal = refusalSchema.safeParse(reply.data).data;
+  if (!refusal) return refuse('serverFault');
+  if (isRefusalCode(refusal.code)) return refuse(refusal.code, refusal.params, refusal.field);
+  return refuse(reply.status < 500 ? 'appTooOld' : 'serverFault');
+}
 
 interface Attempt {
   /** The command, its input, and what the person could see when they sent it. */
@@ -43,15 +63,11 @@ export class Functions {
 
   async call<T>(config: AxiosRequestConfig, output: z.ZodType<T>): Promise<Result<T>> {
     if (this.connection.status.network === 'offline') return refuse('offline');
-    const reply = await this.connection.sendPatiently(config);
-    if (!reply) return refuse('offline');
-    if (reply.status === 200) {
-      const parsed = output.safeParse(reply.data);
-      return parsed.success ? ok(parsed.data) : refuse('serverFault');
-    }
-    const refusal = refusalSchema.safeParse(reply.data).data;
-    if (!refusal || !isRefusalCode(refusal.code)) return refuse('serverFault');
-    return refuse(refusal.code, refusal.params, refusal.field);
+    const headers = { ...config.headers, [APP_VERSION_HEADER]: this.connection.appVersion };
+    const reply = await this.connection.sendWithRetries({ ...config, headers });
+    const result = resultOf(reply, output);
+    if (!result.ok && result.code === 'appTooOld') this.connection.noteUnreadable();
+    return result;
   }
 
   /**
@@ -84,10 +100,15 @@ export class Functions {
   ): Promise<Result<CommandReply>> {
     const result = await this.call(
       { method: 'POST', url: `/api/commands/${name}`, data: { ...input, commandId } },
-      commandReplySchema,
+      replySchema,
     );
-    if (result.ok) this.cache.apply(result.value.documents);
-    return result;
+    if (!result.ok) return result;
+    const documents = result.value.documents.flatMap(
+      (body) => documentSchema.safeParse(body).data ?? [],
+    );
+    if (documents.length < result.value.documents.length) this.connection.noteUnreadable();
+    this.cache.apply(documents);
+    return ok({ ...result.value, documents });
   }
 
   /** What the device shows of a request, or with no id of the account. */

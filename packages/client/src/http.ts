@@ -16,7 +16,7 @@ export function request(environment: Environment, config: AxiosRequestConfig): P
       withCredentials: environment.isBrowser,
       ...(environment.adapter && { adapter: environment.adapter }),
       ...config,
-      // The list that axios would name adds to every poll and ping, and changes no answer.
+      // The default `Accept` header of axios would only add bytes to every poll and ping.
       headers: { Accept: '*/*', ...config.headers },
     })
     .catch((error: unknown) => {
@@ -25,7 +25,7 @@ export function request(environment: Environment, config: AxiosRequestConfig): P
     });
 }
 
-/** Doubles from half a second to half a minute, spread so that a town's phones do not retry in step. */
+/** Doubles from half a second to half a minute, with jitter so that phones do not retry together. */
 export function backoffMs(failures: number): number {
   return Math.min(500 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);
 }

@@ -2,11 +2,15 @@ import type { Doc } from '@junk-market/domain';
 import { z } from 'zod';
 import type { Cache } from './cache';
 import type { Connection } from './connection';
-import { type KeyValueStore, readStored } from './environment';
+import type { KeyValueStore } from './environment';
 import type { Functions } from './functions';
+import { readStored } from './stored';
 
 const STORAGE_KEY = 'unsentReadMarks';
+/** For more than this, one command costs less data than writing each entry. */
 const MOST_DIRECT_MARKS = 2;
+
+const idsSchema = z.array(z.string());
 
 type Entry = Doc<'notification'>;
 
@@ -36,7 +40,7 @@ export class ReadMarks {
   }
 
   private unsent(): string[] {
-    return readStored<string[]>(this.parts.store, STORAGE_KEY) ?? [];
+    return readStored(this.parts.store, STORAGE_KEY, idsSchema) ?? [];
   }
 
   private keep(ids: string[]): void {
@@ -50,22 +54,22 @@ export class ReadMarks {
     if (entries.length <= MOST_DIRECT_MARKS) {
       return (await Promise.all(entries.map((entry) => this.put(entry)))).every(Boolean);
     }
-    // Not through `send`: nobody tapped, so a tap whose reply was lost must stay the same command.
+    // `functions.send` would forget the id of an account command that the person may yet retry.
     const data = { commandId: newId(), ids: entries.map(({ _id }) => _id) };
     const call = { method: 'POST', url: '/api/commands/readInbox', data };
     return (await functions.call(call, z.unknown())).ok;
   }
 
-  /** The entry as the feed brought it usually still is the stored one, which saves fetching that. */
+  /** Tries the cached revision first, and fetches the stored one only if that is refused. */
   private async put(entry: Entry): Promise<boolean> {
     const { connection } = this.parts;
     const url = connection.documentUrl(entry._id);
     const mark = async (stored: object) => {
       const data = { ...stored, read: true };
-      return (await connection.sendPatiently({ method: 'PUT', url, data }))?.status === 201;
+      return (await connection.sendWithRetries({ method: 'PUT', url, data }))?.status === 201;
     };
     if (entry._rev && (await mark(entry))) return true;
-    const stored = await connection.sendPatiently({ url });
+    const stored = await connection.sendWithRetries({ url });
     return stored?.status === 200 && mark(stored.data as object);
   }
 }

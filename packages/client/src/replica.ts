@@ -1,24 +1,24 @@
-import { DAY, HOUR, type MarketDocument } from '@junk-market/domain';
+import { DAY, documentSchema, HOUR } from '@junk-market/domain';
+import { z } from 'zod';
 import { Cache } from './cache';
 import type { Changes } from './changes';
-import { type KeyValueStore, readStored } from './environment';
+import type { KeyValueStore } from './environment';
+import { readStored } from './stored';
 
-/** Change the number with the documents' shapes: the app then starts from an empty cache. */
 const STORAGE_KEY = 'replica.1';
 
 /** The database forgets deletions after about this long, so an older cursor could miss some. */
 const CURSOR_LIFETIME = 3 * DAY;
 
-interface Position {
-  epoch: string;
-  cursor: string;
-  at: number;
-}
+const positionSchema = z.object({ epoch: z.string(), cursor: z.string(), at: z.number() });
+type Position = z.infer<typeof positionSchema>;
 
-interface Snapshot {
-  position?: Position;
-  documents: MarketDocument[];
-}
+/** A snapshot with one document that does not fit is dropped whole, and fetched afresh. */
+const snapshotSchema = z.object({
+  position: positionSchema.optional(),
+  documents: z.array(documentSchema),
+});
+type Snapshot = z.infer<typeof snapshotSchema>;
 
 /** The cache and its place in the feed, saved as one value so that they can never disagree. */
 export class Replica {
@@ -31,7 +31,7 @@ export class Replica {
     private readonly store: KeyValueStore,
     private readonly onChange: () => void,
   ) {
-    const snapshot = readStored<Snapshot>(store, STORAGE_KEY);
+    const snapshot = readStored(store, STORAGE_KEY, snapshotSchema);
     this.position = snapshot?.position;
     this.cache = new Cache(() => this.loaded && onChange());
     this.cache.apply(snapshot?.documents ?? []);
@@ -53,11 +53,11 @@ export class Replica {
   }
 
   advance(
-    { documents, removedIds, cursor }: Changes,
+    { documents, removedIds, unreadableIds, cursor }: Changes,
     from: { epoch: string; at: number; afresh: boolean },
   ): void {
     this.position = { epoch: from.epoch, cursor, at: from.at };
-    this.cache.apply(documents, from.afresh ? this.cache.all().map(({ _id }) => _id) : removedIds);
+    this.cache.apply(documents, from.afresh ? this.idsExcept(unreadableIds) : removedIds);
     // An idle device moves its cursor too, which is worth a save only now and then.
     if (from.afresh || from.at - this.savedAt > HOUR) this.onChange();
   }
@@ -66,5 +66,9 @@ export class Replica {
     this.savedAt = this.position?.at ?? 0;
     const snapshot: Snapshot = { position: this.position, documents: this.cache.all() };
     this.store.set(STORAGE_KEY, JSON.stringify(snapshot));
+  }
+
+  private idsExcept(kept: string[]): string[] {
+    return this.cache.all().flatMap(({ _id }) => (kept.includes(_id) ? [] : _id));
   }
 }

@@ -1,7 +1,8 @@
 // Sign-in loads this file alone, so it imports no schema.
 import type { ServerConfig } from '@junk-market/domain/api/config';
-import { type Environment, readStored } from './environment';
+import type { Environment } from './environment';
 import { request } from './http';
+import { objectWith, readStored } from './stored';
 
 const SESSION_KEY = 'session';
 const CONFIG_KEY = 'config';
@@ -15,12 +16,21 @@ export interface Session {
   cookie?: string;
 }
 
+const sessionSchema = objectWith<Session>({ userId: 'string', databaseUrl: 'string' });
+const configSchema = objectWith<ServerConfig>({
+  epoch: 'string',
+  currency: 'string',
+  mapCentre: 'object',
+  operator: 'object',
+  now: 'number',
+});
+
 export function storedSession({ deviceStore }: Environment): Session | undefined {
-  return readStored(deviceStore, SESSION_KEY);
+  return readStored(deviceStore, SESSION_KEY, sessionSchema);
 }
 
 export function storedConfig({ deviceStore }: Environment): ServerConfig | undefined {
-  return readStored(deviceStore, CONFIG_KEY);
+  return readStored(deviceStore, CONFIG_KEY, configSchema);
 }
 
 export function sessionHeaders({ cookie }: Session): Record<string, string> {
@@ -33,9 +43,9 @@ export async function fetchConfig(
   signal?: AbortSignal,
 ): Promise<ServerConfig | undefined> {
   const reply = await request(environment, { url: '/api/config', signal });
-  const config = reply?.data as ServerConfig | undefined;
+  const config = configSchema.safeParse(reply?.data).data;
   // A public hotspot answers 200 with its own page.
-  if (reply?.status !== 200 || !config?.epoch) return undefined;
+  if (reply?.status !== 200 || !config) return undefined;
   environment.deviceStore.set(CONFIG_KEY, JSON.stringify(config));
   return config;
 }
@@ -88,7 +98,7 @@ export async function signOut(environment: Environment): Promise<void> {
 
 /** Ends a session whose owner signed out while offline. The sign-in screen calls it. */
 export async function finishSignOut(environment: Environment): Promise<void> {
-  const session = readStored<Session>(environment.deviceStore, UNFINISHED_SIGN_OUT_KEY);
+  const session = readStored(environment.deviceStore, UNFINISHED_SIGN_OUT_KEY, sessionSchema);
   if (session && (await endSession(environment, session))) {
     environment.deviceStore.remove(UNFINISHED_SIGN_OUT_KEY);
   }

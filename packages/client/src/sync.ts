@@ -1,4 +1,4 @@
-import { awaitOwnNews, fetchChanges } from './changes';
+import { awaitOwnNews, fetchChanges, fetchEverything } from './changes';
 import type { Connection } from './connection';
 import type { Clock } from './environment';
 import { backoffMs } from './http';
@@ -16,7 +16,7 @@ export class Sync {
     connection.closed.addEventListener('abort', () => this.stop());
   }
 
-  /** Also restarts: after a sleep or a change of network, a held poll may be dead without knowing. */
+  /** Also restarts, since a long poll can drop unnoticed when the device sleeps or changes network. */
   start(): Promise<void> {
     this.stop();
     this.running = new AbortController();
@@ -26,7 +26,7 @@ export class Sync {
     );
   }
 
-  /** Another request has had no answer, so the poll that is held may be dead too. */
+  /** Restarts after another request got no answer, since the long poll may have dropped too. */
   recheck(): void {
     if (this.running) void this.start();
   }
@@ -36,12 +36,12 @@ export class Sync {
     this.running = undefined;
   }
 
-  /** Fetches what has changed, without waiting for more. Resolves to whether it could. */
+  /** Fetches what has changed, without waiting for more. Resolves to whether the server answered. */
   async catchUp(signal: AbortSignal = this.connection.closed): Promise<boolean> {
-    const reached =
-      (await this.connection.refreshConfig(signal)) && (await this.pull(false, signal));
+    if (!(await this.connection.refreshConfig(signal))) return false;
+    const reached = this.mustUpdate() || (await this.pull(false, signal));
     if (reached) this.connection.update({ network: 'online' });
-    return !!reached;
+    return reached;
   }
 
   private async follow(signal: AbortSignal, firstTryOver: () => void): Promise<void> {
@@ -54,12 +54,17 @@ export class Sync {
       const reached = await this.catchUp(signal);
       if (!reached && !signal.aborted) this.connection.update({ network: 'offline' });
       firstTryOver();
+      if (reached && this.mustUpdate()) return;
       if (reached) while (await this.awaitChanges(signal)) failures = 0;
       await this.clock.sleep(backoffMs(failures++), signal);
     }
   }
 
-  /** On the road, the whole feed would send each of a collector's own pings back to them. */
+  private mustUpdate(): boolean {
+    return this.connection.status.update === 'required';
+  }
+
+  /** A travelling collector waits on their own channel, or each ping would come back to them. */
   private async awaitChanges(signal: AbortSignal): Promise<boolean> {
     const since = this.replica.cursorFor(this.epoch(), this.connection.now());
     if (since === undefined || !this.allPingsAreOwn()) return this.pull(true, signal);
@@ -75,17 +80,23 @@ export class Sync {
     return journeys.length > 0 && journeys.every(({ buyer }) => buyer?.id === userId);
   }
 
-  /** A sign-in starts one too: a database that forgot its user cannot say what they have lost. */
+  /**
+   * The replica is fetched afresh whenever this changes: after a restore; after a sign-in, since the
+   * database may have forgotten the user's removals; and after an update of the app, since the
+   * earlier version may have skipped documents or fields.
+   */
   private epoch(): string {
-    const { status, session } = this.connection;
-    return `${status.config?.epoch} ${session.signedInAt}`;
+    const { status, session, appVersion } = this.connection;
+    return `${status.config?.epoch} ${session.signedInAt} ${appVersion}`;
   }
 
   private async pull(wait: boolean, signal: AbortSignal): Promise<boolean> {
     const epoch = this.epoch();
     const since = this.replica.cursorFor(epoch, this.connection.now());
     const afresh = since === undefined;
-    const changes = await fetchChanges(this.connection, { since, wait: wait && !afresh, signal });
+    const changes = await (afresh
+      ? fetchEverything(this.connection, signal)
+      : fetchChanges(this.connection, { since, wait, signal }));
     if (!changes || signal.aborted) return false;
     // Another pull may have moved the cursor, and this page could bring back what that one removed.
     const overtaken = this.replica.cursorFor(epoch, this.connection.now()) !== since;

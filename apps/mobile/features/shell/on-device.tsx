@@ -3,11 +3,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
-import { useClient, useOnline } from '@/market/session/client';
+import { useClient, useClientValue, useOnline } from '@/market/session/client';
 import { openSettings } from '@/platform/links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ScreenNotice } from '@/ui/screen';
+import { UpdateNotice } from './update';
 import { useLocationSharing } from './use-location-sharing';
 import { usePush } from './use-push';
 
@@ -15,6 +16,7 @@ import { usePush } from './use-push';
 export function OnDevice({ children }: { children: ReactNode }): ReactNode {
   const online = useOnline();
   const notSharing = useLocationSharing();
+  const outdated = useClientValue(({ status }) => status.update === 'advised');
   usePush();
   usePushLanguage();
   const notices = useMemo(
@@ -22,9 +24,10 @@ export function OnDevice({ children }: { children: ReactNode }): ReactNode {
       <>
         {!online && <OfflineNotice />}
         {notSharing && <NotSharingNotice />}
+        {outdated && <UpdateNotice />}
       </>
     ),
-    [online, notSharing],
+    [online, notSharing, outdated],
   );
   return <ScreenNotice value={notices}>{children}</ScreenNotice>;
 }

@@ -2,12 +2,14 @@ import type { MarketClient } from '@junk-market/client';
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { activeClient, releaseClient } from '@/market/session/active-client';
 import { ClientContext, useClient, useClientValue, useOnline } from '@/market/session/client';
 import { signOut } from '@/market/session/sign-out';
 import { onForegroundChange } from '@/platform/foreground';
 import { stopTracking } from '@/platform/location';
 import { onNetworkChange } from '@/platform/network';
+import { UpdateScreen } from './update';
 
 /** The client retries and knows when it is offline, so react-query does neither. */
 const QUERY_DEFAULTS = {
@@ -39,6 +41,7 @@ function WhileActive({ children }: { children: ReactNode }): ReactNode {
   const client = useClient();
   const online = useOnline();
   const session = useClientValue(({ status }) => status.session);
+  const tooOld = useClientValue(({ status }) => status.update === 'required');
   // The purge of a deleted account ends its sessions, and the device's copy must go with it.
   const purged = session === 'expired' && client.user?.standing === 'deleting';
   const [queries] = useState(
@@ -55,7 +58,13 @@ function WhileActive({ children }: { children: ReactNode }): ReactNode {
   if (purged) return null;
   if (session === 'expired') return <ToSignIn expired />;
   if (session === 'ended') return <Redirect href="/" />;
-  return <QueryClientProvider client={queries}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={queries}>
+      {/* Hidden and not removed, or the router would lose the address that a reload needs. */}
+      <View style={{ flex: 1, display: tooOld ? 'none' : 'flex' }}>{children}</View>
+      {tooOld && <UpdateScreen />}
+    </QueryClientProvider>
+  );
 }
 
 /** Follows the feed only while the app is in front, which spares a prepaid phone's data. */

@@ -2,6 +2,13 @@ import { materialNames } from '@junk-market/domain/wording/material-names';
 
 export const market = {
   offline: 'You are offline. This is what was saved on this device.',
+  update: {
+    title: 'Update the app',
+    required: 'This version is too old for this market. Your drafts are kept.',
+    where: 'Get the new version from where you installed the app.',
+    advised: 'Some news cannot be shown until you update the app.',
+    action: 'Update',
+  },
   gone: {
     title: 'This request is not here any more',
     message: 'It was taken, cancelled or ran out of time. Finished sales are in History.',

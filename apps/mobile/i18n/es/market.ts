@@ -2,6 +2,13 @@ import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
   offline: 'No tienes internet. Esto es lo que se guardó en este dispositivo.',
+  update: {
+    title: 'Actualiza la app',
+    required: 'Esta versión es demasiado antigua para este mercado. Tus borradores se conservan.',
+    where: 'Descarga la nueva versión donde instalaste la app.',
+    advised: 'Algunas novedades no se verán hasta que actualices la app.',
+    action: 'Actualizar',
+  },
   gone: {
     title: 'Este anuncio ya no está',
     message: 'Alguien lo tomó, se canceló o venció. Las ventas terminadas están en Historial.',

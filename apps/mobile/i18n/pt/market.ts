@@ -2,6 +2,13 @@ import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
   offline: 'Você está sem internet. Isto é o que ficou salvo neste aparelho.',
+  update: {
+    title: 'Atualize o app',
+    required: 'Esta versão é antiga demais para este mercado. Seus rascunhos continuam salvos.',
+    where: 'Baixe a nova versão no lugar onde você instalou o app.',
+    advised: 'Algumas novidades só aparecem depois que você atualizar o app.',
+    action: 'Atualizar',
+  },
   gone: {
     title: 'Este anúncio não está mais aqui',
     message: 'Alguém pegou, foi cancelado ou venceu. As vendas concluídas estão no Histórico.',

@@ -1,4 +1,5 @@
 import { type MarketClient, storedSession } from '@junk-market/client';
+import { readStored } from '@junk-market/client/stored';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
 import { useClient } from '@/market/session/client';
@@ -54,7 +55,7 @@ class Slot<T extends object> {
     const text = this.client.store.getString(this.key);
     if (text === this.text) return;
     this.text = text;
-    const draft = text ? this.schema.safeParse(JSON.parse(text)).data : undefined;
+    const draft = readStored(this.client.store, this.key, this.schema);
     this.held = { draft, unsaved: false };
   }
 }

@@ -36,7 +36,15 @@ const requestDraftSchema = z.object({
 });
 export type RequestDraft = z.infer<typeof requestDraftSchema>;
 
-const draftsSchema = z.record(z.string(), requestDraftSchema);
+/** A damaged draft is left out, and the others are kept. */
+const draftsSchema = z.record(z.string(), z.unknown()).transform((stored) => {
+  const drafts: Record<string, RequestDraft> = {};
+  for (const [id, value] of Object.entries(stored)) {
+    const { data } = requestDraftSchema.safeParse(value);
+    if (data) drafts[id] = data;
+  }
+  return drafts;
+});
 const NONE: Record<string, RequestDraft> = {};
 
 interface RequestDrafts {

@@ -1,4 +1,5 @@
 import type { Environment } from '@junk-market/client';
+import { APP_VERSION } from '@junk-market/client/version';
 import { Platform } from 'react-native';
 import { randomId } from '@/platform/random';
 import { serverUrl } from '@/platform/server-url';
@@ -6,6 +7,7 @@ import { accountStore, deviceStore } from '@/platform/storage';
 
 export const environment: Environment = {
   serverUrl: serverUrl(),
+  appVersion: APP_VERSION,
   isBrowser: Platform.OS === 'web',
   deviceStore,
   accountStore,

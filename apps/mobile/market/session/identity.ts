@@ -1,4 +1,4 @@
-import { readStored } from '@junk-market/client/environment';
+import { objectWith, readStored } from '@junk-market/client/stored';
 import { accountStore } from '@/platform/storage';
 
 const KEY = 'identity';
@@ -11,7 +11,7 @@ export interface Identity {
 }
 
 export function storedIdentity(userId: string): Identity | undefined {
-  return readStored(accountStore(userId), KEY);
+  return readStored(accountStore(userId), KEY, objectWith<Identity>({ provider: 'string' }));
 }
 
 export function storeIdentity(userId: string, identity: Identity): void {

@@ -10,7 +10,7 @@ import { sampleRoutes } from '../try-out/samples';
 import { answerError } from './answers';
 import { configRoutes } from './config';
 import { functionRoutes } from './functions';
-import { noCrossSiteWrites, noDeepBodies, onlyThisComputer } from './guards';
+import { noCrossSiteWrites, noDeepBodies, noOldApps, onlyThisComputer } from './guards';
 import { mapStyleRoutes } from './map-style';
 import { operatorRoutes } from './operator';
 import { photoRoutes } from './photos';
@@ -50,6 +50,7 @@ export async function createApp({
   app.setErrorHandler(answerError);
   if (onResponse) app.addHook('onResponse', onResponse);
   app.addHook('onRequest', noCrossSiteWrites(settings.PUBLIC_URL));
+  app.addHook('onRequest', noOldApps);
   app.addHook('preValidation', noDeepBodies);
   if (installation.tryOut) {
     app.addHook('onRequest', onlyThisComputer);

@@ -1,5 +1,7 @@
 import type { ServerConfig } from '@junk-market/domain';
+import { OLDEST_APP } from '@junk-market/domain/api/version';
 import type { FastifyPluginAsync } from 'fastify';
+import { version } from '../../../../package.json';
 import { INSTALLATION_ID, type Installation, readSite } from '../installation';
 import type { Market } from '../market';
 import { stripeConfig } from '../providers/cards/settings';
@@ -22,6 +24,8 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
     const { contact, privacyNotice } = await readSite(store);
     reply.header('cache-control', 'no-store');
     return {
+      version,
+      oldestApp: OLDEST_APP,
       tryOut: installation.tryOut,
       currency: installation.currency,
       epoch: installation.epoch,

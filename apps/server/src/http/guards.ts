@@ -1,5 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { LIMITS, refuse } from '@junk-market/domain';
+import {
+  APP_VERSION_HEADER,
+  isOlder,
+  OLDEST_APP,
+  VERSION_PATTERN,
+} from '@junk-market/domain/api/version';
 import type { onRequestHookHandler, preValidationHookHandler } from 'fastify';
 import { sendRefusal } from './answers';
 
@@ -21,6 +27,18 @@ export function isFromThisComputer(headers: IncomingHttpHeaders): boolean {
 export const onlyThisComputer: onRequestHookHandler = ({ headers }, reply, done) => {
   if (isFromThisComputer(headers)) done();
   else sendRefusal(reply, refuse('tryOutIsLocal'));
+};
+
+const VERSION_HEADER_KEY = APP_VERSION_HEADER.toLowerCase();
+
+/** A program that states no version is served. */
+export const noOldApps: onRequestHookHandler = ({ headers }, reply, done) => {
+  const version = headers[VERSION_HEADER_KEY]?.toString();
+  if (version === undefined) done();
+  else if (!VERSION_PATTERN.test(version))
+    sendRefusal(reply, refuse('invalidField', { field: APP_VERSION_HEADER }, APP_VERSION_HEADER));
+  else if (isOlder(version, OLDEST_APP)) sendRefusal(reply, refuse('appTooOld'));
+  else done();
 };
 
 /** Whatever walks a body by recursion would otherwise run out of stack. */

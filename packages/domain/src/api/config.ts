@@ -1,5 +1,8 @@
 /** `GET /api/config`, which needs no session. Types only: sign-in loads it before any schema. */
 export interface ServerConfig {
+  /** The server's version, and the oldest app that it serves. Servers before 0.3.0 give neither. */
+  version?: string;
+  oldestApp?: string;
   tryOut: boolean;
   currency: string;
   /** Changes on a restore or a move. An app that sees a new one syncs afresh. */

@@ -91,6 +91,7 @@ export const wording: Wording = {
     tooMuchAtOnce: 'يُرسل الكثير في وقت واحد. حاول بعد لحظة',
     serviceDown: 'لا استجابة من {{service}}. حاول مرة أخرى',
     storeUnavailable: 'لا يستطيع الخادم الحفظ الآن: {{cause}}. حاول مرة أخرى',
+    appTooOld: 'هذا الإصدار من التطبيق قديم. حدّثه للمتابعة',
     serverFault: 'حدث خطأ في الخادم. حاول مرة أخرى',
     offline: 'لا يوجد إنترنت',
   },

@@ -99,6 +99,7 @@ export const wording = {
     tooMuchAtOnce: 'Too much is being sent at once. Try again in a moment',
     serviceDown: '{{service}} is not answering. Try again',
     storeUnavailable: 'The server cannot save right now: {{cause}}. Try again',
+    appTooOld: 'This version of the app is too old. Update it to go on',
     serverFault: 'Something went wrong on the server. Try again',
     offline: 'You are offline',
   },

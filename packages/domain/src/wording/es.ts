@@ -94,6 +94,7 @@ export const wording: Wording = {
     tooMuchAtOnce: 'Se está enviando demasiado a la vez. Intenta en un momento',
     serviceDown: '{{service}} no responde. Intenta de nuevo',
     storeUnavailable: 'El servidor no puede guardar ahora: {{cause}}. Intenta de nuevo',
+    appTooOld: 'Esta versión de la app es demasiado antigua. Actualízala para seguir',
     serverFault: 'Algo falló en el servidor. Intenta de nuevo',
     offline: 'No tienes internet',
   },

@@ -92,6 +92,7 @@ export const wording: Wording = {
     tooMuchAtOnce: 'Há envios demais ao mesmo tempo. Tente daqui a pouco',
     serviceDown: '{{service}} não responde. Tente de novo',
     storeUnavailable: 'O servidor não consegue salvar agora: {{cause}}. Tente de novo',
+    appTooOld: 'Esta versão do app é antiga demais. Atualize para continuar',
     serverFault: 'Algo deu errado no servidor. Tente de novo',
     offline: 'Você está sem internet',
   },

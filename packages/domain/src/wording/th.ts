@@ -90,6 +90,7 @@ export const wording: Wording = {
     tooMuchAtOnce: 'ส่งพร้อมกันมากเกินไป รอสักครู่แล้วลองอีกครั้ง',
     serviceDown: '{{service}} ไม่ตอบ ลองอีกครั้ง',
     storeUnavailable: 'ตอนนี้เซิร์ฟเวอร์บันทึกไม่ได้: {{cause}} ลองอีกครั้ง',
+    appTooOld: 'แอปรุ่นนี้เก่าเกินไป อัปเดตเพื่อใช้งานต่อ',
     serverFault: 'เซิร์ฟเวอร์ขัดข้อง ลองอีกครั้ง',
     offline: 'ไม่มีอินเทอร์เน็ต',
   },

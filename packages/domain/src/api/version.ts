@@ -1,0 +1,16 @@
+/** The app states its version in this header on each call to a server function. */
+export const APP_VERSION_HEADER = 'App-Version';
+
+/** Raise it with a release whose documents or commands earlier apps cannot handle. */
+export const OLDEST_APP = '0.2.2';
+
+export const VERSION_PATTERN = /^\d+\.\d+\.\d+/;
+
+/** Compares `major.minor.patch`, and ignores any suffix. */
+export function isOlder(version: string, other: string): boolean {
+  const [own = [], others = []] = [version, other].map((text) => text.split('.', 3));
+  const differences = own.map(
+    (part, at) => Number.parseInt(part, 10) - Number.parseInt(others[at] ?? '0', 10),
+  );
+  return (differences.find((difference) => difference !== 0) ?? 0) < 0;
+}
