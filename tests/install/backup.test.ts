@@ -1,9 +1,10 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { MarketClient, signIn } from '@junk-market/client';
+import { signIn } from '@junk-market/client';
 import Sqlite from 'better-sqlite3';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { newDevice } from '../support/device';
 import { newId } from '../support/person';
+import { idTokenOf, openClient } from '../support/phone-client';
 import { newBuyer, newSeller, north, publish, saleAt } from '../support/sale';
 import { newFolder, REAL_SERVICE, refusal } from './harness';
 
@@ -61,6 +62,9 @@ test('a backup taken under load restores every command acknowledged before it, a
   const restored = await fresh.run(['restore', 'copy']);
   expect(restored).toMatchObject({ code: 0, stderr: expect.stringContaining('Checksum: 100%') });
   server.url = (await fresh.start()).url;
+  expect((await seller.call('GET', '/market/_changes')).status).toBe(401);
+  for (const person of new Set([seller, ...before.map((each) => each.person)]))
+    await person.signInAgain();
   // A command raises the version of what it changes. These three are withdrawn as a sale goes on.
   const passing = ['listing', 'address', 'contact'];
   const lasting = before.filter(({ document }) => !passing.includes(document.type));
@@ -74,9 +78,8 @@ test('a backup taken under load restores every command acknowledged before it, a
 
 async function openApp(person) {
   const environment = newDevice({ serverUrl: person.site.url, newId });
-  const { body } = await person.call('POST', '/try-out/token', { name: person.name });
-  const client = new MarketClient(environment, await signIn(environment, body.idToken));
-  onTestFinished(() => client.close());
+  await signIn(environment, await idTokenOf(person));
+  const client = openClient(environment, () => idTokenOf(person));
   await client.start();
   return client;
 }
@@ -98,11 +101,13 @@ test('an open app drops what happened after the backup, and follows the restored
   const { stdout } = await folder.run(['restore', 'copy', '--replace']);
   await folder.start({ PORT: server.port });
   await expect.poll(requests).toEqual(new Set([kept]));
+  const { cookie } = seller;
+  await seller.signInAgain();
   const later = await publish(seller);
   await expect.poll(requests).toEqual(new Set([kept, later]));
 
   const [, DATA_DIR] = /The earlier data is in (\S+),/.exec(stdout);
-  seller.site = await folder.start({ DATA_DIR });
+  Object.assign(seller, { site: await folder.start({ DATA_DIR }), cookie });
   expect(await seller.get(`request:${lost}`)).toMatchObject({ status: 'open' });
 });
 

@@ -1,6 +1,8 @@
 import { existsSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { Command } from 'commander';
+import { createLog } from '../log';
+import { openMarket } from '../open-market';
 import { readSettings, type Settings, SetupError } from '../settings';
 import { backUp } from '../store/backup/back-up';
 import { restore } from '../store/backup/restore';
@@ -40,10 +42,18 @@ async function restoreBackup(file: string, { replace }: { replace: boolean }): P
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) {
     throw new CommandError(`There is no file ${file}.`);
   }
-  const asideDir = join(settings.DATA_DIR, `replaced-${timestamp()}`);
-  await restore(file, { settings, replace, asideDir, report: printProgress() });
-  console.log(`Restored ${file} to ${settings.DATA_DIR}. Start the server: apps will sync afresh.`);
-  if (existsSync(asideDir)) console.log(`The earlier data is in ${asideDir}, until you delete it.`);
+  const { DATA_DIR, PORT, LOG_LEVEL } = settings;
+  const place = { url: `http://127.0.0.1:${PORT}`, now: Date.now, log: createLog(LOG_LEVEL) };
+  const { asideDir, lines } = await restore(file, {
+    dataDir: DATA_DIR,
+    replace,
+    asidePrefix: `replaced-${timestamp()}-`,
+    open: (dataDir) => openMarket({ ...settings, DATA_DIR: dataDir }, place),
+    report: printProgress(),
+  });
+  console.log(`Restored ${file} to ${DATA_DIR}. Start the server: everyone must sign in again.`);
+  for (const line of lines) console.log(line);
+  if (asideDir) console.log(`The earlier data is in ${asideDir}, until you delete it.`);
 }
 
 function embeddedSettings(): Settings {

@@ -1,51 +1,116 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  constants,
+  copyFile,
+  mkdir,
+  mkdtemp,
+  readdir,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { type Installation, openInstallation } from '../../installation';
-import type { Settings } from '../../settings';
-import { createEmbeddedStore } from '../sqlite/embedded-store';
-import { openEngine } from '../sqlite/engine';
+import type { Installation } from '../../installation';
+import type { OpenMarket } from '../../open-market';
 import { DATABASE_FILE, DataFolderError, FORMAT_VERSION, lockFolder } from '../sqlite/format';
+import { carryOver } from './carry-over';
+import { type Restrictions, readRestrictions } from './restrictions';
 import { type Progress, readSeal, readWithProgress, unseal } from './seal';
 
+const DISK_FULL = ['ENOSPC', 'SQLITE_FULL'];
+
 interface Options {
-  settings: Settings;
-  /** Whether a database that is already in the folder may be moved to `asideDir`. */
+  dataDir: string;
+  /** Whether a database that is already in the folder may be set aside. */
   replace: boolean;
-  asideDir: string;
+  /** How the name of the subfolder for that database starts. */
+  asidePrefix: string;
+  /** Opens a data folder as the server does at its start, which migrates old data. */
+  open(dataDir: string): Promise<OpenMarket>;
   report: Progress;
 }
 
+export interface Restored {
+  /** Where the replaced data now is, if there was any. */
+  asideDir: string | undefined;
+  /** What was carried over from it, or why nothing was. */
+  lines: string[];
+}
+
 /** Leaves the folder as it was unless the whole backup is sound, and suits the settings. */
-export async function restore(file: string, options: Options): Promise<void> {
-  const { settings, replace, asideDir, report } = options;
-  const { DATA_DIR } = settings;
+export async function restore(file: string, options: Options): Promise<Restored> {
+  const { dataDir, replace, asidePrefix, report } = options;
   if (!(await readSeal(file))) {
     throw new DataFolderError(`${file} is not a backup, or its end is missing.`);
   }
-  await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  const lock = lockFolder(DATA_DIR);
-  const staging = join(DATA_DIR, 'restoring');
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const lock = lockFolder(dataDir);
+  const staging = join(dataDir, 'restoring');
+  const staged = join(staging, DATABASE_FILE);
   const clearStaging = () => rm(staging, { recursive: true, force: true });
+  const newStaging = () => clearStaging().then(() => mkdir(staging, { mode: 0o700 }));
   try {
     // A write-ahead log goes with its database, or SQLite would apply it to the restored one.
-    const present = (await readdir(DATA_DIR)).filter((name) => name.startsWith(DATABASE_FILE));
+    const present = (await readdir(dataDir)).filter((name) => name.startsWith(DATABASE_FILE));
     if (present.length > 0 && !replace) {
       throw new DataFolderError(
-        `${DATA_DIR} already holds data. Add --replace to set it aside and restore in its place.`,
+        `${dataDir} already holds data. Add --replace to set it aside and restore in its place.`,
       );
     }
-    await clearStaging();
-    await mkdir(staging, { mode: 0o700 });
-    await stage(file, join(staging, DATABASE_FILE), report);
-    await startNewEpoch(staging, settings);
-    if (present.length > 0) await mkdir(asideDir, { mode: 0o700 });
-    for (const name of present) await rename(join(DATA_DIR, name), join(asideDir, name));
-    await rename(join(staging, DATABASE_FILE), join(DATA_DIR, DATABASE_FILE));
+    await newStaging();
+    const replaced = await readReplaced(present, staging, options);
+    await newStaging();
+    await stage(file, staged, report);
+    const lines = await withMarket(options.open(staging), async (opened) => {
+      const told = typeof replaced === 'string' ? [replaced] : await carryOver(opened, replaced);
+      await startNewEpoch(opened);
+      return told;
+    });
+    endSessions(staged);
+
+    const asideDir = present.length > 0 ? await mkdtemp(join(dataDir, asidePrefix)) : undefined;
+    if (asideDir)
+      for (const name of present) await rename(join(dataDir, name), join(asideDir, name));
+    await rename(staged, join(dataDir, DATABASE_FILE));
+    return { asideDir, lines };
   } finally {
     await clearStaging();
     lock.close();
+  }
+}
+
+/** Reads a copy, since opening a database may migrate it. A string says why there is nothing. */
+async function readReplaced(
+  files: string[],
+  staging: string,
+  { dataDir, open }: Options,
+): Promise<Restrictions | string> {
+  if (files.length === 0)
+    return 'The folder held no data, so there was nothing to carry over from.';
+  try {
+    for (const name of files) {
+      await copyFile(join(dataDir, name), join(staging, name), constants.COPYFILE_FICLONE);
+    }
+    return await withMarket(open(staging), readRestrictions);
+  } catch (error) {
+    const { code = '', message } = error as NodeJS.ErrnoException;
+    if (DISK_FULL.includes(code)) throw error;
+    const cause = message.replaceAll(staging, dataDir);
+    return `The replaced data could not be read, so there was nothing to carry over from. ${cause}`;
+  }
+}
+
+async function withMarket<T>(
+  opening: Promise<OpenMarket>,
+  use: (opened: OpenMarket) => Promise<T>,
+): Promise<T> {
+  const opened = await opening;
+  try {
+    return await use(opened);
+  } finally {
+    await opened.market.tasks.idle();
+    await opened.database.close();
   }
 }
 
@@ -65,15 +130,14 @@ async function stage(file: string, copy: string, report: Progress): Promise<void
   }
 }
 
-// Apps hold documents and a place in the feed from a history that no longer happened.
-async function startNewEpoch(dataDir: string, settings: Settings): Promise<void> {
-  const engine = openEngine(dataDir, Date.now);
-  try {
-    const store = createEmbeddedStore(engine);
-    const old = await openInstallation(store, settings);
-    const renewed: Installation = { ...old, version: old.version + 1, epoch: randomUUID() };
-    await store.putNewer([renewed]);
-  } finally {
-    await engine.close();
-  }
+/** Makes each app sync afresh, since its cache and its cursor are from after the backup. */
+async function startNewEpoch({ market, installation }: OpenMarket): Promise<void> {
+  const version = installation.version + 1;
+  const renewed: Installation = { ...installation, version, epoch: randomUUID() };
+  await market.store.putNewer([renewed]);
+}
+
+/** The backup cannot know who has signed out since. */
+function endSessions(database: string): void {
+  new Sqlite(database).exec('DELETE FROM sessions').close();
 }

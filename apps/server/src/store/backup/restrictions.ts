@@ -1,0 +1,54 @@
+// What a restore reads from the data that it replaces.
+import type { SystemCommand } from '@junk-market/domain';
+import type { Account, Deal } from '@junk-market/domain/server';
+import type { Installation } from '../../installation';
+import type { OpenMarket } from '../../open-market';
+import type { StoredRecord } from '../../records/record';
+import type { Document, Store } from '../store';
+
+/** A purged account leaves a stub that has only its version. */
+export type AccountRecord = Pick<Document, 'version'> & Partial<StoredRecord<Account>>;
+
+export interface Restrictions {
+  installation: Installation;
+  accounts: Map<string, AccountRecord>;
+  /** The requests that an operator closed, and the comments that are withheld. */
+  deals: { requestId: string; command: SystemCommand; line: string }[];
+}
+
+export async function readRestrictions({
+  market,
+  installation,
+}: OpenMarket): Promise<Restrictions> {
+  const deals: Restrictions['deals'] = [];
+  for await (const ids of market.store.ids('deal:')) {
+    for (const { state } of await market.store.getMany<StoredRecord<Deal>>(ids)) {
+      deals.push(...removalsIn(state));
+    }
+  }
+  return { installation, accounts: await readAccounts(market.store), deals };
+}
+
+/** By user id. */
+export async function readAccounts(store: Store): Promise<Map<string, AccountRecord>> {
+  const prefix = 'account:';
+  const accounts = new Map<string, AccountRecord>();
+  for await (const ids of store.ids(prefix)) {
+    for (const record of await store.getMany(ids)) {
+      accounts.set(record._id.slice(prefix.length), record);
+    }
+  }
+  return accounts;
+}
+
+function removalsIn({ id: requestId, ratings, cancellation }: Deal): Restrictions['deals'] {
+  const removals: Restrictions['deals'] = [];
+  if (cancellation?.cause === 'operator') {
+    removals.push({ requestId, command: { type: 'close' }, line: `Closed: request ${requestId}` });
+  }
+  for (const { by } of ratings.filter(({ withheld }) => withheld)) {
+    const line = `Withheld: the ${by}’s comment on request ${requestId}`;
+    removals.push({ requestId, command: { type: 'removeComment', by }, line });
+  }
+  return removals;
+}
