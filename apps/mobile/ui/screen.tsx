@@ -1,5 +1,13 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useFieldInView } from './field-in-view';
 import { Panes } from './panes';
 import { type FrameProps, ScreenFrame } from './screen-frame';
@@ -8,8 +16,13 @@ export { goBack, ScreenNotice } from './screen-frame';
 
 export interface ScreenHandle {
   scrollToTop(): void;
-  /** Scrolls to a part of the page, such as the first field with an error. */
-  reveal(view: View): void;
+}
+
+const Reveal = createContext((_view: View) => {});
+
+/** Scrolls the surrounding `Screen` to one of its parts, and moves a browser's focus there. */
+export function useReveal(): (view: View) => void {
+  return useContext(Reveal);
 }
 
 interface ScreenProps extends FrameProps {
@@ -29,12 +42,11 @@ export function Screen({ followEnd, details, ref, children, ...frame }: ScreenPr
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => scrollTo(0),
-    reveal(view) {
-      if (content.current) view.measureLayout(content.current, (_, y) => scrollTo(y));
-    },
-  }));
+  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollTo(0) }));
+  const [reveal] = useState(() => (view: View) => {
+    if (Platform.OS === 'web') view.focus();
+    if (content.current) view.measureLayout(content.current, (_, y) => scrollTo(y));
+  });
   const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
   const fieldInView = useFieldInView(scroller, content);
   return (
@@ -48,23 +60,25 @@ export function Screen({ followEnd, details, ref, children, ...frame }: ScreenPr
           {...(followEnd ? { onContentSizeChange: showEnd, onLayout: showEnd } : fieldInView)}
         >
           <View ref={content} collapsable={false} style={contentStyle}>
-            {before}
-            {details ? (
-              <Panes
-                first={
-                  <>
-                    {children}
-                    {after}
-                  </>
-                }
-                second={details}
-              />
-            ) : (
-              <>
-                {children}
-                {after}
-              </>
-            )}
+            <Reveal value={reveal}>
+              {before}
+              {details ? (
+                <Panes
+                  first={
+                    <>
+                      {children}
+                      {after}
+                    </>
+                  }
+                  second={details}
+                />
+              ) : (
+                <>
+                  {children}
+                  {after}
+                </>
+              )}
+            </Reveal>
           </View>
         </ScrollView>
       )}

@@ -17,7 +17,7 @@ export function AddLines({ form }: { form: BillForm }): ReactNode {
   const { nameOf } = useMaterials();
   const { rateCard } = useUser();
   const [picking, setPicking] = useState(false);
-  if (form.lines.length >= LIMITS.billLines) {
+  if (form.rows.length >= LIMITS.billLines) {
     return <Banner message={t('full', { max: LIMITS.billLines })} />;
   }
   const addMaterial = ({ id: materialId, name, unit }: NamedMaterial) => {

@@ -13,9 +13,9 @@ import {
 import { z } from 'zod';
 import { pickedPhotosSchema } from '@/market/drafts/picked-photos';
 import type { AmountText } from '@/market/fields/amount-fields';
+import { amountOrFault } from '@/market/forms/faults';
 
 const draftLineSchema = z.object({
-  key: z.string(),
   name: z.string(),
   item: z.number().optional(),
   materialId: z.string().optional(),
@@ -32,10 +32,11 @@ export const billDraftSchema = z.object({
 });
 export type BillDraft = z.infer<typeof billDraftSchema>;
 
-export function draftLineOf(line: OpenLine, key: string, text: AmountText): DraftLine {
+export type BillLines = Pick<BillDraft, 'lines'>;
+
+export function draftLineOf(line: OpenLine, text: AmountText): DraftLine {
   const { name, item, materialId, unit, unitPrice, qty, weighings } = line;
   return {
-    key,
     name,
     item,
     materialId,
@@ -55,39 +56,35 @@ export interface LineReading {
   qty: number;
   unitPrice: number | undefined;
   amount: number;
-  /** By field, in the order of the screen: `name`, `weighing.0`, `weighing.1`, `unitPrice`. */
-  faults: Map<string, Refusal>;
+  /** In the order of the screen. Their fields are named within the line. */
+  faults: Refusal[];
   /** Present once there is no fault. */
   input: BillLineInput | undefined;
 }
 
+const at = (field: string) => (fault: Refusal) => ({ ...fault, field });
+
 export function readLine(line: DraftLine, text: AmountText): LineReading {
   const { name, item, materialId, unit } = line;
-  const faults = new Map<string, Refusal>();
-  const [nameFault] = faultsOf(billLineInputSchema.shape.name, name);
-  if (nameFault) faults.set('name', nameFault);
+  const faults: Refusal[] = faultsOf(billLineInputSchema.shape.name, name).map(at('name'));
 
   const loads: number[] = [];
   const anyTyped = line.weighings.some((typed) => typed.trim() !== '');
   for (const [index, typed] of line.weighings.entries()) {
     // A spare field that was left empty is no weighing.
     if (typed.trim() === '' && (anyTyped || index > 0)) continue;
-    const load = text.readQuantity(typed);
-    if (load.ok && fitsUnit(load.value, unit)) loads.push(load.value);
-    else faults.set(`weighing.${index}`, load.ok ? refuse('piecesNotWhole') : load);
+    const field = `weighings.${index}`;
+    const load = amountOrFault(text.readQuantity(typed), field, faults);
+    if (load && fitsUnit(load, unit)) loads.push(load);
+    else if (load) faults.push(refuse('piecesNotWhole', undefined, field));
   }
   const qty = sum(loads);
-  const [sumFault] = qty > 0 ? faultsOf(billLineInputSchema.shape.qty, qty) : [];
-  if (sumFault) faults.set('weighing.0', sumFault);
+  if (qty > 0) faults.push(...faultsOf(billLineInputSchema.shape.qty, qty).map(at('weighings.0')));
 
-  const price = text.readMoney(line.unitPrice);
-  if (!price.ok) {
-    faults.set('unitPrice', price);
-    return { qty, unitPrice: undefined, amount: 0, faults, input: undefined };
-  }
-  const unitPrice = price.value;
+  const unitPrice = amountOrFault(text.readMoney(line.unitPrice), 'unitPrice', faults);
+  if (unitPrice === undefined) return { qty, unitPrice, amount: 0, faults, input: undefined };
   const weighings = loads.length > 1 ? loads : undefined;
   const input = { name, item, materialId, unit, qty, unitPrice, weighings };
   const amount = lineAmount(qty, unitPrice);
-  return { qty, unitPrice, amount, faults, input: faults.size === 0 ? input : undefined };
+  return { qty, unitPrice, amount, faults, input: faults.length === 0 ? input : undefined };
 }

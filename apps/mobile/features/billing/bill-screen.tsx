@@ -2,7 +2,7 @@ import type { Job } from '@junk-market/client';
 import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { DisputeNotice } from '@/market/deal/dispute-notice';
@@ -15,16 +15,14 @@ import { useOnline } from '@/market/session/client';
 import { CommandButton } from '@/market/widgets/command-button';
 import { toast } from '@/ui/announcer';
 import { Banner } from '@/ui/banner';
-import { useDrawnCount } from '@/ui/drawn-count';
 import { Screen } from '@/ui/screen';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { AddLines } from './add-lines';
 import { BackToJob } from './back-to-job';
-import type { DraftLine } from './bill-draft';
 import { LineSlip } from './line-slip';
 import { type BillForm, useBillForm } from './use-bill-form';
 
-const SCREENFUL = 3;
+const LINES_AT_FIRST = 3;
 
 /** A bill may be begun before Arrived has reached the server, which takes a signal. */
 function isWritable({ request }: Job): boolean {
@@ -46,11 +44,9 @@ function BillEditor({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('billing', { keyPrefix: 'bill' });
   const online = useOnline();
   const form = useBillForm(job);
-  const { requestId, currency } = job.request;
-  const drawn = useDrawnCount(form.lines.length, SCREENFUL);
-  const firstFaulty = form.lines.find((line) => !form.read(line).input);
-  const quotedRate = ({ item = -1, unit }: DraftLine) =>
-    job.items[item]?.unit === unit ? (job.acceptedQuote?.rates?.[item] ?? undefined) : undefined;
+  const { requestId } = job.request;
+  // React draws the other lines in the background, so that a long bill opens at once.
+  const drawn = useDeferredValue(Infinity, LINES_AT_FIRST);
   return (
     <Screen
       title={t('title')}
@@ -62,18 +58,14 @@ function BillEditor({ job }: { job: Job }): ReactNode {
       <DisputeNotice job={job} />
       {form.unsaved && <Banner kind="warning" message={t('unsaved')} />}
       {!online && !form.unsaved && <Banner message={t('kept')} />}
-      {form.lines.slice(0, drawn).map((line, index) => (
+      {form.rows.slice(0, drawn).map(({ id }, index) => (
         <LineSlip
-          key={line.key}
-          line={line}
-          reading={form.read(line)}
-          number={index + 1}
-          currency={currency}
-          quotedRate={quotedRate(line)}
-          tries={form.read(line).input ? 0 : form.tries}
-          isFirstFaulty={line === firstFaulty}
-          isNew={line.key === form.newestKey}
-          onReplace={form.replace}
+          key={id}
+          job={job}
+          control={form.control}
+          setValue={form.setValue}
+          index={index}
+          onRemove={form.remove}
         />
       ))}
       <AddLines form={form} />
@@ -117,7 +109,7 @@ function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): Reac
         command="sendBill"
         input={form.prepare}
         onDone={finish}
-        onRefused={form.noteRefusal}
+        onRefused={form.showRefusal}
         variant="primary"
         icon={Send}
         label={t('bill.send')}

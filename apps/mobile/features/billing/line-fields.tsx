@@ -1,112 +1,97 @@
 import { LIMITS, type Unit, unitSchema } from '@junk-market/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import type { Control, UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useLineWorking } from '@/market/deal/bill-slip';
-import {
-  faultToShow,
-  MoneyField,
-  QuantityField,
-  useFocusOnTry,
-} from '@/market/fields/amount-fields';
-import { useRefusalText } from '@/market/hooks/refusal-text';
+import { MoneyField, QuantityField } from '@/market/fields/amount-fields';
+import { FormField, useTextField } from '@/market/forms/fields';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Columns, Row, Stack } from '@/ui/layout';
 import { LeaderRow } from '@/ui/slip';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { type DraftLine, isFreeText, type LineReading } from './bill-draft';
-import type { BillForm } from './use-bill-form';
+import { type BillLines, type DraftLine, isFreeText, type LineReading } from './bill-draft';
 
-export interface LineFieldsProps {
+interface LineFieldsProps {
+  control: Control<BillLines>;
+  setValue: UseFormSetValue<BillLines>;
+  index: number;
   line: DraftLine;
-  reading: LineReading;
   currency: string;
-  quotedRate: number | undefined;
-  /** How often Send has met a fault, or 0 for a line without one. */
-  tries: number;
-  isFirstFaulty: boolean;
-  /** Just added, so its first empty field takes the focus. */
-  isNew: boolean;
-  onReplace: BillForm['replace'];
 }
 
-export const LineFields = memo(function LineFields(props: LineFieldsProps): ReactNode {
-  const { line, reading, currency, tries, isNew, onReplace } = props;
+export function LineFields(props: LineFieldsProps): ReactNode {
+  const { control, setValue, index, line, currency } = props;
   const { t } = useTranslation(['billing', 'buying']);
-  const refusalText = useRefusalText();
-  const firstFault = useFocusOnTry(tries, props.isFirstFaulty);
+  const name = useTextField(control, `lines.${index}.name`);
+  const unitPrice = useTextField(control, `lines.${index}.unitPrice`);
   const [weighedMore, setWeighedMore] = useState(false);
-
   const { unit, weighings } = line;
-  const change = (part: Partial<DraftLine>) => onReplace(line.key, { ...line, ...part });
-  const checked = (field: string) => ({
-    error: refusalText(faultToShow(reading.faults.get(field), tries > 0)),
-    ref: reading.faults.keys().next().value === field ? firstFault : undefined,
-  });
-  const weighing = (typed: string, index: number) => (
-    <QuantityField
-      key={index}
-      label={index === 0 ? t('bill.quantity') : t('bill.weighing', { number: index + 1 })}
-      unit={unit}
-      value={typed}
-      onChangeText={(next) =>
-        change({ weighings: weighings.map((old, at) => (at === index ? next : old)) })
-      }
-      autoFocus={weighedMore || (isNew && !isFreeText(line))}
-      {...checked(`weighing.${index}`)}
-    />
-  );
   const weighMore = () => {
     setWeighedMore(true);
-    change({ weighings: [...weighings, ''] });
+    setValue(`lines.${index}.weighings`, [...weighings, '']);
   };
   const units = unitSchema.options.map((value) => ({ value, label: t(`buying:unit.${value}`) }));
-
   return (
     <>
       {isFreeText(line) && (
-        <TextField
-          label={t('bill.name')}
-          value={line.name}
-          onChangeText={(name) => change({ name })}
-          maxLength={LIMITS.nameLength}
-          autoFocus={isNew}
-          {...checked('name')}
-        />
+        <TextField {...name} label={t('bill.name')} maxLength={LIMITS.nameLength} />
       )}
       <Columns>
-        <Stack gap="sm">{weighings.map(weighing)}</Stack>
-        <MoneyField
-          label={t('bill.unitPrice')}
-          currency={currency}
-          value={line.unitPrice}
-          onChangeText={(unitPrice) => change({ unitPrice })}
-          {...checked('unitPrice')}
-        />
+        <Stack gap="sm">
+          {weighings.map((_, at) => (
+            <Weighing
+              // biome-ignore lint/suspicious/noArrayIndexKey: a weighing is known by its position
+              key={at}
+              control={control}
+              index={index}
+              at={at}
+              unit={unit}
+              autoFocus={weighedMore}
+            />
+          ))}
+        </Stack>
+        <MoneyField {...unitPrice} label={t('bill.unitPrice')} currency={currency} />
       </Columns>
       <Row justify="between">
         {!line.materialId && (
-          <Choice<Unit>
-            label={t('bill.unit')}
-            hideLabel
-            options={units}
-            value={unit}
-            onChange={(next) => change({ unit: next })}
-          />
+          <FormField control={control} name={`lines.${index}.unit`}>
+            {(field) => (
+              <Choice<Unit> {...field} label={t('bill.unit')} hideLabel options={units} />
+            )}
+          </FormField>
         )}
         {unit === 'kg' && weighings.length < LIMITS.weighingsPerLine && (
           <Button variant="quiet" icon={Plus} label={t('bill.weighMore')} onPress={weighMore} />
         )}
       </Row>
-      <LineAmount {...props} />
     </>
   );
-});
+}
 
-function LineAmount({ reading, currency, quotedRate = 0 }: LineFieldsProps): ReactNode {
+interface WeighingProps extends Pick<LineFieldsProps, 'control' | 'index'> {
+  at: number;
+  unit: Unit;
+  autoFocus: boolean;
+}
+
+function Weighing({ control, index, at, ...look }: WeighingProps): ReactNode {
+  const { t } = useTranslation('billing', { keyPrefix: 'bill' });
+  const field = useTextField(control, `lines.${index}.weighings.${at}`);
+  const label = at === 0 ? t('quantity') : t('weighing', { number: at + 1 });
+  return <QuantityField {...field} {...look} label={label} />;
+}
+
+interface LineAmountProps {
+  reading: LineReading;
+  currency: string;
+  quotedRate: number;
+}
+
+export function LineAmount({ reading, currency, quotedRate }: LineAmountProps): ReactNode {
   const { t } = useTranslation('billing', { keyPrefix: 'bill' });
   const format = useFormat();
   const workingOf = useLineWorking(currency);

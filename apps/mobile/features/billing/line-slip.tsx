@@ -1,6 +1,9 @@
+import type { Job } from '@junk-market/client';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode, useState } from 'react';
+import { type Control, type UseFormSetValue, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useAmountText } from '@/market/fields/amount-fields';
 import { useMaterials } from '@/market/hooks/materials';
 import { IconButton } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
@@ -9,19 +12,28 @@ import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { isFreeText } from './bill-draft';
-import { LineFields, type LineFieldsProps } from './line-fields';
+import { type BillLines, isFreeText, readLine } from './bill-draft';
+import { LineAmount, LineFields } from './line-fields';
 
-// Removing a line renumbers all below it, whose fields need not be drawn again.
-export const LineSlip = memo(function LineSlip({
-  number,
-  ...fields
-}: LineFieldsProps & { number: number }): ReactNode {
-  const { line, reading, onReplace } = fields;
+interface LineSlipProps {
+  job: Job;
+  control: Control<BillLines>;
+  setValue: UseFormSetValue<BillLines>;
+  index: number;
+  onRemove(index: number): void;
+}
+
+export const LineSlip = memo(function LineSlip(props: LineSlipProps): ReactNode {
+  const { job, control, setValue, index, onRemove } = props;
+  const { currency } = job.request;
+  const line = useWatch({ control, name: `lines.${index}` });
+  const reading = readLine(line, useAmountText(currency));
+  const { item = -1, unit } = line;
+  const quotedRate = job.items[item]?.unit === unit ? job.acceptedQuote?.rates?.[item] : undefined;
   const { t } = useTranslation('billing');
   const { cramped } = useTheme();
   const name = useMaterials().nameOf(line);
-  const title = isFreeText(line) ? t('bill.line', { number }) : name;
+  const title = isFreeText(line) ? t('bill.line', { number: index + 1 }) : name;
   const heading = (
     <Text variant="heading" grow={!cramped}>
       {title}
@@ -35,11 +47,18 @@ export const LineSlip = memo(function LineSlip({
         <RemoveLine
           name={name || title}
           asksFirst={reading.qty > 0}
-          onRemove={() => onReplace(line.key, undefined)}
+          onRemove={() => onRemove(index)}
         />
       </Row>
       {cramped && heading}
-      <LineFields {...fields} />
+      <LineFields
+        control={control}
+        setValue={setValue}
+        index={index}
+        line={line}
+        currency={currency}
+      />
+      <LineAmount reading={reading} currency={currency} quotedRate={quotedRate ?? 0} />
     </Slip>
   );
 });

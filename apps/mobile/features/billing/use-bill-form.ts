@@ -6,38 +6,34 @@ import {
   startingLines,
   sum,
 } from '@junk-market/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
 import { useDraft } from '@/market/drafts/draft';
 import { type ChangePhotos, forgetPhotos, markMissing } from '@/market/drafts/picked-photos';
 import { useAmountText } from '@/market/fields/amount-fields';
+import { type DraftForm, useDraftForm } from '@/market/forms/draft-form';
 import { useUser } from '@/market/session/client';
-import { randomId } from '@/platform/random';
 import {
   type BillDraft,
+  type BillLines,
   billDraftSchema,
-  type DraftLine,
   draftLineOf,
-  type LineReading,
+  isFreeText,
   readLine,
 } from './bill-draft';
 
-export interface BillForm extends BillDraft {
+export interface BillForm extends Pick<DraftForm<BillLines>, 'control' | 'setValue'> {
+  /** One for each line, with an id that lasts while other lines come and go. */
+  rows: { id: string }[];
+  photos: BillDraft['photos'];
   total: number;
   /** Items of the request that have no line now. */
   leftOut: OpenLine[];
   unsaved: boolean;
-  /** How often Send has met a fault. */
-  tries: number;
-  /** The line that was added last, which takes the focus. */
-  newestKey: string | undefined;
-  /** Gives the same reading for as long as a line is unchanged. */
-  read(line: DraftLine): LineReading;
   add(line: OpenLine): void;
-  /** Puts `next` in place of the line, or removes it. */
-  replace(key: string, next: DraftLine | undefined): void;
+  remove(index: number): void;
   changePhotos: ChangePhotos;
   prepare(): CommandInput<'sendBill'> | undefined;
-  noteRefusal(refusal: Refusal): false;
+  showRefusal(refusal: Refusal): boolean;
   finish(): void;
 }
 
@@ -46,65 +42,48 @@ export function useBillForm({ request, items, acceptedQuote, bill }: Job): BillF
   const { id: userId, rateCard } = useUser();
   const text = useAmountText(currency);
   const { draft, save, discard, unsaved } = useDraft(`bill.${requestId}`, billDraftSchema);
-  const [tries, setTries] = useState(0);
-  const [newestKey, setNewestKey] = useState<string>();
-
-  const ofItems = useMemo(
-    () => startingLines(items, acceptedQuote?.rates, rateCard),
-    [items, acceptedQuote, rateCard],
-  );
-  const start = useMemo<BillDraft>(
-    () => ({
-      lines: (bill?.lines ?? ofItems).map((line, at) => draftLineOf(line, String(at), text)),
-      photos: bill?.scalePhotoId ? [{ id: bill.scalePhotoId, uploaded: true }] : [],
-    }),
-    [bill, ofItems, text],
-  );
-  const read = useMemo(() => {
-    const readings = new WeakMap<DraftLine, LineReading>();
-    return (line: DraftLine) => {
-      const reading = readings.get(line) ?? readLine(line, text);
-      readings.set(line, reading);
-      return reading;
-    };
-  }, [text]);
-  const replace = useCallback<BillForm['replace']>(
-    (key, next) =>
-      save((old = start) => ({
-        ...old,
-        lines: old.lines.flatMap((line) => (line.key === key ? (next ?? []) : line)),
-      })),
-    [save, start],
-  );
+  const ofItems = startingLines(items, acceptedQuote?.rates, rateCard);
+  const start = (): BillDraft => ({
+    lines: (bill?.lines ?? ofItems).map((line) => draftLineOf(line, text)),
+    photos: bill?.scalePhotoId ? [{ id: bill.scalePhotoId, uploaded: true }] : [],
+  });
+  const { lines, photos } = draft ?? start();
+  const readings = lines.map((line) => readLine(line, text));
+  const form = useDraftForm<BillLines>({
+    values: { lines },
+    save: (values) => save((old = start()) => ({ ...old, ...values })),
+    faults: readings.flatMap(({ faults }, at) =>
+      faults.map((fault) => ({ ...fault, field: `lines.${at}.${fault.field}` })),
+    ),
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
   const changePhotos: ChangePhotos = (update) =>
-    save((old = start) => ({ ...old, photos: update(old.photos) }));
+    save((old = start()) => ({ ...old, photos: update(old.photos) }));
 
-  const { lines, photos } = draft ?? start;
   return {
-    lines,
+    control: form.control,
+    setValue: form.setValue,
+    rows: fields,
     photos,
-    total: sum(lines.map((line) => read(line).amount)),
+    total: sum(readings.map(({ amount }) => amount)),
     leftOut: ofItems.filter(({ item }) => !lines.some((line) => line.item === item)),
     unsaved,
-    tries,
-    newestKey,
-    read,
-    replace,
+    remove,
     changePhotos,
     add(line) {
-      const added = draftLineOf(line, randomId(), text);
-      save((old = start) => ({ ...old, lines: [...old.lines, added] }));
-      setNewestKey(added.key);
-      setTries(0);
+      const added = draftLineOf(line, text);
+      const first = isFreeText(added) ? 'name' : 'weighings.0';
+      form.hideUnfinished();
+      append(added, { focusName: `lines.${fields.length}.${first}` });
     },
     prepare() {
-      const inputs = lines.flatMap((line) => read(line).input ?? []);
-      if (inputs.length < lines.length) return void setTries(tries + 1);
+      if (!form.validate()) return undefined;
+      const inputs = readings.flatMap(({ input }) => input ?? []);
       return { requestId, lines: inputs, scalePhotoId: photos[0]?.id };
     },
-    noteRefusal({ code }) {
-      if (code === 'photoMissing') changePhotos((all) => markMissing(all, all[0]?.id));
-      return false;
+    showRefusal(refusal) {
+      if (refusal.code === 'photoMissing') changePhotos((all) => markMissing(all, all[0]?.id));
+      return form.showRefusal(refusal);
     },
     finish() {
       forgetPhotos(userId, photos);

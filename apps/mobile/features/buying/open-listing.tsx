@@ -39,7 +39,7 @@ export function OpenListing({ listing, quote }: OpenListingProps): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'listing' });
   const { requestId, seller, window } = listing;
   const form = useQuoteForm(listing, quote);
-  const edit = <Button icon={Pencil} label={t('edit')} onPress={() => form.change({})} />;
+  const edit = <Button icon={Pencil} label={t('edit')} onPress={form.edit} />;
   const particulars = <Particulars listing={listing} />;
   return (
     <Screen
@@ -95,6 +95,7 @@ function SendBar({ form, currency }: { form: QuoteForm; currency: string }): Rea
         command="quote"
         input={form.prepare}
         onDone={form.finish}
+        onRefused={form.showRefusal}
         variant="primary"
         icon={Send}
         label={t('listing.send')}

@@ -2,13 +2,13 @@ import {
   type Doc,
   priceOfRates,
   type RateCard,
-  type Rates,
   type Refusal,
   ratesFromCard,
   refuse,
 } from '@junk-market/domain';
 import { z } from 'zod';
 import type { AmountText } from '@/market/fields/amount-fields';
+import { amountOrFault } from '@/market/forms/faults';
 
 export const quoteDraftSchema = z.object({
   /** The listing's revision, whose items the rates stand for. */
@@ -47,10 +47,9 @@ export function startingDraft({ listing, quote, card }: Sources, text: AmountTex
 export interface QuoteReading {
   /** Of what can be read so far. */
   total: number;
-  /** Absent for one price. A rate that cannot be read counts as not taken. */
-  rates?: Rates;
-  rateFaults: (Refusal | undefined)[];
-  priceFault?: Refusal | undefined;
+  /** Absent for one price. A rate is null if it is not taken, and undefined if it cannot be read. */
+  rates?: (number | null | undefined)[];
+  faults: Refusal[];
 }
 
 export function readDraft(
@@ -58,16 +57,19 @@ export function readDraft(
   listing: Doc<'listing'>,
   text: AmountText,
 ): QuoteReading {
-  const tooLow = refuse('priceRequired');
-  if (draft.mode === 'price') {
-    const price = text.readMoney(draft.price);
-    if (!price.ok) return { total: 0, rateFaults: [], priceFault: price };
-    return { total: price.value, rateFaults: [], priceFault: price.value > 0 ? undefined : tooLow };
-  }
-  const read = draft.rates.map((rate) => (rate.taking ? text.readMoney(rate.text) : undefined));
-  const rates = read.map((rate) => (rate?.ok ? rate.value : null));
-  const rateFaults = read.map((rate) => (rate?.ok ? undefined : rate));
-  const total = priceOfRates(listing.items, rates);
-  const priceFault = total > 0 || rateFaults.some(Boolean) ? undefined : tooLow;
-  return { total, rates, rateFaults, priceFault };
+  const faults: Refusal[] = [];
+  const read = (field: string, typed: string) =>
+    amountOrFault(text.readMoney(typed), field, faults);
+  const rates =
+    draft.mode === 'rates'
+      ? draft.rates.map((rate, at) => (rate.taking ? read(`rates.${at}.text`, rate.text) : null))
+      : undefined;
+  const total = rates
+    ? priceOfRates(
+        listing.items,
+        rates.map((rate) => rate ?? null),
+      )
+    : (read('price', draft.price) ?? 0);
+  if (total === 0 && faults.length === 0) faults.push(refuse('priceRequired', undefined, 'price'));
+  return { total, rates, faults };
 }

@@ -3,12 +3,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { ItemList } from '@/market/deal/item-list';
-import { faultToShow, MoneyField, useFocusOnTry } from '@/market/fields/amount-fields';
+import { MoneyField } from '@/market/fields/amount-fields';
+import { FormField, useTextField } from '@/market/forms/fields';
 import { useMaterials } from '@/market/hooks/materials';
-import { useRefusalText } from '@/market/hooks/refusal-text';
 import { GuidePrice } from '@/market/widgets/guide-price';
 import { Chip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
@@ -18,7 +19,6 @@ import { ToggleRow } from '@/ui/rows';
 import { Rule, Slip } from '@/ui/slip';
 import { Figure } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import type { QuoteDraft } from './quote-draft';
 import type { QuoteForm } from './use-quote-form';
 
 interface QuoteFieldsProps {
@@ -28,23 +28,18 @@ interface QuoteFieldsProps {
 
 export function QuoteFields({ listing, form }: QuoteFieldsProps): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'listing' });
-  const refusalText = useRefusalText();
-  const { draft, reading, tries, change } = form;
-  const priceField = useFocusOnTry(tries, reading.priceFault !== undefined);
-  const priceError = refusalText(faultToShow(reading.priceFault, tries > 0));
-  const byRates = draft.mode === 'rates';
+  const { control } = form;
+  const message = useTextField(control, 'message');
+  const byRates = form.draft.mode === 'rates';
+  const modes = [
+    { value: 'price', label: t('onePrice'), icon: Banknote },
+    { value: 'rates', label: t('perItem'), icon: Scale },
+  ] as const;
   return (
     <Slip accessibilityLabel={t('yourQuote')}>
-      <Choice<QuoteDraft['mode']>
-        label={t('mode')}
-        hideLabel
-        options={[
-          { value: 'price', label: t('onePrice'), icon: Banknote },
-          { value: 'rates', label: t('perItem'), icon: Scale },
-        ]}
-        value={draft.mode}
-        onChange={(mode) => change({ mode })}
-      />
+      <FormField control={control} name="mode">
+        {(field) => <Choice {...field} label={t('mode')} hideLabel options={modes} />}
+      </FormField>
       <ItemList
         items={listing.items}
         note={(item, index) => (
@@ -56,67 +51,55 @@ export function QuoteFields({ listing, form }: QuoteFieldsProps): ReactNode {
       />
       <Rule />
       {byRates ? (
-        <FieldError message={priceError} />
+        <FormField control={control} name="price">
+          {({ error }) => <FieldError message={error} />}
+        </FormField>
       ) : (
-        <MoneyField
-          ref={priceField}
-          label={t('price')}
-          currency={listing.currency}
-          value={draft.price}
-          onChangeText={(price) => change({ price })}
-          error={priceError}
-        />
+        <PriceField listing={listing} form={form} />
       )}
       {form.hasNewRates && (
-        <ToggleRow
-          label={t('keepRates')}
-          value={draft.keepRates}
-          onChange={(keepRates) => change({ keepRates })}
-        />
+        <FormField control={control} name="keepRates">
+          {({ value, onChange }) => (
+            <ToggleRow label={t('keepRates')} value={value} onChange={onChange} />
+          )}
+        </FormField>
       )}
-      <TextField
-        label={t('message')}
-        value={draft.message}
-        onChangeText={(message) => change({ message })}
-        maxLength={LIMITS.textLength}
-      />
+      <TextField {...message} label={t('message')} maxLength={LIMITS.textLength} />
     </Slip>
   );
+}
+
+function PriceField({ listing, form }: QuoteFieldsProps): ReactNode {
+  const { t } = useTranslation('buying');
+  const price = useTextField(form.control, 'price');
+  return <MoneyField {...price} label={t('listing.price')} currency={listing.currency} />;
 }
 
 function RateField(props: QuoteFieldsProps & { item: Item; index: number }): ReactNode {
   const { listing, form, item, index } = props;
   const { t } = useTranslation('buying');
   const format = useFormat();
-  const refusalText = useRefusalText();
   const name = useMaterials().nameOf(item);
-  const { draft, reading, tries } = form;
-  const field = useFocusOnTry(tries, reading.rateFaults.findIndex(Boolean) === index);
-  const rate = draft.rates[index];
-  const amount = lineAmount(item.estQty, reading.rates?.[index] ?? 0);
-  if (!rate) return null;
-  const change = (part: Partial<typeof rate>) =>
-    form.change({ rates: draft.rates.map((old) => (old === rate ? { ...rate, ...part } : old)) });
+  const rate = useTextField(form.control, `rates.${index}.text`);
+  const taking = useController({ control: form.control, name: `rates.${index}.taking` }).field;
+  const amount = lineAmount(item.estQty, form.reading.rates?.[index] ?? 0);
   return (
     <Stack gap="sm" role="group" aria-label={name}>
-      {rate.taking && (
+      {taking.value && (
         <MoneyField
-          ref={field}
+          {...rate}
           label={t('listing.rateFor', { name })}
           hideLabel
           currency={listing.currency}
           per={item.unit}
-          value={rate.text}
-          onChangeText={(text) => change({ text })}
-          error={refusalText(faultToShow(reading.rateFaults[index], tries > 0))}
         />
       )}
       <Row justify="between">
         <Chip
           icon={Ban}
           label={t('notTaking')}
-          selected={!rate.taking}
-          onPress={() => change({ taking: !rate.taking })}
+          selected={!taking.value}
+          onPress={() => taking.onChange(!taking.value)}
         />
         {amount > 0 && <Figure>{format.money(amount, listing.currency)}</Figure>}
       </Row>

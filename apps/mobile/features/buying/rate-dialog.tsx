@@ -4,7 +4,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { faultToShow, MoneyField, useAmountText } from '@/market/fields/amount-fields';
+import { MoneyField, useAmountText } from '@/market/fields/amount-fields';
+import { isTypingFault } from '@/market/forms/faults';
 import type { NamedMaterial } from '@/market/hooks/materials';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useConfig, useUser } from '@/market/session/client';
@@ -52,7 +53,7 @@ export function RateDialog({ material, onClose }: RateDialogProps): ReactNode {
         per={unit}
         value={text}
         onChangeText={setText}
-        error={refusalText(faultToShow(rate.ok ? undefined : rate, tried))}
+        error={!rate.ok && (tried || isTypingFault(rate)) ? refusalText(rate) : undefined}
       />
       <GuidePrice point={workingAreaOf(user)?.home} materialId={materialId} />
       {entry?.unitPrice !== null && (

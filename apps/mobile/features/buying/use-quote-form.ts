@@ -1,9 +1,9 @@
 import { type CommandInput, type Doc, newCardEntries, withEntries } from '@junk-market/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraft } from '@/market/drafts/draft';
 import { useAmountText } from '@/market/fields/amount-fields';
+import { type DraftForm, useDraftForm } from '@/market/forms/draft-form';
 import { useClient, useUser } from '@/market/session/client';
 import { toast } from '@/ui/announcer';
 import {
@@ -14,7 +14,7 @@ import {
   startingDraft,
 } from './quote-draft';
 
-export interface QuoteForm {
+export interface QuoteForm extends Pick<DraftForm<QuoteDraft>, 'control' | 'showRefusal'> {
   draft: QuoteDraft;
   reading: QuoteReading;
   /** False while a sent quote stands and is not being edited. */
@@ -23,9 +23,7 @@ export interface QuoteForm {
   outdated: boolean;
   /** Some rate differs from the rate card. */
   hasNewRates: boolean;
-  /** How often Send has met a fault. */
-  tries: number;
-  change(part: Partial<QuoteDraft>): void;
+  edit(): void;
   discard(): void;
   prepare(): CommandInput<'quote'> | undefined;
   finish(): Promise<void>;
@@ -38,15 +36,18 @@ export function useQuoteForm(listing: Doc<'listing'>, quote: Doc<'quote'> | unde
   const card = useUser().rateCard;
   const text = useAmountText(currency);
   const { draft: kept, save, discard } = useDraft(`quote.${requestId}`, quoteDraftSchema);
-  const [tries, setTries] = useState(0);
 
   const start = startingDraft({ listing, quote, card }, text);
   const outdated = kept !== undefined && kept.revision !== revision;
   const draft = outdated ? { ...kept, revision, rates: start.rates } : (kept ?? start);
   const reading = readDraft(draft, listing, text);
-  const { total, rates, rateFaults, priceFault } = reading;
-  const typedRates = rates?.map((rate, index) => (rateFaults[index] ? undefined : rate));
-  const entries = newCardEntries(items, typedRates ?? [], card);
+  const { total, rates, faults } = reading;
+  const { control, showRefusal, validate } = useDraftForm<QuoteDraft>({
+    values: draft,
+    save,
+    faults,
+  });
+  const entries = newCardEntries(items, rates ?? [], card);
 
   return {
     draft,
@@ -54,12 +55,13 @@ export function useQuoteForm(listing: Doc<'listing'>, quote: Doc<'quote'> | unde
     open: !quote || kept !== undefined,
     outdated,
     hasNewRates: entries.length > 0,
-    tries,
-    change: (part) => save({ ...draft, ...part }),
+    control,
+    showRefusal,
+    edit: () => save(draft),
     discard,
     prepare() {
-      if (priceFault || rateFaults.some(Boolean)) return void setTries(tries + 1);
-      const offer = rates ? { rates } : { price: total };
+      if (!validate()) return undefined;
+      const offer = rates ? { rates: rates.map((rate) => rate ?? null) } : { price: total };
       return { requestId, listingRevision: revision, ...offer, message: draft.message };
     },
     async finish() {

@@ -6,12 +6,14 @@ import { randomId } from '@/platform/random';
 
 export type ChangeDraft = (update: (draft: RequestDraft) => Partial<RequestDraft>) => void;
 
-export interface StepProps {
-  draft: RequestDraft;
-  onChange: ChangeDraft;
-  /** What is wrong with a field, named by its dotted path in the request. */
-  errorOf(field: string): string | undefined;
-}
+/**
+ * `photos` and `materials` hold no value: they are where "Add a photo" and "Add an item" are shown.
+ * The photos are saved straight to the draft, since an upload may end after the form has closed.
+ */
+export type RequestValues = Omit<RequestDraft, 'isEdit' | 'photos'> & {
+  photos?: never;
+  materials?: never;
+};
 
 const ONE = 1000;
 

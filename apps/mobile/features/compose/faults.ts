@@ -1,5 +1,6 @@
 import {
   faultsOf,
+  LIMITS,
   type Refusal,
   requestFormSchema,
   spanAtOffset,
@@ -14,7 +15,23 @@ interface Reading {
   utcOffsetMinutes: number;
 }
 
-/** Everything that stands between a draft and Publish. */
+const PAGE_ORDER = ['photos', 'materials', 'items', 'place', 'window'];
+
+/** Names a fault's field as the form does, where that differs from the command. */
+export function inForm(fault: Refusal): Refusal {
+  const field = fault.field
+    ?.replace(/^photoIds.*/, 'photos')
+    .replace(/^items$/, 'materials')
+    .replace(/^(place|window)\..*/, '$1');
+  return { ...fault, field };
+}
+
+function placeOnPage({ field = '' }: Refusal): number {
+  const [step = '', item = 0] = field.split('.');
+  return PAGE_ORDER.indexOf(step) * LIMITS.itemsPerRequest + Number(item);
+}
+
+/** Everything that stands between a draft and Publish, in the order of the page. */
 export function faultsOfDraft(draft: RequestDraft, reading: Reading): Refusal[] {
   const { locale, now, utcOffsetMinutes } = reading;
   const unreadable = draft.items.flatMap((item, index) => {
@@ -26,5 +43,7 @@ export function faultsOfDraft(draft: RequestDraft, reading: Reading): Refusal[] 
     ...unreadable,
     ...faultsOf(requestFormSchema, formOf(draft, locale)),
     ...(badTime ? [badTime] : []),
-  ];
+  ]
+    .map(inForm)
+    .sort((a, b) => placeOnPage(a) - placeOnPage(b));
 }

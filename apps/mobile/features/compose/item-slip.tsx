@@ -1,24 +1,26 @@
-import { categorySchema, fitsUnit, LIMITS, type Point, unitSchema } from '@junk-market/domain';
+import { categorySchema, fitsUnit, LIMITS, unitSchema } from '@junk-market/domain';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo, type ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import type { DraftItem } from '@/market/drafts/request-drafts';
 import { amountOf } from '@/market/drafts/request-input';
 import { QuantityField } from '@/market/fields/amount-fields';
+import { FormField, useTextField } from '@/market/forms/fields';
 import { useMaterials } from '@/market/hooks/materials';
 import { GuidePrice } from '@/market/widgets/guide-price';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Disclosure } from '@/ui/rows';
 import { Slip } from '@/ui/slip';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { inUnit } from './draft';
+import { inUnit, type RequestValues } from './draft';
 
 const STEPS = {
   kg: [0.5, 1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50, 75, 100, 150, 200, 300, 500],
@@ -28,24 +30,22 @@ const STEPS = {
 interface ItemProps {
   item: DraftItem;
   onChange(change: Partial<DraftItem>): void;
-  error: string | undefined;
 }
 
-interface ItemSlipProps {
-  item: DraftItem;
-  number: number;
-  place: Point | undefined;
-  nameError: string | undefined;
-  amountError: string | undefined;
-  onChange(key: string, change: Partial<DraftItem>): void;
-  onRemove(key: string): void;
+interface ItemSlipProps extends Pick<UseFormReturn<RequestValues>, 'control' | 'setValue'> {
+  index: number;
+  onRemove(index: number): void;
 }
 
 export const ItemSlip = memo(function ItemSlip(props: ItemSlipProps): ReactNode {
-  const { item, number, place, nameError, amountError, onRemove } = props;
-  const onChange = (change: Partial<DraftItem>) => props.onChange(item.key, change);
+  const { control, setValue, index, onRemove } = props;
+  const [item, place] = useWatch({ control, name: [`items.${index}`, 'place'] });
+  const nameField = useTextField(control, `items.${index}.name`);
+  const note = useTextField(control, `items.${index}.note`);
+  const onChange = (change: Partial<DraftItem>) =>
+    setValue(`items.${index}`, { ...item, ...change });
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
-  const name = useMaterials().nameOf(item).trim() || t('unnamed', { number });
+  const name = useMaterials().nameOf(item).trim() || t('unnamed', { number: index + 1 });
   return (
     <Slip accessibilityLabel={name}>
       <Row wrap={false} gap="md" stackWhenCramped>
@@ -57,12 +57,19 @@ export const ItemSlip = memo(function ItemSlip(props: ItemSlipProps): ReactNode 
           variant="quiet"
           label={t('remove')}
           accessibilityLabel={t('removeNamed', { name })}
-          onPress={() => onRemove(item.key)}
+          onPress={() => onRemove(index)}
         />
       </Row>
       <GuidePrice point={place} materialId={item.materialId} />
-      {!item.materialId && <OwnWords item={item} onChange={onChange} error={nameError} />}
-      <Amount item={item} onChange={onChange} error={amountError} name={name} />
+      {!item.materialId && (
+        <>
+          <TextField {...nameField} label={t('name')} />
+          <CategoryAndUnit item={item} onChange={onChange} />
+        </>
+      )}
+      <FormField control={control} name={`items.${index}.estQty`}>
+        {({ error }) => <Amount item={item} onChange={onChange} error={error} name={name} />}
+      </FormField>
       <Disclosure label={t('more')} initiallyOpen={Boolean(item.note || item.typedQty)}>
         <QuantityField
           label={t('exact')}
@@ -70,30 +77,17 @@ export const ItemSlip = memo(function ItemSlip(props: ItemSlipProps): ReactNode 
           value={item.typedQty ?? ''}
           onChangeText={(typedQty) => onChange({ typedQty, isGuess: false })}
         />
-        <TextField
-          label={t('note')}
-          multiline
-          maxLength={LIMITS.textLength}
-          value={item.note ?? ''}
-          onChangeText={(note) => onChange({ note })}
-        />
+        <TextField {...note} label={t('note')} multiline maxLength={LIMITS.textLength} />
       </Disclosure>
     </Slip>
   );
 });
 
-function OwnWords({ item, onChange, error }: ItemProps): ReactNode {
+function CategoryAndUnit({ item, onChange }: ItemProps): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
   const { categoryName } = useMaterials();
   return (
     <>
-      <TextField
-        label={t('name')}
-        autoFocus={item.name === ''}
-        value={item.name}
-        onChangeText={(name) => onChange({ name })}
-        error={error}
-      />
       <Choice
         label={t('category')}
         value={item.category}
@@ -110,7 +104,8 @@ function OwnWords({ item, onChange, error }: ItemProps): ReactNode {
   );
 }
 
-function Amount({ item, name, onChange, error }: ItemProps & { name: string }): ReactNode {
+function Amount(props: ItemProps & { name: string; error: string | undefined }): ReactNode {
+  const { item, name, onChange, error } = props;
   const { t } = useTranslation('compose', { keyPrefix: 'items' });
   const format = useFormat();
   const material = useMaterials().find(item.materialId);
@@ -119,7 +114,7 @@ function Amount({ item, name, onChange, error }: ItemProps & { name: string }): 
     onChange({ estQty, isGuess, typedQty: undefined });
   const write = (value: number) => format.quantity(value, item.unit);
   return (
-    <>
+    <Stack>
       <Stepper
         label={name}
         hideLabel
@@ -141,6 +136,6 @@ function Amount({ item, name, onChange, error }: ItemProps & { name: string }): 
           item.isGuess ? set(item.estQty, false) : set(material?.typicalQty ?? item.estQty, true)
         }
       />
-    </>
+    </Stack>
   );
 }

@@ -3,8 +3,10 @@ import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PlacePicker } from '@/market/fields/place-picker';
+import type { Binding } from '@/market/forms/fields';
 import { useUser } from '@/market/session/client';
 import { MarketMap } from '@/market/widgets/market-map';
 import { Choice } from '@/ui/choice';
@@ -12,7 +14,7 @@ import { Fact } from '@/ui/fact';
 import { FieldError } from '@/ui/field';
 import { TextField } from '@/ui/text-field';
 import { AccessFields } from './access-fields';
-import type { StepProps } from './draft';
+import type { RequestValues } from './draft';
 
 const ANOTHER = -1;
 
@@ -20,23 +22,28 @@ function isSamePlace(a: Place, b: Place | undefined): boolean {
   return a.lat === b?.lat && a.lng === b.lng && a.addressText === b.addressText;
 }
 
-export function PlaceStep({ draft, onChange, errorOf }: StepProps): ReactNode {
+interface PlaceStepProps extends Binding<Place | undefined> {
+  control: Control<RequestValues>;
+}
+
+export function PlaceStep({ value: place, onChange, error, control }: PlaceStepProps): ReactNode {
   const { t } = useTranslation(['compose', 'pickers']);
   const { savedAddresses } = useUser();
-  const { place } = draft;
+  const access = useController({ control, name: 'access' }).field;
   const [wantsAnother, setWantsAnother] = useState(false);
   const chosen = wantsAnother
     ? ANOTHER
     : savedAddresses.findIndex((saved) => isSamePlace(saved.place, place));
   const choose = (index: number) => {
     setWantsAnother(index === ANOTHER);
-    onChange(() => savedAddresses[index] ?? { access: {} });
+    const saved = savedAddresses[index];
+    if (saved) onChange(saved.place);
+    access.onChange(saved?.access ?? {});
   };
-  const setPlace = (next: Place) => onChange(() => ({ place: next }));
   const pinned = t('pickers:place.pinned');
   return (
     <>
-      <FieldError message={errorOf('place')} />
+      <FieldError message={error} />
       {savedAddresses.length > 0 && (
         <Choice
           label={t('place.saved')}
@@ -55,7 +62,7 @@ export function PlaceStep({ draft, onChange, errorOf }: StepProps): ReactNode {
         />
       )}
       {chosen === ANOTHER && (
-        <PlacePicker label={t('place.label')} hideLabel value={place} onChange={setPlace} />
+        <PlacePicker label={t('place.label')} hideLabel value={place} onChange={onChange} />
       )}
       {chosen === ANOTHER && place && (
         <TextField
@@ -63,7 +70,7 @@ export function PlaceStep({ draft, onChange, errorOf }: StepProps): ReactNode {
           hint={t('place.detailsHint')}
           maxLength={LIMITS.addressLength}
           value={place.addressText}
-          onChangeText={(addressText) => setPlace({ ...place, addressText })}
+          onChangeText={(addressText) => onChange({ ...place, addressText })}
         />
       )}
       {chosen !== ANOTHER && place?.addressText === '' && (
@@ -72,7 +79,7 @@ export function PlaceStep({ draft, onChange, errorOf }: StepProps): ReactNode {
       <Fact icon={Lock} tone="faded">
         {t('place.privacy')}
       </Fact>
-      <AccessFields access={draft.access} onChange={(access) => onChange(() => ({ access }))} />
+      <AccessFields access={access.value} onChange={access.onChange} />
     </>
   );
 }

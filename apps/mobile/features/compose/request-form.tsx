@@ -1,33 +1,24 @@
-import { LIMITS, type Refusal } from '@junk-market/domain';
+import { LIMITS } from '@junk-market/domain';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { allUploaded, markMissing } from '@/market/drafts/picked-photos';
+import { allUploaded } from '@/market/drafts/picked-photos';
 import type { RequestDraft } from '@/market/drafts/request-drafts';
 import { PhotoField } from '@/market/fields/photo-field';
 import { WindowPicker } from '@/market/fields/window-picker';
+import { FormField } from '@/market/forms/fields';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useOnline } from '@/market/session/client';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Panes } from '@/ui/panes';
-import { Screen, type ScreenHandle } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { DiscardButton } from './discard-button';
 import type { ChangeDraft } from './draft';
 import { AmountsStep, MaterialsStep } from './item-steps';
 import { PlaceStep } from './place-step';
-import { type Submission, useSubmission } from './use-submission';
-
-/** In the order of the page, each with the fields whose faults it shows. */
-const STEPS = [
-  { name: 'photos', fields: /^photoIds/ },
-  { name: 'materials', fields: /^items$/ },
-  { name: 'items', fields: /^items\./ },
-  { name: 'place', fields: /^place/ },
-  { name: 'when', fields: /^window/ },
-] as const;
+import { type RequestFormState, useRequestForm } from './use-request-form';
 
 interface RequestFormProps {
   requestId: string;
@@ -45,80 +36,73 @@ interface RequestFormProps {
 export function RequestForm(props: RequestFormProps): ReactNode {
   const { requestId, draft, unsaved, notice, onChange, onSent, onSaveDraft, onDiscard } = props;
   const { t } = useTranslation('compose');
-  const submission = useSubmission(requestId, draft);
-  const { errorOf, utcOffsetMinutes } = submission;
-  const screen = useRef<ScreenHandle>(null);
-  const stepViews = useRef<(View | null)[]>([]);
+  const form = useRequestForm(requestId, draft, onChange);
+  const { control } = form;
+  const submit = async () => (await form.submit()) && onSent();
+  const title = (number: number, name: 'photos' | 'materials' | 'items' | 'place' | 'when') =>
+    t('step', { number, title: t(`${name}.title`) });
 
-  const showFirst = (faults: Refusal[]) => {
-    const at = STEPS.findIndex(({ fields }) => faults.some(({ field = '' }) => fields.test(field)));
-    const view = stepViews.current[at];
-    if (view) screen.current?.reveal(view);
-  };
-  const submit = async () => {
-    const faults = await submission.submit();
-    const [first] = faults;
-    if (!first) return onSent();
-    if (first.code === 'photoMissing') {
-      const missing = draft.photos.find((_, index) => first.field === `photoIds.${index}`);
-      onChange(({ photos }) => ({ photos: markMissing(photos, missing?.id) }));
-    }
-    showFirst(faults);
-  };
-
-  const step = { draft, onChange, errorOf };
-  const bodies = {
-    photos: (
-      <PhotoField
-        label={t('photos.title')}
-        hideLabel
-        hint={draft.photos.length === 0 ? t('photos.hint') : undefined}
-        error={errorOf('photoIds')}
-        scope={requestId}
-        limit={LIMITS.photosPerRequest}
-        photos={draft.photos}
-        onChange={(update) => onChange(({ photos }) => ({ photos: update(photos) }))}
-      />
-    ),
-    materials: <MaterialsStep {...step} />,
-    items: <AmountsStep {...step} />,
-    place: <PlaceStep {...step} />,
-    when: (
-      <WindowPicker
-        hideLabel
-        value={draft.window}
-        onChange={(window) => onChange(() => ({ window }))}
-        utcOffsetMinutes={utcOffsetMinutes}
-        error={errorOf('window')}
-      />
-    ),
-  };
-  const sections = STEPS.map(({ name }, index) => (
-    <View
-      key={name}
-      ref={(view) => {
-        stepViews.current[index] = view;
-      }}
-    >
-      <Section title={t('step', { number: index + 1, title: t(`${name}.title`) })}>
-        {bodies[name]}
+  const what = (
+    <>
+      <FormField control={control} name="photos">
+        {({ error }) => (
+          <Section title={title(1, 'photos')}>
+            <PhotoField
+              label={t('photos.title')}
+              hideLabel
+              hint={draft.photos.length === 0 ? t('photos.hint') : undefined}
+              error={error}
+              scope={requestId}
+              limit={LIMITS.photosPerRequest}
+              photos={draft.photos}
+              onChange={(update) => onChange(({ photos }) => ({ photos: update(photos) }))}
+            />
+          </Section>
+        )}
+      </FormField>
+      <FormField control={control} name="materials">
+        {({ error }) => (
+          <Section title={title(2, 'materials')}>
+            <MaterialsStep form={form} error={error} />
+          </Section>
+        )}
+      </FormField>
+    </>
+  );
+  const details = (
+    <>
+      <Section title={title(3, 'items')}>
+        <AmountsStep form={form} />
       </Section>
-    </View>
-  ));
+      <FormField control={control} name="place">
+        {(field) => (
+          <Section title={title(4, 'place')}>
+            <PlaceStep {...field} control={control} />
+          </Section>
+        )}
+      </FormField>
+      <FormField control={control} name="window">
+        {(field) => (
+          <Section title={title(5, 'when')}>
+            <WindowPicker {...field} hideLabel utcOffsetMinutes={form.utcOffsetMinutes} />
+          </Section>
+        )}
+      </FormField>
+    </>
+  );
 
   return (
     <Screen
       broad
-      ref={screen}
       title={t(draft.isEdit ? 'editTitle' : 'newTitle')}
       back="/home"
       headerAction={
         !draft.isEdit && <Button variant="quiet" label={t('saveDraft')} onPress={onSaveDraft} />
       }
-      actions={<Actions draft={draft} notice={notice} submission={submission} onSubmit={submit} />}
+      actions={<Actions draft={draft} notice={notice} form={form} onSubmit={submit} />}
     >
       <Banner kind="warning" message={unsaved ? t('unsaved') : undefined} />
-      <Panes first={sections.slice(0, 2)} second={sections.slice(2)} />
+      <Panes first={what} second={details} />
       <DiscardButton isEdit={draft.isEdit} onDiscard={onDiscard} />
     </Screen>
   );
@@ -127,17 +111,16 @@ export function RequestForm(props: RequestFormProps): ReactNode {
 interface ActionsProps {
   draft: RequestDraft;
   notice: string | undefined;
-  submission: Submission;
+  form: RequestFormState;
   onSubmit(): void;
 }
 
-function Actions({ draft, notice, submission, onSubmit }: ActionsProps): ReactNode {
+function Actions({ draft, notice, form, onSubmit }: ActionsProps): ReactNode {
   const { t } = useTranslation(['compose', 'common']);
   const refusalText = useRefusalText();
   const online = useOnline();
-  const { busy } = submission;
   // The notice explains why a second Publish was refused.
-  const refusal = notice && submission.refusal?.code === 'changed' ? undefined : submission.refusal;
+  const refusal = notice && form.refusal?.code === 'changed' ? undefined : form.refusal;
   const heldForPhotos = allUploaded(draft.photos) ? undefined : t('photos.notUp');
   return (
     <>
@@ -151,7 +134,7 @@ function Actions({ draft, notice, submission, onSubmit }: ActionsProps): ReactNo
         variant="primary"
         icon={Send}
         label={t(draft.isEdit ? 'saveChanges' : 'publish')}
-        busy={busy}
+        busy={form.busy}
         disabledReason={online ? heldForPhotos : t('common:offline')}
         onPress={onSubmit}
       />

@@ -1,19 +1,20 @@
 import { faultsOf, siteSchema } from '@junk-market/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { type Control, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LANGUAGES } from '@/i18n/languages';
+import { useDraftForm } from '@/market/forms/draft-form';
+import { FormField, useTextField } from '@/market/forms/fields';
 import { useSite } from '@/market/hooks/documents';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
-import { Gradually } from '@/ui/gradually';
 import { goBack, Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
-import { useStable } from '@/ui/stable';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { ActionButton } from './action';
@@ -21,62 +22,63 @@ import { EditNotice, useEdit } from './edit';
 
 const SETTINGS = '/operator/settings';
 const EVERY_LANGUAGE = '';
+const ENTRIES_AT_FIRST = 2;
 
 const formSchema = z.array(
   z.object({ question: z.string(), answer: z.string(), language: z.string().optional() }),
 );
-type Entry = z.infer<typeof formSchema>[number];
+const entriesSchema = z.object({ entries: siteSchema.shape.faq });
+type Faq = { entries: z.infer<typeof formSchema> };
 
 interface EntrySlipProps {
+  control: Control<Faq>;
   at: number;
-  entry: Entry;
-  questionError: string | undefined;
-  answerError: string | undefined;
-  /** With no entry, it is removed. */
-  onReplace(at: number, ...entry: Entry[]): void;
+  onRemove(at: number): void;
 }
 
-const EntrySlip = memo(function EntrySlip(props: EntrySlipProps): ReactNode {
-  const { at, entry, onReplace } = props;
+const EntrySlip = memo(function EntrySlip({ control, at, onRemove }: EntrySlipProps): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'faq' });
-  const typed = (field: 'question' | 'answer') => ({
-    label: t(field),
-    value: entry[field],
-    onChangeText: (text: string) => onReplace(at, { ...entry, [field]: text }),
-    error: props[`${field}Error`],
-  });
-  const languages = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
+  const question = useTextField(control, `entries.${at}.question`);
+  const answer = useTextField(control, `entries.${at}.answer`);
+  const languages = [
+    { value: EVERY_LANGUAGE, label: t('everyLanguage') },
+    ...LANGUAGES.map(({ code, name }) => ({ value: code, label: name })),
+  ];
   return (
     <Slip accessibilityLabel={t('numbered', { number: at + 1 })}>
-      <TextField {...typed('question')} />
-      <TextField {...typed('answer')} multiline />
-      <Choice
-        label={t('language')}
-        options={[{ value: EVERY_LANGUAGE, label: t('everyLanguage') }, ...languages]}
-        value={entry.language ?? EVERY_LANGUAGE}
-        onChange={(language) => onReplace(at, { ...entry, language: language || undefined })}
-      />
-      <Button variant="quiet" icon={Trash} label={t('remove')} onPress={() => onReplace(at)} />
+      <TextField {...question} label={t('question')} />
+      <TextField {...answer} label={t('answer')} multiline />
+      <FormField control={control} name={`entries.${at}.language`}>
+        {(field) => <Choice {...field} label={t('language')} options={languages} />}
+      </FormField>
+      <Button variant="quiet" icon={Trash} label={t('remove')} onPress={() => onRemove(at)} />
     </Slip>
   );
 });
 
 export function FaqScreen(): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'faq' });
-  const refusalText = useRefusalText();
   const { faq } = useSite();
   const edit = useEdit('faq', formSchema, { saved: faq, form: faq });
-  const { form, change } = edit;
-  const [tried, setTried] = useState(false);
-  const faults = faultsOf(siteSchema.shape.faq, form);
-  const errorAt = (path: string) =>
-    tried ? refusalText(faults.find(({ field }) => field === path)) : undefined;
-  const replace = useStable((at: number, ...next: Entry[]) =>
-    change([...form.slice(0, at), ...next, ...form.slice(at + 1)]),
-  );
-  const prepare = () => {
-    setTried(true);
-    return faults.length > 0 ? undefined : { seen: edit.seen, value: form };
+  const entries = edit.form.map(({ question, answer, language = EVERY_LANGUAGE }) => ({
+    question,
+    answer,
+    language,
+  }));
+  const faults = faultsOf(entriesSchema, { entries: edit.form });
+  const tooMany = useRefusalText()(faults.find(({ field }) => field === 'entries'));
+  const form = useDraftForm<Faq>({
+    values: { entries },
+    save: (next) =>
+      edit.change(next.entries.map((one) => ({ ...one, language: one.language || undefined }))),
+    faults,
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'entries' });
+  const drawn = useDeferredValue(Infinity, ENTRIES_AT_FIRST);
+  const prepare = () => (form.validate() ? { seen: edit.seen, value: edit.form } : undefined);
+  const add = () => {
+    form.hideUnfinished();
+    append({ question: '', answer: '', language: EVERY_LANGUAGE });
   };
   const finish = () => {
     edit.discard();
@@ -88,8 +90,8 @@ export function FaqScreen(): ReactNode {
       back={SETTINGS}
       actions={
         <>
-          {tried && faults.length > 0 && (
-            <Banner kind="error" message={errorAt('input') ?? t('unfinished')} />
+          {form.formState.errors.entries && (
+            <Banner kind="error" message={tooMany ?? t('unfinished')} />
           )}
           <ActionButton
             action="saveFaq"
@@ -102,24 +104,10 @@ export function FaqScreen(): ReactNode {
       }
     >
       <Text tone="faded">{t('about')}</Text>
-      <Gradually screenful={2}>
-        {form.map((entry, at) => (
-          <EntrySlip
-            // biome-ignore lint/suspicious/noArrayIndexKey: an entry is known by its position
-            key={at}
-            at={at}
-            entry={entry}
-            questionError={errorAt(`${at}.question`)}
-            answerError={errorAt(`${at}.answer`)}
-            onReplace={replace}
-          />
-        ))}
-      </Gradually>
-      <Button
-        icon={Plus}
-        label={t('add')}
-        onPress={() => change([...form, { question: '', answer: '' }])}
-      />
+      {fields.slice(0, drawn).map(({ id }, at) => (
+        <EntrySlip key={id} control={form.control} at={at} onRemove={remove} />
+      ))}
+      <Button icon={Plus} label={t('add')} onPress={add} />
       <EditNotice edit={edit} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
 import { withMaterial } from '@junk-market/domain/operator/catalogue';
 import { z } from 'zod';
 import type { AmountText } from '@/market/fields/amount-fields';
+import { amountOrFault } from '@/market/forms/faults';
 
 /** Its fields are named as the material's are, so that a refusal finds its place. */
 export const materialFormSchema = z.object({
@@ -21,7 +22,10 @@ export const materialFormSchema = z.object({
   co2PerKg: z.string(),
   hidden: z.boolean(),
 });
-export type MaterialForm = z.infer<typeof materialFormSchema>;
+/** `catalogue` holds no value. It is the field for a fault of the whole list, such as being full. */
+export type MaterialForm = z.infer<typeof materialFormSchema> & { catalogue?: never };
+
+const PAGE_ORDER = ['catalogue', 'name', 'unit', 'referencePrice', 'typicalQty', 'co2PerKg'];
 
 export function formOf(material: Material | undefined, amounts: AmountText): MaterialForm {
   const { name = '', category = 'other', unit = 'kg', typicalQty = 1000 } = material ?? {};
@@ -50,11 +54,7 @@ export function readForm(
   { id, catalogue, amounts, today }: Context,
 ): { material: Material; faults: Refusal[] } {
   const faults: Refusal[] = [];
-  const read = (field: string, parsed: Parsed) => {
-    if (parsed.ok) return parsed.value;
-    faults.push({ ...parsed, field });
-    return undefined;
-  };
+  const read = (field: string, parsed: Parsed) => amountOrFault(parsed, field, faults);
   const optional = (field: 'referencePrice' | 'co2PerKg', parse: (text: string) => Parsed) =>
     form[field].trim() ? read(field, parse(form[field])) : undefined;
 
@@ -73,6 +73,8 @@ export function readForm(
     hidden: form.hidden || undefined,
   };
   const fitted = withMaterial(catalogue, material);
-  faults.push(...faultsOf(materialSchema, material), ...(fitted.ok ? [] : [fitted]));
-  return { material, faults };
+  faults.push(...faultsOf(materialSchema, material));
+  if (!fitted.ok) faults.push({ field: 'catalogue', ...fitted });
+  const place = ({ field = '' }: Refusal) => PAGE_ORDER.indexOf(field);
+  return { material, faults: faults.sort((a, b) => place(a) - place(b)) };
 }

@@ -1,14 +1,23 @@
-import { categorySchema, isBuiltInMaterial, unitSchema, wallClock } from '@junk-market/domain';
+import {
+  categorySchema,
+  isBuiltInMaterial,
+  type Unit,
+  unitSchema,
+  wallClock,
+} from '@junk-market/domain';
 import { type ReactNode, useState } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRouteId } from '@/market/deal/job-gate';
 import { MoneyField, QuantityField, useAmountText } from '@/market/fields/amount-fields';
+import { useDraftForm } from '@/market/forms/draft-form';
+import { FormField, useTextField } from '@/market/forms/fields';
 import { useMaterials } from '@/market/hooks/materials';
-import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useConfig, useNow } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import { Banner } from '@/ui/banner';
 import { Choice } from '@/ui/choice';
+import { Stack } from '@/ui/layout';
 import { ToggleRow } from '@/ui/rows';
 import { goBack, Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -23,51 +32,52 @@ const PRICES = '/operator/prices';
 interface FieldsProps {
   id: string;
   isNew: boolean;
-  form: MaterialForm;
-  onChange(form: MaterialForm): void;
-  errorOf(field: string): string | undefined;
+  unit: Unit;
+  control: Control<MaterialForm>;
 }
 
-function Fields({ id, isNew, form, onChange, errorOf }: FieldsProps): ReactNode {
+function Fields({ id, isNew, unit, control }: FieldsProps): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'material' });
   const { currency } = useConfig();
   const { categoryName, find } = useMaterials();
-  const typed = (field: 'name' | 'referencePrice' | 'typicalQty' | 'co2PerKg') => ({
+  const name = useTextField(control, 'name');
+  const price = useTextField(control, 'referencePrice');
+  const typicalQty = useTextField(control, 'typicalQty');
+  const co2 = useTextField(control, 'co2PerKg');
+  const words = (field: 'name' | 'referencePrice' | 'typicalQty' | 'co2PerKg') => ({
     label: t(`${field}.label`),
     hint: t(`${field}.hint`),
-    value: form[field],
-    onChangeText: (text: string) => onChange({ ...form, [field]: text }),
-    error: errorOf(field),
   });
+  const units = unitSchema.options.map((value) => ({ value, label: t(`unit.${value}`) }));
+  const categories = categorySchema.options.map((value) => ({ value, label: categoryName(value) }));
   return (
     <Slip gap="lg">
       <TextField
-        {...typed('name')}
+        {...name}
+        {...words('name')}
         {...(isBuiltInMaterial(id) ? { placeholder: find(id)?.name } : { hint: undefined })}
       />
       {isNew && (
-        <Choice
-          label={t('unit.label')}
-          options={unitSchema.options.map((value) => ({ value, label: t(`unit.${value}`) }))}
-          value={form.unit}
-          onChange={(unit) => onChange({ ...form, unit })}
-        />
+        <FormField control={control} name="unit">
+          {(field) => <Choice {...field} label={t('unit.label')} options={units} />}
+        </FormField>
       )}
-      <MoneyField {...typed('referencePrice')} currency={currency} per={form.unit} />
-      <Choice
-        label={t('category')}
-        options={categorySchema.options.map((value) => ({ value, label: categoryName(value) }))}
-        value={form.category}
-        onChange={(category) => onChange({ ...form, category })}
-      />
-      <QuantityField {...typed('typicalQty')} unit={form.unit} />
-      {form.unit === 'kg' && <QuantityField {...typed('co2PerKg')} unit="kg" />}
-      <ToggleRow
-        label={t('offered.label')}
-        hint={t('offered.hint')}
-        value={!form.hidden}
-        onChange={(offered) => onChange({ ...form, hidden: !offered })}
-      />
+      <MoneyField {...price} {...words('referencePrice')} currency={currency} per={unit} />
+      <FormField control={control} name="category">
+        {(field) => <Choice {...field} label={t('category')} options={categories} />}
+      </FormField>
+      <QuantityField {...typicalQty} {...words('typicalQty')} unit={unit} />
+      {(unit === 'kg' || co2.error) && <QuantityField {...co2} {...words('co2PerKg')} unit="kg" />}
+      <FormField control={control} name="hidden">
+        {({ value, onChange }) => (
+          <ToggleRow
+            label={t('offered.label')}
+            hint={t('offered.hint')}
+            value={!value}
+            onChange={(offered) => onChange(!offered)}
+          />
+        )}
+      </FormField>
     </Slip>
   );
 }
@@ -77,22 +87,16 @@ export function MaterialScreen(): ReactNode {
   const routeId = useRouteId();
   const catalogue = useCatalogue();
   const amounts = useAmountText(useConfig().currency);
-  const refusalText = useRefusalText();
   const now = useNow();
   const [newId] = useState(randomId);
-  const [tried, setTried] = useState(false);
   const saved = catalogue.find(({ id }) => id === routeId);
   const id = saved?.id ?? newId;
   const published = { saved, form: formOf(saved, amounts) };
   const edit = useEdit(`material.${routeId}`, materialFormSchema, published);
   const today = wallClock(now, -new Date(now).getTimezoneOffset()).date;
   const { material, faults } = readForm(edit.form, { id, catalogue, amounts, today });
-  const errorOf = (field: string | undefined) =>
-    tried ? refusalText(faults.find((fault) => fault.field === field)) : undefined;
-  const prepare = () => {
-    setTried(true);
-    return faults.length > 0 ? undefined : { seen: edit.seen, value: material };
-  };
+  const form = useDraftForm<MaterialForm>({ values: edit.form, save: edit.change, faults });
+  const prepare = () => (form.validate() ? { seen: edit.seen, value: material } : undefined);
   const finish = () => {
     edit.discard();
     goBack(PRICES);
@@ -111,8 +115,14 @@ export function MaterialScreen(): ReactNode {
         />
       }
     >
-      <Banner kind="error" message={errorOf(undefined)} />
-      <Fields id={id} isNew={!saved} form={edit.form} onChange={edit.change} errorOf={errorOf} />
+      <FormField control={form.control} name="catalogue">
+        {({ error }) => (
+          <Stack gap="lg">
+            <Banner kind="error" message={error} />
+            <Fields id={id} isNew={!saved} unit={edit.form.unit} control={form.control} />
+          </Stack>
+        )}
+      </FormField>
       <EditNotice edit={edit} />
     </Screen>
   );

@@ -4,13 +4,10 @@ import {
   parseMoney,
   parseQuantity,
   quantityText,
-  type Refusal,
-  type RefusalCode,
   type Unit,
 } from '@junk-market/domain';
-import { type ComponentProps, type ReactNode, type Ref, useEffect, useMemo, useRef } from 'react';
+import { type ComponentProps, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { TextField } from '@/ui/text-field';
 
@@ -33,29 +30,6 @@ export function useAmountText(currency: string): AmountText {
     }),
     [currency, locale],
   );
-}
-
-const UNFINISHED: readonly RefusalCode[] = [
-  'required',
-  'amountEmpty',
-  'quantityZero',
-  'priceRequired',
-];
-
-/** An empty field, or the "0" of "0.5", is no fault until the person has tried to send it. */
-export function faultToShow(fault: Refusal | undefined, tried: boolean): Refusal | undefined {
-  return fault && (tried || !UNFINISHED.includes(fault.code)) ? fault : undefined;
-}
-
-/** Focuses a form's first faulty field, which brings it into view, at each new try to send. */
-export function useFocusOnTry(tries: number, isFirstFault: boolean): Ref<TextInput> {
-  const field = useRef<TextInput>(null);
-  const answered = useRef(tries);
-  useEffect(() => {
-    if (isFirstFault && tries > answered.current) field.current?.focus();
-    answered.current = tries;
-  }, [tries, isFirstFault]);
-  return field;
 }
 
 type AmountFieldProps = Omit<ComponentProps<typeof TextField>, 'keypad' | 'prefix' | 'suffix'>;

@@ -1,0 +1,59 @@
+import { check, type Refusal, requestFormSchema } from '@junk-market/domain';
+import { type UseFieldArrayReturn, useFieldArray } from 'react-hook-form';
+import { useFormat } from '@/i18n/use-format';
+import { markMissing } from '@/market/drafts/picked-photos';
+import type { RequestDraft } from '@/market/drafts/request-drafts';
+import { formOf } from '@/market/drafts/request-input';
+import { type DraftForm, useDraftForm } from '@/market/forms/draft-form';
+import { useCommand } from '@/market/hooks/command';
+import { useServerQuery } from '@/market/hooks/server-query';
+import { useClient, useNow } from '@/market/session/client';
+import type { ChangeDraft, RequestValues } from './draft';
+import { faultsOfDraft, inForm } from './faults';
+
+export interface RequestFormState extends DraftForm<RequestValues> {
+  items: UseFieldArrayReturn<RequestValues, 'items'>;
+  utcOffsetMinutes: number;
+  busy: boolean;
+  /** Resolves to true once the server has taken the request. */
+  submit(): Promise<boolean>;
+  /** Why the server refused the last try, unless that is shown beside a field. */
+  refusal: Refusal | undefined;
+}
+
+/** The device's clock stands in until the server has told the pickup place's. */
+function useOffsetAt(place: RequestDraft['place']): number {
+  const clock = useServerQuery('clockAt', place && { lat: place.lat, lng: place.lng });
+  return clock.data?.utcOffsetMinutes ?? -new Date().getTimezoneOffset();
+}
+
+export function useRequestForm(
+  requestId: string,
+  draft: RequestDraft,
+  onChange: ChangeDraft,
+): RequestFormState {
+  const { locale } = useFormat();
+  const now = Math.max(useNow(), useClient().now());
+  const utcOffsetMinutes = useOffsetAt(draft.place);
+  const { send, busy, refusal, reset } = useCommand(draft.isEdit ? 'edit' : 'publish');
+  const form = useDraftForm<RequestValues>({
+    values: { items: draft.items, place: draft.place, access: draft.access, window: draft.window },
+    save: (values) => onChange(() => values),
+    faults: faultsOfDraft(draft, { locale, now, utcOffsetMinutes }),
+  });
+  const items = useFieldArray({ control: form.control, name: 'items' });
+
+  const submit = async () => {
+    const input = check(requestFormSchema, formOf(draft, locale));
+    if (!form.validate() || !input.ok) return false;
+    const result = await send({ requestId, ...input.value });
+    if (result.ok) return true;
+    if (result.code === 'photoMissing') {
+      const missing = draft.photos.find((_, index) => result.field === `photoIds.${index}`);
+      onChange(({ photos }) => ({ photos: markMissing(photos, missing?.id) }));
+      form.setFocus('photos');
+    } else if (form.showRefusal(inForm(result))) reset();
+    return false;
+  };
+  return { ...form, items, utcOffsetMinutes, busy, submit, refusal };
+}
