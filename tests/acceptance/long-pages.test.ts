@@ -1,8 +1,8 @@
-// Long pages are drawn a few rows at a time, and their rows are memoised. None may be lost or stale.
+// Long pages are shown a page at a time, and their rows are memoised. None may be lost or stale.
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { type App, button, field, group, startApp } from '../support/app';
+import { type App, button, field, group, sees, startApp } from '../support/app';
 import { newOperator } from '../support/operator';
-import { newBuyer, newSeller, publish, quote } from '../support/sale';
+import { newBuyer, newSeller, publish, quote, saleAt } from '../support/sale';
 
 let app: App;
 let operator;
@@ -22,6 +22,11 @@ test('the last materials of a long catalogue can be chosen, one after another', 
   }
   const buyer = await newBuyer(app.server);
   const page = await app.open(buyer, '/filter');
+  await button(page, 'Show more').press('Enter');
+  await sees(page, 'Scrap 60');
+  // The keyboard goes on from the first new tile.
+  await page.keyboard.press('Tab');
+  await page.getByRole('checkbox').nth(48).and(page.locator(':focus')).waitFor();
   for (const name of ['Scrap 60', 'Scrap 59', 'Copper']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
   }
@@ -67,4 +72,30 @@ test('edits to several entries of a long FAQ are all saved', async () => {
       ...faq.slice(2, 29),
       { ...faq[29], answer: 'Last.' },
     ]);
+});
+
+test('a long chat opens at its end, and its beginning can be read without being scrolled away', async () => {
+  const { seller, buyer, requestId } = await saleAt(app.server, 'accepted');
+  const say = (text) => buyer.send('sendMessage', { requestId, text });
+  for (const n of numbers(70)) await say(`Message ${n}.`);
+  const page = await app.open(seller, `/chat/${requestId}`);
+  const isInView = (text) =>
+    page.getByText(text, { exact: true }).evaluate((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      return bottom > 0 && top < innerHeight;
+    });
+  await expect.poll(() => isInView('Message 70.')).toBe(true);
+  await button(page, 'Show earlier messages').click();
+  await expect.poll(() => page.getByText(/^Message \d+\.$/).count()).toBe(70);
+  expect(await isInView('Message 70.')).toBe(false);
+  await say('Message 71.');
+  await expect.poll(() => isInView('Message 71.')).toBe(true);
+});
+
+test('the seller is shown every line of the longest bill', async () => {
+  const { seller, buyer, requestId } = await saleAt(app.server, 'arrived');
+  const line = (n) => ({ name: `Scrap ${n}`, unit: 'kg', qty: 1000, unitPrice: 100 });
+  await buyer.send('sendBill', { requestId, lines: numbers(50).map(line) });
+  const page = await app.open(seller, `/review/${requestId}`);
+  for (const n of numbers(50)) await sees(page, new RegExp(`^Scrap ${n}$`));
 });

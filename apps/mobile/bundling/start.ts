@@ -1,4 +1,3 @@
-import './warm-intl';
 // Expo's runtime must be in place before anything is downloaded.
 import 'expo';
 // Routes load on demand. Those imported here are in the first script, so Sign-in needs no other.
@@ -12,11 +11,11 @@ import { environment } from '@/market/session/environment';
 
 /** React holds each `Suspense` fallback for 300 ms, so all that Home needs is loaded before it draws. */
 async function loadMarket(): Promise<void> {
-  const [{ skipFrontDoor }] = await Promise.all([
-    import('./resume'),
+  const [{ openAtFirstTab }] = await Promise.all([
+    import('./signed-in-start'),
     i18n.loadNamespaces('market'),
   ]);
-  skipFrontDoor();
+  openAtFirstTab();
 }
 
 const draw = () => require('expo-router/entry');

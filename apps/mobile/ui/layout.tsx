@@ -1,7 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColumnWidth } from './column-width';
-import { Gradually } from './gradually';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { type Space, space } from './tokens';
@@ -63,27 +62,27 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
 }
 
 const CELL_WIDTH = 104;
-const CELLS_AT_FIRST = 21;
 
 interface GridProps {
   /** Names the group for a screen reader. */
   label?: string;
   /** Cells of photos keep their size when the text grows. */
   of?: 'tiles' | 'photos';
+  /** A full line under the cells, such as "Show more". */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Equal cells, as many to a line as fit. */
-export function Grid({ label, of = 'tiles', children }: GridProps): ReactNode {
+export function Grid({ label, of = 'tiles', footer, children }: GridProps): ReactNode {
   const { textScale } = useTheme();
   const room = useColumnWidth();
   const count = Math.max(1, Math.floor(room / (CELL_WIDTH * (of === 'tiles' ? textScale : 1))));
   const cell = [styles.cell, { width: `${Math.floor(10_000 / count) / 100}%` as const }];
   return (
     <View role="group" aria-label={label} style={styles.grid}>
-      <Gradually screenful={CELLS_AT_FIRST}>
-        {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
-      </Gradually>
+      {Children.map(children, (child) => (child ? <View style={cell}>{child}</View> : null))}
+      {footer ? <View style={[styles.cell, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
@@ -116,4 +115,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
+  footer: { width: '100%' },
 });

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Gradually } from './gradually';
 import { Icon } from './icon';
+import { usePaging } from './paging';
 import { Figure, Text } from './text';
 import { themedStyles, useStyles } from './theme';
 import { sizes, space } from './tokens';
@@ -62,13 +62,16 @@ interface TimelineStep {
   done: boolean;
 }
 
+const STEPS_PER_PAGE = 50;
+
 /** Steps from top to bottom, each ticked once done. */
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNode {
   const styles = useStyles(themed);
+  const { count, more } = usePaging(steps.length, STEPS_PER_PAGE);
   return (
-    <View role="list">
-      <Gradually screenful={12}>
-        {steps.map(({ key, label, time, done }, index) => (
+    <>
+      <View role="list">
+        {steps.slice(0, count).map(({ key, label, time, done }, index) => (
           <View key={key} role="listitem" style={styles.step}>
             <View style={styles.margin}>
               <View style={[styles.hole, styles.tickHole, done && styles.punched]}>
@@ -88,8 +91,9 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactNo
             </View>
           </View>
         ))}
-      </Gradually>
-    </View>
+      </View>
+      {more()}
+    </>
   );
 }
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MaterialTile } from '@/market/fields/material-tiles';
+import { MaterialGrid } from '@/market/fields/material-tiles';
 import { type NamedMaterial, useOfferedMaterials } from '@/market/hooks/materials';
 import { useConfig, useUser } from '@/market/session/client';
-import { Grid, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { RateDialog } from './rate-dialog';
@@ -16,22 +16,14 @@ export function RateCardScreen(): ReactNode {
   const rateText = useRateText(useConfig().currency);
   const [editing, setEditing] = useState<NamedMaterial>();
   const entryOf = ({ id }: NamedMaterial) => rateCard.find(({ materialId }) => materialId === id);
+  const lookOf = (material: NamedMaterial) => {
+    const entry = entryOf(material);
+    return { caption: entry && rateText(entry.unitPrice, entry.unit) };
+  };
   const section = (title: string, materials: NamedMaterial[]) =>
     materials.length > 0 && (
       <Section title={title}>
-        <Grid label={title}>
-          {materials.map((material) => {
-            const entry = entryOf(material);
-            return (
-              <MaterialTile
-                key={material.id}
-                material={material}
-                caption={entry && rateText(entry.unitPrice, entry.unit)}
-                onPress={setEditing}
-              />
-            );
-          })}
-        </Grid>
+        <MaterialGrid label={title} materials={materials} lookOf={lookOf} onPress={setEditing} />
       </Section>
     );
   const unpriced = offered.filter((material) => !entryOf(material));

@@ -10,10 +10,7 @@ import { useNow } from '@/market/session/client';
 import { announce } from '@/ui/announcer';
 import { Bubble } from '@/ui/bubble';
 import { IconButton } from '@/ui/button';
-import { useDrawnCount } from '@/ui/drawn-count';
 import { Stack } from '@/ui/layout';
-
-const SCREENFUL = 15;
 
 interface MessageRowProps {
   id: string;
@@ -41,14 +38,13 @@ const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   return <Bubble {...bubble} note={note} action={report} />;
 });
 
-/** The conversation. What the other party writes while it is open is announced. */
-export function Messages({ job }: { job: Job }): ReactNode {
+/** The conversation, from one message on. What the other party writes while it is open is announced. */
+export function Messages({ job, from }: { job: Job; from: number }): ReactNode {
   const { t } = useTranslation('job');
   const now = useNow();
   const name = useOtherName(job);
   const [reportedId, setReportedId] = useState<string>();
   const { messages, role, request } = job;
-  const drawn = useDrawnCount(messages.length, SCREENFUL);
   const you = t('chat.you');
   const textOf = ({ phrase, text = '' }: Doc<'message'>) =>
     phrase ? t(`chat.phrase.${phrase}`) : text;
@@ -64,7 +60,7 @@ export function Messages({ job }: { job: Job }): ReactNode {
   if (messages.length === 0) return null;
   return (
     <Stack gap="sm" grow>
-      {messages.slice(-drawn).map((message) => {
+      {messages.slice(from).map((message) => {
         const mine = message.by === role;
         return (
           <MessageRow

@@ -1,5 +1,5 @@
 import { LIMITS } from '@junk-market/domain';
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MaterialTiles } from '@/market/fields/material-tiles';
 import type { NamedMaterial } from '@/market/hooks/materials';
@@ -14,14 +14,14 @@ import type { RequestFormState } from './use-request-form';
 
 const ITEMS_AT_FIRST = 2;
 
-interface MaterialsStepProps {
-  form: RequestFormState;
+interface MaterialsStepProps
+  extends Pick<RequestFormState['items'], 'fields' | 'append' | 'remove'> {
   error: string | undefined;
 }
 
-export function MaterialsStep({ form, error }: MaterialsStepProps): ReactNode {
+export const MaterialsStep = memo(function MaterialsStep(props: MaterialsStepProps): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'materials' });
-  const { fields, append, remove } = form.items;
+  const { fields, append, remove, error } = props;
   const selected = fields.map(({ materialId }) => materialId);
   const full = fields.length >= LIMITS.itemsPerRequest;
   const toggle = (material: NamedMaterial) => {
@@ -43,7 +43,7 @@ export function MaterialsStep({ form, error }: MaterialsStepProps): ReactNode {
       <Banner message={full ? t('full', { max: LIMITS.itemsPerRequest }) : undefined} />
     </>
   );
-}
+});
 
 export function AmountsStep({ form }: { form: RequestFormState }): ReactNode {
   const { t } = useTranslation('compose', { keyPrefix: 'items' });

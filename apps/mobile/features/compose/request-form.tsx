@@ -63,7 +63,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       <FormField control={control} name="materials">
         {({ error }) => (
           <Section title={title(2, 'materials')}>
-            <MaterialsStep form={form} error={error} />
+            <MaterialsStep {...form.items} error={error} />
           </Section>
         )}
       </FormField>

@@ -9,8 +9,8 @@ import { OperatorContact } from '@/market/people/operator-contact';
 import { useConfig, useUser } from '@/market/session/client';
 import { ReadAloud } from '@/market/widgets/read-aloud';
 import { Button } from '@/ui/button';
-import { Gradually } from '@/ui/gradually';
 import { Section, Stack } from '@/ui/layout';
+import { Paged } from '@/ui/paging';
 import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Rule, Slip } from '@/ui/slip';
@@ -79,7 +79,7 @@ function Found({ query }: { query: string }): ReactNode {
 function Answers({ answers, openFirst }: { answers: Answer[]; openFirst?: boolean }): ReactNode {
   return (
     <Slip gap="sm">
-      <Gradually screenful={12}>
+      <Paged pageSize={30}>
         {answers.map(({ id, icon, question, answer }, index) => (
           <Fragment key={id}>
             {index > 0 && <Rule />}
@@ -89,7 +89,7 @@ function Answers({ answers, openFirst }: { answers: Answer[]; openFirst?: boolea
             </Disclosure>
           </Fragment>
         ))}
-      </Gradually>
+      </Paged>
     </Slip>
   );
 }

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { Gradually } from '@/ui/gradually';
 import { Section } from '@/ui/layout';
+import { Paged } from '@/ui/paging';
 import { Text } from '@/ui/text';
 
 interface ListingProps {
@@ -15,7 +15,7 @@ export function Listing({ title, empty, children }: ListingProps): ReactNode {
   if (!filled && !empty) return null;
   return (
     <Section title={title}>
-      {filled ? <Gradually screenful={6}>{children}</Gradually> : <Text tone="faded">{empty}</Text>}
+      {filled ? <Paged pageSize={25}>{children}</Paged> : <Text tone="faded">{empty}</Text>}
     </Section>
   );
 }

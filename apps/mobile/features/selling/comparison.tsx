@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useMaterials } from '@/market/hooks/materials';
 import { usePersonName } from '@/market/people/person-line';
-import { Gradually } from '@/ui/gradually';
 import { Row, Section } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { LeaderRow, Slip } from '@/ui/slip';
@@ -22,11 +21,9 @@ export function Comparison({ items, quotes }: ComparisonProps): ReactNode {
   return (
     <Section title={t('title')}>
       {quotes.some(({ rates }) => !rates) && <Text tone="faded">{t('lumpSums')}</Text>}
-      <Gradually screenful={2}>
-        {items.map((item) => (
-          <ItemOffers key={item._id} item={item} quotes={quotes} />
-        ))}
-      </Gradually>
+      {items.map((item) => (
+        <ItemOffers key={item._id} item={item} quotes={quotes} />
+      ))}
     </Section>
   );
 }
@@ -45,25 +42,23 @@ function ItemOffers(props: Pick<ComparisonProps, 'quotes'> & { item: Doc<'reques
           {name}
         </Text>
       </Row>
-      <Gradually screenful={6}>
-        {offersForItem(quotes, item).map(({ quote, price, isBest }) => {
-          const money = (amount: number) => format.money(amount, quote.currency);
-          const figures = price && {
-            value: t(`job:guidePrice.rate.${item.unit}`, { price: money(price.rate) }),
-            detail: t(isBest ? 'compare.bestAmount' : 'compare.amount', {
-              amount: money(price.amount),
-            }),
-          };
-          return (
-            <LeaderRow
-              key={quote.id}
-              label={personName(quote.buyer)}
-              tone={isBest ? 'green' : 'ink'}
-              {...(figures ?? { value: t('compare.notTaking') })}
-            />
-          );
-        })}
-      </Gradually>
+      {offersForItem(quotes, item).map(({ quote, price, isBest }) => {
+        const money = (amount: number) => format.money(amount, quote.currency);
+        const figures = price && {
+          value: t(`job:guidePrice.rate.${item.unit}`, { price: money(price.rate) }),
+          detail: t(isBest ? 'compare.bestAmount' : 'compare.amount', {
+            amount: money(price.amount),
+          }),
+        };
+        return (
+          <LeaderRow
+            key={quote.id}
+            label={personName(quote.buyer)}
+            tone={isBest ? 'green' : 'ink'}
+            {...(figures ?? { value: t('compare.notTaking') })}
+          />
+        );
+      })}
     </Slip>
   );
 }

@@ -3,9 +3,8 @@ import type { Doc } from '@junk-market/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadAloud } from '@/market/widgets/read-aloud';
-import { Button } from '@/ui/button';
-import { Gradually } from '@/ui/gradually';
 import { Section } from '@/ui/layout';
+import { usePaging } from '@/ui/paging';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Hint } from '@/ui/text';
 import { AcceptDialog } from './accept-dialog';
@@ -15,16 +14,18 @@ import { QuoteSlip } from './quote-slip';
 import { useQuoteWords } from './quote-words';
 
 const SHOWN_AT_FIRST = 6;
+const QUOTES_PER_PAGE = 20;
 
 /** The choice between quotes. Its dialog outlives the list, so that a lost race is told. */
 export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'quotes' });
   const wordsOf = useQuoteWords();
   const [seen, setSeen] = useState<Doc<'quote'>>();
-  const [showAll, setShowAll] = useState(false);
   const quotes = openQuotes(job);
   const count = quotes.length;
-  const shown = showAll ? quotes : quotes.slice(0, SHOWN_AT_FIRST);
+  const paging = usePaging(count, QUOTES_PER_PAGE, SHOWN_AT_FIRST);
+  const shown = quotes.slice(0, paging.count);
+  const oneMorePage = count <= paging.count + QUOTES_PER_PAGE;
   const spoken = [t('spoken.count', { count }), ...shown.map((quote) => wordsOf(quote).spoken)];
   const slips = shown.map((quote, index) => (
     <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
@@ -34,14 +35,11 @@ export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }
       {count > 0 && (
         <Section title={t('title')} action={<ReadAloud text={spoken.join(' ')} />}>
           <Hint text={t('order')} />
-          <Gradually screenful={3}>{slips.slice(0, SHOWN_AT_FIRST)}</Gradually>
-          {showAll && <Gradually screenful={3}>{slips.slice(SHOWN_AT_FIRST)}</Gradually>}
-          {shown.length < count && (
-            <Button label={t('showAll', { count })} onPress={() => setShowAll(true)} />
-          )}
+          {slips}
+          {paging.more(oneMorePage ? { label: t('showAll', { count }) } : {})}
         </Section>
       )}
-      <Comparison key={String(showAll)} items={job.items} quotes={shown} />
+      <Comparison items={job.items} quotes={shown} />
       {seen && (
         <AcceptDialog
           job={job}

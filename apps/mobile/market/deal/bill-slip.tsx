@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useMaterials } from '@/market/hooks/materials';
-import { Gradually } from '@/ui/gradually';
 import { Stack } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Readout } from '@/ui/readout';
@@ -56,22 +55,20 @@ export function BillSlip(props: BillSlipProps): ReactNode {
   return (
     <Slip>
       <Stack role="list">
-        <Gradually screenful={9}>
-          {bill.lines.map((line, index) => (
-            // biome-ignore lint/suspicious/noArrayIndexKey: a line is known by its position
-            <Stack key={index} role="listitem">
-              <LeaderRow
-                leading={<MaterialPicture name={line.materialId} size="medium" />}
-                label={nameOf(line)}
-                detail={workingOf(line)}
-                value={format.money(line.amount, currency)}
-              >
-                <Weighings line={line} />
-                {note?.(line, index)}
-              </LeaderRow>
-            </Stack>
-          ))}
-        </Gradually>
+        {bill.lines.map((line, index) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: a line is known by its position
+          <Stack key={index} role="listitem">
+            <LeaderRow
+              leading={<MaterialPicture name={line.materialId} size="medium" />}
+              label={nameOf(line)}
+              detail={workingOf(line)}
+              value={format.money(line.amount, currency)}
+            >
+              <Weighings line={line} />
+              {note?.(line, index)}
+            </LeaderRow>
+          </Stack>
+        ))}
       </Stack>
       <Rule />
       <Readout

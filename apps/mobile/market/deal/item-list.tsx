@@ -3,7 +3,6 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useMaterials } from '@/market/hooks/materials';
-import { Gradually } from '@/ui/gradually';
 import { Row, Stack } from '@/ui/layout';
 import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Text } from '@/ui/text';
@@ -44,22 +43,20 @@ export function ItemList({ items, note }: ItemListProps): ReactNode {
   };
   return (
     <Stack role="list">
-      <Gradually screenful={6}>
-        {items.map((item, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
-          <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
-            <MaterialPicture name={item.materialId} size="medium" />
-            <Stack gap="xs" grow>
-              <Stack gap="none">
-                <Text bold>{nameOf(item)}</Text>
-                <Text>{amountOf(item)}</Text>
-                {item.note ? <Text tone="faded">{item.note}</Text> : null}
-              </Stack>
-              {note?.(item, index)}
+      {items.map((item, index) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: an item is known by its position
+        <Row key={index} role="listitem" wrap={false} gap="md" align="start" stackWhenCramped>
+          <MaterialPicture name={item.materialId} size="medium" />
+          <Stack gap="xs" grow>
+            <Stack gap="none">
+              <Text bold>{nameOf(item)}</Text>
+              <Text>{amountOf(item)}</Text>
+              {item.note ? <Text tone="faded">{item.note}</Text> : null}
             </Stack>
-          </Row>
-        ))}
-      </Gradually>
+            {note?.(item, index)}
+          </Stack>
+        </Row>
+      ))}
     </Stack>
   );
 }

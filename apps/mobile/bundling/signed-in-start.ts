@@ -3,7 +3,7 @@ import { FIRST_TAB } from '@/market/session/first-tab';
 import './market-routes';
 
 /** Points the address at the person's first tab, which saves drawing two redirects to it. */
-export function skipFrontDoor(): void {
+export function openAtFirstTab(): void {
   const user = location.pathname === '/' ? activeClient()?.user : undefined;
   if (user) history.replaceState(null, '', FIRST_TAB[user.activeRole]);
 }
