@@ -10,13 +10,12 @@ import { brotliCompress, gzip, gzipSync } from 'node:zlib';
 import { writeNotices } from './notices';
 import { buildServiceWorker } from './web/build-service-worker';
 import type { Chunk } from './web/chunk';
+import { FIGURE_FONT } from './web/figure-font';
 
 const appDir = fileURLToPath(new URL('../apps/mobile', import.meta.url));
 const webDir = resolve(process.env.WEB_DIR ?? join(appDir, '../../dist/web'));
 const fromApp = createRequire(join(appDir, 'package.json'));
 
-const FIGURE_FONT =
-  '@fontsource/atkinson-hyperlegible-mono/files/atkinson-hyperlegible-mono-latin-700-normal.woff2';
 const COMPRESSIBLE = /\.(js|css|html|svg|webmanifest)$/;
 
 async function exportApp(): Promise<Chunk[]> {
@@ -72,14 +71,13 @@ async function gzippedKb(chunks: Chunk[]): Promise<number> {
 }
 
 const chunks = await exportApp();
-const fontFile = fromApp.resolve(FIGURE_FONT);
-await copyFile(fontFile, join(webDir, 'figures.woff2'));
+await copyFile(FIGURE_FONT, join(webDir, 'figures.woff2'));
 await deferSharedChunk(chunks);
 const workerModules = await buildServiceWorker(webDir, chunks);
 await writeNotices(webDir, [
   ...chunks.flatMap(({ modules }) => modules),
   ...workerModules,
-  fontFile,
+  FIGURE_FONT,
 ]);
 if (!process.env.SKIP_COMPRESSION) await precompress();
 const startKb = await gzippedKb(chunks.filter(({ kind }) => kind === 'start'));

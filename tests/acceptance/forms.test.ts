@@ -35,7 +35,7 @@ test('a quote goes to its first missing rate, which clears when the item is not 
   const { requestId } = await request(1, { items: [NEWSPAPER, FRIDGE] });
   const page = await app.open(buyer, `/listing/${requestId}`);
   await page.getByRole('radio', { name: 'Rate per item' }).click();
-  const [paper, fridge] = [field(page, /Newspaper/), field(page, /Fridge/)];
+  const [paper, fridge] = [field(page, /^Rate for Newspaper/), field(page, /^Rate for .*ridge/)];
   await paper.fill('');
   await fridge.fill('');
   await errors(page).toEqual([]);

@@ -24,9 +24,11 @@ test('the last materials of a long catalogue can be chosen, one after another', 
   const page = await app.open(buyer, '/filter');
   await button(page, 'Show more').press('Enter');
   await sees(page, 'Scrap 60');
-  // The keyboard goes on from the first new tile.
+  // The keyboard goes on from the first new tile, after 48 materials and "Other things".
   await page.keyboard.press('Tab');
-  await page.getByRole('checkbox').nth(48).and(page.locator(':focus')).waitFor();
+  const focusedTile = () =>
+    page.getByRole('checkbox').evaluateAll((all) => all.indexOf(document.activeElement));
+  await expect.poll(focusedTile).toBe(49);
   for (const name of ['Scrap 60', 'Scrap 59', 'Copper']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
   }
