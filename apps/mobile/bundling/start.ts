@@ -4,7 +4,7 @@ import 'expo';
 import '@/app/_layout';
 import '@/app/index';
 import '@/app/sign-in';
-import './offline-copy';
+import './register-service-worker';
 import { storedSession } from '@junk-market/client/session';
 import { i18n } from '@/i18n/language';
 import { environment } from '@/market/session/environment';

@@ -14,7 +14,7 @@ interface Message {
 }
 
 const SHOWN_MS = 5000;
-/** Clears an action bar that stands on a tab bar. */
+/** High enough that a toast stays above an action bar and a tab bar. */
 const ABOVE_BARS = 156;
 let show: ((message: Message) => void) | undefined;
 

@@ -19,6 +19,6 @@ export function usePage(title: string, page: RefObject<View | null>): void {
 }
 
 /** A script that failed to download is fetched again only by a reload. */
-export function startAgain(_redraw: () => void): void {
+export function restartApp(_redraw: () => void): void {
   location.reload();
 }

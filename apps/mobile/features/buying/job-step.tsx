@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { ChatButton } from '@/market/deal/job-contact';
 import { SaleLinks } from '@/market/deal/sale-links';
-import { useAfterPause } from '@/market/hooks/after-pause';
+import { useDebounced } from '@/market/hooks/debounced';
 import { useOnline } from '@/market/session/client';
 import { CommandButton } from '@/market/widgets/command-button';
 import { Button } from '@/ui/button';
@@ -23,7 +23,7 @@ export function JobStep({ job }: { job: Job }): ReactNode {
   const { requestId, stage, currency } = job.request;
   // Arrived cannot be undone, and appears under the thumb that may tap Start travel twice.
   const [firstStage] = useState(stage);
-  const justChanged = useAfterPause(stage) === undefined && stage !== firstStage;
+  const justChanged = useDebounced(stage) === undefined && stage !== firstStage;
   const may = (action: DealAction) => can(job.request, 'buyer', action);
   const writeBill = (
     <Button

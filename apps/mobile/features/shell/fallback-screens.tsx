@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/ui/button';
-import { startAgain } from '@/ui/page';
+import { restartApp } from '@/ui/page';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState } from '@/ui/states';
 import { space } from '@/ui/tokens';
@@ -30,7 +30,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppRoot>
       <ScrollView role="main" contentContainerStyle={styles.page}>
-        <ErrorState message={t('crashed')} onRetry={() => startAgain(retry)} />
+        <ErrorState message={t('crashed')} onRetry={() => restartApp(retry)} />
       </ScrollView>
     </AppRoot>
   );

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAfterPause } from '@/market/hooks/after-pause';
+import { useDebounced } from '@/market/hooks/debounced';
 import { useServerQuery } from '@/market/hooks/server-query';
 import { useClient } from '@/market/session/client';
 import { Stack } from '@/ui/layout';
@@ -22,7 +22,7 @@ export function AddressSearch({ near, onFound }: AddressSearchProps): ReactNode 
   const client = useClient();
   const [typed, setTyped] = useState('');
   const [lookup, setLookup] = useState<'searching' | 'noMatch' | 'searchFailed'>();
-  const text = useAfterPause(typed.trim()) ?? '';
+  const text = useDebounced(typed.trim()) ?? '';
   const input = { text, near: { lat: near.lat, lng: near.lng } };
   const { data, loading, refusal } = useServerQuery(
     'suggestPlaces',

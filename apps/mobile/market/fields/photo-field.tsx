@@ -8,7 +8,7 @@ import { type PhotoUploads, usePhotoUploads } from '@/market/drafts/photo-upload
 import { type ChangePhotos, forgetPhotos, type PickedPhoto } from '@/market/drafts/picked-photos';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useClient } from '@/market/session/client';
-import { useKeptPhoto } from '@/platform/photos';
+import { useStoredPhoto } from '@/platform/photos';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
@@ -72,7 +72,7 @@ interface PickedThumbProps extends Pick<ComponentProps<typeof Photo>, 'label' | 
 /** From the device's copy, or from the server where the device has none. */
 export function PickedThumb({ scope, photo, ...look }: PickedThumbProps): ReactNode {
   const client = useClient();
-  const kept = useKeptPhoto(client.userId, photo.id);
+  const kept = useStoredPhoto(client.userId, photo.id);
   const sent = photo.uploaded ? client.photoSource(scope, photo.id, 'thumb') : undefined;
   return <Photo uri={kept ?? sent?.uri} cookie={sent?.headers.Cookie} {...look} />;
 }

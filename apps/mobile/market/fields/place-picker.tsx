@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAfterPause } from '@/market/hooks/after-pause';
+import { useDebounced } from '@/market/hooks/debounced';
 import { useServerQuery } from '@/market/hooks/server-query';
 import { useConfig } from '@/market/session/client';
 import { MarketMap } from '@/market/widgets/market-map';
@@ -60,7 +60,7 @@ export function PlacePicker({ value, onChange, radiusKm, ...field }: PlacePicker
 function usePinPlacing(value: Place | undefined, onChange: (place: Place) => void) {
   const { addressSearch } = useConfig();
   const [pin, setPin] = useState<Point>();
-  const found = useServerQuery('describePoint', useAfterPause(addressSearch ? pin : undefined));
+  const found = useServerQuery('describePoint', useDebounced(addressSearch ? pin : undefined));
   const name = useEffectEvent((addressText: string) => {
     const unchanged = pin && value?.lat === pin.lat && value.lng === pin.lng && !value.addressText;
     if (unchanged) onChange({ ...pin, addressText });

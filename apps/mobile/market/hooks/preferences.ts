@@ -20,7 +20,7 @@ export function usePreferences(): PreferenceControls {
   const { send, refusal } = useCommand('updateProfile');
   const [shown, setShown] = useState<Change>();
   const queue = useRef<{ waiting?: Change; sending?: boolean }>({}).current;
-  // One command at a time keeps quick taps in order, and sends those that waited as one.
+  // One command is sent at a time, to keep taps in order. Changes made meanwhile go together.
   const change = async (part: Change) => {
     setShown((last) => ({ ...last, ...part }));
     queue.waiting = { ...queue.waiting, ...part };

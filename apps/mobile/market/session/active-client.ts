@@ -8,7 +8,7 @@ let current: MarketClient | undefined;
 async function renewToken(userId: string): Promise<string | undefined> {
   const google = storedConfig(environment)?.google;
   if (!google || storedIdentity(userId)?.provider !== 'google') return undefined;
-  // It would open a new, empty account for someone whose own has just been purged.
+  // Signing in again would open a new, empty account for someone whose own was just purged.
   if (current?.user?.standing === 'deleting') return undefined;
   const result = await renewGoogle(google);
   return result.status === 'signed-in' ? result.idToken : undefined;

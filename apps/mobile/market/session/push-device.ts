@@ -4,7 +4,7 @@ import { createSerialQueue } from '@/platform/serial-queue';
 
 const TOKEN_KEY = 'pushToken';
 
-/** A token that is still being added is not yet stored, so nothing would remove it. */
+/** Adding and removing run in order, or a sign-out could miss a token that is still being added. */
 const enqueue = createSerialQueue();
 
 /** Tells the server where to push, if this device may be pushed to. It never prompts. */

@@ -20,7 +20,7 @@ async function payWithSheet(setup: CardSetup): Promise<CardResult> {
   return { status: 'refused', reason: error.localizedMessage ?? error.message };
 }
 
-/** Takes a card for one PaymentIntent. `paid` is Stripe's word to the device, not the server's. */
+/** Takes a card for one PaymentIntent. `paid` only means that Stripe told the device so. */
 export function useCardPayment(setup: CardSetup): CardPayment {
   return {
     form: null,

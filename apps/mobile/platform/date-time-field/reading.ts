@@ -4,7 +4,7 @@ type Mode = DateTimeInputProps['mode'];
 
 const two = (number: number) => String(number).padStart(2, '0');
 
-/** Noon, and a day in mid-January: no change of the clocks skips either. */
+/** Daylight saving time never skips noon, or any hour of a day in mid-January. */
 export function toDate(mode: Mode, reading: string): Date {
   const [first = 0, second = 0, third = 0] = reading.split(/[-:]/).map(Number);
   return mode === 'date'

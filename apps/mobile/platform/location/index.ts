@@ -78,7 +78,7 @@ async function stop(): Promise<void> {
   }
 }
 
-/** A stop that overtook a slow start would leave the phone sharing its location. */
+/** Starts and stops run in order. Otherwise a slow start could outlast a stop, and keep sharing. */
 const enqueue = createSerialQueue();
 
 /** Asks for permission if need be. Call it while the app is on screen; twice does no harm. */

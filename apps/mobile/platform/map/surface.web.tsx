@@ -152,7 +152,7 @@ function useMarker({ point, anchor, onPress, onMove }: MarkerProps, engine?: Eng
     const made = new engine.library.Marker({ element, anchor, draggable })
       .setLngLat(toLngLat(latest().point))
       .addTo(engine.map);
-    // The role and the name belong to the face inside, not to MapLibre's wrapper.
+    // The role and the name belong to the marker's content, not to MapLibre's wrapper.
     element.removeAttribute('role');
     element.removeAttribute('aria-label');
     made.on('dragend', () => latest().onMove?.(fromLngLat(made.getLngLat().toArray())));
@@ -175,7 +175,7 @@ export function Marker(props: MarkerProps): ReactNode {
   const moveByKey = (event: KeyboardEvent) => {
     const step = ARROWS[event.key];
     if (!step || !onMove) return;
-    // Caught on the way down, or the map would pan as well.
+    // The key is handled in the capture phase, or the map would pan as well.
     event.stopPropagation();
     event.preventDefault();
     const { x, y } = engine.map.project(toLngLat(point));

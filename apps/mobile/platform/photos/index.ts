@@ -23,7 +23,7 @@ export async function pickPhotos(accountId: string, request: PhotoRequest): Prom
   }
 }
 
-/** A kept photo as a body that axios sends with progress. Undefined when it is gone. */
+/** A stored photo as a body that axios sends with progress. Undefined when it is gone. */
 export function readPhoto(accountId: string, photoId: string): Promise<ArrayBuffer | undefined> {
   return photoStore(accountId).read(photoId);
 }
@@ -32,8 +32,8 @@ export function discardPhoto(accountId: string, photoId: string): Promise<void> 
   return photoStore(accountId).remove(photoId);
 }
 
-/** An address for `ImageView` to show a kept photo from. Undefined while loading, or if it is gone. */
-export function useKeptPhoto(accountId: string, photoId: string): string | undefined {
+/** An address for `ImageView` to show a stored photo from. Undefined while loading, or if it is gone. */
+export function useStoredPhoto(accountId: string, photoId: string): string | undefined {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     let current = true;

@@ -5,7 +5,7 @@ import { render, renderHook, screen, waitFor } from '@testing-library/react-nati
 import axios from 'axios';
 import { Platform } from 'react-native';
 import { saveFile } from '@/platform/files';
-import { discardPhoto, pickPhotos, readPhoto, useKeptPhoto } from '@/platform/photos';
+import { discardPhoto, pickPhotos, readPhoto, useStoredPhoto } from '@/platform/photos';
 import { accountStore } from '@/platform/storage';
 import { wipeAccount } from '@/platform/wipe';
 import { ImageView } from '@/ui/image';
@@ -77,7 +77,7 @@ test('axios sends a kept photo unchanged, with progress', async () => {
 
 test('a kept photo can be shown until it is discarded', async () => {
   const [photoId] = (await pick([JPEG])).photoIds;
-  const { result } = renderHook(() => useKeptPhoto('mali', photoId));
+  const { result } = renderHook(() => useStoredPhoto('mali', photoId));
   await waitFor(() => expect(phone.files.has(result.current)).toBe(true));
   await discardPhoto('mali', photoId);
   await discardPhoto('mali', photoId);

@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface ImageViewProps {
-  /** With none, only the frame is drawn. */
+  /** Without an address, only the frame is drawn. */
   uri: string | undefined;
   /** The session, as a Cookie header. A phone's image loader has no cookie jar; a browser does. */
   cookie?: string;
