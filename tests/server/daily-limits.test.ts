@@ -1,8 +1,17 @@
 // What one person can make another download in a day, and how long a command's id is remembered.
-import { DAY, HOUR, LIMITS, MOST_PINGS_PER_JOB } from '@junk-market/domain';
+import { addDays, DAY, HOUR, LIMITS, MOST_PINGS_PER_JOB } from '@junk-market/domain';
 import { afterAll, expect, test } from 'vitest';
 import { newId } from '../support/person';
-import { NEWSPAPER, newBuyer, newSeller, north, quote, requestForm, saleAt } from '../support/sale';
+import {
+  NEWSPAPER,
+  newBuyer,
+  newSeller,
+  north,
+  quote,
+  requestForm,
+  saleAt,
+  tomorrow,
+} from '../support/sale';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -40,6 +49,24 @@ test('the largest posts, edited as often as is allowed, send a neighbour under 7
   expect([...refusals]).toEqual([undefined, 'tooOftenToday']);
   expect(total.wakes).toBe(20);
   expect(total.bytes).toBeLessThan(750_000);
+});
+
+test('requests that are posted at the same instant keep to the limit of open ones', async () => {
+  const seller = await newSeller(server);
+  const window = () => ({
+    ...tomorrow(server),
+    pickupDate: addDays(tomorrow(server).pickupDate, 5),
+  });
+  const form = () =>
+    requestForm(seller, { window: window(), place: { ...north(90), addressText: '' } });
+  for (const posts of [10, 8]) {
+    for (let post = 0; post < posts; post++) await seller.send('publish', await form());
+    await server.advance(DAY);
+  }
+  const forms = [];
+  for (let post = 0; post < 6; post++) forms.push(await form());
+  const replies = await Promise.all(forms.map((each) => seller.attempt('publish', each)));
+  expect(replies.filter(({ status }) => status === 200)).toHaveLength(2);
 });
 
 test('an edit keeps the read mark of a neighbour who is still near', async () => {

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   index,
   LIMITS,
+  MINUTE,
   OPEN,
   ok,
   type Refusal,
@@ -86,9 +87,14 @@ async function open(
     // Tried out first, since a repost that is going to be refused must not copy its photos.
     const allowed = decideAccountForSystem(actor, count, now);
     if (!allowed.ok) return allowed;
-    const refusal = (await tooManyOpen(market, actor)) ?? (await readyPhotos());
+    const refusal = (await tooManyOpen(market, actor, requestId)) ?? (await readyPhotos());
     if (refusal) return refusal;
-    const counted = await market.tellAccount(actor.id, count);
+    const counted = await market.accounts.update(actor.id, async (account, at) => {
+      // Another request may have been counted meanwhile.
+      const tooMany =
+        account.recent === actor.recent ? undefined : await tooManyOpen(market, account, requestId);
+      return tooMany ?? decideAccountForSystem(account, count, at);
+    });
     return counted.ok ? opened : counted;
   });
   return replyTo(actor.id, result);
@@ -98,11 +104,22 @@ export function newPingKey(): string {
   return randomUUID().slice(-12);
 }
 
-async function tooManyOpen(market: Market, { id }: Account): Promise<Refusal | undefined> {
-  const open = (await market.deals.readIndex(index.live(id))).filter(
-    ({ seller, stage }) => seller.id === id && OPEN.includes(stage),
-  );
-  return open.length < LIMITS.openRequests
+/** A request that was counted a moment ago may not be stored yet, or not be in the index. */
+async function tooManyOpen(
+  { deals, now }: Market,
+  { id, recent }: Account,
+  requestId: string,
+): Promise<Refusal | undefined> {
+  const justCounted = recent
+    .filter(({ kind, key, at }) => kind === 'request' && key !== requestId && at > now() - MINUTE)
+    .map(({ key }) => key);
+  const stored = await deals.readMany(justCounted);
+  const open = new Set(justCounted);
+  for (const deal of [...(await deals.readIndex(index.live(id))), ...stored]) {
+    if (deal.seller.id === id && OPEN.includes(deal.stage)) open.add(deal.id);
+    else open.delete(deal.id);
+  }
+  return open.size < LIMITS.openRequests
     ? undefined
     : refuse('tooManyOpenRequests', { max: LIMITS.openRequests });
 }

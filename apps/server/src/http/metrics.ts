@@ -33,7 +33,7 @@ export async function serveMetrics(port: number, worker: Worker): Promise<Metric
 function measureWorker(registry: Registry, worker: Worker): void {
   new Gauge({
     name: 'junk_market_worker_lag_seconds',
-    help: 'How long the oldest deadline or owed work has been due.',
+    help: 'How long the oldest deadline or task has been due.',
     registers: [registry],
     collect() {
       this.set(worker.lagMs / 1000);
