@@ -86,11 +86,6 @@ export async function readCentre(market: { store: Store; settings: Settings }): 
   return centreOf(await readSite(market.store), market.settings);
 }
 
-/** The address changes with the logo, so a browser may keep the picture for good. */
-export function logoUrlOf({ logoId }: Site): string | undefined {
-  return logoId && `/api/logo/${logoId}/icon-192.png`;
-}
-
 export async function readMaterials(store: Store): Promise<Material[]> {
   return (await store.get<Doc<'catalogue'> & Routed>(documentId.catalogue))?.materials ?? [];
 }

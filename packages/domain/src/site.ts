@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, pointSchema, requiredText } from './fields';
+import { idSchema, instantSchema, pointSchema, requiredText, roleSchema } from './fields';
 import { LIMITS } from './limits';
 import { LANGUAGE_CODES } from './wording/languages';
 
@@ -8,6 +8,21 @@ export const languageSchema = z.enum(LANGUAGE_CODES);
 /** Where the market works: the middle of its area, and what people there call it. */
 export const marketPlaceSchema = pointSchema.extend({ name: requiredText(LIMITS.nameLength) });
 export type MarketPlace = z.infer<typeof marketPlaceSchema>;
+
+const privacyNoticeSchema = z.string().trim().max(20_000);
+
+export const MOST_ANNOUNCEMENTS = 5;
+
+/** A notice from the operators, at the top of the first screen. It is aimed, but it is no secret. */
+export const announcementSchema = z.object({
+  id: idSchema,
+  postedAt: instantSchema,
+  to: z.enum([...roleSchema.options, 'both']),
+  texts: z
+    .partialRecord(languageSchema, requiredText(LIMITS.textLength))
+    .refine((texts) => Object.keys(texts).length > 0, 'required'),
+});
+export type Announcement = z.infer<typeof announcementSchema>;
 
 /** What the operator publishes to everyone signed in. */
 export const siteSchema = z.object({
@@ -20,8 +35,10 @@ export const siteSchema = z.object({
   /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
   cashAllowed: z.boolean(),
   contact: z.string().trim().max(LIMITS.textLength),
-  /** Empty means the app's own notice. */
-  privacyNotice: z.string().trim().max(20_000),
+  /** For readers of a language that has none in `privacyNotices`. Empty means the app's own. */
+  privacyNotice: privacyNoticeSchema,
+  privacyNotices: z.partialRecord(languageSchema, privacyNoticeSchema).optional(),
+  announcements: z.array(announcementSchema).optional(),
   /** Shown above the app's own answers. An entry without a language is shown to everyone. */
   faq: z
     .array(

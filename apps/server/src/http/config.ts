@@ -2,7 +2,8 @@ import type { ServerConfig } from '@junk-market/domain';
 import { OLDEST_APP } from '@junk-market/domain/api/version';
 import type { FastifyPluginAsync } from 'fastify';
 import { version } from '../../../../package.json';
-import { INSTALLATION_ID, type Installation, readSite } from '../installation';
+import { centreOf, INSTALLATION_ID, type Installation, readSite } from '../installation';
+import { iconUrl } from '../logo';
 import type { Market } from '../market';
 import { stripeConfig } from '../providers/cards/settings';
 import { googleConfig } from '../providers/identity/identity';
@@ -21,7 +22,8 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
   const { settings, store, providers } = market;
 
   app.get('/api/config', async (_request, reply): Promise<ServerConfig> => {
-    const { contact, privacyNotice } = await readSite(store);
+    const site = await readSite(store);
+    const { contact, privacyNotice, privacyNotices } = site;
     reply.header('cache-control', 'no-store');
     return {
       version,
@@ -30,7 +32,11 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       currency: installation.currency,
       epoch: installation.epoch,
       databaseUrl,
-      mapCentre: settings.MAP_CENTRE,
+      marketName: site.name,
+      logoUrl: site.logoId && iconUrl(site, 'icon-192.png'),
+      language: site.language,
+      area: site.place?.name,
+      mapCentre: centreOf(site, settings),
       mapStyleUrl: providers.maps && MAP_STYLE_PATH,
       mapAttribution: providers.maps?.basemap.attribution,
       addressSearch: providers.maps !== undefined,
@@ -38,7 +44,7 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       google: googleConfig(settings),
       apple: settings.APPLE_CLIENT_ID !== undefined,
       stripe: stripeConfig(settings),
-      operator: { contact, privacyNotice },
+      operator: { contact, privacyNotice, privacyNotices },
       now: market.now(),
     };
   });

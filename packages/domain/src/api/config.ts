@@ -9,6 +9,14 @@ export interface ServerConfig {
   epoch: string;
   /** Where phones reach the database, if not at this server's `/market`. */
   databaseUrl?: string;
+  /** Absent until the operator names the market. */
+  marketName?: string;
+  /** A square picture on this server. Absent until the operator sets a logo. */
+  logoUrl?: string;
+  /** The market's own language, for a reader whose language is not offered. */
+  language?: string;
+  /** What people call the place that the market serves. */
+  area?: string;
   /** Where a map opens before anything is known of the person. */
   mapCentre: { lat: number; lng: number };
   /** Absent when there are no tiles. */
@@ -21,7 +29,12 @@ export interface ServerConfig {
   apple: boolean;
   stripe?: { publishableKey: string; scriptUrl: string };
   /** Published before sign-in, as the app stores require. */
-  operator: { contact: string; privacyNotice: string };
+  operator: {
+    contact: string;
+    /** For readers of a language that has none in `privacyNotices`. */
+    privacyNotice: string;
+    privacyNotices?: Record<string, string | undefined>;
+  };
   now: number;
 }
 
