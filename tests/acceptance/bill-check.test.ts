@@ -65,6 +65,19 @@ test.each([
   expect(await tallyOf(buyer)).toMatchObject({ billsPaid: 1, billsAsQuoted });
 });
 
+test('the collector is told before sending a bill that would break his quote', async () => {
+  const { seller, buyer, requestId } = await saleAt(app.server, 'billSent', {
+    ...LUMP_SUM,
+    lines: [{ ...paper(20_000, 400), item: 0 }],
+  });
+  await seller.send('disputeBill', { requestId, billNumber: 1, reason: 'Too little' });
+  const page = await app.open(buyer, `/bill/${requestId}`);
+  const notice = shown(page, 'Sending it can show on your record');
+  await notice.waitFor();
+  await field(page, 'Unit price').fill('5');
+  await notice.waitFor({ state: 'hidden' });
+});
+
 test('an operator strikes a mark from the page of its deal', async () => {
   const { buyer, requestId } = await saleAt(app.server, 'accepted');
   await buyer.send('cancel', { requestId });

@@ -20,6 +20,7 @@ import { LeaderRow, Slip } from '@/ui/slip';
 import { AddLines } from './add-lines';
 import { BackToJob } from './back-to-job';
 import { LineSlip } from './line-slip';
+import { QuoteNotice } from './quote-notice';
 import { type BillForm, useBillForm } from './use-bill-form';
 
 const LINES_AT_FIRST = 3;
@@ -68,6 +69,7 @@ function BillEditor({ job }: { job: Job }): ReactNode {
           onRemove={form.remove}
         />
       ))}
+      <QuoteNotice job={job} lines={form.inputs} />
       <AddLines form={form} />
       <Slip>
         <PhotoField

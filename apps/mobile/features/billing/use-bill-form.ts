@@ -1,5 +1,6 @@
 import type { Job } from '@junk-market/client';
 import {
+  type BillLineInput,
   type CommandInput,
   type OpenLine,
   type Refusal,
@@ -26,6 +27,8 @@ export interface BillForm extends Pick<DraftForm<BillLines>, 'control' | 'setVal
   rows: { id: string }[];
   photos: BillDraft['photos'];
   total: number;
+  /** Each line as it would be sent, or undefined while it is not filled in. */
+  inputs: (BillLineInput | undefined)[];
   /** Items of the request that have no line now. */
   leftOut: OpenLine[];
   unsaved: boolean;
@@ -65,6 +68,7 @@ export function useBillForm({ request, items, acceptedQuote, bill }: Job): BillF
     setValue: form.setValue,
     rows: fields,
     photos,
+    inputs: readings.map(({ input }) => input),
     total: sum(readings.map(({ amount }) => amount)),
     leftOut: ofItems.filter(({ item }) => !lines.some((line) => line.item === item)),
     unsaved,

@@ -64,7 +64,7 @@ export function useBillFindings(job: Job, bill: Doc<'bill'>, quote: Doc<'quote'>
         }
       : undefined;
   const unchecked = [
-    lumpSum === 'reduced' && t('review.unchecked.reduced'),
+    lumpSum === 'reduced' && !farFromQuote && t('review.unchecked.reduced'),
     guessedItems.length > 0 && t('review.unchecked.guessed', { items: names(guessedItems) }),
     unquotedLines.length > 0 && t('review.unchecked.unquoted', { items: names(unquotedLines) }),
   ].flatMap((sentence) => sentence || []);

@@ -44,7 +44,7 @@ export function BillVerdict({ findings, answer }: BillVerdictProps): ReactNode {
           />
         </Banner>
       )}
-      <Banner title={t('unchecked.title')} message={unchecked.join('\n')} />
+      <Banner title={t('unchecked.title')} message={unchecked.join('\n\n')} />
     </>
   );
 }

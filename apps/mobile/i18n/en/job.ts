@@ -259,7 +259,7 @@ export const job = {
     mine: 'You rated {{name}}',
     theirs: '{{name}} rated you',
     willNotCount:
-      'You can already see the rating from {{name}}, so yours will not count on their record. They can still read it.',
+      'You can already see the rating from {{name}}, so yours will not count on their record.',
     late: 'Not counted: it came after the other rating was shown.',
     withheld: 'The comment is not shown.',
     notRated: '{{name}} did not rate this sale.',

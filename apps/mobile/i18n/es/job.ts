@@ -277,7 +277,7 @@ export const job: Translation<'job'> = {
     mine: 'Calificaste a {{name}}',
     theirs: '{{name}} te calificó',
     willNotCount:
-      'Ya puedes ver la calificación de {{name}}, así que la tuya no contará en su reputación. Igual podrá leerla.',
+      'Ya puedes ver la calificación de {{name}}, así que la tuya no contará en su reputación.',
     late: 'No cuenta: llegó después de mostrarse la otra calificación.',
     withheld: 'El comentario no se muestra.',
     notRated: '{{name}} no calificó esta venta.',

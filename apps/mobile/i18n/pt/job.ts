@@ -276,7 +276,7 @@ export const job: Translation<'job'> = {
     mine: 'Você avaliou {{name}}',
     theirs: '{{name}} avaliou você',
     willNotCount:
-      'Você já pode ver a avaliação de {{name}}, então a sua não contará na reputação dessa pessoa. Ela ainda poderá lê-la.',
+      'Você já pode ver a avaliação de {{name}}, então a sua não contará na reputação dessa pessoa.',
     late: 'Não conta: veio depois que a outra avaliação foi mostrada.',
     withheld: 'O comentário não é mostrado.',
     notRated: '{{name}} não avaliou esta venda.',
