@@ -73,6 +73,20 @@ export const shellTour: Tour = [
   stop('my-data', newSeller, '/my-data', 'h2'),
   stop('help', newSeller, '/help', 'input'),
   stop('request-gone', newSeller, `/open/${newId()}`, 'h2'),
+  {
+    name: 'update',
+    async reach({ server, open }) {
+      const page = await open(await newSeller(server), '/healthz');
+      const config = await (await fetch(`${server.url}/api/config`)).json();
+      const json = { ...config, version: '99.0.0', oldestApp: '99.0.0' };
+      await page.route('**/api/config', (route) => route.fulfill({ json }), { times: 2 });
+      const reloaded = page.waitForEvent('load').then(() => page.waitForEvent('load'));
+      await page.goto('/home');
+      await reloaded;
+      await page.waitForLoadState('networkidle');
+      return page;
+    },
+  },
   stop('suspended', suspended, '/', 'h2'),
   stop('deleting', leavingWithMoneyOwed, '/', 'h2'),
 ];

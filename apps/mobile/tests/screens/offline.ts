@@ -98,3 +98,24 @@ test('an expired session is renewed through Google without a question', async ()
   await sees(/^1 request within/);
   expect(phone.calls.filter((call) => /^POST .*_session$/.test(call))).toHaveLength(2);
 });
+
+test('an app that the server finds too old asks for an update, and keeps its drafts', async () => {
+  await openAs((await market.neighbours()).seller);
+  await press('New request');
+  await press(/^Copper/, 'checkbox');
+  await press('Save draft');
+  await kill();
+  const { values } = phone.stores.get('device');
+  values.set(
+    'config',
+    JSON.stringify({ ...JSON.parse(values.get('config')), oldestApp: '99.0.0' }),
+  );
+
+  phone.online = false;
+  await launch();
+  await sees('Get the new version from where you installed the app.');
+  // The real server takes this version, as it would take the updated app.
+  await setOnline(true);
+  await gone('Update the app');
+  await sees('Draft');
+});
