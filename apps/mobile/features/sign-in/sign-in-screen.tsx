@@ -11,9 +11,8 @@ import { useLanguage } from '@/i18n/language';
 import { LanguageChoice } from '@/market/fields/language-choice';
 import { environment } from '@/market/session/environment';
 import type { Identity } from '@/market/session/identity';
+import { SIGN_IN_PROVIDERS } from '@/market/session/providers';
 import { usePublicConfig } from '@/market/session/public-config';
-import { AppleButton } from '@/platform/sign-in/apple';
-import { GoogleButton } from '@/platform/sign-in/google';
 import type { SignInResult } from '@/platform/sign-in/types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -41,7 +40,6 @@ export function SignInScreen(): ReactNode {
 
 function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): void }): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
-  const { code } = useLanguage();
   const { config, state, ask } = usePublicConfig();
   const [step, setStep] = useState<'idle' | 'busy' | 'failed'>('idle');
   useEffect(() => void finishSignOut(environment), []);
@@ -55,6 +53,7 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
     };
   const busy = step === 'busy';
   const failed = step === 'failed' || (!config && state === 'unreachable');
+  const providers = SIGN_IN_PROVIDERS.filter(({ name }) => config?.[name]);
   const actions = (
     <>
       <Banner kind="error" message={failed ? t('failed') : undefined} />
@@ -68,18 +67,13 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
           onPress={ask}
         />
       )}
-      {config?.google && (
-        <GoogleButton
-          setup={config.google}
-          label={t('google')}
-          language={code}
-          onResult={through('google')}
-        />
-      )}
-      {config?.apple && <AppleButton onResult={through('apple')} />}
+      {config &&
+        providers.map((provider) => (
+          <provider.Button key={provider.name} config={config} onResult={through(provider.name)} />
+        ))}
     </>
   );
-  const hasActions = failed || busy || !config || config.google || config.apple;
+  const hasActions = failed || busy || !config || providers.length > 0;
   return (
     <Screen
       title={t('common:appName')}

@@ -1,17 +1,16 @@
 import { MarketClient, storedConfig, storedSession } from '@junk-market/client';
-import { renewGoogle } from '@/platform/sign-in/google';
 import { environment } from './environment';
 import { storedIdentity } from './identity';
+import { providerNamed } from './providers';
 
 let current: MarketClient | undefined;
 
 async function renewToken(userId: string): Promise<string | undefined> {
-  const google = storedConfig(environment)?.google;
-  if (!google || storedIdentity(userId)?.provider !== 'google') return undefined;
+  const config = storedConfig(environment);
   // Signing in again would open a new, empty account for someone whose own was just purged.
   if (current?.user?.standing === 'deleting') return undefined;
-  const result = await renewGoogle(google);
-  return result.status === 'signed-in' ? result.idToken : undefined;
+  const result = config && (await providerNamed(storedIdentity(userId)?.provider)?.renew?.(config));
+  return result?.status === 'signed-in' ? result.idToken : undefined;
 }
 
 /** The one client of whoever is signed in, which the screens share with the background task. */

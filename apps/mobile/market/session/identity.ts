@@ -5,7 +5,8 @@ const KEY = 'identity';
 
 /** What the sign-in service said of a person. */
 export interface Identity {
-  provider: 'google' | 'apple' | 'try-out';
+  /** The name of one of `SIGN_IN_PROVIDERS`, or `try-out`. */
+  provider: string;
   name?: string | undefined;
   picture?: string | undefined;
 }

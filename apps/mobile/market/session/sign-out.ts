@@ -1,10 +1,10 @@
 import type { MarketClient } from '@junk-market/client';
 import { router } from 'expo-router';
 import { stopTracking } from '@/platform/location';
-import { signOutOfGoogle } from '@/platform/sign-in/google';
 import { wipeAccount } from '@/platform/wipe';
 import { releaseClient } from './active-client';
 import { storedIdentity } from './identity';
+import { providerNamed } from './providers';
 import { unregisterDevice } from './push-device';
 
 /** How long a slow server may hold up a sign-out. */
@@ -22,8 +22,8 @@ function briefly(work: Promise<unknown>): Promise<void> {
 
 /** Leaves nothing of the account on the device, with a network or without. */
 export async function signOut(client: MarketClient): Promise<void> {
-  const google = client.status.config?.google;
-  if (google && storedIdentity(client.userId)?.provider === 'google') void signOutOfGoogle(google);
+  const { config } = client.status;
+  if (config) providerNamed(storedIdentity(client.userId)?.provider)?.signOut?.(config);
   await briefly(unregisterDevice(client));
   const ending = client.signOut();
   releaseClient();

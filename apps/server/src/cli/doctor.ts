@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { WEBHOOK_PATH } from '../providers/cards/cards';
-import { checkIdentity, identityProviders } from '../providers/identity/identity';
+import { SIGN_IN_PROVIDERS } from '../providers/identity/identity';
 import { loadProviders } from '../providers/providers';
 import { type Finding, passed } from '../providers/service';
 import { readSettings, type Settings } from '../settings';
@@ -18,13 +18,12 @@ type Checks = Record<string, (() => Promise<Finding | Finding[]>) | undefined>;
 async function checksFor(settings: Settings): Promise<Checks> {
   const { cards, push, maps } = await loadProviders(settings);
   const webhookUrl = settings.PUBLIC_URL && `${settings.PUBLIC_URL}${WEBHOOK_PATH}`;
-  const signIn = (name: string) => {
-    const provider = identityProviders(settings).find((candidate) => candidate.name === name);
-    return provider && (() => checkIdentity(provider));
-  };
+  const signIn = Object.entries(SIGN_IN_PROVIDERS).map(([name, entry]) => [
+    name,
+    entry(settings)?.check,
+  ]);
   return {
-    'Google sign-in': signIn('google'),
-    'Apple sign-in': signIn('apple'),
+    ...Object.fromEntries(signIn),
     'Card payments': cards && (() => cards.check(webhookUrl)),
     Push: push && (() => push.check()),
     'Address search': maps && (() => maps.geocoder.check()),

@@ -6,7 +6,7 @@ import { centreOf, INSTALLATION_ID, type Installation, readSite } from '../insta
 import { iconUrl } from '../logo';
 import type { Market } from '../market';
 import { stripeConfig } from '../providers/cards/settings';
-import { googleConfig } from '../providers/identity/identity';
+import { signInConfig } from '../providers/identity/identity';
 import { MAP_STYLE_PATH } from './map-style';
 
 interface Options {
@@ -41,8 +41,8 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       mapAttribution: providers.maps?.basemap.attribution,
       addressSearch: providers.maps !== undefined,
       push: providers.push !== undefined,
-      google: googleConfig(settings),
-      apple: settings.APPLE_CLIENT_ID !== undefined,
+      apple: false,
+      ...signInConfig(settings),
       stripe: stripeConfig(settings),
       operator: { contact, privacyNotice, privacyNotices },
       now: market.now(),

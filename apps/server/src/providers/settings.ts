@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { stripeProblems, stripeSettings, stripeSources } from './cards/settings';
-import { identitySources } from './identity/identity';
+import { signInProviders } from './identity/identity';
 import { identitySettings } from './identity/settings';
 import { mapProblems, mapSettings, mapSources } from './maps/settings';
 import { novuSettings } from './push/settings';
@@ -22,7 +22,8 @@ export function providerProblems(settings: ProviderSettings): string[] {
 
 /** What the configured services add to the content security policy. */
 export function policySources(settings: ProviderSettings): Required<PolicySources> {
-  const services = [identitySources(settings), stripeSources(settings), mapSources(settings)];
+  const signIn = signInProviders(settings).map(({ sources }) => sources);
+  const services = [...signIn, stripeSources(settings), mapSources(settings)];
   const all = (directive: keyof PolicySources) =>
     services.flatMap((sources) => sources[directive] ?? []);
   return {
