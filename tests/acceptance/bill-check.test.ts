@@ -101,6 +101,7 @@ test('a reader reports a comment, and an operator removes it', async () => {
   const queues = await app.open(await newOperator(app.server), '/operator');
   await sees(queues, 'She lives at number 12');
   await act(queues, 'Remove the comment');
+  await sees(queues, 'The comment is not shown.');
   await page.reload();
   await sees(page, 'Comments not shown: 1');
   expect(await shown(page, 'number 12').count()).toBe(0);

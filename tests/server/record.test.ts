@@ -282,6 +282,7 @@ describe('comments', () => {
     await operator.act('removeComment', row.rating);
     expect(await allSheGets(sale)).not.toContain(THREAT);
     expect((await report()).status).toBe(404);
+    expect((await operator.act('queues')).reports.rows).toMatchObject([{ withheld: true }]);
     const file = await operator.act('deal', { requestId });
     expect(file.ratings[0]).toMatchObject({ comment: THREAT, withheld: true });
     expect(file.log).toMatchObject([{ action: 'removeComment', outcome: 'done' }]);

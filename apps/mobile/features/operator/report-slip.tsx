@@ -29,7 +29,7 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
   const { t } = useTranslation(['operator', 'job']);
   const format = useFormat();
   const now = useNow();
-  const { id, subject, rating, resolved } = report;
+  const { id, subject, rating, withheld, resolved } = report;
   const reason = t(`job:safety.reasons.${report.reason}`);
   return (
     <Slip gap="sm" accessibilityLabel={reason}>
@@ -48,6 +48,7 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
       {subject.kind === 'comment' && (
         <Quotation label={t('report.comment')} text={subject.comment} />
       )}
+      {withheld && <Text tone="faded">{t('job:rating.withheld')}</Text>}
       <Quotation label={t('report.note')} text={report.note} />
       <Rule />
       <Stack gap="none">
@@ -56,7 +57,7 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
         {'requestId' in subject && <DealLink requestId={subject.requestId} />}
         {rating && <DealLink requestId={rating.requestId} />}
       </Stack>
-      {rating && !resolved && (
+      {rating && !withheld && (
         <ActionButton action="removeComment" icon={EyeOff} variant="danger" input={rating} />
       )}
       {!resolved && <ActionButton action="resolveReport" icon={Check} input={{ reportId: id }} />}

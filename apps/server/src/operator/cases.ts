@@ -43,12 +43,19 @@ async function reportRows(market: Market, reports: FiledReport[]): Promise<Repor
           .find(({ id }) => id === subject.requestId)
           ?.messages.find(({ id }) => id === subject.messageId)?.text
       : undefined;
+  const rated = await market.deals.readMany(
+    reports.flatMap(({ rating }) => rating?.requestId ?? []),
+  );
+  const isWithheld = ({ rating }: FiledReport) =>
+    rated.find(({ id }) => id === rating?.requestId)?.ratings.find(({ by }) => by === rating?.by)
+      ?.withheld;
   return reports.map((report) => ({
     ...report,
     id: report._id,
     reporter: named(report.reporterId),
     reported: named(report.reportedId),
     message: messageOf(report),
+    withheld: isWithheld(report),
     resolved: !report.audience.includes(index.queue('reports')),
   }));
 }

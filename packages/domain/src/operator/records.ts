@@ -31,6 +31,8 @@ export const reportRowSchema = z.object({
   message: z.string().optional(),
   /** Where a reported comment is. */
   rating: z.object({ requestId: z.string(), by: roleSchema }).optional(),
+  /** The reported comment is no longer shown. */
+  withheld: z.boolean().optional(),
   createdAt: instantSchema,
   resolved: z.boolean(),
 });
