@@ -1,6 +1,6 @@
 import type { Routed } from './access/routing';
 import type { Item } from './deal/parts';
-import type { Notice } from './events';
+import type { GeneralEvent, Notice } from './events';
 import type { Point } from './geo/distance';
 import type { Tally } from './person';
 
@@ -16,6 +16,7 @@ export type Effect = { delayMs?: number } & (
   | { kind: 'announce'; before?: Reach }
   | { kind: 'pushNearby' }
   | { kind: 'push'; notices: Notice[] }
+  | { kind: 'notifyOperators'; event: GeneralEvent }
   | { kind: 'addToTally'; userId: string; delta: Tally }
   | { kind: 'archiveChat' }
   /** Follows a card payment until it can no longer change, and cancels it once it is unwanted. */

@@ -150,7 +150,8 @@ export const documentSchema = z.discriminatedUnion('type', [
   }),
   document('message', { ...ofRequest, ...messageSchema.shape }),
   document('notification', {
-    ...ofRequest,
+    /** Absent for a general event. */
+    requestId: z.string().optional(),
     userId: z.string(),
     event: eventSchema,
     read: z.boolean(),

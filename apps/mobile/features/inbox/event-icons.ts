@@ -1,9 +1,12 @@
 import type { MarketEvent } from '@junk-market/domain';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -11,6 +14,7 @@ import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { Glyph } from '@/ui/icon';
 
 export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
@@ -43,4 +47,11 @@ export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
   'payment.refunded': HandCoins,
   'rating.due': Star,
   'message.new': MessageCircle,
+  'account.newCard': KeyRound,
+  'account.approved': CircleCheck,
+  'report.resolved': Flag,
+  'operator.report': Flag,
+  'operator.application': UserPlus,
+  'operator.deal': TriangleAlert,
+  'push.test': Bell,
 };

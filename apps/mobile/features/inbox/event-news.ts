@@ -9,7 +9,7 @@ import { EVENT_ICONS } from './event-icons';
 
 function isOnScreen({ event, requestId }: Doc<'notification'>, path: string): boolean {
   const [, screen, id] = path.split('/');
-  return id === requestId && (screen === 'chat') === (event === 'message.new');
+  return id !== undefined && id === requestId && (screen === 'chat') === (event === 'message.new');
 }
 
 /** Tells of events as they arrive, and marks as read those that the open screen already shows. */

@@ -1,4 +1,10 @@
-import type { Doc, Item, MarketDocument } from '@junk-market/domain';
+import {
+  type Doc,
+  type Item,
+  isGeneralEvent,
+  type MarketDocument,
+  NO_REQUEST,
+} from '@junk-market/domain';
 import { router } from 'expo-router';
 import Circle from 'lucide-react-native/icons/circle';
 import { memo, type ReactNode } from 'react';
@@ -13,6 +19,8 @@ import { Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
 import { screenFor } from './destination';
 import { EVENT_ICONS } from './event-icons';
+
+import { GENERAL_SCREENS } from './general-screens';
 
 const MOST_PICTURES = 3;
 
@@ -34,10 +42,11 @@ export const InboxRow = memo(function InboxRow({
   const { t } = useTranslation(['inbox', 'wording']);
   const format = useFormat();
   const client = useClient();
-  const { requestId, event, read, createdAt } = entry;
+  const { requestId = NO_REQUEST, event, read, createdAt } = entry;
   const documents = useClientValue(({ cache }) => cache.ofRequest(requestId));
   const open = () => {
     void client.markRead([entry]);
+    if (isGeneralEvent(event)) return router.navigate(GENERAL_SCREENS[event]);
     router.push(`/${screenFor(documents, client.userId, event) ?? 'open'}/${requestId}`);
   };
   return (

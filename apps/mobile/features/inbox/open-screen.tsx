@@ -1,3 +1,4 @@
+import { isGeneralEvent } from '@junk-market/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,8 @@ import { useClient, useClientValue } from '@/market/session/client';
 import { Screen } from '@/ui/screen';
 import { LoadingState } from '@/ui/states';
 import { screenFor } from './destination';
+
+import { GENERAL_SCREENS } from './general-screens';
 
 /** Where a push leads. It outruns the feed, so the screen is chosen only after a sync. */
 export function OpenScreen(): ReactNode {
@@ -18,6 +21,7 @@ export function OpenScreen(): ReactNode {
   const [synced, setSynced] = useState(false);
   useEffect(() => void client.catchUp().then(() => setSynced(true)), [client]);
 
+  if (synced && isGeneralEvent(event)) return <Redirect href={GENERAL_SCREENS[event]} />;
   if (synced)
     return screen ? (
       <Redirect href={`/${screen}/${id}`} />

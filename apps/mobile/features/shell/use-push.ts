@@ -1,4 +1,4 @@
-import { idSchema } from '@junk-market/domain';
+import { idSchema, NO_REQUEST } from '@junk-market/domain';
 import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { onPushTap, onPushTokenChange, pushPermission, requestPush } from '@/pla
 import { deviceStore } from '@/platform/storage';
 
 const ASKED_KEY = 'pushAsked';
-const pushSchema = z.object({ requestId: idSchema, type: z.string() });
+const pushSchema = z.object({ requestId: idSchema.default(NO_REQUEST), type: z.string() });
 
 function openPush(data: unknown): void {
   const push = pushSchema.safeParse(data).data;

@@ -1,6 +1,7 @@
 import { index, ok, type Report, type Role, refuse } from '@junk-market/domain';
 import { partyOf, personIn } from '@junk-market/domain/server';
 import type { Market } from '../market';
+import { notifyOperators } from '../outbox/notify';
 import { saleOfComment } from '../queries/person';
 import type { Document } from '../store/store';
 import type { CommandHandler } from './caller';
@@ -46,6 +47,7 @@ export const report: CommandHandler<'report'> = async (
     createdAt: market.now(),
   };
   await market.store.putNewer([filed]);
+  await notifyOperators(market, { event: 'operator.report', occasion: filed._id });
   return ok({ documents: [] });
 };
 

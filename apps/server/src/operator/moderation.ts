@@ -20,6 +20,7 @@ import {
 } from '@junk-market/domain/server';
 import { type FiledReport, peopleIn } from '../commands/report';
 import type { Market } from '../market';
+import { notifyPerson } from '../outbox/notify';
 import type { Plan } from './audit';
 
 export type Planner<N extends ActionName> = (
@@ -112,7 +113,8 @@ export const moderation = {
   verify: telling({ type: 'setVerified', verified: true }),
   unverify: telling({ type: 'setVerified', verified: false }),
 
-  async resolveReport({ store }, { reportId }) {
+  async resolveReport(market, { reportId }) {
+    const { store } = market;
     const stored = await store.get<FiledReport>(reportId);
     if (!stored) return refuse('notFound');
     const { _rev, ...report } = stored;
@@ -124,8 +126,15 @@ export const moderation = {
         requestId: 'requestId' in subject ? subject.requestId : rating?.requestId,
       },
       people: peopleIn(report),
-      // It can lose only to a colleague's resolving it or to a purge, and either ends the matter.
-      run: async () => ok(await store.commit({ ...report, audience, version: version + 1 }, _rev)),
+      async run() {
+        // It can lose only to a colleague's resolving it or to a purge, and either ends the matter.
+        await store.commit({ ...report, audience, version: version + 1 }, _rev);
+        await notifyPerson(market, report.reporterId, {
+          event: 'report.resolved',
+          occasion: reportId,
+        });
+        return ok({});
+      },
     });
   },
 } satisfies { [N in ActionName]?: Planner<N> };

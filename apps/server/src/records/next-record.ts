@@ -2,7 +2,7 @@ import { index } from '@junk-market/domain';
 import type { Decision } from '@junk-market/domain/server';
 import { GRACE_MS, newTask, type Task, withinLongestWait } from '../outbox/task';
 import type { Document } from '../store/store';
-import { notification } from './inbox';
+import { notification, requestIdOf } from './inbox';
 import { changedNames, type Projection, projectionOf, toStored } from './projection';
 import { erased, type Pending, RECORD_FORMAT, type RecordKind, type StoredRecord } from './record';
 import type { StoredId } from './stored-id';
@@ -45,7 +45,12 @@ export function nextRecord<State extends object>(
     documentNames: [...new Set([...earlier.documentNames, ...changed])],
     inbox: [
       ...earlier.inbox,
-      ...notices.map((notice) => ({ requestId: id, occasion, at: now, ...notice })),
+      ...notices.map((notice) => ({
+        requestId: requestIdOf(notice.event, id),
+        occasion,
+        at: now,
+        ...notice,
+      })),
     ],
     tasks: [...earlier.tasks.map((task) => withinLongestWait(task, now)), ...tasks],
   };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { GeneralEvent } from '../events';
 import { idSchema, userIdSchema } from '../fields';
 import type { Tally } from '../person';
 import { preferencesSchema, type SavedAddress } from './preferences';
@@ -36,6 +37,7 @@ export type AccountCommand<A extends AccountAction = AccountAction> = {
 export type AccountSystemCommand =
   | { type: 'countRequest'; requestId: string; address: SavedAddress }
   | { type: 'countEdit'; key: string }
+  | { type: 'notify'; event: GeneralEvent; key: string }
   /** `finished` names earlier tasks that their deals can never repeat. */
   | {
       type: 'addToTally';

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { Geography } from '../deal/deal';
 import type { Decision, Effect } from '../decision';
+import type { GeneralEvent, Notice } from '../events';
 import { circleAround } from '../geo/area';
 import { LIMITS } from '../limits';
 import { addTally, EMPTY_TALLY } from '../person';
@@ -27,7 +28,7 @@ export interface AccountFacts {
 }
 
 type Chosen = Pick<Account, 'preferences' | 'cells'>;
-type Changes = { changes: Partial<Account>; effects?: Effect[] };
+type Changes = { changes: Partial<Account>; effects?: Effect[]; notices?: Notice[] };
 type Step = Result<Changes>;
 
 /** The second pass finds a deal that was being written, or not yet indexed, during the first. */
@@ -105,9 +106,9 @@ export function decideAccount(
 
 function after(account: Account, step: Step | undefined): Result<Decision<Account>> {
   if (!step) return ok({ state: account });
-  return step.ok
-    ? ok({ state: { ...account, ...step.value.changes }, effects: step.value.effects })
-    : step;
+  if (!step.ok) return step;
+  const { changes, ...followUp } = step.value;
+  return ok({ state: { ...account, ...changes }, ...followUp });
 }
 
 function stepOf(
@@ -195,6 +196,8 @@ function systemStepOf(
         ? undefined
         : counting(account, action, { changes: {} });
     }
+    case 'notify':
+      return notify(account, command, now);
     case 'addToTally': {
       const { task, delta, finished } = command;
       if (account.counted.some(({ key }) => key === task.key)) return undefined;
@@ -231,6 +234,17 @@ function systemStepOf(
     case 'setOperator':
       return ok({ changes: { isOperator: command.operator } });
   }
+}
+
+function notify(
+  account: Account,
+  { event, key }: { event: GeneralEvent; key: string },
+  now: number,
+): Step | undefined {
+  const action = { kind: 'notice', key, at: now } as const;
+  if (account.deletionRequestedAt !== undefined || isRecent(account.recent, action))
+    return undefined;
+  return counting(account, action, { changes: {}, notices: [{ userId: account.id, event }] });
 }
 
 function countRequest(

@@ -20,6 +20,8 @@ const ALLOWANCES = {
   move: { max: LIMITS.movesPerDay },
   /** Each wakes the other person's phone. Blocking itself is never refused for this. */
   unblock: { max: LIMITS.unblocksPerDay, forEachKey: true },
+  /** General events that they are told of. An operator's queues hold whatever comes beyond these. */
+  notice: { max: LIMITS.generalEventsPerDay },
 } satisfies Record<string, Allowance>;
 
 export interface RecentAction {

@@ -1,4 +1,5 @@
 import type { Decision, Effect } from '../decision';
+import { troubleOf } from '../operator/trouble';
 import { addTally } from '../person';
 import { MINUTE } from '../time/calendar';
 import { type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
@@ -21,6 +22,7 @@ export function apply(decision: Decision<Deal>, step: Step, entry: LogEntry): De
       ...cardEffects(before, state),
       ...tallyEffects(before, state),
       ...chatEffects(before, state),
+      ...troubleEffects(before, state),
     ],
   };
 }
@@ -68,6 +70,11 @@ function cardEffects(before: Deal, after: Deal): Effect[] {
 function chatEffects(before: Deal, after: Deal): Effect[] {
   const mayHaveChat = after.acceptedQuoteId !== undefined;
   return mayHaveChat && before.archived !== after.archived ? [{ kind: 'archiveChat' }] : [];
+}
+
+function troubleEffects(before: Deal, after: Deal): Effect[] {
+  const entersQueue = troubleOf(after) && !troubleOf(before);
+  return entersQueue ? [{ kind: 'notifyOperators', event: 'operator.deal' }] : [];
 }
 
 function tallyEffects(before: Deal, after: Deal): Effect[] {

@@ -125,5 +125,12 @@ export const wording: Wording = {
     'payment.refunded': 'أُعيد مبلغ مدفوع بالبطاقة',
     'rating.due': 'كيف كانت التجربة؟ قيّم الصفقة',
     'message.new': 'وصلتك رسالة جديدة',
+    'account.newCard': 'صدرت بطاقة دخول جديدة لحسابك. إن لم تطلبها فأخبر المشرف',
+    'account.approved': 'تمت الموافقة عليك مشتريًا',
+    'report.resolved': 'عالج المشرف بلاغك',
+    'operator.report': 'هناك بلاغ بانتظارك',
+    'operator.application': 'هناك مشترٍ ينتظر موافقتك',
+    'operator.deal': 'هناك عملية بيع تحتاج إلى مساعدتك',
+    'push.test': 'هذه تجربة. الإشعارات تصل إلى هذا الجهاز',
   },
 };

@@ -133,6 +133,14 @@ export const wording = {
     'payment.refunded': 'A card payment was refunded',
     'rating.due': 'How did it go? Rate the sale',
     'message.new': 'You have a new message',
+    'account.newCard':
+      'A new sign-in card was made for your account. If you did not ask for it, tell the operator',
+    'account.approved': 'You are approved as a collector',
+    'report.resolved': 'The operator has dealt with your report',
+    'operator.report': 'A report is waiting for you',
+    'operator.application': 'A collector is waiting for your approval',
+    'operator.deal': 'A sale needs your help',
+    'push.test': 'This is a test. Notifications reach this device',
   },
 };
 

@@ -128,5 +128,13 @@ export const wording: Wording = {
     'payment.refunded': 'Se reembolsó un pago con tarjeta',
     'rating.due': '¿Cómo te fue? Califica la venta',
     'message.new': 'Tienes un mensaje nuevo',
+    'account.newCard':
+      'Se creó una nueva tarjeta de acceso para tu cuenta. Si no la pediste, avisa a la administración',
+    'account.approved': 'Ya tienes aprobación como reciclador',
+    'report.resolved': 'La administración atendió tu reporte',
+    'operator.report': 'Hay un reporte esperándote',
+    'operator.application': 'Un reciclador espera tu aprobación',
+    'operator.deal': 'Una venta necesita tu ayuda',
+    'push.test': 'Es una prueba. Las notificaciones llegan a este dispositivo',
   },
 };

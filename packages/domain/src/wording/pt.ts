@@ -127,5 +127,13 @@ export const wording: Wording = {
     'payment.refunded': 'Um pagamento com cartão foi estornado',
     'rating.due': 'Como foi? Avalie a venda',
     'message.new': 'Você tem uma nova mensagem',
+    'account.newCard':
+      'Foi criado um novo cartão de acesso para a sua conta. Se você não pediu, avise a administração',
+    'account.approved': 'Seu cadastro de catador foi aprovado',
+    'report.resolved': 'A administração tratou a sua denúncia',
+    'operator.report': 'Há uma denúncia esperando por você',
+    'operator.application': 'Um catador espera a sua aprovação',
+    'operator.deal': 'Uma venda precisa da sua ajuda',
+    'push.test': 'Isto é um teste. As notificações chegam a este aparelho',
   },
 };

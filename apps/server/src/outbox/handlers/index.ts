@@ -1,4 +1,5 @@
 import type { Handlers } from '../../market';
+import { notifyOperatorsOfTask } from '../notify';
 import { announce } from './announce';
 import { archiveChat } from './archive-chat';
 import { refund, watchIntent } from './cards';
@@ -9,6 +10,7 @@ import { addToTally } from './tally';
 
 export const HANDLERS: Handlers = {
   announce,
+  notifyOperators: notifyOperatorsOfTask,
   addToTally,
   archiveChat,
   endSessions,

@@ -3,6 +3,7 @@ import { type Account, standingOf, wordingIn } from '@junk-market/domain/server'
 import { dequal } from 'dequal';
 import type { Handler, Market, TaskOf } from '../../market';
 import type { PushMessage } from '../../providers/push/push';
+import { requestIdOf } from '../../records/inbox';
 import { nearbyBuyers } from './announce';
 
 const TITLE = 'Junk Market';
@@ -13,7 +14,7 @@ const MOST_ATTEMPTS = 8;
 function wantsPush(account: Account, event: MarketEvent): boolean {
   const { pushEnabled, mutedTopics } = account.preferences;
   const reachable = standingOf(account) === 'active' && account.devices.length > 0;
-  return reachable && pushEnabled && !mutedTopics.includes(pushTopicOf(event));
+  return reachable && pushEnabled && !mutedTopics.some((topic) => topic === pushTopicOf(event));
 }
 
 type Occasion = Pick<TaskOf<'push'>, 'id' | 'key' | 'attempts'>;
@@ -32,7 +33,7 @@ async function messagesFor(market: Market, { id, key }: Occasion, notices: Notic
       userIds: [],
       title: TITLE,
       body,
-      data: { requestId: id, type: event },
+      data: { requestId: requestIdOf(event, id), type: event },
     };
     message.userIds.push(userId);
     messages.set(`${event} ${body}`, message);

@@ -7,7 +7,7 @@ export interface PushMessage {
   userIds: string[];
   title: string;
   body: string;
-  data: { requestId: string; type: string };
+  data: { requestId?: string; type: string };
 }
 
 export interface Push {

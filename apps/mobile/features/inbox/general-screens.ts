@@ -1,0 +1,12 @@
+import type { GeneralEvent } from '@junk-market/domain';
+
+/** Where each event that is about no request leads. */
+export const GENERAL_SCREENS: Record<GeneralEvent, string> = {
+  'account.newCard': '/profile',
+  'account.approved': '/nearby',
+  'report.resolved': '/inbox',
+  'operator.report': '/operator',
+  'operator.application': '/operator',
+  'operator.deal': '/operator',
+  'push.test': '/profile',
+};
