@@ -2,7 +2,6 @@ import type { Job } from '@junk-market/client';
 import type { SavedAddress, Unit } from '@junk-market/domain';
 import type { DraftItem, RequestDraft } from '@/market/drafts/request-drafts';
 import type { NamedMaterial } from '@/market/hooks/materials';
-import { randomId } from '@/platform/random';
 
 export type ChangeDraft = (update: (draft: RequestDraft) => Partial<RequestDraft>) => void;
 
@@ -26,7 +25,7 @@ export function draftOfJob({ request, items, address }: Job): RequestDraft {
   return {
     isEdit: true,
     photos: request.photos.map((id) => ({ id, uploaded: true })),
-    items: items.map((item) => ({ ...item, key: item._id })),
+    items: [...items],
     place: address && { lat: address.lat, lng: address.lng, addressText: address.addressText },
     access: request.access,
     window: { pickupDate, windowStart, windowEnd },
@@ -36,11 +35,11 @@ export function draftOfJob({ request, items, address }: Job): RequestDraft {
 /** A weight starts as "not sure", so that one tap makes a whole item. Pieces can be counted. */
 export function itemOfMaterial({ id, name, category, unit, typicalQty }: NamedMaterial): DraftItem {
   const amount = { unit, estQty: typicalQty, isGuess: unit === 'kg' };
-  return { key: randomId(), materialId: id, name, category, ...amount };
+  return { materialId: id, name, category, ...amount };
 }
 
 export function freeTextItem(): DraftItem {
-  return { key: randomId(), name: '', category: 'other', unit: 'piece', estQty: ONE };
+  return { name: '', category: 'other', unit: 'piece', estQty: ONE };
 }
 
 /** Changes the unit, and keeps the stepper on an amount that the new one allows. */

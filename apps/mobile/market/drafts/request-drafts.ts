@@ -12,7 +12,6 @@ import { useDraft } from './draft';
 import { forgetPhotos, pickedPhotosSchema } from './picked-photos';
 
 const draftItemSchema = z.object({
-  key: z.string(),
   name: z.string(),
   category: categorySchema,
   materialId: z.string().optional(),
