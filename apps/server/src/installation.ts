@@ -73,6 +73,14 @@ export async function openInstallation(store: Store, settings: Settings): Promis
   return existing;
 }
 
+/** Makes each app sync afresh, once the servers have restarted. */
+export async function startNewEpoch(store: Store): Promise<void> {
+  const installation = await store.get<Installation>(INSTALLATION_ID);
+  if (!installation) return;
+  const renewed = { ...installation, version: installation.version + 1, epoch: randomUUID() };
+  await store.putNewer([renewed]);
+}
+
 export async function readSite(store: Store): Promise<Site> {
   return (await store.get<Doc<'site'> & Routed>(documentId.site)) ?? DEFAULT_SITE;
 }

@@ -4,6 +4,8 @@ import { readSettings, type Settings, SetupError } from '../settings';
 import { type CapellaAccount, setUpCapella } from '../store/app-services/capella';
 import { type EndpointPlan, gatewayDatabase, principals } from '../store/app-services/endpoint';
 
+import { runTask } from './run-task';
+
 /** The build puts the output of scripts/sync-function.ts here. */
 declare const SYNC_FUNCTION: string;
 
@@ -35,6 +37,10 @@ export function endpointCommand(): Command {
   subcommand('print')
     .description('print the same as admin API calls for a self-hosted Sync Gateway')
     .action(print);
+  endpoint
+    .command('restored')
+    .description('after restoring the bucket from a backup, end all sessions and have apps resync')
+    .action(() => runTask({ name: 'bucketRestored', args: undefined }));
   return endpoint;
 }
 

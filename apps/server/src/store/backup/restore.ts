@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   constants,
   copyFile,
@@ -11,7 +10,7 @@ import {
 } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import type { Installation } from '../../installation';
+import { startNewEpoch } from '../../installation';
 import type { OpenMarket } from '../../open-market';
 import { DATABASE_FILE, DataFolderError, FORMAT_VERSION, lockFolder } from '../sqlite/format';
 import { carryOver } from './carry-over';
@@ -64,7 +63,8 @@ export async function restore(file: string, options: Options): Promise<Restored>
     await stage(file, staged, report);
     const lines = await withMarket(options.open(staging), async (opened) => {
       const told = typeof replaced === 'string' ? [replaced] : await carryOver(opened, replaced);
-      await startNewEpoch(opened);
+      // Apps hold documents and a cursor from after the backup.
+      await startNewEpoch(opened.market.store);
       return told;
     });
     endSessions(staged);
@@ -128,13 +128,6 @@ async function stage(file: string, copy: string, report: Progress): Promise<void
       `${file} was made by a newer version (format ${format}; this version reads up to ${FORMAT_VERSION}). Upgrade first.`,
     );
   }
-}
-
-/** Makes each app sync afresh, since its cache and its cursor are from after the backup. */
-async function startNewEpoch({ market, installation }: OpenMarket): Promise<void> {
-  const version = installation.version + 1;
-  const renewed: Installation = { ...installation, version, epoch: randomUUID() };
-  await market.store.putNewer([renewed]);
 }
 
 /** The backup cannot know who has signed out since. */

@@ -1,0 +1,13 @@
+import { startNewEpoch } from '../installation';
+import type { Market } from '../market';
+
+/** A restored bucket holds sessions that have ended since, and lacks what apps have cached. */
+export async function bucketRestored({ store, sessions }: Market): Promise<string[]> {
+  let people = 0;
+  for await (const ids of store.ids('account:')) {
+    for (const id of ids) await sessions.revoke(id.slice('account:'.length));
+    people += ids.length;
+  }
+  await startNewEpoch(store);
+  return [`Signed out ${people} people. Start the servers: apps will sync afresh.`];
+}
