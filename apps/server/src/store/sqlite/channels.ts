@@ -23,6 +23,12 @@ interface Change extends Member {
   at: number;
 }
 
+/** The last change of each kind in a channel. */
+interface Latest {
+  member: number;
+  removal: number;
+}
+
 export type Channels = ReturnType<typeof createChannels>;
 
 /** Which documents each channel holds and which have left it, both in order of change. */
@@ -39,26 +45,26 @@ export function createChannels(sql: Connection, writer: Writer, listeners: Liste
        UNION ALL SELECT id, joined FROM removals WHERE channel = :channel AND seq >= :at
      ) WHERE joined > :after AND joined < :at ORDER BY joined`,
   );
-  const selectLatest = sql
-    .prepare<{ channel: string }, number>(
-      `SELECT max((SELECT ifnull(max(seq), 0) FROM members WHERE channel = :channel),
-                  (SELECT ifnull(max(seq), 0) FROM removals WHERE channel = :channel))`,
-    )
-    .pluck();
+  const selectLatest = sql.prepare<{ channel: string }, Latest>(
+    `SELECT (SELECT ifnull(max(seq), 0) FROM members WHERE channel = :channel) AS member,
+            (SELECT ifnull(max(seq), 0) FROM removals WHERE channel = :channel) AS removal`,
+  );
   const insertMember = sql.prepare('INSERT INTO members VALUES (?, ?, ?, ?)');
+  const moveMember = sql.prepare('UPDATE members SET seq = ? WHERE channel = ? AND seq = ?');
   const deleteMember = sql.prepare('DELETE FROM members WHERE channel = ? AND seq = ?');
   const insertRemoval = sql.prepare('INSERT INTO removals VALUES (?, ?, ?, ?, ?, ?, ?)');
   const deleteRemovals = sql.prepare('DELETE FROM removals WHERE removed_at < ? LIMIT ?');
 
   // A poll covers about twenty channels. This saves it the queries of those that have not changed.
-  const latestChange = new LRUCache<string, number>({
+  const latest = new LRUCache<string, Latest>({
     ...atMost(30_000),
-    memoMethod: (channel) => selectLatest.get({ channel }) ?? 0,
+    memoMethod: (channel) => selectLatest.get({ channel }) as Latest,
   });
-  writer.clearOnRollback(latestChange);
+  writer.clearOnRollback(latest);
 
-  function changed(channel: string, seq: number): void {
-    if (latestChange.has(channel)) latestChange.set(channel, seq);
+  function changed(channel: string, kind: keyof Latest, seq: number): void {
+    const known = latest.peek(channel);
+    if (known) known[kind] = seq;
     listeners.notify(channel);
   }
 
@@ -69,22 +75,23 @@ export function createChannels(sql: Connection, writer: Writer, listeners: Liste
       const names = new Set(change.channels);
       const before = previous?.channels ?? [];
       for (const [channel, joined] of before) {
+        if (names.has(channel)) continue;
         deleteMember.run(channel, previous?.seq);
         // No device follows an index, so none has to be told what has left it.
-        if (names.has(channel) || isIndex(channel)) continue;
+        if (isIndex(channel)) continue;
         insertRemoval.run(channel, seq, id, joined, rev, change.channels ? 0 : 1, at);
-        changed(channel, seq);
+        changed(channel, 'removal', seq);
       }
       return [...names].map((channel) => {
-        const joined = joinedAt(before, channel) ?? seq;
-        insertMember.run(channel, seq, id, joined);
-        changed(channel, seq);
-        return [channel, joined];
+        const joined = joinedAt(before, channel);
+        if (joined) moveMember.run(seq, channel, previous?.seq);
+        else insertMember.run(channel, seq, id, seq);
+        changed(channel, 'member', seq);
+        return [channel, joined ?? seq];
       });
     },
 
-    changedAfter: (channel: string, seq: number): boolean =>
-      (latestChange.peek(channel) ?? latestChange.memo(channel)) > seq,
+    latest: (channel: string): Latest => latest.peek(channel) ?? latest.memo(channel),
 
     members: (channel: string, after: number): Iterable<Member> =>
       selectMembers.iterate(channel, after),

@@ -8,11 +8,6 @@ import type { Writer } from './writer';
 
 const CACHED_BYTES = 6_000_000;
 
-export interface DocumentRow extends Slot {
-  revision: Revision;
-  expiresAt: number | null;
-}
-
 export type DocumentTable = ReturnType<typeof createDocumentTable>;
 
 export function createDocumentTable(sql: Connection, writer: Writer, slots: Slots) {
@@ -39,26 +34,32 @@ export function createDocumentTable(sql: Connection, writer: Writer, slots: Slot
   const replace = sql.prepare('REPLACE INTO documents VALUES (?, ?, ?, ?)');
   const remove = sql.prepare('DELETE FROM documents WHERE id = ?');
 
-  const cache = new LRUCache<string, DocumentRow>({
+  const cache = new LRUCache<string, Revision>({
     maxSize: CACHED_BYTES,
     sizeCalculation: ({ size }) => size,
   });
   writer.clearOnRollback(cache);
 
-  function load(id: string): DocumentRow | undefined {
+  function load(id: string): Revision | undefined {
     const found = select.get(id);
     if (!found) return undefined;
     const [slot, size, expiresAt, lines] = found;
     const [header = '', json = ''] = lines.split('\n');
     const { rev, seq, channels, grants } = parseHeader(header);
-    const revision = { rev, seq, channels, grants, json, parsed: undefined };
-    const row = { slot, size, expiresAt, revision };
-    cache.set(id, row);
-    return row;
+    return { rev, seq, channels, grants, expiresAt, json, parsed: undefined, slot, size };
   }
 
   return {
-    get: (id: string): DocumentRow | undefined => cache.get(id) ?? load(id),
+    get(id: string): Revision | undefined {
+      const cached = cache.get(id);
+      if (cached) return cached;
+      const loaded = load(id);
+      cache.set(id, loaded);
+      return loaded;
+    },
+
+    /** As `get`, but adds nothing to the cache. Most documents are overwritten without being read. */
+    peek: (id: string): Revision | undefined => cache.peek(id) ?? load(id),
 
     /** Reads who may see a document, without loading its body. */
     header(id: string): Header | undefined {
@@ -72,16 +73,18 @@ export function createDocumentTable(sql: Connection, writer: Writer, slots: Slot
 
     expiredIds: (now: number, limit: number): string[] => selectExpired.all(now, limit),
 
-    save(id: string, revision: Revision, expiresAt: number | null, previous?: DocumentRow): void {
-      const { slot, size } = slots.write(`${formatHeader(revision)}\n${revision.json}\n`, previous);
+    save(id: string, next: Omit<Revision, keyof Slot>, previous: Revision | undefined): void {
+      const { rev, seq, channels, grants, expiresAt, json, parsed } = next;
+      const { slot, size } = slots.write(`${formatHeader(next)}\n${json}\n`, previous);
       if (slot !== previous?.slot || expiresAt !== previous.expiresAt) {
         replace.run(id, slot, size, expiresAt);
       }
-      cache.set(id, { slot, size, expiresAt, revision });
+      if (!cache.has(id)) return;
+      cache.set(id, { rev, seq, channels, grants, expiresAt, json, parsed, slot, size });
     },
 
-    remove(id: string, row: DocumentRow): void {
-      slots.release(row);
+    remove(id: string, slot: Slot): void {
+      slots.release(slot);
       remove.run(id);
       cache.delete(id);
     },

@@ -15,8 +15,7 @@ interface PutOptions {
 }
 
 /** `put`, `remove` and `removeExpired` are called inside a write. */
-export interface Documents extends Pick<DocumentTable, 'header' | 'ids'> {
-  get(id: string): Revision | undefined;
+export interface Documents extends Pick<DocumentTable, 'get' | 'peek' | 'header' | 'ids'> {
   attachment(id: string, name: string): Attachment | undefined;
   /**
    * Replaces `previous`, which must be the current revision, and returns the new `_rev`. Throws
@@ -66,24 +65,25 @@ export function createDocuments(parts: Parts): Documents {
     const json = JSON.stringify(body);
     const memberships = channels.record({ id, seq, rev, at, channels: names }, previous);
     access.replace(previous?.grants ?? [], grants, seq, at);
-    const revision = { rev, seq, channels: memberships, grants, json, parsed: body };
-    table.save(id, revision, expiresAt, previous && table.get(id));
+    const next = { rev, seq, channels: memberships, grants, expiresAt, json, parsed: body };
+    table.save(id, next, previous);
     return rev;
   }
 
   function remove(id: string): void {
-    const row = table.get(id);
-    if (!row) return;
+    const previous = table.peek(id);
+    if (!previous) return;
     const seq = writer.nextSeq();
     const at = now();
-    channels.record({ id, seq, at, rev: nextRev(row.revision, seq) }, row.revision);
-    access.replace(row.revision.grants, [], seq, at);
+    channels.record({ id, seq, at, rev: nextRev(previous, seq) }, previous);
+    access.replace(previous.grants, [], seq, at);
     attachments.removeAll(id);
-    table.remove(id, row);
+    table.remove(id, previous);
   }
 
   return {
-    get: (id) => table.get(id)?.revision,
+    get: table.get,
+    peek: table.peek,
     header: table.header,
     ids: table.ids,
     attachment: attachments.get,

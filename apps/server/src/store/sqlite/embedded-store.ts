@@ -11,7 +11,7 @@ const WRITES_PER_TRANSACTION = 200;
 
 export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
   function putIfNewer(document: Document): void {
-    const previous = documents.get(document._id);
+    const previous = documents.peek(document._id);
     if (previous && stored(previous).version >= document.version) return;
     documents.put(document, previous);
   }

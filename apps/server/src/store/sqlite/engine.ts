@@ -43,7 +43,8 @@ export function openEngine(dataDir: string, now: () => number): Engine {
   const access = createAccess(sql, writer, listeners);
   const documents = createDocuments({ writer, table, attachments, channels, access, now });
   const sessions = createSessionTable({ sql, writer, listeners, now });
-  const feed = createFeed(channels, documents, () => writer.seq);
+  // A page takes many queries. In one transaction they share a lock, which costs more than they do.
+  const feed = sql.transaction(createFeed(channels, documents, () => writer.seq));
 
   let scrubbedAt = now();
 

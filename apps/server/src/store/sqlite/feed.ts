@@ -84,9 +84,9 @@ export function createFeed(channels: Channels, documents: Documents, head: () =>
     rights.current.forEach((granted, channel) => {
       if (wanted?.has(channel) === false) return;
       const seen = seenUpTo(since, granted);
-      if (!channels.changedAfter(channel, seen)) return;
-      all.push(members(channel, granted, seen));
-      if (!query.activeOnly) all.push(removals(channel, granted, since));
+      const latest = channels.latest(channel);
+      if (latest.member > seen) all.push(members(channel, granted, seen));
+      if (latest.removal > seen && !query.activeOnly) all.push(removals(channel, granted, since));
     });
     for (const period of query.revocations ? rights.ended : []) {
       const isNews = since.at > 0 && period.until > seenUpTo(since, 0);

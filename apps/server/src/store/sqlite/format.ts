@@ -14,7 +14,7 @@ const SETTINGS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;
-  PRAGMA wal_autocheckpoint = 4000;`;
+  PRAGMA wal_autocheckpoint = 10000;`;
 
 /** The folder cannot be opened, for a reason that its operator can act on. */
 export class DataFolderError extends Error {}

@@ -41,3 +41,15 @@ test('nobody starves while changes come faster than listeners are woken', async 
   }
   expect(woken(all)).toBe(1000);
 });
+
+test('a newcomer waits for those who are due, and not for later changes', async () => {
+  const listeners = new Listeners();
+  const [first, later] = [listen(listeners, 500, ['a']), listen(listeners, 500, ['b'])];
+  await listeners.afterDue();
+  listeners.notify('a');
+  const turn = listeners.afterDue();
+  listeners.notify('b');
+  await turn;
+  expect(woken(first)).toBe(500);
+  expect(woken(later)).toBeLessThan(500);
+});

@@ -1,5 +1,5 @@
 /** A new listing can wake thousands of polls. Other people's commands run between two batches. */
-const WAKES_PER_TURN = 50;
+const WAKES_PER_TURN = 20;
 
 type Listener = () => void;
 
@@ -29,6 +29,11 @@ export class Listeners {
   notify(topic: string): void {
     for (const listener of this.byTopic.get(topic) ?? []) this.due.add(listener);
     this.schedule();
+  }
+
+  /** Resolves once the listeners that are due now have been woken. */
+  async afterDue(): Promise<void> {
+    if (this.due.size > 0) await new Promise<void>((resolve) => this.due.add(resolve));
   }
 
   private schedule(): void {

@@ -1,5 +1,6 @@
 import type { RawDocument } from '@junk-market/domain';
 import type { Routing } from '../apply-rules';
+import type { Slot } from './slots';
 
 /** A channel, and the change at which a document joined it. */
 export type Membership = [channel: string, joined: number];
@@ -14,7 +15,8 @@ export interface Header {
 }
 
 /** The current revision of a document. No earlier one is kept. */
-export interface Revision extends Header {
+export interface Revision extends Header, Slot {
+  expiresAt: number | null;
   /** The whole document with `_id` and `_rev`, ready to splice into a reply. */
   json: string;
   /** Filled in by `bodyOf`. */

@@ -1,4 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { atMost } from '../../at-most';
 import { SESSION_LIFETIME_MS } from '../session-cookie';
 import type { Connection } from './format';
 import { DATABASE_LIMITS } from './limits';
@@ -29,9 +31,8 @@ interface Parts {
 
 /** Only hashes are stored, so a copy of the data folder signs nobody in. */
 export function createSessionTable({ sql, writer, listeners, now }: Parts): SessionTable {
-  const select = sql.prepare<[string, number], Session>(
-    `SELECT user_id AS userId, expires_at AS expiresAt FROM sessions
-     WHERE hash = ? AND expires_at > ?`,
+  const select = sql.prepare<[string], Session>(
+    'SELECT user_id AS userId, expires_at AS expiresAt FROM sessions WHERE hash = ?',
   );
   const insert = sql.prepare('INSERT INTO sessions VALUES (?, ?, ?)');
   const extend = sql.prepare('UPDATE sessions SET expires_at = ? WHERE hash = ?');
@@ -42,12 +43,29 @@ export function createSessionTable({ sql, writer, listeners, now }: Parts): Sess
   );
   const expiry = () => now() + SESSION_LIFETIME_MS;
 
+  const cache = new LRUCache<string, Session>(atMost(20_000));
+
+  function load(sessionId: string): Session | undefined {
+    const session = select.get(hash(sessionId));
+    cache.set(sessionId, session);
+    return session;
+  }
+
+  // Sessions end seldom, so it is simplest to forget every cached one.
+  function ended(userId: string): void {
+    cache.clear();
+    listeners.notify(personTopic(userId));
+  }
+
   function keepNewest(userId: string, count: number): void {
-    if (removeOldest.run(userId, count).changes > 0) listeners.notify(personTopic(userId));
+    if (removeOldest.run(userId, count).changes > 0) ended(userId);
   }
 
   return {
-    find: (sessionId) => select.get(hash(sessionId), now()),
+    find(sessionId) {
+      const session = cache.get(sessionId) ?? load(sessionId);
+      return session && session.expiresAt > now() ? session : undefined;
+    },
 
     create: (userId) =>
       writer.write(() => {
@@ -57,12 +75,16 @@ export function createSessionTable({ sql, writer, listeners, now }: Parts): Sess
         return sessionId;
       }),
 
-    renew: (sessionId) => writer.write(() => void extend.run(expiry(), hash(sessionId))),
+    renew: (sessionId) =>
+      writer.write(() => {
+        extend.run(expiry(), hash(sessionId));
+        cache.delete(sessionId);
+      }),
 
     end: (sessionId, userId) =>
       writer.write(() => {
         remove.run(hash(sessionId));
-        listeners.notify(personTopic(userId));
+        ended(userId);
       }),
 
     endAll: (userId) => writer.write(() => keepNewest(userId, 0)),

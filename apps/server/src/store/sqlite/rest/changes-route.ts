@@ -38,13 +38,19 @@ export function addChangesRoute(app: FastifyInstance, engine: Engine, callers: C
     await callers.reads.admit(userId, reply);
     const query = toFeedQuery(request.query, userId);
     const deadline = performance.now() + query.waitMs;
-    let page = engine.feed(engine.access.of(userId), query);
+    const readPage = () => {
+      // The session may have ended while the poll waited.
+      callers.authenticate(request, reply);
+      return engine.feed(engine.access.of(userId), query);
+    };
+
+    // Whoever has just had a reply polls again at once. Those still waiting for theirs go first.
+    if (query.waitMs > 0) await engine.listeners.afterDue();
+    let page = readPage();
     while (page.rows.length === 0 && query.waitMs > 0) {
       const timeoutMs = Math.max(1, Math.ceil(deadline - performance.now()));
       if (!(await polls.wait(reply, userId, timeoutMs))) break;
-      // The session or its grants may have ended during the wait.
-      callers.authenticate(request, reply);
-      page = engine.feed(engine.access.of(userId), query);
+      page = readPage();
     }
     callers.reads.count(userId, page.bytes);
     // The body is sent and not returned: an old promise would keep it in memory until a full collection.
