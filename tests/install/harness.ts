@@ -44,8 +44,12 @@ export function newFolder(command = [process.execPath, join(ROOT, 'dist/junk-mar
   return {
     path: (...parts) => join(cwd, ...parts),
 
-    /** Resolves to `{ code, stdout, stderr }`. */
-    run: (args = [], env = {}) => launch(args, env).ended,
+    /** Resolves to `{ code, stdout, stderr }`. `typed` is all of its standard input. */
+    run(args = [], env = {}, typed = '') {
+      const { child, ended } = launch(args, env);
+      child.stdin.end(typed || undefined);
+      return ended;
+    },
 
     /** Starts the server with no arguments, and resolves once it has printed its address. */
     async start(env = {}) {

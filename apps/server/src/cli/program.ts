@@ -4,6 +4,7 @@ import { describeApi } from '../http/openapi';
 import { backupCommand, restoreCommand } from './backup';
 import { doctorCommand } from './doctor';
 import { EXIT } from './failure';
+import { initCommand } from './init';
 import { settingsCommand } from './list-settings';
 import { moveCommand } from './move';
 import { operatorsCommand, pricesCommand } from './operator-commands';
@@ -23,6 +24,7 @@ export function createProgram(start: () => Promise<void>): Command {
     .addHelpText('after', AFTERWORD);
   const commands = [
     new Command('start').description('serve the app and its API').action(start),
+    initCommand(),
     settingsCommand(),
     doctorCommand(),
     operatorsCommand(),
