@@ -9,7 +9,7 @@ const SOURCE = new URL('../../apps/mobile/bundling/service-worker.js', import.me
 
 /** The map, the console and other languages are kept only once someone has used them. */
 const ON_DEMAND = /maplibre|platform\/map\/|operator|^i18n\/(?!en\/)/;
-const SHELL = ['/index.html', '/figures.woff2', '/manifest.webmanifest', '/icons/icon.svg'];
+const SHELL = ['/index.html', '/figures.woff2'];
 
 /** Resolves to the paths of the modules in it. */
 export async function buildServiceWorker(webDir: string, chunks: Chunk[]): Promise<string[]> {

@@ -105,7 +105,7 @@ test('a price list is previewed, refused with its row, and then imported', async
   expect(await button(page, 'Import these prices').count()).toBe(0);
   await choose('\ufeffMay;\n\nMATERIAL;PRICE\nnewspaper;0,15\n');
   await sees(page, '$0.15 / kg');
-  await act(page, 'Import these prices');
+  await button(page, 'Import these prices').click();
   await button(page, /^Newspaper \$0.15/).waitFor();
 
   await button(page, 'Add a material').click();
@@ -113,7 +113,8 @@ test('a price list is previewed, refused with its row, and then imported', async
   await button(page, 'Save the material').click();
   await sees(page, 'This is needed');
   await field(page, 'Name').fill('Brass');
-  await act(page, 'Save the material');
+  await button(page, 'Save the material').click();
+  await sees(page, 'Material saved');
   expect((await operator.get('catalogue')).materials.at(-1)).toMatchObject({
     name: 'Brass',
     referencePrice: { unitPrice: 420 },
@@ -122,18 +123,19 @@ test('a price list is previewed, refused with its row, and then imported', async
 
 test('settings are saved, and a colleague’s change is never overwritten unasked', async () => {
   const page = await app.open(operator, '/operator/settings');
+  await button(page, /^Contact/).click();
   await field(page, 'How to reach you').fill('mine@example.org');
   await operator.act('saveContact', { seen: '', value: 'theirs@example.org' });
   await sees(page, 'Another operator has changed this since you began.');
   expect(await button(page, 'Save the contact').isDisabled()).toBe(true);
   await button(page, 'Keep mine, to replace theirs').click();
-  await act(page, 'Save the contact');
+  await button(page, 'Save the contact').click();
   await act(page, 'Switch cash off');
   await button(page, /^Questions and answers/).click();
   await button(page, 'Add a question').click();
   await field(page, 'Question').fill('Tyres?');
   await field(page, 'Answer').fill('No.');
-  await act(page, 'Save the answers');
+  await button(page, 'Save the answers').click();
   await sees(page, '1 of your own in Help');
   expect(await operator.get('site')).toMatchObject({
     contact: 'mine@example.org',

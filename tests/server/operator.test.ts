@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BUILT_IN_MATERIALS, DAY } from '@junk-market/domain';
-import { operatorActions } from '@junk-market/domain/operator/actions';
+import { isRoutine, operatorActions } from '@junk-market/domain/operator/actions';
 import { operatorViews } from '@junk-market/domain/operator/views';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { addOperator, listOperators, removeOperator } from '../../apps/server/src/cli/operators';
@@ -76,8 +76,8 @@ test('operators are named by id, or in try-out mode by name, and that is logged'
   }
 });
 
-test('every action needs a reason', async () => {
-  for (const name of Object.keys(operatorActions)) {
+test('every action but a routine setting needs a reason', async () => {
+  for (const name of Object.keys(operatorActions).filter((name) => !isRoutine(name))) {
     const { body } = await operator.tryTo(name, { reason: ' \u200b' });
     expect(body, name).toMatchObject({ code: 'reasonRequired', field: 'reason' });
   }

@@ -4,6 +4,6 @@ import './market-routes';
 
 /** Points the address at the person's first tab, which saves drawing two redirects to it. */
 export function openAtFirstTab(): void {
-  const user = location.pathname === '/' ? activeClient()?.user : undefined;
+  const user = ['/', '/start'].includes(location.pathname) ? activeClient()?.user : undefined;
   if (user) history.replaceState(null, '', FIRST_TAB[user.activeRole]);
 }

@@ -15,3 +15,8 @@ export function applyDirection({ rtl }: Language): void {
   I18nManager.forceRTL(rtl);
   if (I18nManager.isRTL !== rtl) void reloadAppAsync('The writing direction changed');
 }
+
+/** A phone's app does not start from an address. */
+export function linkedLanguage(): string | null {
+  return null;
+}

@@ -8,3 +8,8 @@ export function applyDirection({ code, rtl }: Language): void {
   document.documentElement.lang = code;
   document.documentElement.dir = rtl ? 'rtl' : 'ltr';
 }
+
+/** The language that the address asks for. */
+export function linkedLanguage(): string | null {
+  return new URLSearchParams(location.search).get('lang');
+}

@@ -2,7 +2,7 @@ import { type BackendModule, createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { deviceStore } from '@/platform/storage';
 import { onChangeElsewhere } from '@/platform/storage/other-windows';
-import { applyDirection, deviceLocales } from './device';
+import { applyDirection, deviceLocales, linkedLanguage } from './device';
 import { common } from './en/common';
 import { signIn } from './en/sign-in';
 import { fillIn } from './fill-in';
@@ -10,6 +10,9 @@ import { createFormat, type Format } from './format';
 import { ENGLISH, findLanguage, type Language } from './languages';
 
 const KEY = 'language';
+const MARKET_NAME_KEY = 'marketName';
+const MARKET_LANGUAGE_KEY = 'marketLanguage';
+const RENAMED = 'marketRenamed';
 const locales = deviceLocales();
 const formats = new Map<string, Format>();
 
@@ -19,8 +22,16 @@ export const i18n = createInstance();
 const codeOf = (locale: string) => locale.split('-')[0];
 const languageOf = (code: string) => findLanguage(code) ?? ENGLISH;
 
+// Someone who came by a poster, or chose a language on the front page, reads on in that one.
+const linked = findLanguage(linkedLanguage());
+if (linked && !deviceStore.getString(KEY)) deviceStore.set(KEY, linked.code);
+
 function startingLanguage(): Language {
-  const wishes = [deviceStore.getString(KEY), ...locales.map(codeOf)];
+  const wishes = [
+    deviceStore.getString(KEY),
+    ...locales.map(codeOf),
+    deviceStore.getString(MARKET_LANGUAGE_KEY),
+  ];
   return wishes.map(findLanguage).find(Boolean) ?? ENGLISH;
 }
 
@@ -54,13 +65,17 @@ const catalogues: BackendModule = {
   },
 };
 
+let marketName = deviceStore.getString(MARKET_NAME_KEY) ?? '';
+
 const onePassFormat = {
   type: 'i18nFormat' as const,
-  parse: (message: string, values: Record<string, unknown>, code: string) =>
-    fillIn(message, values, {
+  parse(message: string, values: Record<string, unknown>, code: string, _ns: string, key: string) {
+    if (key === 'appName' && marketName) return marketName;
+    return fillIn(message, values, {
       rtl: languageOf(code).rtl,
       number: (value) => formatFor(code).number(value, 3),
-    }),
+    });
+  },
 };
 
 i18n.on('languageChanged', (code) => applyDirection(languageOf(code)));
@@ -78,6 +93,7 @@ void i18n
     resources: { en: { common, signIn } },
     partialBundledLanguages: true,
     initAsync: false,
+    react: { bindI18n: `languageChanged ${RENAMED}` },
   });
 
 onChangeElsewhere(KEY, () => void i18n.changeLanguage(startingLanguage().code));
@@ -88,6 +104,20 @@ export async function setLanguage(code: string): Promise<void> {
   await load(language, 'loadApp');
   deviceStore.set(KEY, language.code);
   await i18n.changeLanguage(language.code);
+}
+
+/** The market's name stands for `appName`, and its language serves a device that has none of ours. */
+export function adoptMarket(name = '', language = ''): void {
+  if (name !== marketName) {
+    marketName = name;
+    deviceStore.set(MARKET_NAME_KEY, name);
+    i18n.emit(RENAMED);
+  }
+  if (language !== (deviceStore.getString(MARKET_LANGUAGE_KEY) ?? '')) {
+    deviceStore.set(MARKET_LANGUAGE_KEY, language);
+    const { code } = startingLanguage();
+    if (code !== i18n.language) void i18n.changeLanguage(code);
+  }
 }
 
 export function useLanguage(): Language {

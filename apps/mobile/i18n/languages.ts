@@ -1,9 +1,10 @@
+import { LANGUAGE_FACTS, type LanguageCode } from '@junk-market/domain/wording/languages';
 import type { Catalogue, Translation } from './catalogue';
 
 type AppNamespace = Exclude<keyof Catalogue, 'operator'>;
 
 export interface Language {
-  code: string;
+  code: LanguageCode;
   /** In the language itself, so that its readers can find it. */
   name: string;
   rtl: boolean;
@@ -11,10 +12,10 @@ export interface Language {
   loadOperator(): Promise<{ operator: Translation<'operator'> }>;
 }
 
+const factsOf = (code: LanguageCode) => ({ code, ...LANGUAGE_FACTS[code] });
+
 export const ENGLISH: Language = {
-  code: 'en',
-  name: 'English',
-  rtl: false,
+  ...factsOf('en'),
   loadApp: () => import('./en'),
   loadOperator: () => import('./en/operator'),
 };
@@ -22,41 +23,33 @@ export const ENGLISH: Language = {
 export const LANGUAGES: readonly Language[] = [
   ENGLISH,
   {
-    code: 'th',
-    name: 'ไทย',
-    rtl: false,
+    ...factsOf('th'),
     loadApp: () => import('./th'),
     loadOperator: () => import('./th/operator'),
   },
   {
-    code: 'hi',
-    name: 'हिन्दी',
-    rtl: false,
+    ...factsOf('hi'),
     loadApp: () => import('./hi'),
     loadOperator: () => import('./hi/operator'),
   },
   {
-    code: 'es',
-    name: 'Español',
-    rtl: false,
+    ...factsOf('es'),
     loadApp: () => import('./es'),
     loadOperator: () => import('./es/operator'),
   },
   {
-    code: 'pt',
-    name: 'Português',
-    rtl: false,
+    ...factsOf('pt'),
     loadApp: () => import('./pt'),
     loadOperator: () => import('./pt/operator'),
   },
   {
-    code: 'ar',
-    name: 'العربية',
-    rtl: true,
+    ...factsOf('ar'),
     loadApp: () => import('./ar'),
     loadOperator: () => import('./ar/operator'),
   },
 ];
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 
 export function findLanguage(code: string | null | undefined): Language | undefined {
   return LANGUAGES.find((language) => language.code === code);

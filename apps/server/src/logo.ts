@@ -1,4 +1,4 @@
-import type { Site } from '@junk-market/domain';
+import { logoUrlOf, type Site } from '@junk-market/domain';
 import type { Attachment, Store } from './store/store';
 
 /** A launcher may cut a maskable icon to a circle, so the logo fills less of it. */
@@ -13,9 +13,9 @@ export const ICON_NAMES = Object.keys(ICONS) as IconName[];
 
 const documentOf = (logoId: string) => `logo:${logoId}`;
 
-/** The logo, or else the app's own icon. The address changes with the logo, which browsers watch for. */
+/** The logo, or else the app's own icon. */
 export function iconUrl({ logoId }: Site, name: IconName): string {
-  return logoId ? `/icons/${name}?logo=${logoId}` : `/icons/${name}`;
+  return logoId ? logoUrlOf(logoId, name) : `/icons/${name}`;
 }
 
 async function drawIcon(picture: Buffer, name: IconName): Promise<Attachment> {

@@ -52,4 +52,9 @@ export const siteSchema = z.object({
 });
 export type Site = z.infer<typeof siteSchema>;
 
+/** The address changes with the logo, which is how browsers and installed apps learn of a new one. */
+export function logoUrlOf(logoId: string, icon = 'icon-192.png'): string {
+  return `/icons/${icon}?logo=${logoId}`;
+}
+
 export const DEFAULT_SITE: Site = { cashAllowed: true, contact: '', privacyNotice: '', faq: [] };

@@ -38,6 +38,10 @@ async function busyMarket(server) {
   await importPrices(server.market, { text: readFileSync(EXAMPLE, 'utf8'), reason: 'New rates' });
   const faq = [{ question: 'Do you take tyres?', answer: 'No. The depot on Mill Road does.' }];
   await operator.act('saveFaq', { seen: [], value: faq, reason: 'Asked every week' });
+  await operator.act('postAnnouncement', {
+    to: 'buyer',
+    texts: { en: 'The depot is shut on Monday.' },
+  });
   await server.settle();
   return { operator, requestId, markedId: sold.requestId, buyerId: buyer.id };
 }
@@ -84,7 +88,14 @@ export const operatorTour: Tour = [
   stop('console-material', () => '/material/copper', 'input'),
   importing('console-import', Buffer.from('Material;Price\nCopper;8,10\nBooks;0,07\nFridge;11')),
   importing('console-import-refused', Buffer.from('Material,Price\nCopper,1.234\nBrass,4')),
-  stop('console-settings', () => '/settings', 'textarea'),
+  stop('console-settings', () => '/settings', 'main svg'),
+  stop('console-welcome', () => '/welcome', 'input'),
+  stop('console-logo', () => '/setting/logo', 'main svg'),
+  stop('console-place', () => '/setting/place', 'input'),
+  stop('console-all-prices', () => '/setting/prices', 'input'),
+  stop('console-privacy', () => '/setting/privacy', 'textarea'),
+  stop('console-notices', () => '/notices', 'h2'),
+  stop('console-share', () => '/share', '[role=img]'),
   stop('console-faq', () => '/faq', 'textarea'),
   stop('console-log', () => '/log', 'text=licence'),
 ];

@@ -1,5 +1,7 @@
+import type { ServerConfig } from '@junk-market/domain/api/config';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n/language';
 import { OperatorContact } from '@/market/people/operator-contact';
 import { usePublicConfig } from '@/market/session/public-config';
 import { Section } from '@/ui/layout';
@@ -22,7 +24,9 @@ export function PrivacyScreen(): ReactNode {
   );
 }
 
-function Notice({ contact, privacyNotice }: { contact: string; privacyNotice: string }): ReactNode {
+function Notice({ contact, ...notices }: ServerConfig['operator']): ReactNode {
+  const { code } = useLanguage();
+  const privacyNotice = notices.privacyNotices?.[code] || notices.privacyNotice;
   const { t } = useTranslation('help', { keyPrefix: 'privacy' });
   return (
     <>

@@ -1,4 +1,4 @@
-import { otherRole, type Sale } from '@junk-market/domain';
+import { logoUrlOf, otherRole, type Sale } from '@junk-market/domain';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { BillSlip } from '@/market/deal/bill-slip';
 import { useRouteId } from '@/market/deal/job-gate';
 import { SaleRatings } from '@/market/deal/rating-note';
+import { useSite } from '@/market/hooks/documents';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useServerQuery } from '@/market/hooks/server-query';
 import { usePersonName } from '@/market/people/person-line';
 import { useClient } from '@/market/session/client';
+import { MarketLogo } from '@/market/widgets/market-logo';
 import { printPage, sharePage } from '@/platform/files';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -25,6 +27,7 @@ function Receipt({ sale }: { sale: Sale }): ReactNode {
   const role = sale.seller.id === useClient().userId ? 'seller' : 'buyer';
   const name = usePersonName()(sale[otherRole(role)]);
   const receipt = useReceipt(sale);
+  const { logoId } = useSite();
   const [failed, setFailed] = useState(false);
   const print = async () => setFailed(!(await printPage(printedSlip(receipt))));
   const share = async () =>
@@ -50,6 +53,12 @@ function Receipt({ sale }: { sale: Sale }): ReactNode {
         role={role}
         totalLabel={t(`receipt.total.${role}`)}
       >
+        <Row wrap={false} gap="md">
+          {logoId && <MarketLogo path={logoUrlOf(logoId)} />}
+          <Stack grow>
+            <Text bold>{receipt.issuer}</Text>
+          </Stack>
+        </Row>
         <Stack gap="xs">
           {receipt.facts.map(({ label, value }) => (
             <Row key={label} accessible justify="between" gap="xs">

@@ -2,21 +2,24 @@ import { check, LIMITS, type Refusal } from '@junk-market/domain';
 import {
   type ActionInput,
   type ActionName,
+  type ExplainedAction,
+  isRoutine,
   operatorActions,
 } from '@junk-market/domain/operator/actions';
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useClient, useOnline } from '@/market/session/client';
 import { randomId } from '@/platform/random';
 import { toast } from '@/ui/announcer';
+import { Banner } from '@/ui/banner';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { TextField } from '@/ui/text-field';
 import { CONSOLE_KEY } from './view';
 
-type Input<N extends ActionName> = Omit<ActionInput<N>, 'commandId' | 'reason'>;
+export type Input<N extends ActionName> = Omit<ActionInput<N>, 'commandId' | 'reason'>;
 
 interface Acting<N extends ActionName> extends Pick<ButtonProps, 'icon' | 'variant'> {
   action: N;
@@ -27,30 +30,46 @@ interface Acting<N extends ActionName> extends Pick<ButtonProps, 'icon' | 'varia
 
 type ActionDialogProps<N extends ActionName> = Acting<N> & { input: Input<N>; onClose(): void };
 
-/** Says what follows, asks why, and acts. Every try from one dialog is the same command. */
-function ActionDialog<N extends ActionName>(props: ActionDialogProps<N>): ReactNode {
-  const { input, about, icon, variant, onDone, onClose } = props;
-  const action: ActionName = props.action;
+/** Sends an action. Every try with the same input is the same command, until one succeeds. */
+export function useAction() {
   const { t } = useTranslation('operator');
   const client = useClient();
   const queries = useQueryClient();
-  const refusalText = useRefusalText();
-  const [commandId] = useState(randomId);
-  const [reason, setReason] = useState('');
+  const attempt = useRef<{ key: string; commandId: string }>(undefined);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
 
-  const act = async () => {
+  async function act(action: ActionName, input: object, reason?: string): Promise<boolean> {
+    const key = JSON.stringify([action, input]);
+    if (attempt.current?.key !== key) attempt.current = { key, commandId: randomId() };
+    const { commandId } = attempt.current;
     const schemas = operatorActions[action];
     const body = check<object>(schemas.input, { ...input, commandId, reason });
-    if (!body.ok) return setRefusal(body);
+    setRefusal(body.ok ? undefined : body);
+    if (!body.ok) return false;
     setBusy(true);
     const result = await client.post(`/api/operator/${action}`, body.value, schemas);
     setRefusal(result.ok ? undefined : result);
     await Promise.all([client.start(), queries.invalidateQueries({ queryKey: [CONSOLE_KEY] })]);
     setBusy(false);
-    if (!result.ok) return;
+    if (!result.ok) return false;
+    attempt.current = undefined;
     toast(t(`did.${action}`));
+    return true;
+  }
+  return { act, busy, refusal };
+}
+
+/** Says what follows, asks why, and acts. */
+function ActionDialog<N extends ActionName>(props: ActionDialogProps<N>): ReactNode {
+  const { input, about, icon, variant, onDone, onClose } = props;
+  const action = props.action as ExplainedAction;
+  const { t } = useTranslation('operator');
+  const refusalText = useRefusalText();
+  const [reason, setReason] = useState('');
+  const { act, busy, refusal } = useAction();
+  const confirm = async () => {
+    if (!(await act(action, input, reason))) return;
     onClose();
     onDone?.();
   };
@@ -62,7 +81,7 @@ function ActionDialog<N extends ActionName>(props: ActionDialogProps<N>): ReactN
       visible
       title={about ? t('actionOn', { action: label, about }) : label}
       message={t(`action.${action}.effect`)}
-      confirm={{ label, icon, busy, onPress: act, ...(variant === 'danger' && { variant }) }}
+      confirm={{ label, icon, busy, onPress: confirm, ...(variant === 'danger' && { variant }) }}
       error={ofReason ? undefined : refusalText(refusal)}
       onClose={onClose}
     >
@@ -83,27 +102,36 @@ interface ActionButtonProps<N extends ActionName> extends Acting<N> {
   /** A function runs at the press, and stops the action by giving undefined. */
   input: Input<N> | (() => Input<N> | undefined);
   disabled?: boolean;
+  /** In place of the action's own words. */
+  label?: string;
 }
 
+/** A routine action is done at the press. Any other first asks for a reason. */
 export function ActionButton<N extends ActionName>(props: ActionButtonProps<N>): ReactNode {
-  const { input, disabled, action, ...acting } = props;
+  const { input, disabled, action, label, ...acting } = props;
   const { t } = useTranslation(['operator', 'common']);
   // Held as it was at the press, so that a colleague's change cannot turn it into its opposite.
   const [asked, setAsked] = useState<{ action: N; input: Input<N> }>();
   const name: ActionName = action;
-  const open = () => {
+  const refusalText = useRefusalText();
+  const { act, busy, refusal } = useAction();
+  const press = async () => {
     const prepared = typeof input === 'function' ? input() : input;
-    setAsked(prepared && { action, input: prepared });
+    if (!prepared) return;
+    if (!isRoutine(action)) setAsked({ action, input: prepared });
+    else if (await act(action, prepared)) acting.onDone?.();
   };
   return (
     <>
+      <Banner kind="error" message={refusalText(refusal)} />
       <Button
-        label={t(`action.${name}.label`)}
+        busy={busy}
+        label={label ?? t(`action.${name}.label`)}
         icon={acting.icon}
         variant={acting.variant}
         disabled={disabled}
         disabledReason={useOnline() ? undefined : t('common:offline')}
-        onPress={open}
+        onPress={press}
       />
       {asked && <ActionDialog {...acting} {...asked} onClose={() => setAsked(undefined)} />}
     </>

@@ -33,7 +33,7 @@ export const LogSlip = memo(function LogSlip({ row }: { row: LogRow }): ReactNod
           {t(`log.${outcome}`)}
         </Fact>
       )}
-      <Text tone={reason ? 'ink' : 'faded'}>{reason ?? t('log.erased')}</Text>
+      {reason !== '' && <Text tone={reason ? 'ink' : 'faded'}>{reason ?? t('log.erased')}</Text>}
       <Stack gap="none">
         {person && <PersonLink person={person} />}
         {requestId ? <DealLink requestId={requestId} /> : null}

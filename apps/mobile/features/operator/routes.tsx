@@ -28,3 +28,7 @@ export const PersonScreen = (): ReactNode => <ForOperators screen="person" />;
 export const PricesScreen = (): ReactNode => <ForOperators screen="prices" />;
 export const QueuesScreen = (): ReactNode => <ForOperators screen="queues" />;
 export const SettingsScreen = (): ReactNode => <ForOperators screen="settings" />;
+export const AnnouncementsScreen = (): ReactNode => <ForOperators screen="announcements" />;
+export const OneSettingScreen = (): ReactNode => <ForOperators screen="setting" />;
+export const ShareScreen = (): ReactNode => <ForOperators screen="share" />;
+export const WizardScreen = (): ReactNode => <ForOperators screen="wizard" />;

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
+import { AnnouncementsScreen } from './announcements-screen';
 import { ChartsScreen } from './charts-screen';
 import { ConsoleTabs } from './console-tabs';
 import { DealScreen } from './deal-screen';
 import { FaqScreen } from './faq-screen';
 import { ImportScreen } from './import-screen';
 import { LogScreen } from './log-screen';
+import { OneSettingScreen, WizardScreen } from './market-settings';
 import { MaterialScreen } from './material-screen';
 import { PersonScreen } from './person-screen';
 import { PricesScreen } from './prices-screen';
 import { QueuesScreen } from './queues-screen';
 import { SettingsScreen } from './settings-screen';
+import { ShareScreen } from './share-screen';
 
 const SCREENS = {
   charts: ChartsScreen,
@@ -23,6 +26,10 @@ const SCREENS = {
   prices: PricesScreen,
   queues: QueuesScreen,
   settings: SettingsScreen,
+  wizard: WizardScreen,
+  share: ShareScreen,
+  setting: OneSettingScreen,
+  announcements: AnnouncementsScreen,
 };
 
 export interface ConsoleProps {

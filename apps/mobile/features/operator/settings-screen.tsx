@@ -1,50 +1,52 @@
-import { check, siteSchema } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BanknoteX from 'lucide-react-native/icons/banknote-x';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Image from 'lucide-react-native/icons/image';
+import Languages from 'lucide-react-native/icons/languages';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Phone from 'lucide-react-native/icons/phone';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { findLanguage } from '@/i18n/languages';
 import { useSite } from '@/market/hooks/documents';
-import { useRefusalText } from '@/market/hooks/refusal-text';
 import { Fact } from '@/ui/fact';
 import { Panes } from '@/ui/panes';
 import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
-import { TextField } from '@/ui/text-field';
 import { ActionButton } from './action';
 import { leaveConsole } from './console-tabs';
-import { EditNotice, useEdit } from './edit';
 
-const ACTIONS = { contact: 'saveContact', privacyNotice: 'saveNotice' } as const;
-const anyText = z.string();
-
-function TextSetting({ field }: { field: keyof typeof ACTIONS }): ReactNode {
+function MarketSlip(): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'settings' });
-  const refusalText = useRefusalText();
-  const saved = useSite()[field];
-  const edit = useEdit(field, anyText, { saved, form: saved });
-  const checked = check(siteSchema.shape[field], edit.form);
+  const { name, logoId, language, place, contact } = useSite();
+  const unset = t('unset');
+  const rows = [
+    ['name', Store, name ?? unset],
+    ['logo', Image, logoId ? undefined : unset],
+    ['language', Languages, findLanguage(language)?.name ?? unset],
+    ['place', MapPin, place?.name ?? unset],
+    ['contact', Phone, contact || unset],
+    ['prices', Tags, undefined],
+    ['privacy', ShieldCheck, undefined],
+  ] as const;
   return (
     <Slip>
-      <TextField
-        label={t(`${field}.label`)}
-        hint={t(`${field}.hint`)}
-        multiline
-        numberOfLines={field === 'contact' ? 3 : 10}
-        value={edit.form}
-        onChangeText={edit.change}
-        error={checked.ok ? undefined : refusalText(checked)}
-      />
-      <ActionButton
-        action={ACTIONS[field]}
-        disabled={!edit.changed || edit.overtaken || !checked.ok}
-        input={{ seen: edit.seen, value: edit.form }}
-        onDone={edit.discard}
-      />
-      <EditNotice edit={edit} />
+      {rows.map(([id, icon, hint]) => (
+        <LinkRow
+          key={id}
+          icon={icon}
+          label={t(`${id}.title`)}
+          hint={hint}
+          onPress={() => router.push(`/operator/setting/${id}`)}
+        />
+      ))}
     </Slip>
   );
 }
@@ -55,16 +57,20 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen broad title={t('tabs.settings')} back={leaveConsole}>
       <Panes
-        first={
+        first={<MarketSlip />}
+        second={
           <>
-            <TextSetting field="contact" />
             <Slip>
-              <Fact icon={cashAllowed ? Banknote : BanknoteX}>
-                {t(cashAllowed ? 'settings.cashOn' : 'settings.cashOff')}
-              </Fact>
-              <ActionButton action={cashAllowed ? 'banCash' : 'allowCash'} input={{}} />
-            </Slip>
-            <Slip>
+              <LinkRow
+                icon={QrCode}
+                label={t('share.title')}
+                onPress={() => router.push('/operator/share')}
+              />
+              <LinkRow
+                icon={Megaphone}
+                label={t('announcements.title')}
+                onPress={() => router.push('/operator/notices')}
+              />
               <LinkRow
                 icon={CircleQuestionMark}
                 label={t('faq.title')}
@@ -72,9 +78,14 @@ export function SettingsScreen(): ReactNode {
                 onPress={() => router.push('/operator/faq')}
               />
             </Slip>
+            <Slip>
+              <Fact icon={cashAllowed ? Banknote : BanknoteX}>
+                {t(cashAllowed ? 'settings.cashOn' : 'settings.cashOff')}
+              </Fact>
+              <ActionButton action={cashAllowed ? 'banCash' : 'allowCash'} input={{}} />
+            </Slip>
           </>
         }
-        second={<TextSetting field="privacyNotice" />}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '@/market/session/client';
+import { Announcements } from '@/market/widgets/announcements';
 import { randomId } from '@/platform/random';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
@@ -39,7 +40,12 @@ export function HomeScreen(): ReactNode {
         <EmptyState picture={<EmptyHomeScene />} title={t('empty')} message={t('emptyHint')} />
       }
       // With very large text the action bar would come only after the whole list.
-      header={cramped && newRequest}
+      header={
+        <>
+          <Announcements to="seller" />
+          {cramped && newRequest}
+        </>
+      }
       actions={!cramped && newRequest}
     />
   );

@@ -2,7 +2,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/i18n/language';
+import { adoptMarket, useLanguage } from '@/i18n/language';
+import { useSite } from '@/market/hooks/documents';
 import { useClient, useClientValue, useOnline } from '@/market/session/client';
 import { openSettings } from '@/platform/links';
 import { Banner } from '@/ui/banner';
@@ -19,6 +20,7 @@ export function OnDevice({ children }: { children: ReactNode }): ReactNode {
   const outdated = useClientValue(({ status }) => status.update === 'advised');
   usePush();
   usePushLanguage();
+  useMarketName();
   const notices = useMemo(
     () => (
       <>
@@ -30,6 +32,11 @@ export function OnDevice({ children }: { children: ReactNode }): ReactNode {
     [online, notSharing, outdated],
   );
   return <ScreenNotice value={notices}>{children}</ScreenNotice>;
+}
+
+function useMarketName(): void {
+  const { name, language } = useSite();
+  useEffect(() => adoptMarket(name, language), [name, language]);
 }
 
 function usePushLanguage(): void {

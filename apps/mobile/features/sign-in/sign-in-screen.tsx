@@ -13,6 +13,7 @@ import { environment } from '@/market/session/environment';
 import type { Identity } from '@/market/session/identity';
 import { SIGN_IN_PROVIDERS } from '@/market/session/providers';
 import { usePublicConfig } from '@/market/session/public-config';
+import { MarketLogo } from '@/market/widgets/market-logo';
 import type { SignInResult } from '@/platform/sign-in/types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -86,7 +87,7 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
         <Panes
           first={
             <Stack align="center" justify="center" grow>
-              <ScaleScene />
+              {config?.logoUrl ? <MarketLogo path={config.logoUrl} size="large" /> : <ScaleScene />}
               <Text variant="heading" align="center">
                 {t('tagline')}
               </Text>

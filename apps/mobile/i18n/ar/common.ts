@@ -1,7 +1,8 @@
+import { introduction } from '@junk-market/domain/wording/introduction/ar';
 import type { Translation } from '../catalogue';
 
 export const common: Translation<'common'> = {
-  appName: 'سوق الخردة',
+  appName: introduction.appName,
   back: 'رجوع',
   cancel: 'إلغاء',
   close: 'إغلاق',

@@ -1,3 +1,4 @@
+import { materialNames } from '@junk-market/domain/wording/materials/ar';
 import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
@@ -45,24 +46,5 @@ export const market: Translation<'market'> = {
     electronics: 'أجهزة',
     other: 'أخرى',
   },
-  material: {
-    newspaper: 'جرائد',
-    cardboard: 'كرتون',
-    mixedPaper: 'ورق مخلوط',
-    books: 'كتب',
-    petBottles: 'قوارير بلاستيك',
-    hdpe: 'جالونات بلاستيك',
-    mixedPlastic: 'بلاستيك مخلوط',
-    aluminiumCans: 'علب مشروبات',
-    steelCans: 'علب طعام',
-    iron: 'حديد وصلب',
-    copper: 'نحاس',
-    glassBottles: 'قوارير زجاج',
-    fridge: 'ثلاجة',
-    washingMachine: 'غسالة',
-    television: 'تلفزيون',
-    smallElectronics: 'أجهزة صغيرة',
-    batteries: 'بطاريات',
-    clothes: 'ملابس',
-  },
+  material: materialNames,
 };

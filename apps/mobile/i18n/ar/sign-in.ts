@@ -1,19 +1,16 @@
+import { introduction } from '@junk-market/domain/wording/introduction/ar';
 import type { Translation } from '../catalogue';
 
 export const signIn: Translation<'signIn'> = {
-  tagline: 'بِع خردتك لمن يدفع أكثر.',
-  steps: {
-    photo: 'التقط صورة',
-    quotes: 'اختر سعرًا',
-    paid: 'اقبض عند بابك',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'الدخول بحساب Google',
   busy: 'جارٍ الدخول…',
   failed: 'تعذّر الدخول، حاول مرة أخرى',
   expired: 'سجّل الدخول من جديد للمتابعة. مسوداتك محفوظة.',
   language: 'اللغة',
   languageFailed: 'تعذّر تنزيل هذه اللغة. تحقق من الإنترنت وحاول مرة أخرى.',
-  privacy: 'الخصوصية والتواصل',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'وضع التجربة',
     about: 'هذه النسخة تعمل على حاسوبك فقط. يمكن لأي شخص الدخول بأي اسم.',

@@ -1,5 +1,7 @@
+import { introduction } from '@junk-market/domain/wording/introduction/en';
+
 export const common = {
-  appName: 'Junk Market',
+  appName: introduction.appName,
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,17 +1,15 @@
+import { introduction } from '@junk-market/domain/wording/introduction/en';
+
 export const signIn = {
-  tagline: 'Sell your junk to the collector who offers the most.',
-  steps: {
-    photo: 'Take a photo',
-    quotes: 'Pick a price',
-    paid: 'Get paid at your door',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'Sign in with Google',
   busy: 'Signing in…',
   failed: "Can't sign in, try again",
   expired: 'Sign in again to go on. Your drafts are kept.',
   language: 'Language',
   languageFailed: 'That language could not be downloaded. Check your connection and try again.',
-  privacy: 'Privacy and contact',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'Try-out mode',
     about: 'This copy runs on your computer only. Anyone can sign in under any name.',

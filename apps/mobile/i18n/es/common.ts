@@ -1,7 +1,8 @@
+import { introduction } from '@junk-market/domain/wording/introduction/es';
 import type { Translation } from '../catalogue';
 
 export const common: Translation<'common'> = {
-  appName: 'Mercado de Reciclaje',
+  appName: introduction.appName,
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',

@@ -1,3 +1,4 @@
+import { materialNames } from '@junk-market/domain/wording/materials/es';
 import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
@@ -42,24 +43,5 @@ export const market: Translation<'market'> = {
     electronics: 'Aparatos',
     other: 'Otros',
   },
-  material: {
-    newspaper: 'Periódico',
-    cardboard: 'Cartón',
-    mixedPaper: 'Papel mezclado',
-    books: 'Libros',
-    petBottles: 'Botellas de plástico',
-    hdpe: 'Bidones de plástico',
-    mixedPlastic: 'Plástico mezclado',
-    aluminiumCans: 'Latas de bebida',
-    steelCans: 'Latas de comida',
-    iron: 'Hierro y acero',
-    copper: 'Cobre',
-    glassBottles: 'Botellas de vidrio',
-    fridge: 'Refrigerador',
-    washingMachine: 'Lavadora',
-    television: 'Televisor',
-    smallElectronics: 'Aparatos pequeños',
-    batteries: 'Pilas y baterías',
-    clothes: 'Ropa',
-  },
+  material: materialNames,
 };

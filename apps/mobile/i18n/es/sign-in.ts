@@ -1,19 +1,16 @@
+import { introduction } from '@junk-market/domain/wording/introduction/es';
 import type { Translation } from '../catalogue';
 
 export const signIn: Translation<'signIn'> = {
-  tagline: 'Vende tus reciclables a quien te ofrezca más.',
-  steps: {
-    photo: 'Toma una foto',
-    quotes: 'Elige un precio',
-    paid: 'Cobra en tu puerta',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'Entrar con Google',
   busy: 'Entrando…',
   failed: 'No se pudo entrar, intenta de nuevo',
   expired: 'Vuelve a entrar para seguir. Tus borradores están guardados.',
   language: 'Idioma',
   languageFailed: 'No se pudo descargar ese idioma. Revisa tu conexión e intenta de nuevo.',
-  privacy: 'Privacidad y contacto',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'Modo de prueba',
     about:

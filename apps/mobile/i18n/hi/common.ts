@@ -1,7 +1,8 @@
+import { introduction } from '@junk-market/domain/wording/introduction/hi';
 import type { Translation } from '../catalogue';
 
 export const common: Translation<'common'> = {
-  appName: 'कबाड़ बाज़ार',
+  appName: introduction.appName,
   back: 'वापस',
   cancel: 'रद्द करें',
   close: 'बंद करें',

@@ -1,3 +1,4 @@
+import { materialNames } from '@junk-market/domain/wording/materials/hi';
 import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
@@ -41,24 +42,5 @@ export const market: Translation<'market'> = {
     electronics: 'बिजली का सामान',
     other: 'अन्य',
   },
-  material: {
-    newspaper: 'अख़बार',
-    cardboard: 'गत्ता',
-    mixedPaper: 'मिली-जुली रद्दी',
-    books: 'किताबें',
-    petBottles: 'प्लास्टिक बोतलें',
-    hdpe: 'प्लास्टिक डिब्बे',
-    mixedPlastic: 'मिला-जुला प्लास्टिक',
-    aluminiumCans: 'ड्रिंक के कैन',
-    steelCans: 'टीन के डिब्बे',
-    iron: 'लोहा और स्टील',
-    copper: 'ताँबा',
-    glassBottles: 'काँच की बोतलें',
-    fridge: 'फ़्रिज',
-    washingMachine: 'वॉशिंग मशीन',
-    television: 'टीवी',
-    smallElectronics: 'छोटे उपकरण',
-    batteries: 'बैटरी',
-    clothes: 'कपड़े',
-  },
+  material: materialNames,
 };

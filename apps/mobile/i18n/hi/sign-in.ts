@@ -1,19 +1,16 @@
+import { introduction } from '@junk-market/domain/wording/introduction/hi';
 import type { Translation } from '../catalogue';
 
 export const signIn: Translation<'signIn'> = {
-  tagline: 'अपना कबाड़ सबसे अच्छा दाम देने वाले को बेचें।',
-  steps: {
-    photo: 'फ़ोटो लें',
-    quotes: 'दाम चुनें',
-    paid: 'घर बैठे पैसे पाएँ',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'Google से साइन इन करें',
   busy: 'साइन इन हो रहा है…',
   failed: 'साइन इन नहीं हुआ, फिर कोशिश करें',
   expired: 'आगे बढ़ने के लिए फिर साइन इन करें। आपके ड्राफ़्ट सुरक्षित हैं।',
   language: 'भाषा',
   languageFailed: 'यह भाषा डाउनलोड नहीं हो पाई। इंटरनेट देखें और फिर कोशिश करें।',
-  privacy: 'निजता और संपर्क',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'आज़माने का मोड',
     about: 'यह कॉपी सिर्फ़ आपके कंप्यूटर पर चलती है। कोई भी किसी भी नाम से साइन इन कर सकता है।',

@@ -1,7 +1,8 @@
+import { introduction } from '@junk-market/domain/wording/introduction/pt';
 import type { Translation } from '../catalogue';
 
 export const common: Translation<'common'> = {
-  appName: 'Mercado da Sucata',
+  appName: introduction.appName,
   back: 'Voltar',
   cancel: 'Cancelar',
   close: 'Fechar',

@@ -1,3 +1,4 @@
+import { materialNames } from '@junk-market/domain/wording/materials/pt';
 import type { Translation } from '../catalogue';
 
 export const market: Translation<'market'> = {
@@ -42,24 +43,5 @@ export const market: Translation<'market'> = {
     electronics: 'Eletrônicos',
     other: 'Outros',
   },
-  material: {
-    newspaper: 'Jornal',
-    cardboard: 'Papelão',
-    mixedPaper: 'Papel misto',
-    books: 'Livros',
-    petBottles: 'Garrafas PET',
-    hdpe: 'Galões de plástico',
-    mixedPlastic: 'Plástico misto',
-    aluminiumCans: 'Latinhas',
-    steelCans: 'Latas de alimento',
-    iron: 'Ferro e aço',
-    copper: 'Cobre',
-    glassBottles: 'Garrafas de vidro',
-    fridge: 'Geladeira',
-    washingMachine: 'Máquina de lavar',
-    television: 'Televisão',
-    smallElectronics: 'Eletrônicos pequenos',
-    batteries: 'Pilhas e baterias',
-    clothes: 'Roupas',
-  },
+  material: materialNames,
 };

@@ -1,19 +1,16 @@
+import { introduction } from '@junk-market/domain/wording/introduction/pt';
 import type { Translation } from '../catalogue';
 
 export const signIn: Translation<'signIn'> = {
-  tagline: 'Venda seus recicláveis para quem paga mais.',
-  steps: {
-    photo: 'Tire uma foto',
-    quotes: 'Escolha um preço',
-    paid: 'Receba na sua porta',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'Entrar com o Google',
   busy: 'Entrando…',
   failed: 'Não foi possível entrar, tente de novo',
   expired: 'Entre de novo para continuar. Seus rascunhos estão guardados.',
   language: 'Idioma',
   languageFailed: 'Não foi possível baixar esse idioma. Confira sua conexão e tente de novo.',
-  privacy: 'Privacidade e contato',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'Modo de teste',
     about:

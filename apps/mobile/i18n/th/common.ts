@@ -1,7 +1,8 @@
+import { introduction } from '@junk-market/domain/wording/introduction/th';
 import type { Translation } from '../catalogue';
 
 export const common: Translation<'common'> = {
-  appName: 'ตลาดของเก่า',
+  appName: introduction.appName,
   back: 'กลับ',
   cancel: 'ยกเลิก',
   close: 'ปิด',

@@ -1,19 +1,16 @@
+import { introduction } from '@junk-market/domain/wording/introduction/th';
 import type { Translation } from '../catalogue';
 
 export const signIn: Translation<'signIn'> = {
-  tagline: 'ขายของเก่าให้คนรับซื้อที่ให้ราคาดีที่สุด',
-  steps: {
-    photo: 'ถ่ายรูป',
-    quotes: 'เลือกราคา',
-    paid: 'รับเงินหน้าบ้าน',
-  },
+  tagline: introduction.tagline,
+  steps: introduction.steps,
   google: 'เข้าสู่ระบบด้วย Google',
   busy: 'กำลังเข้าสู่ระบบ…',
   failed: 'เข้าสู่ระบบไม่ได้ ลองอีกครั้ง',
   expired: 'เข้าสู่ระบบอีกครั้งเพื่อใช้ต่อ ฉบับร่างของคุณยังอยู่',
   language: 'ภาษา',
   languageFailed: 'ดาวน์โหลดภาษานี้ไม่ได้ ตรวจดูอินเทอร์เน็ต แล้วลองอีกครั้ง',
-  privacy: 'ความเป็นส่วนตัวและการติดต่อ',
+  privacy: introduction.privacy,
   tryOut: {
     title: 'โหมดทดลอง',
     about: 'ระบบนี้ทำงานบนคอมพิวเตอร์ของคุณเท่านั้น ใครจะเข้าด้วยชื่ออะไรก็ได้',

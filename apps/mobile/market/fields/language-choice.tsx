@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setLanguage, useLanguage } from '@/i18n/language';
-import { LANGUAGES } from '@/i18n/languages';
+import { LANGUAGE_OPTIONS } from '@/i18n/languages';
 import { Choice } from '@/ui/choice';
-
-const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 
 export function LanguageChoice({ hideLabel }: { hideLabel?: boolean }): ReactNode {
   const { t } = useTranslation('signIn');
@@ -19,7 +17,7 @@ export function LanguageChoice({ hideLabel }: { hideLabel?: boolean }): ReactNod
     <Choice
       label={t('language')}
       hideLabel={hideLabel}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={code}
       onChange={choose}
       error={failed ? t('languageFailed') : undefined}

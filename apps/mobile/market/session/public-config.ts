@@ -1,6 +1,7 @@
 import { fetchConfig, storedConfig } from '@junk-market/client/session';
 import type { ServerConfig } from '@junk-market/domain/api/config';
 import { useCallback, useEffect, useState } from 'react';
+import { adoptMarket } from '@/i18n/language';
 import { environment } from './environment';
 
 interface PublicConfig {
@@ -17,7 +18,10 @@ export function usePublicConfig(): PublicConfig {
   const ask = useCallback(async () => {
     setState('asking');
     const answer = await fetchConfig(environment);
-    if (answer) setConfig(answer);
+    if (answer) {
+      setConfig(answer);
+      adoptMarket(answer.marketName, answer.language);
+    }
     setState(answer ? 'answered' : 'unreachable');
   }, []);
   useEffect(() => void ask(), [ask]);

@@ -67,7 +67,7 @@ export async function createApp({
   app.register(wellKnownRoutes, {
     root: resolve(settings.WELL_KNOWN_DIR ?? join(webDir, '.well-known')),
   });
-  app.register(webAppRoutes, { settings, root: webDir });
+  app.register(webAppRoutes, { market, root: webDir });
   await app.ready();
   return app;
 }

@@ -2,9 +2,10 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { refuse } from '@junk-market/domain';
 import type { FastifyPluginAsync } from 'fastify';
+import type { Market } from '../market';
 import { policySources } from '../providers/settings';
-import type { Settings } from '../settings';
 import { sendRefusal } from './answers';
+import { brandingRoutes } from './branding';
 
 /** The names of the build's scripts and assets hold a hash of their content. */
 const HASHED = /[.-][0-9a-f]{32}\./;
@@ -13,10 +14,11 @@ const HASHED = /[.-][0-9a-f]{32}\./;
 const NO_CLIENT_HINTS = 'ch-ua=(), ch-ua-mobile=(), ch-ua-platform=()';
 
 /** Only pages carry the long security headers, which would double the cost of an idle long poll. */
-export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string }> = async (
+export const webAppRoutes: FastifyPluginAsync<{ market: Market; root: string }> = async (
   app,
-  { settings, root },
+  { market, root },
 ) => {
+  const { settings } = market;
   const sources = policySources(settings);
   const self = "'self'";
   await app.register(helmet, {
@@ -57,6 +59,8 @@ export const webAppRoutes: FastifyPluginAsync<{ settings: Settings; root: string
       );
     },
   });
+
+  app.register(brandingRoutes, { market, root });
 
   // Every screen's address opens the one page.
   app.setNotFoundHandler(({ method, url, headers }, reply) => {

@@ -2,7 +2,9 @@
 import {
   documentId,
   type Material,
+  MOST_ANNOUNCEMENTS,
   ok,
+  PROFILE_PHOTOS,
   type Result,
   refuse,
   type Site,
@@ -13,6 +15,7 @@ import { withMaterial, withPrices } from '@junk-market/domain/operator/catalogue
 import { dequal } from 'dequal';
 import { utcOffsetAt } from '../geography';
 import { readCentre } from '../installation';
+import { removeLogo, storeLogo } from '../logo';
 import type { Market } from '../market';
 import type { Document, Stored } from '../store/store';
 import type { Plan } from './audit';
@@ -40,7 +43,7 @@ async function publish<T extends keyof Published>(
 }
 
 /** Finding the new value already there is no conflict: it is what a retry finds. */
-function overwrites<T>(present: T, { seen, value }: { seen?: T; value: T }): boolean {
+function overwrites<T>(present: T, { seen, value }: { seen?: T; value?: T }): boolean {
   return !dequal(present, seen) && !dequal(present, value);
 }
 
@@ -49,7 +52,7 @@ async function onSite(market: Market, edit: Edit<'site'>): Promise<Result<Plan>>
 }
 
 function saving<K extends keyof Site>(field: K) {
-  return (market: Market, input: { seen: Site[K]; value: Site[K] }) =>
+  return (market: Market, input: { seen?: Site[K]; value?: Site[K] }) =>
     onSite(market, (site: Site) =>
       overwrites(site[field], input) ? refuse('editedMeanwhile') : ok({ [field]: input.value }),
     );
@@ -59,6 +62,41 @@ async function today(market: Market): Promise<string> {
   const now = market.now();
   return wallClock(now, utcOffsetAt(await readCentre(market), now)).date;
 }
+
+async function operatorsPhoto({ store, accounts }: Market, photoId: string) {
+  const id = documentId.photo(PROFILE_PHOTOS, photoId);
+  const ownerId = (await store.get<Document & { ownerId?: string }>(id))?.ownerId;
+  const owner = ownerId ? await accounts.read(ownerId) : undefined;
+  return owner?.isOperator ? store.getAttachment(id, 'full') : undefined;
+}
+
+/** Only an operator's own upload will do, so that nobody's private picture can be made public. */
+const saveLogo: Planner<'saveLogo'> = async (market, { photoId }) => {
+  const { store } = market;
+  const picture = photoId && (await operatorsPhoto(market, photoId));
+  if (photoId && !picture) return refuse('photoMissing', undefined, 'photoId');
+  return ok({
+    async run() {
+      if (photoId && picture) await storeLogo(store, photoId, picture.data);
+      let replaced: string | undefined;
+      const saved = await publish(market, 'site', ({ logoId }) => {
+        replaced = logoId;
+        return ok({ logoId: photoId });
+      });
+      if (saved.ok && replaced && replaced !== photoId) await removeLogo(store, replaced);
+      return saved;
+    },
+  });
+};
+
+const saveNotice: Planner<'saveNotice'> = (market, { language, ...change }) => {
+  if (!language) return saving('privacyNotice')(market, change);
+  return onSite(market, ({ privacyNotices }) =>
+    overwrites(privacyNotices?.[language] ?? '', change)
+      ? refuse('editedMeanwhile')
+      : ok({ privacyNotices: { ...privacyNotices, [language]: change.value } }),
+  );
+};
 
 export const publishing = {
   saveMaterial: async (market, input) =>
@@ -85,6 +123,21 @@ export const publishing = {
   allowCash: (market) => onSite(market, () => ok({ cashAllowed: true })),
   banCash: (market) => onSite(market, () => ok({ cashAllowed: false })),
   saveContact: saving('contact'),
-  saveNotice: saving('privacyNotice'),
+  saveNotice,
+  saveName: saving('name'),
+  saveLanguage: saving('language'),
+  savePlace: saving('place'),
+  saveLogo,
+  postAnnouncement: (market, { commandId: id, to, texts }) =>
+    onSite(market, ({ announcements = [] }) => {
+      const others = announcements.filter((other) => other.id !== id);
+      return others.length < MOST_ANNOUNCEMENTS
+        ? ok({ announcements: [{ id, postedAt: market.now(), to, texts }, ...others] })
+        : refuse('tooMany', { max: MOST_ANNOUNCEMENTS });
+    }),
+  removeAnnouncement: (market, { id }) =>
+    onSite(market, ({ announcements = [] }) =>
+      ok({ announcements: announcements.filter((other) => other.id !== id) }),
+    ),
   saveFaq: saving('faq'),
 } satisfies { [N in ActionName]?: Planner<N> };

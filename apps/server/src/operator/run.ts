@@ -38,7 +38,7 @@ export async function runAction(
 ): Promise<Result<object>> {
   const input = check<ActionInput<ActionName>>(operatorActions[name].input, body);
   if (!input.ok) return input;
-  const { commandId, reason } = input.value;
+  const { commandId, reason = '' } = input.value;
   return audited(market, { action: name, commandId, reason, operatorId }, () =>
     (PLANNERS[name] as Planner<ActionName>)(market, input.value),
   );

@@ -1,4 +1,4 @@
-import { coarsePoint, index, monthsAround, ok } from '@junk-market/domain';
+import { coarsePoint, index, monthsAround, ok, type Point } from '@junk-market/domain';
 import { type GuidePrice, guidePricesOf, guideSpan } from '@junk-market/domain/server';
 import { LRUCache } from 'lru-cache';
 import type { QueryHandler } from '../commands/caller';
@@ -23,7 +23,7 @@ function answersOf(market: Market): Answers {
 }
 
 /** Cells do not overlap, so asking from two points compares no two sets that share a sale. */
-export const guidePrices: QueryHandler<'guidePrices'> = async (market, _caller, point) => {
+export async function guidePricesAt(market: Market, point: Point): Promise<GuidePrice[]> {
   const cell = geography.cellsOf(coarsePoint(point)).at(-1) ?? '';
   const span = guideSpan(market.now());
   const materials = await readMaterials(market.store);
@@ -34,5 +34,8 @@ export const guidePrices: QueryHandler<'guidePrices'> = async (market, _caller, 
     return guidePricesOf(await salesIn(market.store, channels), materials, span);
   };
   const key = [cell, span.endsAt, ...materials.map(({ id, unit }) => id + unit)].join();
-  return ok({ prices: await answersOf(market).forceFetch(key, { context: workOut }) });
-};
+  return answersOf(market).forceFetch(key, { context: workOut });
+}
+
+export const guidePrices: QueryHandler<'guidePrices'> = async (market, _caller, point) =>
+  ok({ prices: await guidePricesAt(market, point) });

@@ -4,6 +4,7 @@ import {
   idSchema,
   materialIdSchema,
   moneySchema,
+  optionalText,
   requiredText,
   roleSchema,
   unitSchema,
@@ -11,7 +12,7 @@ import {
 } from '../fields';
 import { LIMITS } from '../limits';
 import { materialSchema } from '../materials';
-import { siteSchema } from '../site';
+import { announcementSchema, languageSchema, siteSchema } from '../site';
 
 export const reasonSchema = requiredText(LIMITS.textLength, 'reasonRequired');
 
@@ -31,10 +32,37 @@ function action<S extends z.ZodRawShape>(shape: S) {
   };
 }
 
+function routine<S extends z.ZodRawShape>(shape: S) {
+  return {
+    input: z.object({ commandId: idSchema, reason: optionalText(LIMITS.textLength), ...shape }),
+    output: z.object({}),
+  };
+}
+
 /** `seen` is what the operator started from, so that a colleague's change is never overwritten. */
 function edit<S extends z.ZodType>(schema: S) {
-  return action({ seen: schema, value: schema });
+  return { seen: schema, value: schema };
 }
+
+/** The market's everyday settings. They are logged like the rest, but need no reason. */
+const routineActions = {
+  saveMaterial: routine({ seen: materialSchema.optional(), value: materialSchema }),
+  importPrices: routine({ prices: z.array(priceChangeSchema).min(1).max(LIMITS.materials) }),
+  saveName: routine(edit(siteSchema.shape.name)),
+  /** A photo that the operator has uploaded to their profile. Without one, the logo is removed. */
+  saveLogo: routine({ photoId: idSchema.optional() }),
+  saveLanguage: routine(edit(siteSchema.shape.language)),
+  savePlace: routine(edit(siteSchema.shape.place)),
+  saveContact: routine(edit(siteSchema.shape.contact)),
+  /** The privacy notice. Without a language, it is for every language that has none of its own. */
+  saveNotice: routine({
+    ...edit(siteSchema.shape.privacyNotice),
+    language: languageSchema.optional(),
+  }),
+  saveFaq: routine(edit(siteSchema.shape.faq)),
+  postAnnouncement: routine(announcementSchema.pick({ to: true, texts: true }).shape),
+  removeAnnouncement: routine({ id: idSchema }),
+};
 
 const onDeal = action({ requestId: idSchema });
 const onPerson = action({ userId: userIdSchema });
@@ -52,17 +80,20 @@ export const operatorActions = {
   unverify: onPerson,
   deleteAccount: onPerson,
   resolveReport: action({ reportId: z.string().regex(/^report:[\w.:-]{1,200}$/) }),
-  saveMaterial: action({ seen: materialSchema.optional(), value: materialSchema }),
-  importPrices: action({ prices: z.array(priceChangeSchema).min(1).max(LIMITS.materials) }),
+
   allowCash: action({}),
   banCash: action({}),
-  saveContact: edit(siteSchema.shape.contact),
-  saveNotice: edit(siteSchema.shape.privacyNotice),
-  saveFaq: edit(siteSchema.shape.faq),
+  ...routineActions,
 };
 
 export type ActionName = keyof typeof operatorActions;
 export type ActionInput<N extends ActionName> = z.output<(typeof operatorActions)[N]['input']>;
+
+export type ExplainedAction = Exclude<ActionName, keyof typeof routineActions>;
+
+export function isRoutine(name: ActionName): boolean {
+  return name in routineActions;
+}
 
 /** The last two are done from the command line only. */
 export const loggedActionSchema = z.enum([

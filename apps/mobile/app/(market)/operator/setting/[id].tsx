@@ -1,0 +1,1 @@
+export { OneSettingScreen as default } from '@/features/operator/routes';
