@@ -1,15 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { DAY } from '@junk-market/domain';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { startWebPush } from '../stand-ins/web-push';
 import { type App, button, field, heading, sees, shown, startApp, tab } from '../support/app';
 import { ADDRESS, CENTRE, newBuyer, newSeller, publish, quote, saleAt } from '../support/sale';
 
+const webPush = await startWebPush();
 let app: App;
 beforeAll(async () => {
-  app = await startApp();
+  app = await startApp({ env: webPush.env });
 });
 afterEach(() => app.closePages());
-afterAll(() => app.close());
+afterAll(() => app.close().then(webPush.close));
 
 const soon = (read) => expect.poll(read, { timeout: 30_000 });
 const profileOf = (person) => soon(async () => (await person.documents('user'))[0]);
@@ -36,6 +38,7 @@ test('the role switch asks a new buyer for an area, and changes the tabs', async
 
 test('Profile saves a name, toggles, an unblock, the text size and the language', async () => {
   const person = await newSeller(app.server, 'Malee', { locale: 'th' });
+  await webPush.addBrowser(person);
   await person.send('block', { userId: (await newBuyer(app.server, 'Somchai')).id });
   const page = await app.open(person, '/profile');
   await button(page, 'Change name or contact').click();

@@ -5,6 +5,7 @@ import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
 import { compileSyncFunction } from '../../scripts/sync-function';
 import { ENDPOINT_SETTINGS, startCapella } from '../stand-ins/capella';
+import { startWebPush } from '../stand-ins/web-push';
 import { freePort, gatewayEnv, startTryOutGateway } from '../support/gateway';
 import { Person } from '../support/person';
 import { newBuyer, quote, saleAt } from '../support/sale';
@@ -86,7 +87,9 @@ test('move takes an open request to a gateway, where its sale goes on', async ()
   const [PORT, DATA_DIR] = [await freePort(), scratchFolder()];
   const gateway = await startTryOutGateway([PORT]);
   onTestFinished(gateway.close);
-  const embedded = { PORT, DATA_DIR, MAP_PROVIDER: 'none', LOG_LEVEL: 'silent' };
+  const webPush = await startWebPush();
+  onTestFinished(webPush.close);
+  const embedded = { PORT, DATA_DIR, MAP_PROVIDER: 'none', LOG_LEVEL: 'silent', ...webPush.env };
   const moved = { ...embedded, ...gatewayEnv(gateway) };
   const start = (env: typeof embedded) => startServer(readSettings(env), { webDir: DATA_DIR });
   const epochOf = async (person: Person) => (await person.call('GET', '/api/config')).body.epoch;
@@ -94,6 +97,7 @@ test('move takes an open request to a gateway, where its sale goes on', async ()
   const before = await start(embedded);
   const { seller, requestId } = await saleAt(before, 'quoted');
   const epoch = await epochOf(seller);
+  const browser = await webPush.addBrowser(seller);
   await expect(run(moveCommand, '', moved)).rejects.toThrow(/Another server is already using/);
   await before.close();
   expect(await run(moveCommand, '', moved)).toMatch(/verified \d+ documents and 2 attachments/);
@@ -103,6 +107,7 @@ test('move takes an open request to a gateway, where its sale goes on', async ()
   const returning = await Person.signIn(after, seller.name);
   await quote(await newBuyer(after), requestId);
   expect(await epochOf(returning)).not.toBe(epoch);
+  await expect.poll(() => webPush.pushesTo(browser)).toHaveLength(1);
   await expect.poll(() => returning.documents('quote')).toHaveLength(2);
   const [photo] = (await returning.get(`request:${requestId}`)).photos;
   const thumb = await returning.call('GET', `/market/photo:${requestId}:${photo}/thumb`);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
+import { startWebPush } from '../stand-ins/web-push';
 import { freePort, gatewayEnv, startTryOutGateway } from '../support/gateway';
 import { newId, Person } from '../support/person';
 import { acceptance, NEWSPAPER, newBuyer, newSeller, publish, quote } from '../support/sale';
@@ -54,7 +55,9 @@ test('a sale completes on two servers, though one is killed between a commit and
   const gateway = await startTryOutGateway([...ports]);
   onTestFinished(gateway.close);
   const tripwire = await startTripwire(gateway.connection.url);
-  const env = gatewayEnv(gateway);
+  const webPush = await startWebPush();
+  onTestFinished(webPush.close);
+  const env = { ...gatewayEnv(gateway), ...webPush.env };
   const [doomed, survivor] = await Promise.all([
     startProcess(ports[0], { ...env, APP_SERVICES_URL: tripwire.url }),
     startProcess(ports[1], env),
@@ -62,7 +65,10 @@ test('a sale completes on two servers, though one is killed between a commit and
 
   const seller = at(survivor, await newSeller(doomed));
   const buyer = await newBuyer(survivor);
+  // It subscribes with one server's key, and the other server pushes.
+  const browser = await webPush.addBrowser(buyer);
   const requestId = await publish(at(doomed, seller));
+  await eventually(async () => webPush.pushesTo(browser)).not.toEqual([]);
   await eventually(() => buyer.inbox()).toEqual(['request.nearby']);
   const accept = { ...acceptance(await quote(buyer, requestId)), commandId: newId() };
   await Promise.all([doomed, survivor].map((site) => at(site, seller).send('accept', accept)));

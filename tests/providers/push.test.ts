@@ -86,7 +86,14 @@ describe('a push', () => {
       title: 'Junk Market',
       body: 'You have a new quote',
       data: { requestId, type: 'quote.new' },
+      priority: 'high',
     });
+    const priorityOf = async (type) =>
+      (await pushesTo(seller, requestId)).find(({ data }) => data.type === type).priority;
+    expect([await priorityOf('job.arrived'), await priorityOf('job.completed')]).toEqual([
+      'high',
+      'default',
+    ]);
     expect(JSON.stringify(novu.calls)).not.toMatch(new RegExp(`${ADDRESS}|Malee|Ravi`));
   });
 

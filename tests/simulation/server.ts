@@ -58,6 +58,8 @@ export class Server {
           revoke: (userId) => line.write(() => sessions.revoke(userId), storeDown),
           removeUser: (userId) => line.write(() => sessions.removeUser(userId), storeDown),
         },
+        // Nobody here uses a browser.
+        webPush: { publicKey: '' },
         providers: { cards: world.stripe.portFor(line), push: world.novu.portFor(line) },
         now: steadyClock(
           () => world.clock.now() + this.clockSkewMs + this.clockErrorMs,

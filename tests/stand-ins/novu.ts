@@ -13,6 +13,8 @@ export interface SentPush {
   title: string;
   body: string;
   data: Record<string, string>;
+  /** Expo's own default, which is `normal` on Android, unless the trigger gives one. */
+  priority: string;
 }
 
 interface State {
@@ -35,8 +37,9 @@ function refuse(reply: FastifyReply, statusCode: number, message: string) {
 }
 
 function pushOf({ name, payload, overrides }: Call['params'], userId: string, tokens: string[]) {
-  const { title, body, data } = { ...payload, data: payload, ...overrides?.providers?.expo };
-  return { workflow: name, userId, tokens, title, body, data };
+  const expo = overrides?.providers?.expo;
+  const { title, body, data, priority = 'default' } = { ...payload, data: payload, ...expo };
+  return { workflow: name, userId, tokens, title, body, data, priority };
 }
 
 function triggerRoute(app: FastifyInstance, { workflows, subscribers, pushes }: State) {

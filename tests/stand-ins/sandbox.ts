@@ -18,6 +18,7 @@ await fetch(`${server.url}/try-out/samples`, { method: 'POST' });
 
 const people = await Promise.all(SAMPLE_PEOPLE.map(({ name }) => Person.signIn(server, name)));
 await Promise.all(people.map((person) => addPhone(person, `ExponentPushToken[${person.name}]`)));
+await Promise.all(people.map((person) => services.webPush.addBrowser(person, person.name)));
 const [seller, otherSeller, buyer] = people;
 await services.onboard(seller);
 await saleAt(server, 'billConfirmed', { seller, buyer });
@@ -28,6 +29,7 @@ console.log(`The sandbox is running at ${server.url}
             4242 4242 4242 4242 pays, and 4000 0000 0000 0002 is declined.
   Payouts   Sign in as ${otherSeller.name} and set them up from Profile.
   Push      What the sample people's phones would get: ${services.novu.url}
+            And their browsers: ${services.webPush.url}
   Address   Search for ${ADDRESSES.map(({ street }) => street).join(', ')}.
 
 Nothing is kept when it stops.`);

@@ -2,15 +2,22 @@ import { newId, type Person } from '../support/person';
 import { startEsri } from './esri';
 import { startNovu } from './novu';
 import { startStripe } from './stripe';
+import { startWebPush } from './web-push';
 
-/** Stripe, Novu and Esri together. Start the server with `env`, then `connect` it. */
+/** Stripe, Novu, Web Push and Esri together. Start the server with `env`, then `connect` it. */
 export async function startServices() {
-  const [stripe, novu, esri] = await Promise.all([startStripe(), startNovu(), startEsri()]);
+  const [stripe, novu, webPush, esri] = await Promise.all([
+    startStripe(),
+    startNovu(),
+    startWebPush(),
+    startEsri(),
+  ]);
   return {
     stripe,
     novu,
+    webPush,
     esri,
-    env: { ...stripe.env, ...novu.env, ...esri.env },
+    env: { ...stripe.env, ...novu.env, ...webPush.env, ...esri.env },
 
     /** What an operator does once: adds the webhook and creates the workflows. */
     async connect({ url, market }) {
@@ -26,7 +33,7 @@ export async function startServices() {
       return stripe.ledger.accountOf(seller.id).id;
     },
 
-    close: () => Promise.all([stripe.close(), novu.close(), esri.close()]),
+    close: () => Promise.all([stripe.close(), novu.close(), webPush.close(), esri.close()]),
   };
 }
 

@@ -5,6 +5,7 @@ import { ExpirationPlugin } from 'workbox-expiration';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
+import './show-pushes';
 
 const SERVER_PATHS = /^\/(api|market|try-out|healthz|metrics|webhooks|\.well-known)([/?]|$)/;
 

@@ -1,7 +1,7 @@
 import { clearImageCache } from '../ui/image';
 import { forgetSharedFiles } from './files';
 import { photoStore } from './photos/store';
-import { clearDeliveredPushes } from './push';
+import { clearPushes } from './push';
 import { accountStore } from './storage';
 
 /** Removes all that the device holds of an account. A part that fails does not spare the rest. */
@@ -11,6 +11,6 @@ export async function wipeAccount(accountId: string): Promise<void> {
     photoStore(accountId).clear(),
     clearImageCache(),
     forgetSharedFiles(),
-    clearDeliveredPushes(),
+    clearPushes(),
   ]);
 }

@@ -8,15 +8,18 @@ import {
   type Account,
   type Chat,
   type Deal,
+  type Decision,
   decideAccountForSystem,
   decideForSystem,
   type Effect,
 } from '@junk-market/domain/server';
 import type { FastifyBaseLogger } from 'fastify';
-import { withoutPushes, withPushes } from './outbox/push-effects';
+import { withPushes } from './outbox/push-effects';
+import { type PushService, toBrowsers, toPhones } from './outbox/push-services';
 import { TaskRunner } from './outbox/runner';
 import type { Task } from './outbox/task';
 import type { Providers } from './providers/providers';
+import type { WebPush } from './providers/push/web-push';
 import { ACCOUNTS, CHATS, DEALS } from './records/kinds';
 import { type Outcome, Repository } from './records/repository';
 import type { StoredId } from './records/stored-id';
@@ -32,6 +35,7 @@ export interface Services {
   storedId: StoredId;
   sessions: Sessions;
   providers: Providers;
+  webPush: WebPush;
   log: FastifyBaseLogger;
   now(): number;
 }
@@ -44,6 +48,7 @@ export interface Market extends Services {
   /** All of the above, for the worker. */
   repositories: Pick<Repository<object>, 'kind' | 'catchUp'>[];
   tasks: TaskRunner;
+  pushServices: PushService[];
   tellDeal(requestId: string, command: SystemCommand): Promise<Result<Outcome<Deal>>>;
   tellAccount(userId: string, command: AccountSystemCommand): Promise<Result<Outcome<Account>>>;
 }
@@ -63,15 +68,18 @@ export type Handler<K extends Effect['kind']> = (
 export type Handlers = { [K in Effect['kind']]: Handler<K> };
 
 export function createMarket(services: Services, handlers: Handlers): Market {
-  const { store, storedId, providers, log, now } = services;
+  const { store, storedId, providers, webPush, log, now } = services;
   const perform = (task: Task, id: string) =>
     (handlers[task.effect.kind] as Handler<Effect['kind']>)(market, { ...task, id });
   const tasks = new TaskRunner(perform, now, log);
-  const amend = providers.push ? withPushes : withoutPushes;
+  const amend = <State>(decision: Decision<State>) => withPushes(market, decision);
   const options = { store, storedId, tasks, now, amend };
   const deals = new Repository(DEALS, options);
   const chats = new Repository(CHATS, options);
   const accounts = new Repository(ACCOUNTS, options);
+  const dropDevice = (userId: string, token: string) =>
+    market.tellAccount(userId, { type: 'dropDevice', token });
+  const phones = providers.push ? [toPhones(providers.push)] : [];
   const market: Market = {
     ...services,
     deals,
@@ -79,6 +87,7 @@ export function createMarket(services: Services, handlers: Handlers): Market {
     accounts,
     repositories: [deals, chats, accounts],
     tasks,
+    pushServices: [toBrowsers(webPush, dropDevice), ...phones],
     tellDeal: (requestId, command) =>
       deals.update(requestId, (deal, at) => ok(decideForSystem(deal, command, at))),
     tellAccount: (userId, command) =>

@@ -5,6 +5,8 @@ import { HANDLERS } from './outbox/handlers';
 import { identityProviders } from './providers/identity/identity';
 import { tryOutProvider } from './providers/identity/try-out';
 import { loadProviders } from './providers/providers';
+import { openWebPush } from './providers/push/web-push';
+import { openWebPushKeys } from './providers/push/web-push-keys';
 import { storedIds } from './records/stored-id';
 import type { Settings } from './settings';
 import { appServicesConnection } from './store/app-services/settings';
@@ -32,8 +34,10 @@ export async function openMarket(settings: Settings, place: Place): Promise<Open
     const installation = await migrate(store, await openInstallation(store, settings), place);
     const storedId = storedIds(installation.secret);
     const origin = settings.PUBLIC_URL ?? url;
+    const keys = await openWebPushKeys(store);
+    const webPush = openWebPush({ keys, origin, standInUrl: settings.WEB_PUSH_URL });
     const market = createMarket(
-      { settings, origin, store, storedId, sessions, providers, log, now },
+      { settings, origin, store, storedId, sessions, providers, webPush, log, now },
       HANDLERS,
     );
     return { market, database, installation };

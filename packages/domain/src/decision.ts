@@ -11,11 +11,14 @@ export interface Reach {
   items: Item[];
 }
 
+export type PushServiceName = 'web' | 'novu';
+
 /** Work that a change leaves for the worker. Doing any of it twice is harmless. */
 export type Effect = { delayMs?: number } & (
   | { kind: 'announce'; before?: Reach }
-  | { kind: 'pushNearby' }
-  | { kind: 'push'; notices: Notice[] }
+  /** The server makes one of these for each push service. Releases up to 0.2.2 knew only Novu. */
+  | { kind: 'pushNearby'; service?: PushServiceName }
+  | { kind: 'push'; service?: PushServiceName; notices: Notice[] }
   | { kind: 'notifyOperators'; event: GeneralEvent }
   | { kind: 'addToTally'; userId: string; delta: Tally }
   | { kind: 'archiveChat' }

@@ -82,6 +82,8 @@ const userDocument = document('user', {
   blocked: z.array(z.object({ id: z.string(), name: z.string() })),
   /** Those whose listings the app leaves out: blocked, or blocking. */
   hiddenPeople: z.array(z.string()),
+  /** The `tokenEnding` of each browser that is pushed to. */
+  browsers: z.array(z.string()).optional(),
   deletionRequestedAt: instantSchema.optional(),
   createdAt: instantSchema,
 });

@@ -1,6 +1,7 @@
 // What both the app and the server use. Deciding and projecting are in `./server`.
 export * from './access/channels';
 export * from './access/routing';
+export * from './account/browsers';
 export * from './account/commands';
 export * from './account/preferences';
 export * from './account/rate-card';

@@ -8,6 +8,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useDocuments } from '@/market/hooks/documents';
 import { useClient, useNow, useUser } from '@/market/session/client';
 import { CommandButton } from '@/market/widgets/command-button';
+import { PushOffer } from '@/market/widgets/push-offer';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
@@ -40,6 +41,7 @@ export function NearbyScreen(): ReactNode {
   };
   const header = (
     <>
+      <PushOffer of="nearby" />
       <FeedControls mapShown={mapShown} onToggleMap={() => setMapShown(!mapShown)} />
       {mapShown && area && <FeedMap feed={feed} area={area} onPick={pick} />}
       {picked.length > 0 && (

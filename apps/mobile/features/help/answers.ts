@@ -1,4 +1,5 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
@@ -60,6 +61,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   worse: ['buyer', ImageOff],
   tracking: ['buyer', LocateFixed],
   change: ['everyone', CalendarClock],
+  notifications: ['everyone', Bell],
   offline: ['everyone', WifiOff],
   reading: ['everyone', ALargeSmall],
   record: ['everyone', Star],

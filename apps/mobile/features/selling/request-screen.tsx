@@ -16,6 +16,7 @@ import { JobStatus } from '@/market/deal/job-status';
 import { WindowFact } from '@/market/deal/pickup-facts';
 import { SaleLinks } from '@/market/deal/sale-links';
 import { SafetyMenu } from '@/market/people/safety-menu';
+import { PushOffer } from '@/market/widgets/push-offer';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Screen, type ScreenHandle } from '@/ui/screen';
@@ -63,6 +64,7 @@ function Request({ job }: { job: Job }): ReactNode {
         {stage === 'accepted' && <WindowFact window={window} />}
         <BuyersTold job={job} />
       </Slip>
+      {stage === 'open' && <PushOffer of="quotes" />}
       <PaymentSlip job={job} />
       <OpenQuotes job={job} onAccepted={() => screen.current?.scrollToTop()} />
       {buyer && (

@@ -3,10 +3,16 @@ import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useClient, useClientValue, useConfig, useOnline, useUser } from '@/market/session/client';
-import { askForPush, registerDevice } from '@/market/session/push-device';
+import { useClient, useClientValue, useOnline, useUser } from '@/market/session/client';
+import { askForPush, registerDevice, usePushOffered } from '@/market/session/push-device';
 import { onForegroundChange } from '@/platform/foreground';
-import { onPushTap, onPushTokenChange, pushPermission, requestPush } from '@/platform/push';
+import {
+  onPushTap,
+  onPushTokenChange,
+  pushPermission,
+  requestPush,
+  USES_WEB_PUSH,
+} from '@/platform/push';
 import { deviceStore } from '@/platform/storage';
 
 const ASKED_KEY = 'pushAsked';
@@ -29,14 +35,20 @@ export function usePush(): void {
   const { t } = useTranslation('account');
   const client = useClient();
   const online = useOnline();
-  const { roles, pushEnabled, standing } = useUser();
-  const available = useConfig().push && standing === 'active';
+  const { roles, pushEnabled, standing, browsers } = useUser();
+  const available = usePushOffered() && standing === 'active';
   const hasPosted = useClientValue(({ cache }) => cache.ofType('request').length > 0);
   // The question makes sense once a person is waiting to hear of quotes, or of requests.
-  const worthAsking = available && pushEnabled && (hasPosted || roles.includes('buyer'));
+  // A browser asks only after a tap, which `PushOffer` invites.
+  const worthAsking =
+    !USES_WEB_PUSH && available && pushEnabled && (hasPosted || roles.includes('buyer'));
+
+  // A browser looks again when the server drops a subscription, which may be its own.
+  const subscriptions = USES_WEB_PUSH && browsers?.join();
 
   usePushTaps();
 
+  // biome-ignore lint/correctness/useExhaustiveDependencies: `subscriptions` only triggers the look
   useEffect(() => {
     if (!available || !online) return;
     void registerDevice(client);
@@ -47,7 +59,7 @@ export function usePush(): void {
       stopTokens();
       stopForeground();
     };
-  }, [client, available, online]);
+  }, [client, available, online, subscriptions]);
 
   useEffect(() => {
     if (!worthAsking) return;

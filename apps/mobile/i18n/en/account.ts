@@ -49,9 +49,9 @@ export const account = {
   },
   alerts: {
     title: 'Notifications',
-    about: 'These go to the phone app. Your Inbox gets everything, whatever you choose.',
+    about: 'Your Inbox gets everything, whatever you choose.',
     notSetUp: 'This market sends nothing to phones yet. Your Inbox gets everything.',
-    all: 'Notify my phone',
+    all: 'Notify me',
     topic: {
       nearby: 'Requests near me',
       quotes: 'Quotes',
@@ -61,6 +61,26 @@ export const account = {
     channel: 'Requests and pickups',
     allow: 'Allow notifications',
     denied: 'Notifications are off in this phone’s settings.',
+    reached: 'This device gets notifications, even when the app is closed.',
+    notReached: 'This device gets no notifications.',
+    test: 'Send a test',
+    testSent: 'The test was sent',
+    deniedInBrowser:
+      'Notifications are blocked for this site. Allow them in the browser’s settings for the site.',
+    unsupported:
+      'This browser cannot show them. Open this page in Chrome, Firefox or Safari, and not inside another app.',
+    failed: 'They could not be turned on. Check your connection and try again.',
+    offer: {
+      quotes: 'Shall we tell you when a quote comes?',
+      nearby: 'Shall we tell you of new requests near you?',
+      yes: 'Yes, tell me',
+      no: 'No, thanks',
+    },
+    install: {
+      share: 'First add this app to your Home Screen: tap Share in the browser.',
+      add: 'Tap Add to Home Screen.',
+      open: 'Open the app from its new icon, and allow notifications there.',
+    },
   },
   sharing: {
     title: 'Sharing your location',

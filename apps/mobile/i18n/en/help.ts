@@ -134,6 +134,12 @@ export const help = {
         'Yes. A seller can cancel until the collector arrives. A collector can cancel until they set out. After a quote is accepted, either of you can ask for a new time.',
       words: 'mistake edit stop reschedule day',
     },
+    notifications: {
+      question: 'How do I hear of news when the app is closed?',
+      answer:
+        'In Profile, tap Allow notifications, then Send a test. In an iPhone’s browser, first tap Share, then Add to Home Screen, and open the app from there. Your Inbox gets everything either way.',
+      words: 'notification push alert ring sound silent missed install',
+    },
     offline: {
       question: 'Does it work without internet?',
       answer:
@@ -186,7 +192,7 @@ export const help = {
     },
     services: {
       title: 'Other companies',
-      text: 'Google or Apple signs you in. Where this market uses them, Stripe handles cards and payouts, Novu and Expo deliver notifications, Couchbase holds the database, and a map service gets the addresses you search for and the map areas you look at. The app has no adverts.',
+      text: 'Google or Apple signs you in. Where this market uses them, Stripe handles cards and payouts, Novu and Expo deliver notifications, Couchbase holds the database, and a map service gets the addresses you search for and the map areas you look at. The app has no adverts. In a browser, notifications pass through its maker, who cannot read them.',
     },
     rights: {
       title: 'Your copy, and deleting',

@@ -52,9 +52,9 @@ export const account: Translation<'account'> = {
   },
   alerts: {
     title: 'Notificaciones',
-    about: 'Llegan a la app del celular. Elijas lo que elijas, todo llega a Avisos.',
+    about: 'Elijas lo que elijas, todo llega a Avisos.',
     notSetUp: 'Este mercado aún no envía nada a los celulares. Todo llega a Avisos.',
-    all: 'Notificar a mi celular',
+    all: 'Notificarme',
     topic: {
       nearby: 'Anuncios cerca de mí',
       quotes: 'Ofertas',
@@ -64,6 +64,26 @@ export const account: Translation<'account'> = {
     channel: 'Anuncios y recolecciones',
     allow: 'Permitir notificaciones',
     denied: 'Las notificaciones están apagadas en los ajustes de este celular.',
+    reached: 'Este dispositivo recibe notificaciones, aun con la app cerrada.',
+    notReached: 'Este dispositivo no recibe notificaciones.',
+    test: 'Enviar una prueba',
+    testSent: 'Se envió la prueba',
+    deniedInBrowser:
+      'Las notificaciones de este sitio están bloqueadas. Permítelas en los ajustes del sitio en el navegador.',
+    unsupported:
+      'Este navegador no puede mostrarlas. Abre esta página en Chrome, Firefox o Safari, y no dentro de otra app.',
+    failed: 'No se pudieron activar. Revisa tu conexión e intenta de nuevo.',
+    offer: {
+      quotes: '¿Te avisamos cuando llegue una oferta?',
+      nearby: '¿Te avisamos de los anuncios nuevos cerca de ti?',
+      yes: 'Sí, avísenme',
+      no: 'No, gracias',
+    },
+    install: {
+      share: 'Primero agrega esta app a tu pantalla de inicio: toca Compartir en el navegador.',
+      add: 'Toca Agregar a Inicio.',
+      open: 'Abre la app desde su ícono nuevo y permite ahí las notificaciones.',
+    },
   },
   sharing: {
     title: 'Compartiendo tu ubicación',

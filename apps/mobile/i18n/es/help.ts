@@ -136,6 +136,12 @@ export const help: Translation<'help'> = {
         'Sí. Quien vende puede cancelar hasta que llegue el reciclador. El reciclador puede cancelar antes de salir. Con la oferta aceptada, cualquiera de los dos puede pedir otro horario.',
       words: 'error editar anular reprogramar día fecha',
     },
+    notifications: {
+      question: '¿Cómo me entero de las novedades con la app cerrada?',
+      answer:
+        'En Perfil, toca Permitir notificaciones y luego Enviar una prueba. En el navegador de un iPhone, primero toca Compartir, luego Agregar a Inicio, y abre la app desde ahí. De todos modos, todo llega a Avisos.',
+      words: 'notificación alerta aviso sonido silencio instalar',
+    },
     offline: {
       question: '¿Funciona sin internet?',
       answer:
@@ -188,7 +194,7 @@ export const help: Translation<'help'> = {
     },
     services: {
       title: 'Otras empresas',
-      text: 'Entras con Google o Apple. Si este mercado los usa, Stripe maneja las tarjetas y los depósitos, Novu y Expo entregan las notificaciones, Couchbase aloja la base de datos, y un servicio de mapas recibe las direcciones que buscas y las zonas del mapa que miras. La app no tiene publicidad.',
+      text: 'Entras con Google o Apple. Si este mercado los usa, Stripe maneja las tarjetas y los depósitos, Novu y Expo entregan las notificaciones, Couchbase aloja la base de datos, y un servicio de mapas recibe las direcciones que buscas y las zonas del mapa que miras. La app no tiene publicidad. En un navegador, las notificaciones pasan por su fabricante, que no puede leerlas.',
     },
     rights: {
       title: 'Tu copia y el borrado',

@@ -52,9 +52,9 @@ export const account: Translation<'account'> = {
   },
   alerts: {
     title: 'Notificações',
-    about: 'Chegam no app do celular. Seja qual for sua escolha, tudo chega em Avisos.',
+    about: 'Seja qual for sua escolha, tudo chega em Avisos.',
     notSetUp: 'Este mercado ainda não envia nada para celulares. Tudo chega em Avisos.',
-    all: 'Notificar meu celular',
+    all: 'Receber notificações',
     topic: {
       nearby: 'Anúncios perto de mim',
       quotes: 'Ofertas',
@@ -64,6 +64,26 @@ export const account: Translation<'account'> = {
     channel: 'Anúncios e coletas',
     allow: 'Permitir notificações',
     denied: 'As notificações estão desligadas nas configurações deste celular.',
+    reached: 'Este aparelho recebe notificações, mesmo com o app fechado.',
+    notReached: 'Este aparelho não recebe notificações.',
+    test: 'Enviar um teste',
+    testSent: 'O teste foi enviado',
+    deniedInBrowser:
+      'As notificações deste site estão bloqueadas. Permita nas configurações do site, no navegador.',
+    unsupported:
+      'Este navegador não consegue mostrá-las. Abra esta página no Chrome, no Firefox ou no Safari, e não dentro de outro app.',
+    failed: 'Não foi possível ativá-las. Confira a conexão e tente de novo.',
+    offer: {
+      quotes: 'Quer um aviso quando chegar uma oferta?',
+      nearby: 'Quer um aviso de novos anúncios perto de você?',
+      yes: 'Sim, me avise',
+      no: 'Não quero',
+    },
+    install: {
+      share: 'Primeiro adicione este app à Tela de Início: toque em Compartilhar no navegador.',
+      add: 'Toque em Adicionar à Tela de Início.',
+      open: 'Abra o app pelo novo ícone e permita as notificações lá.',
+    },
   },
   sharing: {
     title: 'Compartilhando sua localização',

@@ -136,6 +136,12 @@ export const help: Translation<'help'> = {
         'Sim. Quem vende pode cancelar até o catador chegar. O catador pode cancelar antes de sair. Com a oferta aceita, qualquer um dos dois pode pedir outro horário.',
       words: 'errei editar desistir remarcar dia hora',
     },
+    notifications: {
+      question: 'Como fico sabendo das novidades com o app fechado?',
+      answer:
+        'Em Perfil, toque em Permitir notificações e depois em Enviar um teste. No navegador do iPhone, toque primeiro em Compartilhar, depois em Adicionar à Tela de Início, e abra o app por lá. De qualquer jeito, tudo chega em Avisos.',
+      words: 'notificação alerta aviso som silêncio instalar',
+    },
     offline: {
       question: 'Funciona sem internet?',
       answer:
@@ -188,7 +194,7 @@ export const help: Translation<'help'> = {
     },
     services: {
       title: 'Outras empresas',
-      text: 'Você entra pelo Google ou pela Apple. Se este mercado usar estes serviços, a Stripe cuida dos cartões e repasses, a Novu e a Expo entregam as notificações, a Couchbase guarda o banco de dados, e um serviço de mapas recebe os endereços que você busca e as áreas do mapa que você olha. O app não tem propaganda.',
+      text: 'Você entra pelo Google ou pela Apple. Se este mercado usar estes serviços, a Stripe cuida dos cartões e repasses, a Novu e a Expo entregam as notificações, a Couchbase guarda o banco de dados, e um serviço de mapas recebe os endereços que você busca e as áreas do mapa que você olha. O app não tem propaganda. No navegador, as notificações passam pelo fabricante dele, que não consegue lê-las.',
     },
     rights: {
       title: 'Sua cópia e a exclusão',

@@ -1,7 +1,10 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { permissionOf } from '../native-result';
-import type { Permission, Unsubscribe } from '../types';
+import type { Unsubscribe } from '../types';
+import type { PushDevice, PushPermission, PushServer } from './types';
+
+export const USES_WEB_PUSH: boolean = false;
 
 /** Also named in app.config.ts, as the channel of pushes that name none. */
 const CHANNEL = 'default';
@@ -15,8 +18,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** `unsupported` in a browser, where only the inbox tells of events. */
-export async function pushPermission(): Promise<Permission | 'unsupported'> {
+export async function pushPermission(): Promise<PushPermission> {
   return permissionOf(await Notifications.getPermissionsAsync());
 }
 
@@ -40,8 +42,9 @@ async function expoToken(devicePushToken?: Notifications.DevicePushToken) {
 }
 
 /** Never prompts. Undefined without permission, a network or the build's push set-up. */
-export function pushToken(): Promise<string | undefined> {
-  return expoToken();
+export async function pushDevice(_server: PushServer): Promise<PushDevice | undefined> {
+  const token = await expoToken();
+  return token ? { token } : undefined;
 }
 
 export function onPushTokenChange(listener: (token: string) => void): Unsubscribe {
@@ -68,7 +71,8 @@ export function onPushTap(listener: (data: unknown) => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-export async function clearDeliveredPushes(): Promise<void> {
+/** Leaves nothing of the person who signs out. */
+export async function clearPushes(): Promise<void> {
   Notifications.clearLastNotificationResponse();
   await Notifications.dismissAllNotificationsAsync();
 }

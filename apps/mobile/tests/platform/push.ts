@@ -1,12 +1,14 @@
 import {
   onPushTap,
   onPushTokenChange,
+  pushDevice,
   pushPermission,
-  pushToken,
   requestPush,
 } from '@/platform/push';
 import { changePushToken, tapPush } from '../phone/events';
 import { phone } from '../phone/state';
+
+const pushToken = async () => (await pushDevice())?.token;
 
 test('there is no token, and no prompt, until permission is requested', async () => {
   expect([await pushPermission(), await pushToken()]).toEqual(['undetermined', undefined]);

@@ -16,7 +16,7 @@ import { markPaid, startCardPayment } from './card-payments';
 import { checkPayouts, startPayouts } from './card-payouts';
 import { sendMessage } from './chat';
 import { dealCommand } from './deal';
-import { addDevice } from './devices';
+import { addDevice, testPush } from './devices';
 import { publish, repost } from './publish';
 import { readInbox } from './read-inbox';
 import { report } from './report';
@@ -31,6 +31,7 @@ const HANDLERS: { [N in Name]: CommandHandler<N> } = {
   ...each(accountCommands, accountCommand),
   ...each(dealCommands, dealCommand),
   addDevice,
+  testPush,
   sendMessage,
   startCardPayment,
   markPaid,

@@ -41,6 +41,7 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       mapAttribution: providers.maps?.basemap.attribution,
       addressSearch: providers.maps !== undefined,
       push: providers.push !== undefined,
+      webPushKey: market.webPush.publicKey,
       apple: false,
       ...signInConfig(settings),
       stripe: stripeConfig(settings),

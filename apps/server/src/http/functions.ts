@@ -14,6 +14,7 @@ export const functionRoutes: FastifyPluginAsync<{ market: Market }> = async (app
   const ownCommandGuards: OwnGuards<CommandName> = {
     report: requireSession(market.sessions, RATES.reports),
     addDevice: requireSession(market.sessions, RATES.devices),
+    testPush: requireSession(market.sessions, RATES.devices),
   };
   for (const name of Object.keys(commands) as CommandName[]) {
     const onRequest = ownCommandGuards[name] ?? commandGuard;

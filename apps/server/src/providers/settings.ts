@@ -3,13 +3,13 @@ import { stripeProblems, stripeSettings, stripeSources } from './cards/settings'
 import { signInProviders } from './identity/identity';
 import { identitySettings } from './identity/settings';
 import { mapProblems, mapSettings, mapSources } from './maps/settings';
-import { novuSettings } from './push/settings';
+import { pushSettings } from './push/settings';
 import type { PolicySources } from './service';
 
 export const providerSettings = z.object({
   ...identitySettings.shape,
   ...stripeSettings.shape,
-  ...novuSettings.shape,
+  ...pushSettings.shape,
   ...mapSettings.shape,
 });
 

@@ -25,9 +25,9 @@ function contentOf(document: object): object {
   return Object.fromEntries(Object.entries(document).filter(([key]) => !ENVELOPE.includes(key)));
 }
 
-/** Without who has blocked them, which is those people's own business. */
-function profileOf({ blockedBy, cells, counted, ...own }: Account): object {
-  return own;
+/** Without who has blocked them, which is those people's own business, or any browser's keys. */
+function profileOf({ blockedBy, cells, counted, browsers, ...own }: Account): object {
+  return { ...own, browsers: browsers?.map(({ token }) => token) };
 }
 
 /** What their devices were sent of a request, also after it has left them, and what they did. */

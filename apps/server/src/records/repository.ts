@@ -32,7 +32,7 @@ export interface RepositoryOptions {
   storedId: StoredId;
   now(): number;
   /** Adds to or trims a decision's effects, to fit the services that are set up. */
-  amend<State>(decision: Decision<State>): Decision<State>;
+  amend<State>(decision: Decision<State>): Promise<Decision<State>>;
 }
 
 type Loaded<State> = Stored<StoredRecord<State>>;
@@ -75,7 +75,8 @@ export class Repository<State extends object> {
         const now = this.options.now();
         const decided = await decide(stored?.state, now);
         if (!decided.ok) return decided;
-        const outcome = await this.commit({ id, stored, now }, this.options.amend(decided.value));
+        const decision = await this.options.amend(decided.value);
+        const outcome = await this.commit({ id, stored, now }, decision);
         if (outcome) return ok(outcome);
       }
       throw new StoreUnavailableError('too many changes to one record at once');

@@ -1,5 +1,6 @@
 import type { Standing } from '../documents';
 import type { PersonCard, Tally } from '../person';
+import type { Browser } from './browsers';
 import type { Preferences } from './preferences';
 import type { RecentAction } from './recent';
 
@@ -15,8 +16,9 @@ export interface Account {
   recent: RecentAction[];
   blocked: { id: string; name: string }[];
   blockedBy: string[];
-  /** Push tokens, oldest first. */
+  /** Phones' push tokens, oldest first. */
   devices: string[];
+  browsers?: Browser[];
   payout?: { accountId: string; ready: boolean };
   paymentCodePhotoId?: string;
   verified: boolean;
@@ -29,6 +31,11 @@ export interface Account {
 export function standingOf(account: Account): Standing {
   if (account.suspended) return 'suspended';
   return account.deletionRequestedAt === undefined ? 'active' : 'deleting';
+}
+
+/** The push tokens of their phones and browsers. */
+export function pushTokensOf({ devices, browsers = [] }: Account): string[] {
+  return [...devices, ...browsers.map(({ token }) => token)];
 }
 
 export function cardOf({ id, preferences, verified, tally }: Account): PersonCard {

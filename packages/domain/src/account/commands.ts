@@ -2,9 +2,11 @@ import { z } from 'zod';
 import type { GeneralEvent } from '../events';
 import { idSchema, userIdSchema } from '../fields';
 import type { Tally } from '../person';
+import { browserKeysSchema } from './browsers';
 import { preferencesSchema, type SavedAddress } from './preferences';
 
-const device = z.object({ token: z.string().min(1).max(256) });
+/** A phone's token from Expo, or the endpoint of a browser's subscription. */
+export const deviceSchema = z.object({ token: z.string().min(1).max(1024) });
 
 export const registerSchema = preferencesSchema.pick({
   displayName: true,
@@ -21,8 +23,9 @@ export const accountCommands = {
   updateProfile: preferencesSchema.partial(),
   /** The picture of a payment QR code, uploaded under `PROFILE_PHOTOS`; null removes it. */
   setPaymentCode: z.object({ photoId: idSchema.nullable() }),
-  addDevice: device,
-  removeDevice: device,
+  /** A browser gives its subscription's keys too. */
+  addDevice: deviceSchema.extend({ keys: browserKeysSchema.optional() }),
+  removeDevice: deviceSchema,
   block: z.object({ userId: userIdSchema }),
   unblock: z.object({ userId: userIdSchema }),
   requestDeletion: z.object({}),

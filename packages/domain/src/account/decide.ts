@@ -7,7 +7,8 @@ import { LIMITS } from '../limits';
 import { addTally, EMPTY_TALLY } from '../person';
 import { ok, type Result, refuse } from '../refusal';
 import { DAY, MINUTE } from '../time/calendar';
-import { type Account, hasBlocked } from './account';
+import { type Account, hasBlocked, pushTokensOf } from './account';
+import type { Browser } from './browsers';
 import type {
   AccountAction,
   AccountCommand,
@@ -125,11 +126,9 @@ function stepOf(
     case 'setPaymentCode':
       return ok({ changes: { paymentCodePhotoId: command.photoId ?? undefined } });
     case 'addDevice':
-      return setDevices(
-        [...without(account.devices, command.token), command.token].slice(-LIMITS.devices),
-      );
+      return addDevice(account, command);
     case 'removeDevice':
-      return setDevices(without(account.devices, command.token));
+      return removeDevice(account, command.token);
     case 'block':
       return block(account, facts.target);
     case 'unblock':
@@ -140,7 +139,7 @@ function stepOf(
 function startDeletion(account: Account, now: number): Step | undefined {
   if (account.deletionRequestedAt !== undefined) return undefined;
   return ok({
-    changes: { deletionRequestedAt: now, devices: [] },
+    changes: { deletionRequestedAt: now, devices: [], browsers: [] },
     effects: [
       ...twice({ kind: 'leaveDeals' }),
       ...twice({ kind: 'forgetSubscriber' }),
@@ -214,8 +213,8 @@ function systemStepOf(
       return ok({ changes: { blocked, blockedBy: without(account.blockedBy, command.userId) } });
     }
     case 'dropDevice':
-      return account.devices.includes(command.token)
-        ? setDevices(without(account.devices, command.token))
+      return pushTokensOf(account).includes(command.token)
+        ? removeDevice(account, command.token)
         : undefined;
     case 'setPayout':
       return ok({ changes: { payout: { accountId: command.accountId, ready: command.ready } } });
@@ -260,6 +259,22 @@ function countRequest(
   const savedAddresses = [address, ...others].slice(0, LIMITS.savedAddresses);
   const preferences = { ...account.preferences, savedAddresses };
   return counting(account, action, { changes: { preferences } });
+}
+
+function addDevice(account: Account, { token, keys }: AccountCommand<'addDevice'>): Step {
+  if (!keys) return setDevices([...without(account.devices, token), token].slice(-LIMITS.devices));
+  const browsers = [...otherBrowsers(account, token), { token, keys }];
+  return ok({ changes: { browsers: browsers.slice(-LIMITS.devices) } });
+}
+
+function removeDevice(account: Account, token: string): Step {
+  return account.devices.includes(token)
+    ? setDevices(without(account.devices, token))
+    : ok({ changes: { browsers: otherBrowsers(account, token) } });
+}
+
+function otherBrowsers({ browsers = [] }: Account, unwanted: string): Browser[] {
+  return browsers.filter(({ token }) => token !== unwanted);
 }
 
 function setDevices(devices: string[]): Step {

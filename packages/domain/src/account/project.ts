@@ -3,7 +3,8 @@ import type { Grant, Routed } from '../access/routing';
 import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, PROFILE_PHOTOS } from '../documents';
 import { ratingAverage } from '../person';
-import { type Account, hiddenPeople, standingOf } from './account';
+import { type Account, hiddenPeople, pushTokensOf, standingOf } from './account';
+import { tokenEnding } from './browsers';
 import type { WorkingArea } from './preferences';
 
 const DEFAULT_RADIUS_KM = 5;
@@ -29,9 +30,10 @@ export function accountGrants(account: Account): Grant[] {
   return [{ userId: account.id, channels: [channel.user(account.id), ...areas] }];
 }
 
-export function accountIndexes({ devices, isOperator, deletionRequestedAt }: Account): string[] {
+export function accountIndexes(account: Account): string[] {
+  const { isOperator, deletionRequestedAt } = account;
   return [
-    ...devices.map(index.device),
+    ...pushTokensOf(account).map(index.device),
     ...(isOperator ? [index.operators] : []),
     ...(deletionRequestedAt ? [index.queue('deletions')] : []),
   ];
@@ -99,6 +101,7 @@ function user(account: Account): Unstamped<Doc<'user'>> {
     paymentCodePhotoId,
     blocked,
     hiddenPeople: hiddenPeople(account),
+    browsers: account.browsers?.map(({ token }) => tokenEnding(token)),
     deletionRequestedAt,
     createdAt,
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountCommands, registerSchema } from '../account/commands';
+import { accountCommands, deviceSchema, registerSchema } from '../account/commands';
 import { dealCommands, openingCommands } from '../deal/commands';
 import { documentSchema } from '../documents';
 import { idSchema, optionalText, userIdSchema } from '../fields';
@@ -27,6 +27,8 @@ export const commands = {
   startPayouts: z.object({ email: z.email('emailInvalid').max(254).optional() }),
   checkPayouts: z.object({}),
   report: reportSchema,
+  /** Pushes a test to one of the caller's devices, and answers once its service has taken it. */
+  testPush: deviceSchema,
   /** Without `ids`, every entry. */
   readInbox: z.object({ ids: z.array(z.string().max(250)).optional() }),
   ...openingCommands,

@@ -24,7 +24,10 @@ export interface ServerConfig {
   /** What the map's provider requires to be always visible. */
   mapAttribution?: string;
   addressSearch: boolean;
+  /** Whether the phone apps get pushes. Browsers always can. */
   push: boolean;
+  /** The public key that a browser subscribes with. */
+  webPushKey: string;
   google?: { clientId: string; scriptUrl: string };
   apple: boolean;
   stripe?: { publishableKey: string; scriptUrl: string };

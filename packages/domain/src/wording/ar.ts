@@ -88,6 +88,9 @@ export const wording: Wording = {
     beingDeleted: 'جارٍ حذف حسابك',
     rateLimited: 'محاولات كثيرة. انتظر {{seconds}} ث',
     tooOftenToday: 'الحد الأقصى لتكرار هذا في 24 ساعة: {{max}}. حاول لاحقًا',
+    unknownPushService:
+      'يستخدم هذا المتصفح خدمة إشعارات غير معروفة هنا. جرّب Chrome أو Firefox أو Safari',
+    deviceNotReached: 'لم تصل التجربة إلى هذا الجهاز. حاول مجددًا بعد قليل',
     tooMuchAtOnce: 'يُرسل الكثير في وقت واحد. حاول بعد لحظة',
     serviceDown: 'لا استجابة من {{service}}. حاول مرة أخرى',
     storeUnavailable: 'لا يستطيع الخادم الحفظ الآن: {{cause}}. حاول مرة أخرى',

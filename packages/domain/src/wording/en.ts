@@ -96,6 +96,9 @@ export const wording = {
     beingDeleted: 'Your account is being deleted',
     rateLimited: 'Too many tries. Wait {{seconds}} seconds',
     tooOftenToday: 'You can do this {{max}} times in 24 hours. Try again later',
+    unknownPushService:
+      'This browser uses a notification service that is not known here. Try Chrome, Firefox or Safari',
+    deviceNotReached: 'The test did not reach this device. Try again in a moment',
     tooMuchAtOnce: 'Too much is being sent at once. Try again in a moment',
     serviceDown: '{{service}} is not answering. Try again',
     storeUnavailable: 'The server cannot save right now: {{cause}}. Try again',

@@ -91,6 +91,9 @@ export const wording: Wording = {
     beingDeleted: 'Tu cuenta se está eliminando',
     rateLimited: 'Demasiados intentos. Espera {{seconds}} s',
     tooOftenToday: 'Puedes hacer esto {{max}} veces en 24 horas. Intenta más tarde',
+    unknownPushService:
+      'Este navegador usa un servicio de notificaciones desconocido. Prueba con Chrome, Firefox o Safari',
+    deviceNotReached: 'La prueba no llegó a este dispositivo. Intenta de nuevo en un momento',
     tooMuchAtOnce: 'Se está enviando demasiado a la vez. Intenta en un momento',
     serviceDown: '{{service}} no responde. Intenta de nuevo',
     storeUnavailable: 'El servidor no puede guardar ahora: {{cause}}. Intenta de nuevo',

@@ -89,6 +89,8 @@ export const wording: Wording = {
     beingDeleted: 'आपका खाता मिटाया जा रहा है',
     rateLimited: 'बहुत बार कोशिश हुई। {{seconds}} सेकंड रुकें',
     tooOftenToday: 'यह 24 घंटे में {{max}} बार कर सकते हैं। बाद में कोशिश करें',
+    unknownPushService: 'इस ब्राउज़र की सूचना सेवा यहाँ नहीं चलती। Chrome, Firefox या Safari आज़माएँ',
+    deviceNotReached: 'टेस्ट इस डिवाइस तक नहीं पहुँचा। थोड़ी देर में फिर कोशिश करें',
     tooMuchAtOnce: 'एक साथ बहुत कुछ भेजा जा रहा है। थोड़ी देर में कोशिश करें',
     serviceDown: '{{service}} से जवाब नहीं आ रहा। फिर कोशिश करें',
     storeUnavailable: 'सर्वर अभी सेव नहीं कर सकता: {{cause}}। फिर कोशिश करें',

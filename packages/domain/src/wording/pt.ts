@@ -89,6 +89,9 @@ export const wording: Wording = {
     beingDeleted: 'Sua conta está sendo excluída',
     rateLimited: 'Tentativas demais. Espere {{seconds}} s',
     tooOftenToday: 'Você pode fazer isto {{max}} vezes em 24 horas. Tente mais tarde',
+    unknownPushService:
+      'Este navegador usa um serviço de notificações desconhecido. Tente o Chrome, o Firefox ou o Safari',
+    deviceNotReached: 'O teste não chegou a este aparelho. Tente de novo daqui a pouco',
     tooMuchAtOnce: 'Há envios demais ao mesmo tempo. Tente daqui a pouco',
     serviceDown: '{{service}} não responde. Tente de novo',
     storeUnavailable: 'O servidor não consegue salvar agora: {{cause}}. Tente de novo',

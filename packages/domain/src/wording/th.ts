@@ -87,6 +87,8 @@ export const wording: Wording = {
     beingDeleted: 'กำลังลบบัญชีของคุณ',
     rateLimited: 'ลองบ่อยเกินไป รอ {{seconds}} วินาที',
     tooOftenToday: 'ทำได้ {{max}} ครั้งใน 24 ชั่วโมง ลองใหม่ภายหลัง',
+    unknownPushService: 'เบราว์เซอร์นี้ใช้บริการแจ้งเตือนที่ระบบไม่รู้จัก ลองใช้ Chrome, Firefox หรือ Safari',
+    deviceNotReached: 'การทดสอบไปไม่ถึงอุปกรณ์นี้ อีกสักครู่ลองใหม่',
     tooMuchAtOnce: 'ส่งพร้อมกันมากเกินไป รอสักครู่แล้วลองอีกครั้ง',
     serviceDown: '{{service}} ไม่ตอบ ลองอีกครั้ง',
     storeUnavailable: 'ตอนนี้เซิร์ฟเวอร์บันทึกไม่ได้: {{cause}} ลองอีกครั้ง',

@@ -1,53 +1,47 @@
-import { type MarketEvent, type Notice, OPEN, pushTopicOf } from '@junk-market/domain';
-import { type Account, standingOf, wordingIn } from '@junk-market/domain/server';
+import { type Notice, OPEN } from '@junk-market/domain';
+import type { Account } from '@junk-market/domain/server';
 import { dequal } from 'dequal';
 import type { Handler, Market, TaskOf } from '../../market';
-import type { PushMessage } from '../../providers/push/push';
-import { requestIdOf } from '../../records/inbox';
+import { slicesInTurns } from '../../store/slices';
+import { messagesFor } from '../push-message';
+import { wantsPush } from '../push-services';
 import { nearbyBuyers } from './announce';
-
-const TITLE = 'Junk Market';
 
 /** After this many tries the news is stale, and it is in the inbox anyway. */
 const MOST_ATTEMPTS = 8;
+const ACCOUNTS_PER_TURN = 200;
 
-function wantsPush(account: Account, event: MarketEvent): boolean {
-  const { pushEnabled, mutedTopics } = account.preferences;
-  const reachable = standingOf(account) === 'active' && account.devices.length > 0;
-  return reachable && pushEnabled && !mutedTopics.some((topic) => topic === pushTopicOf(event));
-}
-
-type Occasion = Pick<TaskOf<'push'>, 'id' | 'key' | 'attempts'>;
-
-/** One message for each event and language. */
-async function messagesFor(market: Market, { id, key }: Occasion, notices: Notice[]) {
-  const people = await market.accounts.readMany([...new Set(notices.map(({ userId }) => userId))]);
-  const accounts = new Map(people.map((account) => [account.id, account]));
-  const messages = new Map<string, PushMessage>();
-  for (const { userId, event } of notices) {
-    const account = accounts.get(userId);
-    if (!account || !wantsPush(account, event)) continue;
-    const body = wordingIn(account.preferences.locale).event[event];
-    const message = messages.get(`${event} ${body}`) ?? {
-      id: `${key} ${event}`,
-      userIds: [],
-      title: TITLE,
-      body,
-      data: { requestId: requestIdOf(event, id), type: event },
-    };
-    message.userIds.push(userId);
-    messages.set(`${event} ${body}`, message);
+async function accountsOf({ accounts }: Market, notices: Notice[]): Promise<Map<string, Account>> {
+  const found = new Map<string, Account>();
+  const userIds = [...new Set(notices.map(({ userId }) => userId))];
+  for await (const some of slicesInTurns(userIds, ACCOUNTS_PER_TURN)) {
+    for (const account of await accounts.readMany(some)) found.set(account.id, account);
   }
-  return [...messages.values()];
+  return found;
 }
 
-async function send(market: Market, occasion: Occasion, notices: Notice[]): Promise<undefined> {
-  if (occasion.attempts >= MOST_ATTEMPTS) {
-    market.log.warn({ attempts: occasion.attempts }, 'A push was given up; its inbox entry stands');
+async function send(
+  market: Market,
+  task: TaskOf<'push'> | TaskOf<'pushNearby'>,
+  notices: Notice[],
+): Promise<undefined> {
+  const { attempts, effect } = task;
+  const service = market.pushServices.find(({ name }) => name === (effect.service ?? 'novu'));
+  if (!service) return;
+  if (attempts >= MOST_ATTEMPTS) {
+    market.log.warn({ attempts }, 'A push was given up; its inbox entry stands');
     return;
   }
-  const messages = await messagesFor(market, occasion, notices);
-  await Promise.all(messages.map((message) => market.providers.push?.send(message)));
+  const accounts = await accountsOf(market, notices);
+  const told = notices.flatMap(({ userId, event }) => {
+    const account = accounts.get(userId);
+    return account && wantsPush(account, event, service) ? [{ account, event }] : [];
+  });
+  const messages = await messagesFor(market, task, told);
+  const sending = messages.map(({ message, recipients }) => service.send(message, recipients));
+  // A failure must not start the next try while other messages are still going out.
+  await Promise.allSettled(sending);
+  await Promise.all(sending);
 }
 
 export const push: Handler<'push'> = (market, task) => send(market, task, task.effect.notices);

@@ -34,7 +34,9 @@ function batchesOf(userIds: string[]): string[][] {
   );
 }
 
-function triggerOf({ id, title, body, data }: PushMessage, to: string[]) {
+function triggerOf({ id, title, body, data, urgent }: PushMessage, to: string[]) {
+  // Android's Doze holds back a push of the usual priority. The default is already high on iOS.
+  const priority = urgent ? 'high' : 'default';
   return {
     workflowId: workflowFor(data.type),
     to,
@@ -44,7 +46,7 @@ function triggerOf({ id, title, body, data }: PushMessage, to: string[]) {
       .slice(0, 32),
     payload: { ...data, title, body },
     // The device gets these as they are, untouched by the workflow's templates.
-    overrides: { providers: { expo: { title, body, data, sound: 'default' } } },
+    overrides: { providers: { expo: { title, body, data, sound: 'default', priority } } },
   };
 }
 

@@ -7,6 +7,10 @@ export interface PushMessage {
   userIds: string[];
   title: string;
   body: string;
+  /** The address of the market's logo. Only a browser shows it. */
+  icon?: string;
+  /** Wakes a phone that is saving power. */
+  urgent: boolean;
   data: { requestId?: string; type: string };
 }
 
