@@ -11,6 +11,8 @@ export interface PrintedSlip {
   language: { code: string; rtl: boolean };
   title: string;
   issuer: string;
+  /** The whole address of the issuer's logo. */
+  logoUrl?: string | undefined;
   facts: readonly PrintedRow[];
   lines: readonly PrintedRow[];
   total: PrintedRow;
@@ -21,6 +23,7 @@ const { ink, faded, rule, paper } = palettes.light;
 const STYLE = `
 body { max-width: ${sizes.column}px; margin: auto; padding: ${space.xl}px; color: ${ink};
   background: ${paper}; font: ${fontSizes.body}px/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
+img { display: block; margin: auto }
 h1, p { margin: 0; text-align: center }
 table { width: 100%; margin-top: ${space.lg}px; padding-top: ${space.md}px; border-top: 1px dashed ${rule} }
 tr { break-inside: avoid }
@@ -37,7 +40,9 @@ function row({ label, value, detail }: PrintedRow): string {
 }
 
 /** A slip as a page of its own, to print or send. All that it is given stays text. */
-export function printedSlip({ language, title, issuer, facts, lines, total }: PrintedSlip): string {
+export function printedSlip(slip: PrintedSlip): string {
+  const { language, title, issuer, logoUrl, facts, lines, total } = slip;
+  const logo = logoUrl ? `<img src="${escapeHtml(logoUrl)}" alt="" height="96">` : '';
   const tables = [facts, lines, [total]].map((rows) => `<table>${rows.map(row).join('')}</table>`);
   return `<!doctype html>
 <html lang="${escapeHtml(language.code)}" dir="${language.rtl ? 'rtl' : 'ltr'}">
@@ -47,6 +52,6 @@ export function printedSlip({ language, title, issuer, facts, lines, total }: Pr
 <title>${escapeHtml(title)}</title>
 <style>${STYLE}</style>
 </head>
-<body><h1>${text(title)}</h1><p>${text(issuer)}</p>${tables.join('')}</body>
+<body>${logo}<h1>${text(title)}</h1><p>${text(issuer)}</p>${tables.join('')}</body>
 </html>`;
 }

@@ -1,10 +1,13 @@
 import type { Sale } from '@junk-market/domain';
+import { logoUrlOf } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { useFormat } from '@/i18n/use-format';
 import { useLineWorking } from '@/market/deal/bill-slip';
+import { useSite } from '@/market/hooks/documents';
 import { useMaterials } from '@/market/hooks/materials';
 import { usePersonName } from '@/market/people/person-line';
+import { environment } from '@/market/session/environment';
 import type { PrintedSlip } from '@/ui/printed-slip';
 
 /** Enough of the request's id to tell two receipts apart, and short enough to read out. */
@@ -16,6 +19,7 @@ export function useReceipt(sale: Sale): PrintedSlip {
   const format = useFormat();
   const personName = usePersonName();
   const { nameOf } = useMaterials();
+  const { logoId } = useSite();
   const workingOf = useLineWorking(sale.currency);
   const money = (amount: number) => format.money(amount, sale.currency);
   const { method } = sale;
@@ -23,6 +27,7 @@ export function useReceipt(sale: Sale): PrintedSlip {
     language: useLanguage(),
     title: t('receipt.title'),
     issuer: t('common:appName'),
+    logoUrl: logoId && environment.serverUrl + logoUrlOf(logoId),
     facts: [
       { label: t('receipt.date'), value: format.date(sale.date) },
       { label: t('job:role.seller'), value: personName(sale.seller) },

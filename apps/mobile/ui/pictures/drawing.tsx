@@ -1,7 +1,7 @@
+import { INK, PAINT, type Shapes, type Sheet } from '@junk-market/design/pictures/shapes';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { INK, PAINT, type Shapes } from './shapes';
 
 function draw(shapes: Shapes): ReactNode {
   return shapes.map((shape, layer) => {
@@ -20,8 +20,7 @@ function draw(shapes: Shapes): ReactNode {
 
 interface DrawingProps {
   shapes: Shapes;
-  /** The size of the sheet that the shapes are drawn on. */
-  sheet: readonly [width: number, height: number];
+  sheet: Sheet;
   width: number;
 }
 

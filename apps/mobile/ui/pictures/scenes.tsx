@@ -1,7 +1,7 @@
+import { MATERIAL_SHAPES } from '@junk-market/design/pictures/material-shapes';
+import { box, oval, PAINT, type Placed, type Shapes } from '@junk-market/design/pictures/shapes';
 import type { ReactNode } from 'react';
-import { MATERIAL_SHAPES } from './material-shapes';
 import { Scene } from './scene';
-import { box, oval, PAINT, type Placed, type Shapes } from './shapes';
 
 const { white, newsprint, steel, darkSteel, black, tape, amber, red } = PAINT;
 const { green, blue, water, brown, none } = PAINT;

@@ -44,3 +44,17 @@ export interface Placed {
 }
 
 export type Shapes = readonly (Stroke | Placed)[];
+
+/** The size of the sheet that shapes are drawn on. */
+export type Sheet = readonly [width: number, height: number];
+
+export const SCENE_SHEET: Sheet = [240, 160];
+
+/** Stands a scene before a pale wall, which keeps its ink outline clear in the dark. */
+export function onWall(shapes: Shapes, wall: string): Shapes {
+  return [
+    ['M8 148C-4 70 44 4 120 4s124 66 112 144z', wall, PAINT.none],
+    [box(0, 147, 240, 5, 2.5), PAINT.darkSteel, PAINT.none],
+    ...shapes,
+  ];
+}

@@ -1,4 +1,4 @@
-import { box, oval, PAINT, type Shapes } from './shapes';
+import { box, oval, PAINT, type Shapes, type Sheet } from './shapes';
 
 const { white, newsprint, steel, darkSteel, black, card, darkCard, tape, amber, red } = PAINT;
 const { rust, copper, green, blue, water, pink, brown, none } = PAINT;
@@ -177,3 +177,12 @@ export const MATERIAL_SHAPES = {
     [oval(32, 50, 2.6), black, none],
   ],
 } satisfies Record<string, Shapes>;
+
+export const MATERIAL_SHEET: Sheet = [64, 64];
+
+const BY_ID = new Map<string, Shapes>(Object.entries(MATERIAL_SHAPES));
+
+/** Any material that is not built in is drawn as a sack. */
+export function shapesOfMaterial(id: string): Shapes {
+  return BY_ID.get(id) ?? MATERIAL_SHAPES.other;
+}
