@@ -6,6 +6,7 @@ import type { Market } from '../market';
 import { policySources } from '../providers/settings';
 import { sendRefusal } from './answers';
 import { brandingRoutes } from './branding';
+import { pageRoutes } from './pages';
 
 /** The names of the build's scripts and assets hold a hash of their content. */
 const HASHED = /[.-][0-9a-f]{32}\./;
@@ -61,6 +62,7 @@ export const webAppRoutes: FastifyPluginAsync<{ market: Market; root: string }> 
   });
 
   app.register(brandingRoutes, { market, root });
+  app.register(pageRoutes, { market });
 
   // Every screen's address opens the one page.
   app.setNotFoundHandler(({ method, url, headers }, reply) => {

@@ -1,0 +1,65 @@
+import { currencyDigits, languageSchema, type Site } from '@junk-market/domain';
+import { LANGUAGE_CODES, type LanguageCode } from '@junk-market/domain/wording/languages';
+import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+import { readSite } from '../installation';
+import type { Market } from '../market';
+import { PAGE_WORDS } from './words';
+import type { PageWords } from './words/en';
+
+/** All that a page needs to speak to one reader for this market. */
+export interface Reader {
+  language: LanguageCode;
+  /** True if the address chose the language, with `?lang=`. */
+  chose: boolean;
+  words: PageWords;
+  site: Site;
+  marketName: string;
+  origin: string;
+  money(minorUnits: number): string;
+  /** From two `YYYY-MM-DD`, which may be the same. */
+  days(first: string, last: string): string;
+}
+
+/** The language is the one in the address, else the browser's, else the market's. */
+export async function readerOf(market: Market, request: FastifyRequest): Promise<Reader> {
+  const site = await readSite(market.store);
+  const chosen = languageSchema.safeParse(Object(request.query).lang).data;
+  const fallback = site.language ?? 'en';
+  const accepted = new Negotiator(request).language([fallback, ...LANGUAGE_CODES]);
+  const language = chosen ?? languageSchema.catch(fallback).parse(accepted);
+  const words = PAGE_WORDS[language];
+  const locale = localeOf(language, new Negotiator(request).languages());
+  return {
+    language,
+    chose: chosen !== undefined,
+    words,
+    site,
+    marketName: site.name ?? words.appName,
+    origin: market.origin,
+    money: moneyFormat(locale, market.settings.CURRENCY),
+    days: (first, last) =>
+      new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(
+        Date.parse(first),
+        Date.parse(last),
+      ),
+  };
+}
+
+/** Mexico writes 2.50 where Argentina writes 2,50, so the browser's region counts. */
+function localeOf(language: LanguageCode, accepted: string[]): string {
+  const regional = new RegExp(`^${language}-([a-z]{2}|\\d{3})$`, 'i');
+  return accepted.find((tag) => regional.test(tag)) ?? language;
+}
+
+function moneyFormat(locale: string, currency: string): Reader['money'] {
+  const places = currencyDigits(currency);
+  const { format } = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+    minimumFractionDigits: places,
+    maximumFractionDigits: places,
+  });
+  return (minorUnits) => format(minorUnits / 10 ** places);
+}
