@@ -47,6 +47,7 @@ test('endpoint setup creates the endpoint and its users, and a second run update
       cors: { origin: [ENDPOINT_SETTINGS.PUBLIC_URL] },
       oidc: [
         { issuer: 'https://accounts.google.com', clientId: ENDPOINT_SETTINGS.GOOGLE_CLIENT_ID },
+        { issuer: `${ENDPOINT_SETTINGS.PUBLIC_URL}/auth`, clientId: 'junk-market' },
       ],
     },
   });
@@ -77,7 +78,15 @@ test('endpoint print gives the calls that configure a self-hosted gateway', asyn
   expect(
     JSON.parse(await run(endpointCommand, 'print --bucket junk', ENDPOINT_SETTINGS)),
   ).toMatchObject([
-    { method: 'PUT', path: '/market/', body: { bucket: 'junk', sync: syncFunction } },
+    {
+      method: 'PUT',
+      path: '/market/?disable_oidc_validation=true',
+      body: {
+        bucket: 'junk',
+        sync: syncFunction,
+        oidc: { providers: { market: { issuer: `${ENDPOINT_SETTINGS.PUBLIC_URL}/auth` } } },
+      },
+    },
     { method: 'PUT', path: '/market/_role/server' },
     { method: 'PUT', path: '/market/_user/junk-market-server' },
   ]);

@@ -38,7 +38,6 @@ describe('starting', () => {
     expect(stderr.trim().split('\n')).toEqual([
       expect.stringMatching(/^CURRENCY: must be/),
       expect.stringMatching(/^PORT: must be/),
-      expect.stringMatching(/^GOOGLE_CLIENT_ID: is needed/),
     ]);
   });
 

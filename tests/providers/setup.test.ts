@@ -61,7 +61,7 @@ it('the page may reach only the services that are set up', () => {
 describe('doctor', () => {
   it('has nothing to try when nothing is set up', async () => {
     const { lines, exitCode } = await run(doctorCommand, { MAP_PROVIDER: 'none' });
-    expect([lines.length, exitCode]).toEqual([6, 0]);
+    expect([lines.length, exitCode]).toEqual([7, 0]);
     for (const line of lines) expect(line).toMatch(/not set up$/);
   });
 

@@ -31,7 +31,7 @@ const UNWANTED_FEATURES = [
 ];
 
 /** A profile's pages share a process, so that each does not compile the app anew. */
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(moreArgs: string[] = []): Promise<Browser> {
   const { args = [], ...options } = launchOptions();
   return chromium.launch({
     ...options,
@@ -39,6 +39,7 @@ export function launchBrowser(): Promise<Browser> {
       ...args,
       `--disable-features=${UNWANTED_FEATURES.join()}`,
       '--disable-site-isolation-trials',
+      ...moreArgs,
     ],
   });
 }

@@ -1,4 +1,4 @@
-import { tryOutProvider } from '../../apps/server/src/providers/identity/try-out';
+import { ownProvider } from '../../apps/server/src/providers/identity/own';
 import type { IdentityProvider } from '../../apps/server/src/store/database';
 import { freePort as unusedPort } from './free-port';
 import { everydayFaults, startGatewayStandIn } from './gateway-stand-in';
@@ -23,7 +23,7 @@ export async function freePort(): Promise<string> {
 /** A gateway that admits whoever signs in at the try-out servers that will listen on `ports`. */
 export function startTryOutGateway(ports: string[], others: IdentityProvider[] = []) {
   const tryOut = ports.map((port) => ({
-    ...tryOutProvider(`http://127.0.0.1:${port}`),
+    ...ownProvider(`http://127.0.0.1:${port}`),
     name: port,
   }));
   return startGateway([...tryOut, ...others]);

@@ -3,10 +3,14 @@ import { addOperator } from '../../apps/server/src/cli/operators';
 import { newId } from './person';
 import { CENTRE, newSeller } from './sale';
 
-/** Someone named from the command line, with `tryTo` and `act` for the console's API. */
+/** Someone named from the command line. `asOperator` gives them `tryTo` and `act`. */
 export async function newOperator(server, displayName = 'Noor') {
   const person = await newSeller(server, displayName);
   await addOperator(server.market, { who: person.id });
+  return asOperator(person);
+}
+
+export function asOperator(person) {
   const tryTo = (name, input = {}) =>
     person.call('POST', `/api/operator/${name}`, {
       commandId: newId(),

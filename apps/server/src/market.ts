@@ -7,6 +7,7 @@ import {
 import {
   type Account,
   type Chat,
+  type Credentials,
   type Deal,
   type Decision,
   decideAccountForSystem,
@@ -20,10 +21,12 @@ import { TaskRunner } from './outbox/runner';
 import type { Task } from './outbox/task';
 import type { Providers } from './providers/providers';
 import type { WebPush } from './providers/push/web-push';
-import { ACCOUNTS, CHATS, DEALS } from './records/kinds';
+import { Codes } from './records/codes';
+import { ACCOUNTS, CHATS, CREDENTIALS, DEALS } from './records/kinds';
 import { type Outcome, Repository } from './records/repository';
 import type { StoredId } from './records/stored-id';
 import type { Settings } from './settings';
+import { type SigningKey, signingKeyOf } from './sign-in/signing-key';
 import type { Sessions, Store } from './store/store';
 
 /** The adapters that the entry point has picked. */
@@ -45,9 +48,12 @@ export interface Market extends Services {
   deals: Repository<Deal>;
   chats: Repository<Chat>;
   accounts: Repository<Account>;
+  credentials: Repository<Credentials>;
   /** All of the above, for the worker. */
   repositories: Pick<Repository<object>, 'kind' | 'catchUp'>[];
   tasks: TaskRunner;
+  codes: Codes;
+  signingKey(): Promise<SigningKey>;
   pushServices: PushService[];
   tellDeal(requestId: string, command: SystemCommand): Promise<Result<Outcome<Deal>>>;
   tellAccount(userId: string, command: AccountSystemCommand): Promise<Result<Outcome<Account>>>;
@@ -80,12 +86,16 @@ export function createMarket(services: Services, handlers: Handlers): Market {
   const dropDevice = (userId: string, token: string) =>
     market.tellAccount(userId, { type: 'dropDevice', token });
   const phones = providers.push ? [toPhones(providers.push)] : [];
+  const credentials = new Repository(CREDENTIALS, options);
   const market: Market = {
     ...services,
     deals,
     chats,
     accounts,
-    repositories: [deals, chats, accounts],
+    credentials,
+    codes: new Codes(services),
+    signingKey: signingKeyOf(store),
+    repositories: [deals, chats, accounts, credentials],
     tasks,
     pushServices: [toBrowsers(webPush, dropDevice), ...phones],
     tellDeal: (requestId, command) =>

@@ -3,7 +3,7 @@ import { createMarket, type Market } from './market';
 import { migrate } from './migrations/migrate';
 import { HANDLERS } from './outbox/handlers';
 import { identityProviders } from './providers/identity/identity';
-import { tryOutProvider } from './providers/identity/try-out';
+import { ownProvider } from './providers/identity/own';
 import { loadProviders } from './providers/providers';
 import { openWebPush } from './providers/push/web-push';
 import { openWebPushKeys } from './providers/push/web-push-keys';
@@ -55,11 +55,13 @@ async function openDatabase(settings: Settings, { url, now, log }: Place): Promi
     const { openAppServices } = await import('./store/app-services');
     return openAppServices({ ...connection, secureCookies });
   }
+  // The server reads its own keys where it listens, since it may not reach its public address.
+  const own = { ...ownProvider(PUBLIC_URL ?? url), jwksUrl: ownProvider(url).jwksUrl };
   return openEmbeddedDatabase({
     dataDir: DATA_DIR,
     identityProviders: [
-      ...identityProviders(settings),
-      ...(PUBLIC_URL ? [] : [tryOutProvider(url)]),
+      own,
+      ...identityProviders(settings).filter(({ name }) => name !== own.name),
     ],
     secureCookies,
     now,

@@ -34,7 +34,7 @@ export async function startServer(
   const { PUBLIC_URL, LISTEN_ADDRESS, PORT, METRICS_PORT, WEB_DIR, LOG_LEVEL } = settings;
   const { now = steadyClock(), log = createLog(LOG_LEVEL) } = surroundings;
   const listener = await listen(PUBLIC_URL ? LISTEN_ADDRESS : '127.0.0.1', PORT);
-  const url = `http://127.0.0.1:${listener.port}`;
+  const { url } = listener;
   let opened: Database | undefined;
   let metrics: Metrics | undefined;
   try {

@@ -100,7 +100,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
 }
 
 function serviceProblems(settings: z.output<typeof settingsSchema>): string[] {
-  if (!settings.PUBLIC_URL) return [];
-  const missing = (['GOOGLE_CLIENT_ID', 'CURRENCY'] as const).filter((name) => !settings[name]);
-  return missing.map((name) => `${name}: is needed for real service, since PUBLIC_URL is set`);
+  if (!settings.PUBLIC_URL || settings.CURRENCY) return [];
+  return ['CURRENCY: is needed for real service, since PUBLIC_URL is set'];
 }

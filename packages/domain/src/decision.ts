@@ -28,6 +28,9 @@ export type Effect = { delayMs?: number } & (
   | { kind: 'syncDevices' }
   | { kind: 'forgetSubscriber' }
   | { kind: 'endSessions' }
+  /** After a device is removed. The person's other devices get new sessions by themselves. */
+  | { kind: 'revokeSessions' }
+  | { kind: 'forgetUnregistered' }
   | { kind: 'leaveDeals' }
   | { kind: 'mirrorBlock'; userId: string }
   | { kind: 'purge' }

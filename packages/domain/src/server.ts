@@ -15,4 +15,5 @@ export * from './deal/summary';
 export * from './deal/tally';
 export * from './decision';
 export * from './history/guide-price';
+export * from './sign-in/credentials';
 export * from './wording/translations';

@@ -34,6 +34,8 @@ export const siteSchema = z.object({
   place: marketPlaceSchema.optional(),
   /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
   cashAllowed: z.boolean(),
+  /** Nobody new can join without a card from an operator. */
+  invitationOnly: z.boolean().optional(),
   contact: z.string().trim().max(LIMITS.textLength),
   /** For readers of a language that has none in `privacyNotices`. Empty means the app's own. */
   privacyNotice: privacyNoticeSchema,

@@ -65,6 +65,14 @@ export const operator: Translation<'operator'> = {
       label: 'تشغيل الدفع نقدًا',
       effect: 'يمكن للمشترين الدفع نقدًا من جديد.',
     },
+    closeSignUp: {
+      label: 'قصر الانضمام على المدعوين',
+      effect: 'سيحتاج الجدد إلى بطاقة منك. ويبقى كل من انضم.',
+    },
+    openSignUp: {
+      label: 'فتح الانضمام للجميع',
+      effect: 'يستطيع كل من يفتح التطبيق أن يبدأ باسمه.',
+    },
     banCash: {
       label: 'إيقاف الدفع نقدًا',
       effect: 'يُتاح للمشترين بدلًا منه تحويل يؤكده البائع.',
@@ -105,6 +113,10 @@ export const operator: Translation<'operator'> = {
     removeAnnouncement: 'أُزيل التنويه',
     saveFaq: 'حُفظت الإجابات',
     addOperator: 'أُضيف مشرف',
+    addMember: 'أُضيف عضو',
+    issueCard: 'صدرت بطاقة دخول',
+    closeSignUp: 'قُصر الانضمام على الدعوات',
+    openSignUp: 'فُتح الانضمام للجميع',
     removeOperator: 'أُزيل مشرف',
   },
   queues: {

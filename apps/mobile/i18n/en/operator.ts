@@ -52,6 +52,14 @@ export const operator = {
     saveMaterial: { label: 'Save the material' },
     importPrices: { label: 'Import these prices' },
     allowCash: { label: 'Switch cash on', effect: 'Collectors can pay in cash again.' },
+    closeSignUp: {
+      label: 'Allow only invited people',
+      effect: 'New people need a card from you. Everyone who has joined stays.',
+    },
+    openSignUp: {
+      label: 'Let anyone join',
+      effect: 'Anyone who opens the app can start with a name.',
+    },
     banCash: {
       label: 'Switch cash off',
       effect: 'In its place, collectors are always offered a transfer that the seller confirms.',
@@ -92,6 +100,10 @@ export const operator = {
     removeAnnouncement: 'Notice taken down',
     saveFaq: 'Answers saved',
     addOperator: 'Operator added',
+    addMember: 'Member added',
+    issueCard: 'Sign-in card made',
+    closeSignUp: 'Joining limited to invitations',
+    openSignUp: 'Joining opened to anyone',
     removeOperator: 'Operator removed',
   },
   queues: {

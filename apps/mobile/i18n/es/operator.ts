@@ -68,6 +68,14 @@ export const operator: Translation<'operator'> = {
       label: 'Activar el efectivo',
       effect: 'Los recicladores pueden volver a pagar en efectivo.',
     },
+    closeSignUp: {
+      label: 'Admitir solo con invitación',
+      effect: 'Las personas nuevas necesitarán una tarjeta tuya. Quienes ya se unieron siguen.',
+    },
+    openSignUp: {
+      label: 'Admitir a cualquiera',
+      effect: 'Cualquiera que abra la app puede empezar con un nombre.',
+    },
     banCash: {
       label: 'Desactivar el efectivo',
       effect: 'En su lugar, siempre se ofrece una transferencia que confirma quien vende.',
@@ -108,6 +116,10 @@ export const operator: Translation<'operator'> = {
     removeAnnouncement: 'Aviso retirado',
     saveFaq: 'Respuestas guardadas',
     addOperator: 'Rol de administración dado',
+    addMember: 'Miembro agregado',
+    issueCard: 'Tarjeta de acceso creada',
+    closeSignUp: 'Ingreso limitado a invitaciones',
+    openSignUp: 'Ingreso abierto a cualquiera',
     removeOperator: 'Rol de administración quitado',
   },
   queues: {

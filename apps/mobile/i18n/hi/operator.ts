@@ -68,6 +68,11 @@ export const operator: Translation<'operator'> = {
       label: 'नकद चालू करें',
       effect: 'कबाड़ीवाले फिर नकद दे सकेंगे।',
     },
+    closeSignUp: {
+      label: 'सिर्फ़ न्योते वालों को जुड़ने दें',
+      effect: 'नए लोगों को आपसे कार्ड लेना होगा। जो जुड़ चुके हैं, वे बने रहेंगे।',
+    },
+    openSignUp: { label: 'सबको जुड़ने दें', effect: 'ऐप खोलने वाला कोई भी नाम लिखकर शुरू कर सकेगा।' },
     banCash: {
       label: 'नकद बंद करें',
       effect: 'इसकी जगह कबाड़ीवाले हमेशा ट्रांसफ़र कर सकेंगे, जिसकी हामी बेचने वाले भरेंगे।',
@@ -108,6 +113,10 @@ export const operator: Translation<'operator'> = {
     removeAnnouncement: 'सूचना हटाई गई',
     saveFaq: 'जवाब सेव किए',
     addOperator: 'संचालक जोड़ा',
+    addMember: 'सदस्य जोड़ा गया',
+    issueCard: 'साइन-इन कार्ड बना',
+    closeSignUp: 'जुड़ना सिर्फ़ न्योते से किया गया',
+    openSignUp: 'जुड़ना सबके लिए खोला गया',
     removeOperator: 'संचालक हटाया',
   },
   queues: {

@@ -68,6 +68,14 @@ export const operator: Translation<'operator'> = {
       label: 'Ativar dinheiro vivo',
       effect: 'Os catadores podem voltar a pagar em dinheiro.',
     },
+    closeSignUp: {
+      label: 'Aceitar só convidados',
+      effect: 'Pessoas novas vão precisar de um cartão seu. Quem já entrou continua.',
+    },
+    openSignUp: {
+      label: 'Aceitar qualquer pessoa',
+      effect: 'Qualquer pessoa que abrir o app pode começar com um nome.',
+    },
     banCash: {
       label: 'Desativar dinheiro vivo',
       effect: 'No lugar, sempre é oferecida uma transferência que quem vende confirma.',
@@ -108,6 +116,10 @@ export const operator: Translation<'operator'> = {
     removeAnnouncement: 'Aviso retirado',
     saveFaq: 'Respostas salvas',
     addOperator: 'Função de administração dada',
+    addMember: 'Membro adicionado',
+    issueCard: 'Cartão de acesso criado',
+    closeSignUp: 'Entrada limitada a convites',
+    openSignUp: 'Entrada aberta a todos',
     removeOperator: 'Função de administração retirada',
   },
   queues: {

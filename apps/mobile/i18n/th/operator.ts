@@ -61,6 +61,11 @@ export const operator: Translation<'operator'> = {
       label: 'เปิดใช้เงินสด',
       effect: 'คนรับซื้อจะจ่ายเงินสดได้อีก',
     },
+    closeSignUp: {
+      label: 'รับเฉพาะผู้ได้รับเชิญ',
+      effect: 'คนใหม่ต้องมีบัตรจากคุณ ส่วนคนที่สมัครแล้วใช้งานได้ตามเดิม',
+    },
+    openSignUp: { label: 'ให้ทุกคนสมัครได้', effect: 'ใครที่เปิดแอปก็เริ่มได้ด้วยการใส่ชื่อ' },
     banCash: {
       label: 'ปิดใช้เงินสด',
       effect: 'คนรับซื้อจะโอนเงินแทนได้เสมอ โดยให้คนขายยืนยัน',
@@ -101,6 +106,10 @@ export const operator: Translation<'operator'> = {
     removeAnnouncement: 'เอาข่าวแจ้งออกแล้ว',
     saveFaq: 'บันทึกคำตอบแล้ว',
     addOperator: 'เพิ่มผู้ดูแลแล้ว',
+    addMember: 'เพิ่มสมาชิกแล้ว',
+    issueCard: 'ออกบัตรเข้าสู่ระบบแล้ว',
+    closeSignUp: 'จำกัดการสมัครเฉพาะผู้ได้รับเชิญแล้ว',
+    openSignUp: 'เปิดให้ทุกคนสมัครแล้ว',
     removeOperator: 'ถอดผู้ดูแลแล้ว',
   },
   queues: {

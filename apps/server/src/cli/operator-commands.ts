@@ -13,7 +13,7 @@ function reasonOption(): Option {
 
 export function operatorsCommand(): Command {
   const operators = new Command('operators').description('say who may open the console');
-  const change = (verb: string, name: 'addOperator' | 'removeOperator') =>
+  const change = (verb: string, name: 'addOperator' | 'removeOperator' | 'recoverOperator') =>
     operators
       .command(verb)
       .argument('<who>', 'the account ID that their Profile shows')
@@ -22,6 +22,13 @@ export function operatorsCommand(): Command {
 
   change('add', 'addOperator').description('make someone who has signed up an operator');
   change('remove', 'removeOperator').description('take that away, at once');
+  change('recover', 'recoverOperator').description(
+    'print a link that signs a locked-out operator in',
+  );
+  operators
+    .command('link')
+    .description('print a new link that makes the first operator')
+    .action(() => runTask({ name: 'linkFirstOperator', args: undefined }));
   operators
     .command('list')
     .description('print the operators')

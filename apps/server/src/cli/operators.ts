@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { check, describeRefusal, index, type Result } from '@junk-market/domain';
+import { check, describeRefusal, index, ok, type Result } from '@junk-market/domain';
 import { reasonSchema } from '@junk-market/domain/operator/actions';
 import type { Account } from '@junk-market/domain/server';
 import type { Market } from '../market';
 import { audited } from '../operator/audit';
 import { findPerson } from '../operator/cases';
 import { onPerson } from '../operator/moderation';
+import { notifyPerson } from '../outbox/notify';
+import { firstOperatorLink, issueCode } from '../sign-in/issue-code';
 
 import { CommandError } from './failure';
 
@@ -58,6 +60,44 @@ export async function addOperator(market: Market, naming: Naming): Promise<strin
 
 export async function removeOperator(market: Market, naming: Naming): Promise<string[]> {
   return [`${describe(await setOperator(market, naming, false))} is no longer an operator.`];
+}
+
+export function invitationTo(link: string): string[] {
+  return [
+    'This market has no operator yet. Open this link to become one. It works once, for 24 hours:',
+    link,
+    '`junk-market operators link` prints a new one.',
+  ];
+}
+
+export async function linkFirstOperator(market: Market): Promise<string[]> {
+  const link = await firstOperatorLink(market);
+  if (link) return invitationTo(link);
+  throw new CommandError(
+    'This market has an operator. Use `operators add` for another, or `operators recover` for one who is locked out.',
+  );
+}
+
+export async function recoverOperator(market: Market, naming: Naming): Promise<string[]> {
+  const { who, reason = 'From the command line' } = naming;
+  const account = await findPerson(market, who.trim());
+  if (!account?.isOperator) {
+    throw new CommandError(`No operator here is "${who}". \`operators list\` prints their IDs.`);
+  }
+  const commandId = newCommandId();
+  const order = {
+    action: 'issueCard',
+    commandId,
+    reason: accepted(check(reasonSchema, reason)),
+  } as const;
+  const tell = async () =>
+    ok(await notifyPerson(market, account.id, { event: 'account.newCard', occasion: commandId }));
+  accepted(await audited(market, order, () => onPerson(market, account.id, tell)));
+  const { link } = await issueCode(market, 'operatorRecovery', account.id);
+  return [
+    `This link signs a device in as ${describe(account)}. It works once, for 24 hours:`,
+    link,
+  ];
 }
 
 export async function listOperators({ accounts }: Market): Promise<string[]> {

@@ -2,8 +2,10 @@ import { version } from '../../../../package.json';
 import { createLog } from '../log';
 import { type RunningServer, type Surroundings, startServer } from '../server';
 import { readSettings } from '../settings';
+import { firstOperatorLink } from '../sign-in/issue-code';
 import { openControlSocket } from './control-socket';
 import { EXIT } from './failure';
+import { invitationTo } from './operators';
 
 /** Resolves once the server is up. The process then runs until a signal or a crash ends it. */
 export async function serve(built: Surroundings): Promise<void> {
@@ -33,7 +35,8 @@ export async function serve(built: Surroundings): Promise<void> {
   process.on('SIGINT', stop).on('SIGTERM', stop);
 
   if (settings.PUBLIC_URL) log.info({ version }, 'Started');
-  console.log(greeting(server));
+  const link = settings.PUBLIC_URL && (await firstOperatorLink(server.market));
+  console.log([greeting(server), ...(link ? invitationTo(link) : [])].join('\n'));
 }
 
 function greeting({ url, market: { settings } }: RunningServer): string {

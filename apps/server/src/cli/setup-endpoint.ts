@@ -59,7 +59,8 @@ async function setUp({ bucket, name, allow, ...account }: CapellaOptions): Promi
 function print({ bucket, name }: EndpointOptions): void {
   const settings = readSettings(process.env);
   const bodies = {
-    '/': gatewayDatabase(planFor(settings, bucket)),
+    // The market's own sign-in cannot answer the gateway's check before it has this database.
+    '/?disable_oidc_validation=true': gatewayDatabase(planFor(settings, bucket)),
     ...principals(needed(settings, 'APP_SERVICES_PASSWORD')),
   };
   const calls = Object.entries(bodies).map(([path, body]) => ({

@@ -1,10 +1,24 @@
 import type { Market } from '../market';
 import { bucketRestored } from './bucket-restored';
-import { addOperator, listOperators, removeOperator } from './operators';
+import {
+  addOperator,
+  linkFirstOperator,
+  listOperators,
+  recoverOperator,
+  removeOperator,
+} from './operators';
 import { importPrices } from './prices';
 
 /** What the command line may do to a market, wherever that is open. Each gives lines to print. */
-const TASKS = { addOperator, removeOperator, listOperators, importPrices, bucketRestored };
+const TASKS = {
+  addOperator,
+  removeOperator,
+  recoverOperator,
+  linkFirstOperator,
+  listOperators,
+  importPrices,
+  bucketRestored,
+};
 
 type Tasks = typeof TASKS;
 type Perform = (market: Market, args: unknown) => Promise<string[]>;

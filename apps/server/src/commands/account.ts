@@ -8,6 +8,7 @@ import {
 } from '@junk-market/domain';
 import { type Caller, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
 import { geography } from '../geography';
+import { readSite } from '../installation';
 import type { Market } from '../market';
 import { admitAccount, type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
@@ -19,7 +20,8 @@ export async function register(
   command: Command<'register'>,
 ): Promise<Result<Reply>> {
   const { type: _type, commandId: _commandId, ...form } = command;
-  const result = await market.accounts.change(userId, (account, now) => {
+  const result = await market.accounts.change(userId, async (account, now) => {
+    if (!account && (await readSite(market.store)).invitationOnly) return refuse('invitationOnly');
     if (!account) return openAccount(userId, form, { now, geography });
     return standingOf(account) === 'suspended' ? refuse('suspended') : ok({ state: account });
   });

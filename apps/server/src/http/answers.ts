@@ -14,6 +14,10 @@ import { StoreUnavailableError } from '../store/store';
 const STATUS: Partial<Record<RefusalCode, number>> = {
   signInRequired: 401,
   notAllowed: 403,
+  codeUnknown: 403,
+  passkeyRefused: 403,
+  operatorRecovery: 403,
+  invitationOnly: 403,
   crossSite: 403,
   tryOutIsLocal: 403,
   ownRequest: 403,
@@ -30,6 +34,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   photoTooLarge: 413,
   bodyTooLarge: 413,
   rateLimited: 429,
+  tooManySignUps: 429,
   tooOftenToday: 429,
   tooMuchAtOnce: 429,
   tooManyRequestsToday: 429,

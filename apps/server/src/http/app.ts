@@ -4,9 +4,10 @@ import { LIMITS } from '@junk-market/domain';
 import fastify, { type FastifyInstance, LogController, type onResponseHookHandler } from 'fastify';
 import type { Installation } from '../installation';
 import type { Market } from '../market';
-import { tryOutRoutes } from '../providers/identity/try-out';
+import { issuerRoutes } from '../sign-in/issuer';
 import type { Database } from '../store/database';
 import { sampleRoutes } from '../try-out/samples';
+import { tryOutRoutes } from '../try-out/sign-in';
 import { answerError } from './answers';
 import { configRoutes } from './config';
 import { functionRoutes } from './functions';
@@ -14,6 +15,7 @@ import { noCrossSiteWrites, noDeepBodies, noOldApps, onlyThisComputer } from './
 import { mapStyleRoutes } from './map-style';
 import { operatorRoutes } from './operator';
 import { photoRoutes } from './photos';
+import { signInRoutes } from './sign-in';
 import { stripeWebhookRoutes } from './stripe-webhook';
 import { webAppRoutes } from './web-app';
 import { wellKnownRoutes } from './well-known';
@@ -36,7 +38,7 @@ export async function createApp({
   server,
   onResponse,
 }: Parts): Promise<FastifyInstance> {
-  const { settings, origin, log } = market;
+  const { settings, log } = market;
   const app = fastify({
     serverFactory: () => server,
     loggerInstance: log,
@@ -44,6 +46,8 @@ export async function createApp({
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.bodyBytes,
+    // A proxy on this computer or its private network says who is calling. Nobody else may.
+    trustProxy: ['loopback', 'uniquelocal'],
     routerOptions: { maxParamLength: 250 },
   });
   app.decorateRequest('userId', '');
@@ -54,11 +58,13 @@ export async function createApp({
   app.addHook('preValidation', noDeepBodies);
   if (installation.tryOut) {
     app.addHook('onRequest', onlyThisComputer);
-    app.register(tryOutRoutes, { origin, dataDir: settings.DATA_DIR, now: market.now });
+    app.register(tryOutRoutes, { market });
     app.register(sampleRoutes, { market });
   }
   app.register(database.routes, { prefix: '/market' });
   app.register(configRoutes, { market, installation, databaseUrl: database.directUrl });
+  app.register(issuerRoutes, { market });
+  app.register(signInRoutes, { market });
   app.register(functionRoutes, { market });
   app.register(operatorRoutes, { market });
   app.register(photoRoutes, { market });

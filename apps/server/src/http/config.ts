@@ -42,6 +42,7 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       addressSearch: providers.maps !== undefined,
       push: providers.push !== undefined,
       webPushKey: market.webPush.publicKey,
+      invitationOnly: site.invitationOnly,
       apple: false,
       ...signInConfig(settings),
       stripe: stripeConfig(settings),

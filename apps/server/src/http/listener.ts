@@ -14,10 +14,16 @@ export const PATIENCE_MS = { headersTimeout: 10_000, requestTimeout: 180_000 } a
 
 export interface Listener {
   server: Server;
-  port: number;
+  /** Where this computer reaches it. */
+  url: string;
   serve(handler: RequestListener): void;
   /** Takes no new connection, and resolves once the requests under way are answered. */
   drain(): Promise<void>;
+}
+
+function localUrl({ address, family, port }: AddressInfo): string {
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${port}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
 /** Binds before the app is built, since the try-out provider's address holds the port. */
@@ -33,7 +39,7 @@ export async function listen(host: string, port: number): Promise<Listener> {
   });
   return {
     server,
-    port: (server.address() as AddressInfo).port,
+    url: localUrl(server.address() as AddressInfo),
     serve: (handler) => void server.off('request', starting).on('request', handler),
     async drain() {
       const sweeping = setInterval(() => server.closeIdleConnections(), 20);

@@ -1,4 +1,9 @@
 import { commandReplySchema, commands, idSchema, queries } from '@junk-market/domain';
+import {
+  memberFunctions,
+  openSignInFunctions,
+  ownSignInFunctions,
+} from '@junk-market/domain/api/sign-in';
 import { operatorActions } from '@junk-market/domain/operator/actions';
 import { operatorViews } from '@junk-market/domain/operator/views';
 import { z } from 'zod';
@@ -53,6 +58,10 @@ function operationsOf(
   );
 }
 
+function withoutSession([path, { post }]: [string, { post?: object }]): [string, object] {
+  return [path, { post: { ...post, security: [] } }];
+}
+
 /** Made from the schemas that check each call, so the two cannot drift apart. */
 export function describeApi(): object {
   const envelope = { $ref: '#/components/schemas/CommandEnvelope' };
@@ -64,6 +73,8 @@ export function describeApi(): object {
       }),
     ),
     ...operationsOf('queries', queries),
+    ...operationsOf('sign-in', openSignInFunctions).map(withoutSession),
+    ...operationsOf('sign-in', { ...ownSignInFunctions, ...memberFunctions }),
     ...operationsOf('operator', { ...operatorViews, ...operatorActions }),
   ];
   return {

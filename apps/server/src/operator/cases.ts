@@ -13,9 +13,9 @@ import {
 } from '@junk-market/domain/server';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
-import { tryOutUserId } from '../providers/identity/try-out';
 import type { StoredRecord } from '../records/record';
 import type { Document, Store } from '../store/store';
+import { tryOutUserId } from '../try-out/sign-in';
 import { logAbout } from './audit';
 import { namer, type View } from './handler';
 import { scan } from './scan';

@@ -122,6 +122,8 @@ export const publishing = {
   },
   allowCash: (market) => onSite(market, () => ok({ cashAllowed: true })),
   banCash: (market) => onSite(market, () => ok({ cashAllowed: false })),
+  closeSignUp: (market) => onSite(market, () => ok({ invitationOnly: true })),
+  openSignUp: (market) => onSite(market, () => ok({ invitationOnly: false })),
   saveContact: saving('contact'),
   saveNotice,
   saveName: saving('name'),

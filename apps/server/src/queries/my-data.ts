@@ -12,6 +12,7 @@ import type { QueryHandler } from '../commands/caller';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
 import type { StoredRecord } from '../records/record';
+import { waysInOf } from '../sign-in/devices';
 import { readChannels } from '../store/read-channels';
 import { slicesInTurns } from '../store/slices';
 import type { Document } from '../store/store';
@@ -73,6 +74,7 @@ export const myData: QueryHandler<'myData'> = async (market, caller) => {
   return ok({
     exportedAt: now(),
     profile: profileOf(caller),
+    signIn: await waysInOf(market, id),
     requests: await partsIn(market, deals, id),
     lastPositions: await positionsOf(market, deals, id),
     photos: own

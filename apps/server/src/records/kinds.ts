@@ -3,6 +3,7 @@ import {
   accountGrants,
   accountIndexes,
   type Chat,
+  type Credentials,
   type Deal,
   dealIndexes,
   nextDeadline,
@@ -21,6 +22,8 @@ export const DEALS: RecordKind<Deal> = {
 };
 
 export const CHATS: RecordKind<Chat> = { type: 'chat', project: projectMessages };
+
+export const CREDENTIALS: RecordKind<Credentials> = { type: 'credentials', project: () => [] };
 
 export const ACCOUNTS: RecordKind<Account> = {
   type: 'account',

@@ -19,8 +19,8 @@ import { runCommand } from '../commands/run-command';
 import { utcOffsetAt } from '../geography';
 import { readCentre } from '../installation';
 import type { Market } from '../market';
-import { tryOutUserId } from '../providers/identity/try-out';
 import { type SampleScene, samplePhoto } from './sample-photos';
+import { tryOutUserId } from './sign-in';
 
 type Name = (typeof SAMPLE_PEOPLE)[number]['name'];
 type Amounts = Partial<Record<BuiltInMaterialId, number>>;

@@ -1,4 +1,5 @@
 import type { Standing } from '../documents';
+import type { Role } from '../fields';
 import type { PersonCard, Tally } from '../person';
 import type { Browser } from './browsers';
 import type { Preferences } from './preferences';
@@ -21,6 +22,8 @@ export interface Account {
   browsers?: Browser[];
   payout?: { accountId: string; ready: boolean };
   paymentCodePhotoId?: string;
+  /** The role that an operator added them for. */
+  invitedAs?: Role;
   verified: boolean;
   isOperator: boolean;
   suspended: boolean;

@@ -28,6 +28,8 @@ export interface ServerConfig {
   push: boolean;
   /** The public key that a browser subscribes with. */
   webPushKey: string;
+  /** Nobody new can join without a card from an operator. */
+  invitationOnly?: boolean;
   google?: { clientId: string; scriptUrl: string };
   apple: boolean;
   stripe?: { publishableKey: string; scriptUrl: string };

@@ -53,6 +53,8 @@ const routineActions = {
   saveLogo: routine({ photoId: idSchema.optional() }),
   saveLanguage: routine(edit(siteSchema.shape.language)),
   savePlace: routine(edit(siteSchema.shape.place)),
+  closeSignUp: action({}),
+  openSignUp: action({}),
   saveContact: routine(edit(siteSchema.shape.contact)),
   /** The privacy notice. Without a language, it is for every language that has none of its own. */
   saveNotice: routine({
@@ -95,9 +97,11 @@ export function isRoutine(name: ActionName): boolean {
   return name in routineActions;
 }
 
-/** The last two are done from the command line only. */
+/** Cards have functions of their own, and operators are named from the command line. */
 export const loggedActionSchema = z.enum([
   ...(Object.keys(operatorActions) as ActionName[]),
+  'addMember',
+  'issueCard',
   'addOperator',
   'removeOperator',
 ]);

@@ -91,6 +91,12 @@ export const wording = {
     unreachablePerson: 'You cannot deal with this person',
     repeatedTooOften: 'You have done this {{max}} times on this request, which is the limit',
     signInRequired: 'Sign in again',
+    codeUnknown: 'This code does not work. It may be mistyped, used or too old',
+    passkeyRefused: 'This passkey does not work here. It may have been removed',
+    operatorRecovery: 'An operator’s account is recovered only from the server’s command line',
+    invitationOnly: 'New people join by invitation. Ask the operator for a card',
+    tooManySignUps:
+      'Too many people have joined today. Try tomorrow, or ask the operator for a card',
     profileRequired: 'Finish your profile first',
     suspended: 'Your account is suspended',
     beingDeleted: 'Your account is being deleted',

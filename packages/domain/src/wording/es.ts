@@ -86,6 +86,13 @@ export const wording: Wording = {
     unreachablePerson: 'No puedes hacer tratos con esta persona',
     repeatedTooOften: 'Ya hiciste esto {{max}} veces en este anuncio, y ese es el límite',
     signInRequired: 'Vuelve a entrar',
+    codeUnknown: 'Este código no sirve. Puede estar mal escrito, usado o vencido',
+    passkeyRefused: 'Esta llave de acceso no sirve aquí. Puede que se haya quitado',
+    operatorRecovery:
+      'Una cuenta de la administración solo se recupera desde la línea de comandos del servidor',
+    invitationOnly: 'Solo se entra con invitación. Pide una tarjeta a la administración',
+    tooManySignUps:
+      'Hoy se unió demasiada gente. Intenta mañana o pide una tarjeta a la administración',
     profileRequired: 'Primero completa tu perfil',
     suspended: 'Tu cuenta está suspendida',
     beingDeleted: 'Tu cuenta se está eliminando',

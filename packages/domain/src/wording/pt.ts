@@ -84,6 +84,12 @@ export const wording: Wording = {
     unreachablePerson: 'Você não pode negociar com esta pessoa',
     repeatedTooOften: 'Você já fez isto {{max}} vezes neste anúncio, e esse é o limite',
     signInRequired: 'Entre de novo',
+    codeUnknown: 'Este código não funciona. Pode estar errado, usado ou vencido',
+    passkeyRefused: 'Esta chave de acesso não funciona aqui. Ela pode ter sido removida',
+    operatorRecovery:
+      'Uma conta da administração só é recuperada pela linha de comando do servidor',
+    invitationOnly: 'Só se entra com convite. Peça um cartão à administração',
+    tooManySignUps: 'Gente demais entrou hoje. Tente amanhã ou peça um cartão à administração',
     profileRequired: 'Complete seu perfil primeiro',
     suspended: 'Sua conta está suspensa',
     beingDeleted: 'Sua conta está sendo excluída',

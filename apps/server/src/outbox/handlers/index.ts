@@ -6,6 +6,7 @@ import { refund, watchIntent } from './cards';
 import { endSessions, leaveDeals, mirrorBlock } from './departures';
 import { clearInbox, purge } from './purge';
 import { forgetSubscriber, push, pushNearby, syncDevices } from './push';
+import { forgetUnregistered, revokeSessions } from './sign-in';
 import { addToTally } from './tally';
 
 export const HANDLERS: Handlers = {
@@ -14,6 +15,8 @@ export const HANDLERS: Handlers = {
   addToTally,
   archiveChat,
   endSessions,
+  revokeSessions,
+  forgetUnregistered,
   leaveDeals,
   mirrorBlock,
   purge,

@@ -9,6 +9,7 @@ import {
 } from '@junk-market/domain/server';
 import type { Handler, Market } from '../../market';
 import type { StoredRecord } from '../../records/record';
+import { eraseCredentials } from '../../sign-in/devices';
 import { readChannels } from '../../store/read-channels';
 import type { Document } from '../../store/store';
 
@@ -29,6 +30,7 @@ export const purge: Handler<'purge'> = async (market, { id, key }) => {
     otherTasks || deals.some((deal) => partyOf(deal, id) !== 'bidder' && hasMoneyUnderWay(deal));
   if (mustWait && market.now() < requestedAt + LONGEST_WAIT) return 'later';
 
+  await eraseCredentials(market, id);
   await sessions.removeUser(id);
   await forgetEverywhere(market, record.state, deals);
   // What is left in their channels belongs to no record: inbox entries, unused photos, reports.

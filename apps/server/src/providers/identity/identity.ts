@@ -3,6 +3,7 @@ import type { ServerConfig } from '@junk-market/domain';
 import { z } from 'zod';
 import type { IdentityProvider } from '../../store/database';
 import { type Finding, fetchJson, type PolicySources, passed } from '../service';
+import { ownProvider } from './own';
 import type { IdentitySettings } from './settings';
 
 export interface SignInProvider {
@@ -15,8 +16,13 @@ export interface SignInProvider {
   check(): Promise<Finding>;
 }
 
+interface Settings extends IdentitySettings {
+  PUBLIC_URL?: string;
+  APP_SERVICES_URL?: string;
+}
+
 /** Undefined unless the settings turn the provider on. */
-type Entry = (settings: IdentitySettings) => SignInProvider | undefined;
+type Entry = (settings: Settings) => SignInProvider | undefined;
 
 const keySet = z.object({ keys: z.array(z.unknown()).min(1) });
 
@@ -62,21 +68,33 @@ const apple: Entry = ({ APPLE_CLIENT_ID: clientId, APPLE_URL = 'https://appleid.
   return { identity, config: { apple: true }, sources: {}, check: () => checkKeys(identity) };
 };
 
+const own: Entry = ({ PUBLIC_URL, APP_SERVICES_URL }) => {
+  if (!PUBLIC_URL) return undefined;
+  const identity = ownProvider(PUBLIC_URL);
+  async function check(): Promise<Finding> {
+    if (!APP_SERVICES_URL) return passed('It needs no outside service.');
+    await fetchJson('The market', new URL(identity.jwksUrl), keySet);
+    return passed('The signing keys can be fetched at PUBLIC_URL, as the gateway must.');
+  }
+  return { identity, config: {}, sources: {}, check };
+};
+
 /** By the name that `doctor` prints. */
 export const SIGN_IN_PROVIDERS: Record<string, Entry> = {
   'Google sign-in': google,
   'Apple sign-in': apple,
+  'The market’s own sign-in': own,
 };
 
 /** Those that the settings turn on. */
-export function signInProviders(settings: IdentitySettings): SignInProvider[] {
+export function signInProviders(settings: Settings): SignInProvider[] {
   return Object.values(SIGN_IN_PROVIDERS).flatMap((entry) => entry(settings) ?? []);
 }
 
-export function identityProviders(settings: IdentitySettings): IdentityProvider[] {
+export function identityProviders(settings: Settings): IdentityProvider[] {
   return signInProviders(settings).map(({ identity }) => identity);
 }
 
-export function signInConfig(settings: IdentitySettings): Partial<ServerConfig> {
+export function signInConfig(settings: Settings): Partial<ServerConfig> {
   return Object.assign({}, ...signInProviders(settings).map(({ config }) => config));
 }

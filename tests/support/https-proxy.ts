@@ -7,14 +7,19 @@ import type { AddressInfo } from 'node:net';
 const SELF_SIGNED = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout - -out -';
 
 /** TLS and HTTP/2 in front of the server, as docs/install.md has Caddy provide. It alters no body. */
-export async function startHttpsProxy(url: string): Promise<{ url: string; close(): void }> {
+export async function startHttpsProxy(
+  serverUrl: () => string,
+  mode: 'service' | 'try-out' = 'service',
+): Promise<{ url: string; close(): void }> {
   const pem = execFileSync('openssl', SELF_SIGNED.split(' '), { stdio: 'pipe' });
   const server = createSecureServer({ key: pem, cert: pem }, (asked, answer) => {
-    // Without a `PUBLIC_URL`, the server knows no https origin.
-    const headers = Object.fromEntries(
-      Object.entries(asked.headers).filter(([name]) => !name.startsWith(':') && name !== 'origin'),
+    const { origin, ...given } = Object.fromEntries(
+      Object.entries(asked.headers).filter(([name]) => !name.startsWith(':')),
     );
-    const onward = request(url + asked.url, { method: asked.method, headers }, (reply) => {
+    // Try-out mode knows no https origin, and refuses whatever came through a proxy.
+    const forwarded = { ...(origin && { origin }), 'x-forwarded-for': asked.socket.remoteAddress };
+    const headers = mode === 'service' ? { ...given, ...forwarded } : given;
+    const onward = request(serverUrl() + asked.url, { method: asked.method, headers }, (reply) => {
       const {
         connection: _connection,
         'keep-alive': _keepAlive,

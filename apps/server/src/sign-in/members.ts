@@ -1,0 +1,73 @@
+// Accounts that are opened for someone, and the cards that hand them over.
+import { randomUUID } from 'node:crypto';
+import { ok, type Result, type Role, refuse } from '@junk-market/domain';
+import type { MemberCard } from '@junk-market/domain/api/sign-in';
+import { type Account, openAccount } from '@junk-market/domain/server';
+import { geography } from '../geography';
+import type { Market } from '../market';
+import { audited } from '../operator/audit';
+import { onPerson } from '../operator/moderation';
+import { notifyPerson } from '../outbox/notify';
+import { memberIdFrom } from './devices';
+import type { SignInHandler } from './handler';
+import { issueCode } from './issue-code';
+
+interface Newcomer {
+  displayName: string;
+  locale: string;
+  role?: Role;
+}
+
+/** A collector needs a working area, which they set themselves, so everyone starts as a seller. */
+export function openMember(market: Market, userId: string, newcomer: Newcomer) {
+  const { displayName, locale, role: invitedAs } = newcomer;
+  return market.accounts.change(userId, (account, now) => {
+    if (account) return ok({ state: account });
+    const form = { displayName, locale, activeRole: 'seller' } as const;
+    const opened = openAccount(userId, form, { now, geography });
+    return opened.ok
+      ? ok({ ...opened.value, state: { ...opened.value.state, invitedAs } })
+      : opened;
+  });
+}
+
+async function cardFor(market: Market, account: Account): Promise<Result<MemberCard>> {
+  const issued = await issueCode(market, 'card', account.id);
+  return ok({ ...issued, userId: account.id, name: account.preferences.displayName });
+}
+
+/** A code is never stored, so a retry cannot be given the same one. It is logged as another card. */
+export const issueCard: SignInHandler<'issueCard'> = async (market, visitor, input) => {
+  const { userId, reason } = input;
+  const operatorId = visitor.account.id;
+  const order = { action: 'issueCard', commandId: randomUUID(), reason, operatorId } as const;
+  let card: Result<MemberCard> = refuse('notFound');
+  const logged = await audited(market, order, () =>
+    onPerson(market, userId, async (account) => {
+      if (account.isOperator) return refuse('operatorRecovery');
+      // They are told before the code exists, so that no crash can leave them untold.
+      await notifyPerson(market, userId, { event: 'account.newCard', occasion: order.commandId });
+      card = await cardFor(market, account);
+      return card;
+    }),
+  );
+  return logged.ok ? card : logged;
+};
+
+export const addMember: SignInHandler<'addMember'> = async (market, visitor, input) => {
+  const operatorId = visitor.account.id;
+  const { commandId } = input;
+  const userId = memberIdFrom(`added:${operatorId}:${commandId}`);
+  const order = { action: 'addMember', commandId, reason: '', operatorId } as const;
+  let card: Result<MemberCard> | undefined;
+  const run = async () => {
+    const opened = await openMember(market, userId, input);
+    card = opened.ok ? await cardFor(market, opened.value.state) : opened;
+    return card;
+  };
+  const logged = await audited(market, order, async () =>
+    ok({ subject: { userId }, people: [userId], run }),
+  );
+  if (!logged.ok) return logged;
+  return card ?? issueCard(market, visitor, { userId, reason: '' });
+};
