@@ -4,10 +4,11 @@ import { clientsClaim } from 'workbox-core';
 import { ExpirationPlugin } from 'workbox-expiration';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { CacheFirst } from 'workbox-strategies';
+import { CacheFirst, StaleWhileRevalidate } from 'workbox-strategies';
 import './show-pushes';
 
-const SERVER_PATHS = /^\/(api|market|try-out|healthz|metrics|webhooks|\.well-known)([/?]|$)/;
+const SERVER_PATHS =
+  /^\/(about|print|api|market|try-out|healthz|metrics|webhooks|\.well-known)([/?]|$)/;
 
 // The build fills this in.
 const { shell, scripts, scriptCount } = self.RELEASE;
@@ -27,6 +28,15 @@ const keptScripts = new CacheFirst({
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/_expo/static/'),
   keptScripts,
+);
+
+// The operator can change the logo between releases.
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/icons/'),
+  new StaleWhileRevalidate({
+    cacheName: 'icons',
+    plugins: [new ExpirationPlugin({ maxEntries: 12 })],
+  }),
 );
 
 self.addEventListener('install', (event) => {

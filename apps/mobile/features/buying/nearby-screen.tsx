@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useDocuments } from '@/market/hooks/documents';
 import { useClient, useNow, useUser } from '@/market/session/client';
+import { Announcements } from '@/market/widgets/announcements';
 import { CommandButton } from '@/market/widgets/command-button';
 import { PushOffer } from '@/market/widgets/push-offer';
 import { Banner } from '@/ui/banner';
@@ -42,6 +43,7 @@ export function NearbyScreen(): ReactNode {
   const header = (
     <>
       <PushOffer of="nearby" />
+      <Announcements to="buyer" />
       <FeedControls mapShown={mapShown} onToggleMap={() => setMapShown(!mapShown)} />
       {mapShown && area && <FeedMap feed={feed} area={area} onPick={pick} />}
       {picked.length > 0 && (

@@ -22,6 +22,7 @@ export const help: Translation<'help'> = {
   contact: {
     title: 'اسأل شخصًا',
     none: 'لم تضع إدارة السوق وسيلة للتواصل معها بعد.',
+    call: 'الاتصال بالإدارة',
     write: 'مراسلة الإدارة',
   },
   faq: {

@@ -16,6 +16,7 @@ export const help = {
   contact: {
     title: 'Ask a person',
     none: 'The people who run this market have not given a way to reach them yet.',
+    call: 'Call them',
     write: 'Write to them',
   },
   // `words` are never shown: they are what else a person might type when looking for the answer.

@@ -19,6 +19,7 @@ export const help: Translation<'help'> = {
   contact: {
     title: 'Pregunta a una persona',
     none: 'La administración del mercado aún no ha dado una forma de contacto.',
+    call: 'Llamarles',
     write: 'Escribirles',
   },
   faq: {

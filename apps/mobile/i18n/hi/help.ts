@@ -18,6 +18,7 @@ export const help: Translation<'help'> = {
   contact: {
     title: 'किसी से पूछें',
     none: 'बाज़ार के संचालकों ने अभी संपर्क का तरीका नहीं दिया है।',
+    call: 'उन्हें फ़ोन करें',
     write: 'उन्हें लिखें',
   },
   faq: {

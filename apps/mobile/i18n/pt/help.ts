@@ -19,6 +19,7 @@ export const help: Translation<'help'> = {
   contact: {
     title: 'Fale com uma pessoa',
     none: 'A administração do mercado ainda não informou um contato.',
+    call: 'Ligar para a administração',
     write: 'Escrever para a administração',
   },
   faq: {

@@ -17,6 +17,7 @@ export const help: Translation<'help'> = {
   contact: {
     title: 'ถามเจ้าหน้าที่',
     none: 'ผู้ดูแลตลาดยังไม่ได้ให้ช่องทางติดต่อ',
+    call: 'โทรหาผู้ดูแล',
     write: 'เขียนถึงผู้ดูแล',
   },
   faq: {
