@@ -13,8 +13,9 @@ import { newFolder } from './server-process';
 /** Made by that version's own `backup` command. */
 const BACKUP = 'backup.gz';
 
-/** Each migration gives private ids other endings, which come from a new secret. */
-const comparable = (documents) => JSON.parse(JSON.stringify(documents).replace(/~[\w-]{16}/g, ''));
+/** Each migration makes new secrets, which end the ids of private documents and of pings. */
+const comparable = (documents) =>
+  JSON.parse(JSON.stringify(documents).replace(/~[\w-]{16}|\b[0-9a-f]{12}(?=")/g, ''));
 
 test.each(readdirSync(KEPT_DIR))('a backup of version %s is restored whole', async (version) => {
   const folder = newFolder();
