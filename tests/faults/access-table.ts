@@ -26,6 +26,7 @@ const OUTSIDER = {
   ...all(['publish', 'quote', 'withdrawQuote'], 'changed'),
   ...all(['repost', 'receipt', 'paymentOptions', 'paymentCode', 'report'], 'notFound'),
   setPaymentCode: 'photoMissing',
+  testPush: 'deviceNotReached',
 };
 const FORMER_BUYER = {
   ...OUTSIDER,
@@ -105,7 +106,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     ...all(['clockAt', 'describePoint', 'guidePrices'], CENTRE),
     ...all(['suggestPlaces', 'findPlace'], { text: 'Market' }),
     ...all(['history', 'monthlyTotals'], { role: 'seller' }),
-    ...all(['addDevice', 'removeDevice'], { token: 'ExponentPushToken[caller]' }),
+    ...all(['addDevice', 'removeDevice', 'testPush'], { token: 'ExponentPushToken[caller]' }),
     ...all(['block', 'unblock'], bystander),
     ...all(['publish', 'edit'], form),
     ...all(['receipt', 'paymentOptions', 'withdrawQuote', 'cancel', 'startTravel', 'arrive'], on()),

@@ -204,3 +204,19 @@ describe('a subscription', () => {
     await expect(test()).rejects.toThrow('deviceNotReached');
   });
 });
+
+it('a push carries the market’s name, and to a browser its logo', async () => {
+  const { store } = server.market;
+  const { _rev, version, ...site } = await store.get('site');
+  await store.putNewer([
+    { ...site, version: version + 1, name: 'Green Co-op', logoId: 'logo1234' },
+  ]);
+  const seller = await withBrowser(newSeller(server));
+  await addPhone(seller);
+  await saleAt(server, 'quoted', { seller });
+  await server.settle();
+  expect(webPush.pushesTo(seller.token)).toMatchObject([
+    { payload: { title: 'Green Co-op', icon: '/icons/icon-192.png?logo=logo1234' } },
+  ]);
+  expect(novu.pushes.findLast(({ userId }) => userId === seller.id).title).toBe('Green Co-op');
+});

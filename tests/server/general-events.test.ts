@@ -1,5 +1,6 @@
 import { DAY } from '@junk-market/domain';
 import { afterAll, expect, it } from 'vitest';
+import { notifyPerson } from '../../apps/server/src/outbox/notify';
 import { newOperator } from '../support/operator';
 import { newId } from '../support/person';
 import { newSeller, saleAt } from '../support/sale';
@@ -41,6 +42,16 @@ it('tells operators when a deal joins their queue, and not of one that goes well
   await saleAt(server, 'arrived');
   await server.advance(2 * DAY);
   expect(await generalEvents(operator)).toEqual(['operator.deal']);
+});
+
+it('tells one person of at most 200 in a day', async () => {
+  const person = await newSeller(server);
+  for (let count = 0; count <= 200; count++)
+    await notifyPerson(server.market, person.id, {
+      event: 'operator.report',
+      occasion: `${count}`,
+    });
+  expect(await generalEvents(person)).toHaveLength(200);
 });
 
 it('writes nothing to the inbox of someone who is leaving', async () => {

@@ -64,8 +64,18 @@ export const shellTour: Tour = [
   },
   stop('inbox', busySeller, '/inbox', 'main button'),
   stop('inbox-empty', newSeller, '/inbox', 'h2'),
-  stop('profile-seller', busySeller, '/profile', '[role=switch]'),
+  stop('profile-seller', busySeller, '/profile', 'text=This device gets no notifications'),
   stop('profile-buyer', collector, '/profile', '[role=switch]'),
+  {
+    name: 'push-on-iphone',
+    async reach({ server, open }) {
+      const page = await open(await collector(server), '/nearby');
+      await page.addInitScript('delete window.PushManager; navigator.standalone = false');
+      await page.reload();
+      await page.getByRole('button', { name: 'Yes, tell me' }).click();
+      return page;
+    },
+  },
   stop('working-area', collector, '/area', '[data-lat]'),
   stop('getting-paid', newSeller, '/payouts', 'h2'),
   stop('display', newSeller, '/display', '[role=radio]'),

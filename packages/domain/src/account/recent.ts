@@ -21,7 +21,7 @@ const ALLOWANCES = {
   /** Each wakes the other person's phone. Blocking itself is never refused for this. */
   unblock: { max: LIMITS.unblocksPerDay, forEachKey: true },
   /** General events that they are told of. An operator's queues hold whatever comes beyond these. */
-  notice: { max: LIMITS.generalEventsPerDay },
+  notice: { max: 200 },
 } satisfies Record<string, Allowance>;
 
 export interface RecentAction {

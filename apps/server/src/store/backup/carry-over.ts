@@ -1,7 +1,13 @@
 // Takes away again, in restored data, the rights that were taken away after the backup.
 import { randomUUID } from 'node:crypto';
 import { type AccountSystemCommand, describeRefusal, type Result } from '@junk-market/domain';
-import { type Account, decideAccount, hasBlocked, openAccount } from '@junk-market/domain/server';
+import {
+  type Account,
+  decideAccount,
+  hasBlocked,
+  openAccount,
+  pushTokensOf,
+} from '@junk-market/domain/server';
 import { geography } from '../../geography';
 import type { Market } from '../../market';
 import type { OpenMarket } from '../../open-market';
@@ -125,7 +131,8 @@ function commandsFor(
   if (account.verified && !latest.verified) {
     commands.push(['No longer verified', { type: 'setVerified', verified: false }]);
   }
-  for (const token of account.devices.filter((each) => !latest.devices.includes(each))) {
+  const kept = pushTokensOf(latest);
+  for (const token of pushTokensOf(account).filter((each) => !kept.includes(each))) {
     commands.push(['No more pushes to a signed-out device', { type: 'dropDevice', token }]);
   }
   return commands;
