@@ -1,3 +1,4 @@
+import { keepSignWhole } from '@junk-market/design/currency-sign';
 import { currencyDigits } from '@junk-market/domain/money/currencies';
 import { addDays, DAY, HOUR, MINUTE, wallClock } from '@junk-market/domain/time/calendar';
 import type { TFunction } from 'i18next';
@@ -67,9 +68,7 @@ function numberFormats(locale: string, t: Words) {
     percent: (fraction) => formatter({ style: 'percent' }).format(fraction),
     money(minorUnits, currency) {
       const places = currencyDigits(currency);
-      const text = price(currency, places).format(minorUnits / 10 ** places);
-      // Arabic puts the sign last, where "US$" would show as "$US" without a left-to-right mark.
-      return text.startsWith('\u200f') ? text.replace(/[A-Z][$£¥]$/, '$&\u200e') : text;
+      return keepSignWhole(price(currency, places).format(minorUnits / 10 ** places));
     },
     // iOS has no formatToParts, so the sign is what remains of a zero without its digit.
     currencySign: (currency) =>

@@ -26,8 +26,8 @@ const STYLE = `${STEPS_STYLE}
 .hero { text-align: center }
 .hero svg { width: 240px; max-width: 100%; margin: auto }
 .hero p { font-size: 1.3rem; font-weight: 700; text-wrap: balance }
-.materials { display: grid; grid-template-columns: repeat(auto-fill, minmax(6rem, 1fr)); gap: 0 8px }
-.materials li { display: flex; flex-direction: column; align-items: center; padding: 12px 0; border-top: 1px dashed var(--rule); text-align: center }
+.materials { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, max(6.4rem, var(--figures) * .78rem)), 1fr)) }
+.materials li { display: flex; flex-direction: column; align-items: center; padding: 12px 2px; border-top: 1px dashed var(--rule); text-align: center }
 .materials svg { width: 72px; padding: 4px; border-radius: 8px }
 .materials bdi:first-of-type { flex: 1; font-size: .94rem; line-height: 1.3 }
 .materials .figure { font-size: 1.2rem }
@@ -57,6 +57,8 @@ function priceSlip(reader: Reader, materials: Priced[]): Html {
   const { words, money, days } = reader;
   const dates = materials.flatMap(({ price }) => price?.date ?? []).sort();
   const [first, last] = [dates[0], dates.at(-1)];
+  // The columns are as wide as the longest price, which must not break.
+  const widths = materials.map(({ price }) => (price ? money(price.unitPrice).length : 0));
   const cells = materials.map((material) => {
     const { id, price, unit } = material;
     const rate =
@@ -66,7 +68,7 @@ function priceSlip(reader: Reader, materials: Priced[]): Html {
   });
   return html`<section class="slip">
 <h2>${first ? words.front.prices : words.front.materials}</h2>
-<ul class="materials">${cells}</ul>
+<ul class="materials" style="--figures: ${Math.max(0, ...widths)}">${cells}</ul>
 ${first && last && html`<small>${words.front.guide} (${days(first, last)})</small>`}
 </section>`;
 }
@@ -89,7 +91,7 @@ export async function frontPage(market: Market, reader: Reader): Promise<Page> {
     style: STYLE,
     body: html`<div class="column">
 <header>${brand(reader)}</header>
-<main class="column" style="margin: 0; padding: 0">
+<main class="column" >
 <div class="slip hero">${SCALE_SCENE}<p>${words.tagline}</p>${start}</div>
 ${priceSlip(reader, await pricedMaterials(market, reader))}
 <section class="slip"><h2>${words.front.how}</h2>${steps(reader)}<p>${words.front.collectors}</p>${start}</section>

@@ -36,9 +36,11 @@ main { container-type: inline-size; max-width: 190mm; margin: auto }
 .sheet .wordy .typed { font-size: .55em; white-space: normal }
 .poster, .leaflet { display: flex; flex-direction: column; justify-content: space-between; padding: 4cqw }
 .poster .tagline { font-size: 1.9em }
+.centred { text-align: center }
 .poster .steps { margin: .8em 0; font-size: 1.1em }
 .poster .typed { padding-top: .6em; border-top: 2px dashed ${rule}; text-align: center }
 .leaflet { font-size: 2.3cqw }
+.leaflet :is(h1, h2) { font-size: 1.4em }
 .leaflet + .leaflet { border-top: 1px dashed ${rule} }
 .leaflet .pair { grid-template-columns: 3fr 2fr }
 .leaflet .pair > :first-child { display: grid; gap: .9em }
@@ -75,7 +77,7 @@ function poster(reader: Reader, materials: Material[]): Html {
   return html`<div class="poster ${wordiness(reader)}">
 ${brand(reader)}<p class="tagline">${reader.words.tagline}</p>${pictures(materials)}
 <div class="pair"><div>${SCALE_SCENE}${steps(reader)}</div>${code(reader)}</div>
-<p style="text-align: center">${reader.words.print.free}</p>${contact(reader)}
+<p class="centred">${reader.words.print.free}</p>${contact(reader)}
 </div>`;
 }
 

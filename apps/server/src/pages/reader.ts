@@ -1,3 +1,4 @@
+import { keepSignWhole } from '@junk-market/design/currency-sign';
 import { currencyDigits, languageSchema, type Site } from '@junk-market/domain';
 import { LANGUAGE_CODES, type LanguageCode } from '@junk-market/domain/wording/languages';
 import type { FastifyRequest } from 'fastify';
@@ -61,5 +62,5 @@ function moneyFormat(locale: string, currency: string): Reader['money'] {
     minimumFractionDigits: places,
     maximumFractionDigits: places,
   });
-  return (minorUnits) => format(minorUnits / 10 ** places);
+  return (minorUnits) => keepSignWhole(format(minorUnits / 10 ** places));
 }

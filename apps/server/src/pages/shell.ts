@@ -25,7 +25,7 @@ const STYLE = `
 @media screen and (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--ground); color: var(--ink); font: 1.125rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere }
-h1 { font-size: 1.75rem; line-height: 1.25 }
+h1 { font-size: 1.5rem; line-height: 1.25; text-wrap: balance }
 h2 { font-size: 1.3rem }
 ul, ol { padding: 0; list-style: none }
 svg { display: block }
@@ -33,6 +33,7 @@ a { color: var(--carbon) }
 :focus-visible { outline: 3px solid var(--carbon); outline-offset: 2px }
 small { color: var(--faded); font-size: .94rem }
 .column { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; max-width: 672px; margin: auto; padding: 16px }
+.column .column { margin: 0; padding: 0 }
 .slip { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; padding: 16px 16px 24px; background: var(--paper);
   mask: conic-gradient(from -45deg at bottom, #0000, #000 1deg 89deg, #0000 90deg) 50% / 14px 100% }
 .figure { font-family: Figures, system-ui, sans-serif; font-weight: 700 }
