@@ -133,6 +133,26 @@ test('a reply ends at a size, says whether more follows, and always holds a row'
   expect(pages).toEqual([['n0', 'n1'], ['n2'], ['n3', 'n4']]);
 });
 
+test("one person's full pages are built on separate turns, so others get theirs", async () => {
+  const db = await start();
+  const { http } = await db.signIn();
+  await db.store.putNewer([doc('large', ['!'], { text: 'x'.repeat(PAGE_BYTES) })]);
+  const { feed } = db.engine;
+  let [thisTurn, most] = [0, 0];
+  vi.spyOn(db.engine, 'feed').mockImplementation((...query) => {
+    most = Math.max(most, ++thisTurn);
+    setImmediate(() => {
+      thisTurn = 0;
+    });
+    return feed(...query);
+  });
+  const readAll = () => Promise.all(Array.from({ length: 16 }, () => http.get('/_changes')));
+  // The second time, the connections are open and the calls arrive together.
+  await readAll();
+  expect((await readAll()).map(({ status }) => status)).toEqual(Array(16).fill(200));
+  expect(most).toBe(1);
+});
+
 test('a read that is over the limit is refused before the feed is read', async () => {
   const db = await start();
   const { http } = await db.signIn();

@@ -13,9 +13,15 @@ import { newFolder } from './server-process';
 /** Made by that version's own `backup` command. */
 const BACKUP = 'backup.gz';
 
+/** A restore starts a new epoch, and each folder makes its own keys if it has none. */
+const MADE_ANEW = [INSTALLATION_ID, 'webPushKeys'];
+
 /** Each migration makes new secrets, which end the ids of private documents and of pings. */
 const comparable = (documents) =>
-  JSON.parse(JSON.stringify(documents).replace(/~[\w-]{16}|\b[0-9a-f]{12}(?=")/g, ''));
+  Object.values(documents)
+    .filter(({ _id }) => !MADE_ANEW.includes(_id))
+    .map((document) => JSON.stringify(document).replace(/~[\w-]{16}|\b[0-9a-f]{12}(?=")/g, ''))
+    .sort();
 
 test.each(readdirSync(KEPT_DIR))('a backup of version %s is restored whole', async (version) => {
   const folder = newFolder();
@@ -41,8 +47,6 @@ test.each(readdirSync(KEPT_DIR))('a backup of version %s is restored whole', asy
   await (await open(folder)).database.close();
   const original = await contentsOf({ dataDir: folder, now }, { people: [] });
   const restored = await contentsOf({ dataDir, now }, { people: [] });
-  // A restore gives the installation a new epoch.
-  for (const { documents } of [original, restored]) delete documents[INSTALLATION_ID];
   expect(comparable(restored.documents)).toEqual(comparable(original.documents));
   expect(restored.photos).toEqual(kept.photos);
 });

@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FastifyReply } from 'fastify';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { ConcurrencyLimit } from '../concurrency-limit';
 import { RestError } from './rest-error';
+import { PAGE_BYTES } from './store';
 
 /** What one person may read through this server, on either database. */
 export const READ_LIMITS = {
@@ -14,6 +16,8 @@ export const READ_LIMITS = {
 
 export class ReadLimiter {
   private readonly underWay = new ConcurrencyLimit(READ_LIMITS.atOnce);
+  /** Who has had a full page on this turn of the event loop. Their next read lets others go first. */
+  private readonly servedThisTurn = new Set<string>();
   private readonly bytes = new RateLimiterMemory({
     points: READ_LIMITS.bytesPerMinute,
     duration: 60,
@@ -24,6 +28,7 @@ export class ReadLimiter {
     if (!this.underWay.enterUntilSent(userId, reply.raw)) {
       throw new RestError(429, `One person may have ${READ_LIMITS.atOnce} reads under way`);
     }
+    while (this.servedThisTurn.has(userId)) await nextTurn();
     await this.bytes.consume(userId, READ_LIMITS.bytesPerCall).catch((spent: RateLimiterRes) => {
       reply.header('retry-after', Math.ceil(spent.msBeforeNext / 1000));
       throw new RestError(
@@ -36,5 +41,8 @@ export class ReadLimiter {
   /** Counts what an admitted call has read. */
   count(userId: string, bytes: number): void {
     void this.bytes.penalty(userId, bytes);
+    if (bytes < PAGE_BYTES) return;
+    this.servedThisTurn.add(userId);
+    setImmediate(() => this.servedThisTurn.delete(userId));
   }
 }
