@@ -45,6 +45,12 @@ describe('devices', () => {
     expect(await tokensOf(person)).toEqual([tablet]);
   });
 
+  it('take a test', async () => {
+    const person = await withPhone(newSeller(server));
+    await person.send('testPush', { token: person.token });
+    expect(await eventsPushed(person, undefined)).toEqual(['push.test']);
+  });
+
   it('belong to whoever signed in on them last', async () => {
     const first = await withPhone(newSeller(server));
     const second = await newSeller(server);
