@@ -94,6 +94,25 @@ export const ACCESS = {
   'the buyer, deleted, and signed in again': { reads: PUBLIC, calls: NO_PROFILE },
 };
 
+/**
+ * The sign-in functions that need a session. Each acts on the caller's own account, and is refused
+ * whenever `updateProfile` is. No device reads the signing key, a code or anyone's credentials.
+ */
+export const SIGN_IN_CALLS = {
+  waysIn: [{}, 'ok'],
+  removeDevice: [{ id: 'unknown' }, 'ok'],
+  newCode: [{ purpose: 'device' }, 'ok'],
+  cancelCode: [{ purpose: 'recovery' }, 'ok'],
+  passkeyOptions: [{}, 'ok'],
+  addPasskey: [
+    { answer: { id: 'made-up', response: {} }, deviceName: 'Android' },
+    'passkeyRefused',
+  ],
+  removePasskey: [{ id: 'unknown' }, 'ok'],
+  addMember: [{}, 'notAllowed'],
+  issueCard: [{}, 'notAllowed'],
+};
+
 /** A valid input for each command and query, aimed at the sale wherever it can be. */
 export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId = '1', ...sale }) {
   const window = tomorrow(seller.site);

@@ -1,11 +1,12 @@
 import { commands, DAY, documentSchema, queries } from '@junk-market/domain';
+import { memberFunctions, ownSignInFunctions } from '@junk-market/domain/api/sign-in';
 import { operatorActions } from '@junk-market/domain/operator/actions';
 import { operatorViews } from '@junk-market/domain/operator/views';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { serverWithServices } from '../providers/harness';
 import { newId, Person } from '../support/person';
 import { ADDRESS, newBuyer, north } from '../support/sale';
-import { ACCESS, inputsFor } from './access-table';
+import { ACCESS, inputsFor, SIGN_IN_CALLS } from './access-table';
 import { SMALL_PHOTO } from './photos';
 import { watchedSale } from './watched-sale';
 
@@ -145,6 +146,30 @@ describe.each(Object.entries(ACCESS))('%s', (name, { reads, calls }) => {
     for (const [method, path, body] of paths) {
       const { status } = await caller.call(method, `/api/operator/${path}`, body);
       expect([401, 403], path).toContain(status);
+    }
+  });
+
+  test('reaches nobody else’s ways in', async () => {
+    const { store, codes } = server.market;
+    const slot = {
+      purpose: 'recovery',
+      ownerId: sale.stranger === caller ? sale.seller.id : sale.stranger.id,
+    };
+    const { code } = await codes.issue(slot, { digits: 24, lifetimeMs: DAY });
+    const standing = calls?.updateProfile ?? calls?.otherwise ?? 'ok';
+    for (const each of Object.keys({ ...ownSignInFunctions, ...memberFunctions })) {
+      const [input, answer] = SIGN_IN_CALLS[each];
+      const reply = await caller.call('POST', `/api/sign-in/${each}`, {
+        ...input,
+        userId: slot.ownerId,
+      });
+      expect(answerOf(reply), each).toBe(standing === 'ok' ? answer : standing);
+    }
+    expect(await codes.find(code)).toEqual(slot);
+    for (const prefix of ['signingKey', 'code', 'credentials:']) {
+      for await (const ids of store.ids(prefix)) {
+        for (const id of ids) expect(await opens(id), id).toBe(false);
+      }
     }
   });
 

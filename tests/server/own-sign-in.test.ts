@@ -99,6 +99,25 @@ test('a removed device loses its session and every way back, and the others go o
   expect(await readStatus(malee)).toBe(200);
 });
 
+test('pushes to a device stop when it is removed or signs out', async () => {
+  const { server } = await newMarket();
+  const malee = await joinByName(server, 'Malee');
+  const another = async () => joinByCode(server, (await codeFor(malee, 'device')).code);
+  const [lost, sold] = [await another(), await another()];
+  for (const [token, device] of Object.entries({ malee, lost, sold })) {
+    await device.signInCall('claimPushToken', { token });
+    await device.send('addDevice', { token });
+  }
+  await lost.send('addDevice', { token: 'unclaimed' });
+  const tokens = async () => (await server.market.accounts.read(malee.id)).devices;
+  await sold.signInCall('signOut');
+  expect(await tokens()).toEqual(['malee', 'lost', 'unclaimed']);
+  await expect(sold.signInAgain()).rejects.toThrow('signInRequired');
+  await malee.signInCall('removeDevice', { id: lost.deviceId });
+  await server.settle();
+  expect(await tokens()).toEqual(['malee']);
+});
+
 test('the newest printed link makes one operator, whom only the command line recovers', async () => {
   const { server } = await newMarket();
   const newcomer = { newcomer: { displayName: 'Noor', locale: 'en' } };

@@ -67,11 +67,9 @@ export const operator: Translation<'operator'> = {
     },
     closeSignUp: {
       label: 'قصر الانضمام على المدعوين',
-      effect: 'سيحتاج الجدد إلى بطاقة منك. ويبقى كل من انضم.',
     },
     openSignUp: {
       label: 'فتح الانضمام للجميع',
-      effect: 'يستطيع كل من يفتح التطبيق أن يبدأ باسمه.',
     },
     banCash: {
       label: 'إيقاف الدفع نقدًا',
@@ -118,6 +116,19 @@ export const operator: Translation<'operator'> = {
     closeSignUp: 'قُصر الانضمام على الدعوات',
     openSignUp: 'فُتح الانضمام للجميع',
     removeOperator: 'أُزيل مشرف',
+  },
+  members: {
+    add: 'إضافة عضو',
+    addEffect: 'تحصل على بطاقة تسجّل دخول هاتفه.',
+    name: 'اسمه',
+    role: 'ينضم بصفة',
+    make: 'إصدار البطاقة',
+    newCard: 'بطاقة دخول جديدة',
+    newCardEffect:
+      'من يحملها يفتح هذا الحساب، فتأكد ممن يطلبها. تتوقف بطاقتك السابقة ويُبلَّغ صاحب الحساب.',
+    shownOnce: 'اطبعها أو احفظها الآن. لا يمكن عرضها مرة أخرى.',
+    open: 'يستطيع أي شخص الانضمام.',
+    closed: 'يحتاج الجدد إلى بطاقة منك.',
   },
   queues: {
     reports: {

@@ -54,11 +54,9 @@ export const operator = {
     allowCash: { label: 'Switch cash on', effect: 'Collectors can pay in cash again.' },
     closeSignUp: {
       label: 'Allow only invited people',
-      effect: 'New people need a card from you. Everyone who has joined stays.',
     },
     openSignUp: {
       label: 'Let anyone join',
-      effect: 'Anyone who opens the app can start with a name.',
     },
     banCash: {
       label: 'Switch cash off',
@@ -105,6 +103,19 @@ export const operator = {
     closeSignUp: 'Joining limited to invitations',
     openSignUp: 'Joining opened to anyone',
     removeOperator: 'Operator removed',
+  },
+  members: {
+    add: 'Add a member',
+    addEffect: 'You get a card that signs their phone in.',
+    name: 'Their name',
+    role: 'They join as',
+    make: 'Make the card',
+    newCard: 'New sign-in card',
+    newCardEffect:
+      'Whoever holds it can open this account, so be sure who is asking. Your earlier card stops working, and the person is told.',
+    shownOnce: 'Print or save it now. It cannot be shown again.',
+    open: 'Anyone can join.',
+    closed: 'New people need a card from you.',
   },
   queues: {
     reports: { title: 'Reports ({{total}})', empty: 'No report is waiting.' },

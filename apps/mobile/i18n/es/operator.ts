@@ -70,11 +70,9 @@ export const operator: Translation<'operator'> = {
     },
     closeSignUp: {
       label: 'Admitir solo con invitación',
-      effect: 'Las personas nuevas necesitarán una tarjeta tuya. Quienes ya se unieron siguen.',
     },
     openSignUp: {
       label: 'Admitir a cualquiera',
-      effect: 'Cualquiera que abra la app puede empezar con un nombre.',
     },
     banCash: {
       label: 'Desactivar el efectivo',
@@ -121,6 +119,19 @@ export const operator: Translation<'operator'> = {
     closeSignUp: 'Ingreso limitado a invitaciones',
     openSignUp: 'Ingreso abierto a cualquiera',
     removeOperator: 'Rol de administración quitado',
+  },
+  members: {
+    add: 'Agregar un miembro',
+    addEffect: 'Obtendrás una tarjeta para que entre desde su teléfono.',
+    name: 'Su nombre',
+    role: 'Entra como',
+    make: 'Crear la tarjeta',
+    newCard: 'Nueva tarjeta de acceso',
+    newCardEffect:
+      'Quien la tenga podrá abrir esta cuenta, así que comprueba quién la pide. Tu tarjeta anterior deja de servir y se avisa a la persona.',
+    shownOnce: 'Imprímela o guárdala ahora. No se puede volver a mostrar.',
+    open: 'Cualquiera puede unirse.',
+    closed: 'Las personas nuevas necesitan una tarjeta tuya.',
   },
   queues: {
     reports: {

@@ -70,11 +70,9 @@ export const operator: Translation<'operator'> = {
     },
     closeSignUp: {
       label: 'Aceitar só convidados',
-      effect: 'Pessoas novas vão precisar de um cartão seu. Quem já entrou continua.',
     },
     openSignUp: {
       label: 'Aceitar qualquer pessoa',
-      effect: 'Qualquer pessoa que abrir o app pode começar com um nome.',
     },
     banCash: {
       label: 'Desativar dinheiro vivo',
@@ -121,6 +119,19 @@ export const operator: Translation<'operator'> = {
     closeSignUp: 'Entrada limitada a convites',
     openSignUp: 'Entrada aberta a todos',
     removeOperator: 'Função de administração retirada',
+  },
+  members: {
+    add: 'Adicionar um membro',
+    addEffect: 'Você recebe um cartão para a pessoa entrar pelo celular.',
+    name: 'Nome da pessoa',
+    role: 'Entra como',
+    make: 'Criar o cartão',
+    newCard: 'Novo cartão de acesso',
+    newCardEffect:
+      'Quem estiver com ele abre esta conta, então confira quem está pedindo. Seu cartão anterior deixa de valer e a pessoa é avisada.',
+    shownOnce: 'Imprima ou salve agora. Ele não pode ser mostrado de novo.',
+    open: 'Qualquer pessoa pode entrar.',
+    closed: 'Pessoas novas precisam de um cartão seu.',
   },
   queues: {
     reports: {

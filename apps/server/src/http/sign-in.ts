@@ -77,7 +77,7 @@ export const signInRoutes: FastifyPluginAsync<{ market: Market }> = async (app, 
     const forOperators = name in memberFunctions;
     const onRequest = forOperators || name === 'waysIn' ? reading : changing;
     app.post(`/api/sign-in/${name}`, { onRequest }, async ({ userId, body }, reply) => {
-      const caller = await admit(market, userId, name);
+      const caller = await admit(market, userId, 'sign-in');
       if (!caller.ok) return answer(reply, caller);
       if (forOperators && !caller.value.isOperator) return answer(reply, refuse('notAllowed'));
       const input = inputOf(name, body);

@@ -90,6 +90,21 @@ export class Codes {
     if (ids.length > 0) await this.parts.store.remove(ids);
   }
 
+  /** Puts in a slot that was read from another copy of this market's data. */
+  async adopt(slot: SlotDocument): Promise<void> {
+    const { _id: slotId, codeId, expiresAt } = slot;
+    const pointer: CodeDocument = {
+      _id: codeId,
+      type: 'code',
+      version: 1,
+      audience: [],
+      expiresAt,
+      slotId,
+    };
+    await this.cancel([slot]);
+    await this.parts.store.putNewer([pointer, slot]);
+  }
+
   private async working(
     code: string,
     attemptId?: string,

@@ -76,17 +76,34 @@ export async function signInDevice(
   return ok({ idToken: await idTokenFor(market, userId), userId, deviceId: id });
 }
 
+function changeDevice({ credentials }: Market, userId: string, change: Partial<SignedInDevice>) {
+  return credentials.update(userId, (held) => {
+    const devices = held.devices.map((each) =>
+      each.id === change.id ? { ...each, ...change } : each,
+    );
+    return ok({ state: { ...held, devices } });
+  });
+}
+
+export const claimPushToken: SignInHandler<'claimPushToken', Visitor> = async (
+  market,
+  visitor,
+  { token },
+) => {
+  const known = await deviceOf(market, visitor.deviceKey);
+  if (!known) return refuse('signInRequired');
+  const { userId, device } = known;
+  if (device.pushToken !== token)
+    await changeDevice(market, userId, { id: device.id, pushToken: token });
+  return ok({});
+};
+
 export const resume: SignInHandler<'resume', Visitor> = async (market, visitor) => {
   const known = await deviceOf(market, visitor.deviceKey);
   if (!known || !visitor.deviceKey) return refuse('signInRequired');
   const { userId, device } = known;
   if (Math.abs(market.now() - device.usedAt) > HOUR) {
-    await market.credentials.update(userId, (held, usedAt) => {
-      const devices = held.devices.map((each) =>
-        each.id === device.id ? { ...each, usedAt } : each,
-      );
-      return ok({ state: { ...held, devices } });
-    });
+    await changeDevice(market, userId, { id: device.id, usedAt: market.now() });
   }
   visitor.setDeviceKey(visitor.deviceKey);
   return ok({ idToken: await idTokenFor(market, userId), userId, deviceId: device.id });
@@ -104,6 +121,8 @@ export const start: SignInHandler<'start', Visitor> = async (market, visitor, { 
 export const signOut: SignInHandler<'signOut', Visitor> = async (market, visitor) => {
   const known = await deviceOf(market, visitor.deviceKey);
   if (known) {
+    const { pushToken: token } = known.device;
+    if (token) await market.tellAccount(known.userId, { type: 'dropDevice', token });
     await market.credentials.update(known.userId, (held) =>
       ok(withoutDevice(held, known.device.id, 'signedOut')),
     );
@@ -119,7 +138,9 @@ export const removeDevice: SignInHandler<'removeDevice'> = async (market, { acco
   const held = await codes.list(personalSlots(ownerId));
   const known = held.filter(({ purpose, isUsed }) => isUsed || purpose === 'device');
   await codes.cancel(known.map(({ purpose }) => ({ purpose, ownerId })));
-  const removed = await credentials.update(ownerId, (all) => ok(withoutDevice(all, id, 'removed')));
+  const removed = await credentials.change(ownerId, (all = noCredentials(ownerId)) =>
+    ok(withoutDevice(all, id, 'removed')),
+  );
   return removed.ok ? ok({}) : removed;
 };
 

@@ -1,5 +1,5 @@
 import type { OpenSignInName, SignInName } from '@junk-market/domain/api/sign-in';
-import { removeDevice, resume, signOut, start, waysIn } from './devices';
+import { claimPushToken, removeDevice, resume, signOut, start, waysIn } from './devices';
 import type { SignInHandler, Visitor } from './handler';
 import { cancelCode, newCode } from './issue-code';
 import { addMember, issueCard } from './members';
@@ -10,6 +10,7 @@ export const OPEN_HANDLERS: { [N in OpenSignInName]: SignInHandler<N, Visitor> }
   start,
   resume,
   signOut,
+  claimPushToken,
   readCode,
   useCode,
   passkeyRequest,

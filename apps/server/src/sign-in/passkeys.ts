@@ -82,7 +82,7 @@ export const removePasskey: SignInHandler<'removePasskey'> = async (
   { account },
   { id },
 ) => {
-  const removed = await market.credentials.update(account.id, (held) =>
+  const removed = await market.credentials.change(account.id, (held = noCredentials(account.id)) =>
     ok({ state: { ...held, passkeys: held.passkeys.filter((each) => each.id !== id) } }),
   );
   return removed.ok ? ok({}) : removed;

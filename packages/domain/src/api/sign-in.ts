@@ -1,5 +1,6 @@
 // The market's own sign-in. Each function is `POST /api/sign-in/<name>`.
 import { z } from 'zod';
+import { deviceSchema } from '../account/commands';
 import { preferencesSchema } from '../account/preferences';
 import { idSchema, instantSchema, requiredText, roleSchema, userIdSchema } from '../fields';
 import { LIMITS } from '../limits';
@@ -53,6 +54,8 @@ export const openSignInFunctions = {
   start: { input: z.object({ deviceName }), output: signedIn },
   resume: { input: nothing, output: signedIn },
   signOut: { input: nothing, output: nothing },
+  /** Says that a push token is this device's, so that it outlasts the removal of other devices. */
+  claimPushToken: { input: deviceSchema, output: nothing },
   /** Says what a code is for, and does not use it up. */
   readCode: {
     input: z.object({ code }),

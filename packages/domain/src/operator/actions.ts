@@ -53,8 +53,8 @@ const routineActions = {
   saveLogo: routine({ photoId: idSchema.optional() }),
   saveLanguage: routine(edit(siteSchema.shape.language)),
   savePlace: routine(edit(siteSchema.shape.place)),
-  closeSignUp: action({}),
-  openSignUp: action({}),
+  closeSignUp: routine({}),
+  openSignUp: routine({}),
   saveContact: routine(edit(siteSchema.shape.contact)),
   /** The privacy notice. Without a language, it is for every language that has none of its own. */
   saveNotice: routine({

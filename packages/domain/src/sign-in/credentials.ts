@@ -16,6 +16,8 @@ interface Credential {
 
 export interface SignedInDevice extends Credential {
   secretHash: string;
+  /** Where it is pushed to, so that this can stop when it leaves. */
+  pushToken?: string;
 }
 
 export interface Passkey extends Credential {

@@ -1,8 +1,18 @@
 import type { Handler } from '../../market';
 import { eraseCredentials } from '../../sign-in/devices';
 
-export const revokeSessions: Handler<'revokeSessions'> = async ({ sessions }, { id }) => {
-  await sessions.revoke(id);
+/** Pushes go on only where a remaining device has claimed them. Other apps subscribe again. */
+export const revokeSessions: Handler<'revokeSessions'> = async (market, { id }) => {
+  await market.sessions.revoke(id);
+  const [account, held] = await Promise.all([
+    market.accounts.read(id),
+    market.credentials.read(id),
+  ]);
+  const claimed = held?.devices.map(({ pushToken }) => pushToken) ?? [];
+  const browsers = account?.browsers?.map(({ token }) => token) ?? [];
+  for (const token of [...(account?.devices ?? []), ...browsers]) {
+    if (!claimed.includes(token)) await market.tellAccount(id, { type: 'dropDevice', token });
+  }
 };
 
 /** Someone who tapped Start and went no further leaves nothing behind. */

@@ -12,6 +12,7 @@ import { geography } from '../../geography';
 import type { Market } from '../../market';
 import type { OpenMarket } from '../../open-market';
 import { type AccountRecord, type Restrictions, readAccounts } from './restrictions';
+import { cancelReplaceableCodes, carrySignIn } from './sign-in';
 
 /** One person's account in the backup, and in the data being replaced. */
 interface Versions {
@@ -35,7 +36,10 @@ export async function carryOver(
     installation.secret === replaced.installation.secret ||
     people.some(isSameAccount);
   if (!isSameMarket) {
-    return ['The replaced data is another market’s, so there was nothing to carry over from.'];
+    return [
+      'The replaced data is another market’s, so there was nothing to carry over from.',
+      ...(await cancelReplaceableCodes(market)),
+    ];
   }
 
   // After an earlier restore, a person may have registered twice without ever deleting an account.
@@ -44,6 +48,7 @@ export async function carryOver(
   );
   const lines = await reopenAccounts(market, changed);
   for (const person of changed) lines.push(...(await carryAccount(market, person)));
+  lines.push(...(await carrySignIn(market, replaced.signIn)));
   for (const { requestId, command, line } of replaced.deals) {
     const before = await market.deals.read(requestId);
     const result = await market.tellDeal(requestId, command);

@@ -16,6 +16,7 @@ import { DATABASE_FILE, DataFolderError, FORMAT_VERSION, lockFolder } from '../s
 import { carryOver } from './carry-over';
 import { type Restrictions, readRestrictions } from './restrictions';
 import { type Progress, readSeal, readWithProgress, unseal } from './seal';
+import { cancelReplaceableCodes } from './sign-in';
 
 const DISK_FULL = ['ENOSPC', 'SQLITE_FULL'];
 
@@ -62,7 +63,10 @@ export async function restore(file: string, options: Options): Promise<Restored>
     await newStaging();
     await stage(file, staged, report);
     const lines = await withMarket(options.open(staging), async (opened) => {
-      const told = typeof replaced === 'string' ? [replaced] : await carryOver(opened, replaced);
+      const told =
+        typeof replaced === 'string'
+          ? [replaced, ...(await cancelReplaceableCodes(opened.market))]
+          : await carryOver(opened, replaced);
       // Apps hold documents and a cursor from after the backup.
       await startNewEpoch(opened.market.store);
       return told;

@@ -5,6 +5,7 @@ import type { Installation } from '../../installation';
 import type { OpenMarket } from '../../open-market';
 import type { StoredRecord } from '../../records/record';
 import type { Document, Store } from '../store';
+import { readSignInData, type SignInData } from './sign-in';
 
 /** A purged account leaves a stub that has only its version. */
 export type AccountRecord = Pick<Document, 'version'> & Partial<StoredRecord<Account>>;
@@ -12,6 +13,7 @@ export type AccountRecord = Pick<Document, 'version'> & Partial<StoredRecord<Acc
 export interface Restrictions {
   installation: Installation;
   accounts: Map<string, AccountRecord>;
+  signIn: SignInData;
   /** The requests that an operator closed, and the comments that are withheld. */
   deals: { requestId: string; command: SystemCommand; line: string }[];
 }
@@ -26,7 +28,13 @@ export async function readRestrictions({
       deals.push(...removalsIn(state));
     }
   }
-  return { installation, accounts: await readAccounts(market.store), deals };
+  const { store } = market;
+  return {
+    installation,
+    accounts: await readAccounts(store),
+    signIn: await readSignInData(store),
+    deals,
+  };
 }
 
 /** By user id. */
