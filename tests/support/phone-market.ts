@@ -3,7 +3,9 @@
 import { startServices } from '../stand-ins/services';
 import { startApple, startGoogle } from '../stand-ins/sign-in';
 import { CARDS } from '../stand-ins/stripe-ledger';
+import { freePort } from './free-port';
 import { newId, Person } from './person';
+import { firstOperator, joinByCode } from './real-service';
 import { north, PHOTO, publish, saleAt, tomorrow } from './sale';
 import { startTestServer } from './server';
 
@@ -25,7 +27,23 @@ async function register(name, home, profile) {
   return { id: person.id, idToken, home };
 }
 
+let real: { server; operator } | undefined;
+
 const operations = {
+  /** A second market, in real service with no outside account. Resolves to its address. */
+  async realService() {
+    const PORT = String(await freePort());
+    const env = { PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}`, CURRENCY: 'USD' };
+    const server = await startTestServer({ env });
+    real = { server, operator: await firstOperator(server) };
+    return server.url;
+  },
+  addMember: (name) => real.operator.addMember(name),
+  endRealSessions: (userId) => real.server.market.sessions.revoke(userId),
+  joinByCode: async (code) => (await joinByCode(real.server, code, { deviceName: 'Tablet' })).id,
+  devicesOf: async (userId) =>
+    (await real.server.market.credentials.read(userId)).devices.map(({ name }) => name),
+
   about: () => ({ url: server.url, photo: [...PHOTO], tomorrow: tomorrow(server).pickupDate }),
   googleToken: (name) => google.idToken(name),
   appleToken: (subject) => apple.idToken(subject),
@@ -79,7 +97,7 @@ process.on('message', async ({ id, name, args }) => {
   }
 });
 process.on('disconnect', async () => {
-  await server.close();
+  await Promise.all([server.close(), real?.server.close()]);
   await Promise.all([services.close(), google.close(), apple.close()]);
 });
 process.send({ ready: true });

@@ -17,6 +17,8 @@ export type Twins = [
   Twin<typeof import('./random/fill'), typeof import('./random/fill.web')>,
   Twin<typeof import('./server-url'), typeof import('./server-url.web')>,
   Twin<typeof import('./sign-in/apple'), typeof import('./sign-in/apple.web')>,
+  Twin<typeof import('./sign-in/device-name'), typeof import('./sign-in/device-name.web')>,
+  Twin<typeof import('./sign-in/passkey'), typeof import('./sign-in/passkey.web')>,
   Twin<typeof import('./sign-in/google'), typeof import('./sign-in/google.web')>,
   Twin<typeof import('./storage/open'), typeof import('./storage/open.web')>,
   Twin<typeof import('./storage/other-windows'), typeof import('./storage/other-windows.web')>,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { importPrices } from '../../../apps/server/src/cli/prices';
 import { newOperator, pastRequests } from '../operator';
 import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, saleAt } from '../sale';
-import type { Stop, Tour } from './tour';
+import { dialogAt, type Stop, type Tour } from './tour';
 
 const EXAMPLE = new URL('../../../docs/examples/prices.csv', import.meta.url);
 
@@ -80,6 +80,10 @@ function importing(name, buffer): Stop {
 
 export const operatorTour: Tour = [
   stop('console-queues', () => '', 'h2'),
+  dialogAt(
+    stop('console-add-member', () => '', 'h2'),
+    'Add a member',
+  ),
   stop('console-deal', ({ requestId }) => `/deal/${requestId}`, 'img'),
   stop('console-marks', ({ markedId }) => `/deal/${markedId}`, 'img'),
   stop('console-person', ({ buyerId }) => `/person/${buyerId}`, 'h2'),

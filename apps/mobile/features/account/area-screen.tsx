@@ -20,7 +20,7 @@ export function AreaScreen(): ReactNode {
   const area = areaOf(draft);
   const done = () => {
     toast(t('area.saved'));
-    goBack('/profile');
+    goBack(saved ? '/profile' : '/start');
   };
   return (
     <Screen

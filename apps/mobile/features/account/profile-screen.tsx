@@ -5,6 +5,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useUser } from '@/market/session/client';
@@ -56,6 +57,12 @@ function AppSettings(): ReactNode {
           <LinkRow icon={Gauge} label={t('profile.console')} onPress={to('/operator')} />
         )}
         <LinkRow icon={ALargeSmall} label={t('display.title')} onPress={to('/display')} />
+        <LinkRow
+          icon={Smartphone}
+          label={t('devices.title')}
+          hint={t('devices.hint')}
+          onPress={to('/devices')}
+        />
         <LinkRow icon={Ban} label={t('blocked.title')} onPress={to('/blocked')} />
         <LinkRow
           icon={FolderLock}

@@ -2,9 +2,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '@/market/session/client';
+import { storedIdentity } from '@/market/session/identity';
 import { signOut } from '@/market/session/sign-out';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { LastWayIn } from './last-way-in';
 
 export function SignOutButton({ variant }: { variant?: 'quiet' }): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
@@ -29,7 +31,9 @@ export function SignOutButton({ variant }: { variant?: 'quiet' }): ReactNode {
         message={t('message')}
         confirm={{ label: t('button'), icon: LogOut, busy, onPress: confirm }}
         onClose={() => busy || setStep('idle')}
-      />
+      >
+        {storedIdentity(client.userId)?.provider === 'market' && <LastWayIn />}
+      </Dialog>
     </>
   );
 }

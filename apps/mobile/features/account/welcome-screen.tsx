@@ -40,6 +40,10 @@ export function WelcomeScreen(): ReactNode {
   };
   const change = (part: Partial<Form>) => save((current = form) => ({ ...current, ...part }));
 
+  // Start has just asked for the name, and a contact can wait for Profile.
+  const isNamed =
+    identity?.provider === 'market' &&
+    registerSchema.shape.displayName.safeParse(identity.name).success;
   const buying = form.activeRole === 'buyer';
   const homeMissing = buying && !form.home;
   const registration = {
@@ -76,7 +80,7 @@ export function WelcomeScreen(): ReactNode {
       }
     >
       <Slip gap="lg">
-        <DetailsFields value={form} onChange={change} faults={tried ? faults : []} />
+        {!isNamed && <DetailsFields value={form} onChange={change} faults={tried ? faults : []} />}
         <RoleChoice value={form.activeRole} onChange={(activeRole) => change({ activeRole })} />
       </Slip>
       {buying && (

@@ -2,7 +2,7 @@ import type { GeneralEvent } from '@junk-market/domain';
 
 /** Where each event that is about no request leads. */
 export const GENERAL_SCREENS: Record<GeneralEvent, string> = {
-  'account.newCard': '/profile',
+  'account.newCard': '/devices',
   'account.approved': '/nearby',
   'report.resolved': '/inbox',
   'operator.report': '/operator',

@@ -20,6 +20,7 @@ import { ActionButton } from './action';
 import { DealSlip } from './deal-slip';
 import { Listing } from './listing';
 import { LogAbout } from './log-slip';
+import { NewCardButton } from './members';
 import { ReportSlip } from './report-slip';
 import { Loaded, useView } from './view';
 
@@ -35,6 +36,7 @@ function Actions({ person }: { person: PersonFile }): ReactNode {
           {...target}
         />
       )}
+      {!isOperator && <NewCardButton userId={card.id} />}
       {suspended && <ActionButton action="reinstate" icon={Undo2} {...target} />}
       {!suspended && !isOperator && (
         <ActionButton action="suspend" icon={Ban} variant="danger" {...target} />

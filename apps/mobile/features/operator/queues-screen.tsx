@@ -12,6 +12,7 @@ import { DealSlip } from './deal-slip';
 import { FindField } from './find-field';
 import { PersonLink } from './links';
 import { Listing } from './listing';
+import { AddMemberButton } from './members';
 import { ReportSlip } from './report-slip';
 import { Loaded, useView } from './view';
 
@@ -35,6 +36,7 @@ export function QueuesScreen(): ReactNode {
   return (
     <Screen broad title={t('tabs.queues')} back={leaveConsole}>
       <FindField />
+      <AddMemberButton />
       <Loaded view={useView('queues', {}, MINUTE)}>
         {(queues) => (
           <Panes

@@ -22,6 +22,7 @@ import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { ActionButton } from './action';
 import { leaveConsole } from './console-tabs';
+import { SignUpSetting } from './members';
 
 function MarketSlip(): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'settings' });
@@ -78,6 +79,7 @@ export function SettingsScreen(): ReactNode {
                 onPress={() => router.push('/operator/faq')}
               />
             </Slip>
+            <SignUpSetting />
             <Slip>
               <Fact icon={cashAllowed ? Banknote : BanknoteX}>
                 {t(cashAllowed ? 'settings.cashOn' : 'settings.cashOff')}

@@ -1,8 +1,10 @@
 import { request } from '@junk-market/client/http';
 import { signIn, storedSession } from '@junk-market/client/session';
 import { jwtDecode } from 'jwt-decode';
+import { callSignIn } from '@/market/session/device-key';
 import { environment } from '@/market/session/environment';
 import { type Identity, storeIdentity } from '@/market/session/identity';
+import { deviceName } from '@/platform/sign-in/device-name';
 import type { SignInResult } from '@/platform/sign-in/types';
 
 /** Trades a sign-in service's token for a session. Resolves to whether it could. */
@@ -20,6 +22,13 @@ export async function enter(
   const claims = jwtDecode<Omit<Identity, 'provider'>>(idToken);
   storeIdentity(session.userId, { provider, name: name ?? claims.name, picture: claims.picture });
   return true;
+}
+
+/** The name goes to the server with the rest of the profile. */
+export async function startAs(name: string): Promise<SignInResult> {
+  const started = await callSignIn('start', { deviceName: deviceName() });
+  if (started.ok) return { status: 'signed-in', idToken: started.value.idToken, name };
+  return { status: 'failed', refusal: started.code === 'offline' ? undefined : started };
 }
 
 async function postToTryOut(path: string, data: object): Promise<object | undefined> {

@@ -1,14 +1,17 @@
 import { finishSignOut, storedSession } from '@junk-market/client/session';
+import type { Refusal } from '@junk-market/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Languages from 'lucide-react-native/icons/languages';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Tags from 'lucide-react-native/icons/tags';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { LanguageChoice } from '@/market/fields/language-choice';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { resumeDevice } from '@/market/session/device-key';
 import { environment } from '@/market/session/environment';
 import type { Identity } from '@/market/session/identity';
 import { SIGN_IN_PROVIDERS } from '@/market/session/providers';
@@ -27,6 +30,7 @@ import { Slip } from '@/ui/slip';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
 import { enter } from './enter';
+import { StartForm } from './start-form';
 import { TryOut } from './try-out';
 
 /** `next` comes from a link that anyone can write, so it may only name a screen of this app. */
@@ -35,6 +39,13 @@ const OWN_PATH = /^(\/[\w.-]+)+$/;
 export function SignInScreen(): ReactNode {
   const { next = '', expired } = useLocalSearchParams<{ next?: string; expired?: string }>();
   const [signedIn, setSignedIn] = useState(() => !expired && !!storedSession(environment));
+  // Safari forgets the session after a week away, and keeps the cookie that holds the device's key.
+  useEffect(() => {
+    if (signedIn) return;
+    void resumeDevice().then(async (result) => {
+      if (result.status === 'signed-in' && (await enter('market', result))) setSignedIn(true);
+    });
+  }, [signedIn]);
   if (signedIn) return <Redirect href={OWN_PATH.test(next) ? next : '/start'} />;
   return <SignInForm expired={!!expired} onSignedIn={() => setSignedIn(true)} />;
 }
@@ -43,21 +54,24 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
   const { t } = useTranslation(['signIn', 'common']);
   const { config, state, ask } = usePublicConfig();
   const [step, setStep] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [refusal, setRefusal] = useState<Refusal>();
   useEffect(() => void finishSignOut(environment), []);
 
   const through =
     (provider: Identity['provider']) => async (attempt: SignInResult | Promise<SignInResult>) => {
       setStep('busy');
       const result = await attempt;
+      setRefusal(result.status === 'failed' ? result.refusal : undefined);
       if (result.status === 'signed-in' && (await enter(provider, result))) onSignedIn();
       else setStep(result.status === 'cancelled' ? 'idle' : 'failed');
     };
   const busy = step === 'busy';
   const failed = step === 'failed' || (!config && state === 'unreachable');
-  const providers = SIGN_IN_PROVIDERS.filter(({ name }) => config?.[name]);
+  const providers = SIGN_IN_PROVIDERS.filter(({ isOffered }) => config && isOffered(config));
   const actions = (
     <>
-      <Banner kind="error" message={failed ? t('failed') : undefined} />
+      <Banner kind="error" message={failed && !refusal ? t('failed') : undefined} />
+      <Suspense>{failed && refusal && <Refused refusal={refusal} />}</Suspense>
       {busy && <Waiting />}
       {!config && (
         <Button
@@ -94,7 +108,17 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
             </Stack>
           }
           second={
-            config?.tryOut ? <TryOut busy={busy} onAttempt={through('try-out')} /> : <Steps />
+            config?.tryOut ? (
+              <TryOut busy={busy} onAttempt={through('try-out')} />
+            ) : (
+              <Steps>
+                {config?.invitationOnly ? (
+                  <Text bold>{t('invited')}</Text>
+                ) : (
+                  config && <StartForm busy={busy} onAttempt={through('market')} />
+                )}
+              </Steps>
+            )
           }
         />
       </Stack>
@@ -113,13 +137,19 @@ function Waiting(): ReactNode {
   );
 }
 
-function Steps(): ReactNode {
+/** Its words are not in the first script. */
+function Refused({ refusal }: { refusal: Refusal }): ReactNode {
+  return <Banner kind="error" message={useRefusalText()(refusal)} />;
+}
+
+function Steps({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('signIn', { keyPrefix: 'steps' });
   return (
     <Slip>
       <Fact icon={Camera}>{t('photo')}</Fact>
       <Fact icon={Tags}>{t('quotes')}</Fact>
       <Fact icon={HandCoins}>{t('paid')}</Fact>
+      {children}
     </Slip>
   );
 }

@@ -3,7 +3,7 @@ import { environment } from '@/market/session/environment';
 
 /** The path of `junkmarket://job/1` or `https://host/job/1`. */
 const LINK = /^(?:https?:\/\/[^/?#]*|[\w.+-]+:)\/*([^?#]*)/;
-const NEEDS_NO_SESSION = ['', 'sign-in', 'privacy'];
+const NEEDS_NO_SESSION = ['', 'sign-in', 'join', 'privacy'];
 
 /**
  * Takes a phone's link through Sign-in. The signed-in layout cannot, as it does in a browser: the

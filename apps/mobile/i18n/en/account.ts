@@ -163,7 +163,59 @@ export const account = {
     title: 'Your account is suspended',
     message: 'You cannot sell or buy for now. Ask the people who run this market why.',
   },
+  devices: {
+    title: 'My devices',
+    hint: 'Add one, or remove a lost one',
+    signedIn: 'Signed in',
+    thisOne: 'This device',
+    used: 'Last used {{date}}',
+    add: {
+      button: 'Add a device',
+      how: 'Point the other device’s camera here, or open {{address}} on it and type the numbers.',
+      warning:
+        'Never tell anyone these numbers: they open your account. They work once, until {{time}}.',
+      over: 'This code has been used or has run out. Close this to see your devices.',
+    },
+    remove: {
+      button: 'Remove',
+      named: 'Remove {{name}}',
+      device:
+        'It is signed out at once. If someone else has it, also remove any card or passkey that you do not know.',
+      other: 'It will no longer open your account.',
+    },
+    recovery: {
+      title: 'Recovery card',
+      about: 'Print or save one. It lets you back in if your phone is lost.',
+      operator:
+        'An operator’s account has no card. It is recovered from the server’s command line.',
+      make: 'Make a recovery card',
+      replace: 'Replace my recovery card',
+      fromOperator: 'Card from the operator',
+      until: 'Works until {{date}}',
+    },
+    passkeys: {
+      title: 'Passkeys',
+      about: 'Sign in with your fingerprint, face or screen lock.',
+      add: 'Add a passkey',
+      notMade: 'No passkey was made. This device may have one already, or may need a screen lock.',
+    },
+  },
+  card: {
+    title: 'Sign-in card for {{name}}',
+    qr: 'QR code that signs a device in',
+    how: 'Point a phone’s camera at the square, or open {{address}} and type the numbers.',
+    keep: 'Keep it like a key. It works once, until {{date}}.',
+    print: 'Print',
+    failed: 'That did not work. Write the numbers down instead.',
+  },
   signOut: {
+    only: 'This device is your only way in. Make a recovery card first, or you will need a new card from the operator.',
+    onlyCard: 'You will need your recovery card to get back in. Be sure that you have it.',
+    onlyOperator:
+      'This device is your only way in. Add a passkey or a device first, or you will need the server’s command line.',
+    maybeOnly:
+      'This device may be your only way in. Without another, or a card, you cannot get back in by yourself.',
+    otherWay: 'To get back in, you will need your other device or your passkey.',
     button: 'Sign out',
     title: 'Sign out?',
     message: 'Drafts on this device are erased. Everything else is there when you sign in again.',

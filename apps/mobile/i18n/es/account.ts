@@ -168,7 +168,60 @@ export const account: Translation<'account'> = {
     message:
       'Por ahora no puedes vender ni comprar. Pregunta el motivo a la administración del mercado.',
   },
+  devices: {
+    title: 'Mis dispositivos',
+    hint: 'Agrega uno o quita uno perdido',
+    signedIn: 'Con sesión abierta',
+    thisOne: 'Este dispositivo',
+    used: 'Último uso: {{date}}',
+    add: {
+      button: 'Agregar un dispositivo',
+      how: 'Apunta aquí la cámara del otro dispositivo, o abre en él {{address}} y escribe los números.',
+      warning:
+        'No le digas estos números a nadie: abren tu cuenta. Sirven una vez, hasta las {{time}}.',
+      over: 'Este código ya se usó o venció. Cierra para ver tus dispositivos.',
+    },
+    remove: {
+      button: 'Quitar',
+      named: 'Quitar {{name}}',
+      device:
+        'Su sesión se cierra de inmediato. Si lo tiene otra persona, quita también cualquier tarjeta o llave de acceso que no reconozcas.',
+      other: 'Ya no abrirá tu cuenta.',
+    },
+    recovery: {
+      title: 'Tarjeta de recuperación',
+      about: 'Imprime o guarda una. Te deja volver a entrar si pierdes el teléfono.',
+      operator:
+        'Una cuenta de la administración no tiene tarjeta. Se recupera desde la línea de comandos del servidor.',
+      make: 'Crear una tarjeta de recuperación',
+      replace: 'Reemplazar mi tarjeta',
+      fromOperator: 'Tarjeta de la administración',
+      until: 'Sirve hasta el {{date}}',
+    },
+    passkeys: {
+      title: 'Llaves de acceso',
+      about: 'Entra con tu huella, tu cara o el bloqueo de pantalla.',
+      add: 'Agregar una llave de acceso',
+      notMade:
+        'No se creó la llave de acceso. Puede que este dispositivo ya tenga una o necesite bloqueo de pantalla.',
+    },
+  },
+  card: {
+    title: 'Tarjeta de acceso de {{name}}',
+    qr: 'Código QR para entrar en un dispositivo',
+    how: 'Apunta la cámara de un teléfono al cuadro, o abre {{address}} y escribe los números.',
+    keep: 'Guárdala como una llave. Sirve una vez, hasta el {{date}}.',
+    print: 'Imprimir',
+    failed: 'No funcionó. Mejor anota los números.',
+  },
   signOut: {
+    only: 'Este dispositivo es tu única forma de entrar. Crea antes una tarjeta de recuperación, o tendrás que pedir otra a la administración.',
+    onlyCard: 'Necesitarás tu tarjeta de recuperación para volver a entrar. Asegúrate de tenerla.',
+    onlyOperator:
+      'Este dispositivo es tu única forma de entrar. Agrega antes una llave de acceso u otro dispositivo, o necesitarás la línea de comandos del servidor.',
+    maybeOnly:
+      'Puede que este dispositivo sea tu única forma de entrar. Sin otro, o sin tarjeta, no podrás volver por tu cuenta.',
+    otherWay: 'Para volver a entrar necesitarás tu otro dispositivo o tu llave de acceso.',
     button: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message:

@@ -168,7 +168,60 @@ export const account: Translation<'account'> = {
     message:
       'Por enquanto você não pode vender nem comprar. Pergunte o motivo à administração do mercado.',
   },
+  devices: {
+    title: 'Meus aparelhos',
+    hint: 'Adicione um ou remova um perdido',
+    signedIn: 'Conectados',
+    thisOne: 'Este aparelho',
+    used: 'Último uso: {{date}}',
+    add: {
+      button: 'Adicionar um aparelho',
+      how: 'Aponte para cá a câmera do outro aparelho, ou abra nele {{address}} e digite os números.',
+      warning:
+        'Nunca diga estes números a ninguém: eles abrem a sua conta. Valem uma vez, até {{time}}.',
+      over: 'Este código já foi usado ou venceu. Feche para ver seus aparelhos.',
+    },
+    remove: {
+      button: 'Remover',
+      named: 'Remover {{name}}',
+      device:
+        'Ele sai da conta na hora. Se estiver com outra pessoa, remova também qualquer cartão ou chave de acesso que você não reconheça.',
+      other: 'Não vai mais abrir a sua conta.',
+    },
+    recovery: {
+      title: 'Cartão de recuperação',
+      about: 'Imprima ou salve um. Com ele você volta a entrar se perder o celular.',
+      operator:
+        'Uma conta da administração não tem cartão. Ela é recuperada pela linha de comando do servidor.',
+      make: 'Criar um cartão de recuperação',
+      replace: 'Trocar meu cartão',
+      fromOperator: 'Cartão da administração',
+      until: 'Vale até {{date}}',
+    },
+    passkeys: {
+      title: 'Chaves de acesso',
+      about: 'Entre com a digital, o rosto ou o bloqueio de tela.',
+      add: 'Adicionar uma chave de acesso',
+      notMade:
+        'A chave de acesso não foi criada. Este aparelho pode já ter uma ou precisar de bloqueio de tela.',
+    },
+  },
+  card: {
+    title: 'Cartão de acesso de {{name}}',
+    qr: 'QR code para entrar em um aparelho',
+    how: 'Aponte a câmera do celular para o quadrado, ou abra {{address}} e digite os números.',
+    keep: 'Guarde como uma chave. Vale uma vez, até {{date}}.',
+    print: 'Imprimir',
+    failed: 'Não deu certo. Anote os números.',
+  },
   signOut: {
+    only: 'Este aparelho é o seu único jeito de entrar. Crie antes um cartão de recuperação, ou terá de pedir outro à administração.',
+    onlyCard: 'Você vai precisar do cartão de recuperação para voltar. Confira se está com ele.',
+    onlyOperator:
+      'Este aparelho é o seu único jeito de entrar. Adicione antes uma chave de acesso ou outro aparelho, ou vai precisar da linha de comando do servidor.',
+    maybeOnly:
+      'Este aparelho pode ser o seu único jeito de entrar. Sem outro, ou sem cartão, você não volta por conta própria.',
+    otherWay: 'Para voltar, você vai precisar do seu outro aparelho ou da chave de acesso.',
     button: 'Sair',
     title: 'Sair da conta?',
     message:

@@ -1,4 +1,5 @@
 import { MarketClient, storedConfig, storedSession } from '@junk-market/client';
+import { refreshDeviceKey } from './device-key';
 import { environment } from './environment';
 import { storedIdentity } from './identity';
 import { providerNamed } from './providers';
@@ -7,9 +8,10 @@ let current: MarketClient | undefined;
 
 async function renewToken(userId: string): Promise<string | undefined> {
   const config = storedConfig(environment);
-  // Signing in again would open a new, empty account for someone whose own was just purged.
-  if (current?.user?.standing === 'deleting') return undefined;
-  const result = config && (await providerNamed(storedIdentity(userId)?.provider)?.renew?.(config));
+  const provider = providerNamed(storedIdentity(userId)?.provider);
+  // An outside service would open a new, empty account for someone whose own was just purged.
+  if (current?.user?.standing === 'deleting' && provider?.name !== 'market') return undefined;
+  const result = config && (await provider?.renew?.(config));
   return result?.status === 'signed-in' ? result.idToken : undefined;
 }
 
@@ -17,6 +19,7 @@ async function renewToken(userId: string): Promise<string | undefined> {
 export function activeClient(): MarketClient | undefined {
   const session = storedSession(environment);
   if (current?.userId !== session?.userId) releaseClient();
+  if (session && !current) refreshDeviceKey();
   current ??= session && new MarketClient(environment, session, () => renewToken(session.userId));
   return current;
 }

@@ -1,11 +1,15 @@
-// The outside sign-in services. Adding one is adding an entry to `SIGN_IN_PROVIDERS`.
+// The ways to sign in. Adding one is adding an entry to `SIGN_IN_PROVIDERS`.
 import type { ServerConfig } from '@junk-market/domain/api/config';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { AppleButton } from '@/platform/sign-in/apple';
 import { GoogleButton, renewGoogle, signOutOfGoogle } from '@/platform/sign-in/google';
 import type { SignInResult } from '@/platform/sign-in/types';
+import { Button } from '@/ui/button';
+import { giveUpDeviceKey, resumeDevice } from './device-key';
 
 interface ButtonProps {
   config: ServerConfig;
@@ -13,8 +17,8 @@ interface ButtonProps {
 }
 
 interface SignInProvider {
-  /** Also the field of the server's config that turns it on. */
-  name: keyof ServerConfig;
+  name: string;
+  isOffered(config: ServerConfig): boolean;
   Button: ComponentType<ButtonProps>;
   /** Fetches a fresh token without troubling the person. */
   renew?(config: ServerConfig): Promise<SignInResult> | undefined;
@@ -31,14 +35,27 @@ function Google({ config: { google }, onResult }: ButtonProps) {
   );
 }
 
+function HaveAccount() {
+  const { t } = useTranslation('signIn');
+  return <Button icon={IdCard} label={t('join.button')} onPress={() => router.push('/join')} />;
+}
+
 export const SIGN_IN_PROVIDERS: SignInProvider[] = [
   {
+    name: 'market',
+    isOffered: ({ tryOut }) => !tryOut,
+    Button: HaveAccount,
+    renew: resumeDevice,
+    signOut: giveUpDeviceKey,
+  },
+  {
     name: 'google',
+    isOffered: ({ google }) => !!google,
     Button: Google,
     renew: ({ google }) => google && renewGoogle(google),
     signOut: ({ google }) => google && signOutOfGoogle(google),
   },
-  { name: 'apple', Button: AppleButton },
+  { name: 'apple', isOffered: ({ apple }) => apple, Button: AppleButton },
 ];
 
 export function providerNamed(name: string | undefined): SignInProvider | undefined {

@@ -5,6 +5,7 @@ import { pushDevice, pushPermission, requestPush, USES_WEB_PUSH } from '@/platfo
 import type { PushDevice, PushPermission } from '@/platform/push/types';
 import { createSerialQueue } from '@/platform/serial-queue';
 import { useClient, useConfig } from './client';
+import { callSignIn, thisDeviceId } from './device-key';
 
 const TOKEN_KEY = 'pushToken';
 
@@ -66,6 +67,7 @@ async function register(client: MarketClient, changedToken?: string): Promise<Pu
 async function addDevice(client: MarketClient, device: PushDevice): Promise<PushState> {
   const { token } = device;
   if (token !== client.store.getString(TOKEN_KEY)) await removeToken(client);
+  if (thisDeviceId()) await callSignIn('claimPushToken', { token });
   const added = await client.send('addDevice', device);
   if (!added.ok) return { kind: 'failed', refusal: added };
   client.store.set(TOKEN_KEY, token);

@@ -1,8 +1,18 @@
+import type { Refusal } from '@junk-market/domain';
+
 export type SignInResult =
   /** Apple gives `name` once, at the first sign-in, and never in its token. */
   | { status: 'signed-in'; idToken: string; name?: string }
   | { status: 'cancelled' }
-  | { status: 'failed' };
+  | { status: 'failed'; refusal?: Refusal };
+
+export type PasskeyAnswer = { id: string; response: Record<string, unknown> };
+
+/** Each takes the server's options, and resolves to undefined if the person or the device declines. */
+export interface Passkeys {
+  create(options: object): Promise<PasskeyAnswer | undefined>;
+  get(options: object): Promise<PasskeyAnswer | undefined>;
+}
 
 export interface GoogleSetup {
   /** The web client, which is the audience of the token on every platform. */

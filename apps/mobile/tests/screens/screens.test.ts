@@ -26,6 +26,7 @@ afterEach(async () => {
 afterAll(closeMarket);
 
 describe('signing in', () => void require('./sign-in'));
+describe('the market’s own sign-in', () => void require('./own-sign-in'));
 describe('a whole sale', () => void require('./sale'));
 describe('photos', () => void require('./photos'));
 describe('location', () => void require('./location'));

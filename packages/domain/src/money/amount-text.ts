@@ -81,7 +81,8 @@ function parseAmount(typed: string, scale: Scale, locale: string): Result<number
   return digits.ok ? toInteger(digits.value, scale) : digits;
 }
 
-function plainCharacter(character: string): string {
+/** Gives the ASCII form of a digit or a separator of any script. */
+export function plainCharacter(character: string): string {
   const code = character.charCodeAt(0);
   const zero = ZEROS.find((start) => code >= start && code <= start + 9);
   if (zero) return String(code - zero);

@@ -1,4 +1,4 @@
-// The sign-in screen loads this file, so it imports no schema.
+import { plainCharacter } from '../money/amount-text';
 import { DAY, MINUTE } from '../time/calendar';
 
 /** Codes are digits, which every keypad has and which need no reading of Latin letters. */
@@ -26,6 +26,13 @@ export const PERSONAL_CODES = ['device', 'card', 'recovery', 'operatorRecovery']
 /** A browser sends no fragment, so the code reaches no log and no link preview. */
 export function codeLink(origin: string, code: string): string {
   return `${origin}/join#${code}`;
+}
+
+/** The code in what was typed, in any script's digits, or in a link that was pasted. */
+export function typedCode(text: string): string {
+  return Array.from(text.slice(text.indexOf('#') + 1), plainCharacter)
+    .join('')
+    .replace(/\D/g, '');
 }
 
 export function groupedCode(code: string): string {

@@ -1,0 +1,65 @@
+import type { Refusal } from '@junk-market/domain';
+import type { SignedIn } from '@junk-market/domain/api/sign-in';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { callSignIn } from '@/market/session/device-key';
+import { Banner } from '@/ui/banner';
+import { Screen } from '@/ui/screen';
+import { LoadingState } from '@/ui/states';
+import { CodeOffer, type Offer } from './code-offer';
+import { enter } from './enter';
+import { OtherWaysIn } from './other-ways-in';
+
+/** Where a card or a link leads. Opening it only looks the code up; a tap uses it. */
+export function JoinScreen(): ReactNode {
+  const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
+  return <Join key={code} linkedCode={code} />;
+}
+
+async function lookUp(code: string): Promise<Offer | Refusal> {
+  const read = await callSignIn('readCode', { code });
+  if (!read.ok) return read;
+  // The key that this device holds may be the only way into another account.
+  const held = await callSignIn('resume', {});
+  if (!held.ok && held.code !== 'signInRequired') return held;
+  return { ...read.value, code, holder: held.ok ? held.value : undefined };
+}
+
+function Join({ linkedCode }: { linkedCode: string }): ReactNode {
+  const { t } = useTranslation('signIn');
+  const refusalText = useRefusalText();
+  const [found, setFound] = useState<Offer | Refusal>();
+  const [next, setNext] = useState<string>();
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (linkedCode) void lookUp(linkedCode).then(setFound);
+  }, [linkedCode]);
+
+  async function arrive(signedIn: SignedIn): Promise<void> {
+    const entered = await enter('market', signedIn);
+    setFailed(!entered);
+    if (entered) setNext(signedIn.next ?? '/start');
+  }
+
+  if (next) return <Redirect href={next} />;
+  const offer = found && 'purpose' in found ? found : undefined;
+  const refusal = found && 'ok' in found ? found : undefined;
+  const looking = linkedCode && !found;
+  return (
+    <Screen title={t('join.title')} back="/sign-in">
+      <Banner kind="error" message={failed ? t('failed') : undefined} />
+      {looking && <LoadingState />}
+      {offer && <CodeOffer offer={offer} onSignedIn={arrive} />}
+      {!looking && !offer && (
+        <OtherWaysIn
+          firstCode={linkedCode}
+          codeError={refusalText(refusal)}
+          onCode={(code) => lookUp(code).then(setFound)}
+          onSignedIn={arrive}
+        />
+      )}
+    </Screen>
+  );
+}
