@@ -1,4 +1,4 @@
-import { PROFILE_PHOTOS } from '@junk-market/domain';
+import { MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { type App, button, field, group, heading, sees, startApp } from '../support/app';
 import {
@@ -75,7 +75,10 @@ describe('the round', () => {
   });
 
   test('"Can\'t come" and "Nobody home" end the journey and tell the seller', async () => {
-    const { page, ...sale } = await openJob('job', 'accepted', {}, LOCATED);
+    const town = await collectorInTown(app.server);
+    const sale = await town.job('accepted', { window: windowIn(app.server, 35, 95) });
+    await app.server.advance(10 * MINUTE);
+    const page = await app.open(sale.buyer, `/job/${sale.requestId}`, LOCATED);
     for (const [label, event] of [
       ["Can't come", 'job.cantCome'],
       ['Nobody home', 'job.nobodyHome'],

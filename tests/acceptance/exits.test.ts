@@ -40,6 +40,7 @@ test('a new time is declined, and another is agreed', async () => {
   const sale = await saleAt(app.server, 'travelling', {
     form: { window: tomorrow(app.server, '10:15') },
   });
+  await advanceTo((await requestOf(sale)).window.startsAt);
   await sale.buyer.send('turnBack', { requestId: sale.requestId, reason: 'nobodyHome' });
   const [seller, buyer] = await bothScreens(sale);
   await sees(seller, 'The collector found nobody home');

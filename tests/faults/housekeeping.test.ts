@@ -25,8 +25,8 @@ test('posting, editing, cancelling and posting again cannot flood the neighbours
   const [seller, buyer] = [await newSeller(server), await newBuyer(server)];
   await addPhone(buyer);
   const form = await requestForm(seller);
-  const repost = () =>
-    seller.attempt('repost', { ...form, requestId: newId(), fromRequestId: form.requestId });
+  let fromRequestId = form.requestId;
+  const repost = () => seller.attempt('repost', { ...form, requestId: newId(), fromRequestId });
   await seller.send('publish', form);
   for (const point of [north(50), CENTRE, north(50), CENTRE]) {
     await server.settle();
@@ -38,6 +38,7 @@ test('posting, editing, cancelling and posting again cannot flood the neighbours
     const { requestId } = (await repost()).body.documents.at(-1);
     await server.settle();
     await seller.send('cancel', { requestId });
+    fromRequestId = requestId;
   }
 
   expect((await repost()).body.code).toBe('tooManyRequestsToday');

@@ -45,6 +45,7 @@ test('the figures follow real requests, quotes and sales as they happen', async 
     quoted: 2,
     minutesToQuote: expect.closeTo(30, -1),
     sales: 1,
+    unacknowledged: 0,
     materials: [
       { materialId: 'copper', money: 2000, weight: 2500, pieces: 0 },
       { materialId: 'fridge', money: 1200, weight: 0, pieces: 1000 },

@@ -29,8 +29,8 @@ const MOST_TIMES = {
   'time.declined': 'answerTime',
   'job.cantCome': 'turnBack',
   'job.nobodyHome': 'turnBack',
-  'payment.failed': 'cardUpdated answerPayment',
-  'payment.done': 'cardUpdated answerPayment confirmBill',
+  'payment.failed': 'cardUpdated answerPayment settlePayment',
+  'payment.done': 'cardUpdated answerPayment settlePayment confirmBill',
 };
 
 export function checkInbox(world, deal) {
@@ -74,6 +74,7 @@ function eventsNeeded(world, deal) {
   const { state, buyerId, sellerId } = deal;
   const needed = [];
   if (state.reachedAt.paid) needed.push(`payment.done ${buyerId}`);
+  if (state.stage === 'unacknowledged') needed.push(`payment.unacknowledged ${sellerId}`);
   if (state.stage === 'expired') needed.push(`request.expired ${sellerId}`);
   for (const { status, buyer } of state.quotes) {
     const why = buyerId ? 'quote.rejected' : `request.${state.stage}`;

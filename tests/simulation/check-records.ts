@@ -86,6 +86,10 @@ function checkPayments(world, { id, state, steps }) {
   expect(succeeded.filter(({ refund }) => refund !== 'done').length <= 1, 'it was paid twice');
   const isSold = stage === 'paid' || stage === 'completed';
   expect(isSold === (succeeded.length > 0 || total === 0), `it is ${stage}`);
+  const isClaimed = payments.some(
+    ({ method, failure }) => method === 'cash' && failure !== 'notReceived',
+  );
+  expect(!(isClaimed && stage === 'cancelled'), 'a claim that nobody denied was cancelled');
   if (succeeded.length > 1) world.reached.add('paidTwice');
 }
 
@@ -103,6 +107,13 @@ function checkDepartures(world, { id, state, sellerId, buyerId }) {
   const dealing = BEFORE_CONFIRMING.includes(state.stage) ? [buyerId] : bidders;
   const sellerStays = !OPEN.includes(state.stage) || isActive(account(sellerId));
   world.expect(sellerStays && dealing.every(mayDeal), DEPARTURES, `${id} is still ${state.stage}`);
+  if (!['billConfirmed', 'paymentClaimed'].includes(state.stage)) return;
+  const { unreachable = false } = project(state).at(-1);
+  world.expect(
+    unreachable !== mayDeal(buyerId),
+    DEPARTURES,
+    `${id} has unreachable: ${unreachable}`,
+  );
 }
 
 function checkCommands(world) {

@@ -179,6 +179,14 @@ const ASIDES = {
     (world, { role }, requestId) =>
       operator(world).tellDeal(requestId, { type: 'removeComment', by: role }),
   ],
+  settlePayment: [
+    3,
+    (world, _, requestId) => {
+      const paymentId = world.history.deals.get(requestId)?.state.payments.at(-1)?.id ?? '';
+      const received = world.dice.chance(0.5);
+      return operator(world).tellDeal(requestId, { type: 'settlePayment', paymentId, received });
+    },
+  ],
   refund: [
     6,
     (world) => {

@@ -31,6 +31,7 @@ export type Effect = { delayMs?: number } & (
   /** After a device is removed. The person's other devices get new sessions by themselves. */
   | { kind: 'revokeSessions' }
   | { kind: 'forgetUnregistered' }
+  /** Takes a suspended or deleted person out of their deals, and lets a reinstated one back in. */
   | { kind: 'leaveDeals' }
   | { kind: 'mirrorBlock'; userId: string }
   | { kind: 'purge' }

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { preferencesSchema } from './account/preferences';
 import {
   billSchema,
+  dealStateSchema,
   messageSchema,
   paymentSchema,
-  progressSchema,
   quoteSchema,
   ratingSchema,
 } from './deal/entities';
@@ -90,12 +90,10 @@ const userDocument = document('user', {
 
 const requestDocument = document('request', {
   ...advert,
-  ...progressSchema.shape,
+  ...dealStateSchema.shape,
   status: statusSchema,
   itemCount: z.number(),
   buyer: personCardSchema.optional(),
-  ratedBy: z.array(roleSchema),
-  awaitsReceipt: z.boolean(),
   updatedAt: instantSchema,
 });
 

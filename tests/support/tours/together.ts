@@ -43,6 +43,21 @@ async function regulars(server) {
   return { seller, buyer, requestId };
 }
 
+/** One job with a proposed time, and one with No deal. */
+async function heldUp(server) {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  await seller.send('proposeTime', { requestId, window: tomorrow(server, '14:00', '16:00') });
+  const atTheDoor = await saleAt(server, 'arrived', { seller, buyer });
+  await buyer.send('proposeNoDeal', { requestId: atTheDoor.requestId, reason: 'The paper is wet' });
+  return { seller, buyer };
+}
+
+async function unacknowledged(server) {
+  const sale = await saleAt(server, 'paymentClaimed');
+  await server.market.tellDeal(sale.requestId, { type: 'close' });
+  return sale;
+}
+
 /** `arrange` gives who looks and where. The page is ready once it holds an element of `role`. */
 function stop(name, role, arrange): Stop {
   return {
@@ -140,6 +155,22 @@ export const togetherTour: Tour = [
     const { seller, buyer, requestId } = await saleAt(server, 'arrived');
     await buyer.send('proposeNoDeal', { requestId, reason: 'The paper is wet' });
     return [seller, `/request/${requestId}`];
+  }),
+  stop('home-held-up', 'progressbar', async (server) => [(await heldUp(server)).seller, '/home']),
+  stop('today-held-up', 'tablist', async (server) => [(await heldUp(server)).buyer, '/today']),
+  stop('unreachable', 'progressbar', async (server) => {
+    const { seller, buyer, requestId } = await saleAt(server, 'billConfirmed');
+    await buyer.send('block', { userId: seller.id });
+    await server.settle();
+    return [seller, `/request/${requestId}`];
+  }),
+  stop('unacknowledged', 'progressbar', async (server) => {
+    const { seller, requestId } = await unacknowledged(server);
+    return [seller, `/request/${requestId}`];
+  }),
+  stop('receipt-unacknowledged', 'listitem', async (server) => {
+    const { seller, requestId } = await unacknowledged(server);
+    return [seller, `/receipt/${requestId}`];
   }),
   stop('cancelled', 'listitem', async (server) => {
     const { seller, buyer, requestId } = await saleAt(server, 'accepted');

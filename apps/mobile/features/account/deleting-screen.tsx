@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { DAY, MONEY_OWED } from '@junk-market/domain';
+import { can, DAY, MONEY_OWED } from '@junk-market/domain';
 import { Redirect, router, usePathname, useSegments } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -19,7 +19,8 @@ const PURGED_WITHIN = 30 * DAY;
 
 function useUnsettledJobs(): Job[] {
   return useJobs().filter(
-    ({ request }) => MONEY_OWED.includes(request.stage) || request.awaitsReceipt,
+    ({ request, role }) =>
+      MONEY_OWED.includes(request.stage) || can(request, role, 'answerPayment'),
   );
 }
 

@@ -68,7 +68,7 @@ function useFailure(job: Job): string | undefined {
   const name = useOtherName(job);
   const last = job.payments.at(-1);
   if (last?.status !== 'failed' || !last.failure || last.failure === 'abandoned') return undefined;
-  return last.declineReason ?? t(last.failure, { name });
+  return last.declineReason ?? t(last.byOperator ? 'byOperator' : last.failure, { name });
 }
 
 interface WaysProps {

@@ -35,11 +35,13 @@ export function PaymentScreen(): ReactNode {
 
 function Payment({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('billing', { keyPrefix: 'payment' });
+  const refundedLabel = useTranslation('job').t('status.refunded');
   const format = useFormat();
   const name = useOtherName(job);
   const { request, payments } = job;
   const due = can(request, 'buyer', 'markPaid');
   const paid = SOLD.includes(request.stage);
+  const kept = paid && !request.refunded;
   const method = payments.find(({ status, refund }) => status === 'succeeded' && !refund)?.method;
   return (
     <Screen
@@ -51,15 +53,15 @@ function Payment({ job }: { job: Job }): ReactNode {
       <Slip>
         <JobStatus job={job} />
         <Readout
-          label={t(due ? 'youPay' : 'youPaid')}
+          label={request.refunded ? refundedLabel : t(due ? 'youPay' : 'youPaid')}
           value={format.money(amountToPay(job), request.currency)}
-          note={t('to', { name })}
+          note={request.refunded ? undefined : t('to', { name })}
         />
       </Slip>
       {due && <PaymentChoice job={job} />}
       {request.stage === 'paymentClaimed' && <ChatButton job={job} />}
-      {paid && payments.some(({ refund }) => refund) && <Banner message={t('refunded')} />}
-      {paid && <EmptyState picture={<SuccessScene />} title={t(`done.${method ?? 'donation'}`)} />}
+      {kept && payments.some(({ refund }) => refund) && <Banner message={t('refunded')} />}
+      {kept && <EmptyState picture={<SuccessScene />} title={t(`done.${method ?? 'donation'}`)} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { BEFORE_ARRIVAL, LIVE, SOLD } from '@junk-market/domain';
+import { BEFORE_ARRIVAL, SOLD } from '@junk-market/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,6 +16,7 @@ import { JobStatus } from '@/market/deal/job-status';
 import { JobTimeline } from '@/market/deal/job-timeline';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
+import { useNextStep } from '@/market/hooks/next-step';
 import { SafetyMenu } from '@/market/people/safety-menu';
 import { MarketMap } from '@/market/widgets/market-map';
 import { Fact } from '@/ui/fact';
@@ -37,17 +38,21 @@ export function JobScreen(): ReactNode {
 }
 
 function JobDetail({ job }: { job: Job }): ReactNode {
-  const { t } = useTranslation('buying');
+  const { t } = useTranslation(['buying', 'job']);
+  const { action, alternative } = useNextStep(job);
   const { request, bill } = job;
   const { requestId, stage, seller, currency } = request;
-  const sold = SOLD.includes(stage);
+  const isPaid = SOLD.includes(stage) || request.awaitsReceipt;
+  const paidLabel = t(request.refunded ? 'job:status.refunded' : 'today.paid');
+  // A proposed time is answered in its notice, and nothing else can be done until then.
+  const hasButton = (action ?? alternative) && action !== 'answerTime';
   const billStands = bill?.status === 'sent' || bill?.status === 'confirmed';
   return (
     <Screen
       title={t('job.title')}
       back="/today"
       headerAction={<SafetyMenu subject={{ kind: 'request', requestId }} person={seller} />}
-      actions={(sold || LIVE.includes(stage)) && <JobStep job={job} />}
+      actions={hasButton && <JobStep job={job} />}
       details={<Particulars job={job} />}
     >
       <JobNotices job={job} />
@@ -60,7 +65,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
           bill={bill}
           currency={currency}
           role="buyer"
-          totalLabel={sold ? t('today.paid') : undefined}
+          totalLabel={isPaid ? paidLabel : undefined}
         />
       )}
       <Whereabouts job={job} />

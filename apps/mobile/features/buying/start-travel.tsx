@@ -11,7 +11,7 @@ import { onForegroundChange } from '@/platform/foreground';
 import { openSettings } from '@/platform/links';
 import { locationPermission, requestLocation } from '@/platform/location';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { usePickups } from './pickups';
 
 function useLocationPermission() {
@@ -30,7 +30,10 @@ function useLocationPermission() {
   return { denied, ask };
 }
 
-export function StartTravel({ job }: { job: Job }): ReactNode {
+export function StartTravel({
+  job,
+  variant,
+}: { job: Job } & Pick<ButtonProps, 'variant'>): ReactNode {
   const { t } = useTranslation(['buying', 'common']);
   const nameOf = usePersonName();
   const { denied, ask } = useLocationPermission();
@@ -55,7 +58,7 @@ export function StartTravel({ job }: { job: Job }): ReactNode {
       <CommandButton
         command="startTravel"
         input={async () => ((await ask()) ? { requestId } : undefined)}
-        variant="primary"
+        variant={variant}
         icon={Truck}
         label={t('job.startTravel')}
         disabled={denied}

@@ -7,7 +7,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useItemSummary } from '@/market/deal/item-list';
-import { StatusStamp, useNextStep } from '@/market/deal/job-status';
+import { NoticeLine } from '@/market/deal/job-notices';
+import { StatusStamp, useSituationText } from '@/market/deal/job-status';
 import { WindowFact } from '@/market/deal/pickup-facts';
 import { useOtherName } from '@/market/people/person-line';
 import { Fact } from '@/ui/fact';
@@ -32,7 +33,7 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
   const { t } = useTranslation('buying');
   const format = useFormat();
   const name = useOtherName(job);
-  const nextStep = useNextStep(job);
+  const nextStep = useSituationText(job);
   const { request, address, items } = job;
   const summary = useItemSummary()(items);
   const toPay = job.bill ? 'youPay' : 'youPayAbout';
@@ -49,6 +50,7 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
             <StatusStamp job={job} />
           </Row>
           {job.bill ? <Text>{nextStep}</Text> : <WindowFact window={request.window} />}
+          <NoticeLine job={job} />
           {address && <Fact icon={MapPin}>{address.addressText || t('job.pinned')}</Fact>}
           <Stack role="img" aria-label={summary}>
             <ItemPictures items={items} />

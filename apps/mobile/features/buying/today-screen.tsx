@@ -19,19 +19,22 @@ import { useMyQuotes } from './my-quotes';
 import { usePickups } from './pickups';
 import { JobRow, QuoteRow } from './today-rows';
 
+type Heading = 'onHold' | 'toFinish' | 'later' | 'waiting';
+
 type Entry = { key: string } & (
-  | { heading: 'toFinish' | 'later' | 'waiting' }
+  | { heading: Heading }
   | { job: Job; stop?: number }
   | { quote: Doc<'quote'> }
 );
 
 function entriesOf(day: Workday<Job>, quotes: readonly Doc<'quote'>[]): Entry[] {
   const ofJob = (job: Job) => ({ key: job.request._id, job });
-  const under = (heading: 'toFinish' | 'later' | 'waiting', entries: Entry[]): Entry[] =>
+  const under = (heading: Heading, entries: Entry[]): Entry[] =>
     entries.length > 0 ? [{ key: heading, heading }, ...entries] : [];
   const waiting = quotes.map((quote) => ({ key: quote._id, quote }));
   return [
     ...day.round.map((job, index) => ({ ...ofJob(job), stop: index + 1 })),
+    ...under('onHold', day.onHold.map(ofJob)),
     ...under('toFinish', day.toFinish.map(ofJob)),
     ...under('later', day.later.map(ofJob)),
     ...under('waiting', waiting),

@@ -5,6 +5,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOtherName } from '@/market/people/person-line';
+import { useNow } from '@/market/session/client';
 import { CommandDialog } from '@/market/widgets/command-button';
 import { Button } from '@/ui/button';
 
@@ -14,18 +15,21 @@ export function TurnBack({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'job' });
   const name = useOtherName(job);
   const [reason, setReason] = useState<keyof typeof ICONS>();
+  const now = useNow();
+  const offered = interruptionReasonSchema.options.filter((option) =>
+    can(job.request, 'buyer', option === 'nobodyHome' ? option : 'turnBack', now),
+  );
   return (
     <>
-      {can(job.request, 'buyer', 'turnBack') &&
-        interruptionReasonSchema.options.map((option) => (
-          <Button
-            key={option}
-            variant="danger"
-            icon={ICONS[option]}
-            label={t(`${option}.action`)}
-            onPress={() => setReason(option)}
-          />
-        ))}
+      {offered.map((option) => (
+        <Button
+          key={option}
+          variant="danger"
+          icon={ICONS[option]}
+          label={t(`${option}.action`)}
+          onPress={() => setReason(option)}
+        />
+      ))}
       {reason && (
         <CommandDialog
           command="turnBack"

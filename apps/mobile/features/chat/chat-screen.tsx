@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { can, OPEN } from '@junk-market/domain';
+import { OPEN, whyNot } from '@junk-market/domain';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
@@ -23,7 +23,9 @@ function Chat({ job }: { job: Job }): ReactNode {
   const { requestId } = request;
   const person = otherParty(job);
   const name = useOtherName(job);
-  const open = can(request, role, 'sendMessage');
+  const obstacle = whyNot(request, role, 'sendMessage');
+  const open = !obstacle;
+  const closed = obstacle === 'unreachablePerson' ? 'chat.unreachable' : 'chat.closed';
   const { count, more } = usePaging(messages.length, MESSAGES_PER_PAGE);
   // Showing earlier messages must not scroll to the latest, but a new message does.
   const [readingBackAt, setReadingBackAt] = useState<number>();
@@ -57,7 +59,7 @@ function Chat({ job }: { job: Job }): ReactNode {
       {open ? (
         <Phrases requestId={requestId} role={role} />
       ) : (
-        <Banner message={t(OPEN.includes(request.stage) ? 'chat.notYet' : 'chat.closed')} />
+        <Banner message={t(OPEN.includes(request.stage) ? 'chat.notYet' : closed, { name })} />
       )}
     </Screen>
   );

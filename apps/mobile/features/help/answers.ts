@@ -59,6 +59,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   atTheDoor: ['buyer', Truck],
   cannotCome: ['buyer', DoorClosed],
   worse: ['buyer', ImageOff],
+  unacknowledged: ['buyer', HandCoins],
   tracking: ['buyer', LocateFixed],
   change: ['everyone', CalendarClock],
   notifications: ['everyone', Bell],

@@ -1,9 +1,11 @@
 import { logoUrlOf, otherRole, type Sale } from '@junk-market/domain';
+import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillSlip } from '@/market/deal/bill-slip';
+import { ClaimAnswers } from '@/market/deal/claim-answers';
 import { useRouteId } from '@/market/deal/job-gate';
 import { SaleRatings } from '@/market/deal/rating-note';
 import { useSite } from '@/market/hooks/documents';
@@ -20,14 +22,18 @@ import { printedSlip } from '@/ui/printed-slip';
 import { Screen } from '@/ui/screen';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { useReceipt } from './receipt';
+import { isInDoubt, useReceipt } from './receipt';
 
-function Receipt({ sale }: { sale: Sale }): ReactNode {
+function Receipt({ sale, reload }: { sale: Sale; reload(): void }): ReactNode {
   const { t } = useTranslation('history');
   const role = sale.seller.id === useClient().userId ? 'seller' : 'buyer';
   const name = usePersonName()(sale[otherRole(role)]);
   const receipt = useReceipt(sale);
   const { logoId } = useSite();
+  const { requestId, paymentId } = sale;
+  // A sale whose payment is denied has no receipt any more.
+  const answered = (received: boolean) =>
+    received ? reload() : router.replace(`/request/${requestId}`);
   const [failed, setFailed] = useState(false);
   const print = async () => setFailed(!(await printPage(printedSlip(receipt))));
   const share = async () =>
@@ -46,12 +52,16 @@ function Receipt({ sale }: { sale: Sale }): ReactNode {
         </>
       }
     >
-      <Banner kind="warning" message={receipt.total.detail} />
+      <Banner kind="warning" message={receipt.total.detail}>
+        {role === 'seller' && paymentId && (
+          <ClaimAnswers requestId={requestId} paymentId={paymentId} onDone={answered} />
+        )}
+      </Banner>
       <BillSlip
         bill={sale}
         currency={sale.currency}
         role={role}
-        totalLabel={t(`receipt.total.${role}`)}
+        totalLabel={isInDoubt(sale) ? receipt.total.label : t(`receipt.total.${role}`)}
       >
         <Row wrap={false} gap="md">
           {logoId && <MarketLogo path={logoUrlOf(logoId)} />}
@@ -77,7 +87,7 @@ export function ReceiptScreen(): ReactNode {
   const { t } = useTranslation('history');
   const refusalText = useRefusalText();
   const { data, refusal, retry } = useServerQuery('receipt', { requestId: useRouteId() });
-  if (data) return <Receipt sale={data} />;
+  if (data) return <Receipt sale={data} reload={retry} />;
   return (
     <Screen title={t('receipt.title')} back>
       {refusal ? <ErrorState message={refusalText(refusal)} onRetry={retry} /> : <LoadingState />}

@@ -13,6 +13,11 @@ import type { PrintedSlip } from '@/ui/printed-slip';
 /** Enough of the request's id to tell two receipts apart, and short enough to read out. */
 const NUMBER_LENGTH = 8;
 
+/** The seller may not have the money, so nothing says that she received it. */
+export function isInDoubt({ refunded, acknowledgement }: Sale): boolean {
+  return refunded || acknowledgement === 'none';
+}
+
 /** A sale in the reader's language, worded for whoever it is shown to. */
 export function useReceipt(sale: Sale): PrintedSlip {
   const { t } = useTranslation(['history', 'job', 'common']);
@@ -22,7 +27,12 @@ export function useReceipt(sale: Sale): PrintedSlip {
   const { logoId } = useSite();
   const workingOf = useLineWorking(sale.currency);
   const money = (amount: number) => format.money(amount, sale.currency);
-  const { method } = sale;
+  const { method, refunded, acknowledgement } = sale;
+  const caveat = () => {
+    if (refunded) return t('receipt.refunded');
+    if (acknowledgement === 'none') return t('receipt.unacknowledged');
+    return acknowledgement === 'operator' ? t('job:settledByOperator') : undefined;
+  };
   return {
     language: useLanguage(),
     title: t('receipt.title'),
@@ -44,9 +54,9 @@ export function useReceipt(sale: Sale): PrintedSlip {
       value: money(line.amount),
     })),
     total: {
-      label: t('receipt.printedTotal'),
+      label: t(isInDoubt(sale) ? 'job:bill.total' : 'receipt.printedTotal'),
       value: money(sale.total),
-      detail: sale.refunded ? t('receipt.refunded') : undefined,
+      detail: caveat(),
     },
   };
 }

@@ -17,11 +17,12 @@ interface SaleRowProps {
 
 /** It opens the receipt. */
 export const SaleRow = memo(function SaleRow({ sale, role }: SaleRowProps): ReactNode {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'job']);
   const format = useFormat();
   const summaryOf = useItemSummary();
   const name = usePersonName()(sale[otherRole(role)]);
   const way = sale.total === 0 ? 'donation' : role;
+  const unacknowledged = sale.acknowledgement === 'none';
   return (
     <Slip gap="sm" onPress={() => router.push(`/receipt/${sale.requestId}`)}>
       <Row wrap={false} gap="md" stackWhenCramped>
@@ -34,7 +35,9 @@ export const SaleRow = memo(function SaleRow({ sale, role }: SaleRowProps): Reac
         </Stack>
       </Row>
       <LeaderRow
-        label={t(`row.${sale.refunded ? 'refunded' : way}`)}
+        label={t(
+          unacknowledged ? 'job:status.unacknowledged' : `row.${sale.refunded ? 'refunded' : way}`,
+        )}
         value={format.money(sale.total, sale.currency)}
       />
     </Slip>

@@ -47,7 +47,7 @@ export const InboxRow = memo(function InboxRow({
   const open = () => {
     void client.markRead([entry]);
     if (isGeneralEvent(event)) return router.navigate(GENERAL_SCREENS[event]);
-    router.push(`/${screenFor(documents, client.userId, event) ?? 'open'}/${requestId}`);
+    router.push(`/${screenFor(client, requestId, event) ?? 'open'}/${requestId}`);
   };
   return (
     <Slip onPress={open} gap="sm">

@@ -15,9 +15,7 @@ export function OpenScreen(): ReactNode {
   const { t } = useTranslation('inbox');
   const client = useClient();
   const { id, event = '' } = useLocalSearchParams<{ id: string; event?: string }>();
-  const screen = useClientValue(({ cache, userId }) =>
-    screenFor(cache.ofRequest(id), userId, event),
-  );
+  const screen = useClientValue(() => screenFor(client, id, event));
   const [synced, setSynced] = useState(false);
   useEffect(() => void client.catchUp().then(() => setSynced(true)), [client]);
 

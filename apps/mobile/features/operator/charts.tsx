@@ -54,6 +54,9 @@ export function Totals({ figures }: { figures: Figures }): ReactNode {
       <LeaderRow label={t('measure.requests')} value={text('requests', figures.requests)} />
       <LeaderRow label={t('measure.quotedShare')} value={text('quotedShare', shareOf(figures))} />
       <LeaderRow label={t('sales')} value={format.number(figures.sales)} />
+      {figures.unacknowledged > 0 && (
+        <LeaderRow label={t('unacknowledged')} value={format.number(figures.unacknowledged)} />
+      )}
       <LeaderRow label={t('measure.weight')} value={text('weight', figures.weight)} />
     </Slip>
   );

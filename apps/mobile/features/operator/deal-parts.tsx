@@ -1,7 +1,9 @@
 import type { DealFile } from '@junk-market/domain/operator/records';
+import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -57,28 +59,50 @@ export function Payments({ deal: { requestId, payments, currency } }: Part): Rea
   const format = useFormat();
   return (
     <Listing title={t('payments')}>
-      {payments.map(({ id, method, amount, status, failure, refund, providerRef, refundable }) => (
-        <Slip key={id} gap="sm">
-          <LeaderRow
-            label={t(`method.${method}`)}
-            value={format.money(amount, currency)}
-            detail={refund ? t(`refund.${refund}`) : t(`payment.${failure ?? status}`)}
-          />
-          {providerRef ? (
-            <Text selectable variant="caption" tone="faded">
-              {t('atStripe', { id: providerRef })}
-            </Text>
-          ) : null}
-          {refundable && (
-            <ActionButton
-              action="refund"
-              icon={Undo2}
-              variant="danger"
-              input={{ requestId, paymentId: id }}
+      {payments.map(
+        ({ id, method, amount, status, failure, refund, providerRef, refundable, byOperator }) => (
+          <Slip key={id} gap="sm">
+            <LeaderRow
+              label={t(`method.${method}`)}
+              value={format.money(amount, currency)}
+              detail={
+                refund
+                  ? t(`refund.${refund}`)
+                  : t(`payment.${byOperator ? status : (failure ?? status)}`)
+              }
             />
-          )}
-        </Slip>
-      ))}
+            {byOperator && <Text tone="faded">{t('step.settlePayment')}</Text>}
+            {method !== 'card' && status === 'pending' && (
+              <>
+                <ActionButton
+                  action="settleAsPaid"
+                  icon={Check}
+                  input={{ requestId, paymentId: id }}
+                />
+                <ActionButton
+                  action="settleAsUnpaid"
+                  icon={X}
+                  variant="danger"
+                  input={{ requestId, paymentId: id }}
+                />
+              </>
+            )}
+            {providerRef ? (
+              <Text selectable variant="caption" tone="faded">
+                {t('atStripe', { id: providerRef })}
+              </Text>
+            ) : null}
+            {refundable && (
+              <ActionButton
+                action="refund"
+                icon={Undo2}
+                variant="danger"
+                input={{ requestId, paymentId: id }}
+              />
+            )}
+          </Slip>
+        ),
+      )}
     </Listing>
   );
 }

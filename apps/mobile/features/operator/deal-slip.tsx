@@ -1,35 +1,28 @@
-import { ENDED, SOLD, statusOf } from '@junk-market/domain';
 import type { DealRow } from '@junk-market/domain/operator/records';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useItemSummary } from '@/market/deal/item-list';
-import { STATUS_ICONS } from '@/market/deal/job-status';
+import { StageStamp } from '@/market/deal/job-status';
 import { usePersonName } from '@/market/people/person-line';
 import { useNow } from '@/market/session/client';
 import { Fact } from '@/ui/fact';
 import { Row } from '@/ui/layout';
 import { Slip } from '@/ui/slip';
-import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
 import { openFile } from './links';
 
-/** The stamp, how long the deal has stood there, and what is wrong with it. */
-export function DealStatus({ deal: { stage, trouble, updatedAt } }: { deal: DealRow }): ReactNode {
-  const { t } = useTranslation(['operator', 'job']);
+/** The stamp, how long the deal has stood there, what is wrong, and whom it waits for. */
+export function DealStatus({ deal }: { deal: DealRow }): ReactNode {
+  const { stage, refunded, trouble, turn, deadline, updatedAt } = deal;
+  const { t } = useTranslation('operator');
   const format = useFormat();
   const now = useNow();
-  const status = statusOf(stage);
-  const unsold = ENDED.includes(stage) ? 'faded' : 'carbon';
   return (
     <>
       <Row justify="between">
-        <Stamp
-          label={t(`job:status.${status}`)}
-          icon={STATUS_ICONS[status]}
-          tone={SOLD.includes(stage) ? 'green' : unsold}
-        />
+        <StageStamp stage={stage} refunded={refunded} />
         <Text variant="caption" tone="faded">
           {format.ago(updatedAt, now)}
         </Text>
@@ -38,6 +31,10 @@ export function DealStatus({ deal: { stage, trouble, updatedAt } }: { deal: Deal
         <Fact icon={TriangleAlert} tone="red" bold>
           {t(`trouble.${trouble}`)}
         </Fact>
+      )}
+      {turn && <Text>{t(`deal.turn.${turn}`)}</Text>}
+      {deadline && (
+        <Text tone="faded">{t('deal.deadline', { time: format.dayAndTime(deadline, now) })}</Text>
       )}
     </>
   );

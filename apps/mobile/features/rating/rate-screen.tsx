@@ -23,7 +23,8 @@ function Rated({ job }: { job: Job }): ReactNode {
   const name = useOtherName(job);
   const { request, ratings, role } = job;
   const theyRated = ratings.some(({ by }) => by === otherRole(role));
-  const whyNot = request.stage === 'completed' ? 'rating.notRated' : 'rating.waiting';
+  const pending = request.unreachable ? 'chat.unreachable' : 'rating.waiting';
+  const whyNot = request.stage === 'completed' ? 'rating.notRated' : pending;
   const leave = () => router.dismissTo('/start');
   return (
     <Screen

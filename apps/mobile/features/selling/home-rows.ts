@@ -1,32 +1,32 @@
 import type { Job } from '@junk-market/client';
-import { can, type DealAction, ENDED, OPEN } from '@junk-market/domain';
+import { ENDED, nextStepOf, OPEN, PROGRESS } from '@junk-market/domain';
 import { useEffect, useMemo } from 'react';
 import { useFormat } from '@/i18n/use-format';
+import { isUrgent } from '@/market/deal/job-status';
 import { type RequestDraft, useRequestDrafts } from '@/market/drafts/request-drafts';
 import { isPublishedAs } from '@/market/drafts/request-input';
 import { useJobs } from '@/market/hooks/documents';
+import { useNow } from '@/market/session/client';
 
 export type HomeRow =
   { id: string; job: Job } | { id: string; draft: RequestDraft; published: boolean };
 
-/** What only the seller can move on, the most pressing first. */
-const AWAITED: DealAction[] = [
-  'answerPayment',
-  'confirmBill',
-  'agreeNoDeal',
-  'answerTime',
-  'accept',
-];
+const RANK = { myTurn: 0, underWay: 1, toRate: 2, waiting: 3, over: 4 };
 
-const ORDER: ((job: Job) => boolean)[] = [
-  ...AWAITED.map((action) => (job: Job) => can(job.request, 'seller', action)),
-  ({ request }) => request.stage === 'arrived' || request.stage === 'travelling',
-  ({ request }) => can(request, 'seller', 'rate'),
-  ({ request }) => !ENDED.includes(request.stage),
-  () => true,
-];
+function rankOf({ request }: Job, now: number): number {
+  const next = nextStepOf(request, 'seller', now);
+  if (isUrgent(next)) return RANK.myTurn;
+  if (ENDED.includes(request.stage)) return RANK.over;
+  if (next.action === 'rate') return RANK.toRate;
+  return next.action === 'track' || request.stage === 'arrived' ? RANK.underWay : RANK.waiting;
+}
 
-const rankOf = (job: Job) => ORDER.findIndex((applies) => applies(job));
+/** Of two that need the seller, the one that is further along is the more pressing. */
+function byUrgency(now: number): (a: Job, b: Job) => number {
+  const progressOf = (job: Job) =>
+    rankOf(job, now) === RANK.myTurn ? PROGRESS.indexOf(job.request.status) : 0;
+  return (a, b) => rankOf(a, now) - rankOf(b, now) || progressOf(b) - progressOf(a);
+}
 
 /** A draft whose request exists was published, though it may have been changed since. */
 function isSpent(draft: RequestDraft, job: Job, locale: string): boolean {
@@ -38,13 +38,12 @@ function isSpent(draft: RequestDraft, job: Job, locale: string): boolean {
 /** What needs the seller, then what waits on others, then drafts, then what is over. */
 export function useHomeRows(): HomeRow[] {
   const allJobs = useJobs();
+  const now = useNow();
   const { locale } = useFormat();
   const { drafts, discard } = useRequestDrafts();
   const { rows, spent } = useMemo(() => {
     const jobs = allJobs.filter(({ role }) => role === 'seller');
-    const jobRows = jobs
-      .sort((a, b) => rankOf(a) - rankOf(b))
-      .map((job) => ({ id: job.request.requestId, job }));
+    const jobRows = jobs.sort(byUrgency(now)).map((job) => ({ id: job.request.requestId, job }));
     const jobOf = (id: string) => jobRows.find((row) => row.id === id)?.job;
     const kept = Object.entries(drafts).map(([id, draft]) => ({
       id,
@@ -55,14 +54,14 @@ export function useHomeRows(): HomeRow[] {
       const job = jobOf(id);
       return job && isSpent(draft, job, locale);
     });
-    const isOver = ({ job }: { job: Job }) => ENDED.includes(job.request.stage);
+    const isOver = ({ job }: { job: Job }) => rankOf(job, now) === RANK.over;
     const rows = [
       ...jobRows.filter((row) => !isOver(row)),
       ...kept.filter((row) => !row.draft.isEdit && !spent.includes(row)),
       ...jobRows.filter(isOver),
     ];
     return { rows, spent };
-  }, [allJobs, drafts, locale]);
+  }, [allJobs, drafts, locale, now]);
   useEffect(() => {
     for (const { id } of spent) discard(id);
   }, [spent, discard]);

@@ -5,7 +5,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useItemSummary } from '@/market/deal/item-list';
-import { JobProgress, StatusStamp, useNextStep } from '@/market/deal/job-status';
+import { NoticeLine } from '@/market/deal/job-notices';
+import { JobProgress, StatusStamp, useSituationText } from '@/market/deal/job-status';
 import { RequestThumb } from '@/market/deal/photo-strip';
 import { WindowFact } from '@/market/deal/pickup-facts';
 import type { RequestDraft } from '@/market/drafts/request-drafts';
@@ -48,7 +49,8 @@ export const RequestSlip = memo(function RequestSlip({ job }: { job: Job }): Rea
       />
       <WindowFact window={request.window} />
       <JobProgress job={job} />
-      <Text>{useNextStep(job)}</Text>
+      <NoticeLine job={job} />
+      <Text>{useSituationText(job)}</Text>
       {best && (
         <LeaderRow
           strong

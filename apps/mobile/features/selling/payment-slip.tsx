@@ -1,16 +1,13 @@
 import type { Job } from '@junk-market/client';
 import { can, type Doc, MONEY_OWED, type PaymentMethod } from '@junk-market/domain';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaymentCode } from '@/market/deal/payment-code';
 import { useOtherName } from '@/market/people/person-line';
 import { useUser } from '@/market/session/client';
-import { CommandButton } from '@/market/widgets/command-button';
 import { Banner } from '@/ui/banner';
 import { Readout } from '@/ui/readout';
 import { Disclosure, LinkRow } from '@/ui/rows';
@@ -27,31 +24,21 @@ export function claimOf({ request, payments }: Job): Claim | undefined {
   );
 }
 
-export function ClaimAnswers({ claim }: { claim: Claim }): ReactNode {
-  const { t } = useTranslation('selling', { keyPrefix: 'payment' });
-  const answer = (received: boolean) => ({
-    command: 'answerPayment' as const,
-    input: { requestId: claim.requestId, paymentId: claim.id, received },
-  });
-  return (
-    <>
-      <CommandButton {...answer(true)} variant="primary" icon={Check} label={t('received')} />
-      <CommandButton {...answer(false)} variant="danger" icon={X} label={t('notReceived')} />
-    </>
-  );
-}
-
 /** The money of a confirmed bill: what is due, claimed or received. */
 export function PaymentSlip({ job }: { job: Job }): ReactNode {
-  const { t } = useTranslation('selling');
+  const { t } = useTranslation(['selling', 'job']);
   const name = useOtherName(job);
   const { paymentCodePhotoId } = useUser();
   const due = useMoneyDue(job);
   const { request, bill, payments } = job;
   if (!due || bill?.status !== 'confirmed') return null;
   const claim = claimOf(job);
-  const failure = request.stage === 'billConfirmed' ? payments.at(-1)?.failure : undefined;
-  const failed = failure === 'notReceived' ? 'payment.toldNotReceived' : 'payment.failed';
+  const last = payments.at(-1);
+  // Someone who cannot be reached may be unable to pay again.
+  const canPayAgain = request.stage === 'billConfirmed' && !request.unreachable;
+  const failure = canPayAgain ? last?.failure : undefined;
+  const iDenied = failure === 'notReceived' && !last?.byOperator;
+  const failed = iDenied ? 'payment.toldNotReceived' : 'payment.failed';
   return (
     <Slip>
       <Readout
@@ -61,6 +48,7 @@ export function PaymentSlip({ job }: { job: Job }): ReactNode {
       />
       <Banner kind="warning" message={claim && t(`payment.check.${claim.method}`)} />
       <Banner message={failure && t(failed, { name })} />
+      <Banner message={last?.byOperator ? t('job:settledByOperator') : undefined} />
       {MONEY_OWED.includes(request.stage) && !claim && (
         <Disclosure
           icon={QrCode}

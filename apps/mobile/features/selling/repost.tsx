@@ -15,7 +15,7 @@ import { Dialog } from '@/ui/dialog';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-/** Posts an ended request again in one tap, for the time that it shows. */
+/** Posts an ended request again in one tap, for the time that it shows. Then it leads to the copy. */
 export function Repost({ request }: { request: Doc<'request'> }): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'repost' });
   const windowText = useWindowText();
@@ -33,6 +33,11 @@ export function Repost({ request }: { request: Doc<'request'> }): ReactNode {
     router.replace(`/request/${requestId}`);
   }, [posted, requestId, t]);
 
+  const { repostedAs } = request;
+  if (repostedAs) {
+    const openCopy = () => router.replace(`/request/${repostedAs}`);
+    return <Button variant="primary" label={t('see')} onPress={openCopy} />;
+  }
   return (
     <>
       <Row wrap={false} stackWhenCramped>

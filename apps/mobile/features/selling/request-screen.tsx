@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { can, OPEN, SOLD } from '@junk-market/domain';
+import { type MainAction, OPEN } from '@junk-market/domain';
 import { type Href, router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClaimAnswers } from '@/market/deal/claim-answers';
 import { DoorCode } from '@/market/deal/door-code';
 import { JobContact } from '@/market/deal/job-contact';
 import { JobExits } from '@/market/deal/job-exits';
@@ -15,13 +16,14 @@ import { JobNotices } from '@/market/deal/job-notices';
 import { JobStatus } from '@/market/deal/job-status';
 import { WindowFact } from '@/market/deal/pickup-facts';
 import { SaleLinks } from '@/market/deal/sale-links';
+import { useNextStep } from '@/market/hooks/next-step';
 import { SafetyMenu } from '@/market/people/safety-menu';
 import { PushOffer } from '@/market/widgets/push-offer';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Screen, type ScreenHandle } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
-import { ClaimAnswers, claimOf, PaymentSlip } from './payment-slip';
+import { claimOf, PaymentSlip } from './payment-slip';
 import { DecidedQuotes, OpenQuotes } from './quotes';
 import { Repost } from './repost';
 import { RequestFacts } from './request-facts';
@@ -49,7 +51,7 @@ function Request({ job }: { job: Job }): ReactNode {
           <SafetyMenu subject={{ kind: 'person', userId: buyer.id }} person={buyer} />
         ) : undefined
       }
-      actions={useNextAction(job)}
+      actions={useActionBar(job)}
       details={
         <>
           <DecidedQuotes job={job} />
@@ -80,30 +82,43 @@ function Request({ job }: { job: Job }): ReactNode {
 function BuyersTold({ job: { request } }: { job: Job }): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'request' });
   const count = request.buyersTold;
-  if (count === undefined || !OPEN.includes(request.stage)) return null;
-  if (count === 0 && request.stage === 'quoted') return null;
-  return <Fact icon={BellRing}>{count > 0 ? t('told', { count }) : t('toldNobody')}</Fact>;
+  if (!count || !OPEN.includes(request.stage)) return null;
+  return <Fact icon={BellRing}>{t('told', { count })}</Fact>;
 }
 
-/** What the action bar holds. While there are quotes, each has its own Accept. */
-function useNextAction(job: Job): ReactNode {
+/** What the action bar holds. Each quote has its own Accept, and a notice has its own answers. */
+function useActionBar(job: Job): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'request' });
+  const { action, alternative } = useNextStep(job);
   const { request } = job;
-  const { requestId, stage } = request;
+  const { requestId } = request;
   const claim = claimOf(job);
   const link = (href: Href, look: Omit<ButtonProps, 'onPress'>) => (
     <Button variant="primary" {...look} onPress={() => router.push(href)} />
   );
-  if (claim) return <ClaimAnswers claim={claim} />;
-  if (can(request, 'seller', 'confirmBill')) {
-    return link(`/review/${requestId}`, { icon: ReceiptText, label: t('checkBill') });
-  }
-  if (can(request, 'seller', 'edit')) {
-    return link(`/compose/${requestId}`, { icon: Pencil, label: t('edit'), variant: 'secondary' });
-  }
-  if (stage === 'travelling') {
-    return link(`/tracking/${requestId}`, { icon: Navigation, label: t('track') });
-  }
-  if (stage === 'cancelled' || stage === 'expired') return <Repost request={request} />;
-  return SOLD.includes(stage) ? <SaleLinks job={job} /> : undefined;
+  const buttonsFor = (offered: MainAction | undefined): ReactNode => {
+    switch (offered) {
+      case 'edit':
+        return link(`/compose/${requestId}`, {
+          icon: Pencil,
+          label: t('edit'),
+          variant: 'secondary',
+        });
+      case 'track':
+        return link(`/tracking/${requestId}`, { icon: Navigation, label: t('track') });
+      case 'confirmBill':
+        return link(`/review/${requestId}`, { icon: ReceiptText, label: t('checkBill') });
+      case 'answerPayment':
+        return claim && <ClaimAnswers requestId={requestId} paymentId={claim.id} />;
+      case 'rate':
+      case 'seeReceipt':
+        return <SaleLinks job={job} />;
+      case 'repost':
+      case 'seeRepost':
+        return <Repost request={request} />;
+      default:
+        return undefined;
+    }
+  };
+  return buttonsFor(action) ?? buttonsFor(alternative);
 }

@@ -103,6 +103,7 @@ export const buying: Translation<'buying'> = {
     stops_many: 'بقيت {{count}} محطة',
     stops_other: 'بقيت {{count}} محطة',
     stop: 'المحطة {{number}}',
+    onHold: 'معلّقة',
     toFinish: 'للإكمال',
     later: 'لاحقًا',
     waiting: 'عروض تنتظر الرد',

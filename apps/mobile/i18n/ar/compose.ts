@@ -56,7 +56,7 @@ export const compose: Translation<'compose'> = {
     title: 'متى؟',
   },
   publish: 'نشر',
-  published: 'تم النشر. نُبلغ الآن المشترين القريبين منك.',
+  published: 'تم النشر',
   changedLater: 'نُشر هذا الطلب من دون تغييراتك الأخيرة.',
   saveChanges: 'حفظ التغييرات',
   changesSaved: 'تم حفظ التغييرات',

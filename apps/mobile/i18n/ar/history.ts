@@ -54,6 +54,7 @@ export const history: Translation<'history'> = {
     },
     printedTotal: 'المدفوع للبائع',
     refunded: 'أُعيد هذا المبلغ إلى البطاقة.',
+    unacknowledged: 'استلام غير مؤكَّد. يقول المشتري إنه دفع، ولم يردّ البائع.',
     print: 'طباعة',
     share: 'مشاركة',
     failed: 'تعذّر ذلك على هذا الجهاز. جرّب الزر الآخر.',

@@ -16,7 +16,8 @@ export const operator: Translation<'operator'> = {
   action: {
     closeDeal: {
       label: 'إغلاق الصفقة',
-      effect: 'تُلغى الصفقة ويُبلغ الطرفان. لا يُنقل أي مال. لا يمكن التراجع.',
+      effect:
+        'تُلغى الصفقة ويُبلغ الطرفان. لا يُنقل أي مال. لا يمكن التراجع. إن كانت هناك دفعة تنتظر ردّ البائع فتبقى بيعًا باستلام غير مؤكَّد.',
     },
     removeListing: {
       label: 'إزالة الطلب',
@@ -33,6 +34,16 @@ export const operator: Translation<'operator'> = {
     removeComment: {
       label: 'إزالة التعليق',
       effect: 'يُزال من ملف التعاملات ومن الإيصالات، وتبقى نجومه محسوبة. لا يمكن التراجع عن ذلك.',
+    },
+    settleAsPaid: {
+      label: 'اعتبارها مدفوعة',
+      effect:
+        'تجيب بدلًا من البائع بأن المبلغ وصل، ويذكر الإيصال أن مشرفًا فعل ذلك. لا يمكن التراجع عن ذلك.',
+    },
+    settleAsUnpaid: {
+      label: 'اعتبارها غير مدفوعة',
+      effect:
+        'تجيب بدلًا من البائع بأن المبلغ لم يصل. وإن كانت الصفقة قد انتهت فلن تُعدّ بيعًا. لا يمكن التراجع عن ذلك.',
     },
     suspend: {
       label: 'إيقاف الحساب',
@@ -91,6 +102,8 @@ export const operator: Translation<'operator'> = {
     refund: 'طُلب رد المبلغ',
     strikeMark: 'شُطبت المخالفة',
     removeComment: 'أُزيل التعليق',
+    settleAsPaid: 'اعتُبرت مدفوعة',
+    settleAsUnpaid: 'اعتُبرت غير مدفوعة',
     suspend: 'أُوقف الحساب',
     reinstate: 'رُفع الإيقاف',
     verify: 'وُثّق الحساب',
@@ -169,6 +182,7 @@ export const operator: Translation<'operator'> = {
     stuck: 'لم تكتمل بعد يومين من الوصول',
     disputed: 'اعترض البائع على الفاتورة',
     notReceived: 'يقول البائع إن المال لم يصل',
+    unacknowledged: 'لم يقل البائع قط هل وصله المبلغ',
     unpaid: 'أُلغيت وفاتورتها المؤكدة لم تُدفع',
     wrongAmount: 'دُفع مبلغ خاطئ بالبطاقة',
   },
@@ -180,12 +194,15 @@ export const operator: Translation<'operator'> = {
     seller: 'البائع',
     buyer: 'المشتري',
     said: 'السبب المذكور: {{reason}}',
+    turn: { seller: 'بانتظار البائع', buyer: 'بانتظار المشتري', both: 'بانتظار الطرفين' },
+    deadline: 'تنتهي تلقائيًا: {{time}}',
     ended: {
       seller: 'ألغى البائع.',
       buyer: 'ألغى المشتري.',
       noShow: 'لم يتم الاستلام.',
       noDeal: 'انتهت دون اتفاق.',
       unresolved: 'لم تكتمل خلال 14 يومًا.',
+      unpaid: 'لم يُستلم المبلغ، فأُلغي البيع.',
       operator: 'أغلقها مشرف.',
       partyLeft: 'أُوقف أحد الطرفين أو حُذف أو حُظر.',
     },
@@ -243,6 +260,7 @@ export const operator: Translation<'operator'> = {
       cancel: 'أُلغي',
       proposeTime: 'اقتُرح موعد جديد',
       answerTime: 'تم الرد على الموعد الجديد',
+      proposalLapsed: 'مضى الموعد المقترح دون ردّ',
       startTravel: 'بدأت الرحلة',
       turnBack: 'رجع المشتري',
       arrive: 'تم الوصول',
@@ -257,6 +275,7 @@ export const operator: Translation<'operator'> = {
       cardUpdated: 'وصل خبر من Stripe عن البطاقة',
       markPaid: 'سُجّل الدفع',
       answerPayment: 'تم الرد على الدفع',
+      settlePayment: 'حسمها مشرف',
       refund: 'طُلب رد المبلغ',
       refunded: 'أُعيد المبلغ',
       rate: 'أُرسل تقييم',
@@ -266,13 +285,18 @@ export const operator: Translation<'operator'> = {
       strikeMark: 'شُطبت المخالفة',
       removeComment: 'أُزيل التعليق',
       removeParty: 'أُوقف أحد الطرفين أو حُذف',
+      restoreParty: 'رُفع إيقاف',
       separate: 'حظر أحد الطرفين الآخر',
+      rejoin: 'رُفع حظر',
       forget: 'مُحيت بيانات أحد الطرفين',
       expired: 'انتهى الوقت',
       noShow: 'أُلغيت: لا استلام',
       noDeal: 'أُلغيت: لا اتفاق',
       unresolved: 'أُلغيت: لم تكتمل',
+      unacknowledged: 'استلام غير مؤكَّد',
       completed: 'اكتملت',
+      reserveRepost: 'طُلب النشر من جديد',
+      reposted: 'نُشر من جديد',
       archived: 'أُرشفت وحُذفت صورها',
     },
   },
@@ -296,6 +320,7 @@ export const operator: Translation<'operator'> = {
     wholeYear: '12 شهرًا',
     paid: 'ما دفعه المشترون للبائعين',
     sales: 'الصفقات',
+    unacknowledged: 'منها باستلام غير مؤكَّد',
     measure: {
       requests: 'الطلبات',
       quotedShare: 'وصلها عرض',

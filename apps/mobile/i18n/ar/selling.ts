@@ -25,7 +25,6 @@ export const selling: Translation<'selling'> = {
     told_few: 'أبلغنا {{count}} مشترين قريبين منك.',
     told_many: 'أبلغنا {{count}} مشتريًا قريبًا منك.',
     told_other: 'أبلغنا {{count}} مشترٍ قريب منك.',
-    toldNobody: 'لا يعمل أي مشترٍ في منطقتك بعد. ومن يبدأ سيرى طلبك.',
     see: 'فتح الطلب',
     edit: 'تعديل الطلب',
     track: 'أين المشتري؟',
@@ -111,7 +110,8 @@ export const selling: Translation<'selling'> = {
     change: 'تغيير',
     changeTime: 'تغيير موعد الاستلام',
     useTime: 'اعتماد هذا الموعد',
-    done: 'تم النشر من جديد. نُبلغ الآن المشترين القريبين منك.',
+    see: 'عرض الطلب الجديد',
+    done: 'تم النشر من جديد',
   },
   tracking: {
     title: 'التتبع',

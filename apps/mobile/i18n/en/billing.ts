@@ -48,6 +48,7 @@ export const billing = {
     failure: {
       declined: 'The card was refused. Try again, or pay another way.',
       notReceived: '{{name}} did not receive the money. Check with them, then pay again.',
+      byOperator: 'The people who run this market found that {{name}} was not paid. Pay again.',
       wrongAmount:
         'The card was charged a wrong amount. Ask for a refund through Help, and pay again.',
       unreached: 'The card service did not answer. Try again, or pay another way.',

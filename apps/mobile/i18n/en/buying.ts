@@ -76,6 +76,7 @@ export const buying = {
     stops_one: '{{count}} stop left',
     stops_other: '{{count}} stops left',
     stop: 'Stop {{number}}',
+    onHold: 'On hold',
     toFinish: 'To finish',
     later: 'Later',
     waiting: 'Quotes waiting',

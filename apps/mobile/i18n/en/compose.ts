@@ -53,7 +53,7 @@ export const compose = {
   },
   when: { title: 'When?' },
   publish: 'Publish',
-  published: 'Published. Collectors near you are being told.',
+  published: 'Published',
   changedLater: 'This request was published without your later changes.',
   saveChanges: 'Save changes',
   changesSaved: 'Changes saved',

@@ -114,7 +114,7 @@ export const help = {
     cannotCome: {
       question: 'I cannot come, or nobody is home',
       answer:
-        "Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can't come” or “Nobody home”. Sellers see how often you turn up.",
+        "Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can't come” or “Nobody home”. Sellers see how often you turn up. You can say that nobody is home only around the pickup time.",
       words: 'late broken sick closed',
     },
     worse: {
@@ -122,6 +122,12 @@ export const help = {
       answer:
         'Bill only what you take, at its real weight. Tell the seller why. If you cannot agree, tap No deal. You pay nothing until a bill is confirmed.',
       words: 'wet dirty different less dispute',
+    },
+    unacknowledged: {
+      question: 'I paid, but the seller has not answered',
+      answer:
+        'Send them a message. With no answer, the sale goes into your History 14 days after you arrived, marked “Not acknowledged”. They can still answer on the receipt, and the people who run this market can settle it.',
+      words: 'received confirm cash waiting receipt',
     },
     tracking: {
       question: 'Who sees where I am?',

@@ -29,6 +29,8 @@ export const history = {
     total: { seller: 'You received', buyer: 'You paid' },
     printedTotal: 'Paid to the seller',
     refunded: 'This card payment was refunded.',
+    unacknowledged:
+      'Not acknowledged. The collector says this was paid, and the seller has not answered.',
     print: 'Print',
     share: 'Share',
     failed: 'This device could not do that. Try the other button.',

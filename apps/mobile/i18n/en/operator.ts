@@ -6,7 +6,7 @@ export const operator = {
     closeDeal: {
       label: 'Close the deal',
       effect:
-        'The deal is cancelled and both sides are told. No money moves. This cannot be undone.',
+        'The deal is cancelled and both sides are told. No money moves. This cannot be undone. If a payment waits for the seller’s answer, it stays a sale, marked as not acknowledged.',
     },
     removeListing: {
       label: 'Remove the listing',
@@ -25,6 +25,16 @@ export const operator = {
       label: 'Remove the comment',
       effect:
         'It leaves the public record and the receipts. Its stars still count. This cannot be undone.',
+    },
+    settleAsPaid: {
+      label: 'Settle as paid',
+      effect:
+        'You answer in the seller’s place that the money came, and the receipt says that an operator did. This cannot be undone.',
+    },
+    settleAsUnpaid: {
+      label: 'Settle as not paid',
+      effect:
+        'You answer in the seller’s place that the money did not come. If the deal has ended, it is no longer a sale. This cannot be undone.',
     },
     suspend: {
       label: 'Suspend',
@@ -78,6 +88,8 @@ export const operator = {
     refund: 'Refund ordered',
     strikeMark: 'Mark struck',
     removeComment: 'Comment removed',
+    settleAsPaid: 'Settled as paid',
+    settleAsUnpaid: 'Settled as not paid',
     suspend: 'Person suspended',
     reinstate: 'Suspension lifted',
     verify: 'Marked as verified',
@@ -142,6 +154,7 @@ export const operator = {
     stuck: 'Not finished two days after arrival',
     disputed: 'The seller disputed the bill',
     notReceived: 'The seller says the money did not come',
+    unacknowledged: 'The seller never said whether the money came',
     unpaid: 'Cancelled with a confirmed bill unpaid',
     wrongAmount: 'A card paid the wrong amount',
   },
@@ -153,12 +166,19 @@ export const operator = {
     seller: 'Seller',
     buyer: 'Collector',
     said: 'Reason given: {{reason}}',
+    turn: {
+      seller: 'Waiting for the seller',
+      buyer: 'Waiting for the collector',
+      both: 'Waiting for both sides',
+    },
+    deadline: 'Ends by itself: {{time}}',
     ended: {
       seller: 'The seller cancelled.',
       buyer: 'The collector cancelled.',
       noShow: 'The pickup did not happen.',
       noDeal: 'It ended with no deal.',
       unresolved: 'It was not finished within 14 days.',
+      unpaid: 'The payment was not received, so the sale was cancelled.',
       operator: 'An operator closed it.',
       partyLeft: 'One side was suspended, deleted or blocked.',
     },
@@ -209,6 +229,7 @@ export const operator = {
       cancel: 'Cancelled',
       proposeTime: 'New time proposed',
       answerTime: 'New time answered',
+      proposalLapsed: 'The proposed time passed with no answer',
       startTravel: 'Set off',
       turnBack: 'Turned back',
       arrive: 'Arrived',
@@ -223,6 +244,7 @@ export const operator = {
       cardUpdated: 'Stripe reported on the card',
       markPaid: 'Marked as paid',
       answerPayment: 'Payment answered',
+      settlePayment: 'Settled by an operator',
       refund: 'Refund ordered',
       refunded: 'Refunded',
       rate: 'Rated',
@@ -232,13 +254,18 @@ export const operator = {
       strikeMark: 'Mark struck',
       removeComment: 'Comment removed',
       removeParty: 'Someone was suspended or deleted',
+      restoreParty: 'A suspension was lifted',
       separate: 'One side blocked the other',
+      rejoin: 'A block was lifted',
       forget: 'Someone’s data was erased',
       expired: 'Expired',
       noShow: 'Cancelled: no pickup',
       noDeal: 'Cancelled: no deal',
       unresolved: 'Cancelled: not finished',
+      unacknowledged: 'Not acknowledged',
       completed: 'Completed',
+      reserveRepost: 'Asked to post again',
+      reposted: 'Posted again',
       archived: 'Archived, and its photos deleted',
     },
   },
@@ -262,6 +289,7 @@ export const operator = {
     wholeYear: '12 months',
     paid: 'Collectors paid sellers',
     sales: 'Sales',
+    unacknowledged: 'Of those, not acknowledged',
     measure: {
       requests: 'Requests',
       quotedShare: 'Got a quote',

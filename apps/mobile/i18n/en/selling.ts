@@ -16,7 +16,6 @@ export const selling = {
     title: 'Your request',
     told_one: '{{count}} collector near you was told.',
     told_other: '{{count}} collectors near you were told.',
-    toldNobody: 'No collector works in your area yet. Any who start will see your request.',
     see: 'See the request',
     edit: 'Edit request',
     track: 'See where they are',
@@ -92,7 +91,8 @@ export const selling = {
     change: 'Change',
     changeTime: 'Change the pickup time',
     useTime: 'Use this time',
-    done: 'Posted again. Collectors near you are being told.',
+    see: 'See the new request',
+    done: 'Posted again',
   },
   tracking: {
     title: 'Tracking',

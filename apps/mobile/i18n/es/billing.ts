@@ -51,6 +51,8 @@ export const billing: Translation<'billing'> = {
     failure: {
       declined: 'La tarjeta fue rechazada. Intenta de nuevo o paga de otra forma.',
       notReceived: '{{name}} no recibió el dinero. Háblenlo y paga de nuevo.',
+      byOperator:
+        'Quienes administran este mercado concluyeron que {{name}} no recibió el pago. Paga de nuevo.',
       wrongAmount:
         'Se cobró un monto equivocado a la tarjeta. Pide el reembolso en Ayuda y paga de nuevo.',
       unreached: 'El servicio de tarjetas no respondió. Intenta de nuevo o paga de otra forma.',

@@ -91,6 +91,7 @@ export const buying: Translation<'buying'> = {
     stops_many: 'Quedan {{count}} paradas',
     stops_other: 'Quedan {{count}} paradas',
     stop: 'Parada {{number}}',
+    onHold: 'En espera',
     toFinish: 'Por terminar',
     later: 'Más adelante',
     waiting: 'Ofertas en espera',

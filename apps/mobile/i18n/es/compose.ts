@@ -57,7 +57,7 @@ export const compose: Translation<'compose'> = {
     title: '¿Cuándo?',
   },
   publish: 'Publicar',
-  published: 'Publicado. Estamos avisando a los recicladores cercanos.',
+  published: 'Publicado',
   changedLater: 'Este anuncio se publicó sin tus últimos cambios.',
   saveChanges: 'Guardar cambios',
   changesSaved: 'Cambios guardados',

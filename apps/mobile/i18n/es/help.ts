@@ -116,7 +116,7 @@ export const help: Translation<'help'> = {
     cannotCome: {
       question: 'No puedo ir, o no hay nadie en casa',
       answer:
-        'Abre el trabajo. Antes de salir, pide otro horario o cancela. En el camino, toca “No puedo ir” o “No hay nadie”. Quienes venden ven cuántas veces te presentas.',
+        'Abre el trabajo. Antes de salir, pide otro horario o cancela. En el camino, toca “No puedo ir” o “No hay nadie”. Quienes venden ven cuántas veces te presentas. Solo puedes avisar que no hay nadie cerca del horario de la recolección.',
       words: 'tarde avería enfermo cerrado no abren',
     },
     worse: {
@@ -124,6 +124,12 @@ export const help: Translation<'help'> = {
       answer:
         'Pon en la cuenta solo lo que te llevas, con su peso real. Explica por qué. Si no hay acuerdo, toca “No hay trato”. No pagas nada hasta que se confirme una cuenta.',
       words: 'mojado sucio distinto diferente menos reclamo',
+    },
+    unacknowledged: {
+      question: 'Pagué, pero quien vende no ha respondido',
+      answer:
+        'Envíale un mensaje. Sin respuesta, la venta pasa a tu historial 14 días después de tu llegada, con la marca “Sin confirmar”. Aún puede responder en el recibo, y quienes administran este mercado pueden resolverlo.',
+      words: 'recibido confirmar efectivo esperar recibo',
     },
     tracking: {
       question: '¿Quién ve dónde estoy?',

@@ -51,6 +51,8 @@ export const history: Translation<'history'> = {
     },
     printedTotal: 'Pagado a quien vendió',
     refunded: 'Este pago con tarjeta se reembolsó.',
+    unacknowledged:
+      'Pago sin confirmar. El reciclador dice que pagó y quien vende no ha respondido.',
     print: 'Imprimir',
     share: 'Compartir',
     failed: 'Este dispositivo no pudo hacerlo. Prueba el otro botón.',

@@ -17,7 +17,7 @@ export const operator: Translation<'operator'> = {
     closeDeal: {
       label: 'Cerrar la venta',
       effect:
-        'La venta se cancela y se avisa a ambas partes. No se mueve dinero. No se puede deshacer.',
+        'La venta se cancela y se avisa a ambas partes. No se mueve dinero. No se puede deshacer. Si un pago espera la respuesta de quien vende, sigue siendo una venta, con el pago sin confirmar.',
     },
     removeListing: {
       label: 'Quitar el anuncio',
@@ -35,6 +35,16 @@ export const operator: Translation<'operator'> = {
       label: 'Quitar el comentario',
       effect:
         'Sale de la reputación pública y de los recibos. Sus estrellas siguen contando. No se puede deshacer.',
+    },
+    settleAsPaid: {
+      label: 'Resolver como pagado',
+      effect:
+        'Respondes en lugar de quien vende que el dinero llegó, y el recibo dice que lo hizo la administración. No se puede deshacer.',
+    },
+    settleAsUnpaid: {
+      label: 'Resolver como no pagado',
+      effect:
+        'Respondes en lugar de quien vende que el dinero no llegó. Si el trato ya terminó, deja de ser una venta. No se puede deshacer.',
     },
     suspend: {
       label: 'Suspender',
@@ -94,6 +104,8 @@ export const operator: Translation<'operator'> = {
     refund: 'Reembolso ordenado',
     strikeMark: 'Falta quitada',
     removeComment: 'Comentario quitado',
+    settleAsPaid: 'Resuelto como pagado',
+    settleAsUnpaid: 'Resuelto como no pagado',
     suspend: 'Persona suspendida',
     reinstate: 'Suspensión levantada',
     verify: 'Perfil verificado',
@@ -172,6 +184,7 @@ export const operator: Translation<'operator'> = {
     stuck: 'Sin terminar dos días después de la llegada',
     disputed: 'Quien vende reclamó la cuenta',
     notReceived: 'Quien vende dice que el dinero no llegó',
+    unacknowledged: 'Quien vende nunca dijo si llegó el dinero',
     unpaid: 'Cancelada con una cuenta confirmada sin pagar',
     wrongAmount: 'Una tarjeta pagó un monto equivocado',
   },
@@ -183,12 +196,19 @@ export const operator: Translation<'operator'> = {
     seller: 'Vendedor',
     buyer: 'Reciclador',
     said: 'Motivo dado: {{reason}}',
+    turn: {
+      seller: 'Esperando a quien vende',
+      buyer: 'Esperando al reciclador',
+      both: 'Esperando a ambas partes',
+    },
+    deadline: 'Termina por sí solo: {{time}}',
     ended: {
       seller: 'Canceló quien vendía.',
       buyer: 'Canceló el reciclador.',
       noShow: 'La recolección no se hizo.',
       noDeal: 'Terminó sin trato.',
       unresolved: 'No se terminó en 14 días.',
+      unpaid: 'El pago no se recibió, así que la venta se canceló.',
       operator: 'La cerró la administración.',
       partyLeft: 'Una de las partes fue suspendida, eliminada o bloqueada.',
     },
@@ -246,6 +266,7 @@ export const operator: Translation<'operator'> = {
       cancel: 'Cancelado',
       proposeTime: 'Nuevo horario propuesto',
       answerTime: 'Nuevo horario respondido',
+      proposalLapsed: 'El horario propuesto pasó sin respuesta',
       startTravel: 'Inició el viaje',
       turnBack: 'Se regresó',
       arrive: 'Llegó',
@@ -260,6 +281,7 @@ export const operator: Translation<'operator'> = {
       cardUpdated: 'Stripe informó sobre la tarjeta',
       markPaid: 'Marcado como pagado',
       answerPayment: 'Pago respondido',
+      settlePayment: 'Resuelto por la administración',
       refund: 'Reembolso ordenado',
       refunded: 'Reembolsado',
       rate: 'Calificó',
@@ -269,13 +291,18 @@ export const operator: Translation<'operator'> = {
       strikeMark: 'Falta quitada',
       removeComment: 'Comentario quitado',
       removeParty: 'Se suspendió o eliminó a alguien',
+      restoreParty: 'Se levantó una suspensión',
       separate: 'Una parte bloqueó a la otra',
+      rejoin: 'Se quitó un bloqueo',
       forget: 'Se borraron los datos de alguien',
       expired: 'Vencido',
       noShow: 'Cancelada: sin recolección',
       noDeal: 'Cancelada: sin trato',
       unresolved: 'Cancelada: sin terminar',
+      unacknowledged: 'Pago sin confirmar',
       completed: 'Terminada',
+      reserveRepost: 'Se pidió publicar de nuevo',
+      reposted: 'Publicado de nuevo',
       archived: 'Archivada, y sus fotos borradas',
     },
   },
@@ -299,6 +326,7 @@ export const operator: Translation<'operator'> = {
     wholeYear: '12 meses',
     paid: 'Pagado por los recicladores',
     sales: 'Ventas',
+    unacknowledged: 'De ellas, con pago sin confirmar',
     measure: {
       requests: 'Anuncios',
       quotedShare: 'Con oferta',

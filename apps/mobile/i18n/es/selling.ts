@@ -20,7 +20,6 @@ export const selling: Translation<'selling'> = {
     told_one: 'Avisamos a {{count}} reciclador cercano.',
     told_many: 'Avisamos a {{count}} recicladores cercanos.',
     told_other: 'Avisamos a {{count}} recicladores cercanos.',
-    toldNobody: 'Aún no hay recicladores en tu zona. Quien empiece verá tu anuncio.',
     see: 'Ver el anuncio',
     edit: 'Editar anuncio',
     track: 'Ver por dónde viene',
@@ -101,7 +100,8 @@ export const selling: Translation<'selling'> = {
     change: 'Cambiar',
     changeTime: 'Cambiar el horario de recolección',
     useTime: 'Usar este horario',
-    done: 'Publicado otra vez. Estamos avisando a los recicladores cercanos.',
+    see: 'Ver el nuevo anuncio',
+    done: 'Publicado otra vez',
   },
   tracking: {
     title: 'Seguimiento',

@@ -87,6 +87,7 @@ export const buying: Translation<'buying'> = {
     stops_one: '{{count}} जगह बाकी',
     stops_other: '{{count}} जगहें बाकी',
     stop: 'जगह {{number}}',
+    onHold: 'रुके हुए',
     toFinish: 'पूरे करने हैं',
     later: 'बाद में',
     waiting: 'जवाब के इंतज़ार में ऑफ़र',

@@ -56,7 +56,7 @@ export const compose: Translation<'compose'> = {
     title: 'कब?',
   },
   publish: 'पोस्ट करें',
-  published: 'पोस्ट हो गई। आस-पास के कबाड़ीवालों को खबर जा रही है।',
+  published: 'पोस्ट हो गई',
   changedLater: 'यह पोस्ट हो चुकी है, पर आपके बाद के बदलाव इसमें नहीं हैं।',
   saveChanges: 'बदलाव सेव करें',
   changesSaved: 'बदलाव सेव हो गए',

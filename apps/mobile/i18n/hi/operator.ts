@@ -17,7 +17,7 @@ export const operator: Translation<'operator'> = {
     closeDeal: {
       label: 'सौदा बंद करें',
       effect:
-        'सौदा रद्द होगा और दोनों पक्षों को बताया जाएगा। पैसों का कोई लेन-देन नहीं होगा। यह वापस नहीं होगा।',
+        'सौदा रद्द होगा और दोनों पक्षों को बताया जाएगा। पैसों का कोई लेन-देन नहीं होगा। यह वापस नहीं होगा। अगर किसी भुगतान पर बेचने वाले का जवाब बाकी है, तो वह बिना पुष्टि की बिक्री के रूप में दर्ज रहेगा।',
     },
     removeListing: {
       label: 'पोस्ट हटाएँ',
@@ -35,6 +35,16 @@ export const operator: Translation<'operator'> = {
       label: 'टिप्पणी हटाएँ',
       effect:
         'यह सार्वजनिक रिकॉर्ड और रसीदों से हट जाएगी। इसके स्टार गिने जाते रहेंगे। इसे वापस नहीं लिया जा सकता।',
+    },
+    settleAsPaid: {
+      label: 'भुगतान हुआ मानें',
+      effect:
+        'आप बेचने वाले की जगह जवाब देते हैं कि पैसे मिल गए, और रसीद बताएगी कि यह संचालक ने किया। इसे पलटा नहीं जा सकता।',
+    },
+    settleAsUnpaid: {
+      label: 'भुगतान नहीं हुआ मानें',
+      effect:
+        'आप बेचने वाले की जगह जवाब देते हैं कि पैसे नहीं मिले। सौदा खत्म हो चुका हो तो वह बिक्री नहीं रहेगा। इसे पलटा नहीं जा सकता।',
     },
     suspend: {
       label: 'रोक लगाएँ',
@@ -92,6 +102,8 @@ export const operator: Translation<'operator'> = {
     refund: 'पैसे लौटाने को कहा',
     strikeMark: 'निशान हटाया',
     removeComment: 'टिप्पणी हटाई',
+    settleAsPaid: 'भुगतान हुआ माना गया',
+    settleAsUnpaid: 'भुगतान नहीं हुआ माना गया',
     suspend: 'रोक लगाई',
     reinstate: 'रोक हटाई',
     verify: 'जाँच का निशान दिया',
@@ -170,6 +182,7 @@ export const operator: Translation<'operator'> = {
     stuck: 'पहुँचने के दो दिन बाद भी अधूरा',
     disputed: 'बेचने वाले ने बिल गलत बताया',
     notReceived: 'बेचने वाले का कहना है कि पैसे नहीं आए',
+    unacknowledged: 'बेचने वाले ने कभी नहीं बताया कि पैसे मिले या नहीं',
     unpaid: 'पक्के बिल के भुगतान के बिना रद्द',
     wrongAmount: 'कार्ड से गलत रकम गई',
   },
@@ -181,12 +194,15 @@ export const operator: Translation<'operator'> = {
     seller: 'बेचने वाले',
     buyer: 'कबाड़ीवाले',
     said: 'बताई गई वजह: {{reason}}',
+    turn: { seller: 'बेचने वाले का इंतज़ार', buyer: 'कबाड़ीवाले का इंतज़ार', both: 'दोनों पक्षों का इंतज़ार' },
+    deadline: 'अपने आप खत्म होगा: {{time}}',
     ended: {
       seller: 'बेचने वाले ने रद्द किया।',
       buyer: 'कबाड़ीवाले ने रद्द किया।',
       noShow: 'पिकअप नहीं हुआ।',
       noDeal: 'सौदा नहीं बना।',
       unresolved: '14 दिन में पूरा नहीं हुआ।',
+      unpaid: 'भुगतान नहीं मिला, इसलिए बिक्री रद्द हो गई।',
       operator: 'संचालक ने बंद किया।',
       partyLeft: 'एक पक्ष पर रोक लगी, खाता मिटा या ब्लॉक हुआ।',
     },
@@ -244,6 +260,7 @@ export const operator: Translation<'operator'> = {
       cancel: 'रद्द किया',
       proposeTime: 'नया समय माँगा',
       answerTime: 'नए समय का जवाब दिया',
+      proposalLapsed: 'सुझाया गया समय बिना जवाब के बीत गया',
       startTravel: 'सफ़र शुरू किया',
       turnBack: 'लौट गए',
       arrive: 'पहुँच गए',
@@ -258,6 +275,7 @@ export const operator: Translation<'operator'> = {
       cardUpdated: 'Stripe से कार्ड की खबर आई',
       markPaid: 'भुगतान दर्ज किया',
       answerPayment: 'भुगतान का जवाब दिया',
+      settlePayment: 'संचालक ने तय किया',
       refund: 'पैसे लौटाने को कहा',
       refunded: 'पैसे लौटाए गए',
       rate: 'रेटिंग दी',
@@ -267,13 +285,18 @@ export const operator: Translation<'operator'> = {
       strikeMark: 'निशान हटाया',
       removeComment: 'टिप्पणी हटाई',
       removeParty: 'किसी पर रोक लगी या खाता मिटा',
+      restoreParty: 'निलंबन हटाया गया',
       separate: 'एक पक्ष ने दूसरे को ब्लॉक किया',
+      rejoin: 'ब्लॉक हटाया गया',
       forget: 'किसी का डेटा मिटाया गया',
       expired: 'समय खत्म',
       noShow: 'रद्द: पिकअप नहीं हुआ',
       noDeal: 'रद्द: सौदा नहीं',
       unresolved: 'रद्द: अधूरा रहा',
+      unacknowledged: 'पुष्टि नहीं हुई',
       completed: 'पूरा हुआ',
+      reserveRepost: 'फिर से पोस्ट करने को कहा गया',
+      reposted: 'फिर से पोस्ट किया गया',
       archived: 'आर्काइव हुआ, फ़ोटो मिटाई गईं',
     },
   },
@@ -297,6 +320,7 @@ export const operator: Translation<'operator'> = {
     wholeYear: '12 महीने',
     paid: 'कबाड़ीवालों ने बेचने वालों को दिए',
     sales: 'सौदे',
+    unacknowledged: 'इनमें से बिना पुष्टि की',
     measure: {
       requests: 'पोस्ट',
       quotedShare: 'ऑफ़र मिला',

@@ -17,7 +17,6 @@ export const selling: Translation<'selling'> = {
     title: 'आपकी पोस्ट',
     told_one: 'आस-पास के {{count}} कबाड़ीवाले को खबर दी गई।',
     told_other: 'आस-पास के {{count}} कबाड़ीवालों को खबर दी गई।',
-    toldNobody: 'आपके इलाके में अभी कोई कबाड़ीवाले नहीं हैं। जो भी जुड़ेंगे, उन्हें आपकी पोस्ट दिखेगी।',
     see: 'पोस्ट देखें',
     edit: 'पोस्ट बदलें',
     track: 'देखें वे कहाँ हैं',
@@ -95,7 +94,8 @@ export const selling: Translation<'selling'> = {
     change: 'बदलें',
     changeTime: 'पिकअप का समय बदलें',
     useTime: 'यही समय रखें',
-    done: 'फिर पोस्ट हो गई। आस-पास के कबाड़ीवालों को खबर जा रही है।',
+    see: 'नई पोस्ट देखें',
+    done: 'फिर पोस्ट हो गई',
   },
   tracking: {
     title: 'कहाँ पहुँचे',

@@ -50,6 +50,7 @@ export const billing: Translation<'billing'> = {
     failure: {
       declined: 'O cartão foi recusado. Tente de novo ou pague de outro jeito.',
       notReceived: '{{name}} não recebeu o dinheiro. Conversem e depois pague de novo.',
+      byOperator: 'Quem administra este mercado concluiu que {{name}} não recebeu. Pague de novo.',
       wrongAmount:
         'O cartão foi cobrado com um valor errado. Peça o estorno pela Ajuda e pague de novo.',
       unreached: 'O serviço de cartões não respondeu. Tente de novo ou pague de outro jeito.',

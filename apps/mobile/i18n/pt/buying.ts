@@ -91,6 +91,7 @@ export const buying: Translation<'buying'> = {
     stops_many: 'Faltam {{count}} paradas',
     stops_other: 'Faltam {{count}} paradas',
     stop: 'Parada {{number}}',
+    onHold: 'Em espera',
     toFinish: 'Para concluir',
     later: 'Depois',
     waiting: 'Ofertas sem resposta',

@@ -57,7 +57,7 @@ export const compose: Translation<'compose'> = {
     title: 'Quando?',
   },
   publish: 'Publicar',
-  published: 'Publicado. Estamos avisando os catadores por perto.',
+  published: 'Publicado',
   changedLater: 'Este anúncio foi publicado sem as suas últimas mudanças.',
   saveChanges: 'Salvar mudanças',
   changesSaved: 'Mudanças salvas',

@@ -116,7 +116,7 @@ export const help: Translation<'help'> = {
     cannotCome: {
       question: 'Não posso ir, ou não tem ninguém em casa',
       answer:
-        'Abra o serviço. Antes de sair, peça outro horário ou cancele. No caminho, toque em “Não posso ir” ou “Ninguém em casa”. Quem vende vê quantas vezes você comparece.',
+        'Abra o serviço. Antes de sair, peça outro horário ou cancele. No caminho, toque em “Não posso ir” ou “Ninguém em casa”. Quem vende vê quantas vezes você comparece. Só é possível avisar que não há ninguém em casa perto do horário da coleta.',
       words: 'atraso quebrou doente fechado não atende',
     },
     worse: {
@@ -124,6 +124,12 @@ export const help: Translation<'help'> = {
       answer:
         'Ponha na nota só o que você leva, com o peso real. Explique o motivo. Se não houver acordo, toque em “Sem acordo”. Você não paga nada até uma nota ser confirmada.',
       words: 'molhado sujo diferente menos contestar',
+    },
+    unacknowledged: {
+      question: 'Paguei, mas quem vendeu não respondeu',
+      answer:
+        'Mande uma mensagem. Sem resposta, a venda entra no seu histórico 14 dias após a sua chegada, com a marca “Sem confirmação”. A pessoa ainda pode responder no recibo, e quem administra este mercado pode resolver.',
+      words: 'recebido confirmar dinheiro esperar recibo',
     },
     tracking: {
       question: 'Quem vê onde eu estou?',

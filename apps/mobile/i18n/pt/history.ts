@@ -51,6 +51,8 @@ export const history: Translation<'history'> = {
     },
     printedTotal: 'Pago a quem vendeu',
     refunded: 'Este pagamento com cartão foi estornado.',
+    unacknowledged:
+      'Pagamento sem confirmação. O catador diz que pagou e quem vendeu não respondeu.',
     print: 'Imprimir',
     share: 'Compartilhar',
     failed: 'Este aparelho não conseguiu fazer isso. Tente o outro botão.',

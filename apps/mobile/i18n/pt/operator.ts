@@ -17,7 +17,7 @@ export const operator: Translation<'operator'> = {
     closeDeal: {
       label: 'Encerrar a venda',
       effect:
-        'A venda é cancelada e as duas partes são avisadas. Nenhum dinheiro é movido. Não dá para desfazer.',
+        'A venda é cancelada e as duas partes são avisadas. Nenhum dinheiro é movido. Não dá para desfazer. Se um pagamento aguarda a resposta de quem vendeu, continua sendo uma venda, com o pagamento sem confirmação.',
     },
     removeListing: {
       label: 'Remover o anúncio',
@@ -35,6 +35,16 @@ export const operator: Translation<'operator'> = {
       label: 'Remover o comentário',
       effect:
         'Ele sai da reputação pública e dos recibos. As estrelas continuam contando. Não dá para desfazer.',
+    },
+    settleAsPaid: {
+      label: 'Resolver como pago',
+      effect:
+        'Você responde no lugar de quem vendeu que o dinheiro chegou, e o recibo diz que foi a administração. Não dá para desfazer.',
+    },
+    settleAsUnpaid: {
+      label: 'Resolver como não pago',
+      effect:
+        'Você responde no lugar de quem vendeu que o dinheiro não chegou. Se o negócio já terminou, deixa de ser uma venda. Não dá para desfazer.',
     },
     suspend: {
       label: 'Suspender',
@@ -94,6 +104,8 @@ export const operator: Translation<'operator'> = {
     refund: 'Estorno pedido',
     strikeMark: 'Falta retirada',
     removeComment: 'Comentário removido',
+    settleAsPaid: 'Resolvido como pago',
+    settleAsUnpaid: 'Resolvido como não pago',
     suspend: 'Pessoa suspensa',
     reinstate: 'Suspensão retirada',
     verify: 'Perfil verificado',
@@ -172,6 +184,7 @@ export const operator: Translation<'operator'> = {
     stuck: 'Não concluída dois dias após a chegada',
     disputed: 'Quem vende contestou a nota',
     notReceived: 'Quem vende diz que o dinheiro não chegou',
+    unacknowledged: 'Quem vendeu nunca disse se o dinheiro chegou',
     unpaid: 'Cancelada com uma nota confirmada sem pagar',
     wrongAmount: 'Um cartão pagou o valor errado',
   },
@@ -183,12 +196,19 @@ export const operator: Translation<'operator'> = {
     seller: 'Vendedor',
     buyer: 'Catador',
     said: 'Motivo informado: {{reason}}',
+    turn: {
+      seller: 'Esperando quem vende',
+      buyer: 'Esperando o catador',
+      both: 'Esperando os dois lados',
+    },
+    deadline: 'Termina sozinho: {{time}}',
     ended: {
       seller: 'Quem vendia cancelou.',
       buyer: 'O catador cancelou.',
       noShow: 'A coleta não aconteceu.',
       noDeal: 'Terminou sem acordo.',
       unresolved: 'Não foi concluída em 14 dias.',
+      unpaid: 'O pagamento não foi recebido, então a venda foi cancelada.',
       operator: 'A administração encerrou.',
       partyLeft: 'Uma das partes foi suspensa, excluída ou bloqueada.',
     },
@@ -246,6 +266,7 @@ export const operator: Translation<'operator'> = {
       cancel: 'Cancelado',
       proposeTime: 'Novo horário proposto',
       answerTime: 'Novo horário respondido',
+      proposalLapsed: 'O horário proposto passou sem resposta',
       startTravel: 'Iniciou o trajeto',
       turnBack: 'Voltou atrás',
       arrive: 'Chegou',
@@ -260,6 +281,7 @@ export const operator: Translation<'operator'> = {
       cardUpdated: 'A Stripe informou sobre o cartão',
       markPaid: 'Marcado como pago',
       answerPayment: 'Pagamento respondido',
+      settlePayment: 'Resolvido pela administração',
       refund: 'Estorno pedido',
       refunded: 'Estornado',
       rate: 'Avaliou',
@@ -269,13 +291,18 @@ export const operator: Translation<'operator'> = {
       strikeMark: 'Falta retirada',
       removeComment: 'Comentário removido',
       removeParty: 'Alguém foi suspenso ou excluído',
+      restoreParty: 'Uma suspensão foi retirada',
       separate: 'Uma parte bloqueou a outra',
+      rejoin: 'Um bloqueio foi retirado',
       forget: 'Os dados de alguém foram apagados',
       expired: 'Vencido',
       noShow: 'Cancelada: sem coleta',
       noDeal: 'Cancelada: sem acordo',
       unresolved: 'Cancelada: não concluída',
+      unacknowledged: 'Pagamento sem confirmação',
       completed: 'Concluída',
+      reserveRepost: 'Pedido para publicar de novo',
+      reposted: 'Publicado de novo',
       archived: 'Arquivada, com as fotos apagadas',
     },
   },
@@ -299,6 +326,7 @@ export const operator: Translation<'operator'> = {
     wholeYear: '12 meses',
     paid: 'Pago pelos catadores',
     sales: 'Vendas',
+    unacknowledged: 'Dessas, com pagamento sem confirmação',
     measure: {
       requests: 'Anúncios',
       quotedShare: 'Com oferta',

@@ -19,7 +19,6 @@ export const selling: Translation<'selling'> = {
     told_one: 'Avisamos {{count}} catador por perto.',
     told_many: 'Avisamos {{count}} catadores por perto.',
     told_other: 'Avisamos {{count}} catadores por perto.',
-    toldNobody: 'Ainda não há catadores na sua região. Quem começar verá seu anúncio.',
     see: 'Ver o anúncio',
     edit: 'Editar anúncio',
     track: 'Ver onde está',
@@ -100,7 +99,8 @@ export const selling: Translation<'selling'> = {
     change: 'Mudar',
     changeTime: 'Mudar o horário da coleta',
     useTime: 'Usar este horário',
-    done: 'Publicado de novo. Estamos avisando os catadores por perto.',
+    see: 'Ver o novo anúncio',
+    done: 'Publicado de novo',
   },
   tracking: {
     title: 'Acompanhar',

@@ -83,6 +83,7 @@ export const buying: Translation<'buying'> = {
     toPay: 'ต้องจ่ายวันนี้',
     stops_other: 'เหลือ {{count}} จุด',
     stop: 'จุดที่ {{number}}',
+    onHold: 'พักไว้ก่อน',
     toFinish: 'งานค้าง',
     later: 'วันหลัง',
     waiting: 'ราคาที่รอคำตอบ',

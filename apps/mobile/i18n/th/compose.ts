@@ -56,7 +56,7 @@ export const compose: Translation<'compose'> = {
     title: 'เมื่อไร',
   },
   publish: 'ลงประกาศ',
-  published: 'ลงประกาศแล้ว กำลังแจ้งคนรับซื้อใกล้คุณ',
+  published: 'ลงประกาศแล้ว',
   changedLater: 'ประกาศนี้ลงไปแล้ว โดยยังไม่รวมสิ่งที่คุณแก้ไขทีหลัง',
   saveChanges: 'บันทึกการแก้ไข',
   changesSaved: 'บันทึกการแก้ไขแล้ว',

@@ -48,6 +48,7 @@ export const history: Translation<'history'> = {
     },
     printedTotal: 'จ่ายให้คนขาย',
     refunded: 'ยอดที่จ่ายด้วยบัตรนี้คืนเงินแล้ว',
+    unacknowledged: 'ยังไม่ยืนยันรับเงิน คนรับซื้อแจ้งว่าจ่ายแล้ว แต่ผู้ขายยังไม่ได้ตอบ',
     print: 'พิมพ์',
     share: 'แชร์',
     failed: 'เครื่องนี้ทำไม่ได้ ลองอีกปุ่มหนึ่ง',

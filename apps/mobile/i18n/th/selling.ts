@@ -15,7 +15,6 @@ export const selling: Translation<'selling'> = {
   request: {
     title: 'ประกาศของคุณ',
     told_other: 'แจ้งคนรับซื้อใกล้คุณแล้ว {{count}} คน',
-    toldNobody: 'ยังไม่มีคนรับซื้อในพื้นที่ของคุณ ถ้ามีคนเริ่มรับซื้อ เขาจะเห็นประกาศนี้',
     see: 'ดูประกาศ',
     edit: 'แก้ไขประกาศ',
     track: 'ดูว่าถึงไหนแล้ว',
@@ -91,7 +90,8 @@ export const selling: Translation<'selling'> = {
     change: 'เปลี่ยน',
     changeTime: 'เปลี่ยนเวลานัดรับ',
     useTime: 'ใช้เวลานี้',
-    done: 'ประกาศใหม่แล้ว กำลังแจ้งคนรับซื้อใกล้คุณ',
+    see: 'ดูประกาศใหม่',
+    done: 'ประกาศใหม่แล้ว',
   },
   tracking: {
     title: 'ติดตาม',

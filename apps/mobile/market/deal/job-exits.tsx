@@ -7,7 +7,7 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonField } from '@/market/fields/reason-field';
 import { WindowPicker } from '@/market/fields/window-picker';
-import { useHitch } from '@/market/hooks/hitch';
+import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
 import { CommandDialog } from '@/market/widgets/command-button';
 import { Button, type ButtonProps } from '@/ui/button';
@@ -123,11 +123,12 @@ export function NewTimeButton({ job }: { job: Job }): ReactNode {
 /** The ways off the usual path that are open to this party now. */
 export function JobExits({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('job');
-  // The notice of a hitch offers the new time itself.
-  const hitch = useHitch(job);
+  // When the pickup is held up, its notice offers the new time.
+  const { situation } = useNextStep(job);
+  const isHeldUp = situation === 'turnedBack' || situation === 'overdue';
   return (
     <>
-      {!hitch && <NewTimeButton job={job} />}
+      {!isHeldUp && <NewTimeButton job={job} />}
       <Exit
         job={job}
         action="proposeNoDeal"

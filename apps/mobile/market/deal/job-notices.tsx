@@ -1,23 +1,66 @@
 import type { Job } from '@junk-market/client';
-import { can, WAITS } from '@junk-market/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useHitch } from '@/market/hooks/hitch';
+import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
 import { useNow } from '@/market/session/client';
 import { CommandButton } from '@/market/widgets/command-button';
 import { Banner } from '@/ui/banner';
-import { Columns } from '@/ui/layout';
+import { Fact } from '@/ui/fact';
+import { Columns, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { NewTimeButton } from './job-exits';
 import { useWindowText } from './pickup-facts';
 
 interface OfJob {
   job: Job;
+}
+
+interface Notice {
+  title: string;
+  message?: string;
+  /** What happens if nobody acts, and when. */
+  deadline?: string;
+}
+
+/** What is out of the ordinary about a live job, in words. */
+function useNotice(job: Job): Notice | undefined {
+  const { t } = useTranslation('job');
+  const format = useFormat();
+  const now = useNow();
+  const name = useOtherName(job);
+  const windowText = useWindowText();
+  const { situation, deadline: limit } = useNextStep(job);
+  const { timeProposal, noDeal, turnedBack } = job.request;
+  const outcome = limit?.isNear ? limit.outcome : undefined;
+  const warning = outcome === 'expired' || outcome === 'completed' ? undefined : outcome;
+  const deadline =
+    limit &&
+    warning &&
+    t(`deadline.${warning}`, {
+      time: format.time(limit.at),
+      deadline: format.dayAndTime(limit.at, now),
+    });
+
+  if (timeProposal) {
+    const title = t(situation === 'timeToAnswer' ? 'newTime.theirs' : 'newTime.mine', { name });
+    return { title, message: windowText(timeProposal.window), deadline };
+  }
+  if (noDeal) {
+    const title = t(situation === 'noDealToAnswer' ? 'noDeal.theirs' : 'noDeal.mine', { name });
+    return { title, message: t('ended.reason', { reason: noDeal.reason }), deadline };
+  }
+  if (turnedBack) {
+    const title = t(`heldUp.${job.role}.${turnedBack}`);
+    return { title, message: deadline ? undefined : t('heldUp.wayOut'), deadline };
+  }
+  if (!deadline) return undefined;
+  return { title: t(warning === 'noShow' ? 'heldUp.overdue' : 'heldUp.stuck'), deadline };
 }
 
 function WhyItEnded({ job: { request, role } }: OfJob): ReactNode {
@@ -31,95 +74,78 @@ function WhyItEnded({ job: { request, role } }: OfJob): ReactNode {
   return <Banner title={what} message={t('ended.reason', { reason })} />;
 }
 
-function ProposedTime({ job }: OfJob): ReactNode {
+function Answers({ job }: OfJob): ReactNode {
   const { t } = useTranslation('job');
-  const name = useOtherName(job);
-  const windowText = useWindowText();
   const { requestId, timeProposal } = job.request;
-  if (!timeProposal) return null;
-  const theirs = can(job.request, job.role, 'answerTime');
-  const answer = (agree: boolean) => ({ requestId, proposalId: timeProposal.id, agree });
-  return (
-    <Banner
-      kind={theirs ? 'warning' : 'info'}
-      icon={CalendarClock}
-      title={t(theirs ? 'newTime.theirs' : 'newTime.mine', { name })}
-      message={windowText(timeProposal.window)}
-    >
-      {theirs && (
+  const { situation } = useNextStep(job);
+  const answer = (agree: boolean) => ({
+    command: 'answerTime' as const,
+    input: { requestId, proposalId: timeProposal?.id ?? '', agree },
+  });
+  switch (situation) {
+    case 'timeToAnswer':
+      return (
         <Columns>
-          <CommandButton
-            command="answerTime"
-            input={answer(true)}
-            icon={Check}
-            label={t('newTime.agree')}
-          />
-          <CommandButton
-            command="answerTime"
-            input={answer(false)}
-            icon={X}
-            label={t('newTime.decline')}
-          />
+          <CommandButton {...answer(true)} icon={Check} label={t('newTime.agree')} />
+          <CommandButton {...answer(false)} icon={X} label={t('newTime.decline')} />
         </Columns>
-      )}
-    </Banner>
-  );
+      );
+    case 'noDealToAnswer':
+      return (
+        <CommandButton
+          command="agreeNoDeal"
+          input={{ requestId }}
+          variant="danger"
+          label={t('noDeal.agree')}
+        />
+      );
+    case 'noDealProposed':
+      return (
+        <CommandButton
+          command="withdrawNoDeal"
+          input={{ requestId }}
+          label={t('noDeal.withdraw')}
+        />
+      );
+    case 'turnedBack':
+    case 'overdue':
+      return <NewTimeButton job={job} />;
+    default:
+      return null;
+  }
 }
 
-function ProposedNoDeal({ job }: OfJob): ReactNode {
-  const { t } = useTranslation('job');
-  const format = useFormat();
-  const name = useOtherName(job);
-  const { requestId, noDeal } = job.request;
-  if (!noDeal) return null;
-  const theirs = can(job.request, job.role, 'agreeNoDeal');
+/** Whatever is out of the ordinary, with its answers. It belongs at the top of a screen. */
+export function JobNotices({ job }: OfJob): ReactNode {
+  const notice = useNotice(job);
+  const { situation } = useNextStep(job);
+  if (!notice) return <WhyItEnded job={job} />;
+  const { title, message, deadline } = notice;
   return (
     <Banner
-      kind="warning"
-      title={t(theirs ? 'noDeal.theirs' : 'noDeal.mine', { name })}
-      message={t('ended.reason', { reason: noDeal.reason })}
+      kind={situation === 'timeProposed' ? 'info' : 'warning'}
+      icon={job.request.timeProposal && CalendarClock}
+      title={title}
+      message={message ?? deadline}
     >
-      <Text>{t('noDeal.deadline', { time: format.time(noDeal.at + WAITS.noDeal) })}</Text>
-      <CommandButton
-        command={theirs ? 'agreeNoDeal' : 'withdrawNoDeal'}
-        input={{ requestId }}
-        variant={theirs ? 'danger' : 'secondary'}
-        label={t(theirs ? 'noDeal.agree' : 'noDeal.withdraw')}
-      />
+      {message && deadline ? <Text>{deadline}</Text> : null}
+      <Answers job={job} />
     </Banner>
   );
 }
 
-function HoldUp({ job }: OfJob): ReactNode {
-  const { t } = useTranslation('job');
-  const format = useFormat();
-  const now = useNow();
-  const hitch = useHitch(job);
-  if (!hitch) return null;
-  const words =
-    'cancelledAt' in hitch
-      ? {
-          title: t(`hitch.${hitch.kind}`),
-          message: t(`hitch.${hitch.kind}WayOut`, {
-            deadline: format.dayAndTime(hitch.cancelledAt, now),
-          }),
-        }
-      : { title: t(`hitch.${job.role}.${hitch.kind}`), message: t('hitch.wayOut') };
+/** The same notice for a row of a list, without its buttons. */
+export function NoticeLine({ job }: OfJob): ReactNode {
+  const notice = useNotice(job);
+  if (!notice) return null;
+  const detail = job.request.timeProposal ? notice.message : undefined;
   return (
-    <Banner kind="warning" {...words}>
-      <NewTimeButton job={job} />
-    </Banner>
-  );
-}
-
-/** Whatever is out of the ordinary, each with its answer. It belongs at the top of a screen. */
-export function JobNotices({ job }: OfJob): ReactNode {
-  return (
-    <>
-      <WhyItEnded job={job} />
-      <ProposedTime job={job} />
-      <ProposedNoDeal job={job} />
-      <HoldUp job={job} />
-    </>
+    <Stack gap="xs">
+      <Fact icon={TriangleAlert} tone="red" bold>
+        {notice.title}
+      </Fact>
+      {detail ? <Text bold>{detail}</Text> : null}
+      {notice.deadline ? <Text>{notice.deadline}</Text> : null}
+    </Stack>
   );
 }

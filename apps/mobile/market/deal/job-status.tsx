@@ -1,5 +1,16 @@
 import type { Job } from '@junk-market/client';
-import { ENDED, PROGRESS, type Role, SOLD, type Stage, type Status } from '@junk-market/domain';
+import {
+  type DealState,
+  ENDED,
+  type NextStep,
+  PROGRESS,
+  type Situation,
+  SOLD,
+  type Stage,
+  type Status,
+  stageSchema,
+  statusOf,
+} from '@junk-market/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,7 +22,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHitch } from '@/market/hooks/hitch';
+import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
 import { announce } from '@/ui/announcer';
 import type { Glyph } from '@/ui/icon';
@@ -21,7 +32,7 @@ import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/tokens';
 
-export const STATUS_ICONS: Record<Status, Glyph> = {
+const STATUS_ICONS: Record<Status, Glyph> = {
   open: Megaphone,
   accepted: CalendarCheck,
   travelling: Truck,
@@ -33,34 +44,49 @@ export const STATUS_ICONS: Record<Status, Glyph> = {
   expired: Hourglass,
 };
 
-const MY_TURN: Record<Role, readonly Stage[]> = {
-  seller: ['quoted', 'billSent', 'paymentClaimed'],
-  buyer: ['accepted', 'travelling', 'arrived', 'billConfirmed'],
-};
+/** Beside the stages, the situations that each side reads in its own words. */
+const TWO_SIDED = ['turnedBack', 'overdue', 'disputed', 'refunded'] as const;
 
-function toneOf({ request: { stage }, role }: Job): Tone {
-  if (SOLD.includes(stage)) return 'green';
-  if (ENDED.includes(stage)) return 'faded';
-  return MY_TURN[role].includes(stage) ? 'red' : 'carbon';
-}
-
-function stepOf({ request, role, bill }: Job): Stage | 'disputed' | 'rated' {
-  if (request.stage === 'arrived' && bill?.disputeReason) return 'disputed';
-  return request.stage === 'paid' && request.ratedBy.includes(role) ? 'rated' : request.stage;
+function isTwoSided(situation: Situation): situation is Stage | (typeof TWO_SIDED)[number] {
+  return [...stageSchema.options, ...TWO_SIDED].some((name) => name === situation);
 }
 
 /** Where the job stands and what happens next, in a sentence. */
-export function useNextStep(job: Job): string {
+export function useSituationText(job: Job): string {
   const { t } = useTranslation('job');
   const name = useOtherName(job);
-  const heldUp = useHitch(job) && job.request.stage === 'accepted';
-  return t(`next.${job.role}.${heldUp ? 'heldUp' : stepOf(job)}`, { name });
+  const { situation } = useNextStep(job);
+  return isTwoSided(situation)
+    ? t(`next.${job.role}.${situation}`, { name })
+    : t(`next.any.${situation}`, { name });
+}
+
+interface StageStampProps extends Pick<DealState, 'stage' | 'refunded'> {
+  /** The reader has to do something. */
+  isUrgent?: boolean;
+}
+
+export function StageStamp({ stage, refunded, isUrgent }: StageStampProps): ReactNode {
+  const { t } = useTranslation('job');
+  const status = statusOf(stage);
+  const mark = stage === 'unacknowledged' ? stage : status;
+  const tone = (): Tone => {
+    if (isUrgent) return 'red';
+    if (SOLD.includes(stage)) return refunded ? 'faded' : 'green';
+    return ENDED.includes(stage) ? 'faded' : 'carbon';
+  };
+  const label = t(`status.${refunded ? 'refunded' : mark}`);
+  return <Stamp label={label} icon={STATUS_ICONS[status]} tone={tone()} />;
+}
+
+/** A rating can wait. */
+export function isUrgent({ isMyTurn, action }: NextStep): boolean {
+  return isMyTurn && action !== 'rate';
 }
 
 export function StatusStamp({ job }: { job: Job }): ReactNode {
-  const { t } = useTranslation('job');
-  const { status } = job.request;
-  return <Stamp label={t(`status.${status}`)} icon={STATUS_ICONS[status]} tone={toneOf(job)} />;
+  const { stage, refunded } = job.request;
+  return <StageStamp stage={stage} refunded={refunded} isUrgent={isUrgent(useNextStep(job))} />;
 }
 
 /** Nothing for a request that was cancelled or expired. */
@@ -75,7 +101,7 @@ export function JobProgress({ job }: { job: Job }): ReactNode {
 
 /** The stamp, the progress bar and the next step, which is announced when it changes. */
 export function JobStatus({ job }: { job: Job }): ReactNode {
-  const nextStep = useNextStep(job);
+  const nextStep = useSituationText(job);
   const heard = useRef(nextStep);
   useEffect(() => {
     if (heard.current !== nextStep) announce(nextStep);

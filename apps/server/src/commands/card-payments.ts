@@ -6,7 +6,7 @@ import {
   type Deal,
   isDone,
   partyOf,
-  situationOf,
+  stateOf,
 } from '@junk-market/domain/server';
 import type { Market } from '../market';
 import { type CardIntent, type Cards, ChargeRefusedError } from '../providers/cards/cards';
@@ -24,7 +24,7 @@ async function payableDeal(
   { requestId, type }: DealCommand,
 ): Promise<Deal | undefined> {
   const deal = await deals.read(requestId);
-  return deal && can(situationOf(deal), partyOf(deal, actor.id), type) ? deal : undefined;
+  return deal && can(stateOf(deal), partyOf(deal, actor.id), type) ? deal : undefined;
 }
 
 /** Records where the open card payment stands at Stripe after `act`, if there is one. */

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
+  can,
   index,
   LIMITS,
   MINUTE,
@@ -13,9 +14,11 @@ import {
 import {
   type Account,
   type Caller,
+  type Deal,
   decideAccountForSystem,
   isDone,
   openDeal,
+  stateOf,
 } from '@junk-market/domain/server';
 import { geography } from '../geography';
 import type { Market } from '../market';
@@ -27,40 +30,53 @@ interface Publication {
   requestId: string;
   commandId: string;
   form: RequestForm;
-  /** Resolves to a refusal if the photos are not in place. */
-  readyPhotos(): Promise<Refusal | undefined>;
+  /** Runs once nothing else stands in the way, and can still refuse. */
+  prepare(): Promise<Refusal | undefined>;
 }
 
 export const publish: CommandHandler<'publish'> = (market, caller, command) => {
   const { requestId, commandId, photoIds } = command;
-  const readyPhotos = () =>
+  const prepare = () =>
     missingPhoto(market, { scope: requestId, ownerId: caller.actor.id }, photoIds);
-  return open(market, caller, { requestId, commandId, form: command, readyPhotos });
+  return open(market, caller, { requestId, commandId, form: command, prepare });
 };
 
-export const repost: CommandHandler<'repost'> = async (
-  market,
-  caller,
-  { requestId, commandId, fromRequestId, window },
-) => {
+/**
+ * A request is posted again once. The copy's id is first reserved on the earlier request, so of two
+ * tries only one goes ahead, and a later try finishes one that was cut short.
+ */
+export const repost: CommandHandler<'repost'> = async (market, caller, command) => {
   const { actor } = caller;
+  const { commandId, fromRequestId, window } = command;
   const earlier = await market.deals.read(fromRequestId);
   if (earlier?.seller.id !== actor.id || earlier.archived) return refuse('notFound');
-  if (earlier.stage !== 'cancelled' && earlier.stage !== 'expired') return refuse('changed');
   if (earlier.cancellation?.cause === 'operator') return refuse('notAllowed');
+  const requestId = earlier.repost?.requestId ?? command.requestId;
+  const isRepeat = earlier.repost?.done && requestId === command.requestId;
+  if (!isRepeat && !can(stateOf(earlier), 'seller', 'repost')) return refuse('changed');
+
   const { photoIds, items, place, access } = earlier;
-  const album = { scope: requestId, ownerId: actor.id };
-  const readyPhotos = async () => {
-    await copyPhotos(market, { from: fromRequestId, to: album }, photoIds);
-    return missingPhoto(market, album, photoIds);
-  };
-  return open(market, caller, {
-    requestId,
-    commandId,
-    form: { photoIds, items, place, access, window },
-    readyPhotos,
-  });
+  const form = { photoIds, items, place, access, window };
+  const prepare = () => prepareCopy(market, earlier, requestId);
+  const reply = await open(market, caller, { requestId, commandId, form, prepare });
+  // An earlier try may have made the copy and stopped before saying so.
+  const copyExists = reply.ok || (earlier.repost && (await market.deals.read(requestId)));
+  if (copyExists) await market.tellDeal(fromRequestId, { type: 'reposted' });
+  return reply;
 };
+
+async function prepareCopy(
+  market: Market,
+  earlier: Deal,
+  requestId: string,
+): Promise<Refusal | undefined> {
+  const reserved = await market.tellDeal(earlier.id, { type: 'reserveRepost', requestId });
+  if (!reserved.ok) return reserved;
+  if (reserved.value.state.repost?.requestId !== requestId) return refuse('changed');
+  const album = { scope: requestId, ownerId: earlier.seller.id };
+  await copyPhotos(market, { from: earlier.id, to: album }, earlier.photoIds);
+  return missingPhoto(market, album, earlier.photoIds);
+}
 
 async function open(
   market: Market,
@@ -68,7 +84,7 @@ async function open(
   publication: Publication,
 ): Promise<Result<Reply>> {
   const { actor } = caller;
-  const { requestId, commandId, form, readyPhotos } = publication;
+  const { requestId, commandId, form, prepare } = publication;
   const result = await market.deals.change(requestId, async (deal, now) => {
     if (deal) return isDone(deal, actor.id, commandId) ? ok({ state: deal }) : refuse('changed');
     const doorCode = String(randomInt(10_000)).padStart(4, '0');
@@ -87,7 +103,7 @@ async function open(
     // Tried out first, since a repost that is going to be refused must not copy its photos.
     const allowed = decideAccountForSystem(actor, count, now);
     if (!allowed.ok) return allowed;
-    const refusal = (await tooManyOpen(market, actor, requestId)) ?? (await readyPhotos());
+    const refusal = (await tooManyOpen(market, actor, requestId)) ?? (await prepare());
     if (refusal) return refusal;
     const counted = await market.accounts.update(actor.id, async (account, at) => {
       // Another request may have been counted meanwhile.

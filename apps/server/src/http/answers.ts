@@ -30,6 +30,8 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   changed: 409,
   editedMeanwhile: 409,
   alreadyRated: 409,
+  answerTimeFirst: 409,
+  notAroundWindow: 409,
   cardUnderWay: 409,
   photoTooLarge: 413,
   bodyTooLarge: 413,

@@ -1,5 +1,5 @@
 // The queues, and the file of one deal or one person.
-import { index, ok, refuse } from '@junk-market/domain';
+import { index, nextStepOf, ok, refuse } from '@junk-market/domain';
 import type { DealRow, ReportRow } from '@junk-market/domain/operator/records';
 import { troubleOf } from '@junk-market/domain/operator/trouble';
 import {
@@ -10,6 +10,7 @@ import {
   marksOf,
   personIn,
   ratingsOf,
+  stateOf,
 } from '@junk-market/domain/server';
 import type { FiledReport } from '../commands/report';
 import type { Market } from '../market';
@@ -23,10 +24,23 @@ import { scan } from './scan';
 const QUEUE_ROWS = 50;
 const RECENT_ROWS = 20;
 
-function dealRow(deal: Deal): DealRow {
+function dealRow(deal: Deal, now: number): DealRow {
   const { id, stage, items, seller, updatedAt } = deal;
   const buyer = personIn(deal, 'buyer');
-  return { requestId: id, stage, trouble: troubleOf(deal), items, seller, buyer, updatedAt };
+  const state = stateOf(deal);
+  const { turn, deadline } = nextStepOf(state, 'seller', now);
+  return {
+    requestId: id,
+    stage,
+    refunded: state.refunded,
+    trouble: troubleOf(deal),
+    turn,
+    deadline: deadline?.at,
+    items,
+    seller,
+    buyer,
+    updatedAt,
+  };
 }
 
 async function reportRows(market: Market, reports: FiledReport[]): Promise<ReportRow[]> {
@@ -79,7 +93,7 @@ export const queues: View<'queues'> = async (market) => {
   const [reports, deals, deletions] = await Promise.all([
     readQueue<FiledReport, FiledReport>(store, 'reports', (report) => report),
     readQueue(store, 'deals', ({ state }: StoredRecord<Deal>) =>
-      troubleOf(state) ? [dealRow(state)] : [],
+      troubleOf(state) ? [dealRow(state, market.now())] : [],
     ),
     readQueue(store, 'deletions', ({ id, state }: StoredRecord<Account>) => ({
       id,
@@ -115,7 +129,7 @@ export const deal: View<'deal'> = async (market, { requestId }) => {
   const named = (id: string) => ({ id, name: people.find((one) => one.id === id)?.name ?? '' });
   return ok({
     ...found,
-    ...dealRow(found),
+    ...dealRow(found, market.now()),
     addressText: found.place.addressText,
     messages: (await market.chats.read(requestId))?.messages ?? [],
     payments: found.payments.map((payment) => ({ ...payment, refundable: isRefundable(payment) })),
@@ -138,7 +152,7 @@ export const person: View<'person'> = async (market, { userId }) => {
   const channels = [index.live(userId), index.past(userId)];
   await scan<StoredRecord<Deal> | FiledReport>(market.store, channels, (page) => {
     for (const held of page) {
-      if ('state' in held) deals.push(dealRow(held.state));
+      if ('state' in held) deals.push(dealRow(held.state, market.now()));
       else if (held.reportedId === userId) reports.push(held);
     }
     deals = deals.sort((a, b) => b.updatedAt - a.updatedAt).slice(0, RECENT_ROWS);

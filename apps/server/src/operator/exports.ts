@@ -41,7 +41,7 @@ async function materialNamer({ store }: Market): Promise<(id: string | undefined
 export const exportMonths: View<'exportMonths'> = async (market, { until }) => {
   const months = (await yearOfFigures(market.store, until)).reverse();
   const rows = months.map((figures) => {
-    const { month, requests, quoted, minutesToQuote, sales } = figures;
+    const { month, requests, quoted, minutesToQuote, sales, unacknowledged } = figures;
     const total = addMonths([figures]);
     const sold = [
       sales,
@@ -49,10 +49,10 @@ export const exportMonths: View<'exportMonths'> = async (market, { until }) => {
       money(market, total.money),
       market.settings.CURRENCY,
     ];
-    return [isoMonth(month), requests, quoted, minutesToQuote?.toFixed(1), ...sold];
+    return [isoMonth(month), requests, quoted, minutesToQuote?.toFixed(1), ...sold, unacknowledged];
   });
   return file(
-    'Month, Requests, Got a quote, Median minutes to first quote, Sales, Kg, Money, Currency',
+    'Month, Requests, Got a quote, Median minutes to first quote, Sales, Kg, Money, Currency, Sales not acknowledged',
     csv(rows),
   );
 };
@@ -73,6 +73,8 @@ export const exportMaterials: View<'exportMaterials'> = async (market, { until }
   return file('Month, Material, Kg, Pieces, Money, Currency', csv(rows));
 };
 
+const ACKNOWLEDGED = { inTime: 'yes', late: 'yes', none: 'no', operator: 'by an operator' };
+
 /** One row for each line of each bill that was paid in the month. */
 export const exportSales: View<'exportSales'> = async (market, { month }) => {
   const nameOf = await materialNamer(market);
@@ -91,6 +93,7 @@ export const exportSales: View<'exportSales'> = async (market, { month }) => {
       sale.currency,
       sale.method,
       sale.refunded ? 'yes' : 'no',
+      ACKNOWLEDGED[sale.acknowledgement ?? 'inTime'],
     ]);
   let body = '';
   await scan<Summary>(market.store, [index.month(month)], (page) => {
@@ -99,7 +102,7 @@ export const exportSales: View<'exportSales'> = async (market, { month }) => {
     );
   });
   return file(
-    'Date, Request, Seller, Buyer, Item, Material, Quantity, Unit, Unit price, Amount, Currency, Paid by, Refunded',
+    'Date, Request, Seller, Buyer, Item, Material, Quantity, Unit, Unit price, Amount, Currency, Paid by, Refunded, Acknowledged',
     body,
   );
 };

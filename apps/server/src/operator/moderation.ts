@@ -55,8 +55,22 @@ function closing(stages: readonly Stage[]) {
     onDeal(market, {
       requestId,
       command: { type: 'close' },
-      worked: ({ stage }, { cancellation }) =>
-        cancellation?.cause === 'operator' && [...stages, 'cancelled'].includes(stage),
+      worked: ({ stage }, { log }) =>
+        log.some(({ type }) => type === 'close') &&
+        [...stages, 'cancelled', 'unacknowledged'].includes(stage),
+    });
+}
+
+function settling(received: boolean) {
+  return (market: Market, { requestId, paymentId }: ActionInput<'settleAsPaid'>) =>
+    onDeal(market, {
+      requestId,
+      command: { type: 'settlePayment', paymentId, received },
+      worked: (_before, { payments }) =>
+        payments.some(
+          ({ id, status, byOperator }) =>
+            id === paymentId && byOperator && (status === 'succeeded') === received,
+        ),
     });
 }
 
@@ -78,6 +92,8 @@ function telling(command: AccountSystemCommand) {
 export const moderation = {
   closeDeal: closing([...OPEN, ...LIVE]),
   removeListing: closing(OPEN),
+  settleAsPaid: settling(true),
+  settleAsUnpaid: settling(false),
   refund: (market, { requestId, paymentId }) =>
     onDeal(market, {
       requestId,

@@ -221,9 +221,9 @@ function systemStepOf(
     case 'delete':
       return startDeletion(account, now);
     case 'setSuspended': {
-      const effects = command.suspended
+      const effects: Effect[] = command.suspended
         ? [{ kind: 'endSessions' } as const, ...twice({ kind: 'leaveDeals' })]
-        : [];
+        : [{ kind: 'leaveDeals' }];
       return account.suspended === command.suspended
         ? undefined
         : ok({ changes: { suspended: command.suspended }, effects });

@@ -4,8 +4,9 @@ import { addTally } from '../person';
 import { MINUTE } from '../time/calendar';
 import { type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
 import type { Payment } from './entities';
-import { AT_THE_DOOR, ENDED, statusOf } from './stages';
+import { AT_THE_DOOR, type Stage, statusOf } from './stages';
 import { tallyOf } from './tally';
+import { TRANSITIONS } from './transitions';
 
 /** Adds a step to a decision, with all that follows from any step whatever caused it. */
 export function apply(decision: Decision<Deal>, step: Step, entry: LogEntry): Decision<Deal> {
@@ -36,25 +37,27 @@ function enterStage(deal: Deal, at: number): Deal {
     ...deal,
     reachedAt: { ...deal.reachedAt, [status]: reached },
     timeProposal: undefined,
+    turnedBack: stage === 'accepted' ? deal.turnedBack : undefined,
     noDeal: AT_THE_DOOR.includes(stage) ? deal.noDeal : undefined,
     payments:
       stage === 'billConfirmed'
         ? deal.payments
-        : deal.payments.map((payment) => giveUp(payment, ENDED.includes(stage))),
+        : deal.payments.map((payment) => giveUp(payment, stage)),
     archived: false,
     updatedAt: at,
   };
 }
 
-/** A card is wanted only while the bill waits to be paid, and a cash claim until the deal ends. */
-function giveUp(payment: Payment, dealEnded: boolean): Payment {
+/** A card is wanted only while the bill waits to be paid, and a claim while it can be answered. */
+function giveUp(payment: Payment, stage: Stage): Payment {
   const abandoned = {
     ...payment,
     status: 'failed',
     failure: payment.failure ?? 'abandoned',
   } as const;
   if (payment.intent === 'open') return { ...abandoned, intent: 'unwanted' };
-  return dealEnded && payment.status === 'pending' ? abandoned : payment;
+  const answerable = TRANSITIONS.answerPayment.seller?.includes(stage);
+  return payment.status === 'pending' && !answerable ? abandoned : payment;
 }
 
 function cardEffects(before: Deal, after: Deal): Effect[] {

@@ -101,10 +101,18 @@ export type SystemCommand =
   | { type: 'refund'; paymentId: string }
   | { type: 'refunded'; paymentId: string }
   | { type: 'close' }
+  /** An operator answers a claim of cash or a transfer, in the seller's place. */
+  | { type: 'settlePayment'; paymentId: string; received: boolean }
+  | { type: 'reserveRepost'; requestId: string }
+  | { type: 'reposted' }
   | { type: 'strikeMark'; mark: Mark }
   | { type: 'removeComment'; by: Role }
   /** The person was deleted or suspended. */
   | { type: 'removeParty'; userId: string }
+  /** The person's suspension was lifted. */
+  | { type: 'restoreParty'; userId: string }
   /** One of the two blocked the other. */
   | { type: 'separate'; blockerId: string; blockedId: string }
+  /** The block was lifted. */
+  | { type: 'rejoin'; blockerId: string; blockedId: string }
   | { type: 'forget'; userId: string };

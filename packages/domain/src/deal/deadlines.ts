@@ -1,9 +1,10 @@
 import type { MarketEvent, Notice } from '../events';
 import { DAY, HOUR } from '../time/calendar';
 import { type Deal, type Step, tell } from './deal';
-import { AFTER_ARRIVAL, BEFORE_ARRIVAL, WAITS } from './hitch';
-import { AT_THE_DOOR, ENDED, OPEN, type Stage, statusOf } from './stages';
+import { AFTER_ARRIVAL, BEFORE_ARRIVAL, ENDED, type Stage } from './stages';
 import { cancelDeal, endInNoDeal, expireDeal } from './steps/exits';
+import { leaveUnacknowledged } from './steps/payments';
+import { after, STUCK_AFTER, TIME_LIMITS } from './time-limits';
 
 /** How long an ended request, and an inbox entry, stay on the devices. */
 export const KEPT_ON_DEVICES = 14 * DAY;
@@ -13,10 +14,6 @@ interface Timer {
   stages: readonly Stage[];
   at(deal: Deal): number | undefined;
   fire(deal: Deal, at: number): Step;
-}
-
-function after(start: number | undefined, wait: number): number | undefined {
-  return start === undefined ? undefined : start + wait;
 }
 
 /** Fires once for each time that `at` gives, so a new pickup time sets it again. */
@@ -59,31 +56,27 @@ const TIMERS: Timer[] = [
     at: ({ window }) => window.startsAt,
     whom: (deal) => tell(deal, 'seller', 'quote.waiting'),
   }),
-  { name: 'expired', stages: OPEN, at: ({ window }) => window.endsAt, fire: expireDeal },
+  { name: 'expired', ...TIME_LIMITS.expired, fire: expireDeal },
+  {
+    name: 'proposalLapsed',
+    stages: ['accepted'],
+    at: ({ timeProposal }) => timeProposal?.window.endsAt,
+    fire: () => ({ changes: { timeProposal: undefined } }),
+  },
   reminder('job.soon', { stages: ['accepted'], at: ({ window }) => window.startsAt - HOUR }),
   reminder('job.overdue', { stages: BEFORE_ARRIVAL, at: ({ window }) => window.endsAt }),
-  {
-    name: 'noShow',
-    stages: BEFORE_ARRIVAL,
-    at: ({ window }) => window.endsAt + WAITS.noShow,
-    fire: (deal) => cancelDeal(deal, { cause: 'noShow' }),
-  },
-  {
-    name: 'noDeal',
-    stages: AT_THE_DOOR,
-    at: ({ noDeal }) => after(noDeal?.at, WAITS.noDeal),
-    fire: (deal) => endInNoDeal(deal),
-  },
+  { name: 'noShow', ...TIME_LIMITS.noShow, fire: (deal) => cancelDeal(deal, { cause: 'noShow' }) },
+  { name: 'noDeal', ...TIME_LIMITS.noDeal, fire: (deal) => endInNoDeal(deal) },
   reminder('job.stuck', {
     stages: AFTER_ARRIVAL,
-    at: ({ reachedAt }) => after(reachedAt.arrived, WAITS.stuck),
+    at: ({ reachedAt }) => after(reachedAt.arrived, STUCK_AFTER),
   }),
   {
     name: 'unresolved',
-    stages: AFTER_ARRIVAL,
-    at: ({ reachedAt }) => after(reachedAt.arrived, WAITS.unresolved),
+    ...TIME_LIMITS.unresolved,
     fire: (deal) => cancelDeal(deal, { cause: 'unresolved' }),
   },
+  { name: 'unacknowledged', ...TIME_LIMITS.unacknowledged, fire: leaveUnacknowledged },
   reminder('rating.due', {
     stages: ['paid'],
     at: ({ reachedAt }) => after(reachedAt.paid, DAY),
@@ -91,8 +84,7 @@ const TIMERS: Timer[] = [
   }),
   {
     name: 'completed',
-    stages: ['paid'],
-    at: ({ reachedAt }) => after(reachedAt.paid, 2 * DAY),
+    ...TIME_LIMITS.completed,
     fire: (deal) => ({
       changes: { stage: 'completed' },
       notices: tell(deal, 'both', 'job.completed'),
@@ -101,20 +93,19 @@ const TIMERS: Timer[] = [
   {
     name: 'archived',
     stages: ENDED,
-    at: (deal) =>
-      deal.archived ? undefined : after(deal.reachedAt[statusOf(deal.stage)], KEPT_ON_DEVICES),
+    at: ({ archived, updatedAt }) => (archived ? undefined : updatedAt + KEPT_ON_DEVICES),
     fire: archive,
   },
 ];
 
-export interface Deadline {
+export interface DueTimer {
   name: string;
   at: number;
   fire(): Step;
 }
 
-export function nextDeadline(deal: Deal): Deadline | undefined {
-  let next: Deadline | undefined;
+export function nextDeadline(deal: Deal): DueTimer | undefined {
+  let next: DueTimer | undefined;
   for (const { name, stages, at: timeOf, fire } of TIMERS) {
     const at = stages.includes(deal.stage) ? timeOf(deal) : undefined;
     if (at !== undefined && (!next || at < next.at))

@@ -7,9 +7,9 @@ import { FORGOTTEN, type PersonCard } from '../person';
 import type { Result } from '../refusal';
 import type { LocalWindow, PickupWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
-import type { Bill, Payment, Progress, Quote, Rating } from './entities';
+import type { Bill, DealState, Payment, Progress, Quote, Rating } from './entities';
 import type { Access, Item, Mark, Place } from './parts';
-import type { Party, Situation } from './transitions';
+import type { Party } from './transitions';
 
 export interface LogEntry {
   /** A command, or the deadline that passed. */
@@ -49,6 +49,10 @@ export interface Deal extends Progress {
   lockedOut: string[];
   /** Marks that an operator took off the collector's record. */
   struckMarks?: Mark[];
+  /** Parties who blocked the other once the bill was confirmed, and have not unblocked them. */
+  blocking?: Role[];
+  /** The id that its one copy is posted under. It is reserved before the copy is made. */
+  repost?: { requestId: string; done: boolean };
   /** The reminders already sent. */
   reminded: string[];
   /** Its documents have left the devices, and its photos are deleted. */
@@ -147,16 +151,34 @@ export function openClaim(deal: Deal): Payment | undefined {
   return deal.payments.find(({ method, status }) => method !== 'card' && status === 'pending');
 }
 
-export function situationOf(
-  deal: Deal,
-): Required<Pick<Situation, 'ratedBy' | 'awaitsReceipt'>> & Situation {
-  const { stage, timeProposal, noDeal } = deal;
+/** The payment that the seller keeps. */
+export function keptPayment(deal: Deal): Payment | undefined {
+  return deal.payments.find(({ status, refund }) => status === 'succeeded' && !refund);
+}
+
+export function isRefunded(deal: Deal): boolean {
+  return !keptPayment(deal) && deal.payments.some(({ status }) => status === 'succeeded');
+}
+
+export function stateOf(deal: Deal): DealState {
+  const { lockedOut, blocking = [], repost } = deal;
   return {
-    stage,
-    timeProposal,
-    noDeal,
+    stage: deal.stage,
+    reachedAt: deal.reachedAt,
+    window: deal.window,
+    acceptedQuoteId: deal.acceptedQuoteId,
+    timeProposal: deal.timeProposal,
+    noDeal: deal.noDeal,
+    interruptions: deal.interruptions,
+    turnedBack: deal.turnedBack,
+    cancellation: deal.cancellation,
+    buyersTold: deal.buyersTold,
     ratedBy: deal.ratings.map(({ by }) => by),
     awaitsReceipt: !!openClaim(deal),
+    disputed: deal.bills.at(-1)?.status === 'disputed' || undefined,
+    refunded: isRefunded(deal) || undefined,
+    unreachable: lockedOut.length + blocking.length > 0 || undefined,
+    repostedAs: repost?.done ? repost.requestId : undefined,
   };
 }
 

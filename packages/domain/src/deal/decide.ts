@@ -12,7 +12,7 @@ import {
   personIn,
   type Step,
   type Steps,
-  situationOf,
+  stateOf,
 } from './deal';
 import { billingSteps } from './steps/billing';
 import { exitSteps } from './steps/exits';
@@ -22,7 +22,7 @@ import { pickupSteps } from './steps/pickup';
 import { quoteSteps } from './steps/quotes';
 import { socialSteps } from './steps/social';
 import { systemStep } from './steps/system';
-import { can, TRANSITIONS } from './transitions';
+import { moveOf, TRANSITIONS, whyNot } from './transitions';
 
 const STEPS: Steps<DealAction> = {
   ...listingSteps,
@@ -36,11 +36,10 @@ const STEPS: Steps<DealAction> = {
 
 /** A refusal, or the next deal with its events. A command that was already done changes nothing. */
 export function decide(deal: Deal, command: DealCommand, facts: Facts): Result<Decision<Deal>> {
-  const { type, commandId } = command;
+  const { commandId } = command;
   if (isDone(deal, facts.actor.id, commandId)) return ok({ state: deal });
   const current = passDeadlines(deal, facts.now);
-  const step =
-    refusalOf(current.state, type, facts.actor.id) ?? stepOf(current.state, command, facts);
+  const step = refusalOf(current.state, command, facts) ?? stepOf(current.state, command, facts);
   return step.ok ? ok(apply(current, step.value, logEntry(command, facts))) : step;
 }
 
@@ -54,21 +53,43 @@ export function isDone(deal: Deal, userId: string, commandId: string): boolean {
   return deal.log.some((entry) => entry.commandId === commandId && entry.by === userId);
 }
 
+/** The commands whose step looks at a second account say whose. */
+const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> = {
+  edit: 'nobody',
+  quote: 'otherParty',
+  withdrawQuote: 'nobody',
+  accept: 'quoteAuthor',
+  cancel: 'nobody',
+  proposeTime: 'nobody',
+  answerTime: 'nobody',
+  startTravel: 'nobody',
+  turnBack: 'nobody',
+  arrive: 'nobody',
+  sendBill: 'nobody',
+  confirmBill: 'nobody',
+  disputeBill: 'nobody',
+  proposeNoDeal: 'nobody',
+  agreeNoDeal: 'nobody',
+  withdrawNoDeal: 'nobody',
+  startCardPayment: 'nobody',
+  markPaid: 'otherParty',
+  answerPayment: 'nobody',
+  rate: 'otherParty',
+  sendMessage: 'otherParty',
+};
+
 /** Whose account `decide` needs as `facts.counterpart`, if anyone's. */
 export function counterpartOf(
   deal: Deal,
   command: DealCommand,
   actorId: string,
 ): string | undefined {
-  switch (command.type) {
-    case 'accept':
-      return deal.quotes.find(({ id }) => id === command.quoteId)?.buyer.id;
-    case 'quote':
-    case 'markPaid':
-    case 'rate':
-    case 'sendMessage':
+  switch (COUNTERPARTS[command.type]) {
+    case 'quoteAuthor':
+      return deal.quotes.find(({ id }) => 'quoteId' in command && id === command.quoteId)?.buyer.id;
+    case 'otherParty':
       return deal.seller.id === actorId ? personIn(deal, 'buyer')?.id : deal.seller.id;
-    default:
+    case 'nobody':
       return undefined;
   }
 }
@@ -90,7 +111,9 @@ function stepOf<A extends DealAction>(
   return STEPS[command.type](deal, command, facts);
 }
 
-function refusalOf(deal: Deal, action: DealAction, userId: string): Refusal | undefined {
+function refusalOf(deal: Deal, command: DealCommand, { actor, now }: Facts): Refusal | undefined {
+  const action = command.type;
+  const userId = actor.id;
   const party = partyOf(deal, userId);
   if (action === 'quote' && party === 'seller') return refuse('ownRequest');
   if (!TRANSITIONS[action][party]) {
@@ -99,7 +122,10 @@ function refusalOf(deal: Deal, action: DealAction, userId: string): Refusal | un
   }
   if (action === 'rate' && deal.ratings.some(({ by }) => by === party))
     return refuse('alreadyRated');
-  if (deal.archived || !can(situationOf(deal), party, action)) return refuse('changed');
+  // A claim is answered from the receipt once the request has left the devices.
+  if (deal.archived && action !== 'answerPayment') return refuse('changed');
+  const obstacle = whyNot(stateOf(deal), party, moveOf(command), now);
+  if (obstacle) return refuse(obstacle);
 
   // The chat has a limit of its own.
   if (action === 'sendMessage') return undefined;

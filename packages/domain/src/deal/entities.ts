@@ -53,6 +53,10 @@ export const paymentSchema = z.object({
   /** Whether a card payment can still succeed: `unwanted` until Stripe confirms that it cannot. */
   intent: z.enum(['open', 'unwanted', 'closed']).optional(),
   refund: z.enum(['owed', 'done']).optional(),
+  /** The claim had no answer when its deal ended. */
+  late: z.boolean().optional(),
+  /** An operator answered the claim, in the seller's place. */
+  byOperator: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;
@@ -87,7 +91,25 @@ export const progressSchema = z.object({
   timeProposal: z.object({ id: z.string(), by: roleSchema, window: windowSchema }).optional(),
   noDeal: z.object({ by: roleSchema, reason: z.string(), at: instantSchema }).optional(),
   interruptions: z.array(z.object({ reason: interruptionReasonSchema, at: instantSchema })),
+  /** Why the buyer turned back, until they set out again or a new time is agreed. */
+  turnedBack: interruptionReasonSchema.optional(),
   cancellation: cancellationSchema.optional(),
   buyersTold: z.number().optional(),
 });
 export type Progress = z.infer<typeof progressSchema>;
+
+/** All that the transition table and `nextStepOf` look at. A Request document holds it. */
+export const dealStateSchema = progressSchema.extend({
+  ratedBy: z.array(roleSchema),
+  /** The buyer says that they paid in cash or by transfer, and the seller has not answered. */
+  awaitsReceipt: z.boolean(),
+  /** The last bill was disputed. */
+  disputed: z.boolean().optional(),
+  /** The sale was paid by card, and the seller no longer has the money. */
+  refunded: z.boolean().optional(),
+  /** One of the two is suspended, deleted or blocked. It does not say which, or why. */
+  unreachable: z.boolean().optional(),
+  /** The request that this one was posted again as. */
+  repostedAs: z.string().optional(),
+});
+export type DealState = z.infer<typeof dealStateSchema>;

@@ -99,7 +99,16 @@ export const markSchema = z.enum(['missedPickup', 'brokenQuote']);
 export type Mark = z.infer<typeof markSchema>;
 
 export const cancellationSchema = z.object({
-  cause: z.enum(['seller', 'buyer', 'noShow', 'noDeal', 'unresolved', 'operator', 'partyLeft']),
+  cause: z.enum([
+    'seller',
+    'buyer',
+    'noShow',
+    'noDeal',
+    'unresolved',
+    'unpaid',
+    'operator',
+    'partyLeft',
+  ]),
   reason: z.string().optional(),
 });
 export type Cancellation = z.infer<typeof cancellationSchema>;

@@ -4,10 +4,10 @@ import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
 import { troubleOf } from '../operator/trouble';
-import { type Deal, idsOf, partyIds, personIn, pingNameOf, situationOf } from './deal';
+import { type Deal, idsOf, partyIds, personIn, pingNameOf, stateOf } from './deal';
 import type { Bill } from './entities';
 import { shownRatings } from './ratings';
-import { ENDED, LIVE, OPEN, statusOf } from './stages';
+import { CLOSED, LIVE, OPEN, statusOf } from './stages';
 import { summaryOf } from './summary';
 import { otherRole } from './transitions';
 
@@ -45,7 +45,7 @@ export function project(deal: Deal): Projected[] {
 /** The indexes that hold the deal itself. */
 export function dealIndexes(deal: Deal): string[] {
   const people = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
-  const indexes = people.map(ENDED.includes(deal.stage) ? index.past : index.live);
+  const indexes = people.map(CLOSED.includes(deal.stage) ? index.past : index.live);
   return troubleOf(deal) ? [...indexes, index.queue('deals')] : indexes;
 }
 
@@ -195,20 +195,14 @@ function ratings({ deal, requestId, parties }: View): Derived[] {
 
 function request(view: View): Unstamped<Doc<'request'>> {
   const { deal, requestId, parties } = view;
-  const { reachedAt, acceptedQuoteId, interruptions, cancellation, buyersTold } = deal;
   return {
     _id: documentId.request(requestId),
     type: 'request',
     audience: parties,
     grants: grants(view),
     ...advert(view),
-    ...situationOf(deal),
+    ...stateOf(deal),
     status: statusOf(deal.stage),
-    reachedAt,
-    acceptedQuoteId,
-    interruptions,
-    cancellation,
-    buyersTold,
     itemCount: deal.items.length,
     buyer: personIn(deal, 'buyer'),
     updatedAt: deal.updatedAt,

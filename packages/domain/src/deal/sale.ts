@@ -5,7 +5,7 @@ import { billLineSchema, paymentMethodSchema } from './parts';
 
 const party = z.object({ id: z.string(), name: z.string() });
 
-/** A paid sale, as a receipt shows it. It outlives the documents of its request. */
+/** A sale, as a receipt shows it. It outlives the documents of its request. */
 export const saleSchema = z.object({
   requestId: z.string(),
   /** The day of payment at the pickup place. */
@@ -19,6 +19,13 @@ export const saleSchema = z.object({
   /** Absent for a donation. */
   method: paymentMethodSchema.optional(),
   refunded: z.boolean(),
+  /**
+   * Only if the seller did not answer a claim in time: nobody has answered it, she has since, or an
+   * operator did.
+   */
+  acknowledgement: z.enum(['none', 'late', 'operator']).optional(),
+  /** The claim to answer, while `acknowledgement` is `none`. */
+  paymentId: z.string().optional(),
   /** Empty until they are revealed. */
   ratings: z.array(ratingSchema),
 });

@@ -24,6 +24,8 @@ export const stageSchema = z.enum([
   'billSent',
   'billConfirmed',
   'paymentClaimed',
+  /** The seller never said whether the claimed payment came. It is a sale, and can be answered. */
+  'unacknowledged',
   'paid',
   'completed',
   'cancelled',
@@ -32,12 +34,16 @@ export const stageSchema = z.enum([
 export type Stage = z.infer<typeof stageSchema>;
 
 export const OPEN: readonly Stage[] = ['open', 'quoted'];
+export const BEFORE_ARRIVAL: readonly Stage[] = ['accepted', 'travelling'];
 export const AT_THE_DOOR: readonly Stage[] = ['arrived', 'billSent'];
 export const MONEY_OWED: readonly Stage[] = ['billConfirmed', 'paymentClaimed'];
+export const AFTER_ARRIVAL: readonly Stage[] = [...AT_THE_DOOR, ...MONEY_OWED];
 /** While the two parties share the address, contact handles and location. */
-export const LIVE: readonly Stage[] = ['accepted', 'travelling', ...AT_THE_DOOR, ...MONEY_OWED];
+export const LIVE: readonly Stage[] = [...BEFORE_ARRIVAL, ...AFTER_ARRIVAL];
 export const SOLD: readonly Stage[] = ['paid', 'completed'];
-export const ENDED: readonly Stage[] = ['completed', 'cancelled', 'expired'];
+/** Nothing more is asked of anyone. */
+export const CLOSED: readonly Stage[] = ['completed', 'cancelled', 'expired'];
+export const ENDED: readonly Stage[] = [...CLOSED, 'unacknowledged'];
 
 /** The steps of the progress bar. */
 export const PROGRESS: readonly Status[] = [
@@ -57,6 +63,7 @@ export function statusOf(stage: Stage): Status {
     case 'billSent':
     case 'billConfirmed':
     case 'paymentClaimed':
+    case 'unacknowledged':
       return 'billed';
     default:
       return stage;

@@ -5,11 +5,19 @@ import { documentId } from '../documents';
 import type { Point } from '../geo/distance';
 import { monthKey, wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
-import { confirmedBill, type Deal, partyIds, personIn } from './deal';
+import {
+  confirmedBill,
+  type Deal,
+  isRefunded,
+  keptPayment,
+  openClaim,
+  partyIds,
+  personIn,
+} from './deal';
+import type { Payment } from './entities';
 import { shownRatings } from './ratings';
 import type { Sale } from './sale';
 import { SOLD } from './stages';
-import { keptPayment } from './steps/payments';
 
 /** A request in brief, for history, guide prices and the operator's charts. Server only. */
 export interface Summary extends Point, Routed {
@@ -32,7 +40,10 @@ export function summaryOf(deal: Deal, coarse: Point): Unstamped<Summary> {
   const audience = new Set([index.month(monthKey(date))]);
   if (sale) {
     const month = monthKey(sale.date);
-    audience.add(index.month(month)).add(index.prices(month, deal.cells.at(-1) ?? ''));
+    audience.add(index.month(month));
+    // Guide prices take only what the seller acknowledged in time. A later answer would change the
+    // price of a finished fortnight, and so give away that one sale's rate.
+    if (!sale.acknowledgement) audience.add(index.prices(month, deal.cells.at(-1) ?? ''));
     for (const userId of partyIds(deal)) audience.add(index.history(month, userId));
   }
   const unsold = deal.stage === 'cancelled' || deal.stage === 'expired' ? deal.stage : 'pending';
@@ -51,12 +62,15 @@ export function summaryOf(deal: Deal, coarse: Point): Unstamped<Summary> {
 }
 
 export function saleOf(deal: Deal): Sale | undefined {
-  const paidAt = deal.reachedAt.paid;
   const bill = confirmedBill(deal);
   const buyer = personIn(deal, 'buyer');
-  if (!SOLD.includes(deal.stage) || paidAt === undefined || !bill || !buyer) return undefined;
-  const kept = keptPayment(deal);
-  const payment = kept ?? deal.payments.find(({ status }) => status === 'succeeded');
+  const claim = deal.stage === 'unacknowledged' ? openClaim(deal) : undefined;
+  if (!(claim || SOLD.includes(deal.stage)) || !bill || !buyer) return undefined;
+  const payment =
+    claim ?? keptPayment(deal) ?? deal.payments.find(({ status }) => status === 'succeeded');
+  // A late answer does not move the sale to another day.
+  const paidAt = payment?.late ? payment.createdAt : deal.reachedAt.paid;
+  if (paidAt === undefined) return undefined;
   return {
     requestId: deal.id,
     date: dateAt(deal, paidAt),
@@ -67,9 +81,17 @@ export function saleOf(deal: Deal): Sale | undefined {
     total: bill.total,
     currency: deal.currency,
     method: payment?.method,
-    refunded: payment !== kept,
+    refunded: isRefunded(deal),
+    acknowledgement: payment && acknowledgementOf(payment),
+    paymentId: claim?.id,
     ratings: deal.stage === 'completed' ? shownRatings(deal) : [],
   };
+}
+
+function acknowledgementOf({ status, late, byOperator }: Payment): Sale['acknowledgement'] {
+  if (byOperator) return 'operator';
+  if (status === 'pending') return 'none';
+  return late ? 'late' : undefined;
 }
 
 function dateAt({ window }: Deal, instant: number): string {

@@ -6,7 +6,7 @@ import { acceptedQuote, confirmedBill, type Deal } from './deal';
 import type { Bill } from './entities';
 import { type Mark, markSchema } from './parts';
 import { ratingsOf } from './ratings';
-import { SOLD } from './stages';
+import { ENDED, SOLD } from './stages';
 
 /** `none` means that the deal counts neither for nor against the collector. */
 type Verdict = 'good' | 'bad' | 'none';
@@ -16,7 +16,7 @@ const VERDICTS: Record<Mark, (deal: Deal) => Verdict> = {
   brokenQuote: quoteVerdict,
 };
 
-/** What a deal adds to one party's record. It counts once it is paid or cancelled. */
+/** What a deal adds to one party's record. It counts once it is paid or has ended. */
 export function tallyOf(deal: Deal, role: Role): Tally {
   if (!isCounted(deal)) return EMPTY_TALLY;
   // A total that moved before the ratings are revealed would give a hidden one away.
@@ -50,7 +50,7 @@ export function marksOf(deal: Deal): { mark: Mark; struck: boolean }[] {
 }
 
 function isCounted({ stage, acceptedQuoteId }: Deal): boolean {
-  return acceptedQuoteId !== undefined && (SOLD.includes(stage) || stage === 'cancelled');
+  return acceptedQuoteId !== undefined && (SOLD.includes(stage) || ENDED.includes(stage));
 }
 
 function standingVerdict(deal: Deal, mark: Mark): Verdict {

@@ -1,26 +1,27 @@
 import type { Role } from '../fields';
-import type { DealAction } from './commands';
-import type { Progress } from './entities';
+import type { RefusalCode } from '../refusal';
+import { isAroundWindow } from '../time/window';
+import type { DealAction, DealCommand } from './commands';
+import type { DealState } from './entities';
 import { AT_THE_DOOR, LIVE, MONEY_OWED, OPEN, SOLD, type Stage } from './stages';
 
 /** `buyer` is the one whose quote was accepted; a `bidder` is any other collector. */
 export type Party = Role | 'bidder';
 
-/** As much of a request as the table looks at. A Request document is one. */
-export interface Situation extends Pick<Progress, 'stage' | 'timeProposal' | 'noDeal'> {
-  ratedBy?: Role[];
-  /** The buyer says that they paid in cash or by transfer, and the seller has not answered. */
-  awaitsReceipt?: boolean;
-}
+/** What a person can do to a request. "Nobody home" is the `turnBack` command with that reason. */
+export type Move = DealAction | 'nobodyHome' | 'repost';
 
 type Rule = { [P in Party]?: readonly Stage[] } & {
-  onlyIf?: (situation: Situation, party: Party) => boolean;
+  onlyIf?: (state: DealState, party: Party) => boolean;
+  onlyWhen?: (state: DealState, now: number) => boolean;
+  /** Why it is refused when the stage is right but a condition is not. */
+  otherwise?: RefusalCode;
 };
 
 const both = (stages: readonly Stage[]): Rule => ({ seller: stages, buyer: stages });
 
 /** Who may do what in which stage. The server enforces it, and the app draws its buttons from it. */
-export const TRANSITIONS: Record<DealAction, Rule> = {
+export const TRANSITIONS: Record<Move, Rule> = {
   edit: { seller: ['open'] },
   quote: { bidder: OPEN },
   withdrawQuote: { bidder: ['quoted'] },
@@ -31,8 +32,17 @@ export const TRANSITIONS: Record<DealAction, Rule> = {
     ...both(['accepted']),
     onlyIf: ({ timeProposal }, me) => isTheirs(timeProposal, me),
   },
-  startTravel: { buyer: ['accepted'] },
+  startTravel: {
+    buyer: ['accepted'],
+    onlyIf: ({ timeProposal }, me) => !isTheirs(timeProposal, me),
+    otherwise: 'answerTimeFirst',
+  },
   turnBack: { buyer: ['travelling'] },
+  nobodyHome: {
+    buyer: ['travelling'],
+    onlyWhen: ({ window }, now) => isAroundWindow(window, now),
+    otherwise: 'notAroundWindow',
+  },
   arrive: { buyer: ['travelling'] },
   sendBill: { buyer: ['arrived'] },
   confirmBill: { seller: ['billSent'] },
@@ -44,11 +54,19 @@ export const TRANSITIONS: Record<DealAction, Rule> = {
   markPaid: { buyer: ['billConfirmed'] },
   // A card can succeed while a cash claim is open. Confirming the cash then refunds the card.
   answerPayment: {
-    seller: [...MONEY_OWED, 'paid'],
-    onlyIf: ({ awaitsReceipt }) => !!awaitsReceipt,
+    seller: [...MONEY_OWED, 'unacknowledged', 'paid'],
+    onlyIf: ({ awaitsReceipt }) => awaitsReceipt,
   },
-  rate: { ...both(SOLD), onlyIf: ({ ratedBy }, me) => !ratedBy?.some((role) => role === me) },
-  sendMessage: both([...LIVE, 'paid']),
+  rate: { ...both(SOLD), onlyIf: ({ ratedBy }, me) => !ratedBy.some((role) => role === me) },
+  sendMessage: {
+    ...both([...LIVE, 'paid']),
+    onlyIf: ({ unreachable }) => !unreachable,
+    otherwise: 'unreachablePerson',
+  },
+  repost: {
+    seller: ['cancelled', 'expired'],
+    onlyIf: ({ cancellation, repostedAs }) => cancellation?.cause !== 'operator' && !repostedAs,
+  },
 };
 
 /** All that someone whose account is being deleted may still do. */
@@ -58,9 +76,30 @@ export const SETTLING_ACTIONS: readonly string[] = [
   'answerPayment',
 ] satisfies DealAction[];
 
-export function can(situation: Situation, party: Party, action: DealAction): boolean {
-  const rule = TRANSITIONS[action];
-  return !!rule[party]?.includes(situation.stage) && (rule.onlyIf?.(situation, party) ?? true);
+export function moveOf(command: DealCommand): Exclude<Move, 'repost'> {
+  return command.type === 'turnBack' && command.reason === 'nobodyHome'
+    ? 'nobodyHome'
+    : command.type;
+}
+
+/** Undefined if the table allows the move. */
+export function whyNot(
+  state: DealState,
+  party: Party,
+  move: Move,
+  now?: number,
+): RefusalCode | undefined {
+  const { [party]: stages, onlyIf, onlyWhen, otherwise = 'changed' } = TRANSITIONS[move];
+  if (!stages?.includes(state.stage)) return 'changed';
+  const inTime = !onlyWhen || (now !== undefined && onlyWhen(state, now));
+  return inTime && (onlyIf?.(state, party) ?? true) ? undefined : otherwise;
+}
+
+/** Only "Nobody home" depends on the time. */
+export function can(state: DealState, party: Party, move: Exclude<Move, 'nobodyHome'>): boolean;
+export function can(state: DealState, party: Party, move: Move, now: number): boolean;
+export function can(state: DealState, party: Party, move: Move, now?: number): boolean {
+  return whyNot(state, party, move, now) === undefined;
 }
 
 export function otherRole(role: Role): Role {

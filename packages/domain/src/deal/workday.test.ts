@@ -36,6 +36,26 @@ describe('planWorkday', () => {
     expect(day.cashToBring).toBe(3000);
   });
 
+  it('takes a pickup whose time is in question out of the round', () => {
+    const day = plan(
+      pickup('asked', 'accepted', { timeProposal: { by: 'seller' } }),
+      pickup('asking', 'accepted', { timeProposal: { by: 'buyer' }, date: '2030-03-12' }),
+      pickup('nobody home', 'accepted', { turnedBack: 'nobodyHome' }),
+      pickup('missed', 'accepted', { date: '2030-03-09' }),
+      pickup('planned', 'accepted', { km: 8 }),
+    );
+    expect(names(day.round)).toEqual(['planned']);
+    expect(names(day.onHold)).toEqual(['asked', 'asking', 'nobody home', 'missed']);
+    expect(day.later).toEqual([]);
+    expect(day.cashToBring).toBe(1000);
+  });
+
+  it('counts no money for a refunded sale', () => {
+    const day = plan(pickup('', 'paid', { refunded: true, reachedAt: { paid: NOW } }));
+    expect(day.bought.money).toBe(0);
+    expect(day.toFinish).toEqual([]);
+  });
+
   it('keeps unfinished sales apart, and brings cash only for those unpaid', () => {
     const bill = { total: 250, lines: [] };
     const day = plan(

@@ -1,15 +1,15 @@
-import type { Doc } from '../documents';
 import type { Point } from '../geo/distance';
 import { planRound } from '../geo/round';
 import { sum } from '../money/arithmetic';
 import { wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
-import type { Bill, Quote } from './entities';
+import type { Bill, DealState, Quote } from './entities';
+import { nextStepOf } from './next-step';
 import { AT_THE_DOOR, MONEY_OWED, SOLD, type Stage } from './stages';
 
 /** As much of a collector's job as their day depends on. */
 export interface Pickup {
-  request: Pick<Doc<'request'>, 'stage' | 'window' | 'reachedAt' | 'ratedBy' | 'lat' | 'lng'>;
+  request: DealState & Point;
   acceptedQuote?: Pick<Quote, 'price'>;
   bill?: Pick<Bill, 'total' | 'lines'>;
 }
@@ -17,12 +17,14 @@ export interface Pickup {
 export interface Workday<P> {
   /** What is under way, and then the rest of today in driving order. */
   round: P[];
+  /** Not to be driven to until the two have settled a time. */
+  onHold: P[];
   /** Visited, and still waiting for a bill, a payment or the collector's rating. */
   toFinish: P[];
   later: P[];
   /** What is still to be paid today: each bill's total, or its quote until there is one. */
   cashToBring: number;
-  /** Of the sales paid today. The weight is in thousandths of a kilo. */
+  /** Of the sales paid today. A refunded one adds no money. The weight is in thousandths of a kilo. */
   bought: { jobs: number; weight: number; money: number };
 }
 
@@ -41,21 +43,32 @@ export function planWorkday<P extends Pickup>(
   const inStage = (stages: readonly Stage[]) =>
     pickups.filter(({ request }) => stages.includes(request.stage));
   const isDue = (pickup: P) => pickup.request.window.pickupDate <= dateAt(pickup, now);
+  const nextStep = ({ request }: P) => nextStepOf(request, 'buyer', now);
+  // A collector who is running late today still makes the stop.
+  const isOnHold = (pickup: P) => {
+    const { action, situation } = nextStep(pickup);
+    const missed =
+      situation === 'overdue' && dateAt(pickup, pickup.request.window.endsAt) < dateAt(pickup, now);
+    return missed || action !== 'startTravel';
+  };
+  const onHold = inStage(['accepted']).filter(isOnHold);
+  const planned = inStage(['accepted']).filter((pickup) => !onHold.includes(pickup));
 
   const visited = pickups.filter((pickup) => reachedToday(pickup, 'arrived')).sort(latestFirst);
   const travelling = inStage(['travelling']);
   const onSite = visited.filter(({ request }) => ON_SITE.includes(request.stage));
   const from = (travelling[0] ?? visited[0])?.request ?? home;
-  const due = inStage(['accepted']).filter(isDue);
+  const due = planned.filter(isDue);
   const stops = due.map((pickup) => ({ ...pickup.request, pickup }));
   const route = planRound(stops, { from, at: now }).map(({ pickup }) => pickup);
   return {
     round: [...travelling, ...onSite, ...route],
+    onHold,
     toFinish: [
       ...inStage([...AT_THE_DOOR, ...MONEY_OWED]).filter((pickup) => !onSite.includes(pickup)),
-      ...inStage(['paid']).filter(({ request }) => !request.ratedBy.includes('buyer')),
+      ...inStage(['paid']).filter((pickup) => nextStep(pickup).action === 'rate'),
     ],
-    later: inStage(['accepted'])
+    later: planned
       .filter((pickup) => !isDue(pickup))
       .sort((a, b) => a.request.window.startsAt - b.request.window.startsAt),
     cashToBring: sum([...due, ...travelling, ...inStage(ON_SITE)].map(amountToPay)),
@@ -76,6 +89,6 @@ function totalsOf(sales: readonly Pickup[]): Workday<Pickup>['bought'] {
   return {
     jobs: sales.length,
     weight: sum(lines.filter(({ unit }) => unit === 'kg').map(({ qty }) => qty)),
-    money: sum(sales.map(amountToPay)),
+    money: sum(sales.filter(({ request }) => !request.refunded).map(amountToPay)),
   };
 }

@@ -67,13 +67,16 @@ const routineActions = {
 };
 
 const onDeal = action({ requestId: idSchema });
+const onPayment = action({ requestId: idSchema, paymentId: z.string().max(16) });
 const onPerson = action({ userId: userIdSchema });
 
 /** What an operator can do. Each is logged, and happens once for each `commandId`. */
 export const operatorActions = {
   closeDeal: onDeal,
   removeListing: onDeal,
-  refund: action({ requestId: idSchema, paymentId: z.string().max(16) }),
+  refund: onPayment,
+  settleAsPaid: onPayment,
+  settleAsUnpaid: onPayment,
   strikeMark: action({ requestId: idSchema, mark: markSchema }),
   removeComment: action({ requestId: idSchema, by: roleSchema }),
   suspend: onPerson,

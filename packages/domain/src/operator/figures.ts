@@ -29,6 +29,8 @@ export const monthFiguresSchema = z.object({
   /** The median, over the requests that got a quote. */
   minutesToQuote: z.number().optional(),
   sales: z.number(),
+  /** How many of those sales the seller has not acknowledged. */
+  unacknowledged: z.number(),
   /** Most money first. */
   materials: z.array(materialFiguresSchema),
   /** Where the most requests ended with no quote. */
@@ -77,6 +79,7 @@ export function addMonths(months: readonly MonthFigures[]): Figures {
     requests: sum(months.map(({ requests }) => requests)),
     quoted: sum(months.map(({ quoted }) => quoted)),
     sales: sum(months.map(({ sales }) => sales)),
+    unacknowledged: sum(months.map(({ unacknowledged }) => unacknowledged)),
     money: sum(materials.map(({ money }) => money)),
     weight: sum(materials.map(({ weight }) => weight)),
     materials,
@@ -94,6 +97,7 @@ function median(values: readonly number[]): number | undefined {
 export class MonthCount {
   private requests = 0;
   private sales = 0;
+  private unacknowledged = 0;
   private materials: MaterialFigures[] = [];
   private readonly minutesToQuote: number[] = [];
   private readonly unanswered: Place[] = [];
@@ -108,17 +112,19 @@ export class MonthCount {
       sale && monthKey(sale.date) === this.month ? [sale] : [],
     );
     this.sales += sold.length;
+    this.unacknowledged += sold.filter(({ acknowledgement }) => acknowledgement === 'none').length;
     this.materials = mergeMaterials([...this.materials, ...totalsByMaterial(sold)]);
   }
 
   figures(): MonthFigures {
-    const { month, requests, sales, materials, minutesToQuote } = this;
+    const { month, requests, sales, unacknowledged, materials, minutesToQuote } = this;
     return {
       month,
       requests,
       quoted: minutesToQuote.length,
       minutesToQuote: median(minutesToQuote),
       sales,
+      unacknowledged,
       materials,
       unanswered: mergePlaces(this.unanswered),
     };

@@ -19,7 +19,14 @@ import { loggedActionSchema } from './actions';
 const namedSchema = z.object({ id: z.string(), name: z.string() });
 export type Named = z.infer<typeof namedSchema>;
 
-const troubleSchema = z.enum(['stuck', 'disputed', 'notReceived', 'unpaid', 'wrongAmount']);
+const troubleSchema = z.enum([
+  'stuck',
+  'disputed',
+  'notReceived',
+  'unacknowledged',
+  'unpaid',
+  'wrongAmount',
+]);
 export type Trouble = z.infer<typeof troubleSchema>;
 
 export const reportRowSchema = z.object({
@@ -41,7 +48,11 @@ export type ReportRow = z.infer<typeof reportRowSchema>;
 export const dealRowSchema = z.object({
   requestId: z.string(),
   stage: stageSchema,
+  refunded: z.boolean().optional(),
   trouble: troubleSchema.optional(),
+  /** Whom it is waiting for, and when it moves on by itself. */
+  turn: z.enum(['seller', 'buyer', 'both']).optional(),
+  deadline: instantSchema.optional(),
   items: z.array(itemSchema),
   seller: namedSchema,
   buyer: namedSchema.optional(),

@@ -9,12 +9,14 @@ export function troubleOf(deal: Deal): Trouble | undefined {
   if (payments.some(({ failure, refund }) => failure === 'wrongAmount' && !refund)) {
     return 'wrongAmount';
   }
+  if (stage === 'unacknowledged') return archived ? undefined : 'unacknowledged';
+  const last = payments.at(-1);
   if (stage === 'cancelled') {
-    const seenTo = archived || cancellation?.cause === 'operator';
+    const seenTo = archived || cancellation?.cause === 'operator' || last?.byOperator;
     return confirmedBill(deal) && !seenTo ? 'unpaid' : undefined;
   }
   if (!LIVE.includes(stage)) return undefined;
-  if (payments.at(-1)?.failure === 'notReceived') return 'notReceived';
+  if (last?.failure === 'notReceived' && !last.byOperator) return 'notReceived';
   if (bills.at(-1)?.status === 'disputed') return 'disputed';
   return isStuck(deal) ? 'stuck' : undefined;
 }

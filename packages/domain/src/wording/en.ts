@@ -55,6 +55,8 @@ export const wording = {
     starsRequired: 'Choose from 1 to 5 stars',
     alreadyRated: 'You have already rated this sale',
 
+    notAroundWindow: 'You can report nobody home only around the pickup time',
+    answerTimeFirst: 'The seller proposed a new time. Answer that first',
     cashOff: 'Cash is not allowed here. Pay by transfer',
     transferOff: 'The seller has no payment code. Pay in cash',
     cardOff: 'Card payment is not set up here',
@@ -137,6 +139,8 @@ export const wording = {
     'bill.disputed': 'The seller disputed the bill',
     'bill.confirmed': 'The bill is confirmed. Pay the seller',
     'payment.claimed': 'The collector says you have been paid. Did you receive it?',
+    'payment.unacknowledged':
+      'The payment is not acknowledged. The sale stays on record, and the seller can still answer',
     'payment.failed': 'The payment did not go through',
     'payment.done': 'The payment is done',
     'payment.refunded': 'A card payment was refunded',

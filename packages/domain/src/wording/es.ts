@@ -52,6 +52,8 @@ export const wording: Wording = {
     reasonRequired: 'Di el motivo',
     starsRequired: 'Elige de 1 a 5 estrellas',
     alreadyRated: 'Ya calificaste esta venta',
+    notAroundWindow: 'Solo puedes avisar que no hay nadie cerca del horario de la recolección',
+    answerTimeFirst: 'Se propuso un nuevo horario. Responde eso primero',
     cashOff: 'Aquí no se permite efectivo. Paga por transferencia',
     transferOff: 'Quien vende no tiene código de cobro. Paga en efectivo',
     cardOff: 'Aquí no está activado el pago con tarjeta',
@@ -133,6 +135,8 @@ export const wording: Wording = {
     'bill.disputed': 'Quien vende reclamó la cuenta',
     'bill.confirmed': 'La cuenta está confirmada. Ya puedes pagar',
     'payment.claimed': 'El reciclador dice que ya te pagó. ¿Recibiste el dinero?',
+    'payment.unacknowledged':
+      'El pago sigue sin confirmar. La venta queda registrada y quien vende aún puede responder',
     'payment.failed': 'El pago no se completó',
     'payment.done': 'El pago está hecho',
     'payment.refunded': 'Se reembolsó un pago con tarjeta',

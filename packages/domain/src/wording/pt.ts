@@ -51,6 +51,8 @@ export const wording: Wording = {
     reasonRequired: 'Diga o motivo',
     starsRequired: 'Escolha de 1 a 5 estrelas',
     alreadyRated: 'Você já avaliou esta venda',
+    notAroundWindow: 'Só é possível avisar que não há ninguém em casa perto do horário da coleta',
+    answerTimeFirst: 'Foi proposto um novo horário. Responda a isso primeiro',
     cashOff: 'Aqui não é permitido dinheiro vivo. Pague por transferência',
     transferOff: 'Quem vende não tem QR code. Pague em dinheiro',
     cardOff: 'O pagamento com cartão não está ativo aqui',
@@ -131,6 +133,8 @@ export const wording: Wording = {
     'bill.disputed': 'Quem vende contestou a nota',
     'bill.confirmed': 'A nota foi confirmada. Já pode pagar',
     'payment.claimed': 'O catador diz que já pagou. Você recebeu?',
+    'payment.unacknowledged':
+      'O pagamento segue sem confirmação. A venda fica registrada e quem vendeu ainda pode responder',
     'payment.failed': 'O pagamento não passou',
     'payment.done': 'O pagamento foi feito',
     'payment.refunded': 'Um pagamento com cartão foi estornado',

@@ -14,8 +14,13 @@ async function tellLiveDeals(
 
 export const leaveDeals: Handler<'leaveDeals'> = async (market, { id }) => {
   const account = await market.accounts.read(id);
-  if (!account || standingOf(account) === 'active') return;
-  await tellLiveDeals(market, id, { type: 'removeParty', userId: id });
+  if (!account) return;
+  const standing = standingOf(account);
+  const type = standing === 'active' ? 'restoreParty' : 'removeParty';
+  await tellLiveDeals(market, id, { type, userId: id });
+  // A run for an older standing could have landed after the run for a newer one.
+  const latest = await market.accounts.read(id);
+  return !latest || standingOf(latest) === standing ? undefined : 'later';
 };
 
 export const endSessions: Handler<'endSessions'> = async ({ accounts, sessions }, { id }) => {
@@ -33,8 +38,10 @@ export const mirrorBlock: Handler<'mirrorBlock'> = async (market, { id, effect: 
   const copied = await market.tellAccount(userId, { type: 'setBlockedBy', userId: id, blocked });
   // Their purge came first, and knew nothing of this block.
   if (!copied.ok) await market.tellAccount(id, { type: 'forgetPerson', userId });
-  else if (blocked)
-    await tellLiveDeals(market, id, { type: 'separate', blockerId: id, blockedId: userId });
+  else {
+    const type = blocked ? 'separate' : 'rejoin';
+    await tellLiveDeals(market, id, { type, blockerId: id, blockedId: userId });
+  }
   const latest = await market.accounts.read(id);
   return !latest || blocked === hasBlocked(latest, userId) ? undefined : 'later';
 };

@@ -27,7 +27,7 @@ function without(deal: Deal, userId: string): Partial<Deal> {
     log,
 
     handles: {},
-    lockedOut: deal.lockedOut.filter((id) => id !== userId),
+    lockedOut: deal.lockedOut.map((id) => (id === userId ? FORGOTTEN.id : id)),
     ratings: deal.ratings.map((rating) => ({ ...rating, comment: undefined })),
     cancellation: deal.cancellation && { cause: deal.cancellation.cause },
     bills: deal.bills.map((bill) => ({

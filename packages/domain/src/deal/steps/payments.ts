@@ -5,6 +5,7 @@ import {
   amend,
   confirmedBill,
   type Deal,
+  keptPayment,
   nextPartId,
   openClaim,
   type Step,
@@ -13,6 +14,7 @@ import {
 } from '../deal';
 import type { Payment } from '../entities';
 import type { PaymentMethod } from '../parts';
+import { cancelDeal } from './exits';
 
 /** Where cash is banned, a transfer is always offered, since a card may not be. */
 export function offeredMethods(
@@ -20,11 +22,6 @@ export function offeredMethods(
   seller: Account | undefined,
 ): { cash: boolean; transfer: boolean } {
   return { cash: cashAllowed, transfer: !cashAllowed || seller?.paymentCodePhotoId !== undefined };
-}
-
-/** The payment that the seller keeps. */
-export function keptPayment(deal: Deal): Payment | undefined {
-  return deal.payments.find(({ status, refund }) => status === 'succeeded' && !refund);
 }
 
 function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
@@ -37,8 +34,13 @@ function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
   };
 }
 
-function recordSuccess(deal: Deal, payment: Payment): Step {
-  const success = { status: 'succeeded', failure: undefined, declineReason: undefined } as const;
+function recordSuccess(deal: Deal, payment: Payment, marks?: Pick<Payment, 'byOperator'>): Step {
+  const success = {
+    ...marks,
+    status: 'succeeded',
+    failure: undefined,
+    declineReason: undefined,
+  } as const;
   const changes = payment.method === 'card' ? ({ ...success, intent: 'closed' } as const) : success;
   const earlier = keptPayment(deal);
   // Of two payments of one bill, the one that a card can give back is refunded.
@@ -91,6 +93,50 @@ export function isRefundable({ method, status, failure, refund }: Payment): bool
   return method === 'card' && !refund && (status === 'succeeded' || failure === 'wrongAmount');
 }
 
+/** Ends a deal whose claim has had no answer. It stays a sale, and the claim stays open. */
+export function leaveUnacknowledged(deal: Deal): Step {
+  const claim = openClaim(deal);
+  return {
+    changes: {
+      stage: 'unacknowledged',
+      payments: claim ? amend(deal.payments, claim, { late: true }) : deal.payments,
+    },
+    notices: tell(deal, 'both', 'payment.unacknowledged'),
+  };
+}
+
+interface ClaimAnswer {
+  paymentId: string;
+  received: boolean;
+  byOperator?: true;
+}
+
+/** Undefined if that payment is not waiting for an answer. */
+export function answerClaim(
+  deal: Deal,
+  { paymentId, received, byOperator }: ClaimAnswer,
+): Step | undefined {
+  const claim = openClaim(deal);
+  if (claim?.id !== paymentId) return undefined;
+  if (received) return recordSuccess(deal, claim, { byOperator });
+  const denial = { status: 'failed', failure: 'notReceived', byOperator } as const;
+  const payments = amend(deal.payments, claim, denial);
+  if (deal.stage === 'paid') return { changes: { payments } };
+  if (deal.stage === 'unacknowledged') {
+    // The time to pay again has passed.
+    const { changes, notices } = cancelDeal(
+      deal,
+      { cause: 'unpaid' },
+      byOperator ? undefined : deal.seller.id,
+    );
+    return { changes: { ...changes, payments }, notices };
+  }
+  return {
+    changes: { payments, stage: 'billConfirmed' },
+    notices: tell(deal, 'buyer', 'payment.failed'),
+  };
+}
+
 export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPayment'> = {
   // A declined intent takes another card, so a bill has at most one that is open.
   startCardPayment(deal, _command, { now }) {
@@ -114,14 +160,7 @@ export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPaymen
   },
 
   answerPayment(deal, { paymentId, received }) {
-    const claim = openClaim(deal);
-    if (claim?.id !== paymentId) return refuse('changed');
-    if (received) return ok(recordSuccess(deal, claim));
-    const payments = amend(deal.payments, claim, { status: 'failed', failure: 'notReceived' });
-    if (deal.stage === 'paid') return ok({ changes: { payments } });
-    return ok({
-      changes: { payments, stage: 'billConfirmed' },
-      notices: tell(deal, 'buyer', 'payment.failed'),
-    });
+    const step = answerClaim(deal, { paymentId, received });
+    return step ? ok(step) : refuse('changed');
   },
 };

@@ -16,12 +16,14 @@ export const pickupSteps: Steps<
     });
   },
 
-  answerTime(deal, { proposalId, agree }, { now }) {
+  answerTime(deal, { proposalId, agree }) {
     const proposal = deal.timeProposal;
     if (proposal?.id !== proposalId) return refuse('changed');
-    if (agree && proposal.window.endsAt <= now) return refuse('windowTooSoon');
     return ok({
-      changes: { timeProposal: undefined, window: agree ? proposal.window : deal.window },
+      changes: {
+        timeProposal: undefined,
+        ...(agree && { window: proposal.window, turnedBack: undefined }),
+      },
       notices: tell(deal, proposal.by, agree ? 'time.agreed' : 'time.declined'),
     });
   },
@@ -31,7 +33,11 @@ export const pickupSteps: Steps<
 
   turnBack: (deal, { reason }, { now }) =>
     ok({
-      changes: { stage: 'accepted', interruptions: [...deal.interruptions, { reason, at: now }] },
+      changes: {
+        stage: 'accepted',
+        turnedBack: reason,
+        interruptions: [...deal.interruptions, { reason, at: now }],
+      },
       notices: tell(deal, 'seller', `job.${reason}`),
     }),
 

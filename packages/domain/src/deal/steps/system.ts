@@ -1,15 +1,18 @@
 import type { SystemCommand } from '../commands';
-import { amend, confirmedBill, type Deal, partyOf, type Step, tell } from '../deal';
+import { amend, type Deal, type Step, tell } from '../deal';
 import type { Mark } from '../parts';
 import { withholdComment } from '../ratings';
-import { ENDED, LIVE, OPEN } from '../stages';
+import { LIVE, OPEN } from '../stages';
 import { marksOf } from '../tally';
+import { rejoin, removeParty, restoreParty, separate } from './departures';
 import { cancelDeal } from './exits';
 import { forget } from './forget';
-import { isRefundable, recordCardOutcome } from './payments';
-import { withdrawQuoteOf } from './quotes';
+import { answerClaim, isRefundable, leaveUnacknowledged, recordCardOutcome } from './payments';
 
-type PaymentCommand = Extract<SystemCommand, { paymentId: string }>;
+type PaymentCommand = Exclude<
+  Extract<SystemCommand, { paymentId: string }>,
+  { type: 'settlePayment' }
+>;
 
 /** Undefined when there is nothing to do. */
 export function systemStep(deal: Deal, command: SystemCommand): Step | undefined {
@@ -21,6 +24,7 @@ export function systemStep(deal: Deal, command: SystemCommand): Step | undefined
         ? undefined
         : { changes: { buyersTold: command.count } };
     case 'close':
+      if (deal.stage === 'paymentClaimed') return leaveUnacknowledged(deal);
       return [...OPEN, ...LIVE].includes(deal.stage)
         ? cancelDeal(deal, { cause: 'operator' })
         : undefined;
@@ -28,10 +32,24 @@ export function systemStep(deal: Deal, command: SystemCommand): Step | undefined
       return strikeMark(deal, command.mark);
     case 'removeComment':
       return withholdComment(deal, command.by);
+    case 'settlePayment':
+      return answerClaim(deal, { ...command, byOperator: true });
+    case 'reserveRepost':
+      return deal.repost
+        ? undefined
+        : { changes: { repost: { requestId: command.requestId, done: false } } };
+    case 'reposted':
+      return deal.repost?.done === false
+        ? { changes: { repost: { ...deal.repost, done: true } } }
+        : undefined;
+    case 'restoreParty':
+      return restoreParty(deal, command.userId);
+    case 'rejoin':
+      return rejoin(deal, command);
     case 'removeParty':
       return removeParty(deal, command.userId);
     case 'separate':
-      return separate(deal, command.blockerId, command.blockedId);
+      return separate(deal, command);
     case 'forget':
       return forget(deal, command.userId);
     default:
@@ -58,24 +76,6 @@ function paymentStep(deal: Deal, command: PaymentCommand): Step | undefined {
       if (payment.refund !== 'owed') return undefined;
       return { ...change({ refund: 'done' }), notices: tell(deal, 'both', 'payment.refunded') };
   }
-}
-
-function removeParty(deal: Deal, userId: string): Step | undefined {
-  if (ENDED.includes(deal.stage) || deal.lockedOut.includes(userId)) return undefined;
-  if (partyOf(deal, userId) === 'bidder') return withdrawQuoteOf(deal, userId);
-  if (confirmedBill(deal)) return { changes: { lockedOut: [...deal.lockedOut, userId] } };
-  return cancelDeal(deal, { cause: 'partyLeft' }, userId);
-}
-
-function separate(deal: Deal, blockerId: string, blockedId: string): Step | undefined {
-  const sellerBlocked = blockerId === deal.seller.id;
-  if ((!sellerBlocked && blockedId !== deal.seller.id) || ENDED.includes(deal.stage))
-    return undefined;
-  const collectorId = sellerBlocked ? blockedId : blockerId;
-  if (partyOf(deal, collectorId) === 'bidder') return withdrawQuoteOf(deal, collectorId);
-  if (confirmedBill(deal)) return withholdComment(deal, sellerBlocked ? 'buyer' : 'seller');
-  // A collector who blocks drops the job as surely as one who cancels it.
-  return cancelDeal(deal, { cause: sellerBlocked ? 'partyLeft' : 'buyer' });
 }
 
 function strikeMark(deal: Deal, mark: Mark): Step | undefined {
