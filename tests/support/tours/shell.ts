@@ -1,6 +1,7 @@
 import { newId, Person } from '../person';
+import { joinByCode } from '../real-service';
 import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, quote, saleAt } from '../sale';
-import type { Stop, Tour } from './tour';
+import { dialogAt, type Stop, type Tour } from './tour';
 
 async function busySeller(server) {
   const seller = await newSeller(server, 'Malee Srisuk', { contact: 'LINE: malee74' });
@@ -47,6 +48,18 @@ function stop(name, who, path, landmark): Stop {
 
 const newcomer = (server) => Person.signIn(server, newId());
 
+const recoveryCard = async (person) =>
+  (await person.call('POST', '/api/sign-in/newCode', { purpose: 'recovery' })).body;
+
+async function withDevices(server) {
+  const seller = await newSeller(server);
+  await joinByCode(server, (await recoveryCard(seller)).code);
+  await recoveryCard(seller);
+  return seller;
+}
+
+const devices = stop('devices', withDevices, '/devices', 'h2');
+
 export const shellTour: Tour = [
   stop('sign-in', undefined, '/sign-in', 'input'),
   stop('not-found', undefined, '/no-such-page', 'h2'),
@@ -80,6 +93,18 @@ export const shellTour: Tour = [
   stop('getting-paid', newSeller, '/payouts', 'h2'),
   stop('display', newSeller, '/display', '[role=radio]'),
   stop('blocked', blocker, '/blocked', 'text=Somchai'),
+  devices,
+  dialogAt(devices, 'Add a device'),
+  stop('join', undefined, '/join', 'input'),
+  {
+    name: 'join-by-card',
+    async reach({ server, visit }) {
+      const { code } = await recoveryCard(await newSeller(server, 'Malee Srisuk'));
+      const page = await visit(`/join#${code}`);
+      await page.getByRole('heading', { level: 2 }).waitFor();
+      return page;
+    },
+  },
   stop('my-data', newSeller, '/my-data', 'h2'),
   stop('help', newSeller, '/help', 'input'),
   stop('request-gone', newSeller, `/open/${newId()}`, 'h2'),

@@ -1,1 +1,0 @@
-export { ownProvider as tryOutProvider } from './own';
