@@ -1,18 +1,20 @@
 // The market's own sign-in on a gateway: after a move, and with two servers.
 import { expect, onTestFinished, test } from 'vitest';
-import { ownProvider } from '../../apps/server/src/providers/identity/own';
+import { identityProviders } from '../../apps/server/src/providers/identity/identity';
 import { startServer } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
 import { connectAsServer } from '../../apps/server/src/store/app-services';
 import { moveInstallation } from '../../apps/server/src/store/move';
+import { startGoogle } from '../stand-ins/sign-in';
 import { freePort, gatewayEnv, startGateway } from '../support/gateway';
+import { Person } from '../support/person';
 import { firstOperator, joinByCode, joinByName } from '../support/real-service';
 import { openEmbedded, scratchFolder } from './harness';
 
-async function newSite() {
+async function newSite(providers = {}) {
   const [PORT, DATA_DIR] = [await freePort(), scratchFolder()];
   const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
-  const gateway = await startGateway([ownProvider(PUBLIC_URL)]);
+  const gateway = await startGateway(identityProviders({ ...providers, PUBLIC_URL }));
   onTestFinished(gateway.close);
   const common = {
     PORT,
@@ -62,6 +64,20 @@ test('two servers share one key, a code works on only one, and a removal reaches
 
   const card = await (await firstOperator(first)).addMember('Ravi');
   expect((await joinByCode(second, card.code)).id).toBe(card.userId);
+});
+
+test('a card opens an account that began at Google, and Google still opens it', async () => {
+  const google = await startGoogle();
+  onTestFinished(google.close);
+  const server = await (await newSite(google.env)).startOnGateway(google.env);
+  const byGoogle = async () => Person.withToken(server, await google.idToken('Dao'), 'Dao');
+  const dao = await byGoogle();
+  await dao.send('register', { displayName: 'Dao', locale: 'en', activeRole: 'seller' });
+  const operator = await firstOperator(server);
+  const { body } = await operator.signInCall('issueCard', { userId: dao.id, reason: 'Lost' });
+  for (const person of [await joinByCode(server, body.code), await byGoogle()]) {
+    expect(await person.get(`user:${dao.id}`)).toMatchObject({ displayName: 'Dao' });
+  }
 });
 
 test('a move keeps the key, the devices and the cards, and a used card stays used', async () => {

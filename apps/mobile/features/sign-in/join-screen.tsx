@@ -14,7 +14,10 @@ import { OtherWaysIn } from './other-ways-in';
 
 /** Where a card or a link leads. Opening it only looks the code up; a tap uses it. */
 export function JoinScreen(): ReactNode {
-  const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const { '#': fragment = '', code = fragment } = useLocalSearchParams<{
+    '#'?: string;
+    code?: string;
+  }>();
   return <Join key={code} linkedCode={code} />;
 }
 

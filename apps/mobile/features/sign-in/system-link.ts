@@ -11,6 +11,9 @@ const NEEDS_NO_SESSION = ['', 'sign-in', 'join', 'privacy'];
  */
 export function redirectSystemPath({ path: link }: { path: string }): string {
   const path = LINK.exec(link)?.[1] ?? '';
+  // A phone's router drops a link's fragment, which is where a card has its code.
+  const code = path === 'join' && /#(\d+)$/.exec(link)?.[1];
+  if (code) return `/join?code=${code}`;
   if (storedSession(environment) || NEEDS_NO_SESSION.includes(path)) return link;
   return `/sign-in?next=${encodeURIComponent(`/${path}`)}`;
 }
