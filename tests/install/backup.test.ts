@@ -40,7 +40,7 @@ function startLoad(server) {
   };
 }
 
-test('a backup taken under load restores every command acknowledged before it, and the photos', async () => {
+test('a backup taken under load restores every command acknowledged before it, the photos and the logo', async () => {
   const [old, fresh] = [newFolder(), newFolder()];
   const server = await old.start();
   const { seller, requestId } = await saleAt(server, 'paid');
@@ -48,6 +48,13 @@ test('a backup taken under load restores every command acknowledged before it, a
   const photo = async () =>
     (await seller.call('GET', `/market/photo:${requestId}:${photoId}/full`)).body;
   const original = await photo();
+
+  await old.run(['operators', 'add', seller.id]);
+  const logoId = newId();
+  await seller.call('PUT', `/api/photos/profile/${logoId}`, original);
+  await seller.call('POST', '/api/operator/saveLogo', { commandId: newId(), photoId: logoId });
+  const icon = async () => (await seller.call('GET', '/icons/icon-192.png')).body;
+  const logo = await icon();
 
   const load = startLoad(server);
   await expect.poll(() => load.acknowledged.length).toBeGreaterThan(300);
@@ -73,6 +80,8 @@ test('a backup taken under load restores every command acknowledged before it, a
     expect((await person.get(document._id)).version).toBeGreaterThanOrEqual(document.version);
   }
   expect((await photo()).equals(original)).toBe(true);
+  expect(await seller.get('site')).toMatchObject({ logoId });
+  expect((await icon()).equals(logo)).toBe(true);
   await seller.send('rate', { requestId, stars: 5 });
 });
 

@@ -34,7 +34,7 @@ test('a device stays signed in for a year without use, by a cookie that each use
     await malee.signInAgain();
     expect(await malee.get(`user:${malee.id}`)).toMatchObject({ displayName: 'Malee' });
   }
-  expect((await malee.signInCall('resume')).headers.get('set-cookie')).toMatch(
+  expect((await malee.signInCall('resume')).headers.getSetCookie()[0]).toMatch(
     /Max-Age=34560000; Path=\/api; HttpOnly; Secure; SameSite=Lax$/,
   );
   server.skip(401 * DAY);

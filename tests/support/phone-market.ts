@@ -1,5 +1,6 @@
 // The server, the stand-ins and the other people for the phone's tests, in a process of its own:
 // Jest's globals are a phone's, on which the server cannot run.
+import { addOperator } from '../../apps/server/src/cli/operators';
 import { startServices } from '../stand-ins/services';
 import { startApple, startGoogle } from '../stand-ins/sign-in';
 import { CARDS } from '../stand-ins/stripe-ledger';
@@ -58,6 +59,7 @@ const operations = {
     };
   },
 
+  makeOperator: ({ id }) => addOperator(server.market, { who: id }),
   publish: (seller) => publish(personOf(seller), { place: placeOf(seller) }),
   async saleAt(stage, { seller, buyer }) {
     const parties = { seller: personOf(seller), buyer: personOf(buyer) };

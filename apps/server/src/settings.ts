@@ -46,7 +46,9 @@ export const settingsSchema = z.object({
     .describe('The embedded database’s folder: `data/service`, or `data/try-out` in try-out mode.'),
   MAP_CENTRE: point
     .prefault('13.7563,100.5018')
-    .describe('Where a map opens for someone new, as latitude,longitude.'),
+    .describe(
+      'Where a map opens, as latitude,longitude, until an operator sets the market’s place.',
+    ),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -1,7 +1,7 @@
 import { type Announcement, announcementSchema, LIMITS } from '@junk-market/domain';
 import type { LanguageCode } from '@junk-market/domain/wording/languages';
-import Check from 'lucide-react-native/icons/check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -67,7 +67,7 @@ export function AnnouncementsScreen(): ReactNode {
           hint={t('languageHint')}
           options={LANGUAGE_OPTIONS.map((option) => ({
             ...option,
-            icon: texts[option.value] ? Check : undefined,
+            icon: texts[option.value] ? PenLine : undefined,
           }))}
           value={language}
           onChange={setLanguage}

@@ -34,3 +34,4 @@ describe('push', () => void require('./push'));
 describe('the card sheet', () => void require('./card'));
 describe('storage and the network', () => void require('./offline'));
 describe('phone habits', () => void require('./habits'));
+describe('setting the market up', () => void require('./setup'));

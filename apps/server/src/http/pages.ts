@@ -5,8 +5,8 @@ import { FRONT_PAGE_PATH, frontPage } from '../pages/front-page';
 import { PRINT_SCRIPT, printedPage, SHEET_NAMES } from '../pages/printed';
 import { readerOf } from '../pages/reader';
 import { sendPage } from '../pages/shell';
-import { readSessionCookie } from '../store/session-cookie';
 import { compressLongAnswers } from './answers';
+import { looksSignedIn } from './sign-in';
 
 /** The pages that the server writes. The service worker's `SERVER_PATHS` must let each through. */
 export const pageRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { market }) => {
@@ -19,9 +19,9 @@ export const pageRoutes: FastifyPluginAsync<{ market: Market }> = async (app, { 
 
   app.get(FRONT_PAGE_PATH, sendFrontPage);
 
-  // The cookie is not checked: the app opens from its own copy, and finds out for itself.
+  // No session is checked: the app opens from its own copy, and finds out for itself.
   app.get('/', (request, reply) => {
-    const isStranger = market.settings.PUBLIC_URL && !readSessionCookie(request.headers.cookie);
+    const isStranger = market.settings.PUBLIC_URL && !looksSignedIn(request);
     reply.header('vary', 'cookie');
     return isStranger ? sendFrontPage(request, reply) : reply.sendFile('index.html');
   });

@@ -19,6 +19,13 @@ import { RATES, requireSession } from './require-session';
 import { networkOf, SignInLimits } from './sign-in-limits';
 
 const DEVICE_COOKIE = 'device';
+/** Tells the front page that there is a key, which itself goes only to `/api`. */
+const MEMBER_COOKIE = 'member';
+
+/** A hint, and no proof, that this browser can sign itself in. */
+export function looksSignedIn({ headers: { cookie } }: FastifyRequest): boolean {
+  return Boolean(readSessionCookie(cookie) || parseCookie(cookie ?? '')[MEMBER_COOKIE]);
+}
 
 export function readDeviceKey({ headers }: FastifyRequest): string | undefined {
   return parseCookie(headers.cookie ?? '')[DEVICE_COOKIE];
@@ -31,16 +38,16 @@ function visitorOf({ origin, sessions }: Market, reply: FastifyReply): Visitor {
     sessionUserId: async () => (sessionId ? sessions.identify(sessionId) : undefined),
     // Safari deletes what a script stored after a week, and spares a cookie that the server set.
     setDeviceKey(value) {
-      const cookie = stringifySetCookie({
-        name: DEVICE_COOKIE,
-        value,
+      const attributes = {
         maxAge: value ? DEVICE_LIFETIME_MS / 1000 : 0,
-        path: '/api',
         httpOnly: true,
         sameSite: 'lax',
         secure: origin.startsWith('https:'),
-      });
-      reply.header('set-cookie', cookie);
+      } as const;
+      reply.header('set-cookie', [
+        stringifySetCookie({ name: DEVICE_COOKIE, value, path: '/api', ...attributes }),
+        stringifySetCookie({ name: MEMBER_COOKIE, value: value && '1', path: '/', ...attributes }),
+      ]);
     },
   };
 }
