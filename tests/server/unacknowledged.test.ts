@@ -1,7 +1,8 @@
 // The collector says that they paid, and the seller never answers.
 import { DAY, HOUR, index, monthKey } from '@junk-market/domain';
-import { repairOldDeal, saleOf } from '@junk-market/domain/server';
+import { saleOf } from '@junk-market/domain/server';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { repairOldDeal } from '../../apps/server/src/migrations/repair-deal';
 import { newOperator } from '../support/operator';
 import { saleAt } from '../support/sale';
 import { startTestServer } from '../support/server';

@@ -9,7 +9,6 @@ export * from './deal/deal';
 export * from './deal/decide';
 export * from './deal/project';
 export { ratingsOf } from './deal/ratings';
-export * from './deal/repair';
 export { openDeal } from './deal/steps/listing';
 export { isRefundable, offeredMethods } from './deal/steps/payments';
 export * from './deal/summary';

@@ -23,6 +23,8 @@ import type { Pending, RecordKind, StoredRecord } from '../records/record';
 import { HASH_MARK, PRIVATE_PREFIXES, type StoredId } from '../records/stored-id';
 import type { Document, Store, Stored } from '../store/store';
 
+import { repairOldDeal } from './repair-deal';
+
 interface Context {
   store: Store;
   storedId: StoredId;
@@ -88,7 +90,7 @@ async function copyInboxes({ store, storedId }: Context): Promise<void> {
 
 async function upgradeDeal(old: OldRecord<OldDeal>, context: Context): Promise<Deal> {
   const { messages, ...kept } = old.state;
-  const deal: Deal = { ...kept, pingKey: newPingKey() };
+  const deal = repairOldDeal({ ...kept, pingKey: newPingKey() });
   if (messages.length > 0) {
     const chat: Chat = {
       id: deal.id,

@@ -35,11 +35,11 @@ function stillCounts({ at }: RecentAction, now: number): boolean {
   return Math.abs(now - at) < DAY;
 }
 
-export function isRecent(
-  recent: readonly RecentAction[],
-  { kind, key, at }: RecentAction,
-): boolean {
-  return recent.some((each) => each.kind === kind && each.key === key && stillCounts(each, at));
+/** The latest actions are kept whatever their age, in case the clock that judges it is wrong. */
+const ALWAYS_KEPT = 20;
+
+export function isRecent(recent: readonly RecentAction[], { kind, key }: RecentAction): boolean {
+  return recent.some((each) => each.kind === kind && each.key === key);
 }
 
 /** The last 24 hours' actions with this one, unless it is one too many. */
@@ -48,8 +48,11 @@ export function withAction(
   action: RecentAction,
 ): Result<RecentAction[]> {
   const { max, refusal = 'tooOftenToday', forEachKey }: Allowance = ALLOWANCES[action.kind];
-  const kept = recent.filter((each) => stillCounts(each, action.at));
-  const alike = kept.filter(
+  const counted = recent.filter((each) => stillCounts(each, action.at));
+  const kept = recent.filter(
+    (each, position) => position >= recent.length - ALWAYS_KEPT || stillCounts(each, action.at),
+  );
+  const alike = counted.filter(
     ({ kind, key }) => kind === action.kind && (!forEachKey || key === action.key),
   );
   return alike.length < max ? ok([...kept, action]) : refuse(refusal, { max });

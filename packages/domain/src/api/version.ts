@@ -2,7 +2,7 @@
 export const APP_VERSION_HEADER = 'App-Version';
 
 /** Raise it with a release whose documents or commands earlier apps cannot handle. */
-export const OLDEST_APP = '0.2.2';
+export const OLDEST_APP = '0.3.0';
 
 export const VERSION_PATTERN = /^\d+\.\d+\.\d+/;
 

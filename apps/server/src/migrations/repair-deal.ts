@@ -1,4 +1,4 @@
-import { amend, type Deal } from './deal';
+import { amend, type Deal } from '@junk-market/domain/server';
 
 /** Brings a deal that 0.2.2 or earlier stored up to date. Doing it again changes nothing. */
 export function repairOldDeal(deal: Deal): Deal {
