@@ -123,7 +123,7 @@ const COUNTS = {
       const { requestId } = await saleAt(server, 'open');
       const offer = { requestId, listingRevision: 1, price: 100 };
       return async () =>
-        (await newBuyer(server, 'Ravi', { home: north(9) })).attempt('quote', offer);
+        (await newBuyer(server, 'Ravi', { home: north(4) })).attempt('quote', offer);
     },
   ],
   messagesPerPerson: [
@@ -152,6 +152,27 @@ const COUNTS = {
       repeatAsSeller((seller, count) =>
         seller.attempt('updateProfile', { area: { home: north(50 * count), radiusKm: 1 } }),
       ),
+  ],
+  editsPerDay: [
+    'tooOftenToday',
+    async () => {
+      const seller = await newSeller(server);
+      const form = await requestForm(seller);
+      await seller.send('publish', form);
+      return () => seller.attempt('edit', form);
+    },
+  ],
+  accountChangesPerDay: [
+    'tooOftenToday',
+    () => repeatAsSeller((seller) => seller.attempt('updateProfile', { paused: true })),
+  ],
+  unblocksPerDay: [
+    'tooOftenToday',
+    async () => {
+      const [seller, { id: userId }] = [await newSeller(server), await newSeller(server)];
+      return () =>
+        seller.send('block', { userId }).then(() => seller.attempt('unblock', { userId }));
+    },
   ],
   blockedPeople: [
     'tooMany',

@@ -13,7 +13,6 @@ export const LIMITS = {
   /** Of all of one person's requests together. */
   editsPerDay: 10,
   accountChangesPerDay: 1000,
-
   /** Of one and the same person. */
   unblocksPerDay: 3,
   daysAhead: 60,
