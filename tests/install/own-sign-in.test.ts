@@ -16,7 +16,10 @@ test('the server prints a link until someone is the operator, and commands print
   await expect(joinByCode(server, codeIn(server.printed.stdout), newcomer)).rejects.toThrow(
     'codeUnknown',
   );
-  const { id } = await joinByCode(server, codeIn(stdout), newcomer);
+  const operator = await joinByCode(server, codeIn(stdout), newcomer);
+  const { id } = operator;
+  // The passkey library is loaded on demand, so this shows that the build holds it.
+  expect((await operator.signInCall('passkeyOptions')).body.rp.id).toBe('market.example.org');
   expect(await folder.run(['operators', 'link'], SERVICE)).toEqual(refusal(1, /has an operator/));
   const recovery = await folder.run(['operators', 'recover', id], SERVICE);
   expect((await joinByCode(server, codeIn(recovery.stdout))).id).toBe(id);

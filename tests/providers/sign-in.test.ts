@@ -86,10 +86,7 @@ describe('try-out mode’s provider', () => {
   it('can be used through discovery, with a key that outlives a restart', async () => {
     const { idToken } = (await tokenFor('Malee')).body;
     await tryOut.restart();
-    const discovery = await nobodyAt(tryOut).call(
-      'GET',
-      '/try-out/.well-known/openid-configuration',
-    );
+    const discovery = await nobodyAt(tryOut).call('GET', '/auth/.well-known/openid-configuration');
     const { issuer, jwks_uri } = discovery.body;
     const { payload } = await jwtVerify(idToken, createRemoteJWKSet(new URL(jwks_uri)), { issuer });
     expect(payload.name).toBe('Malee');

@@ -42,8 +42,8 @@ export async function createDatabase(
   const plan = {
     bucket: name,
     // A gateway fetches each provider's discovery page, and a test reaches only this computer.
-    identityProviders: identityProviders.filter(
-      ({ jwksUrl }) => new URL(jwksUrl).hostname === '127.0.0.1',
+    identityProviders: identityProviders.filter(({ jwksUrl }) =>
+      ['127.0.0.1', 'localhost'].includes(new URL(jwksUrl).hostname),
     ),
     syncFunction: compileSyncFunction(),
     origin: 'http://127.0.0.1',

@@ -1,6 +1,7 @@
 // A market in real service, with no outside account, and the ways into it.
 import { firstOperatorLink } from '../../apps/server/src/sign-in/issue-code';
 import { launchBrowser, openPhone, type Phone } from './browser';
+import { freePort } from './free-port';
 import { startHttpsProxy } from './https-proxy';
 import { asOperator } from './operator';
 import { newId, Person } from './person';
@@ -67,11 +68,14 @@ export async function firstOperator(server, displayName = 'Noor') {
 /** The server behind HTTPS at `server.publicUrl`. `server.url` reaches it without the proxy. */
 export async function startRealService({ env = {}, ...options } = {}) {
   const proxy = await startHttpsProxy(() => server.url);
+  const PORT = String(await freePort());
+  // A gateway fetches the market's keys, and would not trust the proxy's certificate.
+  const address = process.env.TEST_GATEWAY_URL ? `http://127.0.0.1:${PORT}` : proxy.url;
   // A passkey needs a host name.
-  const publicUrl = proxy.url.replace('127.0.0.1', 'localhost');
+  const publicUrl = address.replace('127.0.0.1', 'localhost');
   const server = await startTestServer({
     ...options,
-    env: { PUBLIC_URL: publicUrl, CURRENCY: 'USD', ...env },
+    env: { PORT, PUBLIC_URL: publicUrl, CURRENCY: 'USD', ...env },
   });
   const { close } = server;
   return Object.assign(server, { publicUrl, close: () => close().finally(proxy.close) });
