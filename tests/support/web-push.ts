@@ -82,7 +82,18 @@ export async function connectPushes(page: Page, webPush) {
         () => webPush.pushesTo(subscription?.token).findLast((push) => push.payload.body === body),
         PATIENCE,
       );
+      // Chromium can forget a notification if it is asked for the list while still showing it.
+      const serviceWorker = await worker();
+      await serviceWorker.evaluate(`self.showing = new Promise((resolve) => {
+        registration.showNotification = (...parts) => {
+          delete registration.showNotification;
+          const showing = registration.showNotification(...parts);
+          resolve(showing);
+          return showing;
+        };
+      }); undefined`);
       await deliver(payload);
+      await serviceWorker.evaluate('showing');
       return vi.waitUntil(async () => (await shown()).find((each) => each.body === body), PATIENCE);
     },
 
