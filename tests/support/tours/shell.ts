@@ -58,7 +58,7 @@ async function withDevices(server) {
   return seller;
 }
 
-const devices = stop('devices', withDevices, '/devices', 'h2');
+const devices = stop('devices', withDevices, '/devices', 'text=Android');
 
 export const shellTour: Tour = [
   stop('sign-in', undefined, '/sign-in', 'input'),
