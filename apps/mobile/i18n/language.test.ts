@@ -11,6 +11,7 @@ vi.mock('@/platform/storage', () => ({
 vi.mock('@/platform/storage/other-windows', () => ({ onChangeElsewhere() {} }));
 vi.mock('./device', () => ({
   deviceLocales: () => device.locales,
+  linkedLanguage: () => device.linked,
   applyDirection({ rtl }) {
     device.direction = rtl ? 'rtl' : 'ltr';
   },
@@ -37,6 +38,22 @@ async function start(...locales: string[]) {
 beforeEach(() => {
   device.stored.clear();
   device.online = true;
+  device.linked = null;
+});
+
+it('takes a link’s language over the device’s, but not over one that was chosen', async () => {
+  device.linked = 'he';
+  const { i18n, setLanguage } = await start('en-US');
+  expect(i18n.language).toBe('he');
+  await setLanguage('en');
+  expect((await start('en-US')).i18n.language).toBe('en');
+});
+
+it('keeps the market’s name, and its language for a device that has none of ours', async () => {
+  (await start('en-US')).adoptMarket('{{Co-op}}', 'he');
+  expect((await start('en-US')).i18n.language).toBe('en');
+  const { i18n } = await start('fi-FI');
+  expect([i18n.language, i18n.t('appName')]).toEqual(['he', '{{Co-op}}']);
 });
 
 it("starts in the first of the device's languages that it has, or else in English", async () => {
