@@ -4,6 +4,7 @@ import { DAY } from '@junk-market/domain';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { firstOperatorLink } from '../../apps/server/src/sign-in/issue-code';
 import { button, field, heading, sees, tab } from '../support/app';
+import { hasRealGateway } from '../support/real-gateway';
 import { joinByName, startRealApp } from '../support/real-service';
 
 const app = await startRealApp();
@@ -80,12 +81,20 @@ test('a second device joins by a code whose first reply is lost, and is then rem
   await sees(second, 'You are offline');
   await button(second, 'Sign in').click();
   await atHome(second);
+  await second.waitForFunction(() => JSON.stringify(localStorage).includes('Tomás'));
 
   await sees(first, 'This code has been used');
   await button(dialog(first), 'Close').click();
   await button(first, 'Remove iPhone · Safari').click();
   await button(dialog(first), 'Remove').click();
-  await sees(second, 'Sign in again to go on');
+  // A gateway goes on holding a poll whose session has ended, so the device learns at its next call.
+  if (hasRealGateway) {
+    await dialog(first).waitFor({ state: 'detached' });
+    await server.settle();
+    await second.reload();
+  }
+  await sees(second, 'This device has been signed out');
+  expect(await second.evaluate(() => JSON.stringify(localStorage))).not.toContain('Tomás');
   await first.goto('/home');
   await atHome(first);
 });

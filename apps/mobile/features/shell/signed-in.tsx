@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { activeClient, releaseClient } from '@/market/session/active-client';
 import { ClientContext, useClient, useClientValue, useOnline } from '@/market/session/client';
+import { wasDeviceRemoved } from '@/market/session/device-key';
 import { signOut } from '@/market/session/sign-out';
 import { onForegroundChange } from '@/platform/foreground';
 import { stopTracking } from '@/platform/location';
@@ -42,20 +43,21 @@ function WhileActive({ children }: { children: ReactNode }): ReactNode {
   const online = useOnline();
   const session = useClientValue(({ status }) => status.session);
   const tooOld = useClientValue(({ status }) => status.update === 'required');
-  // The purge of a deleted account ends its sessions, and the device's copy must go with it.
-  const purged = session === 'expired' && client.user?.standing === 'deleting';
+  // A purged account and a removed device, which may be in a stranger's hands, keep no copy.
+  const mustWipe =
+    session === 'expired' && (client.user?.standing === 'deleting' || wasDeviceRemoved());
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
   );
   useEffect(() => onlineManager.setOnline(online), [online]);
   useEffect(() => {
     if (session === 'active') return followDevice(client);
-    if (purged) return void signOut(client);
+    if (mustWipe) return void signOut(client);
     releaseClient();
     void stopTracking();
-  }, [client, session, purged]);
+  }, [client, session, mustWipe]);
 
-  if (purged) return null;
+  if (mustWipe) return null;
   if (session === 'expired') return <ToSignIn expired />;
   if (session === 'ended') return <Redirect href="/" />;
   return (

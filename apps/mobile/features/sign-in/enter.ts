@@ -1,7 +1,7 @@
 import { request } from '@junk-market/client/http';
 import { signIn, storedSession } from '@junk-market/client/session';
 import { jwtDecode } from 'jwt-decode';
-import { callSignIn } from '@/market/session/device-key';
+import { callSignIn, forgetRemoval } from '@/market/session/device-key';
 import { environment } from '@/market/session/environment';
 import { type Identity, storeIdentity } from '@/market/session/identity';
 import { deviceName } from '@/platform/sign-in/device-name';
@@ -15,6 +15,7 @@ export async function enter(
   const previous = storedSession(environment);
   const session = await signIn(environment, idToken);
   if (!session) return false;
+  forgetRemoval();
   // Someone whose session ran out never signed out, so their photos are still here.
   if (previous && previous.userId !== session.userId) {
     await (await import('@/platform/wipe')).wipeAccount(previous.userId);

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { LanguageChoice } from '@/market/fields/language-choice';
 import { useRefusalText } from '@/market/hooks/refusal-text';
-import { resumeDevice } from '@/market/session/device-key';
+import { resumeDevice, wasDeviceRemoved } from '@/market/session/device-key';
 import { environment } from '@/market/session/environment';
 import type { Identity } from '@/market/session/identity';
 import { SIGN_IN_PROVIDERS } from '@/market/session/providers';
@@ -97,6 +97,7 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
       broad
     >
       <Banner message={expired ? t('expired') : undefined} />
+      <Banner message={wasDeviceRemoved() ? t('removed') : undefined} />
       <Stack justify="center" grow>
         <Panes
           first={

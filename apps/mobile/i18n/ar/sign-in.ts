@@ -31,6 +31,7 @@ export const signIn: Translation<'signIn'> = {
   busy: 'جارٍ الدخول…',
   failed: 'تعذّر الدخول، حاول مرة أخرى',
   expired: 'سجّل الدخول من جديد للمتابعة. مسوداتك محفوظة.',
+  removed: 'سُجِّل خروج هذا الجهاز. إن كان لديك حساب فعُد ببطاقة أو مفتاح مرور أو جهاز آخر.',
   language: 'اللغة',
   languageFailed: 'تعذّر تنزيل هذه اللغة. تحقق من الإنترنت وحاول مرة أخرى.',
   privacy: introduction.privacy,

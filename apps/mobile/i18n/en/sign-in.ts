@@ -30,6 +30,8 @@ export const signIn = {
   busy: 'Signing in…',
   failed: "Can't sign in, try again",
   expired: 'Sign in again to go on. Your drafts are kept.',
+  removed:
+    'This device has been signed out. If you have an account, get back in with a card, a passkey or another device.',
   language: 'Language',
   languageFailed: 'That language could not be downloaded. Check your connection and try again.',
   privacy: introduction.privacy,

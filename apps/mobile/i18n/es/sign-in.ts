@@ -32,6 +32,8 @@ export const signIn: Translation<'signIn'> = {
   busy: 'Entrando…',
   failed: 'No se pudo entrar, intenta de nuevo',
   expired: 'Vuelve a entrar para seguir. Tus borradores están guardados.',
+  removed:
+    'Se cerró la sesión de este dispositivo. Si tienes cuenta, vuelve a entrar con una tarjeta, una llave de acceso u otro dispositivo.',
   language: 'Idioma',
   languageFailed: 'No se pudo descargar ese idioma. Revisa tu conexión e intenta de nuevo.',
   privacy: introduction.privacy,

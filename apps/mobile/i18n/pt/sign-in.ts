@@ -31,6 +31,8 @@ export const signIn: Translation<'signIn'> = {
   busy: 'Entrando…',
   failed: 'Não foi possível entrar, tente de novo',
   expired: 'Entre de novo para continuar. Seus rascunhos estão guardados.',
+  removed:
+    'Este aparelho saiu da conta. Se você tem conta, volte com um cartão, uma chave de acesso ou outro aparelho.',
   language: 'Idioma',
   languageFailed: 'Não foi possível baixar esse idioma. Confira sua conexão e tente de novo.',
   privacy: introduction.privacy,

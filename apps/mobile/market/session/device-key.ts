@@ -12,10 +12,15 @@ const COOKIE_KEY = 'deviceCookie';
 const DEVICE_ID_KEY = 'deviceId';
 const USED_AT_KEY = 'deviceKeyUsedAt';
 const SIGNING_OUT_KEY = 'deviceSigningOut';
+const REMOVED_KEY = 'deviceRemoved';
 const REFRESH_AFTER_MS = 24 * 60 * 60 * 1000;
 const OFFLINE: Refusal = { ok: false, code: 'offline' };
 
 const { deviceStore } = environment;
+
+function forgetKey(): void {
+  for (const name of [COOKIE_KEY, DEVICE_ID_KEY, SIGNING_OUT_KEY]) deviceStore.remove(name);
+}
 
 async function post<N extends OpenSignInName>(
   name: N,
@@ -32,6 +37,10 @@ async function post<N extends OpenSignInName>(
   });
   // A public hotspot answers 200 with its own page.
   if (typeof reply?.data !== 'object' || reply.data === null) return OFFLINE;
+  if ('code' in reply.data && reply.data.code === 'signInRequired' && thisDeviceId()) {
+    forgetKey();
+    deviceStore.set(REMOVED_KEY, 'yes');
+  }
   if (reply.status !== 200) return { ...OFFLINE, ...reply.data };
   if ('deviceId' in reply.data) {
     const cookie = /\bdevice=[^;]+/.exec(String(reply.headers['set-cookie']))?.[0];
@@ -46,7 +55,7 @@ async function post<N extends OpenSignInName>(
 async function finishGivingUp(): Promise<boolean> {
   if (!deviceStore.getString(SIGNING_OUT_KEY)) return true;
   if (!(await post('signOut', {})).ok) return false;
-  for (const key of [COOKIE_KEY, DEVICE_ID_KEY, SIGNING_OUT_KEY]) deviceStore.remove(key);
+  forgetKey();
   return true;
 }
 
@@ -67,6 +76,15 @@ export async function resumeDevice(): Promise<SignInResult> {
 
 export function thisDeviceId(): string | undefined {
   return deviceStore.getString(DEVICE_ID_KEY);
+}
+
+/** Whether the server has refused this device's key since the last sign-in. */
+export function wasDeviceRemoved(): boolean {
+  return !!deviceStore.getString(REMOVED_KEY);
+}
+
+export function forgetRemoval(): void {
+  deviceStore.remove(REMOVED_KEY);
 }
 
 /** The key is never used again. The sign-in screen's first call has the server forget it. */
