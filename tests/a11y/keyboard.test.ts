@@ -65,9 +65,8 @@ async function publish(seller) {
 }
 
 async function rate(page, name) {
-  await press(button(page, `Rate ${name}`));
+  await sees(page, `Tap a star to rate ${name}`);
   await press(radio(page, '5 stars'), 'Space');
-  await press(button(page, 'Send rating'));
 }
 
 test('a whole sale is completed by keyboard alone, with the focus in view', async () => {
@@ -95,7 +94,6 @@ test('a whole sale is completed by keyboard alone, with the focus in view', asyn
   await press(button(seller, 'Check the bill'));
   await press(button(seller, 'Confirm'));
 
-  await press(button(buyer, 'Pay $52.50'));
   await press(button(buyer, 'Mark paid in cash'));
   await press(button(seller, 'Received'));
   await rate(seller, 'Chai');

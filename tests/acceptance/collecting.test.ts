@@ -1,6 +1,6 @@
 import { MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { type App, button, field, group, heading, sees, startApp } from '../support/app';
+import { type App, button, field, group, sees, startApp } from '../support/app';
 import {
   CARDBOARD,
   collectorInTown,
@@ -226,8 +226,7 @@ describe('the payment', () => {
       const { id } = (await seller.documents('payment')).find(({ status }) => status === 'pending');
       await seller.send('answerPayment', { requestId, paymentId: id, received });
     };
-    await button(page, 'Pay $150.00').click();
-    await sees(page, 'Card payment is not set up here');
+
     await button(page, 'Mark paid in cash').click({ clickCount: 4 });
     await answer(false);
     await sees(page, 'Malee did not receive the money');
@@ -235,7 +234,7 @@ describe('the payment', () => {
 
     await button(page, 'Mark paid in cash').click();
     await answer(true);
-    await heading(page, 'Paid in cash').waitFor();
+    await sees(page, 'Tap a star to rate Malee');
   });
 
   test("a transfer shows the seller's own payment code", async () => {

@@ -22,7 +22,7 @@ test('check 12: Rating', async () => {
     app.open(seller, `/request/${requestId}`),
     app.open(buyer, `/job/${requestId}`),
   ]);
-  await button(hers, 'Rate Ravi').click();
+  await button(hers, 'Comment').click();
   await field(hers, 'Comment (optional)').fill('Fair weight');
   await button(hers, 'Send rating').click();
   await sees(hers, 'Choose from 1 to 5 stars');
@@ -30,7 +30,8 @@ test('check 12: Rating', async () => {
   await button(hers, 'Send rating').click();
   await sees(hers, 'when they have rated too');
 
-  await button(his, 'Rate Malee').click();
+  await button(his, 'Comment').click();
+  await field(his, 'Comment (optional)').waitFor();
   await radio(his, '5 stars').click();
   expect(await shown(his, 'Fair weight').count()).toBe(0);
   await button(his, 'Send rating').click();

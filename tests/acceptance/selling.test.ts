@@ -193,7 +193,7 @@ describe('the bill', () => {
     await sees(page, 'Lower rate than quoted. The quote was $800.00 each.');
     await sees(page, 'Not on the bill: Newspaper');
     await button(page, 'Confirm as a donation').click();
-    await button(page, 'Rate Ravi').waitFor();
+    await sees(page, 'Tap a star to rate Ravi');
     expect(await statusOf(sale)).toBe('paid');
   });
 

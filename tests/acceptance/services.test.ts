@@ -71,6 +71,21 @@ describe('paying by card', () => {
     expect(intents()).toHaveLength(1);
   });
 
+  test('a charged card whose reply was lost is not called failed', async () => {
+    const { page, intents } = await atPayment();
+    await button(page, 'Pay by card').click();
+    await payWith(page, CARDS.declined);
+    await sees(page, 'Your card was declined.');
+    stripe.webhooks.held = true;
+    await page.route('**/confirm', (route) => route.fetch().then(() => route.abort()));
+    await payWith(page, CARDS.good);
+    await sees(page, 'If the card was charged, this screen will soon say so');
+    expect(intents()).toMatchObject([{ status: 'succeeded' }]);
+    expect(await shown(page, 'did not go through').count()).toBe(0);
+    await server.advance(2 * 60_000);
+    await sees(page, 'Paid by card');
+  });
+
   test('after a declined card the buyer pays in cash, and the card can no longer be charged', async () => {
     const { page, seller, requestId, status, intents } = await atPayment();
     await button(page, 'Pay by card').click();

@@ -32,9 +32,8 @@ async function expectPhoto(page) {
 }
 
 async function rate(page, name, stars) {
-  await button(page, `Rate ${name}`).click();
+  await sees(page, `Tap a star to rate ${name}`);
   await radio(page, stars).click();
-  await button(page, 'Send rating').click();
 }
 
 test('a whole sale goes from Publish to completed, in cash, and survives a restart', async () => {
@@ -76,7 +75,6 @@ test('a whole sale goes from Publish to completed, in cash, and survives a resta
   await sees(seller, '10.5 kg × $5.00');
   await button(seller, 'Confirm').click();
 
-  await button(buyer, 'Pay $52.50').click();
   await button(buyer, 'Mark paid in cash').click();
   await button(seller, 'Received').click();
   await rate(seller, 'Chai', '5 stars');
@@ -86,6 +84,7 @@ test('a whole sale goes from Publish to completed, in cash, and survives a resta
   // A new profile has no cache, so all that it shows comes from the restarted server.
   await app.server.restart();
   await buyer.reload();
+  await button(buyer, 'See ratings').click();
   await sees(buyer, 'Nok rated you');
   const afresh = await join('Nok', CENTRE);
   await button(afresh, /Cardboard/).click();

@@ -62,6 +62,8 @@ test('the stages change in these ways and no others', () => {
         ),
       ),
       'billConfirmed: buyer markPaid > paymentClaimed',
+      'paymentClaimed: buyer withdrawPayment > billConfirmed',
+      'unacknowledged: buyer withdrawPayment > cancelled',
       'billConfirmed: stripe cardUpdated > paid',
       'billConfirmed: clock unresolved > cancelled',
       'paymentClaimed: seller answerPayment > paid',

@@ -29,6 +29,7 @@ const MOST_TIMES = {
   'time.declined': 'answerTime',
   'job.cantCome': 'turnBack',
   'job.nobodyHome': 'turnBack',
+  'payment.withdrawn': 'withdrawPayment',
   'payment.failed': 'cardUpdated answerPayment settlePayment',
   'payment.done': 'cardUpdated answerPayment settlePayment confirmBill',
 };

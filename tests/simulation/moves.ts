@@ -62,6 +62,7 @@ const JOB_COMMANDS = {
   agreeNoDeal: [5],
   withdrawNoDeal: [5],
   markPaid: [10, () => ({ method: 'cash' })],
+  withdrawPayment: [4, ({ job }) => ({ paymentId: job.payments.at(-1)?.id })],
   answerPayment: [
     60,
     ({ dice, job }) => ({ paymentId: job.payments.at(-1)?.id, received: dice.chance(0.85) }),

@@ -3,6 +3,7 @@ import { ServiceError } from '../../apps/server/src/providers/service';
 import { readSettings } from '../../apps/server/src/settings';
 import { restRoutes } from '../../apps/server/src/store/sqlite/rest/routes';
 import { StoreUnavailableError } from '../../apps/server/src/store/store';
+import { CASH_STEP } from './check-records';
 import { History } from './history';
 import { Privacy } from './privacy';
 import { Router } from './router';
@@ -43,6 +44,8 @@ export class World {
 
   async open() {
     this.installation = await openInstallation(this.store, this.settings);
+    const { _rev, ...site } = await this.store.get('site');
+    await this.store.commit({ ...site, version: 2, cashStep: CASH_STEP }, _rev);
     this.servers = [new Server(this, 0), new Server(this, this.scenario.clockSkewMs)];
     // An ID token is simply its user's id.
     const routes = restRoutes(this.engine, { verifyIdToken: async (token) => token });

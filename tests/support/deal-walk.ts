@@ -45,6 +45,7 @@ const INPUTS = {
   disputeBill: ({ bills }) => [{ billNumber: bills.length, reason: 'Short weight' }],
   proposeNoDeal: () => [{ reason: 'Wet' }],
   markPaid: () => [{ method: 'cash' }],
+  withdrawPayment: (deal) => [{ paymentId: claimOf(deal).id }],
   answerPayment: (deal) =>
     [true, false].map((received) => ({ received, paymentId: claimOf(deal).id })),
   rate: () => [{ stars: 5 }],

@@ -69,6 +69,8 @@ interface IconButtonProps {
   variant?: keyof typeof TONE;
   disabled?: boolean | undefined;
   directional?: boolean;
+  /** It is meant to be tapped several times in a row. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -78,6 +80,7 @@ export function IconButton({
   variant = 'secondary',
   disabled,
   directional,
+  repeats,
 }: IconButtonProps): ReactNode {
   const styles = useStyles(themed);
   const tone = variant === 'quiet' ? 'ink' : TONE[variant];
@@ -85,6 +88,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
+      repeats={repeats}
       disabled={disabled}
       style={[styles.button, styles[variant], styles.square, disabled && styles.off]}
     >

@@ -32,11 +32,21 @@ export function Stepper({ value, onChange, steps, format, ...field }: StepperPro
   return (
     <Field {...field}>
       <Row role="group" aria-label={field.label} wrap={false}>
-        <IconButton icon={Minus} label={t('less', { label: field.label })} {...stepTo(less)} />
+        <IconButton
+          repeats
+          icon={Minus}
+          label={t('less', { label: field.label })}
+          {...stepTo(less)}
+        />
         <Figure variant="heading" align="center" grow>
           {format(value)}
         </Figure>
-        <IconButton icon={Plus} label={t('more', { label: field.label })} {...stepTo(more)} />
+        <IconButton
+          repeats
+          icon={Plus}
+          label={t('more', { label: field.label })}
+          {...stepTo(more)}
+        />
       </Row>
     </Field>
   );

@@ -7,10 +7,13 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { notePointer, useIsSecondTap } from './second-tap';
 import { sizes } from './tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
+  /** It is meant to be tapped several times in a row, as a stepper is. Toggles always are. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -28,13 +31,22 @@ function pressOnSpace(onPress: () => void): object {
   };
 }
 
-/** The base of all that can be tapped: thumb-sized, sinks when pressed, works by keyboard. */
-export function Touchable({ role = 'button', onPress, style, ...rest }: TouchableProps): ReactNode {
+/** The base of all that can be tapped: thumb-sized, works by keyboard, ignores a double tap's second half. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  repeats,
+  style,
+  ...rest
+}: TouchableProps): ReactNode {
+  const isToggle = role === 'checkbox' || role === 'switch' || rest['aria-expanded'] !== undefined;
+  const isSecondTap = useIsSecondTap(repeats ?? isToggle);
   const needsSpace = Platform.OS === 'web' && TOGGLE_ROLES.has(role) && !rest.disabled;
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPointerDown={notePointer}
+      onPress={(event) => isSecondTap(event) || onPress()}
       {...(needsSpace ? pressOnSpace(onPress) : undefined)}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

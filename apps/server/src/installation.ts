@@ -10,6 +10,7 @@ import {
   type Routed,
   type Site,
 } from '@junk-market/domain';
+import { smallestCoin } from '@junk-market/domain/server';
 import { RECORD_FORMAT } from './records/record';
 import { type Settings, SetupError } from './settings';
 import type { Document, Store } from './store/store';
@@ -39,7 +40,13 @@ export async function openInstallation(store: Store, settings: Settings): Promis
       ...forEveryone,
       materials: BUILT_IN_MATERIALS,
     };
-    const site = { _id: documentId.site, type: 'site', ...forEveryone, ...DEFAULT_SITE };
+    const site = {
+      _id: documentId.site,
+      type: 'site',
+      ...forEveryone,
+      ...DEFAULT_SITE,
+      cashStep: smallestCoin(settings.CURRENCY),
+    };
 
     const installation = {
       _id: INSTALLATION_ID,

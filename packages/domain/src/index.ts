@@ -16,6 +16,7 @@ export * from './deal/entities';
 export * from './deal/next-step';
 export * from './deal/offers';
 export * from './deal/parts';
+export * from './deal/payments';
 export * from './deal/sale';
 export * from './deal/stages';
 export * from './deal/time-limits';

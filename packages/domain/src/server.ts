@@ -15,5 +15,6 @@ export * from './deal/summary';
 export * from './deal/tally';
 export * from './decision';
 export * from './history/guide-price';
+export * from './money/coins';
 export * from './sign-in/credentials';
 export * from './wording/translations';

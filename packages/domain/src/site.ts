@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pointSchema, requiredText, roleSchema } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  moneySchema,
+  pointSchema,
+  requiredText,
+  roleSchema,
+} from './fields';
 import { LIMITS } from './limits';
 import { LANGUAGE_CODES } from './wording/languages';
 
@@ -36,6 +43,8 @@ export const siteSchema = z.object({
   cashAllowed: z.boolean(),
   /** Nobody new can join without a card from an operator. */
   invitationOnly: z.boolean().optional(),
+  /** The smallest coin in use, in minor units. Without one, cash is exact. */
+  cashStep: moneySchema.min(1).optional(),
   contact: z.string().trim().max(LIMITS.textLength),
   /** For readers of a language that has none in `privacyNotices`. Empty means the app's own. */
   privacyNotice: privacyNoticeSchema,

@@ -6,6 +6,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { useAmountDue } from '@/market/deal/amount-due';
 import { useJobs } from '@/market/hooks/documents';
 import { useUser } from '@/market/session/client';
 import { LinkRow } from '@/ui/rows';
@@ -70,9 +71,9 @@ function DeletingScreen({ since }: { since: number }): ReactNode {
 }
 
 function UnsettledRow({ job }: { job: Job }): ReactNode {
-  const { request, role, bill } = job;
+  const { request, role } = job;
   const { t } = useTranslation('account', { keyPrefix: 'deleting' });
-  const amount = useFormat().money(bill?.total ?? 0, request.currency);
+  const { value: amount } = useAmountDue(job);
   const selling = role === 'seller';
   return (
     <LinkRow

@@ -30,7 +30,7 @@ export function CardCheckout({ setup, amount, onResult }: CardCheckoutProps): Re
     setPaying(false);
     // The form stays, so that one wrong digit does not mean typing the whole card again.
     if (result.status === 'refused' && !hasSheet) {
-      setRefusal(result.reason ?? t('payment.failure.unreached'));
+      setRefusal(result.reason ?? t('payment.failure.declined'));
     } else onResult(result);
   };
   const openSheet = useEffectEvent(submit);

@@ -1,6 +1,5 @@
 import type { Job } from '@junk-market/client';
 import { amountToPay, refuse } from '@junk-market/domain';
-import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -8,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { useFormat } from '@/i18n/use-format';
+import { PaidInCash, usePaymentFailure } from '@/market/deal/payment-claims';
 import { useSite } from '@/market/hooks/documents';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useServerQuery } from '@/market/hooks/server-query';
@@ -30,7 +30,7 @@ export function PaymentChoice({ job }: { job: Job }): ReactNode {
   const language = useLanguage().code;
   const { stripe } = useConfig();
   const name = useOtherName(job);
-  const failure = useFailure(job);
+  const failure = usePaymentFailure(job);
   const [clientSecret, setClientSecret] = useState<string>();
   const [card, setCard] = useState<CardResult>();
 
@@ -54,21 +54,16 @@ export function PaymentChoice({ job }: { job: Job }): ReactNode {
       />
     );
   }
-  const refused = card?.status === 'refused' && (card.reason ?? t('failure.unreached'));
+  // An earlier try's failure says nothing of a try whose outcome is unknown.
+  const unknown = card?.status === 'unknown';
+  const refused = card?.status === 'refused' && (card.reason ?? t('failure.declined'));
   return (
     <>
-      <Banner kind="error" title={t('failed')} message={refused || failure} />
+      <Banner kind="warning" message={unknown ? t('cardUnknown') : undefined} />
+      <Banner kind="error" title={t('failed')} message={unknown ? undefined : refused || failure} />
       <Ways job={job} onCardStarted={startCard} />
     </>
   );
-}
-
-function useFailure(job: Job): string | undefined {
-  const { t } = useTranslation('billing', { keyPrefix: 'payment.failure' });
-  const name = useOtherName(job);
-  const last = job.payments.at(-1);
-  if (last?.status !== 'failed' || !last.failure || last.failure === 'abandoned') return undefined;
-  return last.declineReason ?? t(last.byOperator ? 'byOperator' : last.failure, { name });
 }
 
 interface WaysProps {
@@ -80,6 +75,7 @@ function Ways({ job, onCardStarted }: WaysProps): ReactNode {
   const { t } = useTranslation(['billing', 'common']);
   const refusalText = useRefusalText();
   const online = useOnline();
+  const name = useOtherName(job);
   const { requestId } = job.request;
   const { data: options, refusal, retry } = useServerQuery('paymentOptions', { requestId });
   const [transferring, setTransferring] = useState(false);
@@ -87,15 +83,7 @@ function Ways({ job, onCardStarted }: WaysProps): ReactNode {
   const { cashAllowed } = useSite();
   return (
     <Stack>
-      {cashAllowed && (
-        <CommandButton
-          command="markPaid"
-          input={{ requestId, method: 'cash' }}
-          variant="primary"
-          icon={Banknote}
-          label={t('payment.cash')}
-        />
-      )}
+      {cashAllowed && <PaidInCash job={job} />}
       {options?.transfer && (
         <Button
           variant={cashAllowed ? 'secondary' : 'primary'}
@@ -114,7 +102,12 @@ function Ways({ job, onCardStarted }: WaysProps): ReactNode {
           label={t('payment.card')}
         />
       )}
-      {options && options.card !== 'available' && (
+      {options && !options.transfer && (
+        <Fact icon={QrCode} variant="caption" tone="faded">
+          {t('payment.noCode', { name })}
+        </Fact>
+      )}
+      {options && options.card !== 'available' && options.card !== 'cardOff' && (
         <Fact icon={CreditCard} variant="caption" tone="faded">
           {refusalText(refuse(options.card))}
         </Fact>

@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { BEFORE_ARRIVAL, SOLD } from '@junk-market/domain';
+import { BEFORE_ARRIVAL, SOLD, standingPayment } from '@junk-market/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,6 +14,7 @@ import { JobGate } from '@/market/deal/job-gate';
 import { JobNotices } from '@/market/deal/job-notices';
 import { JobStatus } from '@/market/deal/job-status';
 import { JobTimeline } from '@/market/deal/job-timeline';
+import { TakeBackPayment } from '@/market/deal/payment-claims';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
 import { useNextStep } from '@/market/hooks/next-step';
@@ -59,10 +60,12 @@ function JobDetail({ job }: { job: Job }): ReactNode {
       <DisputeNotice job={job} />
       <Slip>
         <JobStatus job={job} />
+        <TakeBackPayment job={job} />
       </Slip>
       {billStands && (
         <BillSlip
           bill={bill}
+          payment={standingPayment(job)}
           currency={currency}
           role="buyer"
           totalLabel={isPaid ? paidLabel : undefined}
@@ -80,7 +83,7 @@ function Particulars({ job }: { job: Job }): ReactNode {
   return (
     <>
       <Slip>
-        <JobContact job={job} withoutChat={stage === 'billSent'} />
+        <JobContact job={job} withoutChat={stage === 'billSent' || stage === 'paymentClaimed'} />
       </Slip>
       <Slip>
         <PhotoStrip scope={requestId} photoIds={request.photos} />

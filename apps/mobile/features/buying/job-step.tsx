@@ -1,30 +1,34 @@
 import type { Job } from '@junk-market/client';
-import { amountToPay, type MainAction } from '@junk-market/domain';
+import type { MainAction } from '@junk-market/domain';
 import { router } from 'expo-router';
-import Banknote from 'lucide-react-native/icons/banknote';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Scale from 'lucide-react-native/icons/scale';
-import { type ReactNode, useState } from 'react';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/use-format';
+import { useAmountDue } from '@/market/deal/amount-due';
 import { ChatButton } from '@/market/deal/job-contact';
+import { PaidInCash, usePaymentFailure } from '@/market/deal/payment-claims';
 import { SaleLinks } from '@/market/deal/sale-links';
-import { useDebounced } from '@/market/hooks/debounced';
+
+import { useSite } from '@/market/hooks/documents';
 import { useNextStep } from '@/market/hooks/next-step';
 import { useOnline } from '@/market/session/client';
 import { CommandButton } from '@/market/widgets/command-button';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { StartTravel } from './start-travel';
 
 /** The one thing for the collector to do next. A notice has its own answers. */
 export function JobStep({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'job' });
-  const format = useFormat();
+  const otherWay = useTranslation('billing').t('payment.otherWay');
+  const { value: amount } = useAmountDue(job);
+  const failure = usePaymentFailure(job);
+  const { cashAllowed } = useSite();
   const online = useOnline();
-  const { requestId, stage, currency } = job.request;
-  // Arrived cannot be undone, and appears under the thumb that may tap Start travel twice.
-  const [firstStage] = useState(stage);
-  const justChanged = useDebounced(stage) === undefined && stage !== firstStage;
+  const { requestId } = job.request;
+
   const { action, alternative } = useNextStep(job);
   const variant = alternative ? 'secondary' : 'primary';
   const writeBill = (
@@ -51,7 +55,6 @@ export function JobStep({ job }: { job: Job }): ReactNode {
               variant="primary"
               icon={MapPinCheck}
               label={t('arrived')}
-              disabled={justChanged}
             />
             {/* With no signal at the door, the weighing need not wait. */}
             {!online && writeBill}
@@ -60,13 +63,23 @@ export function JobStep({ job }: { job: Job }): ReactNode {
       case 'sendBill':
         return writeBill;
       case 'chat':
-        return <ChatButton job={job} />;
-      case 'markPaid': {
-        const label = t('pay', { amount: format.money(amountToPay(job), currency) });
-        return <Button variant="primary" icon={Banknote} label={label} onPress={toPayment} />;
-      }
       case 'seePayment':
-        return <Button icon={Banknote} label={t('seePayment')} onPress={toPayment} />;
+        return <ChatButton job={job} />;
+      case 'markPaid':
+        return cashAllowed ? (
+          <>
+            {job.payments.at(-1)?.method !== 'card' && <Banner kind="error" message={failure} />}
+            <PaidInCash job={job} />
+            <Button icon={Wallet} label={otherWay} onPress={toPayment} />
+          </>
+        ) : (
+          <Button
+            variant="primary"
+            icon={Wallet}
+            label={t('pay', { amount })}
+            onPress={toPayment}
+          />
+        );
       case 'rate':
       case 'seeReceipt':
         return <SaleLinks job={job} />;

@@ -1,15 +1,20 @@
 import type { Job } from '@junk-market/client';
-import { amountToPay, type Doc, SOLD, type Stage } from '@junk-market/domain';
+import { type Doc, SOLD, type Stage } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { useAmountDue } from '@/market/deal/amount-due';
 import { useItemSummary } from '@/market/deal/item-list';
 import { NoticeLine } from '@/market/deal/job-notices';
 import { StatusStamp, useSituationText } from '@/market/deal/job-status';
+import { TakeBackPayment } from '@/market/deal/payment-claims';
 import { WindowFact } from '@/market/deal/pickup-facts';
+import { QuickRating } from '@/market/deal/quick-rating';
+import { useSite } from '@/market/hooks/documents';
+import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
 import { Fact } from '@/ui/fact';
 import { Row, Stack } from '@/ui/layout';
@@ -32,6 +37,10 @@ interface JobRowProps {
 export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNode {
   const { t } = useTranslation('buying');
   const format = useFormat();
+  const due = useAmountDue(job);
+  const { action } = useNextStep(job);
+  // The button for cash has the amount beside it.
+  const paysHere = useSite().cashAllowed && stop === 1 && action === 'markPaid';
   const name = useOtherName(job);
   const nextStep = useSituationText(job);
   const { request, address, items } = job;
@@ -55,14 +64,13 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
           <Stack role="img" aria-label={summary}>
             <ItemPictures items={items} />
           </Stack>
-          <LeaderRow
-            label={t(amountLabel)}
-            value={format.money(amountToPay(job), request.currency)}
-          />
+          {!paysHere && <LeaderRow label={t(amountLabel)} value={due.value} detail={due.note} />}
         </Stack>
       </Touchable>
       {stop ? <NavigateButton job={job} /> : null}
       {stop === 1 && <JobStep job={job} />}
+      <TakeBackPayment job={job} />
+      {action === 'rate' && <QuickRating job={job} />}
     </Slip>
   );
 });

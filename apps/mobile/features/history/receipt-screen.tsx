@@ -54,11 +54,17 @@ function Receipt({ sale, reload }: { sale: Sale; reload(): void }): ReactNode {
     >
       <Banner kind="warning" message={receipt.total.detail}>
         {role === 'seller' && paymentId && (
-          <ClaimAnswers requestId={requestId} paymentId={paymentId} onDone={answered} />
+          <ClaimAnswers
+            requestId={requestId}
+            paymentId={paymentId}
+            amount={receipt.total.value}
+            onDone={answered}
+          />
         )}
       </Banner>
       <BillSlip
         bill={sale}
+        payment={sale}
         currency={sale.currency}
         role={role}
         totalLabel={isInDoubt(sale) ? receipt.total.label : t(`receipt.total.${role}`)}

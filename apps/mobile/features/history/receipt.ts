@@ -1,8 +1,8 @@
-import type { Sale } from '@junk-market/domain';
-import { logoUrlOf } from '@junk-market/domain';
+import { amountPaid, logoUrlOf, type Sale } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { useFormat } from '@/i18n/use-format';
+import { useRoundingText } from '@/market/deal/amount-due';
 import { useLineWorking } from '@/market/deal/bill-slip';
 import { useSite } from '@/market/hooks/documents';
 import { useMaterials } from '@/market/hooks/materials';
@@ -26,8 +26,16 @@ export function useReceipt(sale: Sale): PrintedSlip {
   const { nameOf } = useMaterials();
   const { logoId } = useSite();
   const workingOf = useLineWorking(sale.currency);
+  const roundingText = useRoundingText(sale.currency);
   const money = (amount: number) => format.money(amount, sale.currency);
   const { method, refunded, acknowledgement } = sale;
+  const roundingRows = sale.rounding
+    ? [
+        { label: t('job:bill.total'), value: money(sale.total) },
+        { label: t('job:bill.rounding'), value: roundingText(sale.rounding) },
+      ]
+    : [];
+  const doubtfulTotal = sale.rounding ? 'job:bill.cashTotal' : 'job:bill.total';
   const caveat = () => {
     if (refunded) return t('receipt.refunded');
     if (acknowledgement === 'none') return t('receipt.unacknowledged');
@@ -48,14 +56,17 @@ export function useReceipt(sale: Sale): PrintedSlip {
       },
       { label: t('receipt.number'), value: sale.requestId.slice(0, NUMBER_LENGTH) },
     ],
-    lines: sale.lines.map((line) => ({
-      label: nameOf(line),
-      detail: workingOf(line),
-      value: money(line.amount),
-    })),
+    lines: [
+      ...sale.lines.map((line) => ({
+        label: nameOf(line),
+        detail: workingOf(line),
+        value: money(line.amount),
+      })),
+      ...roundingRows,
+    ],
     total: {
-      label: t(isInDoubt(sale) ? 'job:bill.total' : 'receipt.printedTotal'),
-      value: money(sale.total),
+      label: t(isInDoubt(sale) ? doubtfulTotal : 'receipt.printedTotal'),
+      value: money(amountPaid(sale)),
       detail: caveat(),
     },
   };

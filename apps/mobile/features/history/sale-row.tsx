@@ -1,4 +1,4 @@
-import { otherRole, type Role, type Sale } from '@junk-market/domain';
+import { amountPaid, otherRole, type Role, type Sale } from '@junk-market/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export const SaleRow = memo(function SaleRow({ sale, role }: SaleRowProps): Reac
         label={t(
           unacknowledged ? 'job:status.unacknowledged' : `row.${sale.refunded ? 'refunded' : way}`,
         )}
-        value={format.money(sale.total, sale.currency)}
+        value={format.money(amountPaid(sale), sale.currency)}
       />
     </Slip>
   );

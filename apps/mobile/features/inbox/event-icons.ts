@@ -42,6 +42,7 @@ export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
   'bill.disputed': TriangleAlert,
   'bill.confirmed': HandCoins,
   'payment.claimed': HandCoins,
+  'payment.withdrawn': TriangleAlert,
   'payment.unacknowledged': TriangleAlert,
   'payment.failed': TriangleAlert,
   'payment.done': HandCoins,

@@ -3,9 +3,8 @@ import type { Refusal } from '@junk-market/domain';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { useRatingDraft } from '@/market/deal/quick-rating';
 import { SaleRatings } from '@/market/deal/rating-note';
-import { useDraft } from '@/market/drafts/draft';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { otherParty, useOtherName } from '@/market/people/person-line';
 import { CommandButton } from '@/market/widgets/command-button';
@@ -18,7 +17,6 @@ import { StarsInput } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
-const draftSchema = z.object({ stars: z.number(), comment: z.string() });
 const BLANK = { stars: 0, comment: '' };
 const MEANINGS = ['none', 'bad', 'poor', 'fair', 'good', 'great'] as const;
 
@@ -27,7 +25,7 @@ export function RatingForm({ job }: { job: Job }): ReactNode {
   const refusalText = useRefusalText();
   const name = useOtherName(job);
   const { requestId, stage } = job.request;
-  const { draft = BLANK, save, discard } = useDraft(`rating.${requestId}`, draftSchema);
+  const { draft = BLANK, save, discard } = useRatingDraft(requestId);
   const [fault, setFault] = useState<Refusal>();
   const change = (changes: Partial<typeof BLANK>) => {
     setFault(undefined);

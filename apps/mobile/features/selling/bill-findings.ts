@@ -81,6 +81,7 @@ export function useBillFindings(job: Job, bill: Doc<'bill'>, quote: Doc<'quote'>
   const spoken = [
     ...spokenLines,
     bill.total === 0 ? t('job:bill.donation') : t('review.spoken.total', { total }),
+    ...(bill.cashTotal ? [t('job:bill.orInCash', { amount: money(bill.cashTotal) })] : []),
     ...warnings
       .concat(missing ?? [])
       .flatMap(({ title, message }) => [t('sentence', { words: title }), message]),

@@ -58,7 +58,7 @@ export const RequestSlip = memo(function RequestSlip({ job }: { job: Job }): Rea
           value={format.money(best.price, currency)}
         />
       )}
-      {due && <LeaderRow strong {...due} />}
+      {due && <LeaderRow strong label={due.label} value={due.value} detail={due.note} />}
     </Slip>
   );
 });

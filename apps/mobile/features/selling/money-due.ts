@@ -1,22 +1,22 @@
 import type { Job } from '@junk-market/client';
-import { SOLD } from '@junk-market/domain';
+import { SOLD, standingPayment } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/i18n/use-format';
+import { type AmountDue, useAmountDue } from '@/market/deal/amount-due';
 
-/** The bill's total and which way it goes, from the moment that the bill is sent. */
-export function useMoneyDue({ request, bill }: Job): { label: string; value: string } | undefined {
+/** The money and which way it goes, from the moment that the bill is sent. */
+export function useMoneyDue(job: Job): (AmountDue & { label: string }) | undefined {
   const { t } = useTranslation(['selling', 'job']);
-  const format = useFormat();
-  const { stage, status, refunded, currency } = request;
+  const amount = useAmountDue(job);
+  const { request, bill } = job;
+  const { stage, status, refunded } = request;
   const sold = SOLD.includes(stage);
   if (!bill || !(sold || status === 'billed')) return undefined;
   const label = () => {
     if (refunded) return t('job:status.refunded');
-    if (stage === 'unacknowledged') return t('job:bill.total');
+    if (stage === 'unacknowledged') {
+      return t(standingPayment(job)?.rounding ? 'job:bill.cashTotal' : 'job:bill.total');
+    }
     return t(sold ? 'payment.done' : 'payment.due');
   };
-  return {
-    label: label(),
-    value: format.money(bill.total, currency),
-  };
+  return { label: label(), ...amount };
 }

@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { can, type Doc, MONEY_OWED, type PaymentMethod } from '@junk-market/domain';
+import { can, MONEY_OWED, openClaim, type Payment, type PaymentMethod } from '@junk-market/domain';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -14,14 +14,11 @@ import { Disclosure, LinkRow } from '@/ui/rows';
 import { Slip } from '@/ui/slip';
 import { useMoneyDue } from './money-due';
 
-type Claim = Doc<'payment'> & { method: Exclude<PaymentMethod, 'card'> };
+type Claim = Payment & { method: Exclude<PaymentMethod, 'card'> };
 
 /** The cash or transfer that the buyer says was paid, while it awaits the seller's word. */
-export function claimOf({ request, payments }: Job): Claim | undefined {
-  if (!can(request, 'seller', 'answerPayment')) return undefined;
-  return payments.find(
-    (payment): payment is Claim => payment.status === 'pending' && payment.method !== 'card',
-  );
+export function claimOf(job: Job): Claim | undefined {
+  return can(job.request, 'seller', 'answerPayment') ? (openClaim(job) as Claim) : undefined;
 }
 
 /** The money of a confirmed bill: what is due, claimed or received. */
@@ -38,13 +35,15 @@ export function PaymentSlip({ job }: { job: Job }): ReactNode {
   const canPayAgain = request.stage === 'billConfirmed' && !request.unreachable;
   const failure = canPayAgain ? last?.failure : undefined;
   const iDenied = failure === 'notReceived' && !last?.byOperator;
-  const failed = iDenied ? 'payment.toldNotReceived' : 'payment.failed';
+  const withdrawn = failure === 'abandoned' && last?.method !== 'card';
+  const notPaid = withdrawn ? 'payment.withdrawn' : 'payment.failed';
+  const failed = iDenied ? 'payment.toldNotReceived' : notPaid;
   return (
     <Slip>
       <Readout
         label={claim ? t(`payment.claimed.${claim.method}`, { name }) : due.label}
         value={due.value}
-        note={bill.total === 0 ? t('payment.donation') : undefined}
+        note={bill.total === 0 ? t('payment.donation') : due.note}
       />
       <Banner kind="warning" message={claim && t(`payment.check.${claim.method}`)} />
       <Banner message={failure && t(failed, { name })} />

@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/use-format';
 import { ClaimAnswers } from '@/market/deal/claim-answers';
 import { DoorCode } from '@/market/deal/door-code';
 import { JobContact } from '@/market/deal/job-contact';
@@ -93,6 +94,7 @@ function useActionBar(job: Job): ReactNode {
   const { request } = job;
   const { requestId } = request;
   const claim = claimOf(job);
+  const format = useFormat();
   const link = (href: Href, look: Omit<ButtonProps, 'onPress'>) => (
     <Button variant="primary" {...look} onPress={() => router.push(href)} />
   );
@@ -109,7 +111,15 @@ function useActionBar(job: Job): ReactNode {
       case 'confirmBill':
         return link(`/review/${requestId}`, { icon: ReceiptText, label: t('checkBill') });
       case 'answerPayment':
-        return claim && <ClaimAnswers requestId={requestId} paymentId={claim.id} />;
+        return (
+          claim && (
+            <ClaimAnswers
+              requestId={requestId}
+              paymentId={claim.id}
+              amount={format.money(claim.amount, request.currency)}
+            />
+          )
+        );
       case 'rate':
       case 'seeReceipt':
         return <SaleLinks job={job} />;

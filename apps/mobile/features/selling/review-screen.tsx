@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import { can, type Doc, SOLD } from '@junk-market/domain';
+import { can, type Doc, SOLD, standingPayment } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
@@ -146,6 +146,7 @@ function CheckedBill({ job, bill, earlier, quote, answer }: CheckedBillProps): R
         <>
           <BillSlip
             bill={bill}
+            payment={standingPayment(job)}
             currency={bill.currency}
             role={job.role}
             totalLabel={SOLD.includes(job.request.stage) ? t('payment.done') : undefined}

@@ -134,7 +134,6 @@ export const buying: Translation<'buying'> = {
     correctBill: 'تصحيح الفاتورة',
     disputed: 'اعتراض من {{name}} على الفاتورة',
     pay: 'دفع {{amount}}',
-    seePayment: 'تفاصيل الدفع',
     cantCome: {
       action: 'لا أستطيع الحضور',
       title: 'هل نُبلغ {{name}} أنك لا تستطيع الحضور؟',

@@ -137,6 +137,10 @@ export const job: Translation<'job'> = {
     buyer: 'قل هذا الرمز عند الباب ليعرفك البائع.',
   },
   bill: {
+    cashTotal: 'الإجمالي نقدًا',
+    orInCash: 'أو {{amount}} نقدًا',
+    rounding: 'تقريب النقد',
+    rounded: 'الفاتورة {{total}}، التقريب {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'الوزنات: {{weighings}}',
     seller: 'تستلم',
@@ -287,6 +291,8 @@ export const job: Translation<'job'> = {
     },
   },
   rating: {
+    tapToRate: 'اضغط نجمة لتقييم {{name}}',
+    withComment: 'اكتب تعليقًا',
     title: 'التقييم',
     action: 'تقييم {{name}}',
     see: 'عرض التقييمات',

@@ -86,6 +86,8 @@ export const selling: Translation<'selling'> = {
     withdrawn: 'هذا العرض لم يعد قائمًا. لم يُقبل أي عرض.',
   },
   payment: {
+    didYouGet: 'هل استلمت هذا؟',
+    withdrawn: 'تراجع {{name}} عن قوله إنه دفع. يمكنه الدفع الآن.',
     due: 'تستلم',
     done: 'استلمت',
     donation: 'تبرع. شكرًا لك.',

@@ -29,6 +29,18 @@ export const billing = {
     unsaved: 'Your phone is full, so this bill is lost if the app closes.',
   },
   payment: {
+    inCash: 'You pay in cash',
+    noCode: 'To be paid by transfer, {{name}} can add a payment code on their own phone.',
+    cardUnknown:
+      'The card service did not answer. If the card was charged, this screen will soon say so. Trying the card again cannot charge it twice.',
+    takeBack: {
+      action: 'I have not paid yet',
+      title: 'Take back that you paid {{amount}}?',
+      message: '{{name}} will no longer be asked whether it came.',
+      endsSale:
+        'It is too late to pay again. The sale will be cancelled as unpaid, and that counts on your record.',
+      confirm: 'Take it back',
+    },
     title: 'Payment',
     youPay: 'You pay',
     youPaid: 'You paid',
@@ -51,7 +63,6 @@ export const billing = {
       byOperator: 'The people who run this market found that {{name}} was not paid. Pay again.',
       wrongAmount:
         'The card was charged a wrong amount. Ask for a refund through Help, and pay again.',
-      unreached: 'The card service did not answer. Try again, or pay another way.',
     },
     done: {
       cash: 'Paid in cash',

@@ -107,7 +107,6 @@ export const buying = {
     correctBill: 'Correct the bill',
     disputed: '{{name}} disputed the bill',
     pay: 'Pay {{amount}}',
-    seePayment: 'See payment',
     cantCome: {
       action: "Can't come",
       title: "Tell {{name}} that you can't come?",

@@ -122,6 +122,10 @@ export const job = {
     buyer: 'Say this code at the door, so the seller knows it is you.',
   },
   bill: {
+    cashTotal: 'Total in cash',
+    orInCash: 'or {{amount}} in cash',
+    rounding: 'Cash rounding',
+    rounded: 'Bill {{total}}, cash rounding {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'Weighed as {{weighings}}',
     seller: 'You receive',
@@ -266,6 +270,8 @@ export const job = {
     },
   },
   rating: {
+    tapToRate: 'Tap a star to rate {{name}}',
+    withComment: 'Comment',
     title: 'Rate',
     action: 'Rate {{name}}',
     see: 'See ratings',

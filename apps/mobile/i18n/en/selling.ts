@@ -66,6 +66,8 @@ export const selling = {
     withdrawn: 'This quote is no longer on offer. Nothing was accepted.',
   },
   payment: {
+    didYouGet: 'Did you get this?',
+    withdrawn: '{{name}} has not paid after all, and can pay now.',
     due: 'You receive',
     done: 'You received',
     donation: 'A donation. Thank you.',

@@ -31,6 +31,19 @@ export const billing: Translation<'billing'> = {
     unsaved: 'Tu celular está lleno: esta cuenta se pierde si se cierra la app.',
   },
   payment: {
+    inCash: 'Pagas en efectivo',
+    noCode:
+      'Para cobrar por transferencia, {{name}} puede agregar un código de cobro en su teléfono.',
+    cardUnknown:
+      'El servicio de tarjetas no respondió. Si se cobró a la tarjeta, pronto lo verás aquí. Intentar de nuevo con tarjeta no cobra dos veces.',
+    takeBack: {
+      action: 'Aún no he pagado',
+      title: '¿Retirar tu aviso de que pagaste {{amount}}?',
+      message: 'Ya no le preguntaremos a {{name}} si lo recibió.',
+      endsSale:
+        'Ya es tarde para pagar de nuevo. La venta se cancelará por falta de pago y contará en tu historial.',
+      confirm: 'Retirar aviso',
+    },
     title: 'Pago',
     youPay: 'Pagas',
     youPaid: 'Pagaste',
@@ -55,7 +68,6 @@ export const billing: Translation<'billing'> = {
         'Quienes administran este mercado concluyeron que {{name}} no recibió el pago. Paga de nuevo.',
       wrongAmount:
         'Se cobró un monto equivocado a la tarjeta. Pide el reembolso en Ayuda y paga de nuevo.',
-      unreached: 'El servicio de tarjetas no respondió. Intenta de nuevo o paga de otra forma.',
     },
     done: {
       cash: 'Pagado en efectivo',

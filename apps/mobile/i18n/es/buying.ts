@@ -122,7 +122,6 @@ export const buying: Translation<'buying'> = {
     correctBill: 'Corregir la cuenta',
     disputed: '{{name}} reclamó la cuenta',
     pay: 'Pagar {{amount}}',
-    seePayment: 'Ver el pago',
     cantCome: {
       action: 'No puedo ir',
       title: '¿Avisar a {{name}} que no puedes ir?',

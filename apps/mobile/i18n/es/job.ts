@@ -132,6 +132,10 @@ export const job: Translation<'job'> = {
     buyer: 'Di este código en la puerta, para que sepan que eres tú.',
   },
   bill: {
+    cashTotal: 'Total en efectivo',
+    orInCash: 'o {{amount}} en efectivo',
+    rounding: 'Redondeo del efectivo',
+    rounded: 'Cuenta {{total}}, redondeo {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'Pesadas: {{weighings}}',
     seller: 'Recibes',
@@ -283,6 +287,8 @@ export const job: Translation<'job'> = {
     },
   },
   rating: {
+    tapToRate: 'Toca una estrella para calificar a {{name}}',
+    withComment: 'Comentar',
     title: 'Calificar',
     action: 'Calificar a {{name}}',
     see: 'Ver calificaciones',

@@ -75,6 +75,8 @@ export const selling: Translation<'selling'> = {
     withdrawn: 'Esta oferta ya no está disponible. No se aceptó nada.',
   },
   payment: {
+    didYouGet: '¿Recibiste esto?',
+    withdrawn: '{{name}} avisó que aún no pagó. Puede pagar ahora.',
     due: 'Recibes',
     done: 'Recibiste',
     donation: 'Es una donación. Gracias.',

@@ -118,7 +118,6 @@ export const buying: Translation<'buying'> = {
     correctBill: 'बिल सुधारें',
     disputed: '{{name}} ने बिल गलत बताया',
     pay: '{{amount}} दें',
-    seePayment: 'भुगतान देखें',
     cantCome: {
       action: 'नहीं आ सकते',
       title: '{{name}} को बताएँ कि आप नहीं आ सकते?',

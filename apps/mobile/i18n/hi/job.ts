@@ -129,6 +129,10 @@ export const job: Translation<'job'> = {
     buyer: 'दरवाज़े पर यह कोड बताएँ, ताकि बेचने वाले आपको पहचान सकें।',
   },
   bill: {
+    cashTotal: 'नकद में कुल',
+    orInCash: 'या नकद में {{amount}}',
+    rounding: 'नकद में राउंड ऑफ़',
+    rounded: 'बिल {{total}}, राउंड ऑफ़ {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'तौल: {{weighings}}',
     seller: 'आपको मिलेंगे',
@@ -279,6 +283,8 @@ export const job: Translation<'job'> = {
     },
   },
   rating: {
+    tapToRate: '{{name}} को रेटिंग देने के लिए सितारा दबाएँ',
+    withComment: 'टिप्पणी लिखें',
     title: 'रेटिंग',
     action: '{{name}} को रेटिंग दें',
     see: 'रेटिंग देखें',

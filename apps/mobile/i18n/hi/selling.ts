@@ -70,6 +70,8 @@ export const selling: Translation<'selling'> = {
     withdrawn: 'यह ऑफ़र अब नहीं है। कुछ मंज़ूर नहीं हुआ।',
   },
   payment: {
+    didYouGet: 'क्या इतने पैसे मिले?',
+    withdrawn: '{{name}} ने बताया कि पैसे अभी नहीं दिए हैं। वे अब दे सकते हैं।',
     due: 'आपको मिलेंगे',
     done: 'आपको मिले',
     donation: 'दान। धन्यवाद।',

@@ -31,6 +31,19 @@ export const billing: Translation<'billing'> = {
     unsaved: 'Seu celular está cheio: esta nota se perde se o app fechar.',
   },
   payment: {
+    inCash: 'Você paga em dinheiro',
+    noCode:
+      'Para receber por transferência, {{name}} pode adicionar um QR code no próprio celular.',
+    cardUnknown:
+      'O serviço de cartões não respondeu. Se o cartão foi cobrado, logo vai aparecer aqui. Tentar o cartão de novo não cobra duas vezes.',
+    takeBack: {
+      action: 'Ainda não paguei',
+      title: 'Retirar o aviso de que você pagou {{amount}}?',
+      message: 'Não vamos mais perguntar a {{name}} se recebeu.',
+      endsSale:
+        'É tarde para pagar de novo. A venda será cancelada por falta de pagamento, e isso conta no seu histórico.',
+      confirm: 'Retirar aviso',
+    },
     title: 'Pagamento',
     youPay: 'Você paga',
     youPaid: 'Você pagou',
@@ -53,7 +66,6 @@ export const billing: Translation<'billing'> = {
       byOperator: 'Quem administra este mercado concluiu que {{name}} não recebeu. Pague de novo.',
       wrongAmount:
         'O cartão foi cobrado com um valor errado. Peça o estorno pela Ajuda e pague de novo.',
-      unreached: 'O serviço de cartões não respondeu. Tente de novo ou pague de outro jeito.',
     },
     done: {
       cash: 'Pago em dinheiro',

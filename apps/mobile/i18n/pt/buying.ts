@@ -122,7 +122,6 @@ export const buying: Translation<'buying'> = {
     correctBill: 'Corrigir a nota',
     disputed: '{{name}} contestou a nota',
     pay: 'Pagar {{amount}}',
-    seePayment: 'Ver o pagamento',
     cantCome: {
       action: 'Não posso ir',
       title: 'Avisar {{name}} que você não pode ir?',

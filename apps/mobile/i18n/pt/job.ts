@@ -133,6 +133,10 @@ export const job: Translation<'job'> = {
     buyer: 'Diga este código na porta, para saberem que é você.',
   },
   bill: {
+    cashTotal: 'Total em dinheiro',
+    orInCash: 'ou {{amount}} em dinheiro',
+    rounding: 'Arredondamento',
+    rounded: 'Nota {{total}}, arredondamento {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'Pesagens: {{weighings}}',
     seller: 'Você recebe',
@@ -283,6 +287,8 @@ export const job: Translation<'job'> = {
     },
   },
   rating: {
+    tapToRate: 'Toque em uma estrela para avaliar {{name}}',
+    withComment: 'Comentar',
     title: 'Avaliar',
     action: 'Avaliar {{name}}',
     see: 'Ver avaliações',

@@ -74,6 +74,8 @@ export const selling: Translation<'selling'> = {
     withdrawn: 'Esta oferta não vale mais. Nada foi aceito.',
   },
   payment: {
+    didYouGet: 'Você recebeu isto?',
+    withdrawn: '{{name}} avisou que ainda não pagou. Pode pagar agora.',
     due: 'Você recebe',
     done: 'Você recebeu',
     donation: 'É uma doação. Agradecemos.',

@@ -114,7 +114,6 @@ export const buying: Translation<'buying'> = {
     correctBill: 'แก้บิล',
     disputed: '{{name}} ทักท้วงบิล',
     pay: 'จ่าย {{amount}}',
-    seePayment: 'ดูการจ่ายเงิน',
     cantCome: {
       action: 'ไปไม่ได้',
       title: 'แจ้ง {{name}} ว่าคุณไปไม่ได้ไหม',

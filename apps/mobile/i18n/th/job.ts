@@ -126,6 +126,10 @@ export const job: Translation<'job'> = {
     buyer: 'บอกรหัสนี้ที่หน้าบ้าน คนขายจะได้รู้ว่าเป็นคุณ',
   },
   bill: {
+    cashTotal: 'ยอดเงินสด',
+    orInCash: 'หรือเงินสด {{amount}}',
+    rounding: 'ปัดเศษเงินสด',
+    rounded: 'บิล {{total}} ปัดเศษเงินสด {{rounding}}',
     working: '{{quantity}} × {{unitPrice}}',
     weighings: 'ชั่งได้ {{weighings}}',
     seller: 'คุณจะได้รับ',
@@ -276,6 +280,8 @@ export const job: Translation<'job'> = {
     },
   },
   rating: {
+    tapToRate: 'แตะดาวเพื่อให้คะแนน {{name}}',
+    withComment: 'เขียนความเห็น',
     title: 'ให้คะแนน',
     action: 'ให้คะแนน {{name}}',
     see: 'ดูคะแนน',

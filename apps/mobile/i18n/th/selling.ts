@@ -66,6 +66,8 @@ export const selling: Translation<'selling'> = {
     withdrawn: 'ราคานี้ถูกถอนไปแล้ว คุณยังไม่ได้เลือกใคร',
   },
   payment: {
+    didYouGet: 'ได้รับเงินนี้หรือยัง',
+    withdrawn: '{{name}} แจ้งว่ายังไม่ได้จ่าย และจ่ายได้ตอนนี้',
     due: 'คุณจะได้รับ',
     done: 'คุณได้รับแล้ว',
     donation: 'บริจาค ขอบคุณ',

@@ -1,4 +1,4 @@
-import type { Bill, BillLine, Role } from '@junk-market/domain';
+import { amountPaid, type Bill, type BillLine, type Role } from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -8,6 +8,7 @@ import { MaterialPicture } from '@/ui/pictures/material-picture';
 import { Readout } from '@/ui/readout';
 import { LeaderRow, Rule, Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
+import { useRoundingText } from './amount-due';
 
 /** How a line's amount comes about: "21 kg × 10.00". */
 export function useLineWorking(currency: string): (line: BillLine) => string {
@@ -34,7 +35,9 @@ function Weighings({ line }: { line: BillLine }): ReactNode {
 }
 
 interface BillSlipProps {
-  bill: Pick<Bill, 'lines' | 'total'>;
+  bill: Pick<Bill, 'lines' | 'total' | 'cashTotal'>;
+  /** Once it is paid, or said to be. */
+  payment?: { rounding?: number };
   currency: string;
   /** The reader's, which decides the way the money goes. */
   role: Role;
@@ -47,11 +50,17 @@ interface BillSlipProps {
 }
 
 export function BillSlip(props: BillSlipProps): ReactNode {
-  const { bill, currency, role, totalLabel, note, children } = props;
+  const { bill, payment, currency, role, totalLabel, note, children } = props;
   const { t } = useTranslation('job');
   const format = useFormat();
   const { nameOf } = useMaterials();
   const workingOf = useLineWorking(currency);
+  const roundingText = useRoundingText(currency);
+  const rounding = payment?.rounding;
+  const inCash =
+    !payment && bill.cashTotal
+      ? t('bill.orInCash', { amount: format.money(bill.cashTotal, currency) })
+      : undefined;
   return (
     <Slip>
       <Stack role="list">
@@ -71,10 +80,16 @@ export function BillSlip(props: BillSlipProps): ReactNode {
         ))}
       </Stack>
       <Rule />
+      {rounding ? (
+        <>
+          <LeaderRow label={t('bill.total')} value={format.money(bill.total, currency)} />
+          <LeaderRow label={t('bill.rounding')} value={roundingText(rounding)} />
+        </>
+      ) : null}
       <Readout
         label={totalLabel ?? t(`bill.${role}`)}
-        value={format.money(bill.total, currency)}
-        note={bill.total === 0 ? t('bill.donation') : undefined}
+        value={format.money(amountPaid({ total: bill.total, rounding }), currency)}
+        note={bill.total === 0 ? t('bill.donation') : inCash}
       />
       {children}
     </Slip>

@@ -17,6 +17,7 @@ async function payWithSheet(setup: CardSetup): Promise<CardResult> {
   const { error } = prepared.error ? prepared : await presentPaymentSheet();
   if (!error) return { status: 'paid' };
   if (error.code === PaymentSheetError.Canceled) return { status: 'cancelled' };
+  if (error.type !== 'card_error' && !error.declineCode) return { status: 'unknown' };
   return { status: 'refused', reason: error.localizedMessage ?? error.message };
 }
 
@@ -25,6 +26,6 @@ export function useCardPayment(setup: CardSetup): CardPayment {
   return {
     form: null,
     state: 'ready',
-    pay: () => payWithSheet(setup).catch(() => ({ status: 'refused' })),
+    pay: () => payWithSheet(setup).catch(() => ({ status: 'unknown' })),
   };
 }

@@ -34,7 +34,11 @@ async function confirm({ stripe, elements }: Checkout): Promise<CardResult> {
     redirect: 'if_required',
     confirmParams: { return_url: window.location.href },
   });
-  return error ? { status: 'refused', reason: error.message } : { status: 'paid' };
+  const intent = error?.payment_intent?.status;
+  if (!error || intent === 'succeeded') return { status: 'paid' };
+  const notCharged =
+    ['card_error', 'validation_error'].includes(error.type) || intent === 'requires_payment_method';
+  return notCharged ? { status: 'refused', reason: error.message } : { status: 'unknown' };
 }
 
 export function useCardPayment(setup: CardSetup): CardPayment {
@@ -71,8 +75,8 @@ export function useCardPayment(setup: CardSetup): CardPayment {
   }, [host, scriptUrl, publishableKey, clientSecret, language, appearance]);
 
   const pay = async (): Promise<CardResult> => {
-    if (!checkout.current) return { status: 'refused' };
-    return confirm(checkout.current).catch(() => ({ status: 'refused' }));
+    if (!checkout.current) return { status: 'cancelled' };
+    return confirm(checkout.current).catch(() => ({ status: 'unknown' }));
   };
   return { form: <div ref={setHost} />, state, pay };
 }

@@ -13,7 +13,9 @@ export interface CardSetup {
 export type CardResult =
   | { status: 'paid' }
   | { status: 'cancelled' }
-  /** `reason` is Stripe's own sentence for the payer; absent when Stripe was not reached. */
+  /** Stripe's answer did not come, so the card may have been charged. */
+  | { status: 'unknown' }
+  /** `reason` is Stripe's own sentence for the payer. */
   | { status: 'refused'; reason?: string };
 
 export interface CardPayment {

@@ -21,8 +21,8 @@ export function MapButtons({ labels, onZoom, onRecentre }: ButtonsProps): ReactN
   const styles = useStyles(themed);
   return (
     <View style={styles.buttons}>
-      <IconButton label={labels.zoomIn} icon={Plus} onPress={() => onZoom(1)} />
-      <IconButton label={labels.zoomOut} icon={Minus} onPress={() => onZoom(-1)} />
+      <IconButton label={labels.zoomIn} icon={Plus} repeats onPress={() => onZoom(1)} />
+      <IconButton label={labels.zoomOut} icon={Minus} repeats onPress={() => onZoom(-1)} />
       <IconButton label={labels.recentre} icon={Focus} onPress={onRecentre} />
     </View>
   );

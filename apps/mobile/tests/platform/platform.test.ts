@@ -2,6 +2,7 @@
 afterEach(() => jest.useRealTimers());
 
 describe('the keyboard and dialogs', () => void require('./keyboard-and-dialogs'));
+describe('a second tap', () => void require('./second-tap'));
 describe('the card sheet', () => void require('./card'));
 describe('the device', () => void require('./device'));
 describe('the map', () => void require('./map'));

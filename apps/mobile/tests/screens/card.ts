@@ -9,7 +9,9 @@ const FAILED = 'The payment did not go through';
 function payWith(card) {
   phone.stripe.sheet = async (secret) => {
     const { last_payment_error: decline } = await market.payByCard(secret, card);
-    return decline ? { error: { code: 'Failed', message: decline.message } } : {};
+    return decline
+      ? { error: { code: 'Failed', type: 'card_error', message: decline.message } }
+      : {};
   };
   return press('Pay by card');
 }

@@ -10,9 +10,8 @@ const MINUTE = 60_000;
 const LINE = { name: 'Cardboard', materialId: 'cardboard', unit: 'kg', item: 0 };
 
 async function rate(name, stars) {
-  await press(`Rate ${name}`);
+  await sees(`Tap a star to rate ${name}`);
   await press(stars, 'radio');
-  await press('Send rating');
 }
 
 async function placePin(from, to) {
@@ -118,7 +117,7 @@ test('the app plays the collector, with a number pad for every figure', async ()
   await press('Send bill');
   await received(seller, 'bill', { total: 5250 });
   await sellerDoes('confirmBill', { billNumber: 1 });
-  await press('Pay $52.50');
+
   await press('Mark paid in cash');
   const payment = await received(seller, 'payment', { method: 'cash' });
   await sellerDoes('answerPayment', { paymentId: payment.id, received: true });

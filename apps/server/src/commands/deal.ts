@@ -24,8 +24,11 @@ export async function factsFor(market: Market, attempt: Attempt): Promise<Facts>
   const { caller, deal, command, now } = attempt;
   const counterpartId = counterpartOf(deal, command, caller.actor.id);
   const counterpart = counterpartId ? await market.accounts.read(counterpartId) : undefined;
-  const cashAllowed = command.type === 'markPaid' && (await readSite(market.store)).cashAllowed;
-  return { ...caller, now, counterpart, cashAllowed, geography };
+  const needsSite = command.type === 'markPaid' || command.type === 'sendBill';
+  const site = needsSite ? await readSite(market.store) : undefined;
+  const cashAllowed = !!site?.cashAllowed;
+  const cashStep = cashAllowed ? site?.cashStep : undefined;
+  return { ...caller, now, counterpart, cashAllowed, cashStep, geography };
 }
 
 export function changeDeal(

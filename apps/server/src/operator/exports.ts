@@ -32,6 +32,11 @@ function money({ settings }: Market, minorUnits: number): string {
   return moneyText(minorUnits, settings.CURRENCY, 'en');
 }
 
+/** A number, since text that starts with a minus sign is escaped as a formula. */
+function signedMoney(market: Market, minorUnits: number): number {
+  return Math.sign(minorUnits) * Number(money(market, Math.abs(minorUnits)));
+}
+
 async function materialNamer({ store }: Market): Promise<(id: string | undefined) => string> {
   const materials = await readMaterials(store);
   const names = new Map(materials.map((material) => [material.id, listedName(material)]));
@@ -75,11 +80,11 @@ export const exportMaterials: View<'exportMaterials'> = async (market, { until }
 
 const ACKNOWLEDGED = { inTime: 'yes', late: 'yes', none: 'no', operator: 'by an operator' };
 
-/** One row for each line of each bill that was paid in the month. */
+/** One row for each line of each bill that was paid in the month. The first has its rounding. */
 export const exportSales: View<'exportSales'> = async (market, { month }) => {
   const nameOf = await materialNamer(market);
   const rowsOf = (sale: Sale): Row[] =>
-    sale.lines.map((line) => [
+    sale.lines.map((line, position) => [
       sale.date,
       sale.requestId,
       sale.seller.name,
@@ -94,6 +99,7 @@ export const exportSales: View<'exportSales'> = async (market, { month }) => {
       sale.method,
       sale.refunded ? 'yes' : 'no',
       ACKNOWLEDGED[sale.acknowledgement ?? 'inTime'],
+      position === 0 && sale.rounding ? signedMoney(market, sale.rounding) : undefined,
     ]);
   let body = '';
   await scan<Summary>(market.store, [index.month(month)], (page) => {
@@ -102,7 +108,7 @@ export const exportSales: View<'exportSales'> = async (market, { month }) => {
     );
   });
   return file(
-    'Date, Request, Seller, Buyer, Item, Material, Quantity, Unit, Unit price, Amount, Currency, Paid by, Refunded, Acknowledged',
+    'Date, Request, Seller, Buyer, Item, Material, Quantity, Unit, Unit price, Amount, Currency, Paid by, Refunded, Acknowledged, Cash rounding',
     body,
   );
 };

@@ -71,7 +71,13 @@ export const dealCommands = {
   agreeNoDeal: onRequest,
   withdrawNoDeal: onRequest,
   startCardPayment: onRequest,
-  markPaid: onRequest.extend({ method: z.enum(['cash', 'transfer']) }),
+  markPaid: onRequest.extend({
+    method: z.enum(['cash', 'transfer']),
+    /** The bill that the buyer saw. */
+    billNumber: z.int().optional(),
+  }),
+  /** Takes back a claim of cash or a transfer. */
+  withdrawPayment: onRequest.extend({ paymentId: partId }),
   answerPayment: onRequest.extend({ paymentId: partId, received: z.boolean() }),
   rate: onRequest.extend({
     stars: z.int('starsRequired').min(1, 'starsRequired').max(5, 'starsRequired'),

@@ -9,6 +9,7 @@ import type { LocalWindow, PickupWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
 import type { Bill, DealState, Payment, Progress, Quote, Rating } from './entities';
 import type { Access, Item, Mark, Place } from './parts';
+import { keptPayment, openClaim } from './payments';
 import type { Party } from './transitions';
 
 export interface LogEntry {
@@ -84,6 +85,8 @@ export interface Facts extends Caller {
   /** The account that `counterpartOf` names, if it still exists. */
   counterpart?: Account;
   cashAllowed: boolean;
+  /** The smallest coin, where cash is allowed and rounded. */
+  cashStep?: number;
   geography: Geography;
 }
 
@@ -144,16 +147,6 @@ export function tell(deal: Deal, whom: Role | 'both', event: MarketEvent): Notic
 
 export function confirmedBill(deal: Deal): Bill | undefined {
   return deal.bills.find(({ status }) => status === 'confirmed');
-}
-
-/** A cash payment or transfer that the seller has yet to answer. */
-export function openClaim(deal: Deal): Payment | undefined {
-  return deal.payments.find(({ method, status }) => method !== 'card' && status === 'pending');
-}
-
-/** The payment that the seller keeps. */
-export function keptPayment(deal: Deal): Payment | undefined {
-  return deal.payments.find(({ status, refund }) => status === 'succeeded' && !refund);
 }
 
 export function isRefunded(deal: Deal): boolean {

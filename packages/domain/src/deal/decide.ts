@@ -73,6 +73,7 @@ const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> 
   withdrawNoDeal: 'nobody',
   startCardPayment: 'nobody',
   markPaid: 'otherParty',
+  withdrawPayment: 'nobody',
   answerPayment: 'nobody',
   rate: 'otherParty',
   sendMessage: 'otherParty',

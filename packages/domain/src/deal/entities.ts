@@ -32,6 +32,8 @@ export const billSchema = z.object({
   number: z.number(),
   lines: z.array(billLineSchema),
   total: z.number(),
+  /** The total in the market's coins, where it differs. It is fixed when the bill is sent. */
+  cashTotal: z.number().optional(),
   scalePhotoId: z.string().optional(),
   status: z.enum(['draft', 'sent', 'confirmed', 'disputed']),
   disputeReason: z.string().optional(),
@@ -44,7 +46,10 @@ export type Bill = z.infer<typeof billSchema>;
 export const paymentSchema = z.object({
   id: z.string(),
   method: paymentMethodSchema,
+  /** What changes hands: the bill's total plus `rounding`. */
   amount: z.number(),
+  /** Of cash, to the smallest coin. It can be negative. */
+  rounding: z.number().optional(),
   status: z.enum(['pending', 'succeeded', 'failed']),
   failure: z.enum(['declined', 'notReceived', 'abandoned', 'wrongAmount']).optional(),
   /** The card issuer's own words. */

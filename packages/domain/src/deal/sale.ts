@@ -14,7 +14,10 @@ export const saleSchema = z.object({
   seller: party,
   buyer: party,
   lines: z.array(billLineSchema),
+  /** The bill's. */
   total: z.number(),
+  /** What paying in cash added to the total, or took off it. */
+  rounding: z.number().optional(),
   currency: z.string(),
   /** Absent for a donation. */
   method: paymentMethodSchema.optional(),
@@ -30,3 +33,8 @@ export const saleSchema = z.object({
   ratings: z.array(ratingSchema),
 });
 export type Sale = z.infer<typeof saleSchema>;
+
+/** What changed hands. */
+export function amountPaid({ total, rounding = 0 }: Pick<Sale, 'total' | 'rounding'>): number {
+  return total + rounding;
+}

@@ -5,16 +5,9 @@ import { documentId } from '../documents';
 import type { Point } from '../geo/distance';
 import { monthKey, wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
-import {
-  confirmedBill,
-  type Deal,
-  isRefunded,
-  keptPayment,
-  openClaim,
-  partyIds,
-  personIn,
-} from './deal';
+import { confirmedBill, type Deal, isRefunded, partyIds, personIn } from './deal';
 import type { Payment } from './entities';
+import { keptPayment, openClaim } from './payments';
 import { shownRatings } from './ratings';
 import type { Sale } from './sale';
 import { SOLD } from './stages';
@@ -79,6 +72,7 @@ export function saleOf(deal: Deal): Sale | undefined {
     buyer: { id: buyer.id, name: buyer.name },
     lines: bill.lines,
     total: bill.total,
+    rounding: payment?.rounding,
     currency: deal.currency,
     method: payment?.method,
     refunded: isRefunded(deal),

@@ -52,6 +52,10 @@ export const TRANSITIONS: Record<Move, Rule> = {
   withdrawNoDeal: { ...both(AT_THE_DOOR), onlyIf: ({ noDeal }, me) => noDeal?.by === me },
   startCardPayment: { buyer: ['billConfirmed'] },
   markPaid: { buyer: ['billConfirmed'] },
+  withdrawPayment: {
+    buyer: ['paymentClaimed', 'unacknowledged', 'paid'],
+    onlyIf: ({ awaitsReceipt }) => awaitsReceipt,
+  },
   // A card can succeed while a cash claim is open. Confirming the cash then refunds the card.
   answerPayment: {
     seller: [...MONEY_OWED, 'unacknowledged', 'paid'],
@@ -73,6 +77,7 @@ export const TRANSITIONS: Record<Move, Rule> = {
 export const SETTLING_ACTIONS: readonly string[] = [
   'startCardPayment',
   'markPaid',
+  'withdrawPayment',
   'answerPayment',
 ] satisfies DealAction[];
 

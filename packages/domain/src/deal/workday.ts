@@ -3,15 +3,15 @@ import { planRound } from '../geo/round';
 import { sum } from '../money/arithmetic';
 import { wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
-import type { Bill, DealState, Quote } from './entities';
+import type { Bill, DealState } from './entities';
 import { nextStepOf } from './next-step';
+import { amountToPay, cashToPay, type Payable } from './payments';
 import { AT_THE_DOOR, MONEY_OWED, SOLD, type Stage } from './stages';
 
 /** As much of a collector's job as their day depends on. */
-export interface Pickup {
+export interface Pickup extends Payable {
   request: DealState & Point;
-  acceptedQuote?: Pick<Quote, 'price'>;
-  bill?: Pick<Bill, 'total' | 'lines'>;
+  bill?: Pick<Bill, 'total' | 'cashTotal' | 'lines'>;
 }
 
 export interface Workday<P> {
@@ -71,13 +71,9 @@ export function planWorkday<P extends Pickup>(
     later: planned
       .filter((pickup) => !isDue(pickup))
       .sort((a, b) => a.request.window.startsAt - b.request.window.startsAt),
-    cashToBring: sum([...due, ...travelling, ...inStage(ON_SITE)].map(amountToPay)),
+    cashToBring: sum([...due, ...travelling, ...inStage(ON_SITE)].map(cashToPay)),
     bought: totalsOf(inStage(SOLD).filter((pickup) => reachedToday(pickup, 'paid'))),
   };
-}
-
-export function amountToPay({ bill, acceptedQuote }: Pickup): number {
-  return bill?.total ?? acceptedQuote?.price ?? 0;
 }
 
 function latestFirst(a: Pickup, b: Pickup): number {

@@ -16,7 +16,7 @@ export interface SalesTotals extends Totals {
   sales: number;
 }
 
-type Sold = Pick<Sale, 'date' | 'lines' | 'refunded'>;
+type Sold = Pick<Sale, 'date' | 'lines' | 'rounding' | 'refunded'>;
 
 function linesOf(sales: readonly Sold[]): BillLine[] {
   return sales.flatMap(({ lines, refunded }) =>
@@ -35,7 +35,9 @@ function addLines(lines: readonly BillLine[]): Totals {
 }
 
 export function totalsOf(sales: readonly Sold[]): SalesTotals {
-  return { sales: sales.length, ...addLines(linesOf(sales)) };
+  const totals = addLines(linesOf(sales));
+  const rounding = sum(sales.map((sale) => sale.rounding ?? 0));
+  return { sales: sales.length, ...totals, money: totals.money + rounding };
 }
 
 /** Latest day first. */

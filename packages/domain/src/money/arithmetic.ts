@@ -4,6 +4,11 @@ export function lineAmount(thousandths: number, unitPrice: number): number {
   return Number((BigInt(thousandths) * BigInt(unitPrice) + 500n) / 1000n);
 }
 
+/** The nearest multiple of `step`, with halves rounded up. Something never becomes nothing. */
+export function roundToStep(amount: number, step: number): number {
+  return amount && Math.max(1, Math.floor((2 * amount + step) / (2 * step))) * step;
+}
+
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

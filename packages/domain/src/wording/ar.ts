@@ -130,6 +130,7 @@ export const wording: Wording = {
     'bill.disputed': 'اعترض البائع على الفاتورة',
     'bill.confirmed': 'تم تأكيد الفاتورة. ادفع للبائع',
     'payment.claimed': 'يقول المشتري إنه دفع لك. هل استلمت المال؟',
+    'payment.withdrawn': 'تراجع المشتري عن قوله إنه دفع لك',
     'payment.unacknowledged': 'لم يُؤكَّد استلام المبلغ. يبقى البيع مسجّلًا، وما زال بإمكان البائع الرد',
     'payment.failed': 'لم ينجح الدفع',
     'payment.done': 'تم الدفع',

@@ -139,6 +139,7 @@ export const wording = {
     'bill.disputed': 'The seller disputed the bill',
     'bill.confirmed': 'The bill is confirmed. Pay the seller',
     'payment.claimed': 'The collector says you have been paid. Did you receive it?',
+    'payment.withdrawn': 'The collector has not paid you after all',
     'payment.unacknowledged':
       'The payment is not acknowledged. The sale stays on record, and the seller can still answer',
     'payment.failed': 'The payment did not go through',

@@ -135,6 +135,7 @@ export const wording: Wording = {
     'bill.disputed': 'Quien vende reclamó la cuenta',
     'bill.confirmed': 'La cuenta está confirmada. Ya puedes pagar',
     'payment.claimed': 'El reciclador dice que ya te pagó. ¿Recibiste el dinero?',
+    'payment.withdrawn': 'El reciclador avisó que aún no te pagó',
     'payment.unacknowledged':
       'El pago sigue sin confirmar. La venta queda registrada y quien vende aún puede responder',
     'payment.failed': 'El pago no se completó',

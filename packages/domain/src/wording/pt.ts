@@ -133,6 +133,7 @@ export const wording: Wording = {
     'bill.disputed': 'Quem vende contestou a nota',
     'bill.confirmed': 'A nota foi confirmada. Já pode pagar',
     'payment.claimed': 'O catador diz que já pagou. Você recebeu?',
+    'payment.withdrawn': 'O catador avisou que ainda não pagou',
     'payment.unacknowledged':
       'O pagamento segue sem confirmação. A venda fica registrada e quem vendeu ainda pode responder',
     'payment.failed': 'O pagamento não passou',

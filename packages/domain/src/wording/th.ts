@@ -128,6 +128,7 @@ export const wording: Wording = {
     'bill.disputed': 'คนขายทักท้วงบิล',
     'bill.confirmed': 'ยืนยันบิลแล้ว จ่ายเงินให้คนขาย',
     'payment.claimed': 'คนรับซื้อแจ้งว่าจ่ายแล้ว คุณได้รับเงินหรือยัง',
+    'payment.withdrawn': 'คนรับซื้อแจ้งว่ายังไม่ได้จ่าย',
     'payment.unacknowledged': 'ยังไม่ยืนยันการรับเงิน การขายนี้ยังบันทึกไว้ และผู้ขายยังตอบได้',
     'payment.failed': 'จ่ายเงินไม่สำเร็จ',
     'payment.done': 'จ่ายเงินเรียบร้อย',

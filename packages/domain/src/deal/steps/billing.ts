@@ -1,4 +1,5 @@
 import { LIMITS } from '../../limits';
+import { roundToStep } from '../../money/arithmetic';
 import { ok, refuse } from '../../refusal';
 import { priceBill } from '../bill-review';
 import { amend, type Deal, type Steps, tell } from '../deal';
@@ -9,12 +10,14 @@ function sentBill(deal: Deal, billNumber: number): Bill | undefined {
 }
 
 export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
-  sendBill(deal, { lines, scalePhotoId }, { now }) {
+  sendBill(deal, { lines, scalePhotoId }, { now, cashStep = 1 }) {
     const priced = priceBill(lines);
     if (priced.total > LIMITS.money) return refuse('amountTooLarge', undefined, 'lines');
+    const cashTotal = roundToStep(priced.total, cashStep);
     const bill: Bill = {
       number: deal.bills.length + 1,
       ...priced,
+      cashTotal: cashTotal === priced.total ? undefined : cashTotal,
       scalePhotoId,
       status: 'sent',
       sentAt: now,

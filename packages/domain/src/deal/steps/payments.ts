@@ -1,19 +1,11 @@
 import type { Account } from '../../account/account';
+import type { Notice } from '../../events';
 import { ok, refuse } from '../../refusal';
 import type { CardOutcome } from '../commands';
-import {
-  amend,
-  confirmedBill,
-  type Deal,
-  keptPayment,
-  nextPartId,
-  openClaim,
-  type Step,
-  type Steps,
-  tell,
-} from '../deal';
+import { amend, confirmedBill, type Deal, nextPartId, type Step, type Steps, tell } from '../deal';
 import type { Payment } from '../entities';
 import type { PaymentMethod } from '../parts';
+import { keptPayment, openClaim } from '../payments';
 import { cancelDeal } from './exits';
 
 /** Where cash is banned, a transfer is always offered, since a card may not be. */
@@ -25,10 +17,13 @@ export function offeredMethods(
 }
 
 function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
+  const { total = 0, cashTotal = total } = confirmedBill(deal) ?? {};
+  const amount = method === 'cash' ? cashTotal : total;
   return {
     id: nextPartId(deal),
     method,
-    amount: confirmedBill(deal)?.total ?? 0,
+    amount,
+    rounding: amount - total || undefined,
     status: 'pending',
     createdAt: now,
   };
@@ -121,23 +116,31 @@ export function answerClaim(
   if (received) return recordSuccess(deal, claim, { byOperator });
   const denial = { status: 'failed', failure: 'notReceived', byOperator } as const;
   const payments = amend(deal.payments, claim, denial);
+  const by = byOperator ? undefined : deal.seller.id;
+  return dropClaim(deal, { payments, by, notices: tell(deal, 'buyer', 'payment.failed') });
+}
+
+interface DroppedClaim {
+  payments: Payment[];
+  by: string | undefined;
+  /** For a bill that can still be paid. */
+  notices: Notice[];
+}
+
+/** Where a deal stands once its claim is denied or taken back. */
+function dropClaim(deal: Deal, { payments, by, notices }: DroppedClaim): Step {
   if (deal.stage === 'paid') return { changes: { payments } };
   if (deal.stage === 'unacknowledged') {
     // The time to pay again has passed.
-    const { changes, notices } = cancelDeal(
-      deal,
-      { cause: 'unpaid' },
-      byOperator ? undefined : deal.seller.id,
-    );
-    return { changes: { ...changes, payments }, notices };
+    const cancelled = cancelDeal(deal, { cause: 'unpaid' }, by);
+    return { changes: { ...cancelled.changes, payments }, notices: cancelled.notices };
   }
-  return {
-    changes: { payments, stage: 'billConfirmed' },
-    notices: tell(deal, 'buyer', 'payment.failed'),
-  };
+  return { changes: { payments, stage: 'billConfirmed' }, notices };
 }
 
-export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPayment'> = {
+export const paymentSteps: Steps<
+  'startCardPayment' | 'markPaid' | 'withdrawPayment' | 'answerPayment'
+> = {
   // A declined intent takes another card, so a bill has at most one that is open.
   startCardPayment(deal, _command, { now }) {
     if (deal.payments.some(({ intent }) => intent === 'open')) return ok({ changes: {} });
@@ -148,7 +151,8 @@ export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPaymen
     });
   },
 
-  markPaid(deal, { method }, { now, cashAllowed, counterpart }) {
+  markPaid(deal, { method, billNumber }, { now, cashAllowed, counterpart }) {
+    if (billNumber && billNumber !== confirmedBill(deal)?.number) return refuse('changed');
     if (!offeredMethods(cashAllowed, counterpart)[method]) return refuse(`${method}Off`);
     return ok({
       changes: {
@@ -157,6 +161,14 @@ export const paymentSteps: Steps<'startCardPayment' | 'markPaid' | 'answerPaymen
       },
       notices: tell(deal, 'seller', 'payment.claimed'),
     });
+  },
+
+  withdrawPayment(deal, { paymentId }, { actor }) {
+    const claim = openClaim(deal);
+    if (claim?.id !== paymentId) return refuse('changed');
+    const payments = amend(deal.payments, claim, { status: 'failed', failure: 'abandoned' });
+    const notices = tell(deal, 'seller', 'payment.withdrawn');
+    return ok(dropClaim(deal, { payments, by: actor.id, notices }));
   },
 
   answerPayment(deal, { paymentId, received }) {
