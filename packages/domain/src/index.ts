@@ -43,3 +43,4 @@ export * from './site';
 export * from './time/calendar';
 export * from './time/presets';
 export * from './time/window';
+export * from './transfer/schemes';

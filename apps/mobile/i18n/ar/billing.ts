@@ -31,6 +31,12 @@ export const billing: Translation<'billing'> = {
     unsaved: 'هاتفك ممتلئ، وستضيع هذه الفاتورة إن أُغلق التطبيق.',
   },
   payment: {
+    scanOrCopy:
+      'امسح الرمز على هاتف {{name}}، أو انسخ هذه البيانات إلى تطبيق بنكك. تحقق من الاسم هناك قبل الدفع.',
+    copyId: 'نسخ',
+    copyAmount: 'نسخ المبلغ',
+    copied: 'تم النسخ',
+    notCopied: 'تعذر النسخ. اكتبه بنفسك.',
     inCash: 'تدفع نقدًا',
     noCode: 'للاستلام بالتحويل، يمكن لـ{{name}} إضافة رمز دفع على هاتفه.',
     cardUnknown:
@@ -52,7 +58,7 @@ export const billing: Translation<'billing'> = {
     payNow: 'دفع {{amount}}',
     otherWay: 'الدفع بطريقة أخرى',
     code: 'رمز الدفع لـ {{name}}',
-    scanHint: 'ادفع لهذا الرمز من تطبيق بنكك. ثم اضغط الزر في الأسفل.',
+    scanHint: 'امسح الرمز على هاتف {{name}} بتطبيق بنكك. ثم اضغط الزر في الأسفل.',
     transferHint: 'اسأل {{name}} إلى أين تحوّل المال. ثم اضغط الزر في الأسفل.',
     transferred: 'دفعت بالتحويل',
     cardFormFailed: 'تعذّر تحميل نموذج البطاقة. حاول مرة أخرى أو ادفع بطريقة أخرى.',

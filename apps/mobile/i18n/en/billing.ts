@@ -29,6 +29,12 @@ export const billing = {
     unsaved: 'Your phone is full, so this bill is lost if the app closes.',
   },
   payment: {
+    scanOrCopy:
+      'Scan the code on the phone of {{name}}, or copy these into your bank app. Check the name there before you pay.',
+    copyId: 'Copy',
+    copyAmount: 'Copy amount',
+    copied: 'Copied',
+    notCopied: 'It could not be copied. Type it instead.',
     inCash: 'You pay in cash',
     noCode: 'To be paid by transfer, {{name}} can add a payment code on their own phone.',
     cardUnknown:
@@ -51,7 +57,8 @@ export const billing = {
     payNow: 'Pay {{amount}}',
     otherWay: 'Pay another way',
     code: 'Payment code of {{name}}',
-    scanHint: 'Pay this code in your bank app. Then tap the button below.',
+    scanHint:
+      'Scan the code on the phone of {{name}} with your bank app. Then tap the button below.',
     transferHint: 'Ask {{name}} where to send the money. Then tap the button below.',
     transferred: 'Mark paid by transfer',
     cardFormFailed: 'The card form could not be loaded. Try again, or pay another way.',

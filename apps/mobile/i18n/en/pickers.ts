@@ -56,6 +56,16 @@ export const pickers = {
   },
   reason: { why: 'Why?', ownWords: 'Or in your own words' },
   paymentCode: {
+    scheme: {
+      upi: 'UPI ID',
+      promptPay: 'PromptPay number',
+      pix: 'Pix key',
+    },
+    idHint: 'Your code then carries the exact amount. Only a collector who owes you money sees it.',
+    makeCode: 'Make my code',
+    forAmount: 'Let the collector scan this to pay you {{amount}}.',
+    tryIt: 'Check that this is yours. At a sale, the code carries the amount.',
+    picture: 'The picture that I added',
     label: 'My payment code',
     about:
       'Add a picture of your own QR code (PromptPay, UPI, Pix). A collector scans it to pay you by transfer.',

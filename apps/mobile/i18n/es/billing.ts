@@ -31,6 +31,12 @@ export const billing: Translation<'billing'> = {
     unsaved: 'Tu celular está lleno: esta cuenta se pierde si se cierra la app.',
   },
   payment: {
+    scanOrCopy:
+      'Escanea el código en el teléfono de {{name}}, o copia esto en la app de tu banco. Revisa allí el nombre antes de pagar.',
+    copyId: 'Copiar',
+    copyAmount: 'Copiar monto',
+    copied: 'Copiado',
+    notCopied: 'No se pudo copiar. Escríbelo a mano.',
     inCash: 'Pagas en efectivo',
     noCode:
       'Para cobrar por transferencia, {{name}} puede agregar un código de cobro en su teléfono.',
@@ -54,7 +60,8 @@ export const billing: Translation<'billing'> = {
     payNow: 'Pagar {{amount}}',
     otherWay: 'Pagar de otra forma',
     code: 'Código de cobro de {{name}}',
-    scanHint: 'Paga a este código en la app de tu banco. Luego toca el botón de abajo.',
+    scanHint:
+      'Escanea el código en el teléfono de {{name}} con la app de tu banco. Luego toca el botón de abajo.',
     transferHint: 'Pregunta a {{name}} adónde enviar el dinero. Luego toca el botón de abajo.',
     transferred: 'Ya hice la transferencia',
     cardFormFailed:

@@ -65,6 +65,16 @@ export const pickers: Translation<'pickers'> = {
     ownWords: 'O con tus palabras',
   },
   paymentCode: {
+    scheme: {
+      upi: 'ID de UPI',
+      promptPay: 'Número de PromptPay',
+      pix: 'Clave Pix',
+    },
+    idHint: 'Así tu código lleva el monto exacto. Solo lo ve el reciclador que te debe dinero.',
+    makeCode: 'Crear mi código',
+    forAmount: 'Deja que el reciclador lo escanee para pagarte {{amount}}.',
+    tryIt: 'Revisa que sea tuyo. En una venta, el código lleva el monto.',
+    picture: 'La imagen que agregué',
     label: 'Mi código de cobro',
     about:
       'Agrega una imagen de tu propio código QR (de tu banco o billetera). El reciclador lo escanea para transferirte.',

@@ -31,6 +31,12 @@ export const billing: Translation<'billing'> = {
     unsaved: 'Seu celular está cheio: esta nota se perde se o app fechar.',
   },
   payment: {
+    scanOrCopy:
+      'Escaneie o código no celular de {{name}}, ou copie estes dados no app do seu banco. Confira o nome lá antes de pagar.',
+    copyId: 'Copiar',
+    copyAmount: 'Copiar valor',
+    copied: 'Copiado',
+    notCopied: 'Não deu para copiar. Digite à mão.',
     inCash: 'Você paga em dinheiro',
     noCode:
       'Para receber por transferência, {{name}} pode adicionar um QR code no próprio celular.',
@@ -54,7 +60,8 @@ export const billing: Translation<'billing'> = {
     payNow: 'Pagar {{amount}}',
     otherWay: 'Pagar de outro jeito',
     code: 'QR code de {{name}}',
-    scanHint: 'Pague este código no app do seu banco. Depois toque no botão abaixo.',
+    scanHint:
+      'Escaneie o código no celular de {{name}} com o app do seu banco. Depois toque no botão abaixo.',
     transferHint: 'Pergunte a {{name}} para onde mandar o dinheiro. Depois toque no botão abaixo.',
     transferred: 'Já fiz a transferência',
     cardFormFailed: 'O formulário do cartão não carregou. Tente de novo ou pague de outro jeito.',

@@ -66,6 +66,16 @@ export const pickers: Translation<'pickers'> = {
     ownWords: 'Ou com suas palavras',
   },
   paymentCode: {
+    scheme: {
+      upi: 'ID do UPI',
+      promptPay: 'Número do PromptPay',
+      pix: 'Chave Pix',
+    },
+    idHint: 'Assim o seu código já leva o valor exato. Só o catador que deve a você vê.',
+    makeCode: 'Criar meu código',
+    forAmount: 'Deixe o catador escanear para pagar {{amount}} a você.',
+    tryIt: 'Confira se é o seu. Em uma venda, o código leva o valor.',
+    picture: 'A imagem que adicionei',
     label: 'Meu QR code',
     about:
       'Adicione a imagem do seu QR code (como o do Pix). O catador escaneia para pagar por transferência.',

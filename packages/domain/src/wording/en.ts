@@ -59,6 +59,13 @@ export const wording = {
     answerTimeFirst: 'The seller proposed a new time. Answer that first',
     cashOff: 'Cash is not allowed here. Pay by transfer',
     transferOff: 'The seller has no payment code. Pay in cash',
+    upiInvalid: 'A UPI ID looks like name@bank. You can find yours in your UPI app',
+    promptPayInvalid:
+      'Check the digits. PromptPay takes a 10-digit mobile number or a 13-digit ID number',
+    pixInvalid:
+      'Check the key. A Pix key is a CPF, a CNPJ, a mobile number, an email or a random key',
+    pixAmbiguous: 'This could be a CPF or a phone. Write a CPF with its dots, or a phone with +55',
+    noTransferScheme: 'This market takes a picture of a payment code, not a typed ID',
     cardOff: 'Card payment is not set up here',
     cardSellerNotReady: 'The seller cannot receive card payments yet',
     cardBelowMinimum: 'The total is too small for a card payment',

@@ -56,6 +56,13 @@ export const wording: Wording = {
     answerTimeFirst: 'Se propuso un nuevo horario. Responde eso primero',
     cashOff: 'Aquí no se permite efectivo. Paga por transferencia',
     transferOff: 'Quien vende no tiene código de cobro. Paga en efectivo',
+    upiInvalid: 'Un ID de UPI tiene la forma nombre@banco. Búscalo en tu app de UPI',
+    promptPayInvalid:
+      'Revisa los dígitos. PromptPay usa un celular de 10 dígitos o un documento de 13',
+    pixInvalid:
+      'Revisa la clave. Una clave Pix es un CPF, un CNPJ, un celular, un correo o una clave aleatoria',
+    pixAmbiguous: 'Puede ser un CPF o un celular. Escribe el CPF con puntos, o el celular con +55',
+    noTransferScheme: 'Este mercado usa una imagen del código de cobro, no un ID escrito',
     cardOff: 'Aquí no está activado el pago con tarjeta',
     cardSellerNotReady: 'Quien vende aún no puede cobrar con tarjeta',
     cardBelowMinimum: 'El total es muy bajo para pagar con tarjeta',

@@ -55,6 +55,13 @@ export const wording: Wording = {
     answerTimeFirst: 'Foi proposto um novo horário. Responda a isso primeiro',
     cashOff: 'Aqui não é permitido dinheiro vivo. Pague por transferência',
     transferOff: 'Quem vende não tem QR code. Pague em dinheiro',
+    upiInvalid: 'Um ID UPI tem a forma nome@banco. Veja o seu no app de UPI',
+    promptPayInvalid:
+      'Confira os dígitos. O PromptPay usa um celular de 10 dígitos ou um documento de 13',
+    pixInvalid: 'Confira a chave. Uma chave Pix é um CPF, CNPJ, celular, e-mail ou chave aleatória',
+    pixAmbiguous:
+      'Pode ser um CPF ou um celular. Escreva o CPF com os pontos, ou o celular com +55',
+    noTransferScheme: 'Este mercado usa a imagem de um QR code, não uma chave digitada',
     cardOff: 'O pagamento com cartão não está ativo aqui',
     cardSellerNotReady: 'Quem vende ainda não pode receber por cartão',
     cardBelowMinimum: 'O total é baixo demais para pagar com cartão',
