@@ -16,6 +16,8 @@ export interface BuyerArea extends WorkingArea, Routed {
   version: number;
   userId: string;
   wantedMaterials: string[];
+  /** Without one, a push about a request need not read their account. */
+  hasPushToken: boolean;
 }
 
 export function projectAccount(account: Account): Projected[] {
@@ -51,6 +53,7 @@ function buyerArea(account: Account): Unstamped<BuyerArea>[] {
       userId: account.id,
       ...area,
       wantedMaterials,
+      hasPushToken: pushTokensOf(account).length > 0,
     },
   ];
 }

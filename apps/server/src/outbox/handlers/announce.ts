@@ -25,9 +25,13 @@ function idsInReach(areas: BuyerArea[], { place }: Deal): string[] {
   return areas.filter((area) => isInArea(area, place)).map(({ userId }) => userId);
 }
 
-/** The ids of the collectors who are to hear of a request. */
+/** The ids of the collectors who are to hear of a request, and whom a push can reach. */
 export async function nearbyBuyers(market: Market, deal: Deal): Promise<string[]> {
-  return idsInReach(await candidates(market, deal, deal), deal);
+  const areas = await candidates(market, deal, deal);
+  return idsInReach(
+    areas.filter(({ hasPushToken }) => hasPushToken),
+    deal,
+  );
 }
 
 /**
@@ -42,7 +46,9 @@ export const announce: Handler<'announce'> = async (market, { id, effect: { befo
   const earlier = before ? await candidates(market, deal, before) : [];
   const told = new Set(idsInReach(areas, deal));
   const news = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
-  const entries = [...new Set([...areas, ...earlier].map(({ userId }) => userId))].map((userId) =>
+  // In order, because the store writes neighbouring channels faster.
+  const userIds = [...new Set([...areas, ...earlier].map(({ userId }) => userId))].sort();
+  const entries = userIds.map((userId) =>
     notification({ userId, at: deal.updatedAt, ...news }, storedId),
   );
   const read = deal.revision > 1 ? await readAmong(market, entries) : new Set();

@@ -79,7 +79,6 @@ export function createDocumentTable(sql: Connection, writer: Writer, slots: Slot
       if (slot !== previous?.slot || expiresAt !== previous.expiresAt) {
         replace.run(id, slot, size, expiresAt);
       }
-      if (!cache.has(id)) return;
       cache.set(id, { rev, seq, channels, grants, expiresAt, json, parsed, slot, size });
     },
 

@@ -7,7 +7,7 @@ import { bodyOf, type Revision } from './revision';
 import { scrub } from './scrub';
 
 /** Long jobs are cut up, so that other people's commands run in between. */
-const WRITES_PER_TRANSACTION = 200;
+const WRITES_PER_TRANSACTION = 500;
 
 export function createEmbeddedStore({ sql, writer, documents, feed }: Engine): Store {
   function putIfNewer(document: Document): void {

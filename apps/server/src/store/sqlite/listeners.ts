@@ -1,5 +1,5 @@
 /** A new listing can wake thousands of polls. Other people's commands run between two batches. */
-const WAKES_PER_TURN = 20;
+const WAKES_PER_TURN = 50;
 
 type Listener = () => void;
 
