@@ -82,7 +82,8 @@ test('an operator works through a report, and finds each step in the log', async
   expect(await buyer.documents('user')).toMatchObject([{ verified: true }]);
 
   await button(page, 'Back').click();
-  await tab(page, 'Log').click();
+  await tab(page, 'Setup').click();
+  await button(page, 'Log').click();
   for (const text of ['Dangerous goods', 'Wrong person', /^Pia · /]) await sees(page, text);
   await removeOperator(app.server.market, { who: colleague.id });
   await heading(page, 'My requests').waitFor();

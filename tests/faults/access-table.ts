@@ -54,6 +54,14 @@ export const ACCESS = {
     reads: [...PUBLIC, 'own user'],
     calls: { ...OUTSIDER, quote: 'outOfArea' },
   },
+  'a nearby buyer who is not approved': {
+    reads: OWN,
+    calls: { ...OUTSIDER, quote: 'notApproved' },
+  },
+  'an invited buyer from far away': {
+    reads: [...OWN, ...ADVERT, 'invitation'],
+    calls: { ...OUTSIDER, quote: 'ok', withdrawQuote: 'ok' },
+  },
   'a stranger, during the job': { reads: [...PUBLIC, 'own user'], calls: OUTSIDER },
   'a nearby buyer, while it is open': {
     reads: [...OWN, ...ADVERT],
@@ -121,7 +129,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
   const on = (fields = {}) => ({ requestId, ...fields });
   const bystander = { userId: sale.bystander.id };
   return {
-    ...all(['me', 'myData', 'checkPayouts', 'readInbox', 'requestDeletion'], {}),
+    ...all(['me', 'myData', 'checkPayouts', 'readInbox', 'applyAgain', 'requestDeletion'], {}),
     ...all(['clockAt', 'describePoint', 'guidePrices'], CENTRE),
     ...all(['suggestPlaces', 'findPlace'], { text: 'Market' }),
     ...all(['history', 'monthlyTotals'], { role: 'seller' }),

@@ -36,6 +36,18 @@ async function deleted(sale) {
   return sale.buyer;
 }
 
+async function unapproved({ neighbour }) {
+  await server.market.tellAccount(neighbour.id, { type: 'setApproval', approval: 'withdrawn' });
+  await server.settle();
+  return neighbour;
+}
+
+async function invited({ requestId }) {
+  const buyer = await newBuyer(server, 'Far', { home: north(-9500) });
+  await server.market.tellDeal(requestId, { type: 'invite', userId: buyer.id });
+  return buyer;
+}
+
 async function blocked({ seller }, person) {
   await seller.send('block', { userId: person.id });
   return person;
@@ -52,6 +64,8 @@ const SCENES = {
     'quoted',
     () => newBuyer(server, 'Far', { home: north(-9500) }),
   ],
+  'a nearby buyer who is not approved': ['quoted', unapproved],
+  'an invited buyer from far away': ['quoted', invited],
   'a stranger, during the job': ['paymentClaimed', ({ stranger }) => stranger],
   'a nearby buyer, while it is open': ['quoted', ({ neighbour }) => neighbour],
   'a nearby buyer, during the job': ['paymentClaimed', ({ neighbour }) => neighbour],
@@ -179,9 +193,10 @@ describe.each(Object.entries(ACCESS))('%s', (name, { reads, calls }) => {
     const { requestId, seller } = sale;
     const inputs = inputsFor(sale);
     const held = async () => {
-      const { log, ...deal } = await server.market.deals.read(requestId);
+      const { log, invitedIds = [], ...deal } = await server.market.deals.read(requestId);
       const quotes = deal.quotes.filter(({ buyer }) => buyer.id !== caller.id);
-      return [{ ...deal, quotes }, await server.market.accounts.read(seller.id)];
+      const invited = invitedIds.filter((id) => id !== caller.id);
+      return [{ ...deal, quotes, invited }, await server.market.accounts.read(seller.id)];
     };
     const before = await held();
 

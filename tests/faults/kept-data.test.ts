@@ -1,6 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
 import { DAY, ENDED, HOUR, MINUTE, OPEN } from '@junk-market/domain';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { runView } from '../../apps/server/src/operator/run';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { startServices } from '../stand-ins/services';
 import { acceptance, quote } from '../support/sale';
@@ -68,6 +69,10 @@ describe.each(readdirSync(KEPT_DIR))('the data folder of version %s', (version) 
       expect(contentOf(upgraded, type)).toEqual(expect.arrayContaining(before));
     }
     await expectWhole(server.database);
+    const accounts = upgraded.filter(({ type }) => type === 'account');
+    const listed = (await runView(server.market, 'people', {})).value.rows;
+    expect(listed.map(({ card }) => card.id).sort()).toEqual(accounts.map(({ id }) => id).sort());
+    expect(listed.filter(({ approval }) => approval)).toEqual([]);
 
     await server.advance(29 * DAY);
     await server.advance(HOUR);

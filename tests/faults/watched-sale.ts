@@ -36,7 +36,8 @@ export async function watchedSale(server, stage) {
     await server.settle();
     const wanted = [...names, sale.codeId, ...alsoOf];
     const found = (await everyDocument(server.database)).filter(
-      ({ _id }) => !_id.includes(':') || wanted.some((name) => _id.includes(name)),
+      ({ _id, userId }) =>
+        !_id.includes(':') || wanted.includes(userId) || wanted.some((name) => _id.includes(name)),
     );
     for (const { _id, _rev } of found) revisions.set(_id, new Set(revisions.get(_id)).add(_rev));
     return found;

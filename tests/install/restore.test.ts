@@ -113,6 +113,21 @@ test('someone who joined after the backup is still suspended, or blocked', async
   expect(await account(harmless)).toBeUndefined();
 });
 
+test('approval stays required, and whoever lost it stays out', async () => {
+  const { server, backUp, restore, account } = await newMarket();
+  const [operator, withdrawn] = [await newOperator(server), await newBuyer(server)];
+  await backUp();
+  await operator.act('requireApproval');
+  const declined = await newBuyer(server);
+  await operator.act('declineCollector', { userId: declined.id });
+  await operator.act('withdrawApproval', { userId: withdrawn.id });
+
+  expect(await restore()).toContain('New collectors need approval');
+  expect(await account(withdrawn)).toMatchObject({ approval: 'withdrawn' });
+  expect(await account(declined)).toMatchObject({ approval: 'declined' });
+  expect(await account(await newBuyer(server))).toMatchObject({ approval: 'waiting' });
+});
+
 test('every session ends, also when the replaced data cannot be read', async () => {
   const { folder, server, backUp, restore } = await newMarket();
   const seller = await newSeller(server);

@@ -1,7 +1,8 @@
 // After one sync, each phone must show what the records say.
 import { isDeepStrictEqual } from 'node:util';
-import { feedOf, jobOf } from '@junk-market/client';
-import { inSameTown, isActive, LIVE, OPEN } from './privacy';
+import { jobOf } from '@junk-market/client';
+import { feedWithInvitations } from '../../apps/mobile/features/buying/invited-feed';
+import { collects, inSameTown, LIVE, OPEN } from './privacy';
 
 const PROMISE = 'every client is up to date';
 const SHARED_TYPES = ['listing', 'contact', 'locationPing'];
@@ -47,7 +48,8 @@ const brief = (parts, describe) => parts.map(describe).sort();
 const describeQuote = ({ id, price, status }) => `${id} ${price} ${status}`;
 
 function shownFeed({ cache, user }) {
-  const entries = user ? feedOf(cache.ofType('listing'), user, 0) : [];
+  const offered = { listings: cache.ofType('listing'), invitations: cache.ofType('invitation') };
+  const entries = user ? feedWithInvitations(offered, user, 0) : [];
   return brief(entries, ({ listing }) => `${listing.requestId} ${listing.revision}`);
 }
 
@@ -58,8 +60,8 @@ function expectedFeed({ history }, account) {
     ({ state, sellerId }) =>
       OPEN.includes(state.stage) &&
       area &&
-      isActive(account) &&
-      inSameTown(area.home, state.place) &&
+      collects(account) &&
+      (inSameTown(area.home, state.place) || state.invitedIds?.includes(account.id)) &&
       sellerId !== account.id &&
       !blocks(sellerId, account.id) &&
       !blocks(account.id, sellerId),

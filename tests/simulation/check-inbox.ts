@@ -25,6 +25,7 @@ const COUNTED = new Set(Object.values(TOLD_OF).map(([event]) => event));
 
 /** These can follow several steps, so all that is known is the most that there can be. */
 const MOST_TIMES = {
+  'request.invited': 'invite',
   'time.agreed': 'answerTime',
   'time.declined': 'answerTime',
   'job.cantCome': 'turnBack',

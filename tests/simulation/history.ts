@@ -5,7 +5,7 @@ export class History {
   readonly accounts = new Map();
   readonly chats = new Map();
   readonly purged = new Set();
-  /** Those who ever moved, blocked, were blocked or were suspended. */
+  /** Those who ever moved, blocked, were blocked, were suspended or lost approval. */
   readonly disturbed = new Set();
   /** Every inbox entry that was ever written, by id. */
   readonly inbox = new Map();
@@ -99,7 +99,8 @@ export class History {
     }
     const homeOf = (account) => account.preferences.area?.home.lat;
     const moved = homeOf(this.accounts.get(id)?.state ?? state) !== homeOf(state);
-    if (moved || state.suspended || state.blocked.length + state.blockedBy.length > 0)
+    const wasOut = state.suspended || state.approval === 'withdrawn';
+    if (moved || wasOut || state.blocked.length + state.blockedBy.length > 0)
       this.disturbed.add(id);
     this.accounts.set(id, entry);
     this.world.note(

@@ -1,7 +1,9 @@
 // What people do. They choose from what their own phone shows, which may be out of date.
+
 import { jobOf } from '@junk-market/client';
 import { can, HOUR, MINUTE, wallClock } from '@junk-market/domain';
 import { copyPhotos } from '../../apps/server/src/commands/photos';
+import { collectors } from '../../apps/server/src/operator/collectors';
 
 const UTC_OFFSET = 7 * 60;
 const ITEM = { name: 'Newspaper', category: 'paper', estQty: 30_000, unit: 'kg' };
@@ -166,6 +168,24 @@ const ASIDES = {
   reinstate: [
     3,
     (world, { id }) => operator(world).tellAccount(id, { type: 'setSuspended', suspended: false }),
+  ],
+  withdrawApproval: [
+    1,
+    (world, { id }) =>
+      operator(world).tellAccount(id, { type: 'setApproval', approval: 'withdrawn' }),
+  ],
+  approve: [
+    2,
+    (world, { id }) =>
+      operator(world).tellAccount(id, { type: 'setApproval', approval: 'approved' }),
+  ],
+  invite: [
+    3,
+    async (world, { id: userId }) => {
+      const requestId = world.dice.pick([...world.history.deals.keys()]) ?? '';
+      const plan = await collectors.inviteCollector(operator(world), { requestId, userId });
+      return plan.ok ? plan.value.run() : plan;
+    },
   ],
   close: [1, (world, _, requestId) => operator(world).tellDeal(requestId, { type: 'close' })],
   strikeMark: [

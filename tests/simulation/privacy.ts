@@ -4,6 +4,8 @@ export const OPEN = ['open', 'quoted'];
 export const BEFORE_CONFIRMING = ['accepted', 'travelling', 'arrived', 'billSent'];
 export const LIVE = [...BEFORE_CONFIRMING, 'billConfirmed', 'paymentClaimed'];
 
+export const collects = (account) => isActive(account) && account.approval !== 'withdrawn';
+
 export const isActive = (account) =>
   !!account && !account.suspended && !account.deletionRequestedAt;
 export const inSameTown = (a, b) => Math.abs(a.lat - b.lat) < 0.5;
@@ -43,8 +45,11 @@ export class Privacy {
   }
 
   dealChanged({ id, state, sellerId, buyerId }, mayShare = () => true) {
-    const seen = this.requests.get(id) ?? { places: [], sharers: new Set() };
-    if (OPEN.includes(state.stage)) seen.places.push(state.place);
+    const seen = this.requests.get(id) ?? { places: [], sharers: new Set(), invited: new Set() };
+    if (OPEN.includes(state.stage)) {
+      seen.places.push(state.place);
+      for (const userId of state.invitedIds ?? []) seen.invited.add(userId);
+    }
     if (LIVE.includes(state.stage)) {
       for (const userId of [sellerId, buyerId].filter(mayShare)) seen.sharers.add(userId);
     }
@@ -54,7 +59,7 @@ export class Privacy {
   accountChanged(account) {
     const seen = this.people.get(account.id) ?? { homes: [], admitted: false };
     const { area } = account.preferences;
-    if (area && isActive(account)) seen.homes.push(area.home);
+    if (area && collects(account)) seen.homes.push(area.home);
     seen.admitted ||= !account.suspended;
     this.people.set(account.id, seen);
   }
@@ -110,6 +115,8 @@ export class Privacy {
     if (type === 'contact' || type === 'locationPing') return this.shares(userId, requestId);
     const deal = this.world.history.deals.get(requestId);
     if (type === 'address' && this.shares(userId, requestId)) return true;
+    const isInvited = !!this.requests.get(requestId)?.invited.has(userId);
+    if (isInvited && ['invitation', 'listing', 'photo'].includes(type)) return true;
     if (!this.people.get(userId)?.admitted) return false;
     const isSeller = deal?.sellerId === userId;
     const isParty = isSeller || deal?.buyerId === userId;

@@ -45,6 +45,7 @@ export async function openInstallation(store: Store, settings: Settings): Promis
       type: 'site',
       ...forEveryone,
       ...DEFAULT_SITE,
+      approvalRequired: !wanted.tryOut,
       cashStep: smallestCoin(settings.CURRENCY),
     };
 
@@ -103,4 +104,8 @@ export async function readCentre(market: { store: Store; settings: Settings }): 
 
 export async function readMaterials(store: Store): Promise<Material[]> {
   return (await store.get<Doc<'catalogue'> & Routed>(documentId.catalogue))?.materials ?? [];
+}
+
+export async function isApprovalRequired(store: Store): Promise<boolean> {
+  return (await readSite(store)).approvalRequired ?? false;
 }

@@ -1,5 +1,7 @@
 // Every document that can reach a device.
+
 import { z } from 'zod';
+import { approvalSchema } from './account/approval';
 import { preferencesSchema } from './account/preferences';
 import {
   billSchema,
@@ -33,7 +35,7 @@ export const documentId = {
   summary: (requestId: string) => `summary:${requestId}`,
   photo: (scope: string, photoId: string) => `photo:${scope}:${photoId}`,
   part: (
-    type: 'item' | 'quote' | 'bill' | 'payment' | 'rating' | 'message',
+    type: 'invitation' | 'item' | 'quote' | 'bill' | 'payment' | 'rating' | 'message',
     requestId: string,
     id: string | number,
   ) => `${type}:${requestId}:${id}`,
@@ -67,6 +69,7 @@ const userDocument = document('user', {
   ...preferencesSchema.omit({ area: true }).shape,
   id: z.string(),
   standing: standingSchema,
+  approval: approvalSchema.optional(),
   roles: z.array(roleSchema),
   buyerRadiusKm: z.number(),
   homeLat: z.number().optional(),
@@ -110,6 +113,8 @@ export const documentSchema = z.discriminatedUnion('type', [
   userDocument,
   requestDocument,
   document('listing', { ...advert, revision: z.number(), items: z.array(itemSchema) }),
+  /** Lets an invited collector's feed show a listing from outside their area. */
+  document('invitation', ofRequest),
   document('requestItem', { ...ofRequest, ...itemSchema.shape, index: z.number() }),
   document('address', { ...ofRequest, ...placeSchema.shape }),
   document('contact', {

@@ -10,6 +10,7 @@ export const eventSchema = z.enum(EVENTS);
 const GENERAL_EVENTS = [
   'account.newCard',
   'account.approved',
+  'account.notApproved',
   'report.resolved',
   'operator.report',
   'operator.application',
@@ -32,7 +33,7 @@ export type PushTopic = z.infer<typeof pushTopicSchema>;
 /** A general event has no toggle of its own. */
 export function pushTopicOf(event: MarketEvent): PushTopic | undefined {
   if (isGeneralEvent(event)) return undefined;
-  if (event === 'request.nearby') return 'nearby';
+  if (event === 'request.nearby' || event === 'request.invited') return 'nearby';
   if (event === 'message.new') return 'messages';
   return event.startsWith('quote.') ? 'quotes' : 'jobs';
 }

@@ -1,6 +1,7 @@
 // What both the app and the server use. Deciding and projecting are in `./server`.
 export * from './access/channels';
 export * from './access/routing';
+export * from './account/approval';
 export * from './account/browsers';
 export * from './account/commands';
 export * from './account/preferences';
@@ -13,6 +14,7 @@ export * from './deal/bill-start';
 export * from './deal/commands';
 export * from './deal/comparison';
 export * from './deal/entities';
+export * from './deal/high-quote';
 export * from './deal/next-step';
 export * from './deal/offers';
 export * from './deal/parts';

@@ -1,6 +1,8 @@
 // What only server functions use, kept apart so that the app's bundle never holds it.
 export * from './account/account';
 export * from './account/decide';
+export * from './account/directory';
+export * from './account/name-search';
 export * from './account/project';
 export type { RecentAction } from './account/recent';
 export * from './chat/chat';
@@ -9,6 +11,7 @@ export * from './deal/deal';
 export * from './deal/decide';
 export * from './deal/project';
 export { ratingsOf } from './deal/ratings';
+export { mayBeInvited } from './deal/steps/invitations';
 export { openDeal } from './deal/steps/listing';
 export { isRefundable, offeredMethods } from './deal/steps/payments';
 export * from './deal/summary';

@@ -41,6 +41,8 @@ export const siteSchema = z.object({
   place: marketPlaceSchema.optional(),
   /** Off where the law bans cash for scrap. A direct transfer is then always offered. */
   cashAllowed: z.boolean(),
+  /** New collectors wait for an operator's approval. */
+  approvalRequired: z.boolean().optional(),
   /** Nobody new can join without a card from an operator. */
   invitationOnly: z.boolean().optional(),
   /** The smallest coin in use, in minor units. Without one, cash is exact. */

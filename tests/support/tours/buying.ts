@@ -85,6 +85,10 @@ export const buyingTour: Tour = [
       return page;
     },
   },
+  stop('nearby-not-approved', 'tablist', async ({ buyer }, { market }) => {
+    await market.tellAccount(buyer.id, { type: 'setApproval', approval: 'withdrawn' });
+    return '/nearby';
+  }),
   stop('quote-price', 'textbox', async (town) => {
     return `/listing/${(await town.request(2, { items: [CANS] })).requestId}`;
   }),

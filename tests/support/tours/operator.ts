@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { importPrices } from '../../../apps/server/src/cli/prices';
 import { newOperator, pastRequests } from '../operator';
-import { FRIDGE, NEWSPAPER, newBuyer, newSeller, publish, saleAt } from '../sale';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, north, publish, saleAt } from '../sale';
 import { dialogAt, type Stop, type Tour } from './tour';
 
 const EXAMPLE = new URL('../../../docs/examples/prices.csv', import.meta.url);
@@ -34,6 +34,10 @@ async function busyMarket(server) {
   await operator.act('verify', { userId: buyer.id, reason: 'Showed his licence at the office' });
   await leaver.send('requestDeletion');
 
+  const openId = await publish(seller, { place: { ...north(40), addressText: 'Hill Farm' } });
+  const applicant = await newBuyer(server, 'Anan Boonmee');
+  await server.market.tellAccount(applicant.id, { type: 'setApproval', approval: 'waiting' });
+
   await pastRequests(server, { count: 1400, days: 160 });
   await importPrices(server.market, { text: readFileSync(EXAMPLE, 'utf8'), reason: 'New rates' });
   const faq = [{ question: 'Do you take tyres?', answer: 'No. The depot on Mill Road does.' }];
@@ -43,7 +47,7 @@ async function busyMarket(server) {
     texts: { en: 'The depot is shut on Monday.' },
   });
   await server.settle();
-  return { operator, requestId, markedId: sold.requestId, buyerId: buyer.id };
+  return { operator, requestId, openId, markedId: sold.requestId, buyerId: buyer.id };
 }
 
 const markets = new WeakMap();
@@ -87,6 +91,9 @@ export const operatorTour: Tour = [
   stop('console-deal', ({ requestId }) => `/deal/${requestId}`, 'img'),
   stop('console-marks', ({ markedId }) => `/deal/${markedId}`, 'img'),
   stop('console-person', ({ buyerId }) => `/person/${buyerId}`, 'h2'),
+  stop('console-people', () => '/people', '[role=group] [role=button]'),
+  stop('console-board', () => '/board', 'h2'),
+  stop('console-invite', ({ openId }) => `/invite/${openId}`, '[role=group] [role=button]'),
   stop('console-charts', () => '/charts', '[role=listitem]'),
   stop('console-prices', () => '/prices', 'main svg'),
   stop('console-material', () => '/material/copper', 'input'),

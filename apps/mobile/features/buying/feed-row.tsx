@@ -2,6 +2,7 @@ import { type Doc, priceFromCard, type RateCard } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
 import { memo, type ReactNode } from 'react';
@@ -24,12 +25,14 @@ import { useDistanceText } from './wording';
 interface FeedRowProps {
   listing: Doc<'listing'>;
   distanceKm: number;
+  invited?: boolean;
   /** Of my active quote. */
   quotedPrice: number | undefined;
   rateCard: RateCard;
 }
 
 export const FeedRow = memo(function FeedRow(props: FeedRowProps): ReactNode {
+  const { t } = useTranslation('buying');
   const { requestId, photos, items, window } = props.listing;
   const summary = useItemSummary()(items);
   const when = useWindowText()(window);
@@ -43,6 +46,11 @@ export const FeedRow = memo(function FeedRow(props: FeedRowProps): ReactNode {
             <RequestThumb scope={requestId} photoId={photos[0]} />
             <Stack gap="none" grow>
               <Text bold>{summary}</Text>
+              {props.invited && (
+                <Fact icon={MailPlus} variant="caption" tone="carbon" bold>
+                  {t('feed.invited')}
+                </Fact>
+              )}
               <Fact icon={Clock} variant="caption">
                 {when}
               </Fact>

@@ -1,4 +1,5 @@
-import { feedOf, workingAreaOf } from '@junk-market/client';
+import { workingAreaOf } from '@junk-market/client';
+import { isInArea, mayCollect } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Radar from 'lucide-react-native/icons/radar';
 import Tags from 'lucide-react-native/icons/tags';
@@ -18,17 +19,27 @@ import { EmptyState } from '@/ui/states';
 import { FeedControls } from './feed-controls';
 import { FeedMap } from './feed-map';
 import { FeedRow } from './feed-row';
+import { feedWithInvitations } from './invited-feed';
 import { useMyQuotes } from './my-quotes';
+import { NotApproved } from './not-approved';
 
 export function NearbyScreen(): ReactNode {
+  return mayCollect(useUser()) ? <Feed /> : <NotApproved />;
+}
+
+function Feed(): ReactNode {
   const { t } = useTranslation('buying');
   const format = useFormat();
   const client = useClient();
   const user = useUser();
   const now = useNow();
   const listings = useDocuments('listing');
+  const invitations = useDocuments('invitation');
   const quotes = useMyQuotes();
-  const feed = useMemo(() => feedOf(listings, user, now), [listings, user, now]);
+  const feed = useMemo(
+    () => feedWithInvitations({ listings, invitations }, user, now),
+    [listings, user, now, invitations],
+  );
   const area = useMemo(() => workingAreaOf(user), [user]);
   const [mapShown, setMapShown] = useState(false);
   const [pickedIds, setPickedIds] = useState<string[]>([]);
@@ -57,7 +68,7 @@ export function NearbyScreen(): ReactNode {
     <ListScreen
       title={t('feed.title')}
       subtitle={t('feed.count', {
-        count: feed.length,
+        count: feed.filter(({ listing }) => area && isInArea(area, listing)).length,
         radius: format.distance(user.buyerRadiusKm),
       })}
       headerAction={

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
+import { useDocuments } from '@/market/hooks/documents';
 import { PersonLine } from '@/market/people/person-line';
 import { SafetyMenu } from '@/market/people/safety-menu';
 import { useUser } from '@/market/session/client';
@@ -70,11 +71,14 @@ export function OpenListing({ listing, quote }: OpenListingProps): ReactNode {
 function Particulars({ listing }: { listing: Doc<'listing'> }): ReactNode {
   const area = workingAreaOf(useUser());
   const distanceText = useDistanceText();
+  const invited = useDocuments('invitation').some(
+    ({ requestId }) => requestId === listing.requestId,
+  );
   return (
     <Slip gap="sm">
       <PhotoStrip scope={listing.requestId} photoIds={listing.photos} />
       <WindowFact window={listing.window} />
-      {area && <Fact icon={MapPin}>{distanceText(shownDistanceKm(area, listing))}</Fact>}
+      {area && <Fact icon={MapPin}>{distanceText(shownDistanceKm(area, listing, invited))}</Fact>}
       <AccessFacts access={listing.access} />
     </Slip>
   );

@@ -18,8 +18,10 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Weight from 'lucide-react-native/icons/weight';
@@ -46,6 +48,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   cost: ['seller', Coins],
   weight: ['seller', Weight],
   choose: ['seller', Tags],
+  highQuote: ['seller', TriangleAlert],
   noQuotes: ['seller', Hourglass],
   door: ['seller', DoorOpen],
   cheated: ['seller', Scale],
@@ -54,6 +57,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   heavy: ['seller', Refrigerator],
   address: ['seller', House],
   findWork: ['buyer', MapPin],
+  approval: ['buyer', ShieldCheck],
   emptyFeed: ['buyer', SearchX],
   rateCard: ['buyer', Tags],
   atTheDoor: ['buyer', Truck],

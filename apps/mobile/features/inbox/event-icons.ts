@@ -7,9 +7,11 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldX from 'lucide-react-native/icons/shield-x';
 import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -50,6 +52,8 @@ export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
   'rating.due': Star,
   'message.new': MessageCircle,
   'account.newCard': KeyRound,
+  'account.notApproved': ShieldX,
+  'request.invited': MailPlus,
   'account.approved': CircleCheck,
   'report.resolved': Flag,
   'operator.report': Flag,

@@ -4,6 +4,7 @@ import type { GeneralEvent } from '@junk-market/domain';
 export const GENERAL_SCREENS: Record<GeneralEvent, string> = {
   'account.newCard': '/devices',
   'account.approved': '/nearby',
+  'account.notApproved': '/nearby',
   'report.resolved': '/inbox',
   'operator.report': '/operator',
   'operator.application': '/operator',

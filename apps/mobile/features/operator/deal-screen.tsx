@@ -1,6 +1,8 @@
 import { LIVE, OPEN } from '@junk-market/domain';
 import type { DealFile } from '@junk-market/domain/operator/records';
+import { router } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { ItemList } from '@/market/deal/item-list';
 import { useRouteId } from '@/market/deal/job-gate';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { WindowFact } from '@/market/deal/pickup-facts';
+import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Stack } from '@/ui/layout';
 import { Panes } from '@/ui/panes';
@@ -20,6 +23,12 @@ import { DealStatus } from './deal-slip';
 import { PersonLink } from './links';
 import { LogAbout } from './log-slip';
 import { Loaded, useView } from './view';
+
+function InviteButton({ requestId }: { requestId: string }): ReactNode {
+  const { t } = useTranslation('operator');
+  const open = () => router.push(`/operator/invite/${requestId}`);
+  return <Button icon={MailPlus} label={t('invite.title')} onPress={open} />;
+}
 
 function Overview({ deal }: { deal: DealFile }): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'deal' });
@@ -42,6 +51,7 @@ function Overview({ deal }: { deal: DealFile }): ReactNode {
       <Text selectable variant="caption" tone="faded">
         {t('id', { id: requestId })}
       </Text>
+      {OPEN.includes(stage) && <InviteButton requestId={requestId} />}
       {[...OPEN, ...LIVE].includes(stage) && (
         <ActionButton
           action={OPEN.includes(stage) ? 'removeListing' : 'closeDeal'}

@@ -40,7 +40,7 @@ export function DealStatus({ deal }: { deal: DealRow }): ReactNode {
   );
 }
 
-export function DealSlip({ deal }: { deal: DealRow }): ReactNode {
+export function DealSlip({ deal, children }: { deal: DealRow; children?: ReactNode }): ReactNode {
   const { t } = useTranslation('operator');
   const nameOf = usePersonName();
   const names = { seller: nameOf(deal.seller), buyer: nameOf(deal.buyer) };
@@ -49,6 +49,7 @@ export function DealSlip({ deal }: { deal: DealRow }): ReactNode {
       <DealStatus deal={deal} />
       <Text bold>{useItemSummary()(deal.items)}</Text>
       <Text tone="faded">{deal.buyer ? t('deal.between', names) : names.seller}</Text>
+      {children}
     </Slip>
   );
 }

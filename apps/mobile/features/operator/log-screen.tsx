@@ -7,7 +7,7 @@ import { useClient } from '@/market/session/client';
 import { MoreButton } from '@/market/widgets/more-button';
 import { ListScreen } from '@/ui/list-screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
-import { leaveConsole } from './console-tabs';
+
 import { LogSlip } from './log-slip';
 import { ask, CONSOLE_KEY, useRefreshOnFocus } from './view';
 
@@ -31,7 +31,7 @@ export function LogScreen(): ReactNode {
     <ListScreen
       singleColumn
       title={t('tabs.log')}
-      back={leaveConsole}
+      back="/operator/settings"
       items={log.data?.pages.flatMap(({ rows }) => rows) ?? []}
       keyOf={({ id }) => id}
       renderItem={(row) => <LogSlip row={row} />}

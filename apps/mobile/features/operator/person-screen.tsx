@@ -17,6 +17,7 @@ import { Rule, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
 import { ActionButton } from './action';
+import { ApprovalActions, ApprovalFact } from './approval';
 import { DealSlip } from './deal-slip';
 import { Listing } from './listing';
 import { LogAbout } from './log-slip';
@@ -29,6 +30,7 @@ function Actions({ person }: { person: PersonFile }): ReactNode {
   const target = { input: { userId: card.id }, about: card.name };
   return (
     <Stack gap="sm">
+      {(isBuyer || person.approval) && !deletionRequestedAt && <ApprovalActions person={person} />}
       {(isBuyer || card.verified) && (
         <ActionButton
           action={card.verified ? 'unverify' : 'verify'}
@@ -57,6 +59,7 @@ function Overview({ person }: { person: PersonFile }): ReactNode {
       {person.suspended && <Stamp icon={Ban} tone="red" label={t('suspended')} />}
       {person.isOperator && <Stamp icon={Gauge} tone="carbon" label={t('operator')} />}
       <PersonLine person={card} role={person.isBuyer ? 'buyer' : 'seller'} />
+      <ApprovalFact approval={person.approval} />
       {deletionRequestedAt !== undefined && (
         <Fact icon={Trash} tone="red">
           {t('deleting', { date: format.date(deletionRequestedAt) })}

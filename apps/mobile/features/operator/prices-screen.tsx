@@ -15,7 +15,6 @@ import { Slip } from '@/ui/slip';
 import { LoadingState } from '@/ui/states';
 import { useTheme } from '@/ui/theme';
 import { NEW_MATERIAL, useCatalogue, useRateText } from './catalogue';
-import { leaveConsole } from './console-tabs';
 
 const edit = (id: string) => router.push(`/operator/material/${id}`);
 
@@ -46,7 +45,7 @@ export function PricesScreen(): ReactNode {
   return (
     <ListScreen
       title={t('prices.title')}
-      back={leaveConsole}
+      back="/operator/settings"
       header={
         <Buttons>
           <Button

@@ -7,6 +7,7 @@ import { Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
+import { Applicants } from './applicants';
 import { leaveConsole } from './console-tabs';
 import { DealSlip } from './deal-slip';
 import { FindField } from './find-field';
@@ -37,6 +38,7 @@ export function QueuesScreen(): ReactNode {
     <Screen broad title={t('tabs.queues')} back={leaveConsole}>
       <FindField />
       <AddMemberButton />
+      <Applicants />
       <Loaded view={useView('queues', {}, MINUTE)}>
         {(queues) => (
           <Panes

@@ -17,13 +17,16 @@ function ForOperators({ screen }: ConsoleProps): ReactNode {
   );
 }
 
+export const BoardScreen = (): ReactNode => <ForOperators screen="board" />;
 export const ChartsScreen = (): ReactNode => <ForOperators screen="charts" />;
 export const ConsoleTabs = (): ReactNode => <ForOperators screen="tabs" />;
 export const DealScreen = (): ReactNode => <ForOperators screen="deal" />;
 export const FaqScreen = (): ReactNode => <ForOperators screen="faq" />;
 export const ImportScreen = (): ReactNode => <ForOperators screen="import" />;
+export const InviteScreen = (): ReactNode => <ForOperators screen="invite" />;
 export const LogScreen = (): ReactNode => <ForOperators screen="log" />;
 export const MaterialScreen = (): ReactNode => <ForOperators screen="material" />;
+export const PeopleScreen = (): ReactNode => <ForOperators screen="people" />;
 export const PersonScreen = (): ReactNode => <ForOperators screen="person" />;
 export const PricesScreen = (): ReactNode => <ForOperators screen="prices" />;
 export const QueuesScreen = (): ReactNode => <ForOperators screen="queues" />;

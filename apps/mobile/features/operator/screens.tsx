@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { AnnouncementsScreen } from './announcements-screen';
+import { BoardScreen } from './board-screen';
 import { ChartsScreen } from './charts-screen';
 import { ConsoleTabs } from './console-tabs';
 import { DealScreen } from './deal-screen';
 import { FaqScreen } from './faq-screen';
 import { ImportScreen } from './import-screen';
+import { InviteScreen } from './invite-screen';
 import { LogScreen } from './log-screen';
 import { OneSettingScreen, WizardScreen } from './market-settings';
 import { MaterialScreen } from './material-screen';
+import { PeopleScreen } from './people-screen';
 import { PersonScreen } from './person-screen';
 import { PricesScreen } from './prices-screen';
 import { QueuesScreen } from './queues-screen';
@@ -15,13 +18,16 @@ import { SettingsScreen } from './settings-screen';
 import { ShareScreen } from './share-screen';
 
 const SCREENS = {
+  board: BoardScreen,
   charts: ChartsScreen,
   tabs: ConsoleTabs,
   deal: DealScreen,
   faq: FaqScreen,
   import: ImportScreen,
+  invite: InviteScreen,
   log: LogScreen,
   material: MaterialScreen,
+  people: PeopleScreen,
   person: PersonScreen,
   prices: PricesScreen,
   queues: QueuesScreen,

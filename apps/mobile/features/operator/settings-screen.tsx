@@ -8,6 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
@@ -21,6 +22,7 @@ import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { ActionButton } from './action';
+import { ApprovalSwitch } from './approval';
 import { leaveConsole } from './console-tabs';
 import { SignUpSetting } from './members';
 
@@ -78,8 +80,19 @@ export function SettingsScreen(): ReactNode {
                 hint={t('faq.count', { count: faq.length })}
                 onPress={() => router.push('/operator/faq')}
               />
+              <LinkRow
+                icon={Tags}
+                label={t('prices.title')}
+                onPress={() => router.push('/operator/prices')}
+              />
+              <LinkRow
+                icon={ScrollText}
+                label={t('tabs.log')}
+                onPress={() => router.push('/operator/log')}
+              />
             </Slip>
             <SignUpSetting />
+            <ApprovalSwitch />
             <Slip>
               <Fact icon={cashAllowed ? Banknote : BanknoteX}>
                 {t(cashAllowed ? 'settings.cashOn' : 'settings.cashOff')}

@@ -15,11 +15,18 @@ interface AcceptDialogProps {
   job: Job;
   /** The quote as it stood when the dialog opened. Only that revision can be accepted here. */
   seen: Doc<'quote'>;
+  warning: string | undefined;
   onAccepted(): void;
   onClose(): void;
 }
 
-export function AcceptDialog({ job, seen, onAccepted, onClose }: AcceptDialogProps): ReactNode {
+export function AcceptDialog({
+  job,
+  seen,
+  warning,
+  onAccepted,
+  onClose,
+}: AcceptDialogProps): ReactNode {
   const { t } = useTranslation(['selling', 'wording']);
   const wordsOf = useQuoteWords();
   const [stale, setStale] = useState(false);
@@ -62,6 +69,7 @@ export function AcceptDialog({ job, seen, onAccepted, onClose }: AcceptDialogPro
       onClose={onClose}
     >
       <Readout label={t('quotes.youReceive')} value={price} />
+      <Banner kind="warning" message={warning} />
       <Banner kind="warning" message={leaves} />
       <WindowFact window={job.request.window} />
     </CommandDialog>

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonLine } from '@/market/people/person-line';
@@ -17,11 +18,12 @@ import { useQuoteWords } from './quote-words';
 interface QuoteSlipProps {
   quote: Doc<'quote'>;
   isFirst: boolean;
+  warning: string | undefined;
   onAccept(quote: Doc<'quote'>): void;
 }
 
 export const QuoteSlip = memo(function QuoteSlip(props: QuoteSlipProps): ReactNode {
-  const { quote, isFirst, onAccept } = props;
+  const { quote, isFirst, warning, onAccept } = props;
   const { t } = useTranslation(['selling', 'common']);
   const online = useOnline();
   const { name, price, distance, leaves } = useQuoteWords()(quote);
@@ -31,6 +33,11 @@ export const QuoteSlip = memo(function QuoteSlip(props: QuoteSlipProps): ReactNo
         <Text>{t('quotes.youReceive')}</Text>
         <Figure variant="title">{price}</Figure>
       </Row>
+      {warning && (
+        <Fact icon={TriangleAlert} tone="red" bold>
+          {warning}
+        </Fact>
+      )}
       {leaves && (
         <Fact icon={Ban} tone="red" bold>
           {leaves}
@@ -41,7 +48,7 @@ export const QuoteSlip = memo(function QuoteSlip(props: QuoteSlipProps): ReactNo
       <Fact icon={MapPin}>{distance}</Fact>
       {quote.message ? <Fact icon={MessageSquare}>{quote.message}</Fact> : null}
       <Button
-        variant={isFirst ? 'primary' : 'secondary'}
+        variant={isFirst && !warning ? 'primary' : 'secondary'}
         icon={Check}
         label={t('quotes.accept')}
         accessibilityLabel={t('quotes.acceptNamed', { name, price })}

@@ -9,6 +9,7 @@ import { LeaderRow, Slip } from '@/ui/slip';
 import { Hint } from '@/ui/text';
 import { AcceptDialog } from './accept-dialog';
 import { Comparison } from './comparison';
+import { useHighQuoteWarning } from './high-quote';
 import { openQuotes } from './open-quotes';
 import { QuoteSlip } from './quote-slip';
 import { useQuoteWords } from './quote-words';
@@ -20,15 +21,25 @@ const QUOTES_PER_PAGE = 20;
 export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'quotes' });
   const wordsOf = useQuoteWords();
+  const warningOf = useHighQuoteWarning(job.request);
   const [seen, setSeen] = useState<Doc<'quote'>>();
   const quotes = openQuotes(job);
   const count = quotes.length;
   const paging = usePaging(count, QUOTES_PER_PAGE, SHOWN_AT_FIRST);
   const shown = quotes.slice(0, paging.count);
   const oneMorePage = count <= paging.count + QUOTES_PER_PAGE;
-  const spoken = [t('spoken.count', { count }), ...shown.map((quote) => wordsOf(quote).spoken)];
+  const spoken = [
+    t('spoken.count', { count }),
+    ...shown.flatMap((quote) => [wordsOf(quote).spoken, warningOf(quote) ?? []].flat()),
+  ];
   const slips = shown.map((quote, index) => (
-    <QuoteSlip key={quote.id} quote={quote} isFirst={index === 0} onAccept={setSeen} />
+    <QuoteSlip
+      key={quote.id}
+      quote={quote}
+      isFirst={index === 0}
+      warning={warningOf(quote)}
+      onAccept={setSeen}
+    />
   ));
   return (
     <>
@@ -44,6 +55,7 @@ export function OpenQuotes({ job, onAccepted }: { job: Job; onAccepted(): void }
         <AcceptDialog
           job={job}
           seen={seen}
+          warning={warningOf(seen)}
           onAccepted={onAccepted}
           onClose={() => setSeen(undefined)}
         />

@@ -19,7 +19,24 @@ export const buying: Translation<'buying'> = {
   distance: 'على بعد {{distance}}',
   veryNear: 'قريب جدًا',
   moreItems: '+{{count}}',
+  approval: {
+    waiting: {
+      title: 'بانتظار الموافقة',
+      message: 'وصل طلب انضمامك. بعد موافقة المشرف تظهر الطلبات هنا ويصلك إشعار.',
+    },
+    declined: {
+      title: 'رُفض طلب الانضمام',
+      message: 'لم يوافق المشرف على أن تشتري. يمكنك سؤاله عن السبب، وما زال بإمكانك البيع.',
+    },
+    withdrawn: {
+      title: 'سُحبت الموافقة',
+      message:
+        'لا يمكنك رؤية الطلبات أو تقديم العروض. يمكنك إتمام عمليات الاستلام المقبولة وسؤال المشرف عن السبب.',
+    },
+    again: 'التقدم من جديد',
+  },
   feed: {
+    invited: 'أنت مدعو',
     title: 'بالقرب',
     count_zero: 'لا طلبات ضمن {{radius}}',
     count_one: 'طلب واحد ضمن {{radius}}',

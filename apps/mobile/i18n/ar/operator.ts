@@ -2,6 +2,8 @@ import type { Translation } from '../catalogue';
 
 export const operator: Translation<'operator'> = {
   tabs: {
+    board: 'اللوحة',
+    people: 'الأشخاص',
     queues: 'الحالات',
     charts: 'الأرقام',
     prices: 'الأسعار',
@@ -66,6 +68,22 @@ export const operator: Translation<'operator'> = {
       effect:
         'افعل هذا فقط بطلب من صاحبه وبعد التأكد من هويته. تُمحى بياناته خلال 30 يومًا. لا يمكن التراجع.',
     },
+    approveCollector: { label: 'موافقة' },
+    declineCollector: { label: 'رفض', effect: 'يُبلَّغ دون ذكر السبب. يمكنه البيع والتقدم من جديد.' },
+    withdrawApproval: {
+      label: 'سحب الموافقة',
+      effect:
+        'لن يرى الطلبات بعد الآن، وتُسحب عروضه المفتوحة. تستمر عمليات الاستلام المقبولة. لإيقافها أيضًا أوقف حسابه.',
+    },
+    requireApproval: {
+      label: 'اشتراط الموافقة',
+      effect: 'ينتظر المشترون الجدد موافقتك. يواصل الحاليون عملهم وتبقى عروضهم.',
+    },
+    waiveApproval: {
+      label: 'السماح للجميع بالشراء',
+      effect: 'تتم الموافقة الآن على كل المنتظرين. يبقى ممنوعًا من رفضته أو سحبت موافقته.',
+    },
+    inviteCollector: { label: 'دعوة' },
     resolveReport: {
       label: 'إغلاق البلاغ',
       effect: 'يخرج البلاغ من القائمة، ويبقى في صفحة المُبلغ عنه.',
@@ -97,6 +115,12 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'حفظ الإجابات' },
   },
   did: {
+    approveCollector: 'تمت الموافقة على المشتري',
+    declineCollector: 'رُفض طلب الانضمام',
+    withdrawApproval: 'سُحبت الموافقة',
+    requireApproval: 'تم تفعيل شرط الموافقة',
+    waiveApproval: 'تم إلغاء شرط الموافقة',
+    inviteCollector: 'تمت دعوة المشتري',
     closeDeal: 'أُغلقت الصفقة',
     removeListing: 'أُزيل الطلب',
     refund: 'طُلب رد المبلغ',
@@ -157,6 +181,51 @@ export const operator: Translation<'operator'> = {
       empty: 'لا حساب ينتظر المحو.',
     },
     more: 'في الانتظار بعد هذه: {{more}}',
+  },
+  approval: {
+    waiting: 'بانتظار الموافقة',
+    approved: 'موافَق عليه',
+    declined: 'رُفض طلب الانضمام',
+    withdrawn: 'سُحبت الموافقة',
+    others: 'هناك منتظرون آخرون. تجدهم جميعًا في «الأشخاص».',
+    on: 'يحتاج المشترون الجدد إلى موافقتك قبل رؤية الطلبات أو تقديم العروض.',
+    off: 'يمكن لكل من ينضم رؤية الطلبات وتقديم العروض.',
+  },
+  people: {
+    search: 'ابحث بالاسم',
+    show: 'إظهار',
+    list: { everyone: 'الكل', collectors: 'المشترون', waiting: 'المنتظرون' },
+    active: 'آخر نشاط {{date}}',
+    from: { centre: 'على بعد {{distance}} من المركز', request: 'على بعد {{distance}} من الطلب' },
+    radius: 'يعمل ضمن {{radius}}',
+    paused: 'متوقف مؤقتًا',
+    deleting: 'قيد الحذف',
+    none: 'لم يُعثر على أحد',
+    noneYet: 'لم يُعثر على أحد بعد. اكتب المزيد من الاسم أو تابع البحث.',
+    more: 'متابعة البحث',
+  },
+  board: {
+    title: 'اللوحة المباشرة',
+    map: 'الخريطة',
+    mapLabel: 'الطلبات وعمليات الاستلام في اللوحة',
+    showAll: 'إظهار الكل',
+    empty: 'لا طلب بلا عرض، ولا استلام متبقٍّ اليوم',
+    invited: 'المشترون المدعوون: {{total}}',
+    group: {
+      late: 'متأخرة ({{total}})',
+      noneInReach: 'لا مشتري في النطاق ({{total}})',
+      noQuote: 'بلا عرض بعد ({{total}})',
+      today: 'استلام اليوم ({{total}})',
+    },
+    pin: { late: 'متأخر', noneInReach: 'لا أحد', noQuote: 'بلا عرض', today: 'اليوم' },
+  },
+  invite: {
+    title: 'دعوة مشترٍ',
+    about: 'يُبلَّغ ويمكنه تقديم عرض على هذا الطلب أينما كان يسكن. الأقرب أولًا.',
+    none: 'لم يُعثر على مشترٍ يمكن دعوته',
+    closed: 'لم يعد هذا الطلب مفتوحًا',
+    invited: 'تمت دعوته',
+    quoted: 'قدّم عرضًا',
   },
   find: {
     label: 'البحث عن شخص أو صفقة',
@@ -284,6 +353,8 @@ export const operator: Translation<'operator'> = {
       close: 'أغلقها مشرف',
       strikeMark: 'شُطبت المخالفة',
       removeComment: 'أُزيل التعليق',
+      invite: 'تمت دعوة المشتري',
+      dismissBidder: 'فقد مشترٍ الموافقة',
       removeParty: 'أُوقف أحد الطرفين أو حُذف',
       restoreParty: 'رُفع إيقاف',
       separate: 'حظر أحد الطرفين الآخر',

@@ -44,6 +44,7 @@ export const selling: Translation<'selling'> = {
     veryNear: 'قريب جدًا منك',
     leaves: 'لا يشمل: {{items}}',
     accept: 'قبول',
+    farAbove: 'هذا أكثر من ضعف السعر المعتاد. انتبه: قد ينخفض السعر عند بابك.',
     acceptNamed: 'قبول {{price}} من {{name}}',
     showAll: 'إظهار كل العروض ({{count}})',
     status: {

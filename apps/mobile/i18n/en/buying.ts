@@ -8,7 +8,26 @@ export const buying = {
   distance: '{{distance}} away',
   veryNear: 'Very near',
   moreItems: '+{{count}}',
+  approval: {
+    waiting: {
+      title: 'Waiting for approval',
+      message:
+        'You have applied to collect. Once the operator approves you, requests show up here, and you get a message in your Inbox.',
+    },
+    declined: {
+      title: 'Application declined',
+      message:
+        'The operator has not approved you to collect. You can ask them why. You can still sell.',
+    },
+    withdrawn: {
+      title: 'Approval withdrawn',
+      message:
+        'You cannot see requests or quote. You can still finish pickups that were accepted. You can ask the operator why.',
+    },
+    again: 'Apply again',
+  },
   feed: {
+    invited: 'You are invited',
     title: 'Nearby',
     count_one: '{{count}} request within {{radius}}',
     count_other: '{{count}} requests within {{radius}}',

@@ -45,6 +45,12 @@ export const help = {
         'The highest price is first. Also look at the stars, how often that collector turned up, and how often they kept to their quote. Nobody comes until you accept.',
       words: 'best offer price compare rating trust',
     },
+    highQuote: {
+      question: 'Why is there a warning on a high quote?',
+      answer:
+        'It is more than twice the usual price. Some people quote high to be chosen, and then offer less at the door. Look at the collector’s record first. A quote with no warning is not a promise: some things have no usual price.',
+      words: 'too good expensive bait trick',
+    },
     noQuotes: {
       question: 'Nobody has sent a quote',
       answer:
@@ -92,6 +98,12 @@ export const help = {
       answer:
         'Open Nearby. Tap a request. Send your price. If the seller picks you, the job is in Today.',
       words: 'start job buy quote offer',
+    },
+    approval: {
+      question: 'Why am I waiting for approval?',
+      answer:
+        'In some markets the operator checks each new collector, because collectors go to people’s homes. Setting your working area is your application. Nearby shows where you stand. The operator can also invite you to a request outside your area.',
+      words: 'apply approve declined withdrawn invited invitation',
     },
     emptyFeed: {
       question: 'I see no requests',

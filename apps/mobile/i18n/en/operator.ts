@@ -1,5 +1,13 @@
 export const operator = {
-  tabs: { queues: 'Queues', charts: 'Charts', prices: 'Prices', settings: 'Setup', log: 'Log' },
+  tabs: {
+    board: 'Board',
+    people: 'People',
+    queues: 'Queues',
+    charts: 'Charts',
+    prices: 'Prices',
+    settings: 'Setup',
+    log: 'Log',
+  },
   reason: { label: 'Reason', hint: 'It goes in the log with your name. Only operators read it.' },
   actionOn: '{{action}}: {{about}}',
   action: {
@@ -55,6 +63,27 @@ export const operator = {
       effect:
         'Do this only when its owner asks, and you are sure that it is them. Their data is erased within 30 days. This cannot be undone.',
     },
+    approveCollector: { label: 'Approve' },
+    declineCollector: {
+      label: 'Decline',
+      effect: 'They are told, but not why. They can still sell, and can apply again.',
+    },
+    withdrawApproval: {
+      label: 'Withdraw approval',
+      effect:
+        'They see no more requests, and their open quotes are withdrawn. Pickups that were accepted go ahead. To stop those too, suspend them.',
+    },
+    requireApproval: {
+      label: 'Require approval',
+      effect:
+        'New collectors wait for you. Those who collect already go on, and their quotes stand.',
+    },
+    waiveApproval: {
+      label: 'Let anyone collect',
+      effect:
+        'Everyone who is waiting is approved now. Those whom you declined, or whose approval you withdrew, stay out.',
+    },
+    inviteCollector: { label: 'Invite' },
     resolveReport: {
       label: 'Resolve',
       effect: 'The report leaves the queue. It stays on the page of the person reported.',
@@ -83,6 +112,12 @@ export const operator = {
     saveFaq: { label: 'Save the answers' },
   },
   did: {
+    approveCollector: 'Collector approved',
+    declineCollector: 'Application declined',
+    withdrawApproval: 'Approval withdrawn',
+    requireApproval: 'Approval switched on',
+    waiveApproval: 'Approval switched off',
+    inviteCollector: 'Collector invited',
     closeDeal: 'Deal closed',
     removeListing: 'Listing removed',
     refund: 'Refund ordered',
@@ -134,6 +169,52 @@ export const operator = {
     deals: { title: 'Stuck or disputed ({{total}})', empty: 'No deal needs you.' },
     deletions: { title: 'Deletions ({{total}})', empty: 'No account is waiting to be erased.' },
     more: 'Waiting behind these: {{more}}',
+  },
+  approval: {
+    waiting: 'Waiting for approval',
+    approved: 'Approved',
+    declined: 'Application declined',
+    withdrawn: 'Approval withdrawn',
+    others: 'More are waiting. People lists them all.',
+    on: 'New collectors need your approval before they see requests or quote.',
+    off: 'Anyone who joins can see requests and quote.',
+  },
+  people: {
+    search: 'Find by name',
+    show: 'Show',
+    list: { everyone: 'All', collectors: 'Collectors', waiting: 'Waiting' },
+    active: 'Last active {{date}}',
+    from: { centre: '{{distance}} from the centre', request: '{{distance}} from the request' },
+    radius: 'Works within {{radius}}',
+    paused: 'Paused',
+    deleting: 'Being erased',
+    none: 'Nobody found',
+    noneYet: 'Nobody found so far. Type more of the name, or look further.',
+    more: 'Look further',
+  },
+  board: {
+    title: 'Live board',
+    map: 'Map',
+    mapLabel: 'Requests and pickups on the board',
+    showAll: 'Show all',
+    empty: 'No request lacks a quote, and no pickup is due today',
+    invited: 'Collectors invited: {{total}}',
+    group: {
+      late: 'Running late ({{total}})',
+      noneInReach: 'No collector in reach ({{total}})',
+      noQuote: 'No quote yet ({{total}})',
+      today: 'Today’s pickups ({{total}})',
+    },
+    pin: { late: 'Late', noneInReach: 'Nobody', noQuote: 'No quote', today: 'Today' },
+  },
+  invite: {
+    title: 'Invite a collector',
+    about:
+      'They are told, and can quote on this request wherever they live. The nearest come first.',
+    none: 'No collector found who can be invited',
+    closed: 'This request is no longer open',
+    invited: 'Invited',
+    quoted: 'Has quoted',
   },
   find: {
     label: 'Find a person or a deal',
@@ -253,6 +334,8 @@ export const operator = {
       close: 'Closed by an operator',
       strikeMark: 'Mark struck',
       removeComment: 'Comment removed',
+      invite: 'Collector invited',
+      dismissBidder: 'A collector lost approval',
       removeParty: 'Someone was suspended or deleted',
       restoreParty: 'A suspension was lifted',
       separate: 'One side blocked the other',

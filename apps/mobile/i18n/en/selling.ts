@@ -35,6 +35,8 @@ export const selling = {
     veryNear: 'Very near you',
     leaves: 'Not taking: {{items}}',
     accept: 'Accept',
+    farAbove:
+      'This is more than twice the usual price. Be careful: the price may drop at your door.',
     acceptNamed: 'Accept {{price}} from {{name}}',
     showAll: 'Show all {{count}} quotes',
     status: { accepted: 'Accepted', rejected: 'Rejected' },

@@ -19,7 +19,26 @@ export const buying: Translation<'buying'> = {
   distance: 'A {{distance}}',
   veryNear: 'Muy cerca',
   moreItems: '+{{count}}',
+  approval: {
+    waiting: {
+      title: 'Esperando aprobación',
+      message:
+        'Ya pediste recolectar. Cuando la administración te apruebe, verás aquí los anuncios y recibirás un aviso.',
+    },
+    declined: {
+      title: 'Solicitud rechazada',
+      message:
+        'La administración no te aprobó para recolectar. Puedes preguntar el motivo. Aún puedes vender.',
+    },
+    withdrawn: {
+      title: 'Aprobación retirada',
+      message:
+        'No puedes ver anuncios ni ofertar. Aún puedes terminar las recolecciones aceptadas. Puedes preguntar el motivo a la administración.',
+    },
+    again: 'Volver a solicitar',
+  },
   feed: {
+    invited: 'Te invitaron',
     title: 'Cerca',
     count_one: '{{count}} anuncio a menos de {{radius}}',
     count_many: '{{count}} anuncios a menos de {{radius}}',

@@ -47,6 +47,12 @@ export const help: Translation<'help'> = {
         'El precio más alto va primero. Mira también las estrellas, cuántas veces se presentó esa persona y cuántas cumplió su oferta. Nadie va hasta que aceptes.',
       words: 'mejor precio comparar escoger calificación confianza',
     },
+    highQuote: {
+      question: '¿Por qué una oferta alta lleva una advertencia?',
+      answer:
+        'Es más del doble del precio habitual. Hay quien oferta alto para que lo elijan y luego ofrece menos en la puerta. Mira primero el historial del reciclador. Que no haya advertencia no es garantía: algunas cosas no tienen precio habitual.',
+      words: 'demasiado caro engaño gancho',
+    },
     noQuotes: {
       question: 'Nadie ha enviado una oferta',
       answer:
@@ -94,6 +100,12 @@ export const help: Translation<'help'> = {
       answer:
         'Abre “Cerca”. Toca un anuncio. Envía tu precio. Si te eligen, el trabajo aparece en “Hoy”.',
       words: 'empezar comprar ofertar clientes chamba',
+    },
+    approval: {
+      question: '¿Por qué estoy esperando aprobación?',
+      answer:
+        'En algunos mercados la administración revisa a cada reciclador nuevo, porque va a las casas de la gente. Al fijar tu zona de trabajo envías tu solicitud. La lista de anuncios muestra cómo va. También pueden invitarte a un anuncio fuera de tu zona.',
+      words: 'solicitud aprobar rechazado retirada invitación',
     },
     emptyFeed: {
       question: 'No veo anuncios',

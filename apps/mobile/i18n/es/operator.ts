@@ -2,6 +2,8 @@ import type { Translation } from '../catalogue';
 
 export const operator: Translation<'operator'> = {
   tabs: {
+    board: 'Tablero',
+    people: 'Personas',
     queues: 'Casos',
     charts: 'Cifras',
     prices: 'Precios',
@@ -68,6 +70,27 @@ export const operator: Translation<'operator'> = {
       effect:
         'Hazlo solo si lo pide su titular y comprobaste que es esa persona. Sus datos se borran en un máximo de 30 días. No se puede deshacer.',
     },
+    approveCollector: { label: 'Aprobar' },
+    declineCollector: {
+      label: 'Rechazar',
+      effect: 'Se le avisa, sin decirle el motivo. Puede seguir vendiendo y volver a solicitarlo.',
+    },
+    withdrawApproval: {
+      label: 'Retirar la aprobación',
+      effect:
+        'Deja de ver anuncios y se retiran sus ofertas abiertas. Las recolecciones aceptadas siguen. Para detenerlas también, suspende la cuenta.',
+    },
+    requireApproval: {
+      label: 'Exigir aprobación',
+      effect:
+        'Los recicladores nuevos esperan tu aprobación. Los actuales siguen, y sus ofertas se mantienen.',
+    },
+    waiveApproval: {
+      label: 'Dejar recolectar a cualquiera',
+      effect:
+        'Se aprueba ahora a quienes esperan. Quienes rechazaste o perdieron la aprobación siguen fuera.',
+    },
+    inviteCollector: { label: 'Invitar' },
     resolveReport: {
       label: 'Resolver',
       effect: 'El reporte sale de la lista. Queda en la página de la persona reportada.',
@@ -99,6 +122,12 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'Guardar las respuestas' },
   },
   did: {
+    approveCollector: 'Reciclador aprobado',
+    declineCollector: 'Solicitud rechazada',
+    withdrawApproval: 'Aprobación retirada',
+    requireApproval: 'Aprobación activada',
+    waiveApproval: 'Aprobación desactivada',
+    inviteCollector: 'Reciclador invitado',
     closeDeal: 'Venta cerrada',
     removeListing: 'Anuncio quitado',
     refund: 'Reembolso ordenado',
@@ -159,6 +188,52 @@ export const operator: Translation<'operator'> = {
       empty: 'Ninguna cuenta espera ser borrada.',
     },
     more: 'En espera después de estos: {{more}}',
+  },
+  approval: {
+    waiting: 'Esperando aprobación',
+    approved: 'Con aprobación',
+    declined: 'Solicitud rechazada',
+    withdrawn: 'Aprobación retirada',
+    others: 'Hay más en espera. Están todos en Personas.',
+    on: 'Los recicladores nuevos necesitan tu aprobación para ver anuncios y ofertar.',
+    off: 'Cualquiera que se una puede ver anuncios y ofertar.',
+  },
+  people: {
+    search: 'Buscar por nombre',
+    show: 'Mostrar',
+    list: { everyone: 'Todos', collectors: 'Recicladores', waiting: 'En espera' },
+    active: 'Última actividad: {{date}}',
+    from: { centre: 'A {{distance}} del centro', request: 'A {{distance}} del anuncio' },
+    radius: 'Trabaja en un radio de {{radius}}',
+    paused: 'En pausa',
+    deleting: 'En proceso de borrado',
+    none: 'No se encontró a nadie',
+    noneYet: 'Nadie por ahora. Escribe más del nombre o sigue buscando.',
+    more: 'Seguir buscando',
+  },
+  board: {
+    title: 'Tablero en vivo',
+    map: 'Mapa',
+    mapLabel: 'Anuncios y recolecciones del tablero',
+    showAll: 'Mostrar todo',
+    empty: 'Ningún anuncio está sin oferta y hoy no hay recolecciones',
+    invited: 'Recicladores invitados: {{total}}',
+    group: {
+      late: 'Con retraso ({{total}})',
+      noneInReach: 'Sin reciclador cerca ({{total}})',
+      noQuote: 'Aún sin oferta ({{total}})',
+      today: 'Recolecciones de hoy ({{total}})',
+    },
+    pin: { late: 'Retraso', noneInReach: 'Nadie', noQuote: 'Sin oferta', today: 'Hoy' },
+  },
+  invite: {
+    title: 'Invitar a un reciclador',
+    about:
+      'Se le avisa y puede ofertar en este anuncio, viva donde viva. Primero van los más cercanos.',
+    none: 'No se encontró un reciclador al que invitar',
+    closed: 'Este anuncio ya no está abierto',
+    invited: 'Invitación enviada',
+    quoted: 'Ya ofertó',
   },
   find: {
     label: 'Buscar una persona o una venta',
@@ -290,6 +365,8 @@ export const operator: Translation<'operator'> = {
       close: 'Cerrada por la administración',
       strikeMark: 'Falta quitada',
       removeComment: 'Comentario quitado',
+      invite: 'Reciclador invitado',
+      dismissBidder: 'Un reciclador perdió la aprobación',
       removeParty: 'Se suspendió o eliminó a alguien',
       restoreParty: 'Se levantó una suspensión',
       separate: 'Una parte bloqueó a la otra',

@@ -39,6 +39,8 @@ export const selling: Translation<'selling'> = {
     veryNear: 'Muy cerca de ti',
     leaves: 'No se lleva: {{items}}',
     accept: 'Aceptar',
+    farAbove:
+      'Es más del doble del precio habitual. Ten cuidado: el precio podría bajar en tu puerta.',
     acceptNamed: 'Aceptar {{price}} de {{name}}',
     showAll: 'Ver las {{count}} ofertas',
     status: {

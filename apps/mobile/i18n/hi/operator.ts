@@ -2,6 +2,8 @@ import type { Translation } from '../catalogue';
 
 export const operator: Translation<'operator'> = {
   tabs: {
+    board: 'बोर्ड',
+    people: 'लोग',
     queues: 'मामले',
     charts: 'चार्ट',
     prices: 'दाम',
@@ -68,6 +70,26 @@ export const operator: Translation<'operator'> = {
       effect:
         'यह तभी करें जब खाते के मालिक कहें और आपको उनकी पहचान का यकीन हो। डेटा 30 दिन के अंदर मिट जाएगा। यह वापस नहीं होगा।',
     },
+    approveCollector: { label: 'मंज़ूरी दें' },
+    declineCollector: {
+      label: 'मना करें',
+      effect: 'उन्हें बताया जाएगा, पर वजह नहीं। वे अब भी बेच सकते हैं और फिर से अर्ज़ी दे सकते हैं।',
+    },
+    withdrawApproval: {
+      label: 'मंज़ूरी वापस लें',
+      effect:
+        'उन्हें पोस्ट नहीं दिखेंगी और उनके खुले ऑफ़र वापस हो जाएँगे। तय हो चुके पिकअप होते रहेंगे। उन्हें भी रोकना हो तो खाता निलंबित करें।',
+    },
+    requireApproval: {
+      label: 'मंज़ूरी ज़रूरी करें',
+      effect: 'नए कबाड़ीवाले आपकी मंज़ूरी का इंतज़ार करेंगे। पुराने काम करते रहेंगे और उनके ऑफ़र बने रहेंगे।',
+    },
+    waiveApproval: {
+      label: 'सबको खरीदने दें',
+      effect:
+        'इंतज़ार कर रहे सभी लोगों को अभी मंज़ूरी मिल जाएगी। जिन्हें आपने मना किया या जिनकी मंज़ूरी वापस ली, वे बाहर रहेंगे।',
+    },
+    inviteCollector: { label: 'बुलाएँ' },
     resolveReport: {
       label: 'निपटाएँ',
       effect: 'शिकायत सूची से हट जाएगी। जिसकी शिकायत हुई, उसके पेज पर रहेगी।',
@@ -97,6 +119,12 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'जवाब सेव करें' },
   },
   did: {
+    approveCollector: 'कबाड़ीवाले को मंज़ूरी दी',
+    declineCollector: 'अर्ज़ी नामंज़ूर',
+    withdrawApproval: 'मंज़ूरी वापस ली गई',
+    requireApproval: 'मंज़ूरी ज़रूरी की गई',
+    waiveApproval: 'मंज़ूरी की शर्त हटाई गई',
+    inviteCollector: 'कबाड़ीवाले को बुलाया',
     closeDeal: 'सौदा बंद किया',
     removeListing: 'पोस्ट हटाई',
     refund: 'पैसे लौटाने को कहा',
@@ -157,6 +185,51 @@ export const operator: Translation<'operator'> = {
       empty: 'कोई खाता मिटने के इंतज़ार में नहीं।',
     },
     more: 'इनके बाद बाकी: {{more}}',
+  },
+  approval: {
+    waiting: 'मंज़ूरी का इंतज़ार',
+    approved: 'मंज़ूर',
+    declined: 'अर्ज़ी नामंज़ूर',
+    withdrawn: 'मंज़ूरी वापस ली गई',
+    others: 'और भी लोग इंतज़ार में हैं। सब “लोग” में दिखते हैं।',
+    on: 'पोस्ट देखने और ऑफ़र देने से पहले नए कबाड़ीवालों को आपकी मंज़ूरी चाहिए।',
+    off: 'जुड़ने वाला कोई भी पोस्ट देख सकता है और ऑफ़र दे सकता है।',
+  },
+  people: {
+    search: 'नाम से खोजें',
+    show: 'दिखाएँ',
+    list: { everyone: 'सभी', collectors: 'कबाड़ीवाले', waiting: 'इंतज़ार में' },
+    active: 'आख़िरी गतिविधि {{date}}',
+    from: { centre: 'केंद्र से {{distance}}', request: 'पोस्ट से {{distance}}' },
+    radius: 'दायरा {{radius}}',
+    paused: 'रुके हुए',
+    deleting: 'मिटाया जा रहा है',
+    none: 'कोई नहीं मिला',
+    noneYet: 'अभी तक कोई नहीं मिला। नाम और लिखें या आगे देखें।',
+    more: 'आगे देखें',
+  },
+  board: {
+    title: 'लाइव बोर्ड',
+    map: 'नक्शा',
+    mapLabel: 'बोर्ड की पोस्ट और पिकअप',
+    showAll: 'सब दिखाएँ',
+    empty: 'कोई पोस्ट बिना ऑफ़र के नहीं है और आज कोई पिकअप बाकी नहीं है',
+    invited: 'बुलाए गए कबाड़ीवाले: {{total}}',
+    group: {
+      late: 'देर हो रही है ({{total}})',
+      noneInReach: 'आसपास कोई कबाड़ीवाला नहीं ({{total}})',
+      noQuote: 'अभी कोई ऑफ़र नहीं ({{total}})',
+      today: 'आज के पिकअप ({{total}})',
+    },
+    pin: { late: 'देर', noneInReach: 'कोई नहीं', noQuote: 'ऑफ़र नहीं', today: 'आज' },
+  },
+  invite: {
+    title: 'कबाड़ीवाले को बुलाएँ',
+    about: 'उन्हें बताया जाएगा और वे कहीं भी रहते हों, इस पोस्ट पर ऑफ़र दे सकेंगे। सबसे पास वाले पहले हैं।',
+    none: 'बुलाने लायक कोई कबाड़ीवाले नहीं मिले',
+    closed: 'यह पोस्ट अब खुली नहीं है',
+    invited: 'बुलाया गया',
+    quoted: 'ऑफ़र दे चुके हैं',
   },
   find: {
     label: 'व्यक्ति या सौदा खोजें',
@@ -284,6 +357,8 @@ export const operator: Translation<'operator'> = {
       close: 'संचालक ने बंद किया',
       strikeMark: 'निशान हटाया',
       removeComment: 'टिप्पणी हटाई',
+      invite: 'कबाड़ीवाले को बुलाया',
+      dismissBidder: 'एक कबाड़ीवाले की मंज़ूरी वापस ली गई',
       removeParty: 'किसी पर रोक लगी या खाता मिटा',
       restoreParty: 'निलंबन हटाया गया',
       separate: 'एक पक्ष ने दूसरे को ब्लॉक किया',

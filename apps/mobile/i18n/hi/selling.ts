@@ -36,6 +36,7 @@ export const selling: Translation<'selling'> = {
     veryNear: 'आपके बहुत पास',
     leaves: 'यह नहीं लेंगे: {{items}}',
     accept: 'मंज़ूर करें',
+    farAbove: 'यह आम भाव के दोगुने से ज़्यादा है। सावधान रहें: दरवाज़े पर दाम घट सकता है।',
     acceptNamed: '{{name}} का {{price}} का ऑफ़र मंज़ूर करें',
     showAll: 'सारे {{count}} ऑफ़र देखें',
     status: {

@@ -19,7 +19,26 @@ export const buying: Translation<'buying'> = {
   distance: 'A {{distance}}',
   veryNear: 'Bem perto',
   moreItems: '+{{count}}',
+  approval: {
+    waiting: {
+      title: 'Aguardando aprovação',
+      message:
+        'Você pediu para coletar. Quando a administração aprovar, os anúncios aparecem aqui e você recebe um aviso.',
+    },
+    declined: {
+      title: 'Pedido recusado',
+      message:
+        'A administração não aprovou você para coletar. Pode perguntar o motivo. Você ainda pode vender.',
+    },
+    withdrawn: {
+      title: 'Aprovação retirada',
+      message:
+        'Você não pode ver anúncios nem fazer ofertas. Ainda pode concluir as coletas aceitas. Pode perguntar o motivo à administração.',
+    },
+    again: 'Pedir de novo',
+  },
   feed: {
+    invited: 'Convite para você',
     title: 'Perto',
     count_one: '{{count}} anúncio a até {{radius}}',
     count_many: '{{count}} anúncios a até {{radius}}',

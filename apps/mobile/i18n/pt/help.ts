@@ -47,6 +47,12 @@ export const help: Translation<'help'> = {
         'O maior preço vem primeiro. Veja também as estrelas, quantas vezes a pessoa compareceu e quantas cumpriu a oferta. Ninguém vem antes de você aceitar.',
       words: 'melhor proposta comparar escolher avaliação confiança',
     },
+    highQuote: {
+      question: 'Por que uma oferta alta tem um alerta?',
+      answer:
+        'É mais que o dobro do preço de costume. Há quem ofereça muito para ser escolhido e depois pague menos na porta. Veja antes o histórico do catador. A falta de alerta não é garantia: algumas coisas não têm preço de costume.',
+      words: 'caro demais golpe isca',
+    },
     noQuotes: {
       question: 'Ninguém mandou oferta',
       answer:
@@ -94,6 +100,12 @@ export const help: Translation<'help'> = {
       answer:
         'Abra “Perto”. Toque em um anúncio. Mande seu preço. Se escolherem você, o serviço aparece em “Hoje”.',
       words: 'começar trabalho comprar oferta cliente',
+    },
+    approval: {
+      question: 'Por que estou aguardando aprovação?',
+      answer:
+        'Em alguns mercados a administração confere cada novo catador, porque ele vai à casa das pessoas. Ao definir sua área de trabalho, você faz o pedido. A lista de anúncios mostra a situação. Você também pode receber convite para um anúncio fora da sua área.',
+      words: 'pedido aprovar recusado retirada convite',
     },
     emptyFeed: {
       question: 'Não aparece nenhum anúncio',

@@ -2,6 +2,8 @@ import type { Translation } from '../catalogue';
 
 export const operator: Translation<'operator'> = {
   tabs: {
+    board: 'Painel',
+    people: 'Pessoas',
     queues: 'Filas',
     charts: 'Dados',
     prices: 'Preços',
@@ -68,6 +70,26 @@ export const operator: Translation<'operator'> = {
       effect:
         'Faça isto só a pedido de quem é titular, e com certeza de que é essa pessoa. Os dados são apagados em até 30 dias. Não dá para desfazer.',
     },
+    approveCollector: { label: 'Aprovar' },
+    declineCollector: {
+      label: 'Recusar',
+      effect: 'A pessoa é avisada, sem o motivo. Ainda pode vender e pedir de novo.',
+    },
+    withdrawApproval: {
+      label: 'Retirar a aprovação',
+      effect:
+        'A pessoa deixa de ver anúncios, e suas ofertas abertas são retiradas. As coletas aceitas continuam. Para pará-las também, suspenda a conta.',
+    },
+    requireApproval: {
+      label: 'Exigir aprovação',
+      effect: 'Novos catadores esperam por você. Os atuais continuam, e suas ofertas valem.',
+    },
+    waiveApproval: {
+      label: 'Deixar qualquer pessoa coletar',
+      effect:
+        'Quem está esperando é aprovado agora. Quem você recusou ou perdeu a aprovação continua de fora.',
+    },
+    inviteCollector: { label: 'Convidar' },
     resolveReport: {
       label: 'Resolver',
       effect: 'A denúncia sai da fila. Ela continua na página da pessoa denunciada.',
@@ -99,6 +121,12 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'Salvar as respostas' },
   },
   did: {
+    approveCollector: 'Catador aprovado',
+    declineCollector: 'Pedido recusado',
+    withdrawApproval: 'Aprovação retirada',
+    requireApproval: 'Aprovação ativada',
+    waiveApproval: 'Aprovação desativada',
+    inviteCollector: 'Catador convidado',
     closeDeal: 'Venda encerrada',
     removeListing: 'Anúncio removido',
     refund: 'Estorno pedido',
@@ -159,6 +187,52 @@ export const operator: Translation<'operator'> = {
       empty: 'Nenhuma conta esperando para ser apagada.',
     },
     more: 'Esperando depois destas: {{more}}',
+  },
+  approval: {
+    waiting: 'Aguardando aprovação',
+    approved: 'Com aprovação',
+    declined: 'Pedido recusado',
+    withdrawn: 'Aprovação retirada',
+    others: 'Há mais esperando. Estão todos em Pessoas.',
+    on: 'Novos catadores precisam da sua aprovação para ver anúncios e fazer ofertas.',
+    off: 'Qualquer pessoa que entrar pode ver anúncios e fazer ofertas.',
+  },
+  people: {
+    search: 'Buscar pelo nome',
+    show: 'Mostrar',
+    list: { everyone: 'Todos', collectors: 'Catadores', waiting: 'Em espera' },
+    active: 'Última atividade: {{date}}',
+    from: { centre: 'A {{distance}} do centro', request: 'A {{distance}} do anúncio' },
+    radius: 'Atende num raio de {{radius}}',
+    paused: 'Em pausa',
+    deleting: 'Em exclusão',
+    none: 'Ninguém encontrado',
+    noneYet: 'Ninguém até agora. Digite mais do nome ou continue buscando.',
+    more: 'Continuar buscando',
+  },
+  board: {
+    title: 'Painel ao vivo',
+    map: 'Mapa',
+    mapLabel: 'Anúncios e coletas do painel',
+    showAll: 'Mostrar tudo',
+    empty: 'Nenhum anúncio está sem oferta, e não há coletas hoje',
+    invited: 'Catadores convidados: {{total}}',
+    group: {
+      late: 'Em atraso ({{total}})',
+      noneInReach: 'Sem catador por perto ({{total}})',
+      noQuote: 'Ainda sem oferta ({{total}})',
+      today: 'Coletas de hoje ({{total}})',
+    },
+    pin: { late: 'Atraso', noneInReach: 'Ninguém', noQuote: 'Sem oferta', today: 'Hoje' },
+  },
+  invite: {
+    title: 'Convidar um catador',
+    about:
+      'A pessoa é avisada e pode fazer uma oferta neste anúncio, more onde morar. Os mais próximos vêm primeiro.',
+    none: 'Nenhum catador encontrado para convidar',
+    closed: 'Este anúncio não está mais aberto',
+    invited: 'Convite enviado',
+    quoted: 'Já fez oferta',
   },
   find: {
     label: 'Buscar uma pessoa ou uma venda',
@@ -290,6 +364,8 @@ export const operator: Translation<'operator'> = {
       close: 'Encerrada pela administração',
       strikeMark: 'Falta retirada',
       removeComment: 'Comentário removido',
+      invite: 'Catador convidado',
+      dismissBidder: 'Um catador perdeu a aprovação',
       removeParty: 'Alguém foi suspenso ou excluído',
       restoreParty: 'Uma suspensão foi retirada',
       separate: 'Uma parte bloqueou a outra',

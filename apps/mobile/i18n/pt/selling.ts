@@ -38,6 +38,7 @@ export const selling: Translation<'selling'> = {
     veryNear: 'Bem perto de você',
     leaves: 'Não leva: {{items}}',
     accept: 'Aceitar',
+    farAbove: 'É mais que o dobro do preço de costume. Cuidado: o preço pode cair na sua porta.',
     acceptNamed: 'Aceitar {{price}} de {{name}}',
     showAll: 'Ver as {{count}} ofertas',
     status: {

@@ -2,6 +2,8 @@ import type { Translation } from '../catalogue';
 
 export const operator: Translation<'operator'> = {
   tabs: {
+    board: 'กระดาน',
+    people: 'ผู้คน',
     queues: 'คิวงาน',
     charts: 'กราฟ',
     prices: 'ราคา',
@@ -60,6 +62,25 @@ export const operator: Translation<'operator'> = {
       label: 'ลบบัญชี',
       effect: 'ทำเมื่อเจ้าของขอ และคุณแน่ใจว่าเป็นเขาเท่านั้น ข้อมูลจะถูกลบภายใน 30 วัน ย้อนกลับไม่ได้',
     },
+    approveCollector: { label: 'อนุมัติ' },
+    declineCollector: {
+      label: 'ไม่อนุมัติ',
+      effect: 'ระบบจะแจ้งให้ทราบโดยไม่บอกเหตุผล เขายังขายของและสมัครใหม่ได้',
+    },
+    withdrawApproval: {
+      label: 'ถอนการอนุมัติ',
+      effect:
+        'เขาจะไม่เห็นประกาศอีก และราคาที่เสนอค้างไว้จะถูกถอน นัดรับของที่ตกลงแล้วยังดำเนินต่อ หากต้องการหยุดด้วย ให้ระงับบัญชี',
+    },
+    requireApproval: {
+      label: 'กำหนดให้ต้องอนุมัติ',
+      effect: 'คนรับซื้อรายใหม่ต้องรอคุณอนุมัติ รายเดิมรับซื้อต่อได้ และราคาที่เสนอไว้ยังคงอยู่',
+    },
+    waiveApproval: {
+      label: 'ให้ทุกคนรับซื้อได้',
+      effect: 'ทุกคนที่รออยู่จะได้รับอนุมัติทันที ผู้ที่คุณไม่อนุมัติหรือถอนการอนุมัติยังรับซื้อไม่ได้',
+    },
+    inviteCollector: { label: 'เชิญ' },
     resolveReport: {
       label: 'ปิดเรื่อง',
       effect: 'รายงานจะออกจากคิว แต่ยังอยู่ในหน้าของผู้ถูกรายงาน',
@@ -89,6 +110,12 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'บันทึกคำตอบ' },
   },
   did: {
+    approveCollector: 'อนุมัติคนรับซื้อแล้ว',
+    declineCollector: 'ไม่อนุมัติใบสมัคร',
+    withdrawApproval: 'ถอนการอนุมัติแล้ว',
+    requireApproval: 'เปิดการอนุมัติแล้ว',
+    waiveApproval: 'ปิดการอนุมัติแล้ว',
+    inviteCollector: 'เชิญคนรับซื้อแล้ว',
     closeDeal: 'ปิดการซื้อขายแล้ว',
     removeListing: 'ลบประกาศแล้ว',
     refund: 'สั่งคืนเงินแล้ว',
@@ -149,6 +176,51 @@ export const operator: Translation<'operator'> = {
       empty: 'ไม่มีบัญชีรอลบ',
     },
     more: 'รอต่อจากนี้อีก: {{more}}',
+  },
+  approval: {
+    waiting: 'รอการอนุมัติ',
+    approved: 'อนุมัติแล้ว',
+    declined: 'ไม่อนุมัติใบสมัคร',
+    withdrawn: 'ถอนการอนุมัติแล้ว',
+    others: 'ยังมีคนรออีก ดูทั้งหมดได้ที่หน้าผู้คน',
+    on: 'คนรับซื้อรายใหม่ต้องได้รับอนุมัติจากคุณก่อนจึงจะเห็นประกาศหรือเสนอราคาได้',
+    off: 'ทุกคนที่เข้าร่วมดูประกาศและเสนอราคาได้',
+  },
+  people: {
+    search: 'ค้นหาด้วยชื่อ',
+    show: 'แสดง',
+    list: { everyone: 'ทุกคน', collectors: 'คนรับซื้อ', waiting: 'รออนุมัติ' },
+    active: 'ใช้งานล่าสุด {{date}}',
+    from: { centre: 'ห่างจากศูนย์กลาง {{distance}}', request: 'ห่างจากประกาศ {{distance}}' },
+    radius: 'รับซื้อในรัศมี {{radius}}',
+    paused: 'หยุดพัก',
+    deleting: 'กำลังลบ',
+    none: 'ไม่พบใคร',
+    noneYet: 'ยังไม่พบใคร พิมพ์ชื่อให้ยาวขึ้นหรือค้นต่อ',
+    more: 'ค้นต่อ',
+  },
+  board: {
+    title: 'กระดานสด',
+    map: 'แผนที่',
+    mapLabel: 'ประกาศและนัดรับของบนกระดาน',
+    showAll: 'แสดงทั้งหมด',
+    empty: 'ไม่มีประกาศที่รอราคา และวันนี้ไม่มีนัดรับของค้างอยู่',
+    invited: 'คนรับซื้อที่เชิญ: {{total}}',
+    group: {
+      late: 'ล่าช้า ({{total}})',
+      noneInReach: 'ไม่มีคนรับซื้อในระยะ ({{total}})',
+      noQuote: 'ยังไม่มีคนเสนอราคา ({{total}})',
+      today: 'นัดรับของวันนี้ ({{total}})',
+    },
+    pin: { late: 'ล่าช้า', noneInReach: 'ไม่มีใคร', noQuote: 'รอราคา', today: 'วันนี้' },
+  },
+  invite: {
+    title: 'เชิญคนรับซื้อ',
+    about: 'เขาจะได้รับแจ้งและเสนอราคาประกาศนี้ได้ไม่ว่าจะอยู่ที่ใด เรียงจากใกล้ที่สุด',
+    none: 'ไม่พบคนรับซื้อที่เชิญได้',
+    closed: 'ประกาศนี้ปิดแล้ว',
+    invited: 'เชิญแล้ว',
+    quoted: 'เสนอราคาแล้ว',
   },
   find: {
     label: 'ค้นหาคนหรือการซื้อขาย',
@@ -276,6 +348,8 @@ export const operator: Translation<'operator'> = {
       close: 'ผู้ดูแลปิดรายการ',
       strikeMark: 'ลบประวัติเสียแล้ว',
       removeComment: 'ลบความเห็นแล้ว',
+      invite: 'เชิญคนรับซื้อแล้ว',
+      dismissBidder: 'คนรับซื้อรายหนึ่งถูกถอนการอนุมัติ',
       removeParty: 'มีคนถูกระงับหรือลบ',
       restoreParty: 'ยกเลิกการระงับบัญชีแล้ว',
       separate: 'ฝ่ายหนึ่งบล็อกอีกฝ่าย',

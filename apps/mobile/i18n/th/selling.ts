@@ -34,6 +34,7 @@ export const selling: Translation<'selling'> = {
     veryNear: 'ใกล้คุณมาก',
     leaves: 'ไม่รับซื้อ: {{items}}',
     accept: 'รับราคา',
+    farAbove: 'ราคานี้สูงกว่าราคาปกติเกินสองเท่า โปรดระวัง ราคาอาจลดลงเมื่อมาถึงหน้าบ้าน',
     acceptNamed: 'รับราคา {{price}} จาก {{name}}',
     showAll: 'ดูทั้ง {{count}} ราคา',
     status: {

@@ -3,8 +3,8 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { useGuides } from '@/market/hooks/guides';
 import { useMaterials } from '@/market/hooks/materials';
-import { useServerQuery } from '@/market/hooks/server-query';
 import { useConfig } from '@/market/session/client';
 import { Fact } from '@/ui/fact';
 
@@ -19,11 +19,8 @@ export function GuidePrice({ point, materialId }: GuidePriceProps): ReactNode {
   const format = useFormat();
   const { currency } = useConfig();
   const material = useMaterials().find(materialId);
-  const asked = material && point && { lat: point.lat, lng: point.lng };
-  const { data, loading } = useServerQuery('guidePrices', asked);
-  const nearby = data?.prices.find((price) => price.materialId === materialId);
-  const guide = nearby ?? material?.referencePrice;
-  if (!material || !guide || loading) return null;
+  const guide = useGuides(material && point).find((each) => each.materialId === materialId);
+  if (!material || !guide) return null;
   const price = format.money(guide.unitPrice, currency);
   const facts = {
     rate: t(`guidePrice.rate.${material.unit}`, { price }),
@@ -31,8 +28,8 @@ export function GuidePrice({ point, materialId }: GuidePriceProps): ReactNode {
   };
   return (
     <Fact icon={ChartLine} variant="caption" tone="faded">
-      {nearby
-        ? t('guidePrice.nearby', { ...facts, count: nearby.count })
+      {guide.count
+        ? t('guidePrice.nearby', { ...facts, count: guide.count })
         : t('guidePrice.reference', facts)}
     </Fact>
   );

@@ -8,7 +8,7 @@ import {
 } from '@junk-market/domain';
 import { type Caller, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
 import { geography } from '../geography';
-import { readSite } from '../installation';
+import { isApprovalRequired, readSite } from '../installation';
 import type { Market } from '../market';
 import { admitAccount, type Reply, replyTo } from './caller';
 import { missingPhoto } from './photos';
@@ -20,9 +20,10 @@ export async function register(
   command: Command<'register'>,
 ): Promise<Result<Reply>> {
   const { type: _type, commandId: _commandId, ...form } = command;
+  const approvalRequired = !!form.area && (await isApprovalRequired(market.store));
   const result = await market.accounts.change(userId, async (account, now) => {
     if (!account && (await readSite(market.store)).invitationOnly) return refuse('invitationOnly');
-    if (!account) return openAccount(userId, form, { now, geography });
+    if (!account) return openAccount(userId, form, { now, geography, approvalRequired });
     return standingOf(account) === 'suspended' ? refuse('suspended') : ok({ state: account });
   });
   return replyTo(userId, result);
@@ -38,9 +39,11 @@ export async function accountCommand(
     const admitted = admitAccount(latest, command.type);
     if (!admitted.ok) return admitted;
     const account = admitted.value;
+    const setsArea = command.type === 'updateProfile' && !!command.area;
+    const approvalRequired = setsArea && (await isApprovalRequired(market.store));
     const target =
       command.type === 'block' ? await market.accounts.read(command.userId) : undefined;
-    const decided = decideAccount(account, command, { now, geography, target });
+    const decided = decideAccount(account, command, { now, geography, target, approvalRequired });
     if (
       !decided.ok ||
       decided.value.state === account ||

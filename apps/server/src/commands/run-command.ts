@@ -8,6 +8,7 @@ import {
   idSchema,
   type Result,
 } from '@junk-market/domain';
+import { isActivityStale } from '@junk-market/domain/server';
 import { z } from 'zod';
 import type { Market } from '../market';
 import { accountCommand, register } from './account';
@@ -57,11 +58,10 @@ export async function runCommand(
   const command = { ...input.value, ...envelope.value, type: name };
   if (name === 'register') return register(market, userId, command as Command<'register'>);
   const actor = await admit(market, userId, name);
-  return actor.ok
-    ? (HANDLERS[name] as CommandHandler<Name>)(
-        market,
-        { callerId: userId, actor: actor.value },
-        command as Command<Name>,
-      )
-    : actor;
+  if (!actor.ok) return actor;
+  if (isActivityStale(actor.value, market.now())) {
+    await market.tellAccount(userId, { type: 'noteActivity' });
+  }
+  const caller = { callerId: userId, actor: actor.value };
+  return (HANDLERS[name] as CommandHandler<Name>)(market, caller, command as Command<Name>);
 }

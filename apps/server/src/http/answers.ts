@@ -22,6 +22,7 @@ const STATUS: Partial<Record<RefusalCode, number>> = {
   tryOutIsLocal: 403,
   ownRequest: 403,
   outOfArea: 403,
+  notApproved: 403,
   unreachablePerson: 403,
   profileRequired: 403,
   suspended: 403,

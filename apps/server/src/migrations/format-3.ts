@@ -1,6 +1,6 @@
 // From the records of 0.1.0 and 0.2.x. Chats leave their deals, private documents get ids that
 // cannot be worked out, and every document, index and tally is derived afresh by today's rules.
-import { addTally, documentId, EMPTY_TALLY, type Message, type Tally } from '@junk-market/domain';
+import { addTally, documentId, EMPTY_TALLY, type Message } from '@junk-market/domain';
 import {
   type Account,
   type Chat,
@@ -50,24 +50,28 @@ interface OldAccount extends Omit<Account, 'counted' | 'recent'> {
   recentCommandIds: string[];
 }
 
+/** What a person's deals say of them. */
+type Past = Pick<Account, 'tally' | 'activeAt'>;
+
+const NO_PAST: Past = { tally: EMPTY_TALLY };
 const NOTHING_PENDING: Pending = { documentNames: [], inbox: [], tasks: [] };
 
 export async function toFormat3(context: Context): Promise<void> {
   const { store } = context;
   // First, so that an entry that is also still pending in its deal keeps its read mark.
   await copyInboxes(context);
-  const tallies = new Map<string, Tally>();
+  const pasts = new Map<string, Past>();
   for await (const ids of store.ids('deal:')) {
     const records = await store.getMany<OldRecord<OldDeal> | StoredRecord<Deal>>(ids);
     const deals = await Promise.all(
       records.map((record) => ('owed' in record ? upgradeDeal(record, context) : record.state)),
     );
-    for (const deal of deals) addToTallies(tallies, deal);
+    for (const deal of deals) addToPasts(pasts, deal);
   }
   for await (const ids of store.ids('account:')) {
     const records = await store.getMany<OldRecord<OldAccount> | Document>(ids);
     const old = records.filter((record) => 'owed' in record);
-    await Promise.all(old.map((record) => upgradeAccount(record, tallies, context)));
+    await Promise.all(old.map((record) => upgradeAccount(record, pasts, context)));
   }
   for (const prefix of PRIVATE_PREFIXES) {
     for await (const ids of store.ids(prefix)) await store.remove(ids.filter(isGuessable));
@@ -109,17 +113,23 @@ async function upgradeDeal(old: OldRecord<OldDeal>, context: Context): Promise<D
   return deal;
 }
 
-function addToTallies(tallies: Map<string, Tally>, deal: Deal): void {
+function addToPasts(pasts: Map<string, Past>, deal: Deal): void {
   for (const role of ['seller', 'buyer'] as const) {
     for (const userId of idsOf(personIn(deal, role))) {
-      tallies.set(userId, addTally(tallies.get(userId) ?? EMPTY_TALLY, tallyOf(deal, role)));
+      const past = pasts.get(userId) ?? NO_PAST;
+      pasts.set(userId, { ...past, tally: addTally(past.tally, tallyOf(deal, role)) });
     }
+  }
+  for (const { by, at } of deal.log) {
+    if (!by) continue;
+    const past = pasts.get(by) ?? NO_PAST;
+    pasts.set(by, { ...past, activeAt: Math.max(past.activeAt ?? at, at) });
   }
 }
 
 async function upgradeAccount(
   old: OldRecord<OldAccount>,
-  tallies: ReadonlyMap<string, Tally>,
+  pasts: ReadonlyMap<string, Past>,
   context: Context,
 ): Promise<void> {
   const { credited, recentRequests, recentMoves = [], recentCommandIds, ...kept } = old.state;
@@ -133,7 +143,7 @@ async function upgradeAccount(
   const state: Account = {
     ...kept,
     cells: cellsOf(kept.preferences, geography),
-    tally: tallies.get(old.id) ?? EMPTY_TALLY,
+    ...(pasts.get(old.id) ?? NO_PAST),
     counted: [],
     recent,
   };

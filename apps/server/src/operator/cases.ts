@@ -24,7 +24,7 @@ import { scan } from './scan';
 const QUEUE_ROWS = 50;
 const RECENT_ROWS = 20;
 
-function dealRow(deal: Deal, now: number): DealRow {
+export function dealRow(deal: Deal, now: number): DealRow {
   const { id, stage, items, seller, updatedAt } = deal;
   const buyer = personIn(deal, 'buyer');
   const state = stateOf(deal);
@@ -111,11 +111,19 @@ export async function findPerson(market: Market, text: string): Promise<Account 
   return (await market.accounts.readMany(ids))[0];
 }
 
-export const find: View<'find'> = async (market, { text }) => {
-  const id = text
+/** Takes the id from a link, or from a labelled line as Profile shows it in any language. */
+export function idIn(text: string): string {
+  return text
+    .replace(/\p{Format}/gu, '')
+    .replace(/^.*:\s/, '')
+    .trim()
     .replace(/[?#].*/, '')
     .replace(/\/$/, '')
     .replace(/.*\//, '');
+}
+
+export const find: View<'find'> = async (market, { text }) => {
+  const id = idIn(text);
   // People come first, since a request's id is chosen on the device and can equal a person's.
   const account = await findPerson(market, id);
   if (account) return ok({ found: { kind: 'person', id: account.id } });

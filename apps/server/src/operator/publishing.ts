@@ -28,7 +28,7 @@ interface Published {
 type Edit<T extends keyof Published> = (present: Published[T]) => Result<Partial<Published[T]>>;
 
 /** Edits again whenever a colleague saves first, so that changes to different parts both stand. */
-async function publish<T extends keyof Published>(
+export async function publish<T extends keyof Published>(
   market: Market,
   type: T,
   edit: Edit<T>,

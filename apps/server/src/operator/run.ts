@@ -7,19 +7,25 @@ import {
 import { operatorViews, type ViewInput, type ViewName } from '@junk-market/domain/operator/views';
 import type { Market } from '../market';
 import { audited, log } from './audit';
+import { board } from './board';
 import { deal, find, person, queues } from './cases';
+import { collectors } from './collectors';
 import { exportMaterials, exportMonths, exportPrices, exportSales } from './exports';
 import { figures } from './figures';
 import type { View } from './handler';
 import { moderation, type Planner } from './moderation';
+import { invitees, people } from './people';
 import { previewPrices } from './price-file';
 import { publishing } from './publishing';
 
-const PLANNERS: { [N in ActionName]: Planner<N> } = { ...moderation, ...publishing };
+const PLANNERS: { [N in ActionName]: Planner<N> } = { ...moderation, ...collectors, ...publishing };
 
 const VIEWS: { [N in ViewName]: View<N> } = {
   queues,
   find,
+  people,
+  invitees,
+  board,
   deal,
   person,
   log,

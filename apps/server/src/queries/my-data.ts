@@ -41,6 +41,7 @@ function partIn(deal: Deal, chat: Chat | undefined, userId: string): object {
   return {
     requestId: deal.id,
     documents: documents.map(contentOf),
+    invited: deal.invitedIds?.includes(userId) || undefined,
     withheldComment: rating?.withheld ? rating.comment : undefined,
     actions: deal.log.filter(({ by }) => by === userId).map(({ type, at }) => ({ type, at })),
   };

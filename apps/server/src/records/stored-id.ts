@@ -12,6 +12,8 @@ export const PRIVATE_PREFIXES = [
   'codeSlot:',
   'contact:',
   'credentials:',
+  'directoryEntry:',
+  'invitation:',
   'item:',
   'message:',
   'notification:',

@@ -24,10 +24,11 @@ export function openMember(market: Market, userId: string, newcomer: Newcomer) {
   return market.accounts.change(userId, (account, now) => {
     if (account) return ok({ state: account });
     const form = { displayName, locale, activeRole: 'seller' } as const;
-    const opened = openAccount(userId, form, { now, geography });
-    return opened.ok
-      ? ok({ ...opened.value, state: { ...opened.value.state, invitedAs } })
-      : opened;
+    const opened = openAccount(userId, form, { now, geography, approvalRequired: false });
+    if (!opened.ok) return opened;
+    // An operator who adds a collector has approved them.
+    const approval = invitedAs === 'buyer' ? 'approved' : undefined;
+    return ok({ ...opened.value, state: { ...opened.value.state, invitedAs, approval } });
   });
 }
 

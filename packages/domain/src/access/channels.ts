@@ -4,6 +4,8 @@ export const channel = {
   user: (userId: string) => `user.${userId}`,
   request: (requestId: string) => `request.${requestId}`,
   area: (cell: string) => `area.${cell}`,
+  /** An open request's listing and photos, for the collectors who are invited to it. */
+  invited: (requestId: string) => `invited.${requestId}`,
   /** Holds no documents: it is the buyer's licence to write location pings. */
   travel: (pingName: string) => `travel.${pingName}`,
 } as const;
@@ -25,6 +27,11 @@ export const index = {
   prices: (month: string, cell: string) => `prices.${month}.${cell}`,
   queue: (name: 'reports' | 'deals' | 'deletions') => `queue.${name}`,
   operators: 'operators',
+  /** The deals that wait for a first quote or for their pickup. */
+  board: 'board',
+  people: (list: 'everyone' | 'collectors' | 'waiting') => `people.${list}`,
+  /** The people whose names hold a fragment. See `fragmentKeys`. */
+  named: (key: number) => `named.${key}`,
   audit: (month: string) => `audit.${month}`,
 } as const;
 

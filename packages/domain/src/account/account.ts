@@ -1,6 +1,8 @@
 import type { Standing } from '../documents';
 import type { Role } from '../fields';
 import type { PersonCard, Tally } from '../person';
+import { HOUR } from '../time/calendar';
+import type { Approval } from './approval';
 import type { Browser } from './browsers';
 import type { Preferences } from './preferences';
 import type { RecentAction } from './recent';
@@ -25,10 +27,13 @@ export interface Account {
   /** The role that an operator added them for. */
   invitedAs?: Role;
   verified: boolean;
+  approval?: Approval;
   isOperator: boolean;
   suspended: boolean;
   deletionRequestedAt?: number;
   createdAt: number;
+  /** When they last sent a command, to within `ACTIVITY_PRECISION`. */
+  activeAt?: number;
 }
 
 export function standingOf(account: Account): Standing {
@@ -61,4 +66,15 @@ export function canDealWith(actor: Account, other: Account | undefined): boolean
     !hasBlocked(actor, other.id) &&
     !hasBlocked(other, actor.id)
   );
+}
+
+/** Noting every command would double the writes. */
+const ACTIVITY_PRECISION = 12 * HOUR;
+
+export function lastActiveAt({ activeAt, createdAt }: Account): number {
+  return activeAt ?? createdAt;
+}
+
+export function isActivityStale(account: Account, now: number): boolean {
+  return Math.abs(now - lastActiveAt(account)) >= ACTIVITY_PRECISION;
 }

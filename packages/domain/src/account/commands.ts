@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { GeneralEvent } from '../events';
 import { idSchema, userIdSchema } from '../fields';
 import type { Tally } from '../person';
+import type { Approval } from './approval';
 import { browserKeysSchema } from './browsers';
 import { preferencesSchema, type SavedAddress } from './preferences';
 
@@ -28,6 +29,8 @@ export const accountCommands = {
   removeDevice: deviceSchema,
   block: z.object({ userId: userIdSchema }),
   unblock: z.object({ userId: userIdSchema }),
+  /** For a collector who was declined or lost approval. A first working area is an application. */
+  applyAgain: z.object({}),
   requestDeletion: z.object({}),
 };
 
@@ -56,4 +59,6 @@ export type AccountSystemCommand =
   | { type: 'delete' }
   | { type: 'setSuspended'; suspended: boolean }
   | { type: 'setVerified'; verified: boolean }
+  | { type: 'setApproval'; approval: Approval }
+  | { type: 'noteActivity' }
   | { type: 'setOperator'; operator: boolean };

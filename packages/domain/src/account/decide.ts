@@ -7,7 +7,9 @@ import { LIMITS } from '../limits';
 import { addTally, EMPTY_TALLY } from '../person';
 import { ok, type Result, refuse } from '../refusal';
 import { DAY, MINUTE } from '../time/calendar';
-import { type Account, hasBlocked, pushTokensOf } from './account';
+import { type Account, hasBlocked, isActivityStale, pushTokensOf } from './account';
+import { mayCollect } from './approval';
+import { APPLICATION, applicationOf, setApproval } from './approval-steps';
 import type { Browser } from './browsers';
 import type {
   AccountAction,
@@ -24,6 +26,8 @@ const PURGE_DELAY = DAY;
 export interface AccountFacts {
   now: number;
   geography: Geography;
+  /** The site's switch. */
+  approvalRequired: boolean;
   /** The person that a `block` names, if they exist. */
   target?: Account;
 }
@@ -58,7 +62,7 @@ function counting(account: Account, action: RecentAction, step: Changes): Step {
 export function openAccount(
   id: string,
   form: z.infer<typeof registerSchema>,
-  { now, geography }: AccountFacts,
+  { now, geography, approvalRequired }: AccountFacts,
 ): Result<Decision<Account>> {
   const defaults = {
     rateCard: [],
@@ -70,10 +74,13 @@ export function openAccount(
   };
   const chosen = withPreferences({ ...defaults, ...form }, geography);
   if (!chosen.ok) return chosen;
+  const application = applicationOf(undefined, chosen.value, approvalRequired);
   return ok({
+    effects: application?.effects,
     state: {
       id,
       ...chosen.value,
+      ...application?.changes,
       tally: EMPTY_TALLY,
       counted: [],
       recent: [],
@@ -121,8 +128,11 @@ function stepOf(
     case 'updateProfile': {
       const { type: _type, commandId: _commandId, ...given } = command;
       const chosen = withPreferences({ ...account.preferences, ...given }, facts.geography);
-      return chosen.ok ? countMove(account, chosen.value, facts.now) : chosen;
+      return chosen.ok ? changePreferences(account, chosen.value, facts) : chosen;
     }
+    case 'applyAgain':
+      if (mayCollect(account) || account.approval === 'waiting') return undefined;
+      return counting(account, { kind: 'application', key: '', at: facts.now }, APPLICATION);
     case 'setPaymentCode':
       return ok({ changes: { paymentCodePhotoId: command.photoId ?? undefined } });
     case 'addDevice':
@@ -148,8 +158,13 @@ function startDeletion(account: Account, now: number): Step | undefined {
   });
 }
 
-function countMove(account: Account, chosen: Chosen, now: number): Step {
-  const step = { changes: chosen };
+function changePreferences(
+  account: Account,
+  chosen: Chosen,
+  { now, approvalRequired }: AccountFacts,
+): Step {
+  const application = applicationOf(account, chosen, approvalRequired);
+  const step = { ...application, changes: { ...chosen, ...application?.changes } };
   if (chosen.cells.join() === account.cells.join()) return ok(step);
   return counting(account, { kind: 'move', key: '', at: now }, step);
 }
@@ -228,6 +243,12 @@ function systemStepOf(
         ? undefined
         : ok({ changes: { suspended: command.suspended }, effects });
     }
+    case 'setApproval': {
+      const step = setApproval(account, command.approval);
+      return step && ok(step);
+    }
+    case 'noteActivity':
+      return isActivityStale(account, now) ? ok({ changes: { activeAt: now } }) : undefined;
     case 'setVerified':
       return ok({ changes: { verified: command.verified } });
     case 'setOperator':

@@ -4,7 +4,9 @@ import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, PROFILE_PHOTOS } from '../documents';
 import { ratingAverage } from '../person';
 import { type Account, hiddenPeople, pushTokensOf, standingOf } from './account';
+import { mayCollect } from './approval';
 import { tokenEnding } from './browsers';
+import { directoryEntry } from './directory';
 import type { WorkingArea } from './preferences';
 
 const DEFAULT_RADIUS_KM = 5;
@@ -21,14 +23,14 @@ export interface BuyerArea extends WorkingArea, Routed {
 }
 
 export function projectAccount(account: Account): Projected[] {
-  return [...buyerArea(account), ...paymentCode(account), user(account)];
+  return [directoryEntry(account), ...buyerArea(account), ...paymentCode(account), user(account)];
 }
 
 /** Someone being deleted keeps their own channel, to settle what they owe or are owed. */
 export function accountGrants(account: Account): Grant[] {
   const standing = standingOf(account);
   if (standing === 'suspended') return [];
-  const areas = standing === 'active' ? account.cells.map(channel.area) : [];
+  const areas = standing === 'active' && mayCollect(account) ? account.cells.map(channel.area) : [];
   return [{ userId: account.id, channels: [channel.user(account.id), ...areas] }];
 }
 
@@ -43,7 +45,7 @@ export function accountIndexes(account: Account): string[] {
 
 function buyerArea(account: Account): Unstamped<BuyerArea>[] {
   const { area, paused, wantedMaterials } = account.preferences;
-  if (!area || paused || standingOf(account) !== 'active') return [];
+  if (!area || paused || standingOf(account) !== 'active' || !mayCollect(account)) return [];
   const audience = account.cells.map(index.buyers);
   return [
     {
@@ -91,6 +93,7 @@ function user(account: Account): Unstamped<Doc<'user'>> {
     id,
     ...preferences,
     standing: standingOf(account),
+    approval: account.approval,
     roles: area ? ['seller', 'buyer'] : ['seller'],
     buyerRadiusKm: area?.radiusKm ?? DEFAULT_RADIUS_KM,
     homeLat: area?.home.lat,

@@ -22,6 +22,8 @@ const ALLOWANCES = {
   unblock: { max: LIMITS.unblocksPerDay, forEachKey: true },
   /** General events that they are told of. An operator's queues hold whatever comes beyond these. */
   notice: { max: 200 },
+  /** Each wakes every operator's phone. */
+  application: { max: 1 },
 } satisfies Record<string, Allowance>;
 
 export interface RecentAction {

@@ -107,6 +107,9 @@ export type SystemCommand =
   | { type: 'refund'; paymentId: string }
   | { type: 'refunded'; paymentId: string }
   | { type: 'close' }
+  | { type: 'invite'; userId: string }
+  /** The collector lost approval. */
+  | { type: 'dismissBidder'; userId: string }
   /** An operator answers a claim of cash or a transfer, in the seller's place. */
   | { type: 'settlePayment'; paymentId: string; received: boolean }
   | { type: 'reserveRepost'; requestId: string }

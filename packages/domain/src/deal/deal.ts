@@ -38,6 +38,8 @@ export interface Deal extends Progress {
   listedWindow: PickupWindow;
   /** The map cells of the coarse point, finest first. */
   cells: string[];
+  /** Collectors who may see it and quote, wherever they live. */
+  invitedIds?: string[];
   quotes: Quote[];
   bills: Bill[];
   payments: Payment[];

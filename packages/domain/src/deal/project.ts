@@ -3,6 +3,7 @@ import type { Grant } from '../access/routing';
 import type { Projected, Unstamped } from '../decision';
 import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
+import { mayBeOnBoard } from '../operator/board';
 import { troubleOf } from '../operator/trouble';
 import { type Deal, idsOf, partyIds, personIn, pingNameOf, stateOf } from './deal';
 import type { Bill } from './entities';
@@ -21,7 +22,7 @@ interface View {
   buyerId: string;
   /** The channels of the seller and, once there is one, the buyer. */
   parties: string[];
-  /** The channels of the buyers nearby, while the request is open. */
+  /** The channels of the collectors nearby and of those invited, while the request is open. */
   nearby: string[];
 }
 
@@ -36,17 +37,26 @@ export function project(deal: Deal): Projected[] {
     coarse,
     buyerId: personIn(deal, 'buyer')?.id ?? '',
     parties: partyIds(deal).map(channel.user),
-    nearby: OPEN.includes(deal.stage) ? deal.cells.map(channel.area) : [],
+    nearby: OPEN.includes(deal.stage)
+      ? [
+          ...deal.cells.map(channel.area),
+          ...(deal.invitedIds?.length ? [channel.invited(deal.id)] : []),
+        ]
+      : [],
   };
-  const parts = [photos, listing, items, shared, quotes, bills, payments, ratings];
+  const parts = [photos, listing, invitations, items, shared, quotes, bills, payments, ratings];
   return [summary, ...parts.flatMap((documents) => documents(view)), request(view)];
 }
 
 /** The indexes that hold the deal itself. */
 export function dealIndexes(deal: Deal): string[] {
-  const people = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
-  const indexes = people.map(CLOSED.includes(deal.stage) ? index.past : index.live);
-  return troubleOf(deal) ? [...indexes, index.queue('deals')] : indexes;
+  const named = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
+  const people = [...new Set([...named, ...(deal.invitedIds ?? [])])];
+  return [
+    ...people.map(CLOSED.includes(deal.stage) ? index.past : index.live),
+    ...(troubleOf(deal) ? [index.queue('deals')] : []),
+    ...(mayBeOnBoard(deal) ? [index.board] : []),
+  ];
 }
 
 function advert({ deal, requestId, coarse }: View) {
@@ -91,6 +101,18 @@ function listing(view: View): Derived[] {
       items: deal.items,
     },
   ];
+}
+
+/** Each carries its own grant, since a document that others read must not say who is invited. */
+function invitations({ deal, requestId }: View): Derived[] {
+  if (!OPEN.includes(deal.stage)) return [];
+  return (deal.invitedIds ?? []).map((userId) => ({
+    _id: documentId.part('invitation', requestId, userId),
+    type: 'invitation',
+    audience: [channel.user(userId)],
+    grants: [{ userId, channels: [channel.invited(requestId)] }],
+    requestId,
+  }));
 }
 
 function items({ deal, requestId, parties }: View): Derived[] {

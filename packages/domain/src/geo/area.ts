@@ -12,10 +12,15 @@ export function isInArea({ home, radiusKm }: Area, pickup: Point): boolean {
   return distanceToCellKm(home, pickup) <= radiusKm;
 }
 
-/** Between coarse points, to the nearest 0.5 km, and never beyond the collector's radius. */
-export function shownDistanceKm({ home, radiusKm }: Area, pickup: Point): number {
-  const distance = distanceKm(coarsePoint(home), coarsePoint(pickup));
-  return Math.min(Math.round(distance * 2) / 2, radiusKm);
+/** Between coarse points, to the nearest 0.5 km. */
+export function coarseDistanceKm(from: Point, to: Point): number {
+  return Math.round(distanceKm(coarsePoint(from), coarsePoint(to)) * 2) / 2;
+}
+
+/** Never beyond the collector's radius, unless they are invited and so may live anywhere. */
+export function shownDistanceKm({ home, radiusKm }: Area, pickup: Point, invited = false): number {
+  const distance = coarseDistanceKm(home, pickup);
+  return invited ? distance : Math.min(distance, radiusKm);
 }
 
 /** Counted from coarse homes, or a seller could find a lone collector's by moving her pin. */

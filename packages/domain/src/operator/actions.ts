@@ -44,7 +44,7 @@ function edit<S extends z.ZodType>(schema: S) {
   return { seen: schema, value: schema };
 }
 
-/** The market's everyday settings. They are logged like the rest, but need no reason. */
+/** The market's everyday work. They are logged like the rest, but need no reason. */
 const routineActions = {
   saveMaterial: routine({ seen: materialSchema.optional(), value: materialSchema }),
   importPrices: routine({ prices: z.array(priceChangeSchema).min(1).max(LIMITS.materials) }),
@@ -64,6 +64,8 @@ const routineActions = {
   saveFaq: routine(edit(siteSchema.shape.faq)),
   postAnnouncement: routine(announcementSchema.pick({ to: true, texts: true }).shape),
   removeAnnouncement: routine({ id: idSchema }),
+  approveCollector: routine({ userId: userIdSchema }),
+  inviteCollector: routine({ requestId: idSchema, userId: userIdSchema }),
 };
 
 const onDeal = action({ requestId: idSchema });
@@ -84,6 +86,10 @@ export const operatorActions = {
   verify: onPerson,
   unverify: onPerson,
   deleteAccount: onPerson,
+  declineCollector: onPerson,
+  withdrawApproval: onPerson,
+  requireApproval: action({}),
+  waiveApproval: action({}),
   resolveReport: action({ reportId: z.string().regex(/^report:[\w.:-]{1,200}$/) }),
 
   allowCash: action({}),

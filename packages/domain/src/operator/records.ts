@@ -1,5 +1,7 @@
 // What the console is shown of reports, deals, people and its own log.
+
 import { z } from 'zod';
+import { approvalSchema } from '../account/approval';
 import { reportSchema } from '../api/commands';
 import {
   billSchema,
@@ -98,6 +100,7 @@ export type DealFile = z.infer<typeof dealFileSchema>;
 export const personFileSchema = z.object({
   card: personCardSchema,
   isBuyer: z.boolean(),
+  approval: approvalSchema.optional(),
   isOperator: z.boolean(),
   suspended: z.boolean(),
   deletionRequestedAt: instantSchema.optional(),

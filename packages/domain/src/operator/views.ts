@@ -5,6 +5,7 @@ import { LIMITS } from '../limits';
 import { isRefusalCode, type RefusalCode } from '../refusal';
 import { priceChangeSchema } from './actions';
 import { monthFiguresSchema } from './figures';
+import { marketViews } from './people';
 import {
   dealFileSchema,
   dealRowSchema,
@@ -35,6 +36,7 @@ export type Problem = z.infer<typeof problemSchema>;
 
 /** What an operator can ask for. Views and actions are each `POST /api/operator/<name>`. */
 export const operatorViews = {
+  ...marketViews,
   queues: {
     input: nothing,
     output: z.object({
@@ -43,7 +45,7 @@ export const operatorViews = {
       deletions: queue(deletionRowSchema),
     }),
   },
-  /** Takes an id, or a link that ends in one. */
+  /** Takes an id, alone or after its label, or a link that ends in one. */
   find: {
     input: z.object({ text: requiredText(LIMITS.textLength) }),
     output: z.object({

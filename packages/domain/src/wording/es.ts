@@ -45,6 +45,8 @@ export const wording: Wording = {
     priceOrRates: 'Da un solo precio, o uno por cada artículo',
     ownRequest: 'No puedes ofertar en tu propio anuncio',
     areaRequired: 'Primero elige tu zona de trabajo',
+    notApproved: 'Necesitas la aprobación de la administración para recolectar',
+    cannotBeInvited: 'No se puede invitar a este reciclador a este anuncio',
     outOfArea: 'Esta solicitud está fuera de tu zona de trabajo',
     tooManyQuotes: 'Este anuncio ya tiene {{max}} ofertas',
     lineRequired: 'Agrega al menos una línea',
@@ -121,6 +123,7 @@ export const wording: Wording = {
     'request.nearby': 'Nuevo anuncio cerca de ti',
     'request.cancelled': 'El anuncio se canceló',
     'request.expired': 'El horario de recolección pasó sin trato',
+    'request.invited': 'Te invitaron a ofertar en un anuncio',
     'quote.new': 'Tienes una oferta nueva',
     'quote.waiting': 'Tienes ofertas en espera. Elige una antes de que termine el horario',
     'quote.accepted': 'Aceptaron tu oferta',
@@ -153,6 +156,8 @@ export const wording: Wording = {
     'account.newCard':
       'Se creó una nueva tarjeta de acceso para tu cuenta. Si no la pediste, avisa a la administración',
     'account.approved': 'Ya tienes aprobación como reciclador',
+    'account.notApproved':
+      'No tienes aprobación para recolectar. Puedes preguntar el motivo a la administración',
     'report.resolved': 'La administración atendió tu reporte',
     'operator.report': 'Hay un reporte esperándote',
     'operator.application': 'Un reciclador espera tu aprobación',

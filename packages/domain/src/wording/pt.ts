@@ -44,6 +44,8 @@ export const wording: Wording = {
     priceOrRates: 'Dê um preço só, ou um preço para cada item',
     ownRequest: 'Você não pode fazer oferta no seu próprio anúncio',
     areaRequired: 'Defina sua área de coleta primeiro',
+    notApproved: 'Você precisa da aprovação da administração para coletar',
+    cannotBeInvited: 'Este catador não pode ser convidado para este anúncio',
     outOfArea: 'Este pedido está fora da sua área de coleta',
     tooManyQuotes: 'Este anúncio já tem {{max}} ofertas',
     lineRequired: 'Adicione pelo menos uma linha',
@@ -118,6 +120,7 @@ export const wording: Wording = {
     'request.nearby': 'Novo anúncio perto de você',
     'request.cancelled': 'O anúncio foi cancelado',
     'request.expired': 'O horário da coleta passou sem acordo',
+    'request.invited': 'Você recebeu um convite para fazer uma oferta',
     'quote.new': 'Você tem uma nova oferta',
     'quote.waiting': 'Há ofertas esperando. Escolha uma antes do fim do horário da coleta',
     'quote.accepted': 'Sua oferta foi aceita',
@@ -151,6 +154,8 @@ export const wording: Wording = {
     'account.newCard':
       'Foi criado um novo cartão de acesso para a sua conta. Se você não pediu, avise a administração',
     'account.approved': 'Seu cadastro de catador foi aprovado',
+    'account.notApproved':
+      'Você não tem aprovação para coletar. Pode perguntar o motivo à administração',
     'report.resolved': 'A administração tratou a sua denúncia',
     'operator.report': 'Há uma denúncia esperando por você',
     'operator.application': 'Um catador espera a sua aprovação',

@@ -7,6 +7,7 @@ import { endSessions, leaveDeals, mirrorBlock } from './departures';
 import { clearInbox, purge } from './purge';
 import { forgetSubscriber, push, pushNearby, syncDevices } from './push';
 import { forgetUnregistered, revokeSessions } from './sign-in';
+import { stopBidding } from './stop-bidding';
 import { addToTally } from './tally';
 
 export const HANDLERS: Handlers = {
@@ -17,6 +18,7 @@ export const HANDLERS: Handlers = {
   endSessions,
   revokeSessions,
   forgetUnregistered,
+  stopBidding,
   leaveDeals,
   mirrorBlock,
   purge,

@@ -1,6 +1,12 @@
 // Takes away again, in restored data, the rights that were taken away after the backup.
+
 import { randomUUID } from 'node:crypto';
-import { type AccountSystemCommand, describeRefusal, type Result } from '@junk-market/domain';
+import {
+  type AccountSystemCommand,
+  describeRefusal,
+  mayCollect,
+  type Result,
+} from '@junk-market/domain';
 import {
   type Account,
   decideAccount,
@@ -9,8 +15,10 @@ import {
   pushTokensOf,
 } from '@junk-market/domain/server';
 import { geography } from '../../geography';
+import { isApprovalRequired } from '../../installation';
 import type { Market } from '../../market';
 import type { OpenMarket } from '../../open-market';
+import { requireApproval } from '../../operator/collectors';
 import { type AccountRecord, type Restrictions, readAccounts } from './restrictions';
 import { cancelReplaceableCodes, carrySignIn } from './sign-in';
 
@@ -47,6 +55,9 @@ export async function carryOver(
     (person) => isChangedSinceBackup(person) && (isSameHistory || !isRegisteredAgain(person)),
   );
   const lines = await reopenAccounts(market, changed);
+  if (replaced.approvalRequired && !(await isApprovalRequired(market.store))) {
+    lines.push(outcome('New collectors need approval', await requireApproval(market)));
+  }
   for (const person of changed) lines.push(...(await carryAccount(market, person)));
   lines.push(...(await carrySignIn(market, replaced.signIn)));
   for (const { requestId, command, line } of replaced.deals) {
@@ -84,8 +95,9 @@ async function reopenAccounts(market: Market, people: Versions[]): Promise<strin
   for (const { id, restored, replaced } of people) {
     const account = replaced.state;
     if (restored?.state || !account || account.deletionRequestedAt !== undefined) continue;
-    if (!account.suspended && !inBlocks.has(id)) continue;
-    const facts = { now: account.createdAt, geography };
+    const isTurnedAway = account.approval === 'declined' || account.approval === 'withdrawn';
+    if (!account.suspended && !isTurnedAway && !inBlocks.has(id)) continue;
+    const facts = { now: account.createdAt, geography, approvalRequired: !!account.approval };
     const result = await market.accounts.change(id, () =>
       openAccount(id, account.preferences, facts),
     );
@@ -110,7 +122,7 @@ async function carryAccount(market: Market, person: Versions): Promise<string[]>
     if (!target || hasBlocked(account, userId)) continue;
     const command = { type: 'block', userId, commandId: randomUUID() } as const;
     const result = await market.accounts.update(id, (state, now) =>
-      decideAccount(state, command, { now, geography, target }),
+      decideAccount(state, command, { now, geography, target, approvalRequired: false }),
     );
     lines.push(outcome(`Blocked: ${userId}, by ${id}`, result));
   }
@@ -132,6 +144,9 @@ function commandsFor(
   if (!latest || latest.deletionRequestedAt !== undefined) {
     if (account.deletionRequestedAt === undefined) commands.push(['Deleted', { type: 'delete' }]);
     return commands;
+  }
+  if (latest.approval && !mayCollect(latest) && latest.approval !== account.approval) {
+    commands.push(['Not approved to collect', { type: 'setApproval', approval: latest.approval }]);
   }
   if (account.verified && !latest.verified) {
     commands.push(['No longer verified', { type: 'setVerified', verified: false }]);

@@ -1,7 +1,7 @@
 // What a restore reads from the data that it replaces.
 import type { SystemCommand } from '@junk-market/domain';
 import type { Account, Deal } from '@junk-market/domain/server';
-import type { Installation } from '../../installation';
+import { type Installation, isApprovalRequired } from '../../installation';
 import type { OpenMarket } from '../../open-market';
 import type { StoredRecord } from '../../records/record';
 import type { Document, Store } from '../store';
@@ -12,6 +12,7 @@ export type AccountRecord = Pick<Document, 'version'> & Partial<StoredRecord<Acc
 
 export interface Restrictions {
   installation: Installation;
+  approvalRequired: boolean;
   accounts: Map<string, AccountRecord>;
   signIn: SignInData;
   /** The requests that an operator closed, and the comments that are withheld. */
@@ -32,6 +33,7 @@ export async function readRestrictions({
   return {
     installation,
     accounts: await readAccounts(store),
+    approvalRequired: await isApprovalRequired(store),
     signIn: await readSignInData(store),
     deals,
   };

@@ -5,7 +5,7 @@ import { withholdComment } from '../ratings';
 import { CLOSED } from '../stages';
 import { otherRole } from '../transitions';
 import { cancelDeal } from './exits';
-import { withdrawQuoteOf } from './quotes';
+import { dismissBidder } from './invitations';
 
 interface Block {
   blockerId: string;
@@ -14,7 +14,7 @@ interface Block {
 
 export function removeParty(deal: Deal, userId: string): Step | undefined {
   if (CLOSED.includes(deal.stage) || deal.lockedOut.includes(userId)) return undefined;
-  if (partyOf(deal, userId) === 'bidder') return withdrawQuoteOf(deal, userId);
+  if (partyOf(deal, userId) === 'bidder') return dismissBidder(deal, userId);
   if (confirmedBill(deal)) return { changes: { lockedOut: [...deal.lockedOut, userId] } };
   return cancelDeal(deal, { cause: 'partyLeft' }, userId);
 }
@@ -29,7 +29,7 @@ export function separate(deal: Deal, { blockerId, blockedId }: Block): Step | un
   if ((!sellerBlocked && blockedId !== deal.seller.id) || CLOSED.includes(deal.stage))
     return undefined;
   const collectorId = sellerBlocked ? blockedId : blockerId;
-  if (partyOf(deal, collectorId) === 'bidder') return withdrawQuoteOf(deal, collectorId);
+  if (partyOf(deal, collectorId) === 'bidder') return dismissBidder(deal, collectorId);
   if (confirmedBill(deal)) return noteBlock(deal, sellerBlocked ? 'seller' : 'buyer');
   // A collector who blocks drops the job as surely as one who cancels it.
   return cancelDeal(deal, { cause: sellerBlocked ? 'partyLeft' : 'buyer' });

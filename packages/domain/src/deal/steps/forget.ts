@@ -8,9 +8,10 @@ import { type Deal, partyOf, type Step } from '../deal';
  * either of them wrote goes too, since it can name the person or their street.
  */
 export function forget(deal: Deal, userId: string): Step | undefined {
-  if (!deal.log.some(({ by }) => by === userId)) return undefined;
+  const { log, invitedIds } = deal;
+  if (!log.some(({ by }) => by === userId) && !invitedIds?.includes(userId)) return undefined;
   return {
-    changes: without(deal, userId),
+    changes: { ...without(deal, userId), invitedIds: invitedIds?.filter((id) => id !== userId) },
     effects: [{ kind: 'clearInbox', userId, delayMs: MINUTE }],
   };
 }

@@ -1,4 +1,5 @@
 import { canDealWith, cardOf } from '../../account/account';
+import { mayCollect } from '../../account/approval';
 import type { MarketEvent, Notice } from '../../events';
 import { isInArea, shownDistanceKm } from '../../geo/area';
 import { LIMITS } from '../../limits';
@@ -43,7 +44,9 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
   quote(deal, command, { actor, counterpart, now }) {
     const { area } = actor.preferences;
     if (!area) return refuse('areaRequired');
-    if (!isInArea(area, deal.place)) return refuse('outOfArea');
+    if (!mayCollect(actor)) return refuse('notApproved');
+    const invited = !!deal.invitedIds?.includes(actor.id);
+    if (!invited && !isInArea(area, deal.place)) return refuse('outOfArea');
     if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
     if (command.listingRevision !== deal.revision) return refuse('changed');
     const price = priceOf(command, deal);
@@ -60,7 +63,7 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
       rates: command.rates,
       message: command.message || undefined,
       status: 'active',
-      distanceKm: shownDistanceKm(area, deal.place),
+      distanceKm: shownDistanceKm(area, deal.place, invited),
       // A quote that is raised to match a rival's does not go ahead of it.
       createdAt:
         earlier?.status === 'active' && earlier.price === price.value ? earlier.createdAt : now,
@@ -77,12 +80,14 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
   accept(deal, { quoteId, quoteRevision }, { actor, counterpart }) {
     const quote = deal.quotes.find(({ id }) => id === quoteId);
     if (!quote || !isActive(quote) || quote.revision !== quoteRevision) return refuse('changed');
-    if (!canDealWith(actor, counterpart)) return refuse('changed');
+    if (!counterpart || !canDealWith(actor, counterpart) || !mayCollect(counterpart)) {
+      return refuse('changed');
+    }
     const { quotes, notices } = rejectQuotes(
       amend(deal.quotes, quote, { status: 'accepted' }),
       'quote.rejected',
     );
-    const handles = { seller: actor.preferences.contact, buyer: counterpart?.preferences.contact };
+    const handles = { seller: actor.preferences.contact, buyer: counterpart.preferences.contact };
     return ok({
       changes: { stage: 'accepted', acceptedQuoteId: quoteId, quotes, handles },
       notices: [{ userId: quote.buyer.id, event: 'quote.accepted' }, ...notices],

@@ -7,6 +7,7 @@ import { marksOf } from '../tally';
 import { rejoin, removeParty, restoreParty, separate } from './departures';
 import { cancelDeal } from './exits';
 import { forget } from './forget';
+import { dismissBidder, invite } from './invitations';
 import { answerClaim, isRefundable, leaveUnacknowledged, recordCardOutcome } from './payments';
 
 type PaymentCommand = Exclude<
@@ -28,6 +29,10 @@ export function systemStep(deal: Deal, command: SystemCommand): Step | undefined
       return [...OPEN, ...LIVE].includes(deal.stage)
         ? cancelDeal(deal, { cause: 'operator' })
         : undefined;
+    case 'invite':
+      return invite(deal, command.userId);
+    case 'dismissBidder':
+      return dismissBidder(deal, command.userId);
     case 'strikeMark':
       return strikeMark(deal, command.mark);
     case 'removeComment':
