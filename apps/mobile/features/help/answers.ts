@@ -11,6 +11,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -19,6 +20,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -72,6 +74,8 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   record: ['everyone', Star],
   comment: ['everyone', MessageSquareWarning],
   trouble: ['everyone', Flag],
+  otherDevice: ['everyone', Smartphone],
+  lostPhone: ['everyone', KeyRound],
   leave: ['everyone', UserRoundX],
 };
 

@@ -189,6 +189,18 @@ export const help = {
         'Tap their name, then report or block them. The people who run this market get your report. If you are in danger, call the police first.',
       words: 'abuse complain complaint unsafe cheat',
     },
+    otherDevice: {
+      question: 'How do I use my account on another device?',
+      answer:
+        'Open Profile, then My devices, then Add a device. Scan or type the code on the other one. Do the same to move from a chat app to your browser, or to the app on your Home Screen.',
+      words: 'second phone computer tablet passkey password login',
+    },
+    lostPhone: {
+      question: 'What if I lose my phone?',
+      answer:
+        'Get back in with your recovery card or passkey, or ask the operator for a new card. Then remove the lost phone under Profile, My devices. You can make a recovery card there today.',
+      words: 'stolen broken locked out recover',
+    },
     leave: {
       question: 'How do I delete my account?',
       answer:
@@ -211,7 +223,7 @@ export const help = {
     },
     services: {
       title: 'Other companies',
-      text: 'Google or Apple signs you in. Where this market uses them, Stripe handles cards and payouts, Novu and Expo deliver notifications, Couchbase holds the database, and a map service gets the addresses you search for and the map areas you look at. The app has no adverts. In a browser, notifications pass through its maker, who cannot read them.',
+      text: 'The market signs you in itself, and keeps the kind of each device and when it was last used. Google or Apple does so only if you choose them. Where this market uses them, Stripe handles cards and payouts, Novu and Expo deliver notifications, Couchbase holds the database, and a map service gets the addresses you search for and the map areas you look at. The app has no adverts. In a browser, notifications pass through its maker, who cannot read them.',
     },
     rights: {
       title: 'Your copy, and deleting',

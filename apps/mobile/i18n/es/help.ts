@@ -191,6 +191,18 @@ export const help: Translation<'help'> = {
         'Toca su nombre y luego reporta o bloquea. Tu reporte llega a la administración del mercado. Si estás en peligro, llama primero a la policía.',
       words: 'abuso queja denunciar denuncia grosero amenaza estafa',
     },
+    otherDevice: {
+      question: '¿Cómo uso mi cuenta en otro dispositivo?',
+      answer:
+        'Abre “Perfil”, “Mis dispositivos” y “Agregar un dispositivo”. Escanea o escribe el código en el otro. Haz lo mismo para pasar de una app de chat a tu navegador, o a la app de tu pantalla de inicio.',
+      words: 'segundo teléfono computadora tableta llave contraseña',
+    },
+    lostPhone: {
+      question: '¿Y si pierdo mi teléfono?',
+      answer:
+        'Vuelve a entrar con tu tarjeta de recuperación o tu llave de acceso, o pide otra tarjeta a la administración. Luego quita el teléfono perdido en “Perfil”, “Mis dispositivos”. Ahí puedes crear hoy tu tarjeta de recuperación.',
+      words: 'robado roto recuperar',
+    },
     leave: {
       question: '¿Cómo elimino mi cuenta?',
       answer:
@@ -213,7 +225,7 @@ export const help: Translation<'help'> = {
     },
     services: {
       title: 'Otras empresas',
-      text: 'Entras con Google o Apple. Si este mercado los usa, Stripe maneja las tarjetas y los depósitos, Novu y Expo entregan las notificaciones, Couchbase aloja la base de datos, y un servicio de mapas recibe las direcciones que buscas y las zonas del mapa que miras. La app no tiene publicidad. En un navegador, las notificaciones pasan por su fabricante, que no puede leerlas.',
+      text: 'Entras con el propio mercado, que guarda el tipo de cada dispositivo y su último uso. Google o Apple solo intervienen si los eliges. Si este mercado los usa, Stripe maneja las tarjetas y los depósitos, Novu y Expo entregan las notificaciones, Couchbase aloja la base de datos, y un servicio de mapas recibe las direcciones que buscas y las zonas del mapa que miras. La app no tiene publicidad. En un navegador, las notificaciones pasan por su fabricante, que no puede leerlas.',
     },
     rights: {
       title: 'Tu copia y el borrado',

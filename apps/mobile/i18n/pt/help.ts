@@ -191,6 +191,18 @@ export const help: Translation<'help'> = {
         'Toque no nome da pessoa e depois denuncie ou bloqueie. A denúncia vai para a administração do mercado. Se estiver em perigo, ligue primeiro para a polícia.',
       words: 'abuso reclamar reclamação denunciar grosseria ameaça golpe',
     },
+    otherDevice: {
+      question: 'Como uso minha conta em outro aparelho?',
+      answer:
+        'Abra “Perfil”, “Meus aparelhos” e “Adicionar um aparelho”. Leia ou digite o código no outro. Faça o mesmo para passar de um app de conversa para o navegador, ou para o app da tela de início.',
+      words: 'segundo celular computador tablet chave senha',
+    },
+    lostPhone: {
+      question: 'E se eu perder o celular?',
+      answer:
+        'Volte com o cartão de recuperação ou a chave de acesso, ou peça outro cartão à administração. Depois remova o celular perdido em “Perfil”, “Meus aparelhos”. Lá você pode criar hoje o cartão de recuperação.',
+      words: 'roubado quebrado recuperar',
+    },
     leave: {
       question: 'Como excluo minha conta?',
       answer:
@@ -213,7 +225,7 @@ export const help: Translation<'help'> = {
     },
     services: {
       title: 'Outras empresas',
-      text: 'Você entra pelo Google ou pela Apple. Se este mercado usar estes serviços, a Stripe cuida dos cartões e repasses, a Novu e a Expo entregam as notificações, a Couchbase guarda o banco de dados, e um serviço de mapas recebe os endereços que você busca e as áreas do mapa que você olha. O app não tem propaganda. No navegador, as notificações passam pelo fabricante dele, que não consegue lê-las.',
+      text: 'Você entra pelo próprio mercado, que guarda o tipo de cada aparelho e o último uso. Google ou Apple só participam se você escolher. Se este mercado usar estes serviços, a Stripe cuida dos cartões e repasses, a Novu e a Expo entregam as notificações, a Couchbase guarda o banco de dados, e um serviço de mapas recebe os endereços que você busca e as áreas do mapa que você olha. O app não tem propaganda. No navegador, as notificações passam pelo fabricante dele, que não consegue lê-las.',
     },
     rights: {
       title: 'Sua cópia e a exclusão',
