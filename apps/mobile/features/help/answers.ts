@@ -70,6 +70,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   change: ['everyone', CalendarClock],
   notifications: ['everyone', Bell],
   offline: ['everyone', WifiOff],
+  notice: ['everyone', Megaphone],
   reading: ['everyone', ALargeSmall],
   record: ['everyone', Star],
   comment: ['everyone', MessageSquareWarning],

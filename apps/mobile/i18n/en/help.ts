@@ -165,6 +165,12 @@ export const help = {
         'You can see what was already loaded, and write a request or a bill. To publish, quote, accept or pay, you need internet.',
       words: 'offline signal network data wifi',
     },
+    notice: {
+      question: 'What is the message at the top of my screen?',
+      answer:
+        'It is a notice from the people who run this market, such as a day when nobody collects. Tap “Close” when you have read it.',
+      words: 'notice news announcement banner loudspeaker',
+    },
     reading: {
       question: 'The words are too small, or in the wrong language',
       answer:

@@ -167,6 +167,12 @@ export const help: Translation<'help'> = {
         'Puedes ver lo que ya se cargó y escribir un anuncio o una cuenta. Para publicar, ofertar, aceptar o pagar necesitas internet.',
       words: 'conexión señal red datos saldo wifi',
     },
+    notice: {
+      question: '¿Qué es el mensaje de arriba de mi pantalla?',
+      answer:
+        'Es un aviso de la administración del mercado, por ejemplo de un día sin recolección. Toca “Cerrar” cuando lo hayas leído.',
+      words: 'aviso noticia comunicado megáfono',
+    },
     reading: {
       question: 'La letra es muy chica, o está en otro idioma',
       answer:

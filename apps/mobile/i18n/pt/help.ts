@@ -167,6 +167,12 @@ export const help: Translation<'help'> = {
         'Você pode ver o que já foi carregado e escrever um anúncio ou uma nota. Para publicar, fazer oferta, aceitar ou pagar, precisa de internet.',
       words: 'offline sinal rede dados crédito wifi',
     },
+    notice: {
+      question: 'O que é a mensagem no topo da minha tela?',
+      answer:
+        'É um aviso da administração do mercado, por exemplo de um dia sem coleta. Toque em “Fechar” depois de ler.',
+      words: 'aviso notícia comunicado megafone',
+    },
     reading: {
       question: 'A letra está pequena, ou em outro idioma',
       answer:
