@@ -26,6 +26,8 @@ const OUTSIDER = {
   ...all(['publish', 'quote', 'withdrawQuote'], 'changed'),
   ...all(['repost', 'receipt', 'paymentOptions', 'paymentCode', 'report'], 'notFound'),
   setPaymentCode: 'photoMissing',
+  // This market's currency has none. acceptance/doorstep-paying.test.ts has who gets the id.
+  setTransferId: 'noTransferScheme',
   testPush: 'deviceNotReached',
 };
 const FORMER_BUYER = {
@@ -94,7 +96,7 @@ export const ACCESS = {
       ...WITH_ANY_SESSION,
       ...all(['register', 'removeDevice', 'requestDeletion', 'myData'], 'ok'),
       ...all(['paymentOptions', 'paymentCode'], 'ok'),
-      ...all(['startCardPayment', 'markPaid'], 'changed'),
+      ...all(['startCardPayment', 'markPaid', 'withdrawPayment'], 'changed'),
       answerPayment: 'notAllowed',
     },
   },
@@ -142,6 +144,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     register: { displayName: 'Caller', activeRole: 'seller', locale: 'en' },
     updateProfile: { id: seller.id, displayName: 'Renamed', isOperator: true, verified: true },
     setPaymentCode: { photoId: codeId },
+    setTransferId: { transferId: 'caller@bank' },
     startPayouts: { email: 'caller@example.org' },
     report: {
       subject: { kind: 'message', requestId, messageId: sale.messageId ?? '1' },
@@ -158,6 +161,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     disputeBill: on({ billNumber: 1, reason: 'Too light' }),
     proposeNoDeal: on({ reason: 'Too wet' }),
     markPaid: on({ method: 'cash' }),
+    withdrawPayment: on({ paymentId: 'another' }),
     answerPayment: on({ paymentId, received: true }),
     rate: on({ stars: 1 }),
     sendMessage: on({ text: 'Hello' }),

@@ -82,6 +82,7 @@ const userDocument = document('user', {
   isOperator: z.boolean(),
   payouts: z.enum(['none', 'started', 'ready']),
   paymentCodePhotoId: z.string().optional(),
+  transferId: z.string().optional(),
   blocked: z.array(z.object({ id: z.string(), name: z.string() })),
   /** Those whose listings the app leaves out: blocked, or blocking. */
   hiddenPeople: z.array(z.string()),

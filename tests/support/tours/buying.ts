@@ -130,6 +130,8 @@ export const buyingTour: Tour = [
   stop('job-bill-sent', 'progressbar', jobAt('job', 'billSent')),
   stop('bill', 'textbox', jobAt('bill', 'arrived')),
   stop('bill-disputed', 'textbox', disputed('bill')),
+  stop('job-to-pay', 'progressbar', jobAt('job', 'billConfirmed')),
+  dialogAt(stop('take-back', 'progressbar', jobAt('job', 'paymentClaimed')), 'I have not paid yet'),
   stop('pay', 'progressbar', withPaymentCode),
   dialogAt(stop('transfer', 'progressbar', withPaymentCode), 'Pay by transfer'),
   stop('pay-waiting', 'progressbar', jobAt('pay', 'paymentClaimed')),

@@ -102,6 +102,7 @@ export const operatorTour: Tour = [
   stop('console-settings', () => '/settings', 'main svg'),
   stop('console-welcome', () => '/welcome', 'input'),
   stop('console-logo', () => '/setting/logo', 'main svg'),
+  stop('console-coin', () => '/setting/coin', 'input'),
   stop('console-place', () => '/setting/place', 'input'),
   stop('console-all-prices', () => '/setting/prices', 'input'),
   stop('console-privacy', () => '/setting/privacy', 'textarea'),

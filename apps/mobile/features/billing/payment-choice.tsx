@@ -119,11 +119,7 @@ function Ways({ job, onCardStarted }: WaysProps): ReactNode {
         </Banner>
       )}
       {transferring && options && (
-        <TransferDialog
-          job={job}
-          hasPaymentCode={options.hasPaymentCode}
-          onClose={() => setTransferring(false)}
-        />
+        <TransferDialog job={job} options={options} onClose={() => setTransferring(false)} />
       )}
     </Stack>
   );

@@ -16,6 +16,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -25,6 +26,7 @@ import Star from 'lucide-react-native/icons/star';
 import Tags from 'lucide-react-native/icons/tags';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Weight from 'lucide-react-native/icons/weight';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -55,6 +57,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   door: ['seller', DoorOpen],
   cheated: ['seller', Scale],
   paid: ['seller', HandCoins],
+  paymentCode: ['seller', QrCode],
   late: ['seller', Clock],
   heavy: ['seller', Refrigerator],
   address: ['seller', House],
@@ -66,9 +69,11 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   cannotCome: ['buyer', DoorClosed],
   worse: ['buyer', ImageOff],
   unacknowledged: ['buyer', HandCoins],
+  paidByMistake: ['buyer', Undo2],
   tracking: ['buyer', LocateFixed],
   change: ['everyone', CalendarClock],
   notifications: ['everyone', Bell],
+  rounding: ['everyone', Coins],
   offline: ['everyone', WifiOff],
   notice: ['everyone', Megaphone],
   reading: ['everyone', ALargeSmall],

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
+import { CoinSetting } from './coin-setting';
 import { LogoSetting } from './logo-setting';
 import { PlaceSetting } from './place-setting';
 import { PricesSetting } from './prices-setting';
@@ -20,7 +21,9 @@ const FIRST_SETTINGS = {
   prices: PricesSetting,
 };
 const STEPS = Object.values(FIRST_SETTINGS);
-const BY_NAME = new Map(Object.entries({ ...FIRST_SETTINGS, privacy: PrivacySetting }));
+const BY_NAME = new Map(
+  Object.entries({ ...FIRST_SETTINGS, privacy: PrivacySetting, coin: CoinSetting }),
+);
 
 export function OneSettingScreen(): ReactNode {
   const Setting = BY_NAME.get(useLocalSearchParams<{ id: string }>().id);

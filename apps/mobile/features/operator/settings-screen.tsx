@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BanknoteX from 'lucide-react-native/icons/banknote-x';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Coins from 'lucide-react-native/icons/coins';
 import Image from 'lucide-react-native/icons/image';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,7 +16,9 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findLanguage } from '@/i18n/languages';
+import { useFormat } from '@/i18n/use-format';
 import { useSite } from '@/market/hooks/documents';
+import { useConfig } from '@/market/session/client';
 import { Fact } from '@/ui/fact';
 import { Panes } from '@/ui/panes';
 import { LinkRow } from '@/ui/rows';
@@ -56,7 +59,9 @@ function MarketSlip(): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('operator');
-  const { cashAllowed, faq } = useSite();
+  const format = useFormat();
+  const { currency } = useConfig();
+  const { cashAllowed, cashStep, faq } = useSite();
   return (
     <Screen broad title={t('tabs.settings')} back={leaveConsole}>
       <Panes
@@ -98,6 +103,14 @@ export function SettingsScreen(): ReactNode {
                 {t(cashAllowed ? 'settings.cashOn' : 'settings.cashOff')}
               </Fact>
               <ActionButton action={cashAllowed ? 'banCash' : 'allowCash'} input={{}} />
+              {cashAllowed && (
+                <LinkRow
+                  icon={Coins}
+                  label={t('settings.coin.title')}
+                  hint={format.money(cashStep ?? 1, currency)}
+                  onPress={() => router.push('/operator/setting/coin')}
+                />
+              )}
             </Slip>
           </>
         }

@@ -25,7 +25,7 @@ export function claimOf(job: Job): Claim | undefined {
 export function PaymentSlip({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation(['selling', 'job']);
   const name = useOtherName(job);
-  const { paymentCodePhotoId } = useUser();
+  const { paymentCodePhotoId, transferId } = useUser();
   const due = useMoneyDue(job);
   const { request, bill, payments } = job;
   if (!due || bill?.status !== 'confirmed') return null;
@@ -51,9 +51,10 @@ export function PaymentSlip({ job }: { job: Job }): ReactNode {
       {MONEY_OWED.includes(request.stage) && !claim && (
         <Disclosure
           icon={QrCode}
-          label={t(paymentCodePhotoId ? 'payment.showCode' : 'payment.addCode')}
+          initiallyOpen={!!transferId}
+          label={t((paymentCodePhotoId ?? transferId) ? 'payment.showCode' : 'payment.addCode')}
         >
-          <PaymentCode />
+          <PaymentCode amount={bill.total} />
         </Disclosure>
       )}
       <LinkRow

@@ -16,6 +16,9 @@ export const operator: Translation<'operator'> = {
   },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'حفظ الفئة',
+    },
     closeDeal: {
       label: 'إغلاق الصفقة',
       effect:
@@ -115,6 +118,7 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'حفظ الإجابات' },
   },
   did: {
+    saveCashStep: 'تم حفظ أصغر فئة نقدية',
     approveCollector: 'تمت الموافقة على المشتري',
     declineCollector: 'رُفض طلب الانضمام',
     withdrawApproval: 'سُحبت الموافقة',
@@ -343,6 +347,7 @@ export const operator: Translation<'operator'> = {
       cardIntentCreated: 'فُتحت عملية الدفع في Stripe',
       cardUpdated: 'وصل خبر من Stripe عن البطاقة',
       markPaid: 'سُجّل الدفع',
+      withdrawPayment: 'تم التراجع عن الدفع',
       answerPayment: 'تم الرد على الدفع',
       settlePayment: 'حسمها مشرف',
       refund: 'طُلب رد المبلغ',
@@ -508,6 +513,12 @@ export const operator: Translation<'operator'> = {
     posted: 'المعروضة الآن',
   },
   settings: {
+    coin: {
+      title: 'أصغر فئة نقدية',
+      label: 'أصغر فئة نقدية يستعملها الناس',
+      hint: 'يُقرَّب النقد إليها بدءًا من الفاتورة التالية. اتركها فارغة للمبالغ الدقيقة.',
+      example: 'فاتورة بقيمة {{total}} تُدفع {{cash}} نقدًا.',
+    },
     unset: 'لم يُحدَّد بعد',
     name: {
       title: 'اسم السوق',

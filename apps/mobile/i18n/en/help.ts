@@ -141,6 +141,23 @@ export const help = {
         'Send them a message. With no answer, the sale goes into your History 14 days after you arrived, marked “Not acknowledged”. They can still answer on the receipt, and the people who run this market can settle it.',
       words: 'received confirm cash waiting receipt',
     },
+    paidByMistake: {
+      question: 'I marked it paid by mistake',
+      answer: 'Open the job and tap “I have not paid yet”. You can do so until the seller answers.',
+      words: 'undo wrong take back',
+    },
+    paymentCode: {
+      question: 'Can I be paid by UPI, PromptPay or Pix?',
+      answer:
+        'Open Profile, then “Getting paid”. Add a picture of your QR code. In India, Thailand and Brazil you can type your ID instead, and your code carries the exact amount. After you confirm the bill, let the collector scan it from your phone.',
+      words: 'bank key scan online',
+    },
+    rounding: {
+      question: 'Why is the cash amount not the same as the bill?',
+      answer:
+        'Cash is rounded up or down to the smallest coin in use. The receipt shows the bill and the rounding. A transfer or a card pays the exact amount.',
+      words: 'rounding coins cents paise',
+    },
     tracking: {
       question: 'Who sees where I am?',
       answer:

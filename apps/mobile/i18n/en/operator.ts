@@ -11,6 +11,9 @@ export const operator = {
   reason: { label: 'Reason', hint: 'It goes in the log with your name. Only operators read it.' },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'Save the coin',
+    },
     closeDeal: {
       label: 'Close the deal',
       effect:
@@ -112,6 +115,7 @@ export const operator = {
     saveFaq: { label: 'Save the answers' },
   },
   did: {
+    saveCashStep: 'Smallest coin saved',
     approveCollector: 'Collector approved',
     declineCollector: 'Application declined',
     withdrawApproval: 'Approval withdrawn',
@@ -324,6 +328,7 @@ export const operator = {
       cardIntentCreated: 'Card payment opened at Stripe',
       cardUpdated: 'Stripe reported on the card',
       markPaid: 'Marked as paid',
+      withdrawPayment: 'Payment taken back',
       answerPayment: 'Payment answered',
       settlePayment: 'Settled by an operator',
       refund: 'Refund ordered',
@@ -472,6 +477,12 @@ export const operator = {
     posted: 'Showing now',
   },
   settings: {
+    coin: {
+      title: 'Smallest coin',
+      label: 'The smallest coin that people use',
+      hint: 'Cash is rounded to it, from the next bill on. Leave it empty for exact amounts.',
+      example: 'A bill of {{total}} is paid as {{cash}} in cash.',
+    },
     unset: 'Not set yet',
     name: {
       title: 'Market’s name',

@@ -143,6 +143,24 @@ export const help: Translation<'help'> = {
         'Envíale un mensaje. Sin respuesta, la venta pasa a tu historial 14 días después de tu llegada, con la marca “Sin confirmar”. Aún puede responder en el recibo, y quienes administran este mercado pueden resolverlo.',
       words: 'recibido confirmar efectivo esperar recibo',
     },
+    paidByMistake: {
+      question: 'Avisé que pagué por error',
+      answer:
+        'Abre la recolección y toca “Aún no he pagado”. Puedes hacerlo hasta que el vendedor responda.',
+      words: 'deshacer equivocado retirar',
+    },
+    paymentCode: {
+      question: '¿Me pueden pagar por transferencia?',
+      answer:
+        'Abre Perfil y luego “Cómo cobro”. Agrega una imagen de tu código QR. En India, Tailandia y Brasil también puedes escribir tu ID, y el código lleva el monto exacto. Después de confirmar la cuenta, deja que el reciclador lo escanee de tu teléfono.',
+      words: 'banco clave escanear pix',
+    },
+    rounding: {
+      question: '¿Por qué el efectivo no es igual a la cuenta?',
+      answer:
+        'El efectivo se redondea a la moneda más pequeña en uso. El recibo muestra la cuenta y el redondeo. Con transferencia o tarjeta se paga el monto exacto.',
+      words: 'redondeo centavos monedas',
+    },
     tracking: {
       question: '¿Quién ve dónde estoy?',
       answer:

@@ -16,6 +16,9 @@ export const operator: Translation<'operator'> = {
   },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'Guardar la moneda',
+    },
     closeDeal: {
       label: 'Cerrar la venta',
       effect:
@@ -122,6 +125,7 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'Guardar las respuestas' },
   },
   did: {
+    saveCashStep: 'Moneda más pequeña guardada',
     approveCollector: 'Reciclador aprobado',
     declineCollector: 'Solicitud rechazada',
     withdrawApproval: 'Aprobación retirada',
@@ -355,6 +359,7 @@ export const operator: Translation<'operator'> = {
       cardIntentCreated: 'Pago con tarjeta abierto en Stripe',
       cardUpdated: 'Stripe informó sobre la tarjeta',
       markPaid: 'Marcado como pagado',
+      withdrawPayment: 'Aviso de pago retirado',
       answerPayment: 'Pago respondido',
       settlePayment: 'Resuelto por la administración',
       refund: 'Reembolso ordenado',
@@ -518,6 +523,12 @@ export const operator: Translation<'operator'> = {
     posted: 'Visibles ahora',
   },
   settings: {
+    coin: {
+      title: 'Moneda más pequeña',
+      label: 'La moneda más pequeña que se usa',
+      hint: 'El efectivo se redondea a ella desde la próxima cuenta. Déjalo vacío para montos exactos.',
+      example: 'Una cuenta de {{total}} se paga con {{cash}} en efectivo.',
+    },
     unset: 'Aún sin definir',
     name: {
       title: 'Nombre del mercado',

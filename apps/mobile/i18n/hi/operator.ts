@@ -16,6 +16,9 @@ export const operator: Translation<'operator'> = {
   },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'सिक्का सेव करें',
+    },
     closeDeal: {
       label: 'सौदा बंद करें',
       effect:
@@ -119,6 +122,7 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'जवाब सेव करें' },
   },
   did: {
+    saveCashStep: 'सबसे छोटा सिक्का सेव हुआ',
     approveCollector: 'कबाड़ीवाले को मंज़ूरी दी',
     declineCollector: 'अर्ज़ी नामंज़ूर',
     withdrawApproval: 'मंज़ूरी वापस ली गई',
@@ -347,6 +351,7 @@ export const operator: Translation<'operator'> = {
       cardIntentCreated: 'Stripe पर भुगतान खुला',
       cardUpdated: 'Stripe से कार्ड की खबर आई',
       markPaid: 'भुगतान दर्ज किया',
+      withdrawPayment: 'भुगतान का दावा वापस लिया',
       answerPayment: 'भुगतान का जवाब दिया',
       settlePayment: 'संचालक ने तय किया',
       refund: 'पैसे लौटाने को कहा',
@@ -508,6 +513,12 @@ export const operator: Translation<'operator'> = {
     posted: 'अभी दिख रही हैं',
   },
   settings: {
+    coin: {
+      title: 'सबसे छोटा सिक्का',
+      label: 'सबसे छोटा सिक्का जो लोग चलाते हैं',
+      hint: 'अगले बिल से नकद इसी के हिसाब से राउंड होगा। पूरी-पूरी रकम के लिए खाली छोड़ें।',
+      example: '{{total}} के बिल पर नकद {{cash}} दिए जाएँगे।',
+    },
     unset: 'अभी तय नहीं',
     name: {
       title: 'बाज़ार का नाम',

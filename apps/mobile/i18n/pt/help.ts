@@ -143,6 +143,24 @@ export const help: Translation<'help'> = {
         'Mande uma mensagem. Sem resposta, a venda entra no seu histórico 14 dias após a sua chegada, com a marca “Sem confirmação”. A pessoa ainda pode responder no recibo, e quem administra este mercado pode resolver.',
       words: 'recebido confirmar dinheiro esperar recibo',
     },
+    paidByMistake: {
+      question: 'Avisei que paguei por engano',
+      answer:
+        'Abra a coleta e toque em “Ainda não paguei”. Dá para fazer isso até o vendedor responder.',
+      words: 'desfazer errado retirar',
+    },
+    paymentCode: {
+      question: 'Posso receber por Pix?',
+      answer:
+        'Abra Perfil e depois “Como receber”. Adicione a imagem do seu QR code. No Brasil, na Índia e na Tailândia você também pode digitar a chave, e o código leva o valor exato. Depois de confirmar a nota, deixe o catador escanear do seu celular.',
+      words: 'banco chave escanear transferência',
+    },
+    rounding: {
+      question: 'Por que o valor em dinheiro é diferente da nota?',
+      answer:
+        'O dinheiro é arredondado para a menor moeda em uso. O recibo mostra a nota e o arredondamento. Por transferência ou cartão, o valor é exato.',
+      words: 'arredondamento centavos troco',
+    },
     tracking: {
       question: 'Quem vê onde eu estou?',
       answer:

@@ -16,6 +16,9 @@ export const operator: Translation<'operator'> = {
   },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'Salvar a moeda',
+    },
     closeDeal: {
       label: 'Encerrar a venda',
       effect:
@@ -121,6 +124,7 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'Salvar as respostas' },
   },
   did: {
+    saveCashStep: 'Menor moeda salva',
     approveCollector: 'Catador aprovado',
     declineCollector: 'Pedido recusado',
     withdrawApproval: 'Aprovação retirada',
@@ -354,6 +358,7 @@ export const operator: Translation<'operator'> = {
       cardIntentCreated: 'Pagamento com cartão aberto na Stripe',
       cardUpdated: 'A Stripe informou sobre o cartão',
       markPaid: 'Marcado como pago',
+      withdrawPayment: 'Aviso de pagamento retirado',
       answerPayment: 'Pagamento respondido',
       settlePayment: 'Resolvido pela administração',
       refund: 'Estorno pedido',
@@ -517,6 +522,12 @@ export const operator: Translation<'operator'> = {
     posted: 'Em exibição',
   },
   settings: {
+    coin: {
+      title: 'Menor moeda',
+      label: 'A menor moeda que as pessoas usam',
+      hint: 'O dinheiro é arredondado para ela a partir da próxima nota. Deixe vazio para valores exatos.',
+      example: 'Uma nota de {{total}} é paga com {{cash}} em dinheiro.',
+    },
     unset: 'Ainda não definido',
     name: {
       title: 'Nome do mercado',

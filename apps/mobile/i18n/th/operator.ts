@@ -16,6 +16,9 @@ export const operator: Translation<'operator'> = {
   },
   actionOn: '{{action}}: {{about}}',
   action: {
+    saveCashStep: {
+      label: 'บันทึกเหรียญ',
+    },
     closeDeal: {
       label: 'ปิดการซื้อขาย',
       effect:
@@ -110,6 +113,7 @@ export const operator: Translation<'operator'> = {
     saveFaq: { label: 'บันทึกคำตอบ' },
   },
   did: {
+    saveCashStep: 'บันทึกเหรียญที่เล็กที่สุดแล้ว',
     approveCollector: 'อนุมัติคนรับซื้อแล้ว',
     declineCollector: 'ไม่อนุมัติใบสมัคร',
     withdrawApproval: 'ถอนการอนุมัติแล้ว',
@@ -338,6 +342,7 @@ export const operator: Translation<'operator'> = {
       cardIntentCreated: 'เปิดรายการบัตรที่ Stripe',
       cardUpdated: 'Stripe แจ้งผลบัตร',
       markPaid: 'แจ้งว่าจ่ายแล้ว',
+      withdrawPayment: 'ยกเลิกการแจ้งจ่าย',
       answerPayment: 'ตอบเรื่องการรับเงิน',
       settlePayment: 'ผู้ดูแลเป็นผู้ตัดสิน',
       refund: 'สั่งคืนเงิน',
@@ -498,6 +503,12 @@ export const operator: Translation<'operator'> = {
     posted: 'กำลังแสดงอยู่',
   },
   settings: {
+    coin: {
+      title: 'เหรียญที่เล็กที่สุด',
+      label: 'เหรียญที่เล็กที่สุดที่คนยังใช้กัน',
+      hint: 'เงินสดจะปัดเศษตามนี้ตั้งแต่บิลถัดไป เว้นว่างถ้าไม่ต้องการปัดเศษ',
+      example: 'บิล {{total}} จ่ายเป็นเงินสด {{cash}}',
+    },
     unset: 'ยังไม่ได้ตั้ง',
     name: {
       title: 'ชื่อตลาด',

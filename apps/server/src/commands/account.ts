@@ -1,17 +1,10 @@
-import {
-  type AccountCommand,
-  type Command,
-  ok,
-  PROFILE_PHOTOS,
-  type Result,
-  refuse,
-} from '@junk-market/domain';
+import { type AccountCommand, type Command, ok, type Result, refuse } from '@junk-market/domain';
 import { type Caller, decideAccount, openAccount, standingOf } from '@junk-market/domain/server';
 import { geography } from '../geography';
 import { isApprovalRequired, readSite } from '../installation';
 import type { Market } from '../market';
 import { admitAccount, type Reply, replyTo } from './caller';
-import { missingPhoto } from './photos';
+import { transferIdIn } from './transfer-id';
 
 /** Registering again, as a retry or a second device does, gives the profile that exists. */
 export async function register(
@@ -43,18 +36,15 @@ export async function accountCommand(
     const approvalRequired = setsArea && (await isApprovalRequired(market.store));
     const target =
       command.type === 'block' ? await market.accounts.read(command.userId) : undefined;
-    const decided = decideAccount(account, command, { now, geography, target, approvalRequired });
-    if (
-      !decided.ok ||
-      decided.value.state === account ||
-      command.type !== 'setPaymentCode' ||
-      !command.photoId
-    )
-      return decided;
-    return (
-      (await missingPhoto(market, { scope: PROFILE_PHOTOS, ownerId: id }, [command.photoId])) ??
-      decided
-    );
+    const facts = { now, geography, target, approvalRequired };
+    const decided = decideAccount(account, command, facts);
+    // A repeat, or a command over the person's limit, reads no picture.
+    if (!decided.ok || decided.value.state === account) return decided;
+    const read = await transferIdIn(market, id, command);
+    if (!read.ok) return read;
+    return read.value
+      ? decideAccount(account, command, { ...facts, transferId: read.value })
+      : decided;
   });
   return replyTo(id, result);
 }

@@ -127,6 +127,7 @@ export const publishing = {
   saveContact: saving('contact'),
   saveNotice,
   saveName: saving('name'),
+  saveCashStep: saving('cashStep'),
   saveLanguage: saving('language'),
   savePlace: saving('place'),
   saveLogo,

@@ -12,6 +12,7 @@ import { readSite } from '../installation';
 import type { Market } from '../market';
 import { amountObstacle } from '../providers/cards/stripe-amounts';
 import { logged } from '../providers/service';
+import { maySeePaymentCode } from './payment-code';
 
 async function cardOption(
   market: Market,
@@ -38,5 +39,6 @@ export const paymentOptions: QueryHandler<'paymentOptions'> = async (market, cal
     card: await cardOption(market, deal, seller),
     ...offeredMethods(cashAllowed, seller),
     hasPaymentCode: seller?.paymentCodePhotoId !== undefined,
+    transferId: maySeePaymentCode(deal, caller.id) ? seller?.transferId : undefined,
   });
 };

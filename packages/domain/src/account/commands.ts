@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { GeneralEvent } from '../events';
-import { idSchema, userIdSchema } from '../fields';
+import { idSchema, requiredText, userIdSchema } from '../fields';
 import type { Tally } from '../person';
 import type { Approval } from './approval';
 import { browserKeysSchema } from './browsers';
@@ -22,8 +22,13 @@ export const registerSchema = preferencesSchema.pick({
 export const accountCommands = {
   /** Changes the fields that are given. */
   updateProfile: preferencesSchema.partial(),
-  /** The picture of a payment QR code, uploaded under `PROFILE_PHOTOS`; null removes it. */
+  /**
+   * The picture of a payment QR code, uploaded under `PROFILE_PHOTOS`; the id in it is read.
+   * Null removes the picture and the id.
+   */
   setPaymentCode: z.object({ photoId: idSchema.nullable() }),
+  /** A UPI ID, PromptPay number or Pix key, as typed. */
+  setTransferId: z.object({ transferId: requiredText(100) }),
   /** A browser gives its subscription's keys too. */
   addDevice: deviceSchema.extend({ keys: browserKeysSchema.optional() }),
   removeDevice: deviceSchema,

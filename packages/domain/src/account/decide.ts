@@ -30,6 +30,8 @@ export interface AccountFacts {
   approvalRequired: boolean;
   /** The person that a `block` names, if they exist. */
   target?: Account;
+  /** The id that was typed or read from the picture, as its scheme writes it. */
+  transferId?: string;
 }
 
 type Chosen = Pick<Account, 'preferences' | 'cells'>;
@@ -134,7 +136,11 @@ function stepOf(
       if (mayCollect(account) || account.approval === 'waiting') return undefined;
       return counting(account, { kind: 'application', key: '', at: facts.now }, APPLICATION);
     case 'setPaymentCode':
-      return ok({ changes: { paymentCodePhotoId: command.photoId ?? undefined } });
+      return ok({
+        changes: { paymentCodePhotoId: command.photoId ?? undefined, transferId: facts.transferId },
+      });
+    case 'setTransferId':
+      return ok({ changes: { transferId: facts.transferId } });
     case 'addDevice':
       return addDevice(account, command);
     case 'removeDevice':

@@ -105,6 +105,7 @@ function user(account: Account): Unstamped<Doc<'user'>> {
     isOperator,
     payouts: payout?.ready ? 'ready' : started,
     paymentCodePhotoId,
+    transferId: account.transferId,
     blocked,
     hiddenPeople: hiddenPeople(account),
     browsers: account.browsers?.map(({ token }) => tokenEnding(token)),

@@ -70,6 +70,8 @@ export const queries = {
       transfer: z.boolean(),
       /** The picture is at `GET /api/requests/<id>/payment-code`. */
       hasPaymentCode: z.boolean(),
+      /** The seller's UPI ID, PromptPay number or Pix key, for the buyer while money is owed. */
+      transferId: z.string().optional(),
     }),
   },
   /** A person's record and one page of what others said, newest first and without their names. */

@@ -61,6 +61,7 @@ const routineActions = {
     ...edit(siteSchema.shape.privacyNotice),
     language: languageSchema.optional(),
   }),
+  saveCashStep: routine(edit(siteSchema.shape.cashStep)),
   saveFaq: routine(edit(siteSchema.shape.faq)),
   postAnnouncement: routine(announcementSchema.pick({ to: true, texts: true }).shape),
   removeAnnouncement: routine({ id: idSchema }),

@@ -13,7 +13,8 @@ export function offeredMethods(
   cashAllowed: boolean,
   seller: Account | undefined,
 ): { cash: boolean; transfer: boolean } {
-  return { cash: cashAllowed, transfer: !cashAllowed || seller?.paymentCodePhotoId !== undefined };
+  const hasCode = !!(seller?.paymentCodePhotoId ?? seller?.transferId);
+  return { cash: cashAllowed, transfer: !cashAllowed || hasCode };
 }
 
 function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
