@@ -96,6 +96,8 @@ test('sample people are one tap away, and a second window can be the other side'
 test('nothing of one account reaches the next, not even a reply that was on its way', async () => {
   const [first, second] = [await newSeller(app.server, 'Orn'), await newSeller(app.server, 'Dao')];
   await publish(first);
+  // With an area, the role switch saves at once, and leaves the screen free for signing out.
+  await first.send('updateProfile', { area: { home: CENTRE, radiusKm: 5 } });
   const page = await app.open(first);
   await startDraft(page);
   await page.goto('/profile');
@@ -108,8 +110,8 @@ test('nothing of one account reaches the next, not even a reply that was on its 
     await held;
     await route.fulfill({ response });
   });
-  await page.getByRole('switch', { name: 'Messages' }).click();
-  await expect.poll(async () => (await first.documents('user'))[0].mutedTopics).toHaveLength(1);
+  await page.getByRole('radio', { name: /^Buy/ }).click();
+  await expect.poll(async () => (await first.documents('user'))[0].activeRole).toBe('buyer');
 
   await signOut(page);
   await signIn(page, second.name);
