@@ -1,13 +1,14 @@
 // The market's own sign-in, in real service with no outside account.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY, MINUTE } from '@junk-market/domain';
+import { DAY, DEFAULT_SITE, MINUTE } from '@junk-market/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   addOperator,
   linkFirstOperator,
   recoverOperator,
 } from '../../apps/server/src/cli/operators';
+import { register } from '../../apps/server/src/commands/account';
 import { SIGN_IN_LIMITS } from '../../apps/server/src/http/sign-in-limits';
 import { newId } from '../support/person';
 import { codeOf, firstOperator, joinByCode, joinByName, Member } from '../support/real-service';
@@ -177,6 +178,27 @@ test('with sign-up closed, only a card lets someone new in', async () => {
   const profile = { displayName: 'Spam', locale: 'en', activeRole: 'seller' };
   await expect(halfway.send('register', profile)).rejects.toThrow('invitationOnly');
   await joinByCode(server, (await operator.addMember('Malee')).code);
+  await operator.act('openSignUp');
+  await joinByName(server, 'Tomás');
+});
+
+test('a market from before Start existed offers it only once an operator lets anyone join', async () => {
+  const { server, stranger } = await newMarket();
+  const signUp = async () => (await stranger.call('GET', '/api/config')).body.signUp;
+  expect(await signUp()).toBe('anyone');
+  // Earlier releases stored this much.
+  const { store } = server.market;
+  const { _id, type, audience, version } = await store.get('site');
+  await store.putNewer([{ _id, type, audience, version: version + 1, ...DEFAULT_SITE }]);
+
+  expect(await signUp()).toBe('providers');
+  await expect(joinByName(server, 'Spam')).rejects.toThrow('invitationOnly');
+  const profile = { displayName: 'Malee', locale: 'en', activeRole: 'seller' };
+  const command = { type: 'register', commandId: newId(), ...profile };
+  expect(await register(server.market, 'google_1', command)).toMatchObject({ ok: true });
+
+  const operator = await firstOperator(server);
+  await joinByCode(server, (await operator.addMember('Ravi')).code);
   await operator.act('openSignUp');
   await joinByName(server, 'Tomás');
 });

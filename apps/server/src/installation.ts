@@ -46,6 +46,7 @@ export async function openInstallation(store: Store, settings: Settings): Promis
       ...forEveryone,
       ...DEFAULT_SITE,
       approvalRequired: !wanted.tryOut,
+      invitationOnly: false,
       cashStep: smallestCoin(settings.CURRENCY),
     };
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { SignUp } from './api/config';
 import {
   idSchema,
   instantSchema,
@@ -43,7 +44,7 @@ export const siteSchema = z.object({
   cashAllowed: z.boolean(),
   /** New collectors wait for an operator's approval. */
   approvalRequired: z.boolean().optional(),
-  /** Nobody new can join without a card from an operator. */
+  /** Nobody new can join without a card from an operator. See `signUpOf` for when it is unset. */
   invitationOnly: z.boolean().optional(),
   /** The smallest coin in use, in minor units. Without one, cash is exact. */
   cashStep: moneySchema.min(1).optional(),
@@ -64,6 +65,15 @@ export const siteSchema = z.object({
     .max(100),
 });
 export type Site = z.infer<typeof siteSchema>;
+
+/**
+ * A market from before 0.3.0 admitted people only through Google or Apple. It stays that way until
+ * an operator chooses, since an upgrade must not open it to anyone who types a name.
+ */
+export function signUpOf({ invitationOnly }: Site): SignUp {
+  if (invitationOnly === undefined) return 'providers';
+  return invitationOnly ? 'invited' : 'anyone';
+}
 
 /** The address changes with the logo, which is how browsers and installed apps learn of a new one. */
 export function logoUrlOf(logoId: string, icon = 'icon-192.png'): string {

@@ -1,4 +1,4 @@
-import { LIMITS, type Refusal, type Role } from '@junk-market/domain';
+import { LIMITS, type Refusal, type Role, signUpOf } from '@junk-market/domain';
 import type { MemberCard } from '@junk-market/domain/api/sign-in';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -146,15 +146,21 @@ export function NewCardButton({ userId }: { userId: string }): ReactNode {
   );
 }
 
+const SIGN_UP_LOOKS = {
+  anyone: { icon: UserRoundPlus, words: 'members.open' },
+  providers: { icon: IdCard, words: 'members.byProvider' },
+  invited: { icon: IdCard, words: 'members.closed' },
+} as const;
+
 export function SignUpSetting(): ReactNode {
   const { t } = useTranslation('operator');
-  const { invitationOnly } = useSite();
+  const signUp = signUpOf(useSite());
+  const { icon, words } = SIGN_UP_LOOKS[signUp];
   return (
     <Slip>
-      <Fact icon={invitationOnly ? IdCard : UserRoundPlus}>
-        {t(invitationOnly ? 'members.closed' : 'members.open')}
-      </Fact>
-      <ActionButton action={invitationOnly ? 'openSignUp' : 'closeSignUp'} input={{}} />
+      <Fact icon={icon}>{t(words)}</Fact>
+      {signUp !== 'anyone' && <ActionButton action="openSignUp" input={{}} />}
+      {signUp !== 'invited' && <ActionButton action="closeSignUp" input={{}} />}
     </Slip>
   );
 }

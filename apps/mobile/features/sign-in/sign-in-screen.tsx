@@ -113,10 +113,9 @@ function SignInForm({ expired, onSignedIn }: { expired: boolean; onSignedIn(): v
               <TryOut busy={busy} onAttempt={through('try-out')} />
             ) : (
               <Steps>
-                {config?.invitationOnly ? (
-                  <Text bold>{t('invited')}</Text>
-                ) : (
-                  config && <StartForm busy={busy} onAttempt={through('market')} />
+                {config?.signUp === 'invited' && <Text bold>{t('invited')}</Text>}
+                {config?.signUp === 'anyone' && (
+                  <StartForm busy={busy} onAttempt={through('market')} />
                 )}
               </Steps>
             )

@@ -166,6 +166,7 @@ export const operator = {
       'Whoever holds it can open this account, so be sure who is asking. Your earlier card stops working, and the person is told.',
     shownOnce: 'Print or save it now. It cannot be shown again.',
     open: 'Anyone can join.',
+    byProvider: 'New people need a Google or Apple account, or a card from you.',
     closed: 'New people need a card from you.',
   },
   queues: {

@@ -176,6 +176,7 @@ export const operator: Translation<'operator'> = {
       'Quien la tenga podrá abrir esta cuenta, así que comprueba quién la pide. Tu tarjeta anterior deja de servir y se avisa a la persona.',
     shownOnce: 'Imprímela o guárdala ahora. No se puede volver a mostrar.',
     open: 'Cualquiera puede unirse.',
+    byProvider: 'Las personas nuevas necesitan una cuenta de Google o Apple, o una tarjeta tuya.',
     closed: 'Las personas nuevas necesitan una tarjeta tuya.',
   },
   queues: {

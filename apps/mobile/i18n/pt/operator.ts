@@ -175,6 +175,7 @@ export const operator: Translation<'operator'> = {
       'Quem estiver com ele abre esta conta, então confira quem está pedindo. Seu cartão anterior deixa de valer e a pessoa é avisada.',
     shownOnce: 'Imprima ou salve agora. Ele não pode ser mostrado de novo.',
     open: 'Qualquer pessoa pode entrar.',
+    byProvider: 'Pessoas novas precisam de uma conta Google ou Apple, ou de um cartão seu.',
     closed: 'Pessoas novas precisam de um cartão seu.',
   },
   queues: {

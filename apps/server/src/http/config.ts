@@ -1,4 +1,4 @@
-import type { ServerConfig } from '@junk-market/domain';
+import { type ServerConfig, signUpOf } from '@junk-market/domain';
 import { OLDEST_APP } from '@junk-market/domain/api/version';
 import type { FastifyPluginAsync } from 'fastify';
 import { version } from '../../../../package.json';
@@ -42,7 +42,7 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       addressSearch: providers.maps !== undefined,
       push: providers.push !== undefined,
       webPushKey: market.webPush.publicKey,
-      invitationOnly: site.invitationOnly,
+      signUp: signUpOf(site),
       apple: false,
       ...signInConfig(settings),
       stripe: stripeConfig(settings),

@@ -1,5 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { DAY, HOUR, ok, type Result, refuse } from '@junk-market/domain';
+import { DAY, HOUR, ok, type Result, refuse, signUpOf } from '@junk-market/domain';
 import type { SignedIn, WaysIn } from '@junk-market/domain/api/sign-in';
 import {
   type Credentials,
@@ -113,7 +113,7 @@ export const start: SignInHandler<'start', Visitor> = async (market, visitor, { 
   // A second tab's Start must not overwrite what may be the only key to an account.
   const resumed = await resume(market, visitor, {});
   if (resumed.ok) return resumed;
-  if ((await readSite(market.store)).invitationOnly) return refuse('invitationOnly');
+  if (signUpOf(await readSite(market.store)) !== 'anyone') return refuse('invitationOnly');
   const userId = memberIdFrom(randomUUID());
   return signInDevice(market, visitor, { userId, deviceName, isNewcomer: true });
 };

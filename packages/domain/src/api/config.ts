@@ -1,3 +1,6 @@
+/** Who can join without a card: anyone, by Start; those who use Google or Apple; or nobody. */
+export type SignUp = 'anyone' | 'providers' | 'invited';
+
 /** `GET /api/config`, which needs no session. Types only: sign-in loads it before any schema. */
 export interface ServerConfig {
   /** The server's version, and the oldest app that it serves. Servers before 0.3.0 give neither. */
@@ -28,8 +31,7 @@ export interface ServerConfig {
   push: boolean;
   /** The public key that a browser subscribes with. */
   webPushKey: string;
-  /** Nobody new can join without a card from an operator. */
-  invitationOnly?: boolean;
+  signUp: SignUp;
   google?: { clientId: string; scriptUrl: string };
   apple: boolean;
   stripe?: { publishableKey: string; scriptUrl: string };
