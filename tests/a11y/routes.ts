@@ -7,7 +7,7 @@ const APP = fileURLToPath(new URL('../../apps/mobile/app/', import.meta.url));
 const FEATURES = {
   selling: ['selling', 'compose'],
   buying: ['buying', 'billing'],
-  together: ['chat', 'rating', 'history', 'people'],
+  together: ['chat', 'outbox', 'rating', 'history', 'people'],
   operator: ['operator'],
 };
 

@@ -205,7 +205,7 @@ describe('the bill', () => {
     await field(page, 'Quantity').waitFor();
     await page.context().setOffline(true);
     await field(page, 'Quantity').fill('21');
-    await sees(page, 'This bill is kept on your phone');
+    await sees(page, 'It waits on your phone until there is a signal');
     expect(await button(page, 'Send bill').isDisabled()).toBe(true);
 
     const address = page.url();

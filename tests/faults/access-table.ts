@@ -165,5 +165,6 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     answerPayment: on({ paymentId, received: true }),
     rate: on({ stars: 1 }),
     sendMessage: on({ text: 'Hello' }),
+    sharePhone: on({ phone: { number: '0812345678', whatsApp: false } }),
   };
 }

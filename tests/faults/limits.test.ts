@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { addDays, DAY, LIMITS, MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
+import { addDays, chatScope, DAY, LIMITS, MINUTE, PROFILE_PHOTOS } from '@junk-market/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 import { newId } from '../support/person';
 import {
@@ -129,6 +129,24 @@ const COUNTS = {
   messagesPerPerson: [
     'repeatedTooOften',
     () => repeatOnSale('accepted', 'sendMessage', { text: 'Hello' }),
+  ],
+  chatPhotosPerPerson: [
+    'repeatedTooOften',
+    async () => {
+      const { buyer, requestId } = await saleAt(server, 'accepted');
+      const upload = () => buyer.upload(chatScope(requestId), SMALL_PHOTO);
+      return async () => buyer.attempt('sendMessage', { requestId, photoId: await upload() });
+    },
+  ],
+  phoneChanges: [
+    'repeatedTooOften',
+    () =>
+      repeatOnSale('accepted', 'sharePhone', { phone: { number: '0812345678', whatsApp: false } }),
+  ],
+  renamesPerDay: [
+    'tooOftenToday',
+    () =>
+      repeatAsSeller((seller, count) => seller.attempt('updateProfile', { contact: `@${count}` })),
   ],
   repeatsPerPerson: [
     'repeatedTooOften',

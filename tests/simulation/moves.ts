@@ -1,7 +1,7 @@
 // What people do. They choose from what their own phone shows, which may be out of date.
 
-import { jobOf } from '@junk-market/client';
-import { can, HOUR, MINUTE, wallClock } from '@junk-market/domain';
+import { jobOf, nextBillNumber, withOutbox } from '@junk-market/client';
+import { can, chatScope, HOUR, MINUTE, wallClock } from '@junk-market/domain';
 import { copyPhotos } from '../../apps/server/src/commands/photos';
 import { collectors } from '../../apps/server/src/operator/collectors';
 
@@ -54,7 +54,7 @@ const JOB_COMMANDS = {
   startTravel: [40],
   turnBack: [2, ({ dice }) => ({ reason: dice.pick(['cantCome', 'nobodyHome']) })],
   arrive: [40],
-  sendBill: [40, ({ dice }) => ({ lines: [someLine(dice)] })],
+  sendBill: [40, ({ dice, job }) => ({ lines: [someLine(dice)], billNumber: nextBillNumber(job) })],
   confirmBill: [
     40,
     ({ dice, job }) => ({ billNumber: job.bill?.number, missingItemsGone: dice.chance(0.3) }),
@@ -70,7 +70,20 @@ const JOB_COMMANDS = {
     ({ dice, job }) => ({ paymentId: job.payments.at(-1)?.id, received: dice.chance(0.85) }),
   ],
   rate: [30, ({ world, dice }) => ({ stars: 1 + dice.below(5), comment: world.newId() })],
-  sendMessage: [3, ({ world }) => ({ text: world.newId() })],
+  sendMessage: [
+    4,
+    async ({ world, dice, person, requestId }) =>
+      dice.chance(0.2)
+        ? { photoId: await upload(world, person, chatScope(requestId)) }
+        : { text: world.newId() },
+  ],
+  sharePhone: [
+    1,
+    ({ world, dice, person }) => {
+      const number = world.privacy.secretNumber({ owner: person.id, kind: 'handle' });
+      return { phone: dice.chance(0.8) ? { number, whatsApp: false } : null };
+    },
+  ],
 };
 
 const acceptance = (quote) => ({ quoteId: quote?.id, quoteRevision: quote?.revision });
@@ -109,7 +122,9 @@ async function moveOnJob(move) {
   const name = dice.weighted(weights);
   if (name === 'wait') return;
   const [, fillIn] = JOB_COMMANDS[name];
-  await person.send(name, { requestId, ...(await fillIn?.(move)) });
+  const { value } = await person.send(name, { requestId, ...(await fillIn?.(move)) });
+  // With no signal they go straight on, from what the phone now shows.
+  if (value?.isWaiting && dice.chance(0.6)) await moveOnRequest(move.world, person, requestId);
 }
 
 function bid({ dice, person, requestId }, documents) {
@@ -123,7 +138,8 @@ function bid({ dice, person, requestId }, documents) {
 
 export function moveOnRequest(world, person, requestId) {
   const documents = person.client.cache.ofRequest(requestId);
-  const job = jobOf(documents, person.id);
+  const stored = jobOf(documents, person.id);
+  const job = stored && withOutbox(stored, person.client.outbox.entries);
   const move = { world, dice: world.dice, person, requestId, job };
   return job ? moveOnJob(move) : bid(move, documents);
 }
@@ -148,6 +164,11 @@ const ASIDES = {
     2,
     ({ dice }, person) =>
       person.send('updateProfile', { area: person.areaIn(dice.pick(['here', 'away'])) }),
+  ],
+  rename: [
+    2,
+    (world, person) =>
+      person.send('updateProfile', { displayName: `Name of ${person.id} ${world.dice.below(3)}` }),
   ],
   readInbox: [2, (_, { client }) => client.markRead(client.cache.ofType('notification').slice(-2))],
   reopenApp: [3, (_, person) => person.openApp()],

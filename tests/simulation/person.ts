@@ -1,4 +1,4 @@
-import { MarketClient, signIn, storedSession } from '@junk-market/client';
+import { isQueueable, MarketClient, signIn, storedSession } from '@junk-market/client';
 import { newDevice } from '../support/device';
 import { networkFor } from './network';
 
@@ -9,6 +9,8 @@ const RADIUS_KM = 5;
 /** Someone with the real client on their phone. */
 export class Person {
   client;
+  /** By command id, in order: what their outbox has shown as waiting, as it was last shown. */
+  waited = new Map();
 
   constructor(
     private readonly world,
@@ -36,6 +38,10 @@ export class Person {
   openApp() {
     this.client?.close();
     this.client = new MarketClient(this.device, storedSession(this.device), async () => this.id);
+    const { outbox, subscribe } = this.client;
+    subscribe(() => {
+      for (const entry of outbox.entries) this.waited.set(entry.command.commandId, entry);
+    });
   }
 
   areaIn(town) {
@@ -51,11 +57,13 @@ export class Person {
     return { lat, lng: 100.5 + dice.below(100) / 10_000 };
   }
 
-  /** Taps, now and then twice, and sometimes again after an error. */
+  /** Taps, now and then twice, and sometimes again after an error. The signal may be gone. */
   async send(name, input) {
     const { dice } = this.world;
-    if (dice.chance(0.1)) void this.client.send(name, input);
-    const result = await this.client.send(name, input);
-    return result.code === 'offline' && dice.chance(0.7) ? this.client.send(name, input) : result;
+    if (isQueueable(name) && dice.chance(0.3)) this.client.noticeOffline();
+    const tap = () => this.client.submit(name, input);
+    if (dice.chance(0.1)) void tap();
+    const result = await tap();
+    return result.code === 'offline' && dice.chance(0.7) ? tap() : result;
   }
 }

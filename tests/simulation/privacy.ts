@@ -11,7 +11,7 @@ export const isActive = (account) =>
 export const inSameTown = (a, b) => Math.abs(a.lat - b.lat) < 0.5;
 
 const PROMISE = 'nobody is sent what they may not see';
-const SECRETS = /secret-id\d+|\b1[34]\.\d{7}\b/g;
+const SECRETS = /secret-id\d+|\+6699\d{7}|\b1[34]\.\d{7}\b/g;
 
 /**
  * Judges every reply, by the type of each document and by the secrets in its text. Without
@@ -29,6 +29,12 @@ export class Privacy {
   /** `secret` is `{ owner, kind }`, and its kind is `home`, `handle`, `address` or `position`. */
   secretText(secret) {
     const text = `secret-${this.world.newId()}`;
+    this.secrets.set(text, secret);
+    return text;
+  }
+
+  secretNumber(secret) {
+    const text = `+6699${String(this.secrets.size).padStart(7, '0')}`;
     this.secrets.set(text, secret);
     return text;
   }
@@ -110,7 +116,7 @@ export class Privacy {
   }
 
   private mayHave(userId, document) {
-    const { type, requestId = document._id.split(':')[1] } = document;
+    const { type, requestId = document._id.split(/[:.]/)[1] } = document;
     if (type === 'catalogue' || type === 'site') return true;
     if (type === 'contact' || type === 'locationPing') return this.shares(userId, requestId);
     const deal = this.world.history.deals.get(requestId);
@@ -130,6 +136,7 @@ export class Privacy {
       case 'listing':
         return this.isNearby(userId, requestId);
       case 'photo':
+        if (document._id.includes('.chat:')) return document.ownerId === userId || isParty;
         return document.ownerId === userId || isParty || this.isNearby(userId, requestId);
       case 'quote':
         return isSeller || document.buyerId === userId;

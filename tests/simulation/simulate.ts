@@ -5,6 +5,7 @@ import { HOUR } from '@junk-market/domain';
 import { JUMP_BELIEVED_AFTER } from '../../apps/server/src/clock';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { checkDevices } from './check-devices';
+import { checkOutboxes, restoreSignal } from './check-outboxes';
 import { checkRecords } from './check-records';
 import { LONGEST_LAG_MS } from './faulty-store';
 import { aside, moveOnRequest, publish } from './moves';
@@ -139,10 +140,12 @@ function whoseTurn(dice, { state, sellerId, buyerId }, people) {
 }
 
 async function settleAndCheck(world) {
+  await restoreSignal(world);
   await settle(world);
   world.privacy.settled();
   await checkRecords(world);
   await checkDevices(world);
+  checkOutboxes(world);
   await world.clock.idle();
 }
 

@@ -20,6 +20,8 @@ const COVERAGE = {
   separate: 0.02,
   repeatedCommand: 0.5,
   lostRace: 0.5,
+  sentAfterWaiting: 0.5,
+  refusedAfterWaiting: 0.05,
   pushed: 0.1,
   clockAhead: 0.05,
   clockBehind: 0.05,

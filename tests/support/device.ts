@@ -7,6 +7,7 @@ function memoryStore() {
     getString: (key) => values.get(key),
     set: (key, value) => values.set(key, value),
     remove: (key) => values.delete(key),
+    keys: () => [...values.keys()],
     clear: () => values.clear(),
   };
 }
@@ -14,6 +15,7 @@ function memoryStore() {
 /** The client's Environment on a phone that keeps its data in memory. */
 export function newDevice(environment) {
   const accountStores = new Map();
+  const kept = new Map();
   return {
     appVersion: APP_VERSION,
     isBrowser: false,
@@ -21,6 +23,11 @@ export function newDevice(environment) {
     accountStore(userId) {
       if (!accountStores.has(userId)) accountStores.set(userId, memoryStore());
       return accountStores.get(userId);
+    },
+    photos: {
+      kept,
+      read: async (_userId, photoId) => kept.get(photoId),
+      discard: async (_userId, photoId) => void kept.delete(photoId),
     },
     ...environment,
   };

@@ -5,22 +5,34 @@ import { themedStyles, useStyles } from './theme';
 import { sizes, space } from './tokens';
 
 interface BubbleProps {
-  text: string;
+  text: string | undefined;
+  /** A photo, in place of the text. */
+  picture?: ReactNode;
   /** Who wrote it and when. */
   note: string;
   mine: boolean;
+  /** The server does not have it, so it is drawn in outline. */
+  unsent?: boolean;
   /** An IconButton beside the bubble. */
   action?: ReactNode;
 }
 
 /** One message of a chat. */
-export function Bubble({ text, note, mine, action }: BubbleProps): ReactNode {
+export function Bubble({ text, picture, note, mine, unsent, action }: BubbleProps): ReactNode {
   const styles = useStyles(themed);
+  const isDark = mine && !unsent;
   return (
     <View style={[styles.line, mine && styles.myLine]}>
-      <View accessible style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
-        <Text tone={mine ? 'paper' : 'ink'}>{text}</Text>
-        <Text variant="caption" tone={mine ? 'ground' : 'faded'} align="end">
+      <View
+        accessible={!picture}
+        style={[styles.bubble, mine ? styles.mine : styles.theirs, unsent && styles.unsent]}
+      >
+        {picture ? (
+          <View style={styles.picture}>{picture}</View>
+        ) : (
+          <Text tone={isDark ? 'paper' : 'ink'}>{text}</Text>
+        )}
+        <Text variant="caption" tone={isDark ? 'ground' : 'faded'} align="end">
           {note}
         </Text>
       </View>
@@ -40,4 +52,11 @@ const themed = themedStyles(({ colors }) => ({
   },
   mine: { backgroundColor: colors.ink, borderBottomEndRadius: 0 },
   theirs: { backgroundColor: colors.paper, borderBottomStartRadius: 0 },
+  unsent: {
+    backgroundColor: colors.paper,
+    borderWidth: sizes.stroke,
+    borderStyle: 'dashed',
+    borderColor: colors.rule,
+  },
+  picture: { width: 180, maxWidth: '100%', marginVertical: space.xs },
 }));

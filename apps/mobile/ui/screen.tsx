@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useFieldInView } from './field-in-view';
+import { useFollowEnd } from './follow-end';
 import { Panes } from './panes';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 
@@ -16,6 +17,7 @@ export { goBack, ScreenNotice } from './screen-frame';
 
 export interface ScreenHandle {
   scrollToTop(): void;
+  scrollToEnd(): void;
 }
 
 const Reveal = createContext((_view: View) => {});
@@ -26,8 +28,8 @@ export function useReveal(): (view: View) => void {
 }
 
 interface ScreenProps extends FrameProps {
-  /** Keeps the end in view as content grows or the keyboard opens, as a chat does. */
-  followEnd?: boolean;
+  /** Keeps the end in view, as a chat does, and tells when the reader leaves it or comes back. */
+  followEnd?(isAtEnd: boolean): void;
   /**
    * What the actions do not depend on. It stands beside the children on a wide screen, and after
    * the actions when they scroll with the page.
@@ -42,12 +44,15 @@ export function Screen({ followEnd, details, ref, children, ...frame }: ScreenPr
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const scrollTo = (y: number) => scroller.current?.scrollTo({ y, animated: false });
-  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollTo(0) }));
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollTo(0),
+    scrollToEnd: () => scroller.current?.scrollToEnd({ animated: false }),
+  }));
   const [reveal] = useState(() => (view: View) => {
     if (Platform.OS === 'web') view.focus();
     if (content.current) view.measureLayout(content.current, (_, y) => scrollTo(y));
   });
-  const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
+  const endInView = useFollowEnd(scroller, followEnd);
   const fieldInView = useFieldInView(scroller, content);
   return (
     <ScreenFrame broad={Boolean(details)} {...frame}>
@@ -57,7 +62,7 @@ export function Screen({ followEnd, details, ref, children, ...frame }: ScreenPr
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.fill}
-          {...(followEnd ? { onContentSizeChange: showEnd, onLayout: showEnd } : fieldInView)}
+          {...(followEnd ? endInView : fieldInView)}
         >
           <View ref={content} collapsable={false} style={contentStyle}>
             <Reveal value={reveal}>

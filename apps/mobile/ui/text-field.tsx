@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useId } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { type Glyph, Icon } from './icon';
@@ -10,7 +10,9 @@ import { figureStyle, figureWidth, fontSize } from './typography';
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'inputMode'> {
   value: string;
   onChangeText: (text: string) => void;
-  keypad?: 'text' | 'decimal' | 'numeric' | 'email' | 'search';
+  /** One line high at first, it grows with its text up to about four. */
+  grows?: boolean;
+  keypad?: 'text' | 'decimal' | 'numeric' | 'tel' | 'email' | 'search';
   icon?: Glyph;
   /** A currency sign or a unit, inside the field's outline. */
   prefix?: string | undefined;
@@ -27,12 +29,28 @@ const SELECT_AT_ONCE: object = {
   onFocus: (event: { target: { select(): void } }) => event.target.select(),
 };
 
+/** A phone's field grows by itself. A browser's must be given its height. */
+function useGrowth(value: string): { props: TextInputProps; style?: { height: number } } {
+  const [height, setHeight] = useState<number>();
+  if (Platform.OS !== 'web') return { props: { multiline: true } };
+  if (value === '' && height !== undefined) setHeight(undefined);
+  return {
+    props: {
+      multiline: true,
+      numberOfLines: 1,
+      onContentSizeChange: ({ nativeEvent }) => setHeight(nativeEvent.contentSize.height),
+    },
+    style: height === undefined ? undefined : { height },
+  };
+}
+
 export function TextField({
   label,
   hideLabel,
   hint,
   error,
   keypad = 'text',
+  grows,
   icon,
   prefix,
   suffix,
@@ -41,6 +59,7 @@ export function TextField({
   const theme = useTheme();
   const styles = themed(theme);
   const notesId = useId();
+  const growth = useGrowth(input.value);
   const figures = keypad === 'decimal' || keypad === 'numeric';
   // A unit moves to a second line rather than hide part of the figure.
   const digitsWidth = figureWidth(input.value, fontSize('body', theme.textScale)) + 2 * space.sm;
@@ -70,9 +89,15 @@ export function TextField({
           allowFontScaling={false}
           placeholderTextColor={theme.colors.faded}
           keyboardAppearance={theme.scheme}
+          {...(grows && growth.props)}
           {...input}
           {...(Platform.OS === 'web' && input.selectTextOnFocus && SELECT_AT_ONCE)}
-          style={[styles.input, whole, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            whole,
+            input.multiline && styles.multiline,
+            grows && [styles.grows, growth.style],
+          ]}
         />
         {suffix ? (
           <Text variant="caption" tone="faded" style={styles.after}>
@@ -109,6 +134,7 @@ const themed = themedStyles(({ colors, textScale, rtl }) => ({
     textAlign: rtl ? 'right' : 'left',
   },
   figures: { ...figureStyle, paddingHorizontal: space.sm },
+  grows: { maxHeight: 120 * textScale, paddingVertical: space.md },
   multiline: { minHeight: 96 * textScale, textAlignVertical: 'top' },
   before: { paddingStart: space.md },
   after: { paddingEnd: space.md },

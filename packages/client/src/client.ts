@@ -11,30 +11,22 @@ import {
   type QueryOutput,
   queries,
   type Result,
+  refuse,
 } from '@junk-market/domain';
-import { z } from 'zod';
 import type { Cache } from './cache';
 import { Connection, type Status } from './connection';
 import { clockOf, type Environment, type KeyValueStore } from './environment';
-import { Functions } from './functions';
-import { TIMEOUT_MS } from './http';
+import { Functions, type PhotoUpload } from './functions';
+import { LONG_TIMEOUT_MS, TIMEOUT_MS } from './http';
 import { LocationSharing } from './location-sharing';
+import { Outbox, type Submitted } from './outbox';
+import { isQueueable } from './queueable';
 import { ReadMarks } from './read-marks';
 import { Replica } from './replica';
 import { type Session, sessionHeaders, signOut } from './session';
 import { Sync } from './sync';
 
 const SAVE_DELAY_MS = 400;
-/** For a photo or an export on a slow connection, or a query over a year of sales. */
-const LONG_TIMEOUT_MS = 120_000;
-
-export interface PhotoUpload {
-  /** A request's id, or `PROFILE_PHOTOS`. */
-  scope: string;
-  photoId: string;
-  body: unknown;
-  onProgress?(fraction: number): void;
-}
 
 export interface ImageSource {
   uri: string;
@@ -46,6 +38,7 @@ export class MarketClient {
   readonly userId: string;
   readonly cache: Cache;
   readonly location: LocationSharing;
+  readonly outbox: Outbox;
   /** For drafts. It is this account's alone, and is wiped at sign-out. */
   readonly store: KeyValueStore;
   private readonly connection: Connection;
@@ -68,7 +61,10 @@ export class MarketClient {
       environment,
       session,
       renewToken,
-      onChange: () => this.notify(),
+      onChange: () => {
+        this.notify();
+        this.outbox.resumeIfBack();
+      },
     });
     this.replica = new Replica(this.store, () => {
       this.notify();
@@ -77,8 +73,17 @@ export class MarketClient {
     this.cache = this.replica.cache;
     this.sync = new Sync(this.connection, this.replica, clockOf(environment));
     this.functions = new Functions(this.connection, this.cache, environment.newId);
-    this.location = new LocationSharing(this.connection, this.cache, () => this.sync.recheck());
     const { connection, cache, store, functions } = this;
+    const onNoAnswer = () => this.sync.recheck();
+    this.outbox = new Outbox({
+      environment,
+      connection,
+      functions,
+      onChange: () => this.notify(),
+      onSent: () => this.save(),
+      onNoAnswer,
+    });
+    this.location = new LocationSharing({ connection, cache, outbox: this.outbox, onNoAnswer });
     this.readMarks = new ReadMarks({
       connection,
       cache,
@@ -101,7 +106,7 @@ export class MarketClient {
     return this.cache.get('user', documentId.user(this.userId));
   }
 
-  /** Calls `listener` after every change of the cache or the status. */
+  /** Calls `listener` after every change of the cache, the outbox or the status. */
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -114,6 +119,7 @@ export class MarketClient {
   /** Follows the feed. Call it again on reconnecting, on return to the foreground, or to refresh. */
   async start(): Promise<void> {
     await this.sync.start();
+    this.outbox.refresh();
     void this.readMarks.send();
     await this.location.flush();
   }
@@ -135,8 +141,21 @@ export class MarketClient {
     return this.sync.catchUp();
   }
 
-  send<N extends CommandName>(name: N, input: CommandInput<N>): Promise<Result<CommandReply>> {
-    return this.functions.send(name, input);
+  /** Sends a command now. It never overtakes one that waits on the same request. */
+  async send<N extends CommandName>(
+    name: N,
+    input: CommandInput<N>,
+  ): Promise<Result<CommandReply>> {
+    const { requestId = '' } = input as { requestId?: string };
+    if (this.outbox.holds(requestId)) await this.outbox.flush();
+    return this.outbox.holds(requestId) ? refuse('offline') : this.functions.send(name, input);
+  }
+
+  /** Sends any command, through the outbox if it is one that may wait. */
+  submit<N extends CommandName>(name: N, input: CommandInput<N>): Promise<Result<Submitted>> {
+    return isQueueable(name)
+      ? this.outbox.submit(name, input as CommandInput<typeof name>)
+      : this.send(name, input);
   }
 
   query<N extends QueryName>(name: N, input: QueryInput<N>): Promise<Result<QueryOutput<N>>> {
@@ -150,18 +169,8 @@ export class MarketClient {
     return this.functions.call({ method: 'POST', url, data, timeout }, output);
   }
 
-  uploadPhoto({ scope, photoId, body, onProgress }: PhotoUpload): Promise<Result<unknown>> {
-    return this.functions.call(
-      {
-        method: 'PUT',
-        url: `/api/photos/${scope}/${photoId}`,
-        data: body,
-        headers: { 'Content-Type': 'image/jpeg' },
-        timeout: LONG_TIMEOUT_MS,
-        onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-      },
-      z.unknown(),
-    );
+  uploadPhoto(photo: PhotoUpload): Promise<Result<unknown>> {
+    return this.functions.uploadPhoto(photo);
   }
 
   photoSource(scope: string, photoId: string, size: PhotoSize): ImageSource {

@@ -4,6 +4,7 @@ export interface KeyValueStore {
   getString(key: string): string | undefined;
   set(key: string, value: string): unknown;
   remove(key: string): unknown;
+  keys(): string[];
   clear(): unknown;
 }
 
@@ -21,6 +22,11 @@ export interface Environment {
   isBrowser: boolean;
   deviceStore: KeyValueStore;
   accountStore(userId: string): KeyValueStore;
+  /** The photos that wait on the device for their upload. */
+  photos: {
+    read(userId: string, photoId: string): Promise<unknown>;
+    discard(userId: string, photoId: string): Promise<void>;
+  };
   newId(): string;
   clock?: Clock;
   /** Replaces the network. */

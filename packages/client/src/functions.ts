@@ -18,7 +18,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import type { Cache } from './cache';
 import type { Connection } from './connection';
-import type { Reply } from './http';
+import { LONG_TIMEOUT_MS, type Reply } from './http';
 
 const refusalSchema = z.object({
   code: z.string(),
@@ -41,6 +41,14 @@ function resultOf<T>(reply: Reply, output: z.ZodType<T>): Result<T> {
   if (!refusal) return refuse('serverFault');
   if (isRefusalCode(refusal.code)) return refuse(refusal.code, refusal.params, refusal.field);
   return refuse(reply.status < 500 ? 'appTooOld' : 'serverFault');
+}
+
+export interface PhotoUpload {
+  /** A request's id, or `PROFILE_PHOTOS`. */
+  scope: string;
+  photoId: string;
+  body: unknown;
+  onProgress?(fraction: number): void;
 }
 
 interface Attempt {
@@ -93,11 +101,22 @@ export class Functions {
     return attempt.sending;
   }
 
-  private async post(
-    name: CommandName,
-    input: object,
-    commandId: string,
-  ): Promise<Result<CommandReply>> {
+  uploadPhoto({ scope, photoId, body, onProgress }: PhotoUpload): Promise<Result<unknown>> {
+    return this.call(
+      {
+        method: 'PUT',
+        url: `/api/photos/${scope}/${photoId}`,
+        data: body,
+        headers: { 'Content-Type': 'image/jpeg' },
+        timeout: LONG_TIMEOUT_MS,
+        onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+      },
+      z.unknown(),
+    );
+  }
+
+  /** Sends a command under an id that the caller keeps. */
+  async post(name: CommandName, input: object, commandId: string): Promise<Result<CommandReply>> {
     const result = await this.call(
       { method: 'POST', url: `/api/commands/${name}`, data: { ...input, commandId } },
       replySchema,

@@ -2,6 +2,8 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Environment } from './environment';
 
 export const TIMEOUT_MS = 10_000;
+/** For a photo or an export on a slow connection, or a query over a year of sales. */
+export const LONG_TIMEOUT_MS = 120_000;
 
 /** Any answer, whatever its status; undefined if none came. */
 export type Reply = AxiosResponse<unknown> | undefined;

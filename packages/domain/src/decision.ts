@@ -33,6 +33,7 @@ export type Effect = { delayMs?: number } & (
   | { kind: 'forgetUnregistered' }
   /** Takes a suspended or deleted person out of their deals, and lets a reinstated one back in. */
   | { kind: 'leaveDeals' }
+  | { kind: 'copyProfile' }
   | { kind: 'stopBidding' }
   | { kind: 'mirrorBlock'; userId: string }
   | { kind: 'purge' }

@@ -11,10 +11,10 @@ import {
   quoteSchema,
   ratingSchema,
 } from './deal/entities';
-import { accessSchema, itemSchema, placeSchema } from './deal/parts';
+import { accessSchema, itemSchema, phoneSchema, placeSchema } from './deal/parts';
 import { statusSchema } from './deal/stages';
 import { eventSchema } from './events';
-import { instantSchema, pointSchema, roleSchema } from './fields';
+import { idSchema, instantSchema, pointSchema, roleSchema } from './fields';
 import { materialSchema } from './materials';
 import { personCardSchema, tallySchema } from './person';
 import { siteSchema } from './site';
@@ -22,6 +22,18 @@ import { windowSchema } from './time/window';
 
 /** Photos of a person, rather than of a request, are uploaded under this in place of a request id. */
 export const PROFILE_PHOTOS = 'profile';
+
+/** A chat's photos have a scope of their own, so that none can be a photo of the request too. */
+export function chatScope(requestId: string): string {
+  return `${requestId}.chat`;
+}
+
+/** What a photo is uploaded under: a request's id, its chat, or `PROFILE_PHOTOS`. */
+export const photoScopeSchema = z.union([
+  z.templateLiteral([idSchema, z.enum(['', '.chat'])]),
+  z.literal(PROFILE_PHOTOS),
+]);
+
 export type PhotoSize = 'full' | 'thumb';
 
 /** The server adds a keyed hash to the ids of parts and contacts, so a device finds those by type. */
@@ -122,6 +134,9 @@ export const documentSchema = z.discriminatedUnion('type', [
     ...ofRequest,
     doorCode: z.string(),
     handles: z.partialRecord(roleSchema, z.string()),
+    phones: z.partialRecord(roleSchema, phoneSchema).optional(),
+    /** The names that the two agreed under, of those who have changed theirs. */
+    formerNames: z.partialRecord(roleSchema, z.string()).optional(),
     /** Where the buyer writes their position. */
     pingId: z.string(),
   }),
@@ -154,7 +169,12 @@ export const documentSchema = z.discriminatedUnion('type', [
     fromUserId: z.string(),
     toUserId: z.string(),
   }),
-  document('message', { ...ofRequest, ...messageSchema.shape }),
+  document('message', {
+    ...ofRequest,
+    ...messageSchema.shape,
+    /** Tells the sender's outbox that the message is there, even if the reply was lost. */
+    commandId: z.string().optional(),
+  }),
   document('notification', {
     /** Absent for a general event. */
     requestId: z.string().optional(),

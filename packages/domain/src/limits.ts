@@ -6,6 +6,9 @@ export const LIMITS = {
   weighingsPerLine: 30,
   quotesPerRequest: 100,
   messagesPerPerson: 200,
+  chatPhotosPerPerson: 10,
+  /** On one request. It is below `repeatsPerPerson`, so a number can always be taken back. */
+  phoneChanges: 10,
   /** How often one person may repeat any other command on one request. */
   repeatsPerPerson: 20,
   openRequests: 20,
@@ -13,6 +16,8 @@ export const LIMITS = {
   /** Of all of one person's requests together. */
   editsPerDay: 10,
   accountChangesPerDay: 1000,
+  /** Of a person's name or contact. */
+  renamesPerDay: 5,
   /** Of one and the same person. */
   unblocksPerDay: 3,
   daysAhead: 60,

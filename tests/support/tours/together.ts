@@ -1,5 +1,6 @@
-import { DAY } from '@junk-market/domain';
-import { FRIDGE, NEWSPAPER, newBuyer, newSeller, saleAt, tomorrow } from '../sale';
+import { chatScope, DAY } from '@junk-market/domain';
+import { button, sees } from '../app';
+import { FRIDGE, NEWSPAPER, newBuyer, newSeller, PHOTO, saleAt, tomorrow } from '../sale';
 import { dialogAt, type Stop, type Tour } from './tour';
 
 const kilos = (name, materialId, kg, unitPrice) => ({
@@ -83,6 +84,8 @@ export const togetherTour: Tour = [
       requestId,
       text: 'It is the green gate behind the temple.',
     });
+    const photoId = await seller.upload(chatScope(requestId), PHOTO);
+    await seller.send('sendMessage', { requestId, photoId });
     await buyer.send('sendMessage', { requestId, phrase: 'thanks' });
     return [buyer, `/chat/${requestId}`];
   }),
@@ -93,6 +96,37 @@ export const togetherTour: Tour = [
       return [seller, `/chat/${requestId}`];
     }),
     /^Report this/,
+  ),
+  {
+    name: 'outbox',
+    async reach({ server, open }) {
+      const { seller, buyer, requestId } = await saleAt(server, 'travelling');
+      const page = await open(buyer, `/job/${requestId}`);
+      await page.route('**/api/commands/*', (route) => route.abort());
+      await button(page, 'Arrived').click();
+      await button(page, 'Chat').click();
+      await button(page, 'At the door').click();
+      await button(page, 'Waiting to send: 2').click();
+      await seller.send('cancel', { requestId });
+      await page.unroute('**/api/commands/*');
+      await page.route('**/api/commands/sendMessage', (route) => route.abort());
+      await page.reload();
+      await sees(page, 'The job changed');
+      return page;
+    },
+  },
+  dialogAt(
+    stop('calling', 'progressbar', async (server) => {
+      const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+      await buyer.send('sharePhone', {
+        requestId,
+        phone: { number: '+66812345678', whatsApp: true },
+      });
+      await buyer.send('updateProfile', { displayName: 'Ravi Kumar' });
+      await server.settle();
+      return [seller, `/request/${requestId}`];
+    }),
+    'Share my number',
   ),
   stop('rate', 'radiogroup', async (server) => {
     const { seller, requestId } = await saleAt(server, 'paid');

@@ -1,4 +1,4 @@
-import type { Job } from '@junk-market/client';
+import type { Job, Submitted } from '@junk-market/client';
 import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Send from 'lucide-react-native/icons/send';
@@ -8,7 +8,7 @@ import { useFormat } from '@/i18n/use-format';
 import { DisputeNotice } from '@/market/deal/dispute-notice';
 import { JobGate } from '@/market/deal/job-gate';
 import { JobNotices } from '@/market/deal/job-notices';
-import { allUploaded } from '@/market/drafts/picked-photos';
+
 import { PhotoField } from '@/market/fields/photo-field';
 import { useOtherName } from '@/market/people/person-line';
 import { useOnline } from '@/market/session/client';
@@ -25,7 +25,7 @@ import { type BillForm, useBillForm } from './use-bill-form';
 
 const LINES_AT_FIRST = 3;
 
-/** A bill may be begun before Arrived has reached the server, which takes a signal. */
+/** A bill may be begun on the way, and sent after Arrived. */
 function isWritable({ request }: Job): boolean {
   return BEFORE_ARRIVAL.includes(request.stage) || can(request, 'buyer', 'sendBill');
 }
@@ -85,16 +85,12 @@ function BillEditor({ job }: { job: Job }): ReactNode {
 }
 
 function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): ReactNode {
-  const { t } = useTranslation(['billing', 'buying', 'wording']);
+  const { t } = useTranslation(['billing', 'buying']);
   const format = useFormat();
   const { requestId, currency } = request;
-  const obstacle = () => {
-    if (!can(request, 'buyer', 'sendBill')) return t('bill.notThereYet');
-    return allUploaded(form.photos) ? undefined : t('wording:refusal.photoMissing');
-  };
-  const finish = () => {
+  const finish = ({ isWaiting }: Submitted) => {
     form.finish();
-    toast(t('bill.sent'));
+    if (!isWaiting) toast(t('bill.sent'));
   };
   return (
     <>
@@ -115,7 +111,7 @@ function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): Reac
         variant="primary"
         icon={Send}
         label={t('bill.send')}
-        disabledReason={obstacle()}
+        disabledReason={can(request, 'buyer', 'sendBill') ? undefined : t('bill.notThereYet')}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import type { Job } from '@junk-market/client';
+import { type Job, nextBillNumber } from '@junk-market/client';
 import {
   type BillLineInput,
   type CommandInput,
@@ -7,11 +7,13 @@ import {
   startingLines,
   sum,
 } from '@junk-market/domain';
+import { useRef } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useDraft } from '@/market/drafts/draft';
-import { type ChangePhotos, forgetPhotos, markMissing } from '@/market/drafts/picked-photos';
+import { type ChangePhotos, markMissing } from '@/market/drafts/picked-photos';
 import { useAmountText } from '@/market/fields/amount-fields';
 import { type DraftForm, useDraftForm } from '@/market/forms/draft-form';
+import { useOutbox } from '@/market/hooks/documents';
 import { useUser } from '@/market/session/client';
 import {
   type BillDraft,
@@ -40,12 +42,18 @@ export interface BillForm extends Pick<DraftForm<BillLines>, 'control' | 'setVal
   finish(): void;
 }
 
-export function useBillForm({ request, items, acceptedQuote, bill }: Job): BillForm {
+export function useBillForm(job: Job): BillForm {
+  const { request, items, acceptedQuote } = job;
   const { requestId, currency } = request;
-  const { id: userId, rateCard } = useUser();
+  const { rateCard } = useUser();
   const text = useAmountText(currency);
   const { draft, save, discard, unsaved } = useDraft(`bill.${requestId}`, billDraftSchema);
   const ofItems = startingLines(items, acceptedQuote?.rates, rateCard);
+  // A bill that waited and was refused is newer than any that the server has.
+  const unsent = useOutbox().flatMap(({ command }) =>
+    command.type === 'sendBill' && command.requestId === requestId ? command : [],
+  );
+  const bill = unsent.at(-1) ?? job.bill;
   const start = (): BillDraft => ({
     lines: (bill?.lines ?? ofItems).map((line) => draftLineOf(line, text)),
     photos: bill?.scalePhotoId ? [{ id: bill.scalePhotoId, uploaded: true }] : [],
@@ -60,8 +68,11 @@ export function useBillForm({ request, items, acceptedQuote, bill }: Job): BillF
     ),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
-  const changePhotos: ChangePhotos = (update) =>
-    save((old = start()) => ({ ...old, photos: update(old.photos) }));
+  const isFinished = useRef(false);
+  const changePhotos: ChangePhotos = (update) => {
+    // An upload may end after the bill has gone, and must not begin a new draft.
+    if (!isFinished.current) save((old = start()) => ({ ...old, photos: update(old.photos) }));
+  };
 
   return {
     control: form.control,
@@ -83,14 +94,19 @@ export function useBillForm({ request, items, acceptedQuote, bill }: Job): BillF
     prepare() {
       if (!form.validate()) return undefined;
       const inputs = readings.flatMap(({ input }) => input ?? []);
-      return { requestId, lines: inputs, scalePhotoId: photos[0]?.id };
+      return {
+        requestId,
+        lines: inputs,
+        scalePhotoId: photos[0]?.id,
+        billNumber: nextBillNumber(job),
+      };
     },
     showRefusal(refusal) {
       if (refusal.code === 'photoMissing') changePhotos((all) => markMissing(all, all[0]?.id));
       return form.showRefusal(refusal);
     },
     finish() {
-      forgetPhotos(userId, photos);
+      isFinished.current = true;
       discard();
     },
   };

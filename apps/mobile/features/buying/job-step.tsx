@@ -13,7 +13,7 @@ import { SaleLinks } from '@/market/deal/sale-links';
 
 import { useSite } from '@/market/hooks/documents';
 import { useNextStep } from '@/market/hooks/next-step';
-import { useOnline } from '@/market/session/client';
+
 import { CommandButton } from '@/market/widgets/command-button';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -26,7 +26,7 @@ export function JobStep({ job }: { job: Job }): ReactNode {
   const { value: amount } = useAmountDue(job);
   const failure = usePaymentFailure(job);
   const { cashAllowed } = useSite();
-  const online = useOnline();
+
   const { requestId } = job.request;
 
   const { action, alternative } = useNextStep(job);
@@ -48,17 +48,13 @@ export function JobStep({ job }: { job: Job }): ReactNode {
         return <StartTravel job={job} variant={variant} />;
       case 'arrive':
         return (
-          <>
-            <CommandButton
-              command="arrive"
-              input={{ requestId }}
-              variant="primary"
-              icon={MapPinCheck}
-              label={t('arrived')}
-            />
-            {/* With no signal at the door, the weighing need not wait. */}
-            {!online && writeBill}
-          </>
+          <CommandButton
+            command="arrive"
+            input={{ requestId }}
+            variant="primary"
+            icon={MapPinCheck}
+            label={t('arrived')}
+          />
         );
       case 'sendBill':
         return writeBill;

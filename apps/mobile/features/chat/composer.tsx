@@ -1,62 +1,95 @@
+import type { CommandInput, Refusal, Result } from '@junk-market/domain';
+import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { z } from 'zod';
 import { type Draft, useDraft } from '@/market/drafts/draft';
-import { useCommand } from '@/market/hooks/command';
 import { useRefusalText } from '@/market/hooks/refusal-text';
-import { useOnline } from '@/market/session/client';
 import { IconButton } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
+import { SendPhotoDialog } from './send-photo';
 
 const draftSchema = z.object({ text: z.string() });
 
-/** What is typed and not yet sent, which survives leaving the chat. */
-export function useUnsent(requestId: string): Draft<z.infer<typeof draftSchema>> {
+/** Puts a message in the outbox. Only a fault in the message itself is refused. */
+export type Say = (content: Omit<CommandInput<'sendMessage'>, 'requestId'>) => Result<unknown>;
+
+/** What is in the field, which survives leaving the chat. */
+export function useTyped(requestId: string): Draft<z.infer<typeof draftSchema>> {
   return useDraft(`chat.${requestId}`, draftSchema);
 }
 
-export function Composer({ requestId }: { requestId: string }): ReactNode {
-  const { t } = useTranslation(['job', 'common']);
-  const online = useOnline();
+/** In a browser Enter sends, and Shift with it begins a line. On a phone it begins a line. */
+function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>;
+  return Platform.OS === 'web' && key === 'Enter' && !shiftKey && !isComposing;
+}
+
+interface ComposerProps {
+  requestId: string;
+  photosSent: number;
+  say: Say;
+}
+
+export function Composer({ requestId, photosSent, say }: ComposerProps): ReactNode {
+  const { t } = useTranslation('job', { keyPrefix: 'chat' });
   const refusalText = useRefusalText();
-  const { draft, save } = useUnsent(requestId);
-  const { send, refusal } = useCommand('sendMessage');
+  const { draft, save, discard } = useTyped(requestId);
+  const [fault, setFault] = useState<Refusal>();
+  const [isPicking, setPicking] = useState(false);
   const text = draft?.text ?? '';
   const blank = text.trim() === '';
-  const submit = async () => {
-    if (blank || !(await send({ requestId, text })).ok) return;
-    // On a slow network the next message may already be under way in the field.
-    save((now) => {
-      const rest = now?.text.startsWith(text) ? now.text.slice(text.length) : now?.text;
-      return rest ? { text: rest } : undefined;
-    });
+  const type = (typed: string) => {
+    setFault(undefined);
+    save({ text: typed });
+  };
+  const submit = () => {
+    if (blank) return;
+    const queued = say({ text });
+    if (queued.ok) discard();
+    else setFault(queued);
+  };
+  const sendOnEnter = (event: TextInputKeyPressEvent) => {
+    if (!isSendKey(event)) return;
+    event.preventDefault();
+    submit();
   };
   return (
     <Row wrap={false} align="start">
+      {blank && (
+        <IconButton icon={Camera} label={t('sendPhoto')} onPress={() => setPicking(true)} />
+      )}
       <Stack grow>
         <TextField
-          label={t('chat.field')}
+          label={t('field')}
           hideLabel
-          placeholder={t('chat.field')}
+          grows
+          placeholder={t('field')}
           value={text}
-          onChangeText={(typed) => save({ text: typed })}
-          hint={online ? undefined : t('common:offline')}
-          error={refusalText(refusal)}
-          enterKeyHint="send"
-          blurOnSubmit={false}
-          onSubmitEditing={submit}
+          onChangeText={type}
+          onKeyPress={sendOnEnter}
+          error={refusalText(fault)}
         />
       </Stack>
       <IconButton
         variant="primary"
         icon={SendHorizontal}
         directional
-        label={t('chat.send')}
-        disabled={blank || !online}
+        label={t('send')}
+        disabled={blank}
         onPress={submit}
       />
+      {isPicking && (
+        <SendPhotoDialog
+          requestId={requestId}
+          photosSent={photosSent}
+          onSend={(photoId) => say({ photoId })}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -1,9 +1,11 @@
 import type { Job } from '@junk-market/client';
-import type { Doc } from '@junk-market/domain';
+import { chatScope, type Message } from '@junk-market/domain';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { SinglePhoto } from '@/market/deal/photo-strip';
+import { PickedThumb } from '@/market/fields/photo-field';
 import { useOtherName } from '@/market/people/person-line';
 import { ReportDialog } from '@/market/people/report-dialog';
 import { useNow } from '@/market/session/client';
@@ -11,10 +13,18 @@ import { announce } from '@/ui/announcer';
 import { Bubble } from '@/ui/bubble';
 import { IconButton } from '@/ui/button';
 import { Stack } from '@/ui/layout';
+import type { UnsentMessage } from './unsent-messages';
+
+function useTextOf(): (message: Pick<Message, 'text' | 'phrase'>) => string {
+  const { t } = useTranslation('job');
+  return ({ phrase, text }) => (phrase ? t(`chat.phrase.${phrase}`) : (text ?? t('chat.photo')));
+}
 
 interface MessageRowProps {
   id: string;
+  requestId: string;
   text: string;
+  photoId: string | undefined;
   author: string;
   at: number;
   now: number;
@@ -24,7 +34,7 @@ interface MessageRowProps {
 }
 
 const MessageRow = memo(function MessageRow(props: MessageRowProps) {
-  const { id, author, at, now, onReport, ...bubble } = props;
+  const { id, requestId, photoId, author, at, now, onReport, ...bubble } = props;
   const { t } = useTranslation('job');
   const note = t('chat.note', { name: author, time: useFormat().dayAndTime(at, now) });
   const report = onReport && (
@@ -35,19 +45,47 @@ const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       onPress={() => onReport(id)}
     />
   );
-  return <Bubble {...bubble} note={note} action={report} />;
+  const picture = photoId && (
+    <SinglePhoto
+      scope={chatScope(requestId)}
+      photoId={photoId}
+      label={t('chat.photoFrom', { note })}
+    />
+  );
+  return <Bubble {...bubble} picture={picture} note={note} action={report} />;
 });
 
+function UnsentRow({ command, refusal }: UnsentMessage): ReactNode {
+  const { t } = useTranslation('outbox');
+  const text = useTextOf()(command);
+  const { requestId, photoId } = command;
+  const picture = photoId && (
+    <PickedThumb
+      scope={chatScope(requestId)}
+      photo={{ id: photoId, uploaded: false }}
+      label={text}
+    />
+  );
+  return (
+    <Bubble mine unsent text={text} picture={picture} note={t(refusal ? 'refused' : 'waiting')} />
+  );
+}
+
+interface MessagesProps {
+  job: Job;
+  from: number;
+  unsent: readonly UnsentMessage[];
+}
+
 /** The conversation, from one message on. What the other party writes while it is open is announced. */
-export function Messages({ job, from }: { job: Job; from: number }): ReactNode {
+export function Messages({ job, from, unsent }: MessagesProps): ReactNode {
   const { t } = useTranslation('job');
   const now = useNow();
   const name = useOtherName(job);
   const [reportedId, setReportedId] = useState<string>();
   const { messages, role, request } = job;
   const you = t('chat.you');
-  const textOf = ({ phrase, text = '' }: Doc<'message'>) =>
-    phrase ? t(`chat.phrase.${phrase}`) : text;
+  const textOf = useTextOf();
 
   const latest = messages[messages.length - 1];
   const heardId = useRef(latest?.id);
@@ -57,7 +95,7 @@ export function Messages({ job, from }: { job: Job; from: number }): ReactNode {
     if (latest.by !== role) announce(t('chat.heard', { name, text: textOf(latest) }));
   });
 
-  if (messages.length === 0) return null;
+  if (messages.length + unsent.length === 0) return null;
   return (
     <Stack gap="sm" grow>
       {messages.slice(from).map((message) => {
@@ -66,7 +104,9 @@ export function Messages({ job, from }: { job: Job; from: number }): ReactNode {
           <MessageRow
             key={message.id}
             id={message.id}
+            requestId={request.requestId}
             text={textOf(message)}
+            photoId={message.photoId}
             author={mine ? you : name}
             at={message.createdAt}
             now={now}
@@ -75,6 +115,9 @@ export function Messages({ job, from }: { job: Job; from: number }): ReactNode {
           />
         );
       })}
+      {unsent.map((entry) => (
+        <UnsentRow key={entry.command.commandId} {...entry} />
+      ))}
       {reportedId && (
         <ReportDialog
           subject={{ kind: 'message', requestId: request.requestId, messageId: reportedId }}

@@ -9,18 +9,15 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '@/market/hooks/command';
-import { useRefusalText } from '@/market/hooks/refusal-text';
-import { useOnline } from '@/market/session/client';
-import { Banner } from '@/ui/banner';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '@/ui/chip';
 import type { Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Disclosure } from '@/ui/rows';
 import { useTheme } from '@/ui/theme';
-import { useUnsent } from './composer';
+import { type Say, useTyped } from './composer';
 
 const ICONS: Record<Phrase, Glyph> = {
   onMyWay: Truck,
@@ -40,15 +37,29 @@ const OFFERED: Record<Role, readonly Phrase[]> = {
   buyer: ['onMyWay', 'runningLate', 'atTheDoor', 'cannotFindYou', 'yes', 'no', 'thanks'],
 };
 
-export function Phrases({ requestId, role }: { requestId: string; role: Role }): ReactNode {
+/** Screen height over text scale, below which the phrases would hide the newest message. */
+const SHORT_SCREEN = 640;
+
+interface PhrasesProps {
+  requestId: string;
+  role: Role;
+  /** There is no message for the phrases to hide. */
+  isEmpty: boolean;
+  say: Say;
+}
+
+export function Phrases({ requestId, role, isEmpty, say }: PhrasesProps): ReactNode {
   const { t } = useTranslation('job');
-  // In very large text the phrases would push the last message off the screen.
-  const { cramped } = useTheme();
-  const online = useOnline();
-  const refusalText = useRefusalText();
-  const { send, refusal } = useCommand('sendMessage');
+  const { cramped, textScale } = useTheme();
+  const isShort = useWindowDimensions().height / textScale < SHORT_SCREEN;
+  // Counting them makes the list fold again after each.
+  const [timesSaid, setTimesSaid] = useState(0);
+  const choose = (phrase: Phrase) => {
+    say({ phrase });
+    setTimesSaid(timesSaid + 1);
+  };
   // While someone types, the keyboard leaves room only for the conversation.
-  if (useUnsent(requestId).draft?.text) return null;
+  if (useTyped(requestId).draft?.text) return null;
   const chips = (
     <Row role="group" aria-label={t('chat.phrases')}>
       {OFFERED[role].map((phrase) => (
@@ -56,16 +67,15 @@ export function Phrases({ requestId, role }: { requestId: string; role: Role }):
           key={phrase}
           icon={ICONS[phrase]}
           label={t(`chat.phrase.${phrase}`)}
-          disabled={!online}
-          onPress={() => send({ requestId, phrase })}
+          onPress={() => choose(phrase)}
         />
       ))}
     </Row>
   );
+  if (!cramped && (!isShort || isEmpty)) return chips;
   return (
-    <>
-      {cramped ? <Disclosure label={t('chat.phrases')}>{chips}</Disclosure> : chips}
-      <Banner kind="error" message={refusalText(refusal)} />
-    </>
+    <Disclosure key={timesSaid} label={t('chat.phrases')}>
+      {chips}
+    </Disclosure>
   );
 }

@@ -16,6 +16,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Scale from 'lucide-react-native/icons/scale';
@@ -74,6 +75,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   change: ['everyone', CalendarClock],
   notifications: ['everyone', Bell],
   rounding: ['everyone', Coins],
+  reach: ['everyone', Phone],
   offline: ['everyone', WifiOff],
   notice: ['everyone', Megaphone],
   reading: ['everyone', ALargeSmall],

@@ -1,3 +1,4 @@
+import { chatScope } from '@junk-market/domain';
 import type { DealFile } from '@junk-market/domain/operator/records';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -8,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { BillSlip } from '@/market/deal/bill-slip';
-import { PhotoStrip } from '@/market/deal/photo-strip';
+import { PhotoStrip, SinglePhoto } from '@/market/deal/photo-strip';
 import { usePersonName } from '@/market/people/person-line';
 import { Bubble } from '@/ui/bubble';
 import { Section } from '@/ui/layout';
@@ -141,11 +142,21 @@ export function Words({ deal }: Part): ReactNode {
   return (
     <>
       <Listing title={t('job:chat.title')}>
-        {deal.messages.map(({ id, by, text = '', phrase, createdAt }) => (
+        {deal.messages.map(({ id, by, text, phrase, photoId, createdAt }) => (
           <Bubble
             key={id}
             mine={by === 'buyer'}
             text={phrase ? t(`job:chat.phrase.${phrase}`) : text}
+            picture={
+              photoId && (
+                <SinglePhoto
+                  asOperator
+                  scope={chatScope(deal.requestId)}
+                  photoId={photoId}
+                  label={t('job:chat.photo')}
+                />
+              )
+            }
             note={t('job:chat.note', {
               name: nameOf(deal[by]),
               time: format.dayAndTime(createdAt),

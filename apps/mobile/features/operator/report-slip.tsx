@@ -1,3 +1,4 @@
+import { chatScope } from '@junk-market/domain';
 import type { ReportRow } from '@junk-market/domain/operator/records';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -5,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { PhotoStrip } from '@/market/deal/photo-strip';
 import { useNow } from '@/market/session/client';
 import { Row, Stack } from '@/ui/layout';
 import { Rule, Slip } from '@/ui/slip';
@@ -45,6 +47,9 @@ export function ReportSlip({ report }: { report: ReportRow }): ReactNode {
       </Row>
       <Text bold>{reason}</Text>
       <Quotation label={t('report.message')} text={report.message} />
+      {subject.kind === 'message' && report.photoId && (
+        <PhotoStrip asOperator scope={chatScope(subject.requestId)} photoIds={[report.photoId]} />
+      )}
       {subject.kind === 'comment' && (
         <Quotation label={t('report.comment')} text={subject.comment} />
       )}

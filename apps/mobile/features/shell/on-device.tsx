@@ -9,6 +9,7 @@ import { openSettings } from '@/platform/links';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ScreenNotice } from '@/ui/screen';
+import { OutboxNotice, useRefusalNews } from './outbox-notice';
 import { UpdateNotice } from './update';
 import { useLocationSharing } from './use-location-sharing';
 import { usePush } from './use-push';
@@ -21,10 +22,12 @@ export function OnDevice({ children }: { children: ReactNode }): ReactNode {
   usePush();
   usePushLanguage();
   useMarketName();
+  useRefusalNews();
   const notices = useMemo(
     () => (
       <>
         {!online && <OfflineNotice />}
+        <OutboxNotice />
         {notSharing && <NotSharingNotice />}
         {outdated && <UpdateNotice />}
       </>

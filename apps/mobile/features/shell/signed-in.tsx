@@ -1,4 +1,4 @@
-import type { MarketClient } from '@junk-market/client';
+import { type MarketClient, OUTBOX_KEY_PREFIX } from '@junk-market/client';
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -10,6 +10,7 @@ import { signOut } from '@/market/session/sign-out';
 import { onForegroundChange } from '@/platform/foreground';
 import { stopTracking } from '@/platform/location';
 import { onNetworkChange } from '@/platform/network';
+import { onAccountChangeElsewhere } from '@/platform/storage/other-windows';
 import { UpdateScreen } from './update';
 
 /** The client retries and knows when it is offline, so react-query does neither. */
@@ -85,8 +86,10 @@ function followDevice(client: MarketClient): () => void {
     if (!hasNetwork) client.noticeOffline();
     if (inFront) void client.start();
   });
+  const stopOtherTabs = onAccountChangeElsewhere(OUTBOX_KEY_PREFIX, () => client.outbox.refresh());
   void client.start();
   return () => {
+    stopOtherTabs();
     stopForeground();
     stopNetwork();
     client.pause();

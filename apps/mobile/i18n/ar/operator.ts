@@ -343,6 +343,8 @@ export const operator: Translation<'operator'> = {
       disputeBill: 'اعتراض على الفاتورة',
       proposeNoDeal: 'اقتُرح الإنهاء دون اتفاق',
       agreeNoDeal: 'قُبل الإنهاء دون اتفاق',
+      sharePhone: 'مشاركة رقم الهاتف أو إخفاؤه',
+      profileChanged: 'تغيّر الاسم أو وسيلة التواصل',
       withdrawNoDeal: 'سُحب اقتراح الإنهاء',
       startCardPayment: 'بدأ الدفع بالبطاقة',
       cardIntentCreated: 'فُتحت عملية الدفع في Stripe',

@@ -25,7 +25,7 @@ export const billing = {
     send: 'Send bill',
     sent: 'Bill sent',
     notThereYet: 'You can send it once you have arrived.',
-    kept: 'This bill is kept on your phone. Send it when you are back online.',
+    kept: 'You can send this bill now. It waits on your phone until there is a signal.',
     unsaved: 'Your phone is full, so this bill is lost if the app closes.',
   },
   payment: {

@@ -176,10 +176,16 @@ export const help = {
         'In Profile, tap Allow notifications, then Send a test. In an iPhone’s browser, first tap Share, then Add to Home Screen, and open the app from there. Your Inbox gets everything either way.',
       words: 'notification push alert ring sound silent missed install',
     },
+    reach: {
+      question: 'How do I call or write to the other person?',
+      answer:
+        'Open the job and tap Chat to send words or a photo. Tap “Share my number” to give the other person Call and WhatsApp buttons until the job is over. You get those buttons when they share theirs.',
+      words: 'chat message phone number call whatsapp picture',
+    },
     offline: {
       question: 'Does it work without internet?',
       answer:
-        'You can see what was already loaded, and write a request or a bill. To publish, quote, accept or pay, you need internet.',
+        'You can see what was already loaded, and write a request. Arrived, a bill, a message and a rating wait on your phone, and go by themselves when the app is open and has a signal. If the job has changed by then, you are told and your work is kept. To publish, quote, accept or pay, you need internet.',
       words: 'offline signal network data wifi',
     },
     notice: {
@@ -234,7 +240,7 @@ export const help = {
   privacy: {
     kept: {
       title: 'What is kept',
-      text: 'Your sign-in id, name and picture, your contact if you give one, your settings and saved addresses, and your requests, photos, quotes, bills, payments, messages and ratings. They are kept so that the market can work, until you delete your account.',
+      text: 'Your sign-in id, name and picture, your contact if you give one, your settings and saved addresses, and your requests, photos, quotes, bills, payments, messages and ratings. They are kept so that the market can work, until you delete your account. A phone number that you share is kept only until that job is paid or cancelled.',
     },
     seen: {
       title: 'Who sees it',

@@ -224,7 +224,7 @@ export const job = {
     block: 'Block {{name}}',
     blockTitle: 'Block {{name}}?',
     blockMessage:
-      'You will not see each other’s requests, quotes or messages. A job between you is cancelled, unless its bill is confirmed.',
+      'You will not see each other’s requests or quotes, and cannot write to each other. Earlier messages stay, so that you can report them. A job between you is cancelled, unless its bill is confirmed.',
     blockCounts: 'If you are the collector of that job, this counts as your cancellation.',
     blockConfirm: 'Block',
     blocked: '{{name}} is blocked.',
@@ -256,6 +256,11 @@ export const job = {
     phrases: 'Quick phrases',
     field: 'Message',
     send: 'Send',
+    photo: 'Photo',
+    photoFrom: 'Photo · {{note}}',
+    sendPhoto: 'Send a photo',
+    photosFull: 'You have sent {{max}} photos in this chat, which is the limit.',
+    newBelow: 'New message',
     phrase: {
       onMyWay: 'On my way',
       runningLate: 'Running late',

@@ -324,6 +324,8 @@ export const operator = {
       disputeBill: 'Bill disputed',
       proposeNoDeal: 'No deal proposed',
       agreeNoDeal: 'No deal agreed',
+      sharePhone: 'Phone number shared or hidden',
+      profileChanged: 'Name or contact changed',
       withdrawNoDeal: 'No deal withdrawn',
       startCardPayment: 'Card payment started',
       cardIntentCreated: 'Card payment opened at Stripe',

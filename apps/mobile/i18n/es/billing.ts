@@ -27,7 +27,7 @@ export const billing: Translation<'billing'> = {
     send: 'Enviar cuenta',
     sent: 'Cuenta enviada',
     notThereYet: 'Podrás enviarla cuando llegues.',
-    kept: 'Esta cuenta está guardada en tu celular. Envíala cuando vuelva el internet.',
+    kept: 'Puedes enviar esta cuenta ahora. Espera en tu teléfono hasta que haya señal.',
     unsaved: 'Tu celular está lleno: esta cuenta se pierde si se cierra la app.',
   },
   payment: {

@@ -179,10 +179,16 @@ export const help: Translation<'help'> = {
         'En Perfil, toca Permitir notificaciones y luego Enviar una prueba. En el navegador de un iPhone, primero toca Compartir, luego Agregar a Inicio, y abre la app desde ahí. De todos modos, todo llega a Avisos.',
       words: 'notificación alerta aviso sonido silencio instalar',
     },
+    reach: {
+      question: '¿Cómo llamo o escribo a la otra persona?',
+      answer:
+        'Abre el trabajo y entra al chat para enviar texto o una foto. Toca “Compartir mi número” para darle a la otra persona los botones Llamar y WhatsApp hasta que termine el trabajo. Tú los ves cuando comparte el suyo.',
+      words: 'chat mensaje teléfono celular llamada whatsapp imagen',
+    },
     offline: {
       question: '¿Funciona sin internet?',
       answer:
-        'Puedes ver lo que ya se cargó y escribir un anuncio o una cuenta. Para publicar, ofertar, aceptar o pagar necesitas internet.',
+        'Puedes ver lo que ya se cargó y escribir un anuncio. “Llegué”, una cuenta, un mensaje y una calificación esperan en tu teléfono y se envían solos cuando la app está abierta y hay señal. Si el trabajo cambió mientras tanto, te avisamos y no pierdes lo que hiciste. Para publicar, ofertar, aceptar o pagar necesitas internet.',
       words: 'conexión señal red datos saldo wifi',
     },
     notice: {
@@ -237,7 +243,7 @@ export const help: Translation<'help'> = {
   privacy: {
     kept: {
       title: 'Qué se guarda',
-      text: 'Tu identificador de acceso, nombre y foto, tu contacto si lo das, tus ajustes y direcciones guardadas, y tus anuncios, fotos, ofertas, cuentas, pagos, mensajes y calificaciones. Se guardan para que el mercado funcione, hasta que elimines tu cuenta.',
+      text: 'Tu identificador de acceso, nombre y foto, tu contacto si lo das, tus ajustes y direcciones guardadas, y tus anuncios, fotos, ofertas, cuentas, pagos, mensajes y calificaciones. Se guardan para que el mercado funcione, hasta que elimines tu cuenta. Un teléfono que compartes se guarda solo hasta que ese trabajo se paga o se cancela.',
     },
     seen: {
       title: 'Quién lo ve',

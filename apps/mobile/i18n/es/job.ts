@@ -238,7 +238,7 @@ export const job: Translation<'job'> = {
     block: 'Bloquear a {{name}}',
     blockTitle: '¿Bloquear a {{name}}?',
     blockMessage:
-      'No verán los anuncios, ofertas ni mensajes de la otra persona. Si tienen un trabajo, se cancela, salvo que su cuenta esté confirmada.',
+      'No verán los anuncios ni las ofertas de la otra persona, ni podrán escribirse. Los mensajes anteriores se quedan, para que puedas reportarlos. Si tienen un trabajo, se cancela, salvo que su cuenta esté confirmada.',
     blockCounts: 'Si tú recolectas en ese trabajo, cuenta como cancelación tuya.',
     blockConfirm: 'Bloquear',
     blocked: 'Bloqueaste a {{name}}.',
@@ -273,6 +273,11 @@ export const job: Translation<'job'> = {
     phrases: 'Frases rápidas',
     field: 'Mensaje',
     send: 'Enviar',
+    photo: 'Foto',
+    photoFrom: 'Foto · {{note}}',
+    sendPhoto: 'Enviar una foto',
+    photosFull: 'Ya enviaste {{max}} fotos en este chat, que es el límite.',
+    newBelow: 'Mensaje nuevo',
     phrase: {
       onMyWay: 'Voy en camino',
       runningLate: 'Voy con retraso',

@@ -355,6 +355,8 @@ export const operator: Translation<'operator'> = {
       disputeBill: 'Cuenta reclamada',
       proposeNoDeal: '“No hay trato” propuesto',
       agreeNoDeal: '“No hay trato” aceptado',
+      sharePhone: 'Teléfono compartido u ocultado',
+      profileChanged: 'Nombre o contacto cambiado',
       withdrawNoDeal: '“No hay trato” retirado',
       startCardPayment: 'Pago con tarjeta iniciado',
       cardIntentCreated: 'Pago con tarjeta abierto en Stripe',

@@ -347,6 +347,8 @@ export const operator: Translation<'operator'> = {
       disputeBill: 'बिल गलत बताया',
       proposeNoDeal: '“सौदा नहीं” कहा',
       agreeNoDeal: '“सौदा नहीं” माना',
+      sharePhone: 'फ़ोन नंबर दिया या छिपाया',
+      profileChanged: 'नाम या संपर्क बदला',
       withdrawNoDeal: '“सौदा नहीं” वापस लिया',
       startCardPayment: 'कार्ड से भुगतान शुरू',
       cardIntentCreated: 'Stripe पर भुगतान खुला',

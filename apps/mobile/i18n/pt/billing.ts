@@ -27,7 +27,7 @@ export const billing: Translation<'billing'> = {
     send: 'Enviar nota',
     sent: 'Nota enviada',
     notThereYet: 'Você pode enviar quando chegar.',
-    kept: 'Esta nota está guardada no seu celular. Envie quando a internet voltar.',
+    kept: 'Você pode enviar esta nota agora. Ela espera no seu celular até haver sinal.',
     unsaved: 'Seu celular está cheio: esta nota se perde se o app fechar.',
   },
   payment: {

@@ -179,10 +179,16 @@ export const help: Translation<'help'> = {
         'Em Perfil, toque em Permitir notificações e depois em Enviar um teste. No navegador do iPhone, toque primeiro em Compartilhar, depois em Adicionar à Tela de Início, e abra o app por lá. De qualquer jeito, tudo chega em Avisos.',
       words: 'notificação alerta aviso som silêncio instalar',
     },
+    reach: {
+      question: 'Como ligo ou escrevo para a outra pessoa?',
+      answer:
+        'Abra o serviço e entre na conversa para mandar texto ou uma foto. Toque em “Compartilhar meu número” para dar à outra pessoa os botões Ligar e WhatsApp até o serviço acabar. Você os vê quando ela compartilha o dela.',
+      words: 'chat mensagem telefone celular ligação whatsapp zap imagem',
+    },
     offline: {
       question: 'Funciona sem internet?',
       answer:
-        'Você pode ver o que já foi carregado e escrever um anúncio ou uma nota. Para publicar, fazer oferta, aceitar ou pagar, precisa de internet.',
+        'Você pode ver o que já foi carregado e escrever um anúncio. “Cheguei”, uma nota, uma mensagem e uma avaliação esperam no seu celular e vão sozinhas quando o app está aberto e há sinal. Se o serviço mudar nesse tempo, avisamos e o que você fez fica guardado. Para publicar, fazer oferta, aceitar ou pagar, precisa de internet.',
       words: 'offline sinal rede dados crédito wifi',
     },
     notice: {
@@ -237,7 +243,7 @@ export const help: Translation<'help'> = {
   privacy: {
     kept: {
       title: 'O que fica guardado',
-      text: 'Seu identificador de acesso, nome e foto, seu contato, se você informar, suas configurações e endereços salvos, e seus anúncios, fotos, ofertas, notas, pagamentos, mensagens e avaliações. Ficam guardados para o mercado funcionar, até você excluir sua conta.',
+      text: 'Seu identificador de acesso, nome e foto, seu contato, se você informar, suas configurações e endereços salvos, e seus anúncios, fotos, ofertas, notas, pagamentos, mensagens e avaliações. Ficam guardados para o mercado funcionar, até você excluir sua conta. Um telefone que você compartilha fica guardado só até aquele serviço ser pago ou cancelado.',
     },
     seen: {
       title: 'Quem vê',

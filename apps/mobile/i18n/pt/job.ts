@@ -238,7 +238,7 @@ export const job: Translation<'job'> = {
     block: 'Bloquear {{name}}',
     blockTitle: 'Bloquear {{name}}?',
     blockMessage:
-      'Vocês não verão os anúncios, as ofertas nem as mensagens um do outro. Um serviço entre vocês é cancelado, a menos que a nota já esteja confirmada.',
+      'Vocês não verão os anúncios nem as ofertas um do outro, e não poderão se escrever. As mensagens anteriores ficam, para você poder denunciá-las. Um serviço entre vocês é cancelado, a menos que a nota já esteja confirmada.',
     blockCounts: 'Se você é o catador desse serviço, isso conta como cancelamento seu.',
     blockConfirm: 'Bloquear',
     blocked: 'Você bloqueou {{name}}.',
@@ -273,6 +273,11 @@ export const job: Translation<'job'> = {
     phrases: 'Frases rápidas',
     field: 'Mensagem',
     send: 'Enviar',
+    photo: 'Foto',
+    photoFrom: 'Foto · {{note}}',
+    sendPhoto: 'Enviar uma foto',
+    photosFull: 'Você já enviou {{max}} fotos nesta conversa, que é o limite.',
+    newBelow: 'Nova mensagem',
     phrase: {
       onMyWay: 'Estou a caminho',
       runningLate: 'Vou me atrasar',

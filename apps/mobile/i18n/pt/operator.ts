@@ -354,6 +354,8 @@ export const operator: Translation<'operator'> = {
       disputeBill: 'Nota contestada',
       proposeNoDeal: '“Sem acordo” proposto',
       agreeNoDeal: '“Sem acordo” aceito',
+      sharePhone: 'Telefone compartilhado ou ocultado',
+      profileChanged: 'Nome ou contato alterado',
       withdrawNoDeal: '“Sem acordo” retirado',
       startCardPayment: 'Pagamento com cartão iniciado',
       cardIntentCreated: 'Pagamento com cartão aberto na Stripe',

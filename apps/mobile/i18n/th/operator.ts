@@ -338,6 +338,8 @@ export const operator: Translation<'operator'> = {
       disputeBill: 'ทักท้วงบิล',
       proposeNoDeal: 'แจ้งว่าไม่ตกลง',
       agreeNoDeal: 'เห็นด้วยให้จบ',
+      sharePhone: 'ให้หรือซ่อนเบอร์โทร',
+      profileChanged: 'เปลี่ยนชื่อหรือช่องทางติดต่อ',
       withdrawNoDeal: 'ถอนคำว่าไม่ตกลง',
       startCardPayment: 'เริ่มจ่ายด้วยบัตร',
       cardIntentCreated: 'เปิดรายการบัตรที่ Stripe',

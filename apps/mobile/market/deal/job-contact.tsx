@@ -10,6 +10,8 @@ import { otherParty, PersonLine } from '@/market/people/person-line';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Stack } from '@/ui/layout';
+import { CallButtons, SharePhone } from './phone';
+import { RenameNotice } from './rename-notice';
 
 /** Nothing where there is neither anything to read nor anyone to write to. */
 export function ChatButton({ job, primary }: { job: Job; primary?: boolean }): ReactNode {
@@ -46,8 +48,11 @@ export function JobContact({ job, withoutChat }: JobContactProps): ReactNode {
   return (
     <Stack>
       <PersonLine person={person} role={role} />
+      <RenameNotice job={job} />
       {handle ? <Fact icon={AtSign}>{t('person.handle', { handle })}</Fact> : null}
+      <CallButtons job={job} />
       {!withoutChat && <ChatButton job={job} />}
+      <SharePhone job={job} />
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import type { Job } from '@junk-market/client';
+import type { PreviewedJob } from '@junk-market/client';
 import {
   type DealState,
   ENDED,
@@ -15,6 +15,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -52,10 +53,13 @@ function isTwoSided(situation: Situation): situation is Stage | (typeof TWO_SIDE
 }
 
 /** Where the job stands and what happens next, in a sentence. */
-export function useSituationText(job: Job): string {
-  const { t } = useTranslation('job');
+export function useSituationText(job: PreviewedJob): string {
+  const { t } = useTranslation(['job', 'outbox']);
   const name = useOtherName(job);
-  const { situation } = useNextStep(job);
+  const { situation, isMyTurn } = useNextStep(job);
+  // The usual sentence would say that the other party is looking at what has not left this device.
+  if (job.waitsOn && (!isMyTurn || job.waitsOn === 'rate'))
+    return t('outbox:situation', { what: t(`outbox:command.${job.waitsOn}`), name });
   return isTwoSided(situation)
     ? t(`next.${job.role}.${situation}`, { name })
     : t(`next.any.${situation}`, { name });
@@ -84,23 +88,28 @@ export function isUrgent({ isMyTurn, action }: NextStep): boolean {
   return isMyTurn && action !== 'rate';
 }
 
-export function StatusStamp({ job }: { job: Job }): ReactNode {
+export function StatusStamp({ job }: { job: PreviewedJob }): ReactNode {
+  const { t } = useTranslation('outbox');
   const { stage, refunded } = job.request;
-  return <StageStamp stage={stage} refunded={refunded} isUrgent={isUrgent(useNextStep(job))} />;
+  const nextStep = useNextStep(job);
+  if (job.waitsOn && !SOLD.includes(stage))
+    return <Stamp label={t('waiting')} icon={CloudUpload} tone="carbon" />;
+  return <StageStamp stage={stage} refunded={refunded} isUrgent={isUrgent(nextStep)} />;
 }
 
 /** Nothing for a request that was cancelled or expired. */
-export function JobProgress({ job }: { job: Job }): ReactNode {
-  const { t } = useTranslation('job');
+export function JobProgress({ job }: { job: PreviewedJob }): ReactNode {
+  const { t } = useTranslation(['job', 'outbox']);
   const { status } = job.request;
   const position = { step: PROGRESS.indexOf(status) + 1, steps: PROGRESS.length };
   if (position.step === 0) return null;
-  const label = t('progress', { ...position, status: t(`status.${status}`) });
+  const reached = job.waitsOn ? t('outbox:waiting') : t(`status.${status}`);
+  const label = t('progress', { ...position, status: reached });
   return <Progress label={label} {...position} />;
 }
 
 /** The stamp, the progress bar and the next step, which is announced when it changes. */
-export function JobStatus({ job }: { job: Job }): ReactNode {
+export function JobStatus({ job }: { job: PreviewedJob }): ReactNode {
   const nextStep = useSituationText(job);
   const heard = useRef(nextStep);
   useEffect(() => {

@@ -9,7 +9,7 @@ import { Photo } from '@/ui/photo';
 import { Touchable } from '@/ui/touchable';
 
 interface StoredPhotoProps extends Pick<ComponentProps<typeof Photo>, 'size'> {
-  /** The id of the request that the photo belongs to. */
+  /** The id of the request that the photo belongs to, or the scope of its chat. */
   scope: string;
   photoId: string | undefined;
   label?: string;
@@ -32,6 +32,24 @@ function StoredPhoto(props: StoredPhotoProps): ReactNode {
 /** The small picture that leads a row. */
 export function RequestThumb(props: Pick<StoredPhotoProps, 'scope' | 'photoId'>): ReactNode {
   return <StoredPhoto {...props} size="thumb" />;
+}
+
+/** One thumbnail, which opens the full picture. */
+export function SinglePhoto(props: Omit<StoredPhotoProps, 'size'> & { label: string }): ReactNode {
+  const { label, ...photo } = props;
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable aria-label={label} onPress={() => setOpen(true)}>
+        <StoredPhoto {...photo} />
+      </Touchable>
+      {isOpen && (
+        <Dialog visible title={label} onClose={() => setOpen(false)}>
+          <StoredPhoto {...props} size="whole" />
+        </Dialog>
+      )}
+    </>
+  );
 }
 
 interface PhotoStripProps extends Pick<StoredPhotoProps, 'scope' | 'asOperator'> {

@@ -9,7 +9,7 @@ import { useDraft } from '@/market/drafts/draft';
 import { useCommand } from '@/market/hooks/command';
 import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useOtherName } from '@/market/people/person-line';
-import { useOnline } from '@/market/session/client';
+
 import { toast } from '@/ui/announcer';
 import { Button } from '@/ui/button';
 import { Columns, Stack } from '@/ui/layout';
@@ -32,7 +32,7 @@ export function QuickRating({ job, children }: QuickRatingProps): ReactNode {
   const { t } = useTranslation('job', { keyPrefix: 'rating' });
   const refusalText = useRefusalText();
   const name = useOtherName(job);
-  const online = useOnline();
+
   const { requestId, stage } = job.request;
   const { draft, discard } = useRatingDraft(requestId);
   const { send, busy, refusal } = useCommand('rate');
@@ -46,7 +46,7 @@ export function QuickRating({ job, children }: QuickRatingProps): ReactNode {
     toast(t('thanks'));
   };
   // The form keeps a comment that was begun, and says when a rating is too late to count.
-  if (!online || draft?.comment || stage === 'completed') {
+  if (draft?.comment || stage === 'completed') {
     return (
       <Stack gap="sm">
         <Button icon={Star} label={t('action', { name })} onPress={toForm} />

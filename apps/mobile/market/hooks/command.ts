@@ -1,10 +1,14 @@
-import type { CommandInput, CommandName, CommandReply, Refusal, Result } from '@junk-market/domain';
+import type { Submitted } from '@junk-market/client';
+import type { CommandInput, CommandName, Refusal, Result } from '@junk-market/domain';
 import { useCallback, useState } from 'react';
 import { useClient } from '@/market/session/client';
 
 export interface CommandState<N extends CommandName> {
-  /** Never rejects. By the time it resolves, the cache holds what the command changed. */
-  send(input: CommandInput<N>): Promise<Result<CommandReply>>;
+  /**
+   * Never rejects. By the time it resolves, `useJob` shows what the command changed. One that may
+   * wait goes through the outbox, and succeeds with `isWaiting` if the server has not answered.
+   */
+  send(input: CommandInput<N>): Promise<Result<Submitted>>;
   busy: boolean;
   /** Why the last try failed, until the next try or `reset`. */
   refusal: Refusal | undefined;
@@ -20,7 +24,7 @@ export function useCommand<N extends CommandName>(name: N): CommandState<N> {
     async (input: CommandInput<N>) => {
       setRefusal(undefined);
       setUnderWay((count) => count + 1);
-      const result = await client.send(name, input);
+      const result = await client.submit(name, input);
       setUnderWay((count) => count - 1);
       if (!result.ok) setRefusal(result);
       return result;

@@ -1,4 +1,10 @@
-import { type Job, jobOf } from '@junk-market/client';
+import {
+  type Job,
+  jobOf,
+  type MarketClient,
+  type OutboxEntry,
+  withOutbox,
+} from '@junk-market/client';
 import {
   DEFAULT_SITE,
   type Doc,
@@ -22,26 +28,41 @@ export function useSite(): Site {
   return useClientValue(({ cache }) => cache.get('site', documentId.site)) ?? DEFAULT_SITE;
 }
 
-// The cache keeps a request's array until one of its documents changes, so a job can live as long.
-const jobs = new WeakMap<readonly MarketDocument[], Job | undefined>();
-
-function keptJob(documents: readonly MarketDocument[], userId: string): Job | undefined {
-  if (!jobs.has(documents)) jobs.set(documents, jobOf(documents, userId));
-  return jobs.get(documents);
+export function useOutbox(): readonly OutboxEntry[] {
+  return useClientValue(({ outbox }) => outbox.entries);
 }
 
-/** A request of which I am the seller or the accepted buyer. */
+interface KeptJob {
+  stored: Job | undefined;
+  entries?: readonly OutboxEntry[];
+  shown?: Job | undefined;
+}
+
+// The cache keeps a request's array until one of its documents changes, so a job can live as long.
+const jobs = new WeakMap<readonly MarketDocument[], KeptJob>();
+
+function keptJob({ cache, userId, outbox }: MarketClient, requestId: string): Job | undefined {
+  const documents = cache.ofRequest(requestId);
+  const { entries } = outbox;
+  const kept = jobs.get(documents) ?? { stored: jobOf(documents, userId) };
+  if (kept.entries === entries) return kept.shown;
+  const shown = kept.stored && withOutbox(kept.stored, entries);
+  jobs.set(documents, { stored: kept.stored, entries, shown });
+  return shown;
+}
+
+/** A request of which I am the seller or the accepted buyer, as it will be once the outbox is sent. */
 export function useJob(requestId: string): Job | undefined {
-  return useClientValue(({ cache, userId }) => keptJob(cache.ofRequest(requestId), userId));
+  return useClientValue((client) => keptJob(client, requestId));
 }
 
 /** My jobs in both roles, newest first. An unchanged job keeps its identity, for memoised rows. */
 export function useJobs(): readonly Job[] {
   const last = useRef<readonly Job[]>([]);
-  return useClientValue(({ cache, userId }) => {
-    const next = cache
+  return useClientValue((client) => {
+    const next = client.cache
       .ofType('request')
-      .flatMap(({ requestId }) => keptJob(cache.ofRequest(requestId), userId) ?? [])
+      .flatMap(({ requestId }) => keptJob(client, requestId) ?? [])
       .sort((a, b) => b.request.createdAt - a.request.createdAt);
     const unchanged =
       next.length === last.current.length && next.every((job, at) => job === last.current[at]);

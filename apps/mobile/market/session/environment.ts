@@ -1,6 +1,7 @@
 import type { Environment } from '@junk-market/client';
 import { APP_VERSION } from '@junk-market/client/version';
 import { Platform } from 'react-native';
+import { photoStore } from '@/platform/photos/store';
 import { randomId } from '@/platform/random';
 import { serverUrl } from '@/platform/server-url';
 import { accountStore, deviceStore } from '@/platform/storage';
@@ -11,5 +12,9 @@ export const environment: Environment = {
   isBrowser: Platform.OS === 'web',
   deviceStore,
   accountStore,
+  photos: {
+    read: (userId, photoId) => photoStore(userId).read(photoId),
+    discard: (userId, photoId) => photoStore(userId).remove(photoId),
+  },
   newId: randomId,
 };

@@ -1,4 +1,5 @@
-import type { CommandInput, CommandName, CommandReply, Refusal } from '@junk-market/domain';
+import { isQueueable, type Submitted } from '@junk-market/client';
+import type { CommandInput, CommandName, Refusal } from '@junk-market/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/market/hooks/command';
@@ -16,7 +17,7 @@ interface Sending<N extends CommandName> {
   command: N;
   /** A function runs at the press, and stops the command by giving undefined. */
   input: CommandInput<N> | (() => Prepared<N> | Promise<Prepared<N>>);
-  onDone?(reply: CommandReply): void;
+  onDone?(reply: Submitted): void;
   /** Returns true for a refusal that the caller shows itself, such as beside a field. */
   onRefused?(refusal: Refusal): boolean;
 }
@@ -33,12 +34,13 @@ function useSending<N extends CommandName>(sending: Sending<N>, look: Look) {
     if (result.ok) sending.onDone?.(result.value);
     else if (sending.onRefused?.(result)) reset();
   };
-  const disabledReason = online ? look.disabledReason : t('offline');
+  const disabledReason =
+    online || isQueueable(sending.command) ? look.disabledReason : t('offline');
   const button: ButtonProps = { ...look, busy, onPress, disabledReason };
   return { button, error: refusalText(refusal) };
 }
 
-/** Sends a command. It is disabled offline, and says above itself why a try failed. */
+/** Sends a command. It says above itself why a try failed, and is disabled offline unless it may wait. */
 export function CommandButton<N extends CommandName>({
   command,
   input,
@@ -67,7 +69,7 @@ export function CommandDialog<N extends CommandName>({
   confirm,
   ...dialog
 }: CommandDialogProps<N>): ReactNode {
-  const finish = (reply: CommandReply) => {
+  const finish = (reply: Submitted) => {
     dialog.onClose();
     onDone?.(reply);
   };

@@ -4,3 +4,7 @@ import type { Unsubscribe } from '../types';
 export function onChangeElsewhere(_key: string, _listener: () => void): Unsubscribe {
   return () => {};
 }
+
+export function onAccountChangeElsewhere(_keyPrefix: string, _listener: () => void): Unsubscribe {
+  return () => {};
+}

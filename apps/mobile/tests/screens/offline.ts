@@ -3,7 +3,7 @@ import { phone } from '../phone/state';
 import { kill, launch, openAs, signIn, signOut } from './app';
 import { market } from './market';
 import { received, takePhoto } from './steps';
-import { eventually, gone, heading, isDisabled, labelled, press, sees, type } from './user';
+import { eventually, gone, heading, labelled, press, sees, type } from './user';
 
 const BANNER = 'You are offline. This is what was saved on this device.';
 
@@ -46,7 +46,7 @@ test('the app opens with no network, and a bill written then is kept and sent la
   await press('Create bill');
   await type('Quantity', '21.5');
   await type('Unit price', '4');
-  await sees('This bill is kept on your phone. Send it when you are back online.');
+  await sees('You can send this bill now. It waits on your phone until there is a signal.');
   await kill();
 
   await launch();
@@ -56,13 +56,18 @@ test('the app opens with no network, and a bill written then is kept and sent la
   await sees('12 Jasmine Lane');
   await press('Create bill');
   expect((await labelled('Quantity')).props.value).toBe('21.5');
-  await isDisabled('Send bill');
-  await sees('You are offline');
+  await takePhoto();
+  await press('Send bill');
+  await sees(/^Your bill is waiting to be sent/);
+  await kill();
 
+  await launch();
+  await sees('Waiting to send: 1');
   await setOnline(true);
   await gone(BANNER);
-  await press('Send bill');
-  await received(people.seller, 'bill', { total: 8600 });
+  await received(people.seller, 'bill', { total: 8600, scalePhotoId: expect.any(String) });
+  await gone('Waiting to send: 1');
+  await eventually(() => expect(phone.files.size).toBe(0));
 });
 
 test('the feed resumes on reconnecting and in the foreground, and a pull refreshes it', async () => {

@@ -1,14 +1,18 @@
-import { refuse } from '@junk-market/domain';
+import { chatScope, refuse } from '@junk-market/domain';
 import { decideMessage } from '@junk-market/domain/server';
 import { type CommandHandler, replyTo } from './caller';
 import { factsFor } from './deal';
+import { missingPhoto } from './photos';
 
 export const sendMessage: CommandHandler<'sendMessage'> = async (market, caller, command) => {
   const result = await market.chats.change(command.requestId, async (chat, now) => {
     const deal = await market.deals.read(command.requestId);
     if (!deal) return refuse('notFound');
     const facts = await factsFor(market, { caller, deal, command, now });
-    return decideMessage({ chat, deal }, command, facts);
+    const decided = decideMessage({ chat, deal }, command, facts);
+    if (!decided.ok || decided.value.state === chat || !command.photoId) return decided;
+    const album = { scope: chatScope(deal.id), ownerId: caller.actor.id };
+    return (await missingPhoto(market, album, [command.photoId])) ?? decided;
   });
   return replyTo(caller.actor.id, result);
 };

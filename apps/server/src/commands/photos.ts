@@ -16,7 +16,7 @@ import { encodePhoto } from './encode-photo';
 /** A draft that outlives this uploads its photos again. */
 const UNUSED_PHOTO_LIFETIME = 3 * DAY;
 
-/** One person's photos under one request, or under `PROFILE_PHOTOS`. */
+/** One person's photos under one request, its chat, or `PROFILE_PHOTOS`. */
 export interface Album {
   scope: string;
   ownerId: string;

@@ -1,4 +1,11 @@
-import { check, documentId, idSchema, refuse } from '@junk-market/domain';
+import {
+  check,
+  documentId,
+  idSchema,
+  PROFILE_PHOTOS,
+  photoScopeSchema,
+  refuse,
+} from '@junk-market/domain';
 import { type ActionName, operatorActions } from '@junk-market/domain/operator/actions';
 import { operatorViews, type ViewName } from '@junk-market/domain/operator/views';
 import type { FastifyPluginAsync } from 'fastify';
@@ -14,7 +21,7 @@ import { RATES, requireSession } from './require-session';
 const bodyLimit = 2 * 1024 * 1024;
 
 const photoPath = z.object({
-  requestId: idSchema,
+  scope: photoScopeSchema.refine((scope) => scope !== PROFILE_PHOTOS),
   photoId: idSchema,
   size: z.enum(['full', 'thumb']),
 });
@@ -39,11 +46,11 @@ export const operatorRoutes: FastifyPluginAsync<{ market: Market }> = async (app
     );
   }
 
-  app.get('/api/operator/photos/:requestId/:photoId/:size', async ({ params }, reply) => {
+  app.get('/api/operator/photos/:scope/:photoId/:size', async ({ params }, reply) => {
     const path = check(photoPath, params);
     if (!path.ok) return sendRefusal(reply, path);
-    const { requestId, photoId, size } = path.value;
-    const photo = await market.store.getAttachment(documentId.photo(requestId, photoId), size);
+    const { scope, photoId, size } = path.value;
+    const photo = await market.store.getAttachment(documentId.photo(scope, photoId), size);
     if (!photo) return sendRefusal(reply, refuse('notFound'));
     const headers = { ...attachmentHeaders(photo.contentType), 'cache-control': 'no-store' };
     return reply.headers(headers).send(photo.data);

@@ -1,4 +1,4 @@
-import { check, idSchema, LIMITS, PROFILE_PHOTOS, refuse } from '@junk-market/domain';
+import { check, idSchema, LIMITS, photoScopeSchema, refuse } from '@junk-market/domain';
 import type { FastifyError, FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import { admit } from '../commands/caller';
@@ -12,7 +12,7 @@ import { RATES, requireSession } from './require-session';
 import { limitUploads } from './upload-limits';
 
 const photoPath = z.object({
-  scope: z.union([idSchema, z.literal(PROFILE_PHOTOS)]),
+  scope: photoScopeSchema,
   photoId: idSchema,
 });
 

@@ -55,7 +55,7 @@ async function reportRows(market: Market, reports: FiledReport[]): Promise<Repor
     subject.kind === 'message'
       ? chats
           .find(({ id }) => id === subject.requestId)
-          ?.messages.find(({ id }) => id === subject.messageId)?.text
+          ?.messages.find(({ id }) => id === subject.messageId)
       : undefined;
   const rated = await market.deals.readMany(
     reports.flatMap(({ rating }) => rating?.requestId ?? []),
@@ -68,7 +68,8 @@ async function reportRows(market: Market, reports: FiledReport[]): Promise<Repor
     id: report._id,
     reporter: named(report.reporterId),
     reported: named(report.reportedId),
-    message: messageOf(report),
+    message: messageOf(report)?.text,
+    photoId: messageOf(report)?.photoId,
     withheld: isWithheld(report),
     resolved: !report.audience.includes(index.queue('reports')),
   }));

@@ -37,11 +37,13 @@ function partIn(deal: Deal, chat: Chat | undefined, userId: string): object {
   const documents = [...project({ ...deal, archived: false }), ...messages].filter(
     ({ type, audience }) => type !== 'photo' && audience.includes(channel.user(userId)),
   );
-  const rating = deal.ratings.find(({ by }) => by === partyOf(deal, userId));
+  const party = partyOf(deal, userId);
+  const rating = deal.ratings.find(({ by }) => by === party);
   return {
     requestId: deal.id,
     documents: documents.map(contentOf),
     invited: deal.invitedIds?.includes(userId) || undefined,
+    sharedPhone: party === 'bidder' ? undefined : deal.phones?.[party],
     withheldComment: rating?.withheld ? rating.comment : undefined,
     actions: deal.log.filter(({ by }) => by === userId).map(({ type, at }) => ({ type, at })),
   };

@@ -130,7 +130,8 @@ function stepOf(
     case 'updateProfile': {
       const { type: _type, commandId: _commandId, ...given } = command;
       const chosen = withPreferences({ ...account.preferences, ...given }, facts.geography);
-      return chosen.ok ? changePreferences(account, chosen.value, facts) : chosen;
+      const changed = chosen.ok ? changePreferences(account, chosen.value, facts) : chosen;
+      return changed.ok ? countRename(account, changed.value, facts.now) : changed;
     }
     case 'applyAgain':
       if (mayCollect(account) || account.approval === 'waiting') return undefined;
@@ -173,6 +174,15 @@ function changePreferences(
   const step = { ...application, changes: { ...chosen, ...application?.changes } };
   if (chosen.cells.join() === account.cells.join()) return ok(step);
   return counting(account, { kind: 'move', key: '', at: now }, step);
+}
+
+function countRename(account: Account, step: Changes, now: number): Step {
+  const changed = { ...account, ...step.changes };
+  const isSame = (field: 'displayName' | 'contact') =>
+    (changed.preferences[field] ?? '') === (account.preferences[field] ?? '');
+  if (isSame('displayName') && isSame('contact')) return ok(step);
+  const effects = [...(step.effects ?? []), ...twice({ kind: 'copyProfile' })];
+  return counting(changed, { kind: 'rename', key: '', at: now }, { ...step, effects });
 }
 
 function unblock(account: Account, userId: string, now: number): Step | undefined {

@@ -18,6 +18,8 @@ const ALLOWANCES = {
   edit: { max: LIMITS.editsPerDay },
   /** The database remembers each cell that a person has left, and a move shows them new listings. */
   move: { max: LIMITS.movesPerDay },
+  /** Each reaches the other party of every live job. */
+  rename: { max: LIMITS.renamesPerDay },
   /** Each wakes the other person's phone. Blocking itself is never refused for this. */
   unblock: { max: LIMITS.unblocksPerDay, forEachKey: true },
   /** General events that they are told of. An operator's queues hold whatever comes beyond these. */

@@ -5,7 +5,7 @@ import { decide } from '../deal/decide';
 import type { Message } from '../deal/entities';
 import { otherRole } from '../deal/transitions';
 import type { Decision, Unstamped } from '../decision';
-import { type Doc, documentId } from '../documents';
+import { chatScope, type Doc, documentId } from '../documents';
 import { LIMITS } from '../limits';
 import { ok, type Result, refuse } from '../refusal';
 
@@ -14,7 +14,8 @@ export interface Chat {
   /** The request's id. */
   id: string;
   partyIds: string[];
-  messages: (Message & { commandId: string })[];
+  /** `ownerId` is whose photo it is. */
+  messages: (Message & { commandId: string; ownerId?: string })[];
   /** Its messages have left the devices, with the rest of the request. */
   archived: boolean;
 }
@@ -25,7 +26,7 @@ export function decideMessage(
   command: DealCommand<'sendMessage'>,
   facts: Facts,
 ): Result<Decision<Chat>> {
-  const { commandId, text, phrase } = command;
+  const { commandId, text, phrase, photoId } = command;
   const by = roleOf(deal, facts.actor);
   const messages = chat?.messages ?? [];
   const own = chat?.partyIds.includes(facts.actor.id)
@@ -38,8 +39,13 @@ export function decideMessage(
   const max = LIMITS.messagesPerPerson;
   if (own.length >= max) return refuse('repeatedTooOften', { max });
 
+  const maxPhotos = LIMITS.chatPhotosPerPerson;
+  if (photoId && own.filter((message) => message.photoId).length >= maxPhotos)
+    return refuse('repeatedTooOften', { max: maxPhotos });
+
   const id = String(Number(messages.at(-1)?.id ?? 0) + 1);
-  const message = { id, by, text, phrase, createdAt: facts.now, commandId };
+  const photo = photoId && { photoId, ownerId: facts.actor.id };
+  const message = { id, by, text, phrase, ...photo, createdAt: facts.now, commandId };
   return ok({
     state: {
       id: deal.id,
@@ -56,14 +62,21 @@ export function emptyChat({ id, archived }: Chat): Chat {
   return { id, partyIds: [], messages: [], archived };
 }
 
-export function projectMessages(chat: Chat): Unstamped<Doc<'message'>>[] {
+/** A photo is written before its message, so that no device asks for it too soon. */
+export function projectMessages(chat: Chat): Unstamped<Doc<'message' | 'photo'>>[] {
   if (chat.archived) return [];
   const audience = chat.partyIds.map(channel.user);
-  return chat.messages.map(({ commandId, ...message }) => ({
+  const photos = chat.messages.flatMap(({ photoId, ownerId }) => {
+    if (!photoId || !ownerId) return [];
+    const _id = documentId.photo(chatScope(chat.id), photoId);
+    return { _id, type: 'photo' as const, audience, ownerId };
+  });
+  const messages = chat.messages.map(({ ownerId, ...message }) => ({
     _id: documentId.part('message', chat.id, message.id),
-    type: 'message',
+    type: 'message' as const,
     audience,
     requestId: chat.id,
     ...message,
   }));
+  return [...photos, ...messages];
 }

@@ -4,7 +4,7 @@ import { addTally } from '../person';
 import { MINUTE } from '../time/calendar';
 import { type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
 import type { Payment } from './entities';
-import { AT_THE_DOOR, type Stage, statusOf } from './stages';
+import { AT_THE_DOOR, LIVE, type Stage, statusOf } from './stages';
 import { tallyOf } from './tally';
 import { TRANSITIONS } from './transitions';
 
@@ -43,6 +43,7 @@ function enterStage(deal: Deal, at: number): Deal {
       stage === 'billConfirmed'
         ? deal.payments
         : deal.payments.map((payment) => giveUp(payment, stage)),
+    ...(!LIVE.includes(stage) && { phones: undefined, formerNames: undefined }),
     archived: false,
     updatedAt: at,
   };

@@ -8,6 +8,7 @@ import {
   interruptionReasonSchema,
   itemSchema,
   type Mark,
+  phoneSchema,
   phraseSchema,
   placeSchema,
   ratesSchema,
@@ -64,6 +65,8 @@ export const dealCommands = {
   sendBill: onRequest.extend({
     lines: z.array(billLineInputSchema).min(1, 'lineRequired').max(LIMITS.billLines),
     scalePhotoId: idSchema.optional(),
+    /** The number that it is to have. It is refused if another bill was sent meanwhile. */
+    billNumber: z.int().optional(),
   }),
   confirmBill: billAnswer,
   disputeBill: billAnswer.extend({ reason }),
@@ -84,8 +87,18 @@ export const dealCommands = {
     comment: optionalText(LIMITS.textLength),
   }),
   sendMessage: onRequest
-    .extend({ text: requiredText(LIMITS.textLength).optional(), phrase: phraseSchema.optional() })
-    .refine(({ text, phrase }) => !text !== !phrase, { error: 'required', path: ['text'] }),
+    .extend({
+      text: requiredText(LIMITS.textLength).optional(),
+      phrase: phraseSchema.optional(),
+      /** Uploaded under `chatScope`. */
+      photoId: idSchema.optional(),
+    })
+    .refine(({ text, phrase, photoId }) => [text, phrase, photoId].filter(Boolean).length === 1, {
+      error: 'required',
+      path: ['text'],
+    }),
+  /** Lets the other party call during this job. Null takes the number back. */
+  sharePhone: onRequest.extend({ phone: phoneSchema.nullable() }),
 };
 
 export type DealAction = keyof typeof dealCommands;
@@ -124,4 +137,5 @@ export type SystemCommand =
   | { type: 'separate'; blockerId: string; blockedId: string }
   /** The block was lifted. */
   | { type: 'rejoin'; blockerId: string; blockedId: string }
+  | { type: 'profileChanged'; userId: string; displayName: string; contact?: string }
   | { type: 'forget'; userId: string };

@@ -8,7 +8,7 @@ import type { Result } from '../refusal';
 import type { LocalWindow, PickupWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
 import type { Bill, DealState, Payment, Progress, Quote, Rating } from './entities';
-import type { Access, Item, Mark, Place } from './parts';
+import type { Access, Item, Mark, Phone, Place } from './parts';
 import { keptPayment, openClaim } from './payments';
 import type { Party } from './transitions';
 
@@ -48,6 +48,9 @@ export interface Deal extends Progress {
   /** Part of the location ping's id, so that no outsider can ask whether the buyer has set out. */
   pingKey: string;
   handles: Partial<Record<Role, string>>;
+  /** These two are kept only while the job is live. */
+  phones?: Partial<Record<Role, Phone>>;
+  formerNames?: Partial<Record<Role, string>>;
   /** Parties who were suspended or deleted while money was owed. They lose the shared address. */
   lockedOut: string[];
   /** Marks that an operator took off the collector's record. */

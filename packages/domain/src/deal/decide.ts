@@ -15,6 +15,7 @@ import {
   stateOf,
 } from './deal';
 import { billingSteps } from './steps/billing';
+import { contactSteps } from './steps/contact';
 import { exitSteps } from './steps/exits';
 import { listingSteps } from './steps/listing';
 import { paymentSteps } from './steps/payments';
@@ -32,6 +33,7 @@ const STEPS: Steps<DealAction> = {
   ...paymentSteps,
   ...exitSteps,
   ...socialSteps,
+  ...contactSteps,
 };
 
 /** A refusal, or the next deal with its events. A command that was already done changes nothing. */
@@ -77,6 +79,7 @@ const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> 
   answerPayment: 'nobody',
   rate: 'otherParty',
   sendMessage: 'otherParty',
+  sharePhone: 'nobody',
 };
 
 /** Whose account `decide` needs as `facts.counterpart`, if anyone's. */

@@ -83,6 +83,7 @@ export const messageSchema = z.object({
   by: roleSchema,
   text: z.string().optional(),
   phrase: phraseSchema.optional(),
+  photoId: z.string().optional(),
   createdAt: instantSchema,
 });
 export type Message = z.infer<typeof messageSchema>;

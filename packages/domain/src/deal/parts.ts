@@ -94,6 +94,15 @@ export const phraseSchema = z.enum([
 ]);
 export type Phrase = z.infer<typeof phraseSchema>;
 
+/** A number that one party lets the other call. WhatsApp finds it only with its country code. */
+export const phoneSchema = z
+  .object({ number: z.string().regex(/^\+?\d{7,15}$/, 'phoneInvalid'), whatsApp: z.boolean() })
+  .refine(({ number, whatsApp }) => !whatsApp || /^\+[1-9]/.test(number), {
+    error: 'countryCodeRequired',
+    path: ['number'],
+  });
+export type Phone = z.infer<typeof phoneSchema>;
+
 /** What a deal can put against a collector's record. */
 export const markSchema = z.enum(['missedPickup', 'brokenQuote']);
 export type Mark = z.infer<typeof markSchema>;

@@ -138,7 +138,7 @@ function shared({ deal, requestId }: View): Derived[] {
     ...deal.place,
   };
   if (!LIVE.includes(deal.stage)) return [address];
-  const { doorCode, handles } = deal;
+  const { doorCode, handles, formerNames } = deal;
   return [
     address,
     {
@@ -148,6 +148,8 @@ function shared({ deal, requestId }: View): Derived[] {
       requestId,
       doorCode,
       handles,
+      phones: stateOf(deal).unreachable ? undefined : deal.phones,
+      formerNames,
       pingId: documentId.ping(pingNameOf(deal)),
     },
   ];

@@ -67,6 +67,11 @@ export const TRANSITIONS: Record<Move, Rule> = {
     onlyIf: ({ unreachable }) => !unreachable,
     otherwise: 'unreachablePerson',
   },
+  sharePhone: {
+    ...both(LIVE),
+    onlyIf: ({ unreachable }) => !unreachable,
+    otherwise: 'unreachablePerson',
+  },
   repost: {
     seller: ['cancelled', 'expired'],
     onlyIf: ({ cancellation, repostedAs }) => cancellation?.cause !== 'operator' && !repostedAs,

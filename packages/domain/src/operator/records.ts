@@ -38,6 +38,8 @@ export const reportRowSchema = z.object({
   reported: namedSchema,
   /** The words of a reported message. */
   message: z.string().optional(),
+  /** The photo of a reported message. */
+  photoId: z.string().optional(),
   /** Where a reported comment is. */
   rating: z.object({ requestId: z.string(), by: roleSchema }).optional(),
   /** The reported comment is no longer shown. */

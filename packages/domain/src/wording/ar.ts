@@ -24,6 +24,8 @@ export const wording: Wording = {
     quantityZero: 'يجب أن تكون الكمية أكبر من 0',
     piecesNotWhole: 'عدد القطع يكون بلا كسور',
     photoRequired: 'أضف صورة واحدة على الأقل',
+    phoneInvalid: 'اكتب رقم هاتف من 7 إلى 15 رقمًا',
+    countryCodeRequired: 'لواتساب، ابدأ بعلامة + ورمز بلدك',
     photoMissing: 'إحدى الصور لم تُرسل بعد',
     photoUnreadable: 'تعذّرت قراءة هذه الصورة. استخدم صورة JPEG أو PNG أو WebP',
     photoHeic: 'هذه صورة HEIC. احفظها بصيغة JPEG وحاول مرة أخرى',

@@ -25,6 +25,8 @@ export const wording = {
     piecesNotWhole: 'Pieces are whole numbers',
 
     photoRequired: 'Add at least one photo',
+    phoneInvalid: 'Enter a phone number of 7 to 15 digits',
+    countryCodeRequired: 'For WhatsApp, start with + and your country code',
     photoMissing: 'A photo has not been uploaded yet',
     photoUnreadable: 'This picture cannot be read. Use a JPEG, PNG or WebP photo',
     photoHeic: 'This is a HEIC picture. Save it as JPEG and try again',

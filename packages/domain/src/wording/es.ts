@@ -24,6 +24,8 @@ export const wording: Wording = {
     quantityZero: 'La cantidad debe ser mayor que 0',
     piecesNotWhole: 'Las piezas van en números enteros',
     photoRequired: 'Agrega al menos una foto',
+    phoneInvalid: 'Escribe un número de teléfono de 7 a 15 dígitos',
+    countryCodeRequired: 'Para WhatsApp, empieza con + y el código de tu país',
     photoMissing: 'Falta enviar una foto',
     photoUnreadable: 'No se puede leer esta imagen. Usa una foto JPEG, PNG o WebP',
     photoHeic: 'Es una imagen HEIC. Guárdala como JPEG e intenta de nuevo',

@@ -24,6 +24,8 @@ export const wording: Wording = {
     quantityZero: 'मात्रा 0 से ज़्यादा होनी चाहिए',
     piecesNotWhole: 'नग पूरी संख्या में लिखें',
     photoRequired: 'कम से कम एक फ़ोटो जोड़ें',
+    phoneInvalid: '7 से 15 अंकों का फ़ोन नंबर लिखें',
+    countryCodeRequired: 'WhatsApp के लिए + और अपने देश के कोड से शुरू करें',
     photoMissing: 'एक फ़ोटो अभी नहीं गई है',
     photoUnreadable: 'यह फ़ोटो नहीं खुल रही। JPEG, PNG या WebP फ़ोटो लगाएँ',
     photoHeic: 'यह HEIC फ़ोटो है। JPEG में सेव करके फिर कोशिश करें',

@@ -24,6 +24,8 @@ export const wording: Wording = {
     quantityZero: 'A quantidade precisa ser maior que 0',
     piecesNotWhole: 'Unidades são números inteiros',
     photoRequired: 'Adicione pelo menos uma foto',
+    phoneInvalid: 'Digite um telefone de 7 a 15 dígitos',
+    countryCodeRequired: 'Para o WhatsApp, comece com + e o código do seu país',
     photoMissing: 'Uma foto ainda não foi enviada',
     photoUnreadable: 'Não dá para abrir esta imagem. Use uma foto JPEG, PNG ou WebP',
     photoHeic: 'Esta imagem é HEIC. Salve como JPEG e tente de novo',

@@ -23,6 +23,8 @@ export const wording: Wording = {
     quantityZero: 'จำนวนต้องมากกว่า 0',
     piecesNotWhole: 'จำนวนชิ้นต้องเป็นจำนวนเต็ม',
     photoRequired: 'เพิ่มรูปอย่างน้อยหนึ่งรูป',
+    phoneInvalid: 'ใส่เบอร์โทร 7 ถึง 15 หลัก',
+    countryCodeRequired: 'สำหรับ WhatsApp ให้ขึ้นต้นด้วย + และรหัสประเทศ',
     photoMissing: 'มีรูปที่ยังส่งไม่เสร็จ',
     photoUnreadable: 'เปิดรูปนี้ไม่ได้ ใช้รูป JPEG, PNG หรือ WebP',
     photoHeic: 'รูปนี้เป็น HEIC บันทึกเป็น JPEG แล้วลองอีกครั้ง',

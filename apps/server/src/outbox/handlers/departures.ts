@@ -1,4 +1,4 @@
-// What follows when a person leaves, is suspended, or blocks another.
+// What follows when a person leaves, is suspended, blocks another, or changes their name.
 import { index, type SystemCommand } from '@junk-market/domain';
 import { hasBlocked, standingOf } from '@junk-market/domain/server';
 import type { Handler, Market } from '../../market';
@@ -21,6 +21,16 @@ export const leaveDeals: Handler<'leaveDeals'> = async (market, { id }) => {
   // A run for an older standing could have landed after the run for a newer one.
   const latest = await market.accounts.read(id);
   return !latest || standingOf(latest) === standing ? undefined : 'later';
+};
+
+/** Copies the name and contact as they stand now, and again if they have changed meanwhile. */
+export const copyProfile: Handler<'copyProfile'> = async (market, { id }) => {
+  const account = await market.accounts.read(id);
+  if (!account) return;
+  const { displayName, contact } = account.preferences;
+  await tellLiveDeals(market, id, { type: 'profileChanged', userId: id, displayName, contact });
+  const latest = (await market.accounts.read(id))?.preferences ?? account.preferences;
+  return latest.displayName === displayName && latest.contact === contact ? undefined : 'later';
 };
 
 export const endSessions: Handler<'endSessions'> = async ({ accounts, sessions }, { id }) => {

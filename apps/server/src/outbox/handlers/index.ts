@@ -3,7 +3,7 @@ import { notifyOperatorsOfTask } from '../notify';
 import { announce } from './announce';
 import { archiveChat } from './archive-chat';
 import { refund, watchIntent } from './cards';
-import { endSessions, leaveDeals, mirrorBlock } from './departures';
+import { copyProfile, endSessions, leaveDeals, mirrorBlock } from './departures';
 import { clearInbox, purge } from './purge';
 import { forgetSubscriber, push, pushNearby, syncDevices } from './push';
 import { forgetUnregistered, revokeSessions } from './sign-in';
@@ -15,6 +15,7 @@ export const HANDLERS: Handlers = {
   notifyOperators: notifyOperatorsOfTask,
   addToTally,
   archiveChat,
+  copyProfile,
   endSessions,
   revokeSessions,
   forgetUnregistered,

@@ -10,12 +10,14 @@ function sentBill(deal: Deal, billNumber: number): Bill | undefined {
 }
 
 export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
-  sendBill(deal, { lines, scalePhotoId }, { now, cashStep = 1 }) {
+  sendBill(deal, { lines, scalePhotoId, billNumber }, { now, cashStep = 1 }) {
+    const number = deal.bills.length + 1;
+    if ((billNumber ?? number) !== number) return refuse('changed');
     const priced = priceBill(lines);
     if (priced.total > LIMITS.money) return refuse('amountTooLarge', undefined, 'lines');
     const cashTotal = roundToStep(priced.total, cashStep);
     const bill: Bill = {
-      number: deal.bills.length + 1,
+      number,
       ...priced,
       cashTotal: cashTotal === priced.total ? undefined : cashTotal,
       scalePhotoId,

@@ -26,8 +26,9 @@ function without(deal: Deal, userId: string): Partial<Deal> {
   }
   const shared: Partial<Deal> = {
     log,
-
     handles: {},
+    phones: undefined,
+    formerNames: undefined,
     lockedOut: deal.lockedOut.map((id) => (id === userId ? FORGOTTEN.id : id)),
     ratings: deal.ratings.map((rating) => ({ ...rating, comment: undefined })),
     cancellation: deal.cancellation && { cause: deal.cancellation.cause },

@@ -8,6 +8,7 @@ import type { DealCommand } from '../commands';
 import { amend, type Deal, nextPartId, type Step, type Steps, tell } from '../deal';
 import type { Quote } from '../entities';
 import { priceOfRates } from '../offers';
+import { withProfile } from './contact';
 
 const isActive = ({ status }: Quote): boolean => status === 'active';
 
@@ -87,9 +88,10 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
       amend(deal.quotes, quote, { status: 'accepted' }),
       'quote.rejected',
     );
-    const handles = { seller: actor.preferences.contact, buyer: counterpart.preferences.contact };
+    const accepted: Deal = { ...deal, stage: 'accepted', acceptedQuoteId: quoteId, quotes };
+    const withSeller = withProfile(accepted, 'seller', actor.preferences);
     return ok({
-      changes: { stage: 'accepted', acceptedQuoteId: quoteId, quotes, handles },
+      changes: counterpart ? withProfile(withSeller, 'buyer', counterpart.preferences) : withSeller,
       notices: [{ userId: quote.buyer.id, event: 'quote.accepted' }, ...notices],
     });
   },

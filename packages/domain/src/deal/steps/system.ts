@@ -4,6 +4,7 @@ import type { Mark } from '../parts';
 import { withholdComment } from '../ratings';
 import { LIVE, OPEN } from '../stages';
 import { marksOf } from '../tally';
+import { changeProfile } from './contact';
 import { rejoin, removeParty, restoreParty, separate } from './departures';
 import { cancelDeal } from './exits';
 import { forget } from './forget';
@@ -55,6 +56,8 @@ export function systemStep(deal: Deal, command: SystemCommand): Step | undefined
       return removeParty(deal, command.userId);
     case 'separate':
       return separate(deal, command);
+    case 'profileChanged':
+      return changeProfile(deal, command.userId, command);
     case 'forget':
       return forget(deal, command.userId);
     default:
