@@ -163,7 +163,8 @@ export class Connection {
       this.isCurrent() &&
       (await signIn(this.options.environment, idToken, this.session.userId));
     if (session) this.session = session;
-    else if (this.isCurrent()) this.update({ session: 'expired' });
+    // A renewal that was lost on a bad line must not keep the outbox shut after a later one worked.
+    if (this.isCurrent()) this.update({ session: session ? 'active' : 'expired' });
     return !!session;
   }
 }
