@@ -73,7 +73,7 @@ test('No deal needs a reason, can be taken back, and ends the sale once agreed',
   await button(seller, 'No deal').click();
   await button(seller, 'Say No deal').click();
   await sees(dialog(seller), 'Say why');
-  await seller.getByRole('radio', { name: 'We cannot agree on the price' }).click();
+  await seller.getByRole('checkbox', { name: 'We cannot agree on the price' }).click();
   await button(seller, 'Say No deal').click();
   await sees(buyer, 'Malee says No deal');
   await button(seller, 'Go on with the sale').click();

@@ -160,7 +160,7 @@ describe('the bill', () => {
     await button(page, 'Send dispute').click();
     await sees(page, 'Say why');
     const reason = 'The weight is wrong';
-    await page.getByRole('radio', { name: reason }).click();
+    await page.getByRole('checkbox', { name: reason }).click();
     await button(page, 'Send dispute').click();
     await sees(page, 'Ravi is correcting the bill');
 

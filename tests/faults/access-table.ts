@@ -159,6 +159,7 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     sendBill: on({ lines: [{ name: 'Tin', qty: 1000, unit: 'kg', unitPrice: 100 }] }),
     confirmBill: on({ billNumber: 1 }),
     disputeBill: on({ billNumber: 1, reason: 'Too light' }),
+    dropCorrection: on({ billNumber: 1 }),
     proposeNoDeal: on({ reason: 'Too wet' }),
     markPaid: on({ method: 'cash' }),
     withdrawPayment: on({ paymentId: 'another' }),

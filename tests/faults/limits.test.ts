@@ -274,7 +274,15 @@ describe('the largest real input fits, in a script of three bytes a letter', () 
 
   test('a bill', async () => {
     const weighings = list(LIMITS.weighingsPerLine, () => 3_333_333);
-    const line = { ...LINE, name, materialId: rate(0).materialId, qty: 99_999_990, weighings };
+    const tares = weighings.map(() => 1_111_111);
+    const line = {
+      ...LINE,
+      name,
+      materialId: rate(0).materialId,
+      qty: 66_666_660,
+      weighings,
+      tares,
+    };
     expect((await bill(list(LIMITS.billLines, () => line))).status).toBe(200);
   });
 

@@ -12,6 +12,7 @@ const { ledger, webhooks } = stripe;
 // Each test decides which webhooks arrive, and in what order.
 webhooks.held = true;
 
+const TIN = { name: 'Tin', unit: 'kg', qty: 1000, unitPrice: 900 };
 const OUTAGE = { status: 500, body: { error: { type: 'api_error', message: 'Try later' } } };
 
 /** A confirmed bill of 150.00 from a seller who can take cards. */
@@ -311,6 +312,50 @@ describe('one live payment for a bill', () => {
     expect(await bill.payments()).toMatchObject([{ refund: 'done' }, { status: 'succeeded' }]);
     expect(ledger.refunds).toEqual([{ intentId: intent.id, transferReversed: true }]);
     expect(await bill.buyer.inbox(bill.requestId)).toContain('payment.refunded');
+  });
+
+  it.each([
+    [
+      'agreed to',
+      'billConfirmed',
+      { failure: 'billChanged', refund: 'done' },
+      'replaced confirmed',
+    ],
+    ['yet to answer', 'paid', { status: 'succeeded' }, 'confirmed withdrawn'],
+  ])(
+    'settles a card for the old total, with a correction that she has %s',
+    async (answer, stage, payment, statuses) => {
+      const bill = await billToPay();
+      const { seller, buyer, requestId } = bill;
+      const intent = await bill.startCard();
+      stripe.fail(intent.id, OUTAGE);
+      await buyer.send('sendBill', { requestId, lines: [TIN] });
+      if (answer === 'agreed to') await seller.send('confirmBill', { requestId, billNumber: 2 });
+      await server.settle();
+      stripe.mend();
+      ledger.pay(intent.id, CARDS.good);
+      await deliver([...eventsOf(intent), ...eventsOf(intent)]);
+      await server.advance(MINUTE);
+
+      expect(await bill.stage()).toBe(stage);
+      expect(await bill.payments()).toMatchObject([payment]);
+      const refunds = ledger.refunds.filter(({ intentId }) => intentId === intent.id);
+      expect(refunds).toHaveLength(stage === 'paid' ? 0 : 1);
+      const { bills } = await server.market.deals.read(requestId);
+      expect(bills.map(({ status }) => status).join(' ')).toBe(statuses);
+    },
+  );
+
+  it('cancels the open card when the bill is corrected, and charges the new total', async () => {
+    const bill = await billToPay();
+    const { seller, buyer, requestId } = bill;
+    const old = await bill.startCard();
+    await buyer.send('sendBill', { requestId, lines: [TIN] });
+    expect((await bill.tryCard()).body.code).toBe('changed');
+    await seller.send('confirmBill', { requestId, billNumber: 2 });
+    await server.settle();
+    expect(old.status).toBe('canceled');
+    expect((await bill.startCard()).amount).toBe(900);
   });
 
   it('counts a success that comes after the request was cancelled', async () => {

@@ -34,8 +34,12 @@ async function endInNoDeal({ seller, buyer, requestId }) {
   await buyer.send('agreeNoDeal', { requestId });
 }
 
-async function confirmAndPay({ seller, buyer, requestId }, confirmation) {
-  await seller.send('confirmBill', { requestId, ...confirmation });
+async function confirmAndPay(sale, confirmation) {
+  await sale.seller.send('confirmBill', { requestId: sale.requestId, ...confirmation });
+  await pay(sale);
+}
+
+async function pay({ seller, buyer, requestId }) {
   const { documents } = await buyer.send('markPaid', { requestId, method: 'cash' });
   const paymentId = documents.find(({ type }) => type === 'payment').id;
   await seller.send('answerPayment', { requestId, paymentId, received: true });
@@ -81,6 +85,38 @@ describe('bills', () => {
       time: () => server.advance(14 * DAY),
       noDeal: () => endInNoDeal(sale),
     }[ending]();
+    expect(await quotesKept(sale)).toBe(kept);
+  });
+
+  test.each([
+    ['he replaces before she answers', 'send', 2, '1 of 1'],
+    ['she meets with No deal', 'noDeal send', 2, '0 of 1'],
+    ['she confirms, and then agrees to correct', 'confirm send', 2, '1 of 1'],
+    ['she confirms, whose correction he takes back', 'confirm send drop', undefined, '0 of 1'],
+  ])('a low bill that %s', async (_, steps, billNumber, kept) => {
+    const sale = await billedAt(paper(100));
+    const { seller, buyer, requestId } = sale;
+    const moves = {
+      send: () => buyer.send('sendBill', { requestId, lines: [paper(600)] }),
+      noDeal: () => seller.send('proposeNoDeal', { requestId, reasonCodes: ['price'] }),
+      confirm: () => seller.send('confirmBill', { requestId, billNumber: 1 }),
+      drop: () => buyer.send('dropCorrection', { requestId, billNumber: 2 }),
+    };
+    for (const step of steps.split(' ')) await moves[step]();
+    await (billNumber ? confirmAndPay(sale, { billNumber }) : pay(sale));
+    expect(await quotesKept(sale)).toBe(kept);
+  });
+
+  test.each([
+    ['she declines', 'seller', '0 of 1'],
+    ['he takes back', 'buyer', '1 of 1'],
+  ])('a correction to a low rate that %s', async (_, who, kept) => {
+    const sale = await billedAt(paper(600));
+    const { seller, buyer, requestId } = sale;
+    await seller.send('confirmBill', { requestId, billNumber: 1 });
+    await buyer.send('sendBill', { requestId, lines: [paper(100)] });
+    await sale[who].send('dropCorrection', { requestId, billNumber: 2 });
+    await pay(sale);
     expect(await quotesKept(sale)).toBe(kept);
   });
 

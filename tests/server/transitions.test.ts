@@ -61,6 +61,7 @@ test('the stages change in these ways and no others', () => {
           (move) => `${stage}: ${move} > cancelled`,
         ),
       ),
+      'billConfirmed: seller confirmBill > paid',
       'billConfirmed: buyer markPaid > paymentClaimed',
       'paymentClaimed: buyer withdrawPayment > billConfirmed',
       'unacknowledged: buyer withdrawPayment > cancelled',

@@ -11,6 +11,7 @@ const TOLD_OF = {
   arrive: ['job.arrived', 'seller'],
   sendBill: ['bill.sent', 'seller'],
   disputeBill: ['bill.disputed', 'buyer'],
+  dropCorrection: ['bill.stands', 'other'],
   proposeNoDeal: ['noDeal.proposed', 'other'],
   withdrawNoDeal: ['noDeal.withdrawn', 'other'],
   markPaid: ['payment.claimed', 'seller'],
@@ -31,6 +32,7 @@ const MOST_TIMES = {
   'job.cantCome': 'turnBack',
   'job.nobodyHome': 'turnBack',
   'payment.withdrawn': 'withdrawPayment',
+  'bill.confirmed': 'confirmBill',
   'payment.failed': 'cardUpdated answerPayment settlePayment',
   'payment.done': 'cardUpdated answerPayment settlePayment confirmBill',
 };

@@ -54,13 +54,20 @@ const JOB_COMMANDS = {
   startTravel: [40],
   turnBack: [2, ({ dice }) => ({ reason: dice.pick(['cantCome', 'nobodyHome']) })],
   arrive: [40],
-  sendBill: [40, ({ dice, job }) => ({ lines: [someLine(dice)], billNumber: nextBillNumber(job) })],
+  sendBill: [
+    ({ request }) => (request.stage === 'arrived' ? 40 : 4),
+    ({ dice, job }) => ({ lines: [someLine(dice)], billNumber: nextBillNumber(job) }),
+  ],
   confirmBill: [
     40,
-    ({ dice, job }) => ({ billNumber: job.bill?.number, missingItemsGone: dice.chance(0.3) }),
+    ({ dice, job }) => ({
+      billNumber: job.bills.at(-1)?.number,
+      missingItemsGone: dice.chance(0.3),
+    }),
   ],
   disputeBill: [5, ({ job }) => ({ billNumber: job.bill?.number, reason: 'Too light' })],
-  proposeNoDeal: [1, () => ({ reason: 'Wet paper' })],
+  dropCorrection: [8, ({ job }) => ({ billNumber: job.bills.at(-1)?.number })],
+  proposeNoDeal: [1, () => ({ reason: 'Wet paper', reasonCodes: ['items'] })],
   agreeNoDeal: [5],
   withdrawNoDeal: [5],
   markPaid: [10, () => ({ method: 'cash' })],
@@ -117,7 +124,9 @@ async function moveOnJob(move) {
   // Without this, whoever has nothing to do but cancel would do that.
   const weights = {
     wait: 6,
-    ...Object.fromEntries(choices.map(([name, [weight]]) => [name, weight])),
+    ...Object.fromEntries(
+      choices.map(([name, [weight]]) => [name, typeof weight === 'number' ? weight : weight(job)]),
+    ),
   };
   const name = dice.weighted(weights);
   if (name === 'wait') return;

@@ -1,5 +1,5 @@
 // Every state that a deal can reach, found by playing the real `decide` from its publishing.
-import { can, dealCommands, isAroundWindow, moveOf } from '@junk-market/domain';
+import { can, currentBill, dealCommands, isAroundWindow, moveOf } from '@junk-market/domain';
 import {
   decide,
   decideForSystem,
@@ -28,7 +28,10 @@ const formAt = (now) => ({
   access: {},
   window: tomorrow({ now: () => now }),
 });
-const billOf = (unitPrice) => ({ lines: [{ name: 'Paper', unit: 'kg', qty: 1000, unitPrice }] });
+// Each version weighs a kilo more, since one that changes nothing is refused.
+const billOf = ({ bills }, unitPrice) => ({
+  lines: [{ name: 'Paper', unit: 'kg', qty: 1000 * (bills.length + 1), unitPrice }],
+});
 const claimOf = ({ payments }) => lastOf(payments.filter(({ method }) => method === 'cash'));
 
 /** Every kind of input that each command takes. */
@@ -40,9 +43,10 @@ const INPUTS = {
   answerTime: ({ timeProposal }) =>
     [true, false].map((agree) => ({ agree, proposalId: timeProposal?.id })),
   turnBack: () => [{ reason: 'cantCome' }, { reason: 'nobodyHome' }],
-  sendBill: () => [billOf(100), billOf(0)],
+  sendBill: (deal) => [billOf(deal, 100), billOf(deal, 0)],
   confirmBill: ({ bills }) => [{ billNumber: bills.length }],
   disputeBill: ({ bills }) => [{ billNumber: bills.length, reason: 'Short weight' }],
+  dropCorrection: ({ bills }) => [{ billNumber: bills.length }],
   proposeNoDeal: () => [{ reason: 'Wet' }],
   markPaid: () => [{ method: 'cash' }],
   withdrawPayment: (deal) => [{ paymentId: claimOf(deal).id }],
@@ -65,6 +69,7 @@ export function keyOf({ deal, now }) {
     awaitsReceipt: state.awaitsReceipt,
     turnedBack: state.turnedBack,
     disputed: stage === 'arrived' && state.disputed,
+    correcting: state.correcting,
     refunded: state.refunded,
     repostedAs: state.repostedAs,
     toldNobody: stage === 'open' && state.buyersTold === 0,
@@ -72,7 +77,7 @@ export function keyOf({ deal, now }) {
     blocking: deal.blocking?.length > 0,
     archived: deal.archived,
     intent: deal.payments.some(({ intent }) => intent && intent !== 'closed'),
-    donation: lastOf(deal.bills).total === 0,
+    donation: currentBill(deal.bills)?.total === 0,
     time: beforeArrival && [isAroundWindow(deal.window, now), now >= deal.window.endsAt],
   });
 }

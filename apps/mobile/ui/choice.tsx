@@ -1,5 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, type Selectable, selectionProps, selectionStyles } from './chip';
@@ -30,11 +32,12 @@ interface ChoiceProps<Value> extends FieldProps {
 function OptionRow(props: Selectable & Omit<Option<unknown>, 'value'>): ReactNode {
   const theme = useTheme();
   const { option, chosen } = selectionStyles(theme);
-  const { label, hint, icon, selected } = props;
+  const { label, hint, icon, selected, role } = props;
+  const [off, on] = role === 'radio' ? [Circle, CircleCheck] : [Square, SquareCheck];
   const tone = selected ? 'onDigits' : 'ink';
   return (
     <Touchable {...selectionProps(props)} style={[option, styles.row, selected && chosen]}>
-      <Icon icon={selected ? CircleCheck : Circle} tone={tone} />
+      <Icon icon={selected ? on : off} tone={tone} />
       <Stack gap="none" grow>
         <Text tone={tone} bold={selected || Boolean(hint)}>
           {label}
@@ -72,6 +75,37 @@ export function Choice<Value extends string | number | boolean>({
           />
         ))}
       </Group>
+    </Field>
+  );
+}
+
+interface ChecklistProps<Value> extends FieldProps {
+  value: readonly Value[];
+  onChange: (value: Value[]) => void;
+  options: readonly Option<Value>[];
+}
+
+/** Any number of a few sentences. */
+export function Checklist<Value extends string>({
+  options,
+  value: ticked,
+  onChange,
+  ...field
+}: ChecklistProps<Value>): ReactNode {
+  const toggle = (value: Value) =>
+    onChange(ticked.includes(value) ? ticked.filter((each) => each !== value) : [...ticked, value]);
+  return (
+    <Field {...field}>
+      <Stack gap="sm" role="group" aria-label={field.label}>
+        {options.map(({ value, ...option }) => (
+          <OptionRow
+            key={value}
+            {...option}
+            selected={ticked.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </Stack>
     </Field>
   );
 }

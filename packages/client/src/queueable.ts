@@ -6,6 +6,7 @@ import {
   chatScope,
   type Doc,
   priceBill,
+  restate,
   type Stage,
   statusOf,
 } from '@junk-market/domain';
@@ -58,7 +59,10 @@ const QUEUEABLE = declare({
         currency: request.currency,
       };
       const earlier = job.bills.filter((each) => each.number < number);
-      return { request: atStage(job, 'billSent'), bills: [...earlier, bill], bill };
+      const bills = [...restate(earlier, 'sent', 'replaced'), bill];
+      if (request.stage !== 'billConfirmed')
+        return { request: atStage(job, 'billSent'), bills, bill };
+      return { request: { ...request, correcting: true }, bills };
     },
   },
   rate: {

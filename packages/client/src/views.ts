@@ -7,6 +7,7 @@ import {
   type Role,
   shownDistanceKm,
   sortQuotes,
+  standingBill,
   type WorkingArea,
   wantsAny,
 } from '@junk-market/domain';
@@ -21,6 +22,7 @@ export interface Job {
   acceptedQuote?: Doc<'quote'>;
   /** Every version, oldest first. */
   bills: Doc<'bill'>[];
+  /** The confirmed version, or else the last. */
   bill?: Doc<'bill'>;
   payments: Doc<'payment'>[];
   ratings: Doc<'rating'>[];
@@ -53,7 +55,7 @@ export function jobOf(documents: readonly MarketDocument[], userId: string): Job
     quotes,
     acceptedQuote: quotes.find(({ id }) => id === request.acceptedQuoteId),
     bills,
-    bill: bills[bills.length - 1],
+    bill: standingBill(bills),
     payments: all('payment').sort(inOrderMade),
     ratings: all('rating'),
     messages: all('message').sort(inOrderMade),

@@ -11,6 +11,7 @@ export * from './api/config';
 export * from './api/queries';
 export * from './deal/bill-review';
 export * from './deal/bill-start';
+export * from './deal/bill-versions';
 export * from './deal/commands';
 export * from './deal/comparison';
 export * from './deal/entities';

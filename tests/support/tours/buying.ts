@@ -20,7 +20,14 @@ const BY_RATES = { ...MIXED, offer: { rates: [500, 400, 80_000] } };
 const WEIGHED = {
   ...BY_RATES,
   lines: [
-    { ...NEWSPAPER, item: 0, qty: 28_500, weighings: [16_000, 12_500], unitPrice: 500 },
+    {
+      ...NEWSPAPER,
+      item: 0,
+      qty: 28_500,
+      weighings: [16_500, 12_500],
+      tares: [500, 0],
+      unitPrice: 500,
+    },
     { ...CARDBOARD, item: 1, qty: 9200, unitPrice: 400 },
     { ...FRIDGE, item: 2, qty: 1000, unitPrice: 80_000 },
   ],
@@ -128,6 +135,11 @@ export const buyingTour: Tour = [
   stop('job-travelling', 'progressbar', jobAt('job', 'travelling')),
   stop('job-disputed', 'progressbar', disputed('job')),
   stop('job-bill-sent', 'progressbar', jobAt('job', 'billSent')),
+  stop('job-correcting', 'progressbar', async (town) => {
+    const { requestId } = await town.job('billConfirmed', WEIGHED);
+    await town.buyer.send('sendBill', { requestId, lines: WEIGHED.lines.slice(1) });
+    return `/job/${requestId}`;
+  }),
   stop('bill', 'textbox', jobAt('bill', 'arrived')),
   stop('bill-disputed', 'textbox', disputed('bill')),
   stop('job-to-pay', 'progressbar', jobAt('job', 'billConfirmed')),

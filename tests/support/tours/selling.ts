@@ -85,6 +85,14 @@ async function correctedBill(server) {
   return billed;
 }
 
+async function correctedOnceConfirmed(server) {
+  const billed = await shortBill(server);
+  const { seller, buyer, requestId } = billed;
+  await seller.send('confirmBill', { requestId, billNumber: 1 });
+  await buyer.send('sendBill', { requestId, lines: FAIR_BILL });
+  return billed;
+}
+
 async function cancelled(server) {
   const open = await sale(server, 'open');
   await open.seller.send('cancel', { requestId: open.requestId });
@@ -134,6 +142,7 @@ export const sellingTour: Tour = [
   stop('request-quotes', threeQuotes, '/request/[id]', PIN),
   dialogAt(stop('accept', threeQuotes, '/request/[id]', PIN), /^Accept/),
   stop('request-accepted', at('accepted'), '/request/[id]', PIN),
+  stop('request-weighing', at('arrived'), '/request/[id]', PIN),
   stop('request-money-due', at('billConfirmed'), '/request/[id]', PIN),
   stop('request-cash-claimed', at('paymentClaimed'), '/request/[id]', PIN),
   stop('request-paid', at('paid'), '/request/[id]', PIN),
@@ -143,5 +152,6 @@ export const sellingTour: Tour = [
   stop('bill-fair', at('billSent'), '/review/[id]', LINE),
   stop('bill-review', shortBill, '/review/[id]', LINE),
   dialogAt(stop('dispute', shortBill, '/review/[id]', LINE), 'Dispute'),
+  stop('bill-correction', correctedOnceConfirmed, '/review/[id]', LINE),
   stop('bill-corrected', correctedBill, '/review/[id]', LINE),
 ];

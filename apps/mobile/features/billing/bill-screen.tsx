@@ -2,7 +2,7 @@ import type { Job, Submitted } from '@junk-market/client';
 import { BEFORE_ARRIVAL, can } from '@junk-market/domain';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { DisputeNotice } from '@/market/deal/dispute-notice';
@@ -20,7 +20,7 @@ import { LeaderRow, Slip } from '@/ui/slip';
 import { AddLines } from './add-lines';
 import { BackToJob } from './back-to-job';
 import { LineSlip } from './line-slip';
-import { QuoteNotice } from './quote-notice';
+import { QuoteNotice, QuoteReminder } from './quote-notice';
 import { type BillForm, useBillForm } from './use-bill-form';
 
 const LINES_AT_FIRST = 3;
@@ -34,16 +34,23 @@ export function BillScreen(): ReactNode {
   const { t } = useTranslation('billing');
   return (
     <JobGate title={t('bill.title')} only="buyer">
-      {(job) =>
-        isWritable(job) ? <BillEditor job={job} /> : <BackToJob requestId={job.request.requestId} />
-      }
+      {(job) => <UntilSent job={job} />}
     </JobGate>
   );
+}
+
+/** The editor closes once the bill that it was opened for has been sent. */
+function UntilSent({ job }: { job: Job }): ReactNode {
+  const sent = job.bills.filter(({ status }) => status !== 'draft').length;
+  const [sentBefore] = useState(sent);
+  if (isWritable(job) && sent <= sentBefore) return <BillEditor job={job} />;
+  return <BackToJob requestId={job.request.requestId} />;
 }
 
 function BillEditor({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('billing', { keyPrefix: 'bill' });
   const online = useOnline();
+  const name = useOtherName(job);
   const form = useBillForm(job);
   const { requestId } = job.request;
   // React draws the other lines in the background, so that a long bill opens at once.
@@ -51,12 +58,13 @@ function BillEditor({ job }: { job: Job }): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={useOtherName(job)}
+      subtitle={name}
       back={`/job/${requestId}`}
       actions={<SendBar job={job} form={form} />}
     >
       <JobNotices job={job} />
       <DisputeNotice job={job} />
+      {job.bill?.status === 'confirmed' && <Banner message={t('needsAgreement', { name })} />}
       {form.unsaved && <Banner kind="warning" message={t('unsaved')} />}
       {!online && !form.unsaved && <Banner message={t('kept')} />}
       {form.rows.slice(0, drawn).map(({ id }, index) => (
@@ -66,10 +74,11 @@ function BillEditor({ job }: { job: Job }): ReactNode {
           control={form.control}
           setValue={form.setValue}
           index={index}
+          startsHere={id === form.firstToWeigh}
           onRemove={form.remove}
         />
       ))}
-      <QuoteNotice job={job} lines={form.inputs} />
+      <QuoteNotice job={job} form={form} />
       <AddLines form={form} />
       <Slip>
         <PhotoField
@@ -84,7 +93,8 @@ function BillEditor({ job }: { job: Job }): ReactNode {
   );
 }
 
-function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): ReactNode {
+function SendBar({ job, form }: { job: Job; form: BillForm }): ReactNode {
+  const { request } = job;
   const { t } = useTranslation(['billing', 'buying']);
   const format = useFormat();
   const { requestId, currency } = request;
@@ -95,6 +105,7 @@ function SendBar({ job: { request }, form }: { job: Job; form: BillForm }): Reac
   return (
     <>
       <LeaderRow strong label={t('bill.total')} value={format.money(form.total, currency)} />
+      <QuoteReminder job={job} form={form} />
       {can(request, 'buyer', 'arrive') && (
         <CommandButton
           command="arrive"

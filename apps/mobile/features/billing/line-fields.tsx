@@ -1,10 +1,11 @@
 import { LIMITS, type Unit, unitSchema } from '@junk-market/domain';
+import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import type { Control, UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
-import { useLineWorking } from '@/market/deal/bill-slip';
+import { useLineWorking, Weighings } from '@/market/deal/bill-slip';
 import { MoneyField, QuantityField } from '@/market/fields/amount-fields';
 import { FormField, useTextField } from '@/market/forms/fields';
 import { Button } from '@/ui/button';
@@ -21,41 +22,75 @@ interface LineFieldsProps {
   index: number;
   line: DraftLine;
   currency: string;
+  /** Its weight is the first thing to type. */
+  startsHere: boolean;
 }
 
+type WeightName = `${'weighings' | 'tares'}.${number}`;
+
 export function LineFields(props: LineFieldsProps): ReactNode {
-  const { control, setValue, index, line, currency } = props;
+  const { control, setValue, index, line, currency, startsHere } = props;
   const { t } = useTranslation(['billing', 'buying']);
   const name = useTextField(control, `lines.${index}.name`);
   const unitPrice = useTextField(control, `lines.${index}.unitPrice`);
-  const [weighedMore, setWeighedMore] = useState(false);
-  const { unit, weighings } = line;
+  const [focused, setFocused] = useState<WeightName | undefined>(
+    startsHere ? 'weighings.0' : undefined,
+  );
+  const { unit, weighings, tares } = line;
   const weighMore = () => {
-    setWeighedMore(true);
+    setFocused(`weighings.${weighings.length}`);
     setValue(`lines.${index}.weighings`, [...weighings, '']);
+    if (tares) setValue(`lines.${index}.tares`, [...tares, '']);
   };
+  const takeOffSack = () => {
+    setFocused(`tares.${weighings.length - 1}`);
+    setValue(
+      `lines.${index}.tares`,
+      weighings.map(() => ''),
+    );
+  };
+  const weight = (field: WeightName, label: string) => (
+    <Weight
+      key={field}
+      control={control}
+      name={`lines.${index}.${field}`}
+      label={label}
+      unit={unit}
+      autoFocus={field === focused}
+    />
+  );
+  const loads = weighings.map((_, at) =>
+    weight(
+      `weighings.${at}`,
+      at === 0 ? t('bill.quantity') : t('bill.weighing', { number: at + 1 }),
+    ),
+  );
+  const price = <MoneyField {...unitPrice} label={t('bill.unitPrice')} currency={currency} />;
   const units = unitSchema.options.map((value) => ({ value, label: t(`buying:unit.${value}`) }));
   return (
     <>
       {isFreeText(line) && (
         <TextField {...name} label={t('bill.name')} maxLength={LIMITS.nameLength} />
       )}
-      <Columns>
-        <Stack gap="sm">
-          {weighings.map((_, at) => (
-            <Weighing
-              // biome-ignore lint/suspicious/noArrayIndexKey: a weighing is known by its position
-              key={at}
-              control={control}
-              index={index}
-              at={at}
-              unit={unit}
-              autoFocus={weighedMore}
-            />
+      {tares && unit === 'kg' ? (
+        <>
+          {loads.map((load, at) => (
+            <Columns key={load.key}>
+              {load}
+              {weight(
+                `tares.${at}`,
+                at === 0 ? t('bill.sack') : t('bill.sackOf', { number: at + 1 }),
+              )}
+            </Columns>
           ))}
-        </Stack>
-        <MoneyField {...unitPrice} label={t('bill.unitPrice')} currency={currency} />
-      </Columns>
+          {price}
+        </>
+      ) : (
+        <Columns>
+          <Stack gap="sm">{loads}</Stack>
+          {price}
+        </Columns>
+      )}
       <Row justify="between">
         {!line.materialId && (
           <FormField control={control} name={`lines.${index}.unit`}>
@@ -67,22 +102,28 @@ export function LineFields(props: LineFieldsProps): ReactNode {
         {unit === 'kg' && weighings.length < LIMITS.weighingsPerLine && (
           <Button variant="quiet" icon={Plus} label={t('bill.weighMore')} onPress={weighMore} />
         )}
+        {unit === 'kg' && !tares && (
+          <Button
+            variant="quiet"
+            icon={Minus}
+            label={t('bill.takeOffSack')}
+            onPress={takeOffSack}
+          />
+        )}
       </Row>
     </>
   );
 }
 
-interface WeighingProps extends Pick<LineFieldsProps, 'control' | 'index'> {
-  at: number;
+interface WeightProps extends Pick<LineFieldsProps, 'control'> {
+  name: `lines.${number}.${WeightName}`;
+  label: string;
   unit: Unit;
   autoFocus: boolean;
 }
 
-function Weighing({ control, index, at, ...look }: WeighingProps): ReactNode {
-  const { t } = useTranslation('billing', { keyPrefix: 'bill' });
-  const field = useTextField(control, `lines.${index}.weighings.${at}`);
-  const label = at === 0 ? t('quantity') : t('weighing', { number: at + 1 });
-  return <QuantityField {...field} {...look} label={label} />;
+function Weight({ control, name, ...look }: WeightProps): ReactNode {
+  return <QuantityField {...useTextField(control, name)} {...look} />;
 }
 
 interface LineAmountProps {
@@ -98,6 +139,7 @@ export function LineAmount({ reading, currency, quotedRate }: LineAmountProps): 
   const { input, unitPrice, amount } = reading;
   return (
     <>
+      {input && <Weighings line={input} />}
       <LeaderRow
         label={input ? workingOf({ ...input, amount }) : t('amount')}
         value={format.money(amount, currency)}

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode, useState } from 'react';
 import { type Control, type UseFormSetValue, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRateText } from '@/market/deal/quote-terms';
 import { useAmountText } from '@/market/fields/amount-fields';
 import { useMaterials } from '@/market/hooks/materials';
 import { IconButton } from '@/ui/button';
@@ -20,17 +21,19 @@ interface LineSlipProps {
   control: Control<BillLines>;
   setValue: UseFormSetValue<BillLines>;
   index: number;
+  startsHere: boolean;
   onRemove(index: number): void;
 }
 
 export const LineSlip = memo(function LineSlip(props: LineSlipProps): ReactNode {
-  const { job, control, setValue, index, onRemove } = props;
+  const { job, control, setValue, index, startsHere, onRemove } = props;
   const { currency } = job.request;
   const line = useWatch({ control, name: `lines.${index}` });
   const reading = readLine(line, useAmountText(currency));
   const { item = -1, unit } = line;
   const quotedRate = job.items[item]?.unit === unit ? job.acceptedQuote?.rates?.[item] : undefined;
   const { t } = useTranslation('billing');
+  const rateText = useRateText(currency);
   const { cramped } = useTheme();
   const name = useMaterials().nameOf(line);
   const title = isFreeText(line) ? t('bill.line', { number: index + 1 }) : name;
@@ -51,11 +54,15 @@ export const LineSlip = memo(function LineSlip(props: LineSlipProps): ReactNode 
         />
       </Row>
       {cramped && heading}
+      {typeof quotedRate === 'number' && (
+        <Text tone="faded">{t('bill.agreed', { rate: rateText(quotedRate, unit) })}</Text>
+      )}
       <LineFields
         control={control}
         setValue={setValue}
         index={index}
         line={line}
+        startsHere={startsHere}
         currency={currency}
       />
       <LineAmount reading={reading} currency={currency} quotedRate={quotedRate ?? 0} />

@@ -25,7 +25,7 @@ export function PaymentScreen(): ReactNode {
   return (
     <JobGate title={t('payment.title')} only="buyer">
       {(job) =>
-        [...MONEY_OWED, ...SOLD].includes(job.request.stage) ? (
+        [...MONEY_OWED, ...SOLD].includes(job.request.stage) && !job.request.correcting ? (
           <Payment job={job} />
         ) : (
           <BackToJob requestId={job.request.requestId} />

@@ -2,12 +2,13 @@ import { type Job, nextBillNumber } from '@junk-market/client';
 import {
   type BillLineInput,
   type CommandInput,
+  currentBill,
   type OpenLine,
   type Refusal,
   startingLines,
   sum,
 } from '@junk-market/domain';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useDraft } from '@/market/drafts/draft';
 import { type ChangePhotos, markMissing } from '@/market/drafts/picked-photos';
@@ -27,6 +28,8 @@ import {
 export interface BillForm extends Pick<DraftForm<BillLines>, 'control' | 'setValue'> {
   /** One for each line, with an id that lasts while other lines come and go. */
   rows: { id: string }[];
+  /** The row of the first line that still needed its weight when the form opened. */
+  firstToWeigh: string | undefined;
   photos: BillDraft['photos'];
   total: number;
   /** Each line as it would be sent, or undefined while it is not filled in. */
@@ -48,12 +51,12 @@ export function useBillForm(job: Job): BillForm {
   const { rateCard } = useUser();
   const text = useAmountText(currency);
   const { draft, save, discard, unsaved } = useDraft(`bill.${requestId}`, billDraftSchema);
-  const ofItems = startingLines(items, acceptedQuote?.rates, rateCard);
+  const ofItems = startingLines(items, acceptedQuote, rateCard);
   // A bill that waited and was refused is newer than any that the server has.
   const unsent = useOutbox().flatMap(({ command }) =>
     command.type === 'sendBill' && command.requestId === requestId ? command : [],
   );
-  const bill = unsent.at(-1) ?? job.bill;
+  const bill = unsent.at(-1) ?? currentBill(job.bills);
   const start = (): BillDraft => ({
     lines: (bill?.lines ?? ofItems).map((line) => draftLineOf(line, text)),
     photos: bill?.scalePhotoId ? [{ id: bill.scalePhotoId, uploaded: true }] : [],
@@ -68,6 +71,7 @@ export function useBillForm(job: Job): BillForm {
     ),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const [firstToWeigh] = useState(fields.find(({ weighings }) => !weighings[0])?.id);
   const isFinished = useRef(false);
   const changePhotos: ChangePhotos = (update) => {
     // An upload may end after the bill has gone, and must not begin a new draft.
@@ -78,6 +82,7 @@ export function useBillForm(job: Job): BillForm {
     control: form.control,
     setValue: form.setValue,
     rows: fields,
+    firstToWeigh,
     photos,
     inputs: readings.map(({ input }) => input),
     total: sum(readings.map(({ amount }) => amount)),

@@ -24,6 +24,7 @@ import { Fact } from '@/ui/fact';
 import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
+import { CorrectBillButton, CorrectionNotice } from './bill-correction';
 import { JobStep } from './job-step';
 import { NavigateButton } from './navigate-button';
 import { QuoteSummary } from './quote-summary';
@@ -58,6 +59,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
     >
       <JobNotices job={job} />
       <DisputeNotice job={job} />
+      <CorrectionNotice job={job} />
       <Slip>
         <JobStatus job={job} />
         <TakeBackPayment job={job} />
@@ -69,7 +71,9 @@ function JobDetail({ job }: { job: Job }): ReactNode {
           currency={currency}
           role="buyer"
           totalLabel={isPaid ? paidLabel : undefined}
-        />
+        >
+          <CorrectBillButton job={job} />
+        </BillSlip>
       )}
       <Whereabouts job={job} />
     </Screen>
@@ -83,7 +87,10 @@ function Particulars({ job }: { job: Job }): ReactNode {
   return (
     <>
       <Slip>
-        <JobContact job={job} withoutChat={stage === 'billSent' || stage === 'paymentClaimed'} />
+        <JobContact
+          job={job}
+          withoutChat={!!request.correcting || stage === 'billSent' || stage === 'paymentClaimed'}
+        />
       </Slip>
       <Slip>
         <PhotoStrip scope={requestId} photoIds={request.photos} />

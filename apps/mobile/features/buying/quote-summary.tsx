@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { ItemList } from '@/market/deal/item-list';
+import { useRateText } from '@/market/deal/quote-terms';
 import { LeaderRow, Rule } from '@/ui/slip';
 import { Figure, Text } from '@/ui/text';
-import { useRateText } from './wording';
 
 /** The items with what I offered for them. It stands inside a slip. */
 export function QuoteSummary({ quote }: { quote: Doc<'quote'> }): ReactNode {

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRateText } from '@/market/deal/quote-terms';
 import { MaterialGrid } from '@/market/fields/material-tiles';
 import { type NamedMaterial, useOfferedMaterials } from '@/market/hooks/materials';
 import { useConfig, useUser } from '@/market/session/client';
@@ -7,7 +8,6 @@ import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { RateDialog } from './rate-dialog';
-import { useRateText } from './wording';
 
 export function RateCardScreen(): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'rateCard' });

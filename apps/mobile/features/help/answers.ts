@@ -16,6 +16,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
@@ -67,6 +68,7 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   emptyFeed: ['buyer', SearchX],
   rateCard: ['buyer', Tags],
   atTheDoor: ['buyer', Truck],
+  wrongBill: ['buyer', Pencil],
   cannotCome: ['buyer', DoorClosed],
   worse: ['buyer', ImageOff],
   unacknowledged: ['buyer', HandCoins],

@@ -43,6 +43,7 @@ export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
   'bill.sent': ReceiptText,
   'bill.disputed': TriangleAlert,
   'bill.confirmed': HandCoins,
+  'bill.stands': HandCoins,
   'payment.claimed': HandCoins,
   'payment.withdrawn': TriangleAlert,
   'payment.unacknowledged': TriangleAlert,

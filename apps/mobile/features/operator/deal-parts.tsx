@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { BillSlip } from '@/market/deal/bill-slip';
 import { PhotoStrip, SinglePhoto } from '@/market/deal/photo-strip';
+import { useReasonText } from '@/market/deal/reasons';
 import { usePersonName } from '@/market/people/person-line';
 import { Bubble } from '@/ui/bubble';
 import { Section } from '@/ui/layout';
@@ -43,10 +44,12 @@ export function Quotes({ deal: { quotes, currency } }: Part): ReactNode {
 
 export function Bills({ deal: { requestId, bills, currency } }: Part): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'deal' });
+  const { ofDispute } = useReasonText();
   return bills.map((bill) => (
     <Section key={bill.number} title={t(`bill.${bill.status}`, { number: bill.number })}>
       <BillSlip bill={bill} currency={currency} role="seller" totalLabel={t('billTotal')}>
-        {bill.disputeReason ? <Text tone="red">{bill.disputeReason}</Text> : null}
+        {ofDispute(bill) ? <Text tone="red">{ofDispute(bill)}</Text> : null}
+        {bill.metNoDeal && <Text tone="red">{t('metNoDeal')}</Text>}
         {bill.scalePhotoId ? (
           <PhotoStrip asOperator scope={requestId} photoIds={[bill.scalePhotoId]} />
         ) : null}

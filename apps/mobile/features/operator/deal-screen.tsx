@@ -10,6 +10,7 @@ import { ItemList } from '@/market/deal/item-list';
 import { useRouteId } from '@/market/deal/job-gate';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { WindowFact } from '@/market/deal/pickup-facts';
+import { useReasonText } from '@/market/deal/reasons';
 import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Stack } from '@/ui/layout';
@@ -33,7 +34,7 @@ function InviteButton({ requestId }: { requestId: string }): ReactNode {
 function Overview({ deal }: { deal: DealFile }): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'deal' });
   const { requestId, stage, cancellation, buyer } = deal;
-  const said = cancellation?.reason ?? deal.noDeal?.reason;
+  const said = useReasonText().ofEnd(cancellation ?? deal.noDeal);
   return (
     <Slip>
       <DealStatus deal={deal} />

@@ -3,25 +3,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useLineWorking } from '@/market/deal/bill-slip';
+import { useReasonText } from '@/market/deal/reasons';
 import { useMaterials } from '@/market/hooks/materials';
 import { Stack } from '@/ui/layout';
 import { LeaderRow, Rule, Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
 
 interface BillChangesProps {
-  disputed: Doc<'bill'>;
+  earlier: Doc<'bill'>;
   bill: Doc<'bill'>;
 }
 
-/** How a corrected bill differs from the one that the seller disputed. */
-export function BillChanges({ disputed, bill }: BillChangesProps): ReactNode {
+/** How a corrected bill differs from an earlier version. */
+export function BillChanges({ earlier, bill }: BillChangesProps): ReactNode {
   const { t } = useTranslation('selling', { keyPrefix: 'review.changes' });
   const format = useFormat();
-  const changes = billChanges(disputed.lines, bill.lines);
+  const reason = useReasonText().ofDispute(earlier);
+  const title = t(earlier.status === 'disputed' ? 'title' : 'corrected');
+  const changes = billChanges(earlier.lines, bill.lines);
   return (
-    <Slip accessibilityLabel={t('title')}>
-      <Text variant="heading">{t('title')}</Text>
-      <Text tone="faded">{t('youSaid', { reason: disputed.disputeReason ?? '' })}</Text>
+    <Slip accessibilityLabel={title}>
+      <Text variant="heading">{title}</Text>
+      {reason ? <Text tone="faded">{t('youSaid', { reason })}</Text> : null}
+      {earlier.status === 'confirmed' && <Text>{t('yourChoice')}</Text>}
       {changes.map((change, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a change is known by its position
         <LineChange key={index} {...change} currency={bill.currency} />
@@ -32,7 +36,7 @@ export function BillChanges({ disputed, bill }: BillChangesProps): ReactNode {
         </Text>
       )}
       <Rule />
-      <LeaderRow label={t('totalBefore')} value={format.money(disputed.total, bill.currency)} />
+      <LeaderRow label={t('totalBefore')} value={format.money(earlier.total, bill.currency)} />
       <LeaderRow strong label={t('totalNow')} value={format.money(bill.total, bill.currency)} />
     </Slip>
   );

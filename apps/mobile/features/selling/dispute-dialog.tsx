@@ -1,12 +1,9 @@
-import type { Doc, Refusal } from '@junk-market/domain';
+import { type DisputeCode, type Doc, disputeCodeSchema } from '@junk-market/domain';
 import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonField } from '@/market/fields/reason-field';
-import { useRefusalText } from '@/market/hooks/refusal-text';
+import { ReasonField, useReasonForm } from '@/market/fields/reason-field';
 import { CommandDialog } from '@/market/widgets/command-button';
-
-const USUAL_REASONS = ['weight', 'rate', 'missing'] as const;
 
 interface DisputeDialogProps {
   /** It stays mounted while closed, so that a look back at the bill loses nothing typed. */
@@ -21,33 +18,28 @@ interface DisputeDialogProps {
 export function DisputeDialog(props: DisputeDialogProps): ReactNode {
   const { visible, bill, missingItemsGone, buyerName, onDone, onClose } = props;
   const { t } = useTranslation('selling', { keyPrefix: 'dispute' });
-  const refusalText = useRefusalText();
-  const [reason, setReason] = useState('');
-  const [fault, setFault] = useState<Refusal>();
-  const showBesideField = (refusal: Refusal) => {
-    if (refusal.field === 'reason') setFault(refusal);
-    return refusal.field === 'reason';
-  };
+  const form = useReasonForm<DisputeCode>();
   if (!visible) return null;
   return (
     <CommandDialog
       command="disputeBill"
-      input={{ requestId: bill.requestId, billNumber: bill.number, reason, missingItemsGone }}
+      input={{
+        requestId: bill.requestId,
+        billNumber: bill.number,
+        ...form.value,
+        missingItemsGone,
+      }}
       title={t('title')}
       message={t('message', { name: buyerName })}
       confirm={{ label: t('send'), icon: Send }}
-      onRefused={showBesideField}
+      onRefused={form.showRefusal}
       onDone={onDone}
       onClose={onClose}
     >
       <ReasonField
-        usual={USUAL_REASONS.map((name) => t(`usual.${name}`))}
-        value={reason}
-        onChange={(next) => {
-          setReason(next);
-          setFault(undefined);
-        }}
-        error={refusalText(fault)}
+        form={form}
+        codes={disputeCodeSchema.options}
+        labelOf={(code) => t(`usual.${code}`)}
       />
     </CommandDialog>
   );

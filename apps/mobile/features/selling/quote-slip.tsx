@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +27,14 @@ export const QuoteSlip = memo(function QuoteSlip(props: QuoteSlipProps): ReactNo
   const { quote, isFirst, warning, onAccept } = props;
   const { t } = useTranslation(['selling', 'common']);
   const online = useOnline();
-  const { name, price, distance, leaves } = useQuoteWords()(quote);
+  const { name, price, terms, distance, leaves } = useQuoteWords()(quote);
   return (
     <Slip accessibilityLabel={t('quotes.from', { name })}>
       <Row justify="between">
         <Text>{t('quotes.youReceive')}</Text>
         <Figure variant="title">{price}</Figure>
       </Row>
+      <Fact icon={Scale}>{terms}</Fact>
       {warning && (
         <Fact icon={TriangleAlert} tone="red" bold>
           {warning}

@@ -1,12 +1,15 @@
 import { type Doc, ratingAverage } from '@junk-market/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { useQuoteTerms } from '@/market/deal/quote-terms';
 import { useMaterials } from '@/market/hooks/materials';
 import { usePersonName } from '@/market/people/person-line';
 
 export interface QuoteWords {
   name: string;
   price: string;
+  /** A lump sum or rates, and on what amounts. */
+  terms: string;
   distance: string;
   /** What the buyer would leave behind. */
   leaves: string | undefined;
@@ -17,10 +20,12 @@ export function useQuoteWords(): (quote: Doc<'quote'>) => QuoteWords {
   const { t } = useTranslation(['selling', 'job']);
   const format = useFormat();
   const personName = usePersonName();
+  const termsOf = useQuoteTerms();
   const { nameOf } = useMaterials();
   return ({ buyer, rates, about, distanceKm, message, ...quote }) => {
     const name = personName(buyer);
     const price = format.money(quote.price, quote.currency);
+    const terms = termsOf({ rates, about });
     const distance =
       distanceKm > 0
         ? t('quotes.away', { distance: format.distance(distanceKm) })
@@ -32,10 +37,10 @@ export function useQuoteWords(): (quote: Doc<'quote'>) => QuoteWords {
     const rating = stars
       ? t('quotes.spoken.rated', { stars, count: buyer.tally.ratingCount })
       : t('quotes.spoken.unrated');
-    const phrases = [distance, leaves, message].flatMap((words) =>
+    const phrases = [terms, distance, leaves, message].flatMap((words) =>
       words ? t('sentence', { words }) : [],
     );
     const spoken = [t('quotes.spoken.offer', { name, price }), rating, ...phrases].join(' ');
-    return { name, price, distance, leaves, spoken };
+    return { name, price, terms, distance, leaves, spoken };
   };
 }

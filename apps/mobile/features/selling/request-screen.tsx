@@ -24,6 +24,7 @@ import { Button, type ButtonProps } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Screen, type ScreenHandle } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
+import { AgreedTerms } from './agreed-terms';
 import { claimOf, PaymentSlip } from './payment-slip';
 import { DecidedQuotes, OpenQuotes } from './quotes';
 import { Repost } from './repost';
@@ -68,6 +69,7 @@ function Request({ job }: { job: Job }): ReactNode {
         <BuyersTold job={job} />
       </Slip>
       {stage === 'open' && <PushOffer of="quotes" />}
+      <AgreedTerms job={job} />
       <PaymentSlip job={job} />
       <OpenQuotes job={job} onAccepted={() => screen.current?.scrollToTop()} />
       {buyer && (

@@ -2,16 +2,19 @@ import type { Job } from '@junk-market/client';
 import { can, type Doc, SOLD, standingPayment } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
 import Hand from 'lucide-react-native/icons/hand';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useState } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { BillSlip } from '@/market/deal/bill-slip';
 import { JobGate } from '@/market/deal/job-gate';
 import { JobNotices } from '@/market/deal/job-notices';
 import { PhotoStrip } from '@/market/deal/photo-strip';
+import { useReasonText } from '@/market/deal/reasons';
 import { useOtherName } from '@/market/people/person-line';
 import { CommandButton } from '@/market/widgets/command-button';
 import { ReadAloud } from '@/market/widgets/read-aloud';
@@ -20,11 +23,12 @@ import { Button } from '@/ui/button';
 import { Fact } from '@/ui/fact';
 import { Section } from '@/ui/layout';
 import { Panes } from '@/ui/panes';
-import { Screen } from '@/ui/screen';
+import { Screen, type ScreenHandle } from '@/ui/screen';
 import { LeaderRow } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
 import { BillChanges } from './bill-changes';
 import { useBillFindings } from './bill-findings';
+import { useBillUnderReview } from './bill-under-review';
 import { BillVerdict, type MissingItemsAnswer } from './bill-verdict';
 import { DisputeDialog } from './dispute-dialog';
 import { useMoneyDue } from './money-due';
@@ -41,10 +45,12 @@ export function ReviewScreen(): ReactNode {
 function Review({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('selling');
   const name = useOtherName(job);
-  const due = useMoneyDue(job);
+  const { bill, earlier, isUnseen, markSeen } = useBillUnderReview(job);
+  const due = useMoneyDue({ ...job, bill });
+  const reason = useReasonText().ofDispute(bill);
+  const screen = useRef<ScreenHandle>(null);
   const [disputing, setDisputing] = useState(false);
   const { request, acceptedQuote } = job;
-  const [bill, earlier] = job.bills.filter(({ status }) => status !== 'draft').reverse();
   // Held by bill number, since a corrected bill may leave out something else.
   const [goneFromBill, setGoneFromBill] = useState<number>();
   const answer: MissingItemsAnswer = {
@@ -67,12 +73,33 @@ function Review({ job }: { job: Job }): ReactNode {
         label={t(bill.total === 0 ? 'review.confirmDonation' : 'review.confirm')}
         onDone={toDetail}
       />
-      <Button
-        variant="danger"
-        icon={Hand}
-        label={t('dispute.action')}
-        onPress={() => setDisputing(true)}
-      />
+      {can(request, 'seller', 'disputeBill') ? (
+        <Button
+          variant="danger"
+          icon={Hand}
+          label={t('dispute.action')}
+          onPress={() => setDisputing(true)}
+        />
+      ) : (
+        <CommandButton
+          command="dropCorrection"
+          input={{ requestId: request.requestId, billNumber: bill.number }}
+          icon={X}
+          label={t('review.keepConfirmed')}
+          onDone={toDetail}
+        />
+      )}
+    </>
+  );
+  const showChange = () => {
+    markSeen();
+    setDisputing(false);
+    screen.current?.scrollToTop();
+  };
+  const changed = isUnseen && (
+    <>
+      <Banner kind="error" message={t('review.justChanged', { name })} />
+      <Button icon={Eye} label={t('review.seeChange')} onPress={showChange} />
     </>
   );
   // The header stays in view, so that Confirm is never pressed with the total scrolled away.
@@ -82,18 +109,18 @@ function Review({ job }: { job: Job }): ReactNode {
       : bill && t('review.from', { name });
   return (
     <Screen
+      ref={screen}
       title={t('review.title')}
       subtitle={subtitle}
       back={detail}
       broad
-      actions={answers || <Button label={t('request.see')} onPress={toDetail} />}
+      actions={
+        (answers && (changed || answers)) || <Button label={t('request.see')} onPress={toDetail} />
+      }
     >
       <JobNotices job={job} />
-      {bill?.status === 'disputed' && bill.disputeReason && (
-        <Banner
-          title={t('review.disputed')}
-          message={t('review.changes.youSaid', { reason: bill.disputeReason })}
-        />
+      {bill?.status === 'disputed' && !!reason && (
+        <Banner title={t('review.disputed')} message={t('review.changes.youSaid', { reason })} />
       )}
       {bill && acceptedQuote ? (
         <CheckedBill
@@ -108,7 +135,7 @@ function Review({ job }: { job: Job }): ReactNode {
       )}
       {bill && (
         <DisputeDialog
-          visible={disputing}
+          visible={disputing && !isUnseen}
           bill={bill}
           missingItemsGone={answer.gone}
           buyerName={name}
@@ -123,7 +150,7 @@ function Review({ job }: { job: Job }): ReactNode {
 interface CheckedBillProps {
   job: Job;
   bill: Doc<'bill'>;
-  /** The disputed bill that this one corrects. */
+  /** The version that this one corrects. */
   earlier: Doc<'bill'> | undefined;
   quote: Doc<'quote'>;
   answer: MissingItemsAnswer;
@@ -137,7 +164,7 @@ function CheckedBill({ job, bill, earlier, quote, answer }: CheckedBillProps): R
     <Panes
       first={
         <>
-          {bill.status === 'sent' && earlier && <BillChanges disputed={earlier} bill={bill} />}
+          {bill.status === 'sent' && earlier && <BillChanges earlier={earlier} bill={bill} />}
           {bill.status === 'sent' && <BillVerdict findings={findings} answer={answer} />}
           <ReadAloud text={findings.spoken} />
         </>

@@ -10,6 +10,19 @@ export const billing: Translation<'billing'> = {
     unitPrice: 'سعر الوحدة',
     weighing: 'الوزنة {{number}}',
     weighMore: 'وزنة أخرى',
+    takeOffSack: 'طرح الكيس',
+    sack: 'الكيس',
+    sackOf: 'الكيس {{number}}',
+    agreed: 'المتفق عليه: {{rate}}',
+    lumpSum: 'عرضت {{price}} للكل.',
+    belowLumpSum: 'هذا أقل بـ {{difference}} من عرضك للكل، وهو {{price}}.',
+    lessThanQuoted: 'هذه الفاتورة لا تلتزم بعرضك.',
+    needsAgreement: 'تم تأكيد الفاتورة، وأي تغيير يحتاج إلى موافقة {{name}}.',
+    awaitsAgreement:
+      'مجموع تصحيحك {{total}}. تبقى الفاتورة {{confirmed}} ما لم تصل موافقة {{name}}.',
+    takeBack: 'سحب التصحيح',
+    declined:
+      'رُفض تصحيحك من {{name}}، فتبقى الفاتورة {{confirmed}}. إن كان هذا خطأ فافتح المساعدة واسأل أحد المسؤولين.',
     amount: 'المبلغ',
     breaksQuote:
       'هذه الفاتورة أقل من عرضك، أو ينقصها شيء شمله عرضك. قد يظهر إرسالها في ملف تعاملاتك.',
@@ -68,6 +81,7 @@ export const billing: Translation<'billing'> = {
       declined: 'رُفضت البطاقة. حاول مرة أخرى أو ادفع بطريقة أخرى.',
       notReceived: 'لم يصل المال إلى {{name}}. تحققا معًا ثم ادفع من جديد.',
       byOperator: 'وجد القائمون على هذا السوق أن {{name}} لم يستلم المبلغ. ادفع مرة أخرى.',
+      billChanged: 'خُصم من البطاقة المجموع السابق للتصحيح. سيُردّ إليك، فادفع المجموع الجديد.',
       wrongAmount: 'خُصم من البطاقة مبلغ خاطئ. اطلب استرداده من «المساعدة»، وادفع من جديد.',
     },
     done: {

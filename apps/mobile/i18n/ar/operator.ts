@@ -254,6 +254,7 @@ export const operator: Translation<'operator'> = {
   },
   trouble: {
     stuck: 'لم تكتمل بعد يومين من الوصول',
+    correctionDeclined: 'رفض البائع تصحيح الفاتورة',
     disputed: 'اعترض البائع على الفاتورة',
     notReceived: 'يقول البائع إن المال لم يصل',
     unacknowledged: 'لم يقل البائع قط هل وصله المبلغ',
@@ -291,8 +292,12 @@ export const operator: Translation<'operator'> = {
       draft: 'الفاتورة {{number}}: لم تُرسل',
       sent: 'الفاتورة {{number}}: أُرسلت',
       confirmed: 'الفاتورة {{number}}: مؤكدة',
+      replaced: 'الفاتورة {{number}}: استُبدلت',
+      declined: 'الفاتورة {{number}}: تصحيح رفضه البائع',
+      withdrawn: 'الفاتورة {{number}}: تصحيح بلا رد',
       disputed: 'الفاتورة {{number}}: عليها اعتراض',
     },
+    metNoDeal: 'قال البائع «لم نتفق» على هذه الفاتورة.',
     billTotal: 'يدفع المشتري للبائع',
     payments: 'المدفوعات للبائع',
     method: {
@@ -307,6 +312,7 @@ export const operator: Translation<'operator'> = {
       declined: 'رُفضت البطاقة',
       notReceived: 'لم يستلمه البائع',
       abandoned: 'لم يُستكمل',
+      billChanged: 'خُصم المجموع السابق للتصحيح',
       wrongAmount: 'خُصم مبلغ مختلف',
     },
     refund: {
@@ -340,6 +346,7 @@ export const operator: Translation<'operator'> = {
       arrive: 'تم الوصول',
       sendBill: 'أُرسلت الفاتورة',
       confirmBill: 'تأكدت الفاتورة',
+      dropCorrection: 'أُلغي التصحيح',
       disputeBill: 'اعتراض على الفاتورة',
       proposeNoDeal: 'اقتُرح الإنهاء دون اتفاق',
       agreeNoDeal: 'قُبل الإنهاء دون اتفاق',

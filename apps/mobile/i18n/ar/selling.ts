@@ -43,6 +43,7 @@ export const selling: Translation<'selling'> = {
     away: 'على بعد {{distance}}',
     veryNear: 'قريب جدًا منك',
     leaves: 'لا يشمل: {{items}}',
+    agreed: 'ما اتفقتما عليه',
     accept: 'قبول',
     farAbove: 'هذا أكثر من ضعف السعر المعتاد. انتبه: قد ينخفض السعر عند بابك.',
     acceptNamed: 'قبول {{price}} من {{name}}',
@@ -164,6 +165,8 @@ export const selling: Translation<'selling'> = {
     scale: 'صورة الميزان',
     changes: {
       title: 'ما تغيّر بعد اعتراضك',
+      corrected: 'صحّح المشتري الفاتورة',
+      yourChoice: 'تبقى الفاتورة التي أكّدتها معتمدة، إلا إذا أكّدت هذه.',
       youSaid: 'قلت: {{reason}}',
       none: 'لم يتغير شيء. هذه الفاتورة نفسها.',
       before: 'قبل: {{line}}',
@@ -174,6 +177,9 @@ export const selling: Translation<'selling'> = {
       removed: 'حُذف: {{line}}',
     },
     disputed: 'اعترضت على هذه الفاتورة',
+    justChanged: 'وصل الآن من {{name}} تغيير في الفاتورة.',
+    seeChange: 'عرض ما تغيّر',
+    keepConfirmed: 'إبقاء الفاتورة السابقة',
     confirm: 'تأكيد',
     confirmDonation: 'تأكيد كتبرع',
     spoken: {

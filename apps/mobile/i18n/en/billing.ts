@@ -8,6 +8,19 @@ export const billing = {
     unitPrice: 'Unit price',
     weighing: 'Weighing {{number}}',
     weighMore: 'Weigh more',
+    takeOffSack: 'Take off sack',
+    sack: 'Sack',
+    sackOf: 'Sack {{number}}',
+    agreed: 'Agreed: {{rate}}',
+    lumpSum: 'You quoted a lump sum of {{price}}.',
+    belowLumpSum: 'This is {{difference}} less than your lump sum of {{price}}.',
+    lessThanQuoted: 'This bill does not keep to your quote.',
+    needsAgreement: '{{name}} has confirmed the bill, and must agree to any change.',
+    awaitsAgreement:
+      'Your correction comes to {{total}}. The bill stays at {{confirmed}} unless {{name}} agrees.',
+    takeBack: 'Take back the correction',
+    declined:
+      '{{name}} did not agree to your correction, so the bill stays at {{confirmed}}. If that is wrong, open Help and ask a person.',
     amount: 'Amount',
     breaksQuote:
       'This bill pays less than you quoted, or leaves out something you quoted for. Sending it can show on your record.',
@@ -68,6 +81,8 @@ export const billing = {
       declined: 'The card was refused. Try again, or pay another way.',
       notReceived: '{{name}} did not receive the money. Check with them, then pay again.',
       byOperator: 'The people who run this market found that {{name}} was not paid. Pay again.',
+      billChanged:
+        'The card was charged the total from before the correction. That is refunded to you, so pay the new total.',
       wrongAmount:
         'The card was charged a wrong amount. Ask for a refund through Help, and pay again.',
     },

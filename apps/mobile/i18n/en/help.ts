@@ -123,6 +123,12 @@ export const help = {
         'Tap Start travel when you leave. Tap Arrived at the door, and say the four-digit code. Weigh. Send the bill. When the seller confirms it, pay.',
       words: 'steps scale weight cash money',
     },
+    wrongBill: {
+      question: 'I sent a bill with a mistake',
+      answer:
+        'Open the job and tap Correct the bill. If the seller has already confirmed it, they must agree to the change. You can correct it until you pay. To leave out what a sack weighs, tap Take off sack.',
+      words: 'typo wrong price weight change fix sack bag tare',
+    },
     cannotCome: {
       question: 'I cannot come, or nobody is home',
       answer:
@@ -203,7 +209,7 @@ export const help = {
     record: {
       question: 'What counts on a collector’s record?',
       answer:
-        'A job counts once it is paid. Cancelling, blocking the seller or not coming counts as a missed pickup. Every bill counts, even after Dispute or No deal: a lower price, or leaving out something the seller has, breaks the quote. If a mark is unfair, ask the people who run this market to remove it.',
+        'A job counts once it is paid. Cancelling, blocking the seller or not coming counts as a missed pickup. Every bill that the seller answers counts, even after Dispute or No deal: a lower price, or leaving out something the seller has, breaks the quote. If a mark is unfair, ask the people who run this market to remove it.',
       words: 'reputation score history turned up mark unfair',
     },
     comment: {

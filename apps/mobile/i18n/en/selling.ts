@@ -34,6 +34,7 @@ export const selling = {
     away: '{{distance}} away',
     veryNear: 'Very near you',
     leaves: 'Not taking: {{items}}',
+    agreed: 'What you agreed',
     accept: 'Accept',
     farAbove:
       'This is more than twice the usual price. Be careful: the price may drop at your door.',
@@ -146,6 +147,8 @@ export const selling = {
     scale: 'Photo of the scale',
     changes: {
       title: 'What changed since your dispute',
+      corrected: 'The collector corrected the bill',
+      yourChoice: 'The bill that you confirmed stands, unless you confirm this one.',
       youSaid: 'You said: {{reason}}',
       none: 'Nothing changed. This is the same bill.',
       before: 'Before: {{line}}',
@@ -156,6 +159,9 @@ export const selling = {
       removed: 'Taken off: {{line}}',
     },
     disputed: 'You disputed this bill',
+    justChanged: '{{name}} has just changed the bill.',
+    seeChange: 'See what changed',
+    keepConfirmed: 'Keep the earlier bill',
     confirm: 'Confirm',
     confirmDonation: 'Confirm as a donation',
     spoken: {

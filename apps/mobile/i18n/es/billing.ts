@@ -10,6 +10,19 @@ export const billing: Translation<'billing'> = {
     unitPrice: 'Precio por unidad',
     weighing: 'Pesada {{number}}',
     weighMore: 'Pesar más',
+    takeOffSack: 'Restar costal',
+    sack: 'Costal',
+    sackOf: 'Costal {{number}}',
+    agreed: 'Acordado: {{rate}}',
+    lumpSum: 'Ofreciste {{price}} por todo.',
+    belowLumpSum: 'Son {{difference}} menos que los {{price}} que ofreciste por todo.',
+    lessThanQuoted: 'Esta cuenta no respeta tu oferta.',
+    needsAgreement: '{{name}} ya confirmó la cuenta y debe aceptar cualquier cambio.',
+    awaitsAgreement:
+      'Tu corrección suma {{total}}. La cuenta sigue en {{confirmed}} si {{name}} no acepta.',
+    takeBack: 'Retirar la corrección',
+    declined:
+      '{{name}} no aceptó tu corrección y la cuenta sigue en {{confirmed}}. Si está mal, abre Ayuda y pregunta a una persona.',
     amount: 'Importe',
     breaksQuote:
       'Esta cuenta paga menos de lo que ofreciste, o deja fuera algo de tu oferta. Enviarla puede verse en tu reputación.',
@@ -73,6 +86,8 @@ export const billing: Translation<'billing'> = {
       notReceived: '{{name}} no recibió el dinero. Háblenlo y paga de nuevo.',
       byOperator:
         'Quienes administran este mercado concluyeron que {{name}} no recibió el pago. Paga de nuevo.',
+      billChanged:
+        'Se cobró a la tarjeta el total anterior a la corrección. Se te reembolsa, así que paga el nuevo total.',
       wrongAmount:
         'Se cobró un monto equivocado a la tarjeta. Pide el reembolso en Ayuda y paga de nuevo.',
     },

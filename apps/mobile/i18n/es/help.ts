@@ -125,6 +125,12 @@ export const help: Translation<'help'> = {
         'Toca “Iniciar viaje” al salir. Toca “Llegué” en la puerta y di el código de cuatro números. Pesa. Envía la cuenta. Cuando la confirmen, paga.',
       words: 'pasos balanza báscula peso efectivo retiro',
     },
+    wrongBill: {
+      question: 'Envié una cuenta con un error',
+      answer:
+        'Abre el trabajo y toca “Corregir la cuenta”. Si ya está confirmada, quien vende debe aceptar el cambio. Puedes corregirla hasta que pagues. Para descontar lo que pesa un costal, toca “Restar costal”.',
+      words: 'error precio peso cambiar arreglar costal bolsa tara',
+    },
     cannotCome: {
       question: 'No puedo ir, o no hay nadie en casa',
       answer:
@@ -206,7 +212,7 @@ export const help: Translation<'help'> = {
     record: {
       question: '¿Qué cuenta en la reputación de un reciclador?',
       answer:
-        'Un trabajo cuenta cuando se paga. Cancelar, bloquear a quien vende o no ir cuenta como recolección perdida. Toda cuenta enviada vale, aunque se reclame o no haya trato: bajar el precio, o dejar fuera algo que la persona tiene, incumple la oferta. Si una falta es injusta, pide a quienes administran este mercado que la quiten.',
+        'Un trabajo cuenta cuando se paga. Cancelar, bloquear a quien vende o no ir cuenta como recolección perdida. Toda cuenta que recibe respuesta vale, aunque se reclame o no haya trato: bajar el precio, o dejar fuera algo que la persona tiene, incumple la oferta. Si una falta es injusta, pide a quienes administran este mercado que la quiten.',
       words: 'historial puntaje presentó falta injusta',
     },
     comment: {

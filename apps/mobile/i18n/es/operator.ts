@@ -262,6 +262,7 @@ export const operator: Translation<'operator'> = {
   },
   trouble: {
     stuck: 'Sin terminar dos días después de la llegada',
+    correctionDeclined: 'Quien vende rechazó una corrección de la cuenta',
     disputed: 'Quien vende reclamó la cuenta',
     notReceived: 'Quien vende dice que el dinero no llegó',
     unacknowledged: 'Quien vende nunca dijo si llegó el dinero',
@@ -303,8 +304,12 @@ export const operator: Translation<'operator'> = {
       draft: 'Cuenta {{number}}: sin enviar',
       sent: 'Cuenta {{number}}: enviada',
       confirmed: 'Cuenta {{number}}: confirmada',
+      replaced: 'Cuenta {{number}}: reemplazada',
+      declined: 'Cuenta {{number}}: corrección rechazada',
+      withdrawn: 'Cuenta {{number}}: corrección sin respuesta',
       disputed: 'Cuenta {{number}}: con reclamo',
     },
+    metNoDeal: 'Quien vende dijo “No hay trato” a esta cuenta.',
     billTotal: 'El reciclador paga a quien vende',
     payments: 'Pagos a quien vende',
     method: {
@@ -319,6 +324,7 @@ export const operator: Translation<'operator'> = {
       declined: 'La tarjeta fue rechazada',
       notReceived: 'Quien vende no lo recibió',
       abandoned: 'Abandonado',
+      billChanged: 'Se cobró el total anterior a una corrección',
       wrongAmount: 'Se cobró otro monto',
     },
     refund: {
@@ -352,6 +358,7 @@ export const operator: Translation<'operator'> = {
       arrive: 'Llegó',
       sendBill: 'Cuenta enviada',
       confirmBill: 'Cuenta confirmada',
+      dropCorrection: 'Corrección descartada',
       disputeBill: 'Cuenta reclamada',
       proposeNoDeal: '“No hay trato” propuesto',
       agreeNoDeal: '“No hay trato” aceptado',

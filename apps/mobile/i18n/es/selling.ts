@@ -38,6 +38,7 @@ export const selling: Translation<'selling'> = {
     away: 'A {{distance}}',
     veryNear: 'Muy cerca de ti',
     leaves: 'No se lleva: {{items}}',
+    agreed: 'Lo que acordaron',
     accept: 'Aceptar',
     farAbove:
       'Es más del doble del precio habitual. Ten cuidado: el precio podría bajar en tu puerta.',
@@ -157,6 +158,8 @@ export const selling: Translation<'selling'> = {
     scale: 'Foto de la balanza',
     changes: {
       title: 'Qué cambió desde tu reclamo',
+      corrected: 'El reciclador corrigió la cuenta',
+      yourChoice: 'Vale la cuenta que confirmaste, a menos que confirmes esta.',
       youSaid: 'Dijiste: {{reason}}',
       none: 'No cambió nada. Es la misma cuenta.',
       before: 'Antes: {{line}}',
@@ -167,6 +170,9 @@ export const selling: Translation<'selling'> = {
       removed: 'Se quitó: {{line}}',
     },
     disputed: 'Reclamaste esta cuenta',
+    justChanged: '{{name}} acaba de cambiar la cuenta.',
+    seeChange: 'Ver qué cambió',
+    keepConfirmed: 'Dejar la cuenta anterior',
     confirm: 'Confirmar',
     confirmDonation: 'Confirmar como donación',
     spoken: {

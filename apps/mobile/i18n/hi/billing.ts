@@ -10,6 +10,18 @@ export const billing: Translation<'billing'> = {
     unitPrice: 'रेट',
     weighing: 'तौल {{number}}',
     weighMore: 'और तौलें',
+    takeOffSack: 'बोरी घटाएँ',
+    sack: 'बोरी',
+    sackOf: 'बोरी {{number}}',
+    agreed: 'तय दाम: {{rate}}',
+    lumpSum: 'आपने पूरे सामान के {{price}} कहे थे।',
+    belowLumpSum: 'यह आपके कहे {{price}} से {{difference}} कम है।',
+    lessThanQuoted: 'यह बिल आपके ऑफ़र के मुताबिक नहीं है।',
+    needsAgreement: 'बिल पक्का हो चुका है। बदलाव के लिए {{name}} की हाँ ज़रूरी है।',
+    awaitsAgreement: 'सुधार के बाद कुल {{total}} है। {{name}} की हाँ के बिना बिल {{confirmed}} ही रहेगा।',
+    takeBack: 'सुधार वापस लें',
+    declined:
+      '{{name}} ने सुधार नहीं माना, इसलिए बिल {{confirmed}} ही है। यह गलत हो तो मदद खोलकर किसी से पूछें।',
     amount: 'रकम',
     breaksQuote:
       'इस बिल में आपके ऑफ़र से कम दाम है, या ऑफ़र की कोई चीज़ छूटी है। इसे भेजना आपके रिकॉर्ड में दिख सकता है।',
@@ -69,6 +81,7 @@ export const billing: Translation<'billing'> = {
       declined: 'कार्ड नहीं चला। फिर कोशिश करें, या दूसरे तरीके से दें।',
       notReceived: '{{name}} को पैसे नहीं मिले। उनसे बात करें, फिर दोबारा दें।',
       byOperator: 'इस बाज़ार को चलाने वालों ने पाया कि {{name}} को पैसे नहीं मिले। फिर से भुगतान करें।',
+      billChanged: 'कार्ड से सुधार से पहले की रकम कटी। वह आपको लौटाई जाएगी, इसलिए नई रकम दें।',
       wrongAmount: 'कार्ड से गलत रकम कटी। “मदद” से पैसे वापस माँगें, और दोबारा दें।',
     },
     done: {

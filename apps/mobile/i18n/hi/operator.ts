@@ -258,6 +258,7 @@ export const operator: Translation<'operator'> = {
   },
   trouble: {
     stuck: 'पहुँचने के दो दिन बाद भी अधूरा',
+    correctionDeclined: 'बेचने वाले ने बिल का सुधार नहीं माना',
     disputed: 'बेचने वाले ने बिल गलत बताया',
     notReceived: 'बेचने वाले का कहना है कि पैसे नहीं आए',
     unacknowledged: 'बेचने वाले ने कभी नहीं बताया कि पैसे मिले या नहीं',
@@ -295,8 +296,12 @@ export const operator: Translation<'operator'> = {
       draft: 'बिल {{number}}: नहीं भेजा',
       sent: 'बिल {{number}}: भेजा',
       confirmed: 'बिल {{number}}: पक्का',
+      replaced: 'बिल {{number}}: बदला गया',
+      declined: 'बिल {{number}}: सुधार नहीं माना गया',
+      withdrawn: 'बिल {{number}}: सुधार पर जवाब नहीं आया',
       disputed: 'बिल {{number}}: गलत बताया',
     },
+    metNoDeal: 'बेचने वाले ने इस बिल पर “सौदा नहीं” कहा।',
     billTotal: 'कबाड़ीवाले को बेचने वाले को देने हैं',
     payments: 'बेचने वाले को भुगतान',
     method: {
@@ -311,6 +316,7 @@ export const operator: Translation<'operator'> = {
       declined: 'कार्ड नहीं चला',
       notReceived: 'बेचने वाले को नहीं मिले',
       abandoned: 'बीच में छोड़ा',
+      billChanged: 'सुधार से पहले की रकम कटी',
       wrongAmount: 'दूसरी रकम कटी',
     },
     refund: {
@@ -344,6 +350,7 @@ export const operator: Translation<'operator'> = {
       arrive: 'पहुँच गए',
       sendBill: 'बिल भेजा',
       confirmBill: 'बिल पक्का किया',
+      dropCorrection: 'सुधार रद्द हुआ',
       disputeBill: 'बिल गलत बताया',
       proposeNoDeal: '“सौदा नहीं” कहा',
       agreeNoDeal: '“सौदा नहीं” माना',

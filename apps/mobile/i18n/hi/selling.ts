@@ -35,6 +35,7 @@ export const selling: Translation<'selling'> = {
     away: '{{distance}} दूर',
     veryNear: 'आपके बहुत पास',
     leaves: 'यह नहीं लेंगे: {{items}}',
+    agreed: 'जो तय हुआ था',
     accept: 'मंज़ूर करें',
     farAbove: 'यह आम भाव के दोगुने से ज़्यादा है। सावधान रहें: दरवाज़े पर दाम घट सकता है।',
     acceptNamed: '{{name}} का {{price}} का ऑफ़र मंज़ूर करें',
@@ -144,6 +145,8 @@ export const selling: Translation<'selling'> = {
     scale: 'काँटे की फ़ोटो',
     changes: {
       title: 'गलती बताने के बाद क्या बदला',
+      corrected: 'कबाड़ीवाले ने बिल सुधारा है',
+      yourChoice: 'जब तक आप इसे पक्का न करें, पहले पक्का किया बिल ही चलेगा।',
       youSaid: 'आपने कहा: {{reason}}',
       none: 'कुछ नहीं बदला। यह वही बिल है।',
       before: 'पहले: {{line}}',
@@ -154,6 +157,9 @@ export const selling: Translation<'selling'> = {
       removed: 'हटाया: {{line}}',
     },
     disputed: 'आपने यह बिल गलत बताया',
+    justChanged: '{{name}} ने अभी बिल बदला है।',
+    seeChange: 'देखें क्या बदला',
+    keepConfirmed: 'पहले वाला बिल रखें',
     confirm: 'पक्का करें',
     confirmDonation: 'दान के रूप में पक्का करें',
     spoken: {

@@ -10,6 +10,19 @@ export const billing: Translation<'billing'> = {
     unitPrice: 'Preço unitário',
     weighing: 'Pesagem {{number}}',
     weighMore: 'Pesar mais',
+    takeOffSack: 'Tirar o saco',
+    sack: 'Saco',
+    sackOf: 'Saco {{number}}',
+    agreed: 'Combinado: {{rate}}',
+    lumpSum: 'Você ofereceu {{price}} por tudo.',
+    belowLumpSum: 'São {{difference}} a menos que os {{price}} que você ofereceu por tudo.',
+    lessThanQuoted: 'Esta nota não cumpre a sua oferta.',
+    needsAgreement: '{{name}} já confirmou a nota e precisa aceitar qualquer mudança.',
+    awaitsAgreement:
+      'Sua correção dá {{total}}. A nota continua em {{confirmed}} se {{name}} não aceitar.',
+    takeBack: 'Retirar a correção',
+    declined:
+      '{{name}} não aceitou sua correção, e a nota continua em {{confirmed}}. Se estiver errado, abra a Ajuda e fale com alguém.',
     amount: 'Valor',
     breaksQuote:
       'Esta nota paga menos do que você ofereceu, ou deixa de fora algo da oferta. Enviá-la pode aparecer na sua reputação.',
@@ -71,6 +84,8 @@ export const billing: Translation<'billing'> = {
       declined: 'O cartão foi recusado. Tente de novo ou pague de outro jeito.',
       notReceived: '{{name}} não recebeu o dinheiro. Conversem e depois pague de novo.',
       byOperator: 'Quem administra este mercado concluiu que {{name}} não recebeu. Pague de novo.',
+      billChanged:
+        'O cartão foi cobrado pelo total de antes da correção. Esse valor é devolvido, então pague o novo total.',
       wrongAmount:
         'O cartão foi cobrado com um valor errado. Peça o estorno pela Ajuda e pague de novo.',
     },

@@ -125,6 +125,12 @@ export const help: Translation<'help'> = {
         'Toque em “Iniciar trajeto” ao sair. Toque em “Cheguei” na porta e diga o código de quatro números. Pese. Mande a nota. Quando confirmarem, pague.',
       words: 'passos balança peso dinheiro retirada',
     },
+    wrongBill: {
+      question: 'Enviei uma nota com erro',
+      answer:
+        'Abra o serviço e toque em “Corrigir a nota”. Se ela já foi confirmada, quem vende precisa aceitar a mudança. Dá para corrigir até pagar. Para descontar o peso do saco, toque em “Tirar o saco”.',
+      words: 'erro preço peso mudar arrumar saco sacola tara',
+    },
     cannotCome: {
       question: 'Não posso ir, ou não tem ninguém em casa',
       answer:
@@ -206,7 +212,7 @@ export const help: Translation<'help'> = {
     record: {
       question: 'O que conta na reputação de um catador?',
       answer:
-        'Um serviço conta quando é pago. Cancelar, bloquear quem vende ou não ir conta como coleta perdida. Toda nota conta, mesmo contestada ou sem acordo: baixar o preço, ou deixar de fora algo que a pessoa tem, descumpre a oferta. Se uma falta for injusta, peça a quem administra este mercado para retirá-la.',
+        'Um serviço conta quando é pago. Cancelar, bloquear quem vende ou não ir conta como coleta perdida. Toda nota que recebe resposta conta, mesmo contestada ou sem acordo: baixar o preço, ou deixar de fora algo que a pessoa tem, descumpre a oferta. Se uma falta for injusta, peça a quem administra este mercado para retirá-la.',
       words: 'histórico pontuação compareceu falta injusta',
     },
     comment: {

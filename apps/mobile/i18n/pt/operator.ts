@@ -261,6 +261,7 @@ export const operator: Translation<'operator'> = {
   },
   trouble: {
     stuck: 'Não concluída dois dias após a chegada',
+    correctionDeclined: 'Quem vende recusou uma correção da nota',
     disputed: 'Quem vende contestou a nota',
     notReceived: 'Quem vende diz que o dinheiro não chegou',
     unacknowledged: 'Quem vendeu nunca disse se o dinheiro chegou',
@@ -302,8 +303,12 @@ export const operator: Translation<'operator'> = {
       draft: 'Nota {{number}}: não enviada',
       sent: 'Nota {{number}}: enviada',
       confirmed: 'Nota {{number}}: confirmada',
+      replaced: 'Nota {{number}}: substituída',
+      declined: 'Nota {{number}}: correção recusada',
+      withdrawn: 'Nota {{number}}: correção sem resposta',
       disputed: 'Nota {{number}}: contestada',
     },
+    metNoDeal: 'Quem vende disse “Sem acordo” a esta nota.',
     billTotal: 'O catador paga a quem vende',
     payments: 'Pagamentos a quem vende',
     method: {
@@ -318,6 +323,7 @@ export const operator: Translation<'operator'> = {
       declined: 'O cartão foi recusado',
       notReceived: 'Quem vende não recebeu',
       abandoned: 'Abandonado',
+      billChanged: 'Cobrado o total de antes de uma correção',
       wrongAmount: 'Outro valor foi cobrado',
     },
     refund: {
@@ -351,6 +357,7 @@ export const operator: Translation<'operator'> = {
       arrive: 'Chegou',
       sendBill: 'Nota enviada',
       confirmBill: 'Nota confirmada',
+      dropCorrection: 'Correção descartada',
       disputeBill: 'Nota contestada',
       proposeNoDeal: '“Sem acordo” proposto',
       agreeNoDeal: '“Sem acordo” aceito',

@@ -37,6 +37,7 @@ export const selling: Translation<'selling'> = {
     away: 'A {{distance}}',
     veryNear: 'Bem perto de você',
     leaves: 'Não leva: {{items}}',
+    agreed: 'O que foi combinado',
     accept: 'Aceitar',
     farAbove: 'É mais que o dobro do preço de costume. Cuidado: o preço pode cair na sua porta.',
     acceptNamed: 'Aceitar {{price}} de {{name}}',
@@ -154,6 +155,8 @@ export const selling: Translation<'selling'> = {
     scale: 'Foto da balança',
     changes: {
       title: 'O que mudou desde a sua contestação',
+      corrected: 'O catador corrigiu a nota',
+      yourChoice: 'Vale a nota que você confirmou, a não ser que confirme esta.',
       youSaid: 'Você disse: {{reason}}',
       none: 'Nada mudou. É a mesma nota.',
       before: 'Antes: {{line}}',
@@ -164,6 +167,9 @@ export const selling: Translation<'selling'> = {
       removed: 'Saiu: {{line}}',
     },
     disputed: 'Você contestou esta nota',
+    justChanged: '{{name}} acabou de mudar a nota.',
+    seeChange: 'Ver o que mudou',
+    keepConfirmed: 'Manter a nota anterior',
     confirm: 'Confirmar',
     confirmDonation: 'Confirmar como doação',
     spoken: {

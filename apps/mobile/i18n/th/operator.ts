@@ -249,6 +249,7 @@ export const operator: Translation<'operator'> = {
   },
   trouble: {
     stuck: 'ถึงแล้วสองวันแต่ยังไม่เสร็จ',
+    correctionDeclined: 'คนขายไม่ยอมให้แก้บิล',
     disputed: 'คนขายทักท้วงบิล',
     notReceived: 'คนขายแจ้งว่าไม่ได้รับเงิน',
     unacknowledged: 'ผู้ขายไม่เคยตอบว่าได้รับเงินหรือไม่',
@@ -286,8 +287,12 @@ export const operator: Translation<'operator'> = {
       draft: 'บิล {{number}}: ยังไม่ส่ง',
       sent: 'บิล {{number}}: ส่งแล้ว',
       confirmed: 'บิล {{number}}: ยืนยันแล้ว',
+      replaced: 'บิลที่ {{number}}: มีบิลใหม่แทน',
+      declined: 'บิลที่ {{number}}: คนขายไม่ยอมให้แก้',
+      withdrawn: 'บิลที่ {{number}}: การแก้ที่ไม่ได้รับคำตอบ',
       disputed: 'บิล {{number}}: ถูกทักท้วง',
     },
+    metNoDeal: 'คนขายแจ้ง “ไม่ตกลง” กับบิลนี้',
     billTotal: 'คนรับซื้อจ่ายให้คนขาย',
     payments: 'การจ่ายเงินให้คนขาย',
     method: {
@@ -302,6 +307,7 @@ export const operator: Translation<'operator'> = {
       declined: 'บัตรถูกปฏิเสธ',
       notReceived: 'คนขายไม่ได้รับ',
       abandoned: 'เลิกกลางคัน',
+      billChanged: 'ตัดเงินตามยอดก่อนแก้บิล',
       wrongAmount: 'ถูกตัดเป็นยอดอื่น',
     },
     refund: {
@@ -335,6 +341,7 @@ export const operator: Translation<'operator'> = {
       arrive: 'ถึงแล้ว',
       sendBill: 'ส่งบิล',
       confirmBill: 'ยืนยันบิล',
+      dropCorrection: 'ยกเลิกการแก้บิล',
       disputeBill: 'ทักท้วงบิล',
       proposeNoDeal: 'แจ้งว่าไม่ตกลง',
       agreeNoDeal: 'เห็นด้วยให้จบ',

@@ -33,6 +33,7 @@ export const selling: Translation<'selling'> = {
     away: 'ห่าง {{distance}}',
     veryNear: 'ใกล้คุณมาก',
     leaves: 'ไม่รับซื้อ: {{items}}',
+    agreed: 'ที่ตกลงกันไว้',
     accept: 'รับราคา',
     farAbove: 'ราคานี้สูงกว่าราคาปกติเกินสองเท่า โปรดระวัง ราคาอาจลดลงเมื่อมาถึงหน้าบ้าน',
     acceptNamed: 'รับราคา {{price}} จาก {{name}}',
@@ -138,6 +139,8 @@ export const selling: Translation<'selling'> = {
     scale: 'รูปตาชั่ง',
     changes: {
       title: 'สิ่งที่เปลี่ยนหลังคุณทักท้วง',
+      corrected: 'คนรับซื้อแก้บิลแล้ว',
+      yourChoice: 'บิลที่คุณยืนยันไว้ยังใช้อยู่ เว้นแต่คุณจะยืนยันบิลนี้',
       youSaid: 'คุณบอกว่า: {{reason}}',
       none: 'ไม่มีอะไรเปลี่ยน เป็นบิลเดิม',
       before: 'เดิม: {{line}}',
@@ -148,6 +151,9 @@ export const selling: Translation<'selling'> = {
       removed: 'เอาออก: {{line}}',
     },
     disputed: 'คุณทักท้วงบิลนี้แล้ว',
+    justChanged: '{{name}} เพิ่งแก้บิล',
+    seeChange: 'ดูว่าอะไรเปลี่ยน',
+    keepConfirmed: 'ใช้บิลเดิม',
     confirm: 'ยืนยัน',
     confirmDonation: 'ยืนยันว่าบริจาค',
     spoken: {

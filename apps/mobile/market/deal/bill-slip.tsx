@@ -1,4 +1,10 @@
-import { amountPaid, type Bill, type BillLine, type Role } from '@junk-market/domain';
+import {
+  amountPaid,
+  type Bill,
+  type BillLine,
+  type BillLineInput,
+  type Role,
+} from '@junk-market/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -21,15 +27,22 @@ export function useLineWorking(currency: string): (line: BillLine) => string {
     });
 }
 
-function Weighings({ line }: { line: BillLine }): ReactNode {
+/** How a line's weight comes about: "(16 kg − 0.5 kg sack) + 12.5 kg = 28 kg". */
+export function Weighings({ line }: { line: BillLineInput }): ReactNode {
   const { t } = useTranslation('job');
   const format = useFormat();
-  const { weighings = [], unit } = line;
-  if (weighings.length < 2) return null;
-  const each = weighings.map((weight) => format.quantity(weight, unit));
+  const { weighings = [], tares, qty, unit } = line;
+  if (weighings.length < 2 && !tares) return null;
+  const weight = (amount: number) => format.quantity(amount, unit);
+  const each = weighings.map((gross, at) => {
+    const tare = tares?.[at];
+    if (!tare) return weight(gross);
+    const net = t('bill.lessSack', { weight: weight(gross), sack: weight(tare) });
+    return weighings.length > 1 ? `(${net})` : net;
+  });
   return (
     <Text variant="caption" tone="faded">
-      {t('bill.weighings', { weighings: each.join(' + ') })}
+      {t('bill.weighings', { weighings: `${each.join(' + ')} = ${weight(qty)}` })}
     </Text>
   );
 }

@@ -1,19 +1,25 @@
 import type { Job } from '@junk-market/client';
-import { can, type DealAction, LIMITS, type LocalWindow, utcOffsetOf } from '@junk-market/domain';
+import {
+  can,
+  type DealAction,
+  LIMITS,
+  type LocalWindow,
+  type NoDealCode,
+  noDealCodeSchema,
+  utcOffsetOf,
+} from '@junk-market/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hand from 'lucide-react-native/icons/hand';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonField } from '@/market/fields/reason-field';
+import { ReasonField, useReasonForm } from '@/market/fields/reason-field';
 import { WindowPicker } from '@/market/fields/window-picker';
 import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
 import { CommandDialog } from '@/market/widgets/command-button';
 import { Button, type ButtonProps } from '@/ui/button';
 import { TextField } from '@/ui/text-field';
-
-const USUAL_REASONS = ['price', 'weight', 'items'] as const;
 
 interface ExitDialogProps {
   job: Job;
@@ -74,18 +80,22 @@ function NewTimeDialog({ job, onClose }: ExitDialogProps): ReactNode {
 
 function NoDealDialog({ job, onClose }: ExitDialogProps): ReactNode {
   const { t } = useTranslation('job');
-  const [reason, setReason] = useState('');
-  const usual = USUAL_REASONS.map((name) => t(`noDeal.usual.${name}`));
+  const form = useReasonForm<NoDealCode>();
   return (
     <CommandDialog
       command="proposeNoDeal"
-      input={{ requestId: job.request.requestId, reason }}
+      input={{ requestId: job.request.requestId, ...form.value }}
+      onRefused={form.showRefusal}
       title={t('noDeal.title')}
       message={t('noDeal.message', { name: useOtherName(job) })}
       confirm={{ label: t('noDeal.send'), variant: 'danger' }}
       onClose={onClose}
     >
-      <ReasonField usual={usual} value={reason} onChange={setReason} />
+      <ReasonField
+        form={form}
+        codes={noDealCodeSchema.options}
+        labelOf={(code) => t(`noDeal.usual.${code}`)}
+      />
     </CommandDialog>
   );
 }

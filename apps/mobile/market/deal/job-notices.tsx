@@ -16,6 +16,7 @@ import { Columns, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { NewTimeButton } from './job-exits';
 import { useWindowText } from './pickup-facts';
+import { useReasonText } from './reasons';
 
 interface OfJob {
   job: Job;
@@ -35,6 +36,7 @@ function useNotice(job: Job): Notice | undefined {
   const now = useNow();
   const name = useOtherName(job);
   const windowText = useWindowText();
+  const { ofEnd } = useReasonText();
   const { situation, deadline: limit } = useNextStep(job);
   const { timeProposal, noDeal, turnedBack } = job.request;
   const outcome = limit?.isNear ? limit.outcome : undefined;
@@ -53,7 +55,7 @@ function useNotice(job: Job): Notice | undefined {
   }
   if (noDeal) {
     const title = t(situation === 'noDealToAnswer' ? 'noDeal.theirs' : 'noDeal.mine', { name });
-    return { title, message: t('ended.reason', { reason: noDeal.reason }), deadline };
+    return { title, message: t('ended.reason', { reason: ofEnd(noDeal) }), deadline };
   }
   if (turnedBack) {
     const title = t(`heldUp.${job.role}.${turnedBack}`);
@@ -65,10 +67,12 @@ function useNotice(job: Job): Notice | undefined {
 
 function WhyItEnded({ job: { request, role } }: OfJob): ReactNode {
   const { t } = useTranslation('job');
+  const { ofEnd } = useReasonText();
   const { stage, cancellation } = request;
   if (stage === 'expired') return <Banner message={t('ended.expired')} />;
   if (stage !== 'cancelled' || !cancellation) return null;
-  const { cause, reason } = cancellation;
+  const { cause } = cancellation;
+  const reason = ofEnd(cancellation);
   const what = t(cause === role ? 'ended.byYou' : `ended.${cause}`);
   if (!reason) return <Banner message={what} />;
   return <Banner title={what} message={t('ended.reason', { reason })} />;

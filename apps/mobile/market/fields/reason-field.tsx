@@ -1,36 +1,66 @@
-import { LIMITS } from '@junk-market/domain';
-import type { ReactNode } from 'react';
+import { LIMITS, type Refusal } from '@junk-market/domain';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/ui/choice';
+import { useRefusalText } from '@/market/hooks/refusal-text';
+import { Checklist } from '@/ui/choice';
 import { TextField } from '@/ui/text-field';
 
-interface ReasonFieldProps {
-  /** Whole sentences, each chosen with one tap. */
-  usual: readonly string[];
-  value: string;
-  onChange(reason: string): void;
-  error?: string | undefined;
+interface Reasons<Code> {
+  reasonCodes: Code[];
+  reason: string;
 }
 
-/** A reason to tap or to type. A tapped one lands in the field, where more can be added to it. */
-export function ReasonField({ usual, value, onChange, error }: ReasonFieldProps): ReactNode {
+interface ReasonForm<Code> {
+  value: Reasons<Code>;
+  fault: Refusal | undefined;
+  change(changes: Partial<Reasons<Code>>): void;
+  /** False for a refusal that is not about the reason. */
+  showRefusal(refusal: Refusal): boolean;
+}
+
+export function useReasonForm<Code>(): ReasonForm<Code> {
+  const [value, setValue] = useState<Reasons<Code>>({ reasonCodes: [], reason: '' });
+  const [fault, setFault] = useState<Refusal>();
+  return {
+    value,
+    fault,
+    change(changes) {
+      setValue((old) => ({ ...old, ...changes }));
+      setFault(undefined);
+    },
+    showRefusal(refusal) {
+      if (refusal.field === 'reason') setFault(refusal);
+      return refusal.field === 'reason';
+    },
+  };
+}
+
+interface ReasonFieldProps<Code> {
+  form: ReasonForm<Code>;
+  codes: readonly Code[];
+  labelOf(code: Code): string;
+}
+
+/** Ready reasons to tick, any number of them, and room for the person's own words. */
+export function ReasonField<Code extends string>(props: ReasonFieldProps<Code>): ReactNode {
+  const { form, codes, labelOf } = props;
   const { t } = useTranslation('pickers', { keyPrefix: 'reason' });
+  const refusalText = useRefusalText();
   return (
     <>
-      <Choice<string>
-        layout="rows"
+      <Checklist
         label={t('why')}
-        options={usual.map((label) => ({ value: label, label }))}
-        value={value}
-        onChange={onChange}
+        options={codes.map((value) => ({ value, label: labelOf(value) }))}
+        value={form.value.reasonCodes}
+        onChange={(reasonCodes) => form.change({ reasonCodes })}
       />
       <TextField
         label={t('ownWords')}
         multiline
         maxLength={LIMITS.textLength}
-        value={value}
-        onChangeText={onChange}
-        error={error}
+        value={form.value.reason}
+        onChangeText={(reason) => form.change({ reason })}
+        error={refusalText(form.fault)}
       />
     </>
   );

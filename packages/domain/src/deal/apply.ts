@@ -2,7 +2,8 @@ import type { Decision, Effect } from '../decision';
 import { troubleOf } from '../operator/trouble';
 import { addTally } from '../person';
 import { MINUTE } from '../time/calendar';
-import { type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
+import { restate } from './bill-versions';
+import { confirmedBill, type Deal, idsOf, type LogEntry, personIn, type Step } from './deal';
 import type { Payment } from './entities';
 import { AT_THE_DOOR, LIVE, type Stage, statusOf } from './stages';
 import { tallyOf } from './tally';
@@ -44,13 +45,15 @@ function enterStage(deal: Deal, at: number): Deal {
         ? deal.payments
         : deal.payments.map((payment) => giveUp(payment, stage)),
     ...(!LIVE.includes(stage) && { phones: undefined, formerNames: undefined }),
+    // A correction lapses when the confirmed bill is paid, or the deal ends.
+    bills: confirmedBill(deal) ? restate(deal.bills, 'sent', 'withdrawn') : deal.bills,
     archived: false,
     updatedAt: at,
   };
 }
 
 /** A card is wanted only while the bill waits to be paid, and a claim while it can be answered. */
-function giveUp(payment: Payment, stage: Stage): Payment {
+export function giveUp(payment: Payment, stage: Stage): Payment {
   const abandoned = {
     ...payment,
     status: 'failed',

@@ -14,14 +14,20 @@ const brief = (lines) => lines.map(({ item, qty, unitPrice }) => [item, qty, uni
 
 describe('startingLines', () => {
   it('uses the quoted rates over the card, and leaves out what is not taken', () => {
-    expect(brief(startingLines(items, [null, 80_000, 0], card))).toEqual([
+    expect(brief(startingLines(items, { rates: [null, 80_000, 0] }, card))).toEqual([
       [1, 2000, 80_000],
       [2, undefined, 0],
     ]);
   });
 
+  it('spreads a lump sum for one item over its listed amount', () => {
+    expect(brief(startingLines([items[0]], { price: 10_000 }, card))).toEqual([
+      [0, undefined, 334],
+    ]);
+  });
+
   it('keeps every item of a plain price, at the rates that the card has', () => {
-    expect(brief(startingLines(items, undefined, card))).toEqual([
+    expect(brief(startingLines(items, { price: 10_000 }, card))).toEqual([
       [0, undefined, 400],
       [1, 2000, undefined],
       [2, undefined, undefined],

@@ -1,4 +1,5 @@
 import type { RateCard } from '../account/preferences';
+import type { Quote } from './entities';
 import { ratesFromCard } from './offers';
 import type { BillLineInput, Item, Rates } from './parts';
 
@@ -12,9 +13,10 @@ export type OpenLine = Omit<BillLineInput, 'qty' | 'unitPrice'> &
  */
 export function startingLines(
   items: readonly Item[],
-  quotedRates: Rates | undefined,
+  quote: Pick<Quote, 'price' | 'rates'> | undefined,
   card: RateCard,
 ): OpenLine[] {
+  const quotedRates = quote && (quote.rates ?? ratesOfLumpSum(items, quote.price));
   const rates = quotedRates ?? ratesFromCard(items, card);
   return items
     .map(({ name, materialId, unit, estQty }, item) => ({
@@ -26,4 +28,9 @@ export function startingLines(
       unitPrice: rates[item] ?? undefined,
     }))
     .filter(({ item }) => quotedRates?.[item] !== null);
+}
+
+/** A lump sum for one item implies its rate. Rounding up keeps the listed amount worth the sum. */
+function ratesOfLumpSum([item, ...others]: readonly Item[], price: number): Rates | undefined {
+  return item && others.length === 0 ? [Math.ceil((price * 1000) / item.estQty)] : undefined;
 }

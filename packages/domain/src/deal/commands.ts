@@ -5,9 +5,11 @@ import { localWindowSchema } from '../time/window';
 import {
   accessSchema,
   billLineInputSchema,
+  disputeCodeSchema,
   interruptionReasonSchema,
   itemSchema,
   type Mark,
+  noDealCodeSchema,
   phoneSchema,
   phraseSchema,
   placeSchema,
@@ -15,13 +17,24 @@ import {
 } from './parts';
 
 const onRequest = z.object({ requestId: idSchema });
-const reason = requiredText(LIMITS.textLength, 'reasonRequired');
 const partId = z.string().max(16);
 const billAnswer = onRequest.extend({
   billNumber: z.int(),
   /** The seller no longer has the quoted items that the bill leaves out. */
   missingItemsGone: z.boolean().optional(),
 });
+
+/** Ready reasons, typed words, or both. */
+function reasons<Code extends z.ZodEnum>(code: Code) {
+  const codes = z.array(code).refine((all) => new Set(all).size === all.length);
+  return { reason: optionalText(LIMITS.textLength), reasonCodes: codes.optional() };
+}
+const typedReason = requiredText(LIMITS.textLength);
+const REASON_REQUIRED = { error: 'reasonRequired', path: ['reason'] };
+
+function hasReason({ reason, reasonCodes }: { reason?: string; reasonCodes?: string[] }): boolean {
+  return !!reasonCodes?.length || typedReason.safeParse(reason).success;
+}
 
 export const requestFormSchema = z.object({
   photoIds: z
@@ -62,6 +75,7 @@ export const dealCommands = {
   startTravel: onRequest,
   turnBack: onRequest.extend({ reason: interruptionReasonSchema }),
   arrive: onRequest,
+  /** Sends a bill or corrects it. Correcting a confirmed one needs the seller's `confirmBill`. */
   sendBill: onRequest.extend({
     lines: z.array(billLineInputSchema).min(1, 'lineRequired').max(LIMITS.billLines),
     scalePhotoId: idSchema.optional(),
@@ -69,8 +83,10 @@ export const dealCommands = {
     billNumber: z.int().optional(),
   }),
   confirmBill: billAnswer,
-  disputeBill: billAnswer.extend({ reason }),
-  proposeNoDeal: onRequest.extend({ reason }),
+  disputeBill: billAnswer.extend(reasons(disputeCodeSchema)).refine(hasReason, REASON_REQUIRED),
+  /** The seller declines the correction of a confirmed bill, or the buyer takes it back. */
+  dropCorrection: onRequest.extend({ billNumber: z.int() }),
+  proposeNoDeal: onRequest.extend(reasons(noDealCodeSchema)).refine(hasReason, REASON_REQUIRED),
   agreeNoDeal: onRequest,
   withdrawNoDeal: onRequest,
   startCardPayment: onRequest,

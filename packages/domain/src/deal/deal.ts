@@ -6,6 +6,7 @@ import type { Point } from '../geo/distance';
 import { FORGOTTEN, type PersonCard } from '../person';
 import type { Result } from '../refusal';
 import type { LocalWindow, PickupWindow } from '../time/window';
+import { unansweredBill } from './bill-versions';
 import type { DealAction, DealCommand } from './commands';
 import type { Bill, DealState, Payment, Progress, Quote, Rating } from './entities';
 import type { Access, Item, Mark, Phone, Place } from './parts';
@@ -174,6 +175,7 @@ export function stateOf(deal: Deal): DealState {
     ratedBy: deal.ratings.map(({ by }) => by),
     awaitsReceipt: !!openClaim(deal),
     disputed: deal.bills.at(-1)?.status === 'disputed' || undefined,
+    correcting: (deal.stage === 'billConfirmed' && !!unansweredBill(deal.bills)) || undefined,
     refunded: isRefunded(deal) || undefined,
     unreachable: lockedOut.length + blocking.length > 0 || undefined,
     repostedAs: repost?.done ? repost.requestId : undefined,

@@ -70,6 +70,7 @@ const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> 
   sendBill: 'nobody',
   confirmBill: 'nobody',
   disputeBill: 'nobody',
+  dropCorrection: 'nobody',
   proposeNoDeal: 'nobody',
   agreeNoDeal: 'nobody',
   withdrawNoDeal: 'nobody',

@@ -6,6 +6,8 @@ import { windowSchema } from '../time/window';
 import {
   billLineSchema,
   cancellationSchema,
+  disputeCodeSchema,
+  endReasonSchema,
   interruptionReasonSchema,
   paymentMethodSchema,
   phraseSchema,
@@ -35,8 +37,12 @@ export const billSchema = z.object({
   /** The total in the market's coins, where it differs. It is fixed when the bill is sent. */
   cashTotal: z.number().optional(),
   scalePhotoId: z.string().optional(),
-  status: z.enum(['draft', 'sent', 'confirmed', 'disputed']),
+  /** Only the correction of a confirmed bill is `declined` or `withdrawn`. */
+  status: z.enum(['draft', 'sent', 'confirmed', 'disputed', 'replaced', 'declined', 'withdrawn']),
   disputeReason: z.string().optional(),
+  disputeCodes: z.array(disputeCodeSchema).optional(),
+  /** The seller said No deal while this version awaited an answer. */
+  metNoDeal: z.boolean().optional(),
   /** The seller answered that they no longer have the quoted items that this bill leaves out. */
   missingItemsGone: z.boolean().optional(),
   sentAt: instantSchema.optional(),
@@ -46,12 +52,16 @@ export type Bill = z.infer<typeof billSchema>;
 export const paymentSchema = z.object({
   id: z.string(),
   method: paymentMethodSchema,
+  /** The version of the bill that it is for. */
+  billNumber: z.number().optional(),
   /** What changes hands: the bill's total plus `rounding`. */
   amount: z.number(),
   /** Of cash, to the smallest coin. It can be negative. */
   rounding: z.number().optional(),
   status: z.enum(['pending', 'succeeded', 'failed']),
-  failure: z.enum(['declined', 'notReceived', 'abandoned', 'wrongAmount']).optional(),
+  failure: z
+    .enum(['declined', 'notReceived', 'abandoned', 'wrongAmount', 'billChanged'])
+    .optional(),
   /** The card issuer's own words. */
   declineReason: z.string().optional(),
   providerRef: z.string().optional(),
@@ -95,7 +105,7 @@ export const progressSchema = z.object({
   window: windowSchema,
   acceptedQuoteId: z.string().optional(),
   timeProposal: z.object({ id: z.string(), by: roleSchema, window: windowSchema }).optional(),
-  noDeal: z.object({ by: roleSchema, reason: z.string(), at: instantSchema }).optional(),
+  noDeal: endReasonSchema.extend({ by: roleSchema, at: instantSchema }).optional(),
   interruptions: z.array(z.object({ reason: interruptionReasonSchema, at: instantSchema })),
   /** Why the buyer turned back, until they set out again or a new time is agreed. */
   turnedBack: interruptionReasonSchema.optional(),
@@ -111,6 +121,8 @@ export const dealStateSchema = progressSchema.extend({
   awaitsReceipt: z.boolean(),
   /** The last bill was disputed. */
   disputed: z.boolean().optional(),
+  /** A correction of the confirmed bill awaits the seller's answer. */
+  correcting: z.boolean().optional(),
   /** The sale was paid by card, and the seller no longer has the money. */
   refunded: z.boolean().optional(),
   /** One of the two is suspended, deleted or blocked. It does not say which, or why. */

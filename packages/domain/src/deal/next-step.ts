@@ -77,6 +77,7 @@ const EXCEPTIONS = {
     turn: ({ timeProposal }) => answererOf(timeProposal),
     ...forBoth('answerTime'),
   },
+  correcting: { when: ({ correcting }) => !!correcting, ...USUAL.billSent },
   noDealProposed: { when: ({ noDeal }) => !!noDeal, turn: ({ noDeal }) => answererOf(noDeal) },
   timeProposed: {
     when: ({ timeProposal }) => !!timeProposal,

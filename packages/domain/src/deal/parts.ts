@@ -62,10 +62,27 @@ export const billLineInputSchema = z
     qty: quantitySchema,
     unit: unitSchema,
     unitPrice: moneySchema,
+    /** What the scale showed for each load. */
     weighings: z.array(quantitySchema).max(LIMITS.weighingsPerLine).optional(),
+    /** The weight of the sack in each weighing, or 0. It is taken off. */
+    tares: z
+      .array(quantitySchema.or(z.literal(0)))
+      .max(LIMITS.weighingsPerLine)
+      .optional(),
   })
   .refine((line) => fitsUnit(line.qty, line.unit), { error: 'piecesNotWhole', path: ['qty'] })
-  .refine((line) => !line.weighings || sum(line.weighings) === line.qty, {
+  .refine(
+    ({ tares, weighings, unit }) => !tares || (unit === 'kg' && tares.length === weighings?.length),
+    {
+      error: 'weighingsMismatch',
+      path: ['tares'],
+    },
+  )
+  .refine(({ tares = [], weighings }) => tares.every((tare, at) => tare < (weighings?.[at] ?? 0)), {
+    error: 'sackTooHeavy',
+    path: ['tares'],
+  })
+  .refine(({ weighings, tares = [], qty }) => !weighings || sum(weighings) - sum(tares) === qty, {
     error: 'weighingsMismatch',
     path: ['weighings'],
   });
@@ -78,6 +95,19 @@ export const paymentMethodSchema = z.enum(['card', 'cash', 'transfer']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 export const interruptionReasonSchema = z.enum(['cantCome', 'nobodyHome']);
+
+/** Ready reasons, which each side reads in their own language. */
+export const disputeCodeSchema = z.enum(['weight', 'rate', 'missing']);
+export type DisputeCode = z.infer<typeof disputeCodeSchema>;
+export const noDealCodeSchema = z.enum(['price', 'weight', 'items']);
+export type NoDealCode = z.infer<typeof noDealCodeSchema>;
+
+/** Why a deal ends, or is to end: what was typed, and the ready reasons of a No deal. */
+export const endReasonSchema = z.object({
+  reason: z.string().optional(),
+  reasonCodes: z.array(noDealCodeSchema).optional(),
+});
+export type EndReason = z.infer<typeof endReasonSchema>;
 
 /** One-tap chat messages, which each side reads in their own language. */
 export const phraseSchema = z.enum([
@@ -118,6 +148,6 @@ export const cancellationSchema = z.object({
     'operator',
     'partyLeft',
   ]),
-  reason: z.string().optional(),
+  ...endReasonSchema.shape,
 });
 export type Cancellation = z.infer<typeof cancellationSchema>;

@@ -5,7 +5,7 @@ import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
 import { mayBeOnBoard } from '../operator/board';
 import { troubleOf } from '../operator/trouble';
-import { type Deal, idsOf, partyIds, personIn, pingNameOf, stateOf } from './deal';
+import { confirmedBill, type Deal, idsOf, partyIds, personIn, pingNameOf, stateOf } from './deal';
 import type { Bill } from './entities';
 import { shownRatings } from './ratings';
 import { CLOSED, LIVE, OPEN, statusOf } from './stages';
@@ -197,7 +197,7 @@ function payments({ deal, requestId, parties }: View): Derived[] {
     audience: parties,
     requestId,
     ...payment,
-    billId: String(deal.bills.length),
+    billId: String(payment.billNumber ?? confirmedBill(deal)?.number),
     currency: deal.currency,
   }));
 }

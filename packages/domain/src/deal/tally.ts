@@ -94,7 +94,12 @@ function quoteVerdict(deal: Deal): Verdict {
   return bills.every((bill) => keepsQuote(bill, items, quote) && isBelieved(bill)) ? 'good' : 'bad';
 }
 
-/** Every bill that was sent, but for those that the collector replaced before the seller answered. */
+/**
+ * The last version of the bill, and each that the seller answered. One that the seller confirmed
+ * is left out if they then agreed to its correction.
+ */
 function countedBills({ bills }: Deal): Bill[] {
-  return bills.filter((bill) => bill.status === 'disputed' || bill === bills.at(-1));
+  return bills.filter(
+    ({ status, metNoDeal }) => metNoDeal || (status !== 'replaced' && status !== 'withdrawn'),
+  );
 }

@@ -20,6 +20,9 @@ type Rule = { [P in Party]?: readonly Stage[] } & {
 
 const both = (stages: readonly Stage[]): Rule => ({ seller: stages, buyer: stages });
 
+/** Nothing is paid while the total is in question. */
+const PAYING: Rule = { buyer: ['billConfirmed'], onlyIf: ({ correcting }) => !correcting };
+
 /** Who may do what in which stage. The server enforces it, and the app draws its buttons from it. */
 export const TRANSITIONS: Record<Move, Rule> = {
   edit: { seller: ['open'] },
@@ -44,14 +47,22 @@ export const TRANSITIONS: Record<Move, Rule> = {
     otherwise: 'notAroundWindow',
   },
   arrive: { buyer: ['travelling'] },
-  sendBill: { buyer: ['arrived'] },
-  confirmBill: { seller: ['billSent'] },
+  sendBill: {
+    buyer: [...AT_THE_DOOR, 'billConfirmed'],
+    onlyIf: ({ unreachable }) => !unreachable,
+    otherwise: 'unreachablePerson',
+  },
+  confirmBill: {
+    seller: ['billSent', 'billConfirmed'],
+    onlyIf: ({ stage, correcting }) => stage === 'billSent' || !!correcting,
+  },
   disputeBill: { seller: ['billSent'] },
+  dropCorrection: { ...both(['billConfirmed']), onlyIf: ({ correcting }) => !!correcting },
   proposeNoDeal: { ...both(AT_THE_DOOR), onlyIf: ({ noDeal }) => !noDeal },
   agreeNoDeal: { ...both(AT_THE_DOOR), onlyIf: ({ noDeal }, me) => isTheirs(noDeal, me) },
   withdrawNoDeal: { ...both(AT_THE_DOOR), onlyIf: ({ noDeal }, me) => noDeal?.by === me },
-  startCardPayment: { buyer: ['billConfirmed'] },
-  markPaid: { buyer: ['billConfirmed'] },
+  startCardPayment: PAYING,
+  markPaid: PAYING,
   withdrawPayment: {
     buyer: ['paymentClaimed', 'unacknowledged', 'paid'],
     onlyIf: ({ awaitsReceipt }) => awaitsReceipt,

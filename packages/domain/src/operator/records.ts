@@ -24,6 +24,7 @@ export type Named = z.infer<typeof namedSchema>;
 const troubleSchema = z.enum([
   'stuck',
   'disputed',
+  'correctionDeclined',
   'notReceived',
   'unacknowledged',
   'unpaid',

@@ -18,5 +18,6 @@ export function troubleOf(deal: Deal): Trouble | undefined {
   if (!LIVE.includes(stage)) return undefined;
   if (last?.failure === 'notReceived' && !last.byOperator) return 'notReceived';
   if (bills.at(-1)?.status === 'disputed') return 'disputed';
+  if (stage === 'billConfirmed' && bills.at(-1)?.status === 'declined') return 'correctionDeclined';
   return isStuck(deal) ? 'stuck' : undefined;
 }

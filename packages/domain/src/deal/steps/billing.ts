@@ -1,15 +1,25 @@
 import { LIMITS } from '../../limits';
 import { roundToStep } from '../../money/arithmetic';
 import { ok, refuse } from '../../refusal';
-import { priceBill } from '../bill-review';
-import { amend, type Deal, type Steps, tell } from '../deal';
+import { giveUp } from '../apply';
+import { billChanges, priceBill } from '../bill-review';
+import { currentBill, restate } from '../bill-versions';
+import { amend, type Deal, roleOf, type Steps, tell } from '../deal';
 import type { Bill } from '../entities';
+import { otherRole } from '../transitions';
 
 function sentBill(deal: Deal, billNumber: number): Bill | undefined {
   return deal.bills.find(({ number, status }) => number === billNumber && status === 'sent');
 }
 
-export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
+/** After a dispute the collector may stand by the same bill. Otherwise it would correct nothing. */
+function repeats(bill: Bill, earlier: Bill | undefined): boolean {
+  if (!earlier || earlier.status === 'disputed') return false;
+  const isSamePhoto = bill.scalePhotoId === earlier.scalePhotoId;
+  return isSamePhoto && billChanges(earlier.lines, bill.lines).length === 0;
+}
+
+export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill' | 'dropCorrection'> = {
   sendBill(deal, { lines, scalePhotoId, billNumber }, { now, cashStep = 1 }) {
     const number = deal.bills.length + 1;
     if ((billNumber ?? number) !== number) return refuse('changed');
@@ -24,8 +34,13 @@ export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
       status: 'sent',
       sentAt: now,
     };
+    if (repeats(bill, currentBill(deal.bills))) return refuse('billUnchanged');
     return ok({
-      changes: { stage: 'billSent', bills: [...deal.bills, bill] },
+      changes: {
+        stage: deal.stage === 'arrived' ? 'billSent' : deal.stage,
+        bills: [...restate(deal.bills, 'sent', 'replaced'), bill],
+        payments: deal.payments.map((payment) => giveUp(payment, deal.stage)),
+      },
       notices: tell(deal, 'seller', 'bill.sent'),
     });
   },
@@ -33,17 +48,18 @@ export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
   confirmBill(deal, { billNumber, missingItemsGone }) {
     const bill = sentBill(deal, billNumber);
     if (!bill) return refuse('changed');
+    const others = restate(deal.bills, 'confirmed', 'replaced');
     const isDonation = bill.total === 0;
     return ok({
       changes: {
         stage: isDonation ? 'paid' : 'billConfirmed',
-        bills: amend(deal.bills, bill, { status: 'confirmed', missingItemsGone }),
+        bills: amend(others, bill, { status: 'confirmed', missingItemsGone }),
       },
       notices: tell(deal, 'buyer', isDonation ? 'payment.done' : 'bill.confirmed'),
     });
   },
 
-  disputeBill(deal, { billNumber, reason, missingItemsGone }) {
+  disputeBill(deal, { billNumber, reason, reasonCodes, missingItemsGone }) {
     const bill = sentBill(deal, billNumber);
     if (!bill) return refuse('changed');
     return ok({
@@ -51,11 +67,21 @@ export const billingSteps: Steps<'sendBill' | 'confirmBill' | 'disputeBill'> = {
         stage: 'arrived',
         bills: amend(deal.bills, bill, {
           status: 'disputed',
-          disputeReason: reason,
+          disputeReason: reason || undefined,
+          disputeCodes: reasonCodes,
           missingItemsGone,
         }),
       },
       notices: tell(deal, 'buyer', 'bill.disputed'),
+    });
+  },
+
+  dropCorrection(deal, { billNumber }, { actor }) {
+    if (!sentBill(deal, billNumber)) return refuse('changed');
+    const by = roleOf(deal, actor);
+    return ok({
+      changes: { bills: restate(deal.bills, 'sent', by === 'seller' ? 'declined' : 'withdrawn') },
+      notices: tell(deal, otherRole(by), 'bill.stands'),
     });
   },
 };

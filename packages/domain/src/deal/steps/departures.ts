@@ -1,5 +1,7 @@
 // What happens to a deal when one of its people leaves or blocks the other, and when that is undone.
+
 import type { Role } from '../../fields';
+import { restate } from '../bill-versions';
 import { confirmedBill, type Deal, partyIds, partyOf, roleOf, type Step } from '../deal';
 import { withholdComment } from '../ratings';
 import { CLOSED } from '../stages';
@@ -15,8 +17,10 @@ interface Block {
 export function removeParty(deal: Deal, userId: string): Step | undefined {
   if (CLOSED.includes(deal.stage) || deal.lockedOut.includes(userId)) return undefined;
   if (partyOf(deal, userId) === 'bidder') return dismissBidder(deal, userId);
-  if (confirmedBill(deal)) return { changes: { lockedOut: [...deal.lockedOut, userId] } };
-  return cancelDeal(deal, { cause: 'partyLeft' }, userId);
+  if (!confirmedBill(deal)) return cancelDeal(deal, { cause: 'partyLeft' }, userId);
+  // A correction that nobody is left to settle would keep the confirmed bill from being paid.
+  const bills = restate(deal.bills, 'sent', 'withdrawn');
+  return { changes: { bills, lockedOut: [...deal.lockedOut, userId] } };
 }
 
 export function restoreParty({ lockedOut }: Deal, userId: string): Step | undefined {

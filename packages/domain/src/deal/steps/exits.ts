@@ -1,5 +1,6 @@
 import { ok } from '../../refusal';
-import { type Deal, roleOf, type Step, type Steps, tell } from '../deal';
+import { unansweredBill } from '../bill-versions';
+import { amend, type Deal, roleOf, type Step, type Steps, tell } from '../deal';
 import type { Cancellation } from '../parts';
 import { otherRole } from '../transitions';
 import { rejectQuotes } from './quotes';
@@ -24,17 +25,22 @@ export function expireDeal(deal: Deal): Step {
 }
 
 export function endInNoDeal(deal: Deal, by?: string): Step {
-  return cancelDeal(deal, { cause: 'noDeal', reason: deal.noDeal?.reason }, by);
+  const { reason, reasonCodes } = deal.noDeal ?? {};
+  return cancelDeal(deal, { cause: 'noDeal', reason, reasonCodes }, by);
 }
 
 export const exitSteps: Steps<'cancel' | 'proposeNoDeal' | 'agreeNoDeal' | 'withdrawNoDeal'> = {
   cancel: (deal, { reason }, { actor }) =>
     ok(cancelDeal(deal, { cause: roleOf(deal, actor), reason: reason || undefined }, actor.id)),
 
-  proposeNoDeal(deal, { reason }, { actor, now }) {
+  proposeNoDeal(deal, { reason, reasonCodes }, { actor, now }) {
     const by = roleOf(deal, actor);
+    const answered = by === 'seller' && unansweredBill(deal.bills);
     return ok({
-      changes: { noDeal: { by, reason, at: now } },
+      changes: {
+        noDeal: { by, reason: reason || undefined, reasonCodes, at: now },
+        bills: answered ? amend(deal.bills, answered, { metNoDeal: true }) : deal.bills,
+      },
       notices: tell(deal, otherRole(by), 'noDeal.proposed'),
     });
   },

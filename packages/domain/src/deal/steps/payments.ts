@@ -18,11 +18,12 @@ export function offeredMethods(
 }
 
 function newPayment(deal: Deal, method: PaymentMethod, now: number): Payment {
-  const { total = 0, cashTotal = total } = confirmedBill(deal) ?? {};
+  const { number, total = 0, cashTotal = total } = confirmedBill(deal) ?? {};
   const amount = method === 'cash' ? cashTotal : total;
   return {
     id: nextPartId(deal),
     method,
+    billNumber: number,
     amount,
     rounding: amount - total || undefined,
     status: 'pending',
@@ -55,18 +56,25 @@ function recordSuccess(deal: Deal, payment: Payment, marks?: Pick<Payment, 'byOp
   };
 }
 
+function wasCharged({ status, failure }: Payment): boolean {
+  return status === 'succeeded' || failure === 'wrongAmount' || failure === 'billChanged';
+}
+
 /** Outcomes repeat and come in any order. A success is never downgraded, and a late one counts. */
 export function recordCardOutcome(
   deal: Deal,
   payment: Payment,
   outcome: CardOutcome,
 ): Step | undefined {
-  if (payment.status === 'succeeded' || payment.failure === 'wrongAmount') return undefined;
+  if (wasCharged(payment)) return undefined;
   const fail = (changes: Partial<Payment>) => ({
     payments: amend(deal.payments, payment, { status: 'failed', ...changes }),
   });
   switch (outcome.status) {
     case 'succeeded':
+      if (payment.amount !== confirmedBill(deal)?.total) {
+        return { changes: fail({ failure: 'billChanged', intent: 'closed', refund: 'owed' }) };
+      }
       return outcome.amount === payment.amount && outcome.currency === deal.currency
         ? recordSuccess(deal, payment)
         : {
@@ -85,8 +93,8 @@ export function recordCardOutcome(
   }
 }
 
-export function isRefundable({ method, status, failure, refund }: Payment): boolean {
-  return method === 'card' && !refund && (status === 'succeeded' || failure === 'wrongAmount');
+export function isRefundable(payment: Payment): boolean {
+  return payment.method === 'card' && !payment.refund && wasCharged(payment);
 }
 
 /** Ends a deal whose claim has had no answer. It stays a sale, and the claim stays open. */
