@@ -33,7 +33,8 @@ const PICTURES = [
 await mkdir(FOLDER, { recursive: true });
 for (const { file, stop, pose, device } of PICTURES) {
   // A market of its own, so that one picture's people are not in the next.
-  const app = await startApp();
+  // Its prices are Bangkok's, so it counts in baht.
+  const app = await startApp({ env: { CURRENCY: 'THB' } });
   try {
     const phone: Device = { ...PHONE, ...device };
     const open = (person, path, own) => app.open(person, path, { ...own, ...phone });
