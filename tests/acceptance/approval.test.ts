@@ -50,7 +50,9 @@ test('a collector is approved and invited from afar, and his high quote is flagg
   await sees(phone, '20 km away');
 
   await quote(buyer, requestId, { price: 12_000 });
-  const home = await app.open(seller, `/request/${requestId}`);
+  const home = await app.open(seller, '/home');
+  await sees(home, /more than twice the usual price/);
+  await home.goto(`/request/${requestId}`);
   await sees(home, /more than twice the usual price/);
   await button(home, /^Accept/).click();
   expect(await shown(home.getByRole('dialog'), /more than twice/).count()).toBe(1);

@@ -1,6 +1,8 @@
 import type { Job } from '@junk-market/client';
+import type { Doc } from '@junk-market/domain';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
@@ -11,10 +13,12 @@ import { RequestThumb } from '@/market/deal/photo-strip';
 import { WindowFact } from '@/market/deal/pickup-facts';
 import type { RequestDraft } from '@/market/drafts/request-drafts';
 import { PickedThumb } from '@/market/fields/photo-field';
+import { Fact } from '@/ui/fact';
 import { Row, Stack } from '@/ui/layout';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
+import { useHighQuoteWarning } from './high-quote';
 import { useMoneyDue } from './money-due';
 import { openQuotes } from './open-quotes';
 
@@ -29,6 +33,17 @@ function Lead({ picture, stamp, title }: Record<'picture' | 'stamp' | 'title', R
         </Text>
       </Stack>
     </Row>
+  );
+}
+
+function HighQuoteWarning(props: { request: Doc<'request'>; quote: Doc<'quote'> }): ReactNode {
+  const warning = useHighQuoteWarning(props.request)(props.quote);
+  return (
+    warning && (
+      <Fact icon={TriangleAlert} tone="red" bold>
+        {warning}
+      </Fact>
+    )
   );
 }
 
@@ -58,6 +73,7 @@ export const RequestSlip = memo(function RequestSlip({ job }: { job: Job }): Rea
           value={format.money(best.price, currency)}
         />
       )}
+      {best && <HighQuoteWarning request={request} quote={best} />}
       {due && <LeaderRow strong label={due.label} value={due.value} detail={due.note} />}
     </Slip>
   );
