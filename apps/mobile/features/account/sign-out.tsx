@@ -37,7 +37,7 @@ export function SignOutButton({ variant }: { variant?: 'quiet' }): ReactNode {
         visible={step !== 'idle'}
         title={t('title')}
         message={t('message')}
-        confirm={{ label: t('button'), icon: LogOut, busy, onPress: confirm }}
+        confirm={{ variant: 'danger', label: t('button'), icon: LogOut, busy, onPress: confirm }}
         onClose={() => busy || setStep('idle')}
       >
         <UnsentWarning />
