@@ -99,6 +99,33 @@ test('a second device joins by a code whose first reply is lost, and is then rem
   await atHome(first);
 });
 
+test('a card outlasts a lost reply and a reload, and once used still leads its owner home', async () => {
+  const owner = await joinByName(server, 'Lek');
+  const { link } = (await owner.signInCall('newCode', { purpose: 'recovery' })).body;
+  await owner.signInCall('signOut');
+  const page = await app.visit(link);
+  // Sent from outside the browser, which would otherwise keep the reply's cookie.
+  const loseReply = (route) =>
+    owner.signInCall('useCode', route.request().postDataJSON()).then(() => route.abort());
+  await page.route('**/useCode', loseReply, { times: 1 });
+  await button(page, 'Sign in').click();
+  await sees(page, 'You are offline');
+  await sees(await app.visit(link), 'This code does not work');
+  await page.reload();
+  await button(page, 'Sign in').click();
+  await atHome(page);
+
+  await page.goto(link);
+  await sees(page, 'This device is already signed in');
+  await button(page, 'Go to Home').click();
+  await atHome(page);
+
+  await askToSignOut(page);
+  await signOut(page);
+  await page.goto(link);
+  await sees(page, 'This code does not work');
+});
+
 test('a passkey signs in, its answer works once, and a removed one does not', async () => {
   const page = await app.open(await joinByName(server, 'Amina'), '/devices');
   const browser = await page.context().newCDPSession(page);

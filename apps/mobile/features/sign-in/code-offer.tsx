@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { useRefusalText } from '@/market/hooks/refusal-text';
-import { callSignIn } from '@/market/session/device-key';
+import { callSignIn, signInAttemptId } from '@/market/session/device-key';
 import { environment } from '@/market/session/environment';
 import { deviceName } from '@/platform/sign-in/device-name';
 import { Avatar } from '@/ui/avatar';
@@ -31,12 +31,22 @@ interface CodeOfferProps {
   onSignedIn(signedIn: SignedIn): Promise<void>;
 }
 
+export function AlreadyIn({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation('common');
+  return (
+    <Slip>
+      <Text>{message}</Text>
+      <Button variant="primary" label={t('goHome')} onPress={() => router.replace('/sign-in')} />
+    </Slip>
+  );
+}
+
 export function CodeOffer({ offer, onSignedIn }: CodeOfferProps): ReactNode {
-  const { t } = useTranslation(['signIn', 'common']);
+  const { t } = useTranslation('signIn');
   const { code, purpose, userId, name = '', holder } = offer;
   const { code: locale } = useLanguage();
   const refusalText = useRefusalText();
-  const [attemptId] = useState(environment.newId);
+  const [attemptId] = useState(signInAttemptId);
   const [displayName, setDisplayName] = useState('');
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
@@ -57,16 +67,8 @@ export function CodeOffer({ offer, onSignedIn }: CodeOfferProps): ReactNode {
   }
 
   if (holder && !forOperator) {
-    return (
-      <Slip>
-        <Text>{t(holder.userId === userId ? 'join.already' : 'join.someoneElse', { name })}</Text>
-        <Button
-          variant="primary"
-          label={t('common:goHome')}
-          onPress={() => router.replace('/sign-in')}
-        />
-      </Slip>
-    );
+    const isTheirs = holder.userId === userId;
+    return <AlreadyIn message={t(isTheirs ? 'join.already' : 'join.someoneElse', { name })} />;
   }
   return (
     <Slip gap="lg">

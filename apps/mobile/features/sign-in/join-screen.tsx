@@ -4,11 +4,11 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefusalText } from '@/market/hooks/refusal-text';
-import { callSignIn } from '@/market/session/device-key';
+import { callSignIn, signInAttemptId } from '@/market/session/device-key';
 import { Banner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
 import { LoadingState } from '@/ui/states';
-import { CodeOffer, type Offer } from './code-offer';
+import { AlreadyIn, CodeOffer, type Offer } from './code-offer';
 import { enter } from './enter';
 import { OtherWaysIn } from './other-ways-in';
 
@@ -21,19 +21,23 @@ export function JoinScreen(): ReactNode {
   return <Join key={code} linkedCode={code} />;
 }
 
-async function lookUp(code: string): Promise<Offer | Refusal> {
-  const read = await callSignIn('readCode', { code });
-  if (!read.ok) return read;
+/** People scan their used card again to open the app, which is no fault on a signed-in device. */
+type Found = Offer | Refusal | { spent: true };
+
+async function lookUp(code: string): Promise<Found> {
   // The key that this device holds may be the only way into another account.
   const held = await callSignIn('resume', {});
   if (!held.ok && held.code !== 'signInRequired') return held;
-  return { ...read.value, code, holder: held.ok ? held.value : undefined };
+  const holder = held.ok ? held.value : undefined;
+  const read = await callSignIn('readCode', { code, attemptId: signInAttemptId() });
+  if (read.ok) return { ...read.value, code, holder };
+  return holder && read.code === 'codeUnknown' ? { spent: true } : read;
 }
 
 function Join({ linkedCode }: { linkedCode: string }): ReactNode {
   const { t } = useTranslation('signIn');
   const refusalText = useRefusalText();
-  const [found, setFound] = useState<Offer | Refusal>();
+  const [found, setFound] = useState<Found>();
   const [next, setNext] = useState<string>();
   const [failed, setFailed] = useState(false);
   useEffect(() => {
@@ -49,13 +53,15 @@ function Join({ linkedCode }: { linkedCode: string }): ReactNode {
   if (next) return <Redirect href={next} />;
   const offer = found && 'purpose' in found ? found : undefined;
   const refusal = found && 'ok' in found ? found : undefined;
+  const spent = found && 'spent' in found;
   const looking = linkedCode && !found;
   return (
     <Screen title={t('join.title')} back="/sign-in">
       <Banner kind="error" message={failed ? t('failed') : undefined} />
       {looking && <LoadingState />}
       {offer && <CodeOffer offer={offer} onSignedIn={arrive} />}
-      {!looking && !offer && (
+      {spent && <AlreadyIn message={t('join.spent')} />}
+      {!looking && !offer && !spent && (
         <OtherWaysIn
           firstCode={linkedCode}
           codeError={refusalText(refusal)}

@@ -20,6 +20,7 @@ export const signIn = {
     about:
       'This works once, so use your own phone. If this page opened inside a chat app, first open it in your browser.',
     already: 'This device is already signed in as {{name}}. The code has not been used.',
+    spent: 'This device is already signed in. That code no longer works.',
     someoneElse:
       'This code is for {{name}}, but this device is signed in to another account. To use it here, sign out first. The code has not been used.',
     operator: 'Run this market',

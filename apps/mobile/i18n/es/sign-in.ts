@@ -22,6 +22,7 @@ export const signIn: Translation<'signIn'> = {
     about:
       'Sirve una sola vez, así que usa tu propio teléfono. Si esta página se abrió dentro de una app de chat, ábrela primero en tu navegador.',
     already: 'Este dispositivo ya tiene la sesión de {{name}}. El código no se usó.',
+    spent: 'Este dispositivo ya tiene una sesión abierta. Ese código ya no sirve.',
     someoneElse:
       'Este código es de {{name}}, pero este dispositivo tiene abierta otra cuenta. Para usarlo aquí, cierra sesión primero. El código no se usó.',
     operator: 'Administra este mercado',

@@ -21,6 +21,7 @@ export const signIn: Translation<'signIn'> = {
     about:
       'Só funciona uma vez, então use o seu celular. Se esta página abriu dentro de um app de conversa, abra-a primeiro no navegador.',
     already: 'Este aparelho já está na conta de {{name}}. O código não foi usado.',
+    spent: 'Este aparelho já está em uma conta. Esse código não vale mais.',
     someoneElse:
       'Este código é de {{name}}, mas este aparelho está em outra conta. Para usá-lo aqui, saia primeiro. O código não foi usado.',
     operator: 'Administre este mercado',

@@ -13,6 +13,7 @@ const DEVICE_ID_KEY = 'deviceId';
 const USED_AT_KEY = 'deviceKeyUsedAt';
 const SIGNING_OUT_KEY = 'deviceSigningOut';
 const REMOVED_KEY = 'deviceRemoved';
+const ATTEMPT_KEY = 'signInAttempt';
 const REFRESH_AFTER_MS = 24 * 60 * 60 * 1000;
 const OFFLINE: Refusal = { ok: false, code: 'offline' };
 
@@ -47,6 +48,7 @@ async function post<N extends OpenSignInName>(
     if (cookie) deviceStore.set(COOKIE_KEY, cookie);
     deviceStore.set(DEVICE_ID_KEY, String(reply.data.deviceId));
     deviceStore.set(USED_AT_KEY, String(Date.now()));
+    deviceStore.remove(ATTEMPT_KEY);
   }
   return { ok: true, value: reply.data as SignInOutput<N> };
 }
@@ -72,6 +74,13 @@ export function callSignIn<N extends OpenSignInName>(
 export async function resumeDevice(): Promise<SignInResult> {
   const resumed = await callSignIn('resume', {});
   return resumed.ok ? { status: 'signed-in', ...resumed.value } : { status: 'failed' };
+}
+
+/** Kept until the device is signed in, so that a lost reply and a reload do not waste a card. */
+export function signInAttemptId(): string {
+  const id = deviceStore.getString(ATTEMPT_KEY) ?? environment.newId();
+  deviceStore.set(ATTEMPT_KEY, id);
+  return id;
 }
 
 export function thisDeviceId(): string | undefined {

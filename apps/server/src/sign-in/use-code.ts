@@ -27,8 +27,9 @@ async function offerOf(market: Market, code: string, attemptId?: string): Promis
   return isCard && account.isOperator ? refuse('operatorRecovery') : ok({ purpose, account });
 }
 
-export const readCode: SignInHandler<'readCode', Visitor> = async (market, _visitor, { code }) => {
-  const offer = await offerOf(market, code);
+export const readCode: SignInHandler<'readCode', Visitor> = async (market, _visitor, input) => {
+  const { code, attemptId } = input;
+  const offer = await offerOf(market, code, attemptId && idFrom(attemptId));
   if (!offer.ok) return offer;
   const { purpose, account } = offer.value;
   if (!account && (await hasOtherOperator(market))) return refuse('codeUnknown');

@@ -58,7 +58,7 @@ export const openSignInFunctions = {
   claimPushToken: { input: deviceSchema, output: nothing },
   /** Says what a code is for, and does not use it up. */
   readCode: {
-    input: z.object({ code }),
+    input: z.object({ code, attemptId: idSchema.optional() }),
     output: z.object({ purpose, userId: z.string().optional(), name: z.string().optional() }),
   },
   /** A retry with the same `attemptId` succeeds again, so a lost reply does not waste the code. */
