@@ -23,7 +23,7 @@ const WITH_ANY_SESSION = all(
 const OUTSIDER = {
   otherwise: 'ok',
   ...all(DEAL_COMMANDS, 'notAllowed'),
-  ...all(['publish', 'quote', 'withdrawQuote'], 'changed'),
+  ...all(['publish', 'quote', 'withdrawQuote', 'askQuestion'], 'changed'),
   ...all(['repost', 'receipt', 'paymentOptions', 'paymentCode', 'report'], 'notFound'),
   setPaymentCode: 'photoMissing',
   // This market's currency has none. acceptance/doorstep-paying.test.ts has who gets the id.
@@ -34,6 +34,7 @@ const FORMER_BUYER = {
   ...OUTSIDER,
   ...all(DEAL_COMMANDS, 'changed'),
   ...all(['edit', 'accept', 'confirmBill', 'disputeBill', 'answerPayment'], 'notAllowed'),
+  ...all(['correctAddress', 'answerQuestion', 'denyArrival'], 'notAllowed'),
   ...all(['paymentOptions', 'report'], 'ok'),
 };
 const NO_PROFILE = { otherwise: 'profileRequired', ...WITH_ANY_SESSION, register: 'ok' };
@@ -50,24 +51,24 @@ export const ACCESS = {
   'someone with no profile': { reads: PUBLIC, calls: NO_PROFILE },
   'a stranger, while it is open': {
     reads: [...PUBLIC, 'own user'],
-    calls: { ...OUTSIDER, quote: 'areaRequired' },
+    calls: { ...OUTSIDER, quote: 'areaRequired', askQuestion: 'areaRequired' },
   },
   'a buyer too far away, while it is open': {
     reads: [...PUBLIC, 'own user'],
-    calls: { ...OUTSIDER, quote: 'outOfArea' },
+    calls: { ...OUTSIDER, quote: 'outOfArea', askQuestion: 'outOfArea' },
   },
   'a nearby buyer who is not approved': {
     reads: OWN,
-    calls: { ...OUTSIDER, quote: 'notApproved' },
+    calls: { ...OUTSIDER, quote: 'notApproved', askQuestion: 'notApproved' },
   },
   'an invited buyer from far away': {
     reads: [...OWN, ...ADVERT, 'invitation'],
-    calls: { ...OUTSIDER, quote: 'ok', withdrawQuote: 'ok' },
+    calls: { ...OUTSIDER, quote: 'ok', askQuestion: 'ok', withdrawQuote: 'ok' },
   },
   'a stranger, during the job': { reads: [...PUBLIC, 'own user'], calls: OUTSIDER },
   'a nearby buyer, while it is open': {
     reads: [...OWN, ...ADVERT],
-    calls: { ...OUTSIDER, quote: 'ok', withdrawQuote: 'ok' },
+    calls: { ...OUTSIDER, quote: 'ok', askQuestion: 'ok', withdrawQuote: 'ok' },
   },
   'a nearby buyer, during the job': { reads: OWN, calls: OUTSIDER },
   'a rejected buyer': { reads: [...OWN, 'own quote'], calls: OUTSIDER },
@@ -78,7 +79,7 @@ export const ACCESS = {
   // A channel cannot leave one reader out, so it is the app that hides the listing.
   'a blocked buyer, while it is open': {
     reads: [...OWN, ...ADVERT, 'own quote'],
-    calls: { ...OUTSIDER, quote: 'unreachablePerson' },
+    calls: { ...OUTSIDER, quote: 'unreachablePerson', askQuestion: 'unreachablePerson' },
   },
   'the buyer, blocked during the job': {
     reads: [...OWN, ...JOB.filter((type) => type !== 'payment'), 'own quote'],
@@ -155,6 +156,10 @@ export function inputsFor({ requestId, seller, quote, photoId, codeId, paymentId
     accept: acceptance(quote),
     proposeTime: on({ window }),
     answerTime: on({ proposalId: '1', agree: true }),
+    correctAddress: on({ details: 'Flat 4B' }),
+    askQuestion: on({ topic: 'dry' }),
+    answerQuestion: on({ topic: 'dry', answer: 'yes' }),
+    denyArrival: on(),
     turnBack: on({ reason: 'cantCome' }),
     sendBill: on({ lines: [{ name: 'Tin', qty: 1000, unit: 'kg', unitPrice: 100 }] }),
     confirmBill: on({ billNumber: 1 }),

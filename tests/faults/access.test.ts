@@ -193,10 +193,16 @@ describe.each(Object.entries(ACCESS))('%s', (name, { reads, calls }) => {
     const { requestId, seller } = sale;
     const inputs = inputsFor(sale);
     const held = async () => {
-      const { log, invitedIds = [], ...deal } = await server.market.deals.read(requestId);
+      const {
+        log,
+        invitedIds = [],
+        questions = [],
+        ...deal
+      } = await server.market.deals.read(requestId);
       const quotes = deal.quotes.filter(({ buyer }) => buyer.id !== caller.id);
       const invited = invitedIds.filter((id) => id !== caller.id);
-      return [{ ...deal, quotes, invited }, await server.market.accounts.read(seller.id)];
+      const asked = questions.filter(({ askerId }) => askerId !== caller.id);
+      return [{ ...deal, quotes, invited, asked }, await server.market.accounts.read(seller.id)];
     };
     const before = await held();
 

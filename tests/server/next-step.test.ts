@@ -32,10 +32,13 @@ test('every situation that has a sentence is reached, and no other', () => {
 });
 
 test('nothing that is offered is refused', () => {
+  const commandOf = (move) => (move === 'nobodyHome' ? 'turnBack' : move);
   const isDone = (action, accepted) => !(action in TRANSITIONS) || accepted.includes(action);
   expect(
     failing(({ next, accepted }) =>
-      [next.action, next.alternative].every((action) => isDone(action, accepted)),
+      [next.action, next.alternative, ...next.waysOut.map(commandOf)].every((action) =>
+        isDone(action, accepted),
+      ),
     ),
   ).toEqual([]);
 });

@@ -149,7 +149,9 @@ describe('pickups', () => {
   });
 
   test('blocking at the door leaves the quote unkept', async () => {
-    const sale = await saleAt(server, 'arrived');
+    const sale = await saleAt(server, 'travelling');
+    await server.advance((await requestOf(sale)).window.startsAt - server.now());
+    await sale.buyer.send('arrive', { requestId: sale.requestId });
     await sale.buyer.send('block', { userId: sale.seller.id });
     expect([await turnedUp(sale), await quotesKept(sale)]).toEqual(['1 of 1', '0 of 1']);
   });

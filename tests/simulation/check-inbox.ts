@@ -9,6 +9,8 @@ const TOLD_OF = {
   proposeTime: ['time.proposed', 'other'],
   startTravel: ['job.travelling', 'seller'],
   arrive: ['job.arrived', 'seller'],
+  denyArrival: ['job.notHere', 'buyer'],
+
   sendBill: ['bill.sent', 'seller'],
   disputeBill: ['bill.disputed', 'buyer'],
   dropCorrection: ['bill.stands', 'other'],
@@ -30,6 +32,9 @@ const MOST_TIMES = {
   'time.agreed': 'answerTime',
   'time.declined': 'answerTime',
   'job.cantCome': 'turnBack',
+  'job.addressCorrected': 'correctAddress',
+  'quote.question': 'askQuestion',
+  'quote.answered': 'answerQuestion',
   'job.nobodyHome': 'turnBack',
   'payment.withdrawn': 'withdrawPayment',
   'bill.confirmed': 'confirmBill',
@@ -55,12 +60,13 @@ export function checkInbox(world, deal) {
   }
 }
 
-function eventsDue({ steps, messages, sellerId, buyerId }) {
+function eventsDue({ steps, messages, sellerId, buyerId, acceptedWithTime }) {
+  const proposals = acceptedWithTime ? [{ type: 'proposeTime', by: sellerId }] : [];
   const writings = messages.map(({ by }) => ({
     type: 'sendMessage',
     by: by === 'seller' ? sellerId : buyerId,
   }));
-  return [...steps, ...writings].flatMap(({ type, by }) => {
+  return [...steps, ...proposals, ...writings].flatMap(({ type, by }) => {
     const [event, whom] = TOLD_OF[type] ?? [];
     const other = by === sellerId ? buyerId : sellerId;
     const people = {
@@ -85,7 +91,13 @@ function eventsNeeded(world, deal) {
     if (status === 'rejected') needed.push(`${why} ${buyer.id}`);
   }
   if (OPEN.includes(state.stage)) {
-    needed.push(...steadyNeighbours(world, deal).map((userId) => `request.nearby ${userId}`));
+    const earlier = world.history.deals.get(state.copyOf);
+    for (const userId of steadyNeighbours(world, deal)) {
+      const status = earlier?.state.quotes.find(({ buyer }) => buyer.id === userId)?.status;
+      // Whether the earlier buyer is told depends on why the job ended.
+      if (status === 'accepted') continue;
+      needed.push(`${status === 'rejected' ? 'quote.askedAgain' : 'request.nearby'} ${userId}`);
+    }
   }
   return needed;
 }

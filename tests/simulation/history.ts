@@ -73,6 +73,7 @@ export class History {
     deal.messages ??= [];
     for (const step of state.log.slice(deal.steps.length)) {
       deal.steps.push(step);
+      if (step.type === 'accept' && state.timeProposal) deal.acceptedWithTime = true;
       this.world.reached.add(step.type);
     }
     this.deals.set(id, Object.assign(deal, { entry, state, buyerId }));

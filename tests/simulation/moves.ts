@@ -1,7 +1,15 @@
 // What people do. They choose from what their own phone shows, which may be out of date.
 
 import { jobOf, nextBillNumber, withOutbox } from '@junk-market/client';
-import { can, chatScope, HOUR, MINUTE, wallClock } from '@junk-market/domain';
+import {
+  can,
+  chatScope,
+  HOUR,
+  MINUTE,
+  topicSchema,
+  unanswered,
+  wallClock,
+} from '@junk-market/domain';
 import { copyPhotos } from '../../apps/server/src/commands/photos';
 import { collectors } from '../../apps/server/src/operator/collectors';
 
@@ -44,7 +52,13 @@ export async function publish(world, person) {
 /** Each command with its weight, and what the person would fill in. Moving on is likeliest. */
 const JOB_COMMANDS = {
   edit: [3, ({ world, person, requestId }) => someForm(world, person, requestId)],
-  accept: [30, ({ dice, job }) => acceptance(dice.pick(job.quotes))],
+  accept: [
+    30,
+    ({ world, dice, job }) => ({
+      ...acceptance(dice.pick(job.quotes)),
+      window: dice.chance(0.1) ? someWindow(world) : undefined,
+    }),
+  ],
   cancel: [1],
   proposeTime: [4, ({ world }) => ({ window: someWindow(world) })],
   answerTime: [
@@ -53,7 +67,18 @@ const JOB_COMMANDS = {
   ],
   startTravel: [40],
   turnBack: [2, ({ dice }) => ({ reason: dice.pick(['cantCome', 'nobodyHome']) })],
-  arrive: [40],
+  arrive: [20],
+  denyArrival: [2],
+  correctAddress: [
+    1,
+    ({ world, person, requestId }) => ({
+      details: world.privacy.secretText({ owner: person.id, kind: 'flat', requestId }),
+    }),
+  ],
+  answerQuestion: [
+    10,
+    ({ job }) => ({ topic: unanswered(job.request.questions)[0].topic, answer: 'no' }),
+  ],
   sendBill: [
     ({ request }) => (request.stage === 'arrived' ? 40 : 4),
     ({ dice, job }) => ({ lines: [someLine(dice)], billNumber: nextBillNumber(job) }),
@@ -114,7 +139,7 @@ async function moveOnJob(move) {
   const { dice, person, requestId, job } = move;
   const allowed = (name) => can(job.request, job.role, name);
   if (allowed('startCardPayment') && dice.chance(0.7)) return payByCard(move);
-  if (allowed('arrive') && dice.chance(0.4)) {
+  if (job.request.stage === 'travelling' && allowed('arrive') && dice.chance(0.4)) {
     const { location } = person.client;
     await location.report(
       person.pointIn('here', { kind: 'position', requestId: location.job().requestId }),
@@ -141,6 +166,8 @@ function bid({ dice, person, requestId }, documents) {
   if (!listing) return;
   const hasQuoted = documents.some(({ status }) => status === 'active');
   if (hasQuoted && dice.chance(0.4)) return person.send('withdrawQuote', { requestId });
+  if (dice.chance(0.1))
+    return person.send('askQuestion', { requestId, topic: dice.pick(topicSchema.options) });
   const price = 1000 + dice.below(9000);
   return person.send('quote', { requestId, listingRevision: listing.revision, price });
 }

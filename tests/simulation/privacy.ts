@@ -26,7 +26,7 @@ export class Privacy {
 
   constructor(private readonly world) {}
 
-  /** `secret` is `{ owner, kind }`, and its kind is `home`, `handle`, `address` or `position`. */
+  /** `secret` is `{ owner, kind }`, and its kind is `home`, `handle`, `address`, `flat` or `position`. */
   secretText(secret) {
     const text = `secret-${this.world.newId()}`;
     this.secrets.set(text, secret);
@@ -107,7 +107,9 @@ export class Privacy {
     if (owner === userId) return true;
     if (kind === 'home') return false;
     if (kind === 'position') return this.shares(userId, requestId);
-    const isAt = ({ lat, addressText }) => text === addressText || text === String(lat);
+    if (kind === 'flat' && this.shares(userId, requestId)) return true;
+    const isAt = ({ lat, addressText, details }) =>
+      [addressText, details, String(lat)].includes(text);
     return [...this.world.history.deals.values()].some(
       ({ id, sellerId, buyerId, state }) =>
         this.shares(userId, id) &&

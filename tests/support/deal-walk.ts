@@ -1,5 +1,15 @@
 // Every state that a deal can reach, found by playing the real `decide` from its publishing.
-import { can, currentBill, dealCommands, isAroundWindow, moveOf } from '@junk-market/domain';
+import {
+  AT_THE_DOOR,
+  can,
+  currentBill,
+  dealCommands,
+  isAroundWindow,
+  moveOf,
+  OPEN,
+  topicsToAsk,
+  unanswered,
+} from '@junk-market/domain';
 import {
   decide,
   decideForSystem,
@@ -37,9 +47,28 @@ const claimOf = ({ payments }) => lastOf(payments.filter(({ method }) => method 
 /** Every kind of input that each command takes. */
 const INPUTS = {
   edit: (_, now) => [formAt(now)],
+  askQuestion: (deal) =>
+    topicsToAsk(deal.questions, 1)
+      .slice(0, 1)
+      .map((topic) => ({ topic })),
+  answerQuestion: ({ questions }) => [{ topic: unanswered(questions)[0]?.topic, answer: 'no' }],
   quote: (deal) => [{ price: 100, listingRevision: deal.revision }],
-  accept: ({ quotes }) => [{ quoteId: lastOf(quotes).id, quoteRevision: lastOf(quotes).revision }],
-  proposeTime: (_, now) => [{ window: tomorrow({ now: () => now }, '14:00', '16:00') }],
+  accept: ({ quotes }, now) =>
+    [undefined, tomorrow({ now: () => now }, '13:00', '15:00')].map((window) => ({
+      quoteId: lastOf(quotes).id,
+      quoteRevision: lastOf(quotes).revision,
+      window,
+    })),
+  // It ends at another hour than the present window, so that two timers never fall together.
+  proposeTime: ({ window }, now) => [
+    {
+      window: tomorrow(
+        { now: () => now },
+        '14:00',
+        window.windowEnd === '16:00' ? '17:00' : '16:00',
+      ),
+    },
+  ],
   answerTime: ({ timeProposal }) =>
     [true, false].map((agree) => ({ agree, proposalId: timeProposal?.id })),
   turnBack: () => [{ reason: 'cantCome' }, { reason: 'nobodyHome' }],
@@ -68,6 +97,9 @@ export function keyOf({ deal, now }) {
     cause: cancellation?.cause,
     awaitsReceipt: state.awaitsReceipt,
     turnedBack: state.turnedBack,
+    arrivalDenied: state.arrivalDenied,
+    haveMet: AT_THE_DOOR.includes(stage) && state.haveMet,
+    asked: OPEN.includes(stage) && unanswered(state.questions).length > 0,
     disputed: stage === 'arrived' && state.disputed,
     correcting: state.correcting,
     refunded: state.refunded,
@@ -78,7 +110,10 @@ export function keyOf({ deal, now }) {
     archived: deal.archived,
     intent: deal.payments.some(({ intent }) => intent && intent !== 'closed'),
     donation: currentBill(deal.bills)?.total === 0,
-    time: beforeArrival && [isAroundWindow(deal.window, now), now >= deal.window.endsAt],
+    time: (beforeArrival || stage === 'arrived') && [
+      isAroundWindow(deal.window, now),
+      now >= deal.window.endsAt,
+    ],
   });
 }
 

@@ -12,6 +12,7 @@ import {
   ratingSchema,
 } from './deal/entities';
 import { accessSchema, itemSchema, phoneSchema, placeSchema } from './deal/parts';
+import { questionSchema } from './deal/questions';
 import { statusSchema } from './deal/stages';
 import { eventSchema } from './events';
 import { idSchema, instantSchema, pointSchema, roleSchema } from './fields';
@@ -125,7 +126,14 @@ export const locationPingSchema = z.object({
 export const documentSchema = z.discriminatedUnion('type', [
   userDocument,
   requestDocument,
-  document('listing', { ...advert, revision: z.number(), items: z.array(itemSchema) }),
+  document('listing', {
+    ...advert,
+    revision: z.number(),
+    items: z.array(itemSchema),
+    questions: z.array(questionSchema).optional(),
+    /** The request that this one is a copy of, by which its bidders find their earlier quote. */
+    copyOf: z.string().optional(),
+  }),
   /** Lets an invited collector's feed show a listing from outside their area. */
   document('invitation', ofRequest),
   document('requestItem', { ...ofRequest, ...itemSchema.shape, index: z.number() }),

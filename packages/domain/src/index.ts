@@ -20,6 +20,7 @@ export * from './deal/next-step';
 export * from './deal/offers';
 export * from './deal/parts';
 export * from './deal/payments';
+export * from './deal/questions';
 export * from './deal/sale';
 export * from './deal/stages';
 export * from './deal/time-limits';

@@ -8,7 +8,8 @@ import {
   RATE_CARD,
   windowIn,
 } from '../collector';
-import { acceptance, FRIDGE, NEWSPAPER, newBuyer, PHOTO, quote } from '../sale';
+import { newId } from '../person';
+import { acceptance, FRIDGE, NEWSPAPER, newBuyer, PHOTO, quote, tomorrow } from '../sale';
 import { dialogAt, type Stop, type Tour } from './tour';
 
 const CANS = { ...CARDBOARD, name: 'Cans', materialId: 'aluminiumCans', estQty: 2000 };
@@ -108,6 +109,14 @@ export const buyingTour: Tour = [
     const { seller, requestId } = await town.job('quoted', BY_RATES);
     const rival = await newBuyer(server, 'Amina', { home: town.home });
     await seller.send('accept', acceptance(await quote(rival, requestId, { price: 120_000 })));
+    return `/listing/${requestId}`;
+  }),
+  stop('quote-again', 'listitem', async (town, server) => {
+    const { seller, requestId: fromRequestId } = await town.job('quoted', BY_RATES);
+    const requestId = newId();
+    await seller.send('cancel', { requestId: fromRequestId });
+    await seller.send('repost', { requestId, fromRequestId, window: tomorrow(server) });
+    await town.buyer.send('askQuestion', { requestId, topic: 'dry' });
     return `/listing/${requestId}`;
   }),
   stop('rate-card', 'group', async () => '/rate-card'),

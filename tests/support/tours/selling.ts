@@ -99,6 +99,14 @@ async function cancelled(server) {
   return open;
 }
 
+async function asked(server) {
+  const open = await sale(server, 'open');
+  const { seller, buyer, requestId } = open;
+  for (const topic of ['dry', 'sorted']) await buyer.send('askQuestion', { requestId, topic });
+  await seller.send('answerQuestion', { requestId, topic: 'dry', answer: 'yes' });
+  return open;
+}
+
 const newcomer = async (server) => ({ seller: await newSeller(server), requestId: newId() });
 const at = (stage) => (server) => sale(server, stage);
 
@@ -139,10 +147,12 @@ export const sellingTour: Tour = [
   },
   stop('edit-request', at('open'), '/compose/[id]', '[role=checkbox]'),
   stop('request-open', at('open'), '/request/[id]', PIN),
+  stop('request-question', asked, '/request/[id]', PIN),
   stop('request-quotes', threeQuotes, '/request/[id]', PIN),
   dialogAt(stop('accept', threeQuotes, '/request/[id]', PIN), /^Accept/),
   stop('request-accepted', at('accepted'), '/request/[id]', PIN),
   stop('request-weighing', at('arrived'), '/request/[id]', PIN),
+  dialogAt(stop('not-here', at('arrived'), '/request/[id]', PIN), /is not here/),
   stop('request-money-due', at('billConfirmed'), '/request/[id]', PIN),
   stop('request-cash-claimed', at('paymentClaimed'), '/request/[id]', PIN),
   stop('request-paid', at('paid'), '/request/[id]', PIN),

@@ -6,6 +6,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { DisputeNotice } from '@/market/deal/dispute-notice';
+import { DoorCode } from '@/market/deal/door-code';
 import { JobGate } from '@/market/deal/job-gate';
 import { JobNotices } from '@/market/deal/job-notices';
 
@@ -63,6 +64,7 @@ function BillEditor({ job }: { job: Job }): ReactNode {
       actions={<SendBar job={job} form={form} />}
     >
       <JobNotices job={job} />
+      <DoorCode job={job} brief />
       <DisputeNotice job={job} />
       {job.bill?.status === 'confirmed' && <Banner message={t('needsAgreement', { name })} />}
       {form.unsaved && <Banner kind="warning" message={t('unsaved')} />}

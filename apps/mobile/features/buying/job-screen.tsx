@@ -2,9 +2,10 @@ import type { Job } from '@junk-market/client';
 import { BEFORE_ARRIVAL, SOLD, standingPayment } from '@junk-market/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
-import MapPin from 'lucide-react-native/icons/map-pin';
+
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddressFact } from '@/market/deal/address-fact';
 import { BillSlip } from '@/market/deal/bill-slip';
 import { DisputeNotice } from '@/market/deal/dispute-notice';
 import { DoorCode } from '@/market/deal/door-code';
@@ -17,10 +18,10 @@ import { JobTimeline } from '@/market/deal/job-timeline';
 import { TakeBackPayment } from '@/market/deal/payment-claims';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
+import { QuestionFacts } from '@/market/deal/question-facts';
 import { useNextStep } from '@/market/hooks/next-step';
 import { SafetyMenu } from '@/market/people/safety-menu';
 import { MarketMap } from '@/market/widgets/market-map';
-import { Fact } from '@/ui/fact';
 import { Disclosure } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
@@ -95,6 +96,7 @@ function Particulars({ job }: { job: Job }): ReactNode {
       <Slip>
         <PhotoStrip scope={requestId} photoIds={request.photos} />
         {acceptedQuote && <QuoteSummary quote={acceptedQuote} />}
+        <QuestionFacts questions={request.questions?.filter(({ answer }) => answer)} />
         <Disclosure icon={ListChecks} label={t('job.timeline')}>
           <JobTimeline job={job} />
         </Disclosure>
@@ -111,11 +113,7 @@ function Whereabouts({ job }: { job: Job }): ReactNode {
   const label = t('pickupPoint');
   return (
     <Slip gap="sm">
-      {address && (
-        <Fact icon={MapPin} bold>
-          {address.addressText || t('pinned')}
-        </Fact>
-      )}
+      {address && <AddressFact place={address} bold />}
       <WindowFact window={request.window} />
       <AccessFacts access={request.access} />
       <NavigateButton job={job} />

@@ -1,7 +1,7 @@
 import type { Job } from '@junk-market/client';
 import type { MainAction } from '@junk-market/domain';
 import { router } from 'expo-router';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+
 import Scale from 'lucide-react-native/icons/scale';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -13,14 +13,13 @@ import { SaleLinks } from '@/market/deal/sale-links';
 
 import { useSite } from '@/market/hooks/documents';
 import { useNextStep } from '@/market/hooks/next-step';
-
-import { CommandButton } from '@/market/widgets/command-button';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Arrive } from './arrive';
 import { StartTravel } from './start-travel';
 
 /** The one thing for the collector to do next. A notice has its own answers. */
-export function JobStep({ job }: { job: Job }): ReactNode {
+export function JobStep({ job, onArrived }: { job: Job; onArrived?(): void }): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'job' });
   const otherWay = useTranslation('billing').t('payment.otherWay');
   const { value: amount } = useAmountDue(job);
@@ -29,7 +28,7 @@ export function JobStep({ job }: { job: Job }): ReactNode {
 
   const { requestId } = job.request;
 
-  const { action, alternative } = useNextStep(job);
+  const { action, alternative, waysOut } = useNextStep(job);
   const variant = alternative ? 'secondary' : 'primary';
   const writeBill = (
     <Button
@@ -40,22 +39,20 @@ export function JobStep({ job }: { job: Job }): ReactNode {
     />
   );
 
+  const arrive = <Arrive job={job} onDone={onArrived} />;
   const toPayment = () => router.push(`/pay/${requestId}`);
 
   const buttonsFor = (offered: MainAction | undefined): ReactNode => {
     switch (offered) {
       case 'startTravel':
-        return <StartTravel job={job} variant={variant} />;
-      case 'arrive':
         return (
-          <CommandButton
-            command="arrive"
-            input={{ requestId }}
-            variant="primary"
-            icon={MapPinCheck}
-            label={t('arrived')}
-          />
+          <>
+            <StartTravel job={job} variant={variant} />
+            {waysOut.includes('arrive') && arrive}
+          </>
         );
+      case 'arrive':
+        return arrive;
       case 'sendBill':
         return writeBill;
       case 'chat':

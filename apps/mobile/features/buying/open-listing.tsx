@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
+import { QuestionFacts } from '@/market/deal/question-facts';
 import { useDocuments } from '@/market/hooks/documents';
 import { PersonLine } from '@/market/people/person-line';
 import { SafetyMenu } from '@/market/people/safety-menu';
@@ -24,6 +25,8 @@ import { Screen } from '@/ui/screen';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';
 import { Text } from '@/ui/text';
+import { AskQuestion } from './ask-question';
+import { EarlierQuote } from './earlier-quote';
 import { OverlapWarning } from './overlap-warning';
 import { QuoteFields } from './quote-fields';
 import { QuoteSummary } from './quote-summary';
@@ -52,6 +55,7 @@ export function OpenListing({ listing, quote }: OpenListingProps): ReactNode {
     >
       {form.outdated && <Banner kind="warning" message={t('changed')} />}
       <OverlapWarning window={window} />
+      <EarlierQuote listing={listing} onSent={form.discard} />
       <Panes
         first={quote && !form.open ? <SentQuote quote={quote} /> : particulars}
         second={
@@ -80,6 +84,8 @@ function Particulars({ listing }: { listing: Doc<'listing'> }): ReactNode {
       <WindowFact window={listing.window} />
       {area && <Fact icon={MapPin}>{distanceText(shownDistanceKm(area, listing, invited))}</Fact>}
       <AccessFacts access={listing.access} />
+      <QuestionFacts questions={listing.questions} />
+      <AskQuestion listing={listing} />
     </Slip>
   );
 }

@@ -1,12 +1,15 @@
 import type { Job } from '@junk-market/client';
 import { type Doc, SOLD, type Stage } from '@junk-market/domain';
 import { router } from 'expo-router';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Check from 'lucide-react-native/icons/check';
-import MapPin from 'lucide-react-native/icons/map-pin';
+
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
+import { AddressFact } from '@/market/deal/address-fact';
 import { useAmountDue } from '@/market/deal/amount-due';
+import { DoorCode } from '@/market/deal/door-code';
 import { useItemSummary } from '@/market/deal/item-list';
 import { NoticeLine } from '@/market/deal/job-notices';
 import { StatusStamp, useSituationText } from '@/market/deal/job-status';
@@ -16,7 +19,7 @@ import { QuickRating } from '@/market/deal/quick-rating';
 import { useSite } from '@/market/hooks/documents';
 import { useNextStep } from '@/market/hooks/next-step';
 import { useOtherName } from '@/market/people/person-line';
-import { Fact } from '@/ui/fact';
+import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { LeaderRow, Slip } from '@/ui/slip';
 import { Stamp } from '@/ui/stamp';
@@ -25,6 +28,7 @@ import { Touchable } from '@/ui/touchable';
 import { ItemPictures } from './item-pictures';
 import { JobStep } from './job-step';
 import { NavigateButton } from './navigate-button';
+import { StopGoods } from './stop-goods';
 
 const HANDED_OVER: readonly Stage[] = ['paymentClaimed', ...SOLD];
 
@@ -32,10 +36,12 @@ interface JobRowProps {
   job: Job;
   /** Its place in today's round, from 1. The first stop carries its next step. */
   stop?: number | undefined;
+  /** Absent where the stop cannot be moved up. */
+  onGoNext?: ((job: Job) => void) | undefined;
 }
 
-export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNode {
-  const { t } = useTranslation('buying');
+export const JobRow = memo(function JobRow({ job, stop, onGoNext }: JobRowProps): ReactNode {
+  const { t } = useTranslation(['buying', 'doorstep']);
   const format = useFormat();
   const due = useAmountDue(job);
   const { action } = useNextStep(job);
@@ -60,15 +66,24 @@ export const JobRow = memo(function JobRow({ job, stop }: JobRowProps): ReactNod
           </Row>
           {job.bill ? <Text>{nextStep}</Text> : <WindowFact window={request.window} />}
           <NoticeLine job={job} />
-          {address && <Fact icon={MapPin}>{address.addressText || t('job.pinned')}</Fact>}
-          <Stack role="img" aria-label={summary}>
-            <ItemPictures items={items} />
-          </Stack>
+          {address && <AddressFact place={address} />}
+          <StopGoods job={job} />
           {!paysHere && <LeaderRow label={t(amountLabel)} value={due.value} detail={due.note} />}
         </Stack>
       </Touchable>
+      {stop ? <DoorCode job={job} brief /> : null}
       {stop ? <NavigateButton job={job} /> : null}
-      {stop === 1 && <JobStep job={job} />}
+      {onGoNext && (
+        <Button
+          variant="quiet"
+          icon={ArrowUpToLine}
+          label={t('doorstep:today.goNext')}
+          onPress={() => onGoNext(job)}
+        />
+      )}
+      {stop === 1 && (
+        <JobStep job={job} onArrived={() => router.push(`/bill/${request.requestId}`)} />
+      )}
       <TakeBackPayment job={job} />
       {action === 'rate' && <QuickRating job={job} />}
     </Slip>

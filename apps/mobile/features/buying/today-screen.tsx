@@ -1,14 +1,17 @@
-import { type Job, workingAreaOf } from '@junk-market/client';
-import { type Doc, planWorkday, type Workday } from '@junk-market/domain';
+import type { Job } from '@junk-market/client';
+import type { Doc, Workday } from '@junk-market/domain';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { useSite } from '@/market/hooks/documents';
-import { useClient, useConfig, useNow, useUser } from '@/market/session/client';
+import { useClient, useConfig, useNow } from '@/market/session/client';
 import { Button } from '@/ui/button';
+import { Fact } from '@/ui/fact';
+import { Stack } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { CartScene } from '@/ui/pictures/scenes';
 import { Readout } from '@/ui/readout';
@@ -16,14 +19,14 @@ import { LeaderRow, Slip } from '@/ui/slip';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useMyQuotes } from './my-quotes';
-import { usePickups } from './pickups';
 import { JobRow, QuoteRow } from './today-rows';
+import { useWorkday } from './use-workday';
 
-type Heading = 'onHold' | 'toFinish' | 'later' | 'waiting';
+type Heading = 'onHold' | 'toFinish' | 'later' | 'waiting' | 'done';
 
 type Entry = { key: string } & (
   | { heading: Heading }
-  | { job: Job; stop?: number }
+  | { job: Job; stop?: number; canGoNext?: boolean }
   | { quote: Doc<'quote'> }
 );
 
@@ -32,12 +35,18 @@ function entriesOf(day: Workday<Job>, quotes: readonly Doc<'quote'>[]): Entry[] 
   const under = (heading: Heading, entries: Entry[]): Entry[] =>
     entries.length > 0 ? [{ key: heading, heading }, ...entries] : [];
   const waiting = quotes.map((quote) => ({ key: quote._id, quote }));
+  const next = day.round.findIndex(({ request }) => request.stage === 'accepted');
   return [
-    ...day.round.map((job, index) => ({ ...ofJob(job), stop: index + 1 })),
+    ...day.round.map((job, index) => ({
+      ...ofJob(job),
+      stop: index + 1,
+      canGoNext: index > next && next >= 0,
+    })),
     ...under('onHold', day.onHold.map(ofJob)),
     ...under('toFinish', day.toFinish.map(ofJob)),
     ...under('later', day.later.map(ofJob)),
     ...under('waiting', waiting),
+    ...under('done', day.done.map(ofJob)),
   ];
 }
 
@@ -45,15 +54,12 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation('buying', { keyPrefix: 'today' });
   const format = useFormat();
   const client = useClient();
-  const { currency, mapCentre } = useConfig();
+  const { currency } = useConfig();
   const { cashAllowed } = useSite();
-  const user = useUser();
+
   const now = useNow();
-  const pickups = usePickups();
-  const day = useMemo(
-    () => planWorkday(pickups, workingAreaOf(user)?.home ?? mapCentre, now),
-    [pickups, user, mapCentre, now],
-  );
+  const { day, goNext, resetOrder } = useWorkday();
+  const suggested = useTranslation('doorstep').t('today.suggestedOrder');
   const waiting = [...useMyQuotes().values()]
     .filter(({ status, about }) => status === 'active' && about.window.endsAt > now)
     .sort((a, b) => a.about.window.startsAt - b.about.window.startsAt);
@@ -61,7 +67,9 @@ export function TodayScreen(): ReactNode {
   const renderEntry = (entry: Entry): ReactElement => {
     if ('heading' in entry) return <Text variant="heading">{t(entry.heading)}</Text>;
     if ('quote' in entry) return <QuoteRow quote={entry.quote} />;
-    return <JobRow job={entry.job} stop={entry.stop} />;
+    return (
+      <JobRow job={entry.job} stop={entry.stop} onGoNext={entry.canGoNext ? goNext : undefined} />
+    );
   };
   return (
     <ListScreen
@@ -71,12 +79,16 @@ export function TodayScreen(): ReactNode {
         <Button icon={ChartColumn} label={t('history')} onPress={() => router.push('/history')} />
       }
       summary={
-        day.cashToBring > 0 && (
-          <Readout
-            label={t(cashAllowed ? 'cashToBring' : 'toPay')}
-            value={format.money(day.cashToBring, currency)}
-            note={t('stops', { count: day.round.length })}
-          />
+        day.round.length > 0 && (
+          <Stack gap="sm">
+            <Readout
+              label={t(cashAllowed ? 'cashToBring' : 'toPay')}
+              value={format.money(day.cashToBring, currency)}
+              note={t('stops', { count: day.round.length })}
+            />
+            <Load {...day.load} />
+            {resetOrder && <Button variant="quiet" label={suggested} onPress={resetOrder} />}
+          </Stack>
         )
       }
       items={entriesOf(day, waiting)}
@@ -86,6 +98,20 @@ export function TodayScreen(): ReactNode {
       footer={day.bought.jobs > 0 && <Bought {...day.bought} />}
       onRefresh={() => client.start()}
     />
+  );
+}
+
+function Load({ kg, piece }: Workday<Job>['load']): ReactNode {
+  const { t } = useTranslation('doorstep', { keyPrefix: 'today' });
+  const format = useFormat();
+  const weight = format.quantity(kg, 'kg');
+  const pieces = format.quantity(piece, 'piece');
+  const withWeight = piece > 0 ? t('both', { weight, pieces }) : weight;
+  const load = kg > 0 ? withWeight : pieces;
+  return (
+    <Fact icon={Weight} bold>
+      {t('load', { load })}
+    </Fact>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Job } from '@junk-market/client';
-import type { SavedAddress, Unit } from '@junk-market/domain';
+import { placeSchema, type SavedAddress, type Unit } from '@junk-market/domain';
 import type { DraftItem, RequestDraft } from '@/market/drafts/request-drafts';
 import type { NamedMaterial } from '@/market/hooks/materials';
 
@@ -26,7 +26,7 @@ export function draftOfJob({ request, items, address }: Job): RequestDraft {
     isEdit: true,
     photos: request.photos.map((id) => ({ id, uploaded: true })),
     items: [...items],
-    place: address && { lat: address.lat, lng: address.lng, addressText: address.addressText },
+    place: address && placeSchema.parse(address),
     access: request.access,
     window: { pickupDate, windowStart, windowEnd },
   };

@@ -1,10 +1,11 @@
-import { LIMITS, type Place } from '@junk-market/domain';
+import type { Place } from '@junk-market/domain';
 import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FlatField } from '@/market/fields/flat-field';
 import { PlacePicker } from '@/market/fields/place-picker';
 import type { Binding } from '@/market/forms/fields';
 import { useUser } from '@/market/session/client';
@@ -12,7 +13,6 @@ import { MarketMap } from '@/market/widgets/market-map';
 import { Choice } from '@/ui/choice';
 import { Fact } from '@/ui/fact';
 import { FieldError } from '@/ui/field';
-import { TextField } from '@/ui/text-field';
 import { AccessFields } from './access-fields';
 import type { RequestValues } from './draft';
 
@@ -37,7 +37,8 @@ export function PlaceStep({ value: place, onChange, error, control }: PlaceStepP
   const choose = (index: number) => {
     setWantsAnother(index === ANOTHER);
     const saved = savedAddresses[index];
-    if (saved) onChange(saved.place);
+    // Another place does not have this one's flat.
+    onChange(saved?.place ?? (place && { ...place, details: undefined }));
     access.onChange(saved?.access ?? {});
   };
   const pinned = t('pickers:place.pinned');
@@ -55,6 +56,7 @@ export function PlaceStep({ value: place, onChange, error, control }: PlaceStepP
             ...savedAddresses.map((saved, value) => ({
               value,
               label: saved.place.addressText || pinned,
+              hint: value === chosen ? undefined : saved.place.details,
               icon: House,
             })),
             { value: ANOTHER, label: t('place.another'), icon: MapPin },
@@ -62,19 +64,19 @@ export function PlaceStep({ value: place, onChange, error, control }: PlaceStepP
         />
       )}
       {chosen === ANOTHER && (
-        <PlacePicker label={t('place.label')} hideLabel value={place} onChange={onChange} />
-      )}
-      {chosen === ANOTHER && place && (
-        <TextField
-          label={t('place.details')}
-          hint={t('place.detailsHint')}
-          maxLength={LIMITS.addressLength}
-          value={place.addressText}
-          onChangeText={(addressText) => onChange({ ...place, addressText })}
+        <PlacePicker
+          label={t('place.label')}
+          hideLabel
+          value={place}
+          onChange={(pin) => onChange({ ...pin, details: place?.details })}
         />
       )}
+
       {chosen !== ANOTHER && place?.addressText === '' && (
         <MarketMap label={t('place.label')} size="small" pin={{ point: place, label: pinned }} />
+      )}
+      {place && (
+        <FlatField value={place.details} onChange={(details) => onChange({ ...place, details })} />
       )}
       <Fact icon={Lock} tone="faded">
         {t('place.privacy')}

@@ -15,11 +15,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Route from 'lucide-react-native/icons/route';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -61,11 +63,14 @@ const QUESTIONS: Record<Question, [Topic, Glyph]> = {
   paid: ['seller', HandCoins],
   paymentCode: ['seller', QrCode],
   late: ['seller', Clock],
+  notHere: ['seller', UserRoundX],
   heavy: ['seller', Refrigerator],
   address: ['seller', House],
   findWork: ['buyer', MapPin],
   approval: ['buyer', ShieldCheck],
   emptyFeed: ['buyer', SearchX],
+  ask: ['buyer', MessageCircleQuestionMark],
+  round: ['buyer', Route],
   rateCard: ['buyer', Tags],
   atTheDoor: ['buyer', Truck],
   wrongBill: ['buyer', Pencil],

@@ -10,6 +10,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Star from 'lucide-react-native/icons/star';
@@ -24,12 +25,17 @@ export const EVENT_ICONS: Record<MarketEvent, Glyph> = {
   'request.cancelled': CircleX,
   'request.expired': CircleX,
   'quote.new': Tags,
+  'quote.question': MessageCircleQuestionMark,
+  'quote.answered': MessageCircleQuestionMark,
+  'quote.askedAgain': Tags,
   'quote.waiting': Tags,
   'quote.accepted': CircleCheck,
   'quote.rejected': CircleX,
   'job.soon': CalendarClock,
   'job.travelling': Truck,
   'job.arrived': DoorOpen,
+  'job.notHere': TriangleAlert,
+  'job.addressCorrected': MapPin,
   'job.cantCome': TriangleAlert,
   'job.nobodyHome': TriangleAlert,
   'job.overdue': TriangleAlert,

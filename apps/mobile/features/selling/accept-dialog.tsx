@@ -1,13 +1,16 @@
 import type { Job } from '@junk-market/client';
-import type { Doc, Refusal } from '@junk-market/domain';
+import { type Doc, type LocalWindow, type Refusal, utcOffsetOf } from '@junk-market/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WindowFact } from '@/market/deal/pickup-facts';
+import { WindowPicker } from '@/market/fields/window-picker';
 import { CommandDialog } from '@/market/widgets/command-button';
 import { Banner } from '@/ui/banner';
 import { Dialog } from '@/ui/dialog';
 import { Readout } from '@/ui/readout';
+import { ToggleRow } from '@/ui/rows';
 import { openQuotes } from './open-quotes';
 import { useQuoteWords } from './quote-words';
 
@@ -27,9 +30,12 @@ export function AcceptDialog({
   onAccepted,
   onClose,
 }: AcceptDialogProps): ReactNode {
-  const { t } = useTranslation(['selling', 'wording']);
+  const { t } = useTranslation(['selling', 'wording', 'doorstep']);
   const wordsOf = useQuoteWords();
   const [stale, setStale] = useState(false);
+  const [window, setWindow] = useState<LocalWindow>();
+  const [wantsAnother, setWantsAnother] = useState(false);
+  const listed = job.request.window;
   const { name, price, leaves } = wordsOf(seen);
   const noticeChange = ({ code }: Refusal) => {
     setStale(code === 'changed');
@@ -59,10 +65,19 @@ export function AcceptDialog({
   return (
     <CommandDialog
       command="accept"
-      input={{ requestId: seen.requestId, quoteId: seen.id, quoteRevision: seen.revision }}
+      input={{
+        requestId: seen.requestId,
+        quoteId: seen.id,
+        quoteRevision: seen.revision,
+        window: wantsAnother ? window : undefined,
+      }}
       title={t('accept.title', { name })}
       message={t('accept.message', { name })}
-      confirm={{ label: t('accept.confirm'), icon: Check }}
+      confirm={{
+        label: t('accept.confirm'),
+        icon: Check,
+        disabledReason: wantsAnother && !window ? t('wording:refusal.windowRequired') : undefined,
+      }}
       closeLabel={t('accept.keep')}
       onRefused={noticeChange}
       onDone={onAccepted}
@@ -71,7 +86,22 @@ export function AcceptDialog({
       <Readout label={t('quotes.youReceive')} value={price} />
       <Banner kind="warning" message={warning} />
       <Banner kind="warning" message={leaves} />
-      <WindowFact window={job.request.window} />
+      <WindowFact window={listed} />
+      <ToggleRow
+        icon={CalendarClock}
+        label={t('doorstep:anotherTime.label')}
+        hint={wantsAnother ? t('doorstep:anotherTime.hint', { name }) : undefined}
+        value={wantsAnother}
+        onChange={setWantsAnother}
+      />
+      {wantsAnother && (
+        <WindowPicker
+          hideLabel
+          value={window}
+          onChange={setWindow}
+          utcOffsetMinutes={utcOffsetOf(listed)}
+        />
+      )}
     </CommandDialog>
   );
 }

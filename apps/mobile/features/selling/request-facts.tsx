@@ -1,17 +1,19 @@
 import type { Job } from '@junk-market/client';
 import { OPEN } from '@junk-market/domain';
-import MapPin from 'lucide-react-native/icons/map-pin';
+
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddressFact } from '@/market/deal/address-fact';
 import { ItemList } from '@/market/deal/item-list';
 import { JobTimeline } from '@/market/deal/job-timeline';
 import { PhotoStrip } from '@/market/deal/photo-strip';
 import { AccessFacts, WindowFact } from '@/market/deal/pickup-facts';
+import { QuestionFacts } from '@/market/deal/question-facts';
 import { GuidePrice } from '@/market/widgets/guide-price';
 import { MarketMap } from '@/market/widgets/market-map';
-import { Fact } from '@/ui/fact';
 import { Section } from '@/ui/layout';
 import { Slip } from '@/ui/slip';
+import { CorrectAddress } from './correct-address';
 
 /** What was published, and what has happened to it since. */
 export function RequestFacts({ job }: { job: Job }): ReactNode {
@@ -30,12 +32,14 @@ export function RequestFacts({ job }: { job: Job }): ReactNode {
               choosing && <GuidePrice point={request} materialId={materialId} />
             }
           />
+          <QuestionFacts questions={request.questions?.filter(({ answer }) => answer)} />
         </Slip>
       </Section>
       <Section title={t('request.pickup')}>
         <Slip>
           <WindowFact window={request.window} />
-          <Fact icon={MapPin}>{addressText}</Fact>
+          {address && <AddressFact place={address} />}
+          <CorrectAddress job={job} />
           <AccessFacts access={request.access} />
           <MarketMap
             label={t('request.pickupPlace')}

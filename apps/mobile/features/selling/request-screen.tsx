@@ -25,6 +25,8 @@ import { Fact } from '@/ui/fact';
 import { Screen, type ScreenHandle } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { AgreedTerms } from './agreed-terms';
+import { DenyArrival } from './deny-arrival';
+import { OpenQuestions } from './open-questions';
 import { claimOf, PaymentSlip } from './payment-slip';
 import { DecidedQuotes, OpenQuotes } from './quotes';
 import { Repost } from './repost';
@@ -67,11 +69,14 @@ function Request({ job }: { job: Job }): ReactNode {
         <JobStatus job={job} />
         {stage === 'accepted' && <WindowFact window={window} />}
         <BuyersTold job={job} />
+        <DenyArrival job={job} />
       </Slip>
+      <OpenQuestions job={job} />
       {stage === 'open' && <PushOffer of="quotes" />}
       <AgreedTerms job={job} />
       <PaymentSlip job={job} />
       <OpenQuotes job={job} onAccepted={() => screen.current?.scrollToTop()} />
+
       {buyer && (
         <Slip gap="lg">
           <DoorCode job={job} />

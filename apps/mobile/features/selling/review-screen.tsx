@@ -30,6 +30,7 @@ import { BillChanges } from './bill-changes';
 import { useBillFindings } from './bill-findings';
 import { useBillUnderReview } from './bill-under-review';
 import { BillVerdict, type MissingItemsAnswer } from './bill-verdict';
+import { DenyArrival } from './deny-arrival';
 import { DisputeDialog } from './dispute-dialog';
 import { useMoneyDue } from './money-due';
 
@@ -143,6 +144,7 @@ function Review({ job }: { job: Job }): ReactNode {
           onClose={() => setDisputing(false)}
         />
       )}
+      <DenyArrival job={job} />
     </Screen>
   );
 }

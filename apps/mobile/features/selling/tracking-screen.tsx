@@ -21,6 +21,7 @@ import { Readout } from '@/ui/readout';
 import { Screen } from '@/ui/screen';
 import { Slip } from '@/ui/slip';
 import { useTheme } from '@/ui/theme';
+import { DenyArrival } from './deny-arrival';
 
 const CLOCK_TICK_MS = 10_000;
 
@@ -62,6 +63,7 @@ function Tracking({ job }: { job: Job }): ReactNode {
           <Slip gap="lg">
             <DoorCode job={job} />
             <JobStatus job={job} />
+            <DenyArrival job={job} />
             <JobContact job={job} withoutChat={travelling} />
           </Slip>
         }

@@ -121,6 +121,7 @@ export const buying: Translation<'buying'> = {
     stops_other: 'بقيت {{count}} محطة',
     stop: 'المحطة {{number}}',
     onHold: 'معلّقة',
+    done: 'أُنجزت اليوم',
     toFinish: 'للإكمال',
     later: 'لاحقًا',
     waiting: 'عروض تنتظر الرد',
@@ -134,7 +135,6 @@ export const buying: Translation<'buying'> = {
   },
   job: {
     title: 'المهمة',
-    pinned: 'الموقع المحدد',
     navigate: 'الاتجاهات',
     navigationFailed: 'تعذّر فتح تطبيق خرائط.',
     map: 'الخريطة',

@@ -39,8 +39,6 @@ export const compose: Translation<'compose'> = {
     label: 'مكان الاستلام',
     saved: 'عناوينك',
     another: 'مكان آخر',
-    details: 'العنوان للمشتري',
-    detailsHint: 'أضف رقم البيت أو علامة مميزة إن كان ذلك يساعد.',
     privacy: 'لا يرى العنوان الدقيق إلا المشتري الذي تختاره.',
   },
   access: {

@@ -5,6 +5,7 @@ export { buying } from './buying';
 export { common } from './common';
 export { compose } from './compose';
 export { contact } from './contact';
+export { doorstep } from './doorstep';
 export { help } from './help';
 export { history } from './history';
 export { inbox } from './inbox';

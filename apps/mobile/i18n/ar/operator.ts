@@ -289,6 +289,7 @@ export const operator: Translation<'operator'> = {
       rejected: 'لم يُقبل',
     },
     bill: {
+      void: 'الفاتورة {{number}}: ملغاة',
       draft: 'الفاتورة {{number}}: لم تُرسل',
       sent: 'الفاتورة {{number}}: أُرسلت',
       confirmed: 'الفاتورة {{number}}: مؤكدة',
@@ -344,6 +345,10 @@ export const operator: Translation<'operator'> = {
       startTravel: 'بدأت الرحلة',
       turnBack: 'رجع المشتري',
       arrive: 'تم الوصول',
+      correctAddress: 'صُحّح العنوان',
+      askQuestion: 'طُرح سؤال',
+      answerQuestion: 'أُجيب عن سؤال',
+      denyArrival: 'نُفي الوصول',
       sendBill: 'أُرسلت الفاتورة',
       confirmBill: 'تأكدت الفاتورة',
       dropCorrection: 'أُلغي التصحيح',

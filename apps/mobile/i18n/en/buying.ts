@@ -96,6 +96,7 @@ export const buying = {
     stops_other: '{{count}} stops left',
     stop: 'Stop {{number}}',
     onHold: 'On hold',
+    done: 'Done today',
     toFinish: 'To finish',
     later: 'Later',
     waiting: 'Quotes waiting',
@@ -109,7 +110,6 @@ export const buying = {
   },
   job: {
     title: 'Job',
-    pinned: 'Pinned location',
     navigate: 'Navigate',
     navigationFailed: 'No maps app could be opened.',
     map: 'Map',

@@ -38,8 +38,6 @@ export const compose = {
     label: 'Pickup place',
     saved: 'Your addresses',
     another: 'Another place',
-    details: 'Address for the collector',
-    detailsHint: 'Add a house number or a landmark if it helps.',
     privacy: 'Only the collector you choose sees the exact address.',
   },
   access: {

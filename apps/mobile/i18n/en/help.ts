@@ -81,6 +81,12 @@ export const help = {
         'Open the request and send a message. Once they set out, you see them on the map. You can cancel until they arrive, then post the request again.',
       words: 'late waiting where no show',
     },
+    notHere: {
+      question: 'The app says that the collector is here, but nobody is',
+      answer:
+        'Open the request and tap the button that says they are not here. You can then wait, agree a new time or cancel. If they have the wrong flat, correct it under Pickup. If they drop out, tap Post again, and the others who quoted are asked again.',
+      words: 'arrived false wrong flat apartment number dropped',
+    },
     heavy: {
       question: 'What about a fridge, batteries or heavy things?',
       answer:
@@ -111,6 +117,18 @@ export const help = {
         'Open Profile. Make “How far you go” bigger. Turn off Pause. Check that you have not left out some materials in Nearby.',
       words: 'empty nothing area radius distance filter',
     },
+    ask: {
+      question: 'Can I ask something before I quote?',
+      answer:
+        'Yes. Open the request, tap Ask the seller and choose a question. The seller reads it in their own language. Every collector sees the answer, so each question is asked only once.',
+      words: 'question wet dry picture',
+    },
+    round: {
+      question: 'Can I change the order of my stops?',
+      answer:
+        'Yes. In Today, tap Go here next on a stop. The suggested order starts from where you are, if location is on. With location off, or next door, tap Arrived without starting travel.',
+      words: 'route round first load',
+    },
     rateCard: {
       question: 'Must I type my prices every time?',
       answer:
@@ -132,7 +150,7 @@ export const help = {
     cannotCome: {
       question: 'I cannot come, or nobody is home',
       answer:
-        "Open the job. Before you leave, ask for a new time or cancel. On the way, tap “Can't come” or “Nobody home”. Sellers see how often you turn up. You can say that nobody is home only around the pickup time.",
+        "Open the job and tap “Can't come”, or at the door “Nobody home”. Then agree a new time. Sellers see how often you turn up. You can say that nobody is home only around the pickup time.",
       words: 'late broken sick closed',
     },
     worse: {

@@ -21,6 +21,7 @@ export const job = {
       accepted: '{{name}} will come at the pickup time. Have your things ready.',
       turnedBack: 'The pickup is on hold until you and {{name}} settle a time.',
       overdue: '{{name}} has not come. Send a message, agree a new time or cancel.',
+      arrivalDenied: 'You said that {{name}} is not here. Wait, agree a new time or cancel.',
       travelling: '{{name}} is on the way. Ask for the door code when they arrive.',
       arrived: '{{name}} has arrived. Watch the weighing, then check the bill.',
       disputed: '{{name}} is correcting the bill. You will check it again.',
@@ -41,6 +42,7 @@ export const job = {
       accepted: '{{name}} chose you. Tap Start travel when you set out.',
       turnedBack: 'The pickup is on hold. Set out again, or settle a time with {{name}}.',
       overdue: 'You are late. Set out now, or settle a time with {{name}}.',
+      arrivalDenied: '{{name}} does not see you at the door. Check the address, or send a message.',
       travelling: '{{name}} can see you coming. Tap Arrived at the door.',
       arrived: 'Weigh the items, then send the bill.',
       disputed: '{{name}} disputed the bill. Correct it and send it again.',
@@ -58,6 +60,7 @@ export const job = {
     },
     any: {
       claimToAnswer: '{{name}} says you have been paid. Say whether you received it.',
+      questionToAnswer: 'A collector has a question. An answer helps them to quote.',
       nobodyNearby: 'No collector works in your area yet. Any who start will see your request.',
       rated: 'Thank you for rating. Now {{name}} rates you.',
       noDealToAnswer: 'Agree to end the sale, or go on with the bill.',
@@ -84,6 +87,7 @@ export const job = {
     cancelled: 'Request cancelled',
     expired: 'Request expired',
     cantCome: 'Collector could not come',
+    notHere: 'The collector was not at the door',
     nobodyHome: 'Nobody was home',
   },
   items: {

@@ -277,6 +277,7 @@ export const operator = {
       rejected: 'Not chosen',
     },
     bill: {
+      void: 'Bill {{number}}: void',
       draft: 'Bill {{number}}: not sent',
       sent: 'Bill {{number}}: sent',
       confirmed: 'Bill {{number}}: confirmed',
@@ -325,6 +326,10 @@ export const operator = {
       startTravel: 'Set off',
       turnBack: 'Turned back',
       arrive: 'Arrived',
+      correctAddress: 'Address corrected',
+      askQuestion: 'Question asked',
+      answerQuestion: 'Question answered',
+      denyArrival: 'Arrival denied',
       sendBill: 'Bill sent',
       confirmBill: 'Bill confirmed',
       dropCorrection: 'Correction dropped',

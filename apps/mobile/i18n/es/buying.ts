@@ -111,6 +111,7 @@ export const buying: Translation<'buying'> = {
     stops_other: 'Quedan {{count}} paradas',
     stop: 'Parada {{number}}',
     onHold: 'En espera',
+    done: 'Terminados hoy',
     toFinish: 'Por terminar',
     later: 'Más adelante',
     waiting: 'Ofertas en espera',
@@ -124,7 +125,6 @@ export const buying: Translation<'buying'> = {
   },
   job: {
     title: 'Trabajo',
-    pinned: 'Lugar marcado',
     navigate: 'Cómo llegar',
     navigationFailed: 'No se pudo abrir ninguna app de mapas.',
     map: 'Mapa',

@@ -40,8 +40,6 @@ export const compose: Translation<'compose'> = {
     label: 'Lugar de recolección',
     saved: 'Tus direcciones',
     another: 'Otro lugar',
-    details: 'Dirección para el reciclador',
-    detailsHint: 'Agrega el número de casa o una referencia, si ayuda.',
     privacy: 'Solo el reciclador que elijas ve la dirección exacta.',
   },
   access: {

@@ -83,6 +83,12 @@ export const help: Translation<'help'> = {
         'Abre el anuncio y envía un mensaje. Cuando salga, lo verás en el mapa. Puedes cancelar hasta que llegue y publicar el anuncio otra vez.',
       words: 'tarde demora esperando dónde no vino',
     },
+    notHere: {
+      question: 'La app dice que el reciclador llegó, pero no hay nadie',
+      answer:
+        'Abre el anuncio y toca el botón que dice que no está aquí. Luego puedes esperar, acordar otro horario o cancelar. Si el departamento está mal, corrígelo junto a la dirección. Si abandona, toca “Publicar otra vez” y se pregunta de nuevo a quienes ofertaron.',
+      words: 'llegada falsa departamento número equivocado',
+    },
     heavy: {
       question: '¿Y un refrigerador, pilas o cosas pesadas?',
       answer:
@@ -113,6 +119,18 @@ export const help: Translation<'help'> = {
         'Abre “Perfil”. Aumenta “Hasta dónde vas”. Apaga “Pausar anuncios nuevos”. Revisa que no hayas dejado fuera materiales en “Cerca”.',
       words: 'vacío nada zona radio distancia filtro',
     },
+    ask: {
+      question: '¿Puedo preguntar algo antes de ofertar?',
+      answer:
+        'Sí. Abre el anuncio, toca “Preguntar a quien vende” y elige una pregunta. La lee en su propio idioma. Todos los recicladores ven la respuesta, así que cada pregunta se hace una sola vez.',
+      words: 'pregunta mojado seco foto',
+    },
+    round: {
+      question: '¿Puedo cambiar el orden de mis paradas?',
+      answer:
+        'Sí. En tu lista de hoy, toca “Ir aquí primero” en una parada. El orden sugerido empieza donde estás, si la ubicación está activa. Sin ubicación, o si es al lado, toca “Llegué” sin iniciar el viaje.',
+      words: 'ruta recorrido primero carga',
+    },
     rateCard: {
       question: '¿Tengo que escribir mis precios cada vez?',
       answer:
@@ -134,7 +152,7 @@ export const help: Translation<'help'> = {
     cannotCome: {
       question: 'No puedo ir, o no hay nadie en casa',
       answer:
-        'Abre el trabajo. Antes de salir, pide otro horario o cancela. En el camino, toca “No puedo ir” o “No hay nadie”. Quienes venden ven cuántas veces te presentas. Solo puedes avisar que no hay nadie cerca del horario de la recolección.',
+        'Abre el trabajo y toca “No puedo ir” o, en la puerta, “No hay nadie”. Luego acuerda otro horario. Quienes venden ven cuántas veces te presentas. Solo puedes avisar que no hay nadie cerca del horario de la recolección.',
       words: 'tarde avería enfermo cerrado no abren',
     },
     worse: {

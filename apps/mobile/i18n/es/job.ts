@@ -26,6 +26,7 @@ export const job: Translation<'job'> = {
       accepted: '{{name}} vendrá en el horario acordado. Ten tus cosas listas.',
       turnedBack: 'La recolección queda en pausa hasta que acuerdes un horario con {{name}}.',
       overdue: '{{name}} no ha venido. Envía un mensaje, acuerda otro horario o cancela.',
+      arrivalDenied: 'Dijiste que {{name}} no está aquí. Espera, acuerda otro horario o cancela.',
       travelling: '{{name}} está en camino. Cuando llegue, pídele el código de puerta.',
       arrived: '{{name}} llegó. Mira cómo pesa y luego revisa la cuenta.',
       disputed: '{{name}} está corrigiendo la cuenta. La revisarás otra vez.',
@@ -47,6 +48,7 @@ export const job: Translation<'job'> = {
       accepted: '{{name}} te eligió. Toca “Iniciar viaje” al salir.',
       turnedBack: 'La recolección está en pausa. Sal de nuevo o acuerda un horario con {{name}}.',
       overdue: 'Vas tarde. Sal ahora o acuerda un horario con {{name}}.',
+      arrivalDenied: '{{name}} no te ve en la puerta. Revisa la dirección o envía un mensaje.',
       travelling: '{{name}} ve que vas en camino. Toca “Llegué” en la puerta.',
       arrived: 'Pesa las cosas y luego envía la cuenta.',
       disputed: '{{name}} reclamó la cuenta. Corrígela y envíala de nuevo.',
@@ -63,6 +65,7 @@ export const job: Translation<'job'> = {
     },
     any: {
       claimToAnswer: '{{name}} dice que ya te pagó. Di si recibiste el dinero.',
+      questionToAnswer: 'Un reciclador tiene una pregunta. Tu respuesta le ayuda a ofertar.',
       nobodyNearby: 'Aún no hay recicladores en tu zona. Quien empiece verá tu anuncio.',
       rated: 'Gracias por calificar. Ahora {{name}} te califica.',
       noDealToAnswer: 'Acepta terminar la venta o sigue con la cuenta.',
@@ -89,6 +92,7 @@ export const job: Translation<'job'> = {
     cancelled: 'Anuncio cancelado',
     expired: 'Anuncio vencido',
     cantCome: 'El reciclador no pudo ir',
+    notHere: 'El reciclador no estaba en la puerta',
     nobodyHome: 'No había nadie',
   },
   items: {

@@ -301,6 +301,7 @@ export const operator: Translation<'operator'> = {
       rejected: 'No elegida',
     },
     bill: {
+      void: 'Cuenta {{number}}: anulada',
       draft: 'Cuenta {{number}}: sin enviar',
       sent: 'Cuenta {{number}}: enviada',
       confirmed: 'Cuenta {{number}}: confirmada',
@@ -356,6 +357,10 @@ export const operator: Translation<'operator'> = {
       startTravel: 'Inició el viaje',
       turnBack: 'Se regresó',
       arrive: 'Llegó',
+      correctAddress: 'Dirección corregida',
+      askQuestion: 'Pregunta hecha',
+      answerQuestion: 'Pregunta respondida',
+      denyArrival: 'Llegada desmentida',
       sendBill: 'Cuenta enviada',
       confirmBill: 'Cuenta confirmada',
       dropCorrection: 'Corrección descartada',

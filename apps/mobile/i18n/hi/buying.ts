@@ -105,6 +105,7 @@ export const buying: Translation<'buying'> = {
     stops_other: '{{count}} जगहें बाकी',
     stop: 'जगह {{number}}',
     onHold: 'रुके हुए',
+    done: 'आज पूरे हुए',
     toFinish: 'पूरे करने हैं',
     later: 'बाद में',
     waiting: 'जवाब के इंतज़ार में ऑफ़र',
@@ -118,7 +119,6 @@ export const buying: Translation<'buying'> = {
   },
   job: {
     title: 'काम',
-    pinned: 'पिन वाली जगह',
     navigate: 'रास्ता देखें',
     navigationFailed: 'नक्शे का कोई ऐप नहीं खुला।',
     map: 'नक्शा',

@@ -39,8 +39,6 @@ export const compose: Translation<'compose'> = {
     label: 'पिकअप की जगह',
     saved: 'आपके पते',
     another: 'कोई और जगह',
-    details: 'कबाड़ीवाले के लिए पता',
-    detailsHint: 'चाहें तो मकान नंबर या पास की कोई पहचान लिखें।',
     privacy: 'पूरा पता सिर्फ़ आपके चुने कबाड़ीवाले को दिखेगा।',
   },
   access: {

@@ -293,6 +293,7 @@ export const operator: Translation<'operator'> = {
       rejected: 'नहीं चुना गया',
     },
     bill: {
+      void: 'बिल {{number}}: रद्द',
       draft: 'बिल {{number}}: नहीं भेजा',
       sent: 'बिल {{number}}: भेजा',
       confirmed: 'बिल {{number}}: पक्का',
@@ -348,6 +349,10 @@ export const operator: Translation<'operator'> = {
       startTravel: 'सफ़र शुरू किया',
       turnBack: 'लौट गए',
       arrive: 'पहुँच गए',
+      correctAddress: 'पता सुधारा',
+      askQuestion: 'सवाल पूछा',
+      answerQuestion: 'सवाल का जवाब दिया',
+      denyArrival: 'पहुँचने से इनकार',
       sendBill: 'बिल भेजा',
       confirmBill: 'बिल पक्का किया',
       dropCorrection: 'सुधार रद्द हुआ',

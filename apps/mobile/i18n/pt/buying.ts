@@ -111,6 +111,7 @@ export const buying: Translation<'buying'> = {
     stops_other: 'Faltam {{count}} paradas',
     stop: 'Parada {{number}}',
     onHold: 'Em espera',
+    done: 'Concluídos hoje',
     toFinish: 'Para concluir',
     later: 'Depois',
     waiting: 'Ofertas sem resposta',
@@ -124,7 +125,6 @@ export const buying: Translation<'buying'> = {
   },
   job: {
     title: 'Serviço',
-    pinned: 'Local marcado',
     navigate: 'Como chegar',
     navigationFailed: 'Não foi possível abrir um app de mapas.',
     map: 'Mapa',

@@ -40,8 +40,6 @@ export const compose: Translation<'compose'> = {
     label: 'Local da coleta',
     saved: 'Seus endereços',
     another: 'Outro local',
-    details: 'Endereço para o catador',
-    detailsHint: 'Ponha o número da casa ou um ponto de referência, se ajudar.',
     privacy: 'Só o catador que você escolher vê o endereço exato.',
   },
   access: {

@@ -83,6 +83,12 @@ export const help: Translation<'help'> = {
         'Abra o anúncio e mande uma mensagem. Quando ele sair, você o vê no mapa. Você pode cancelar até ele chegar e publicar o anúncio de novo.',
       words: 'atrasado atraso demora esperando cadê faltou coletor',
     },
+    notHere: {
+      question: 'O app diz que o catador chegou, mas não há ninguém',
+      answer:
+        'Abra o anúncio e toque no botão que diz que ele não está aqui. Depois você pode esperar, combinar outro horário ou cancelar. Se o apartamento estiver errado, corrija junto ao endereço. Se ele desistir, toque em “Publicar de novo”, e perguntamos de novo a quem fez oferta.',
+      words: 'chegada falsa apartamento número errado',
+    },
     heavy: {
       question: 'E geladeira, pilhas ou coisas pesadas?',
       answer:
@@ -113,6 +119,18 @@ export const help: Translation<'help'> = {
         'Abra “Perfil”. Aumente “Até onde você vai”. Desligue “Pausar novos anúncios”. Veja se não deixou materiais de fora em “Perto”.',
       words: 'vazio nada área raio distância filtro',
     },
+    ask: {
+      question: 'Posso perguntar algo antes de fazer a oferta?',
+      answer:
+        'Sim. Abra o anúncio, toque em “Perguntar a quem vende” e escolha uma pergunta. A pessoa lê no próprio idioma. Todos os catadores veem a resposta, então cada pergunta é feita só uma vez.',
+      words: 'pergunta molhado seco foto',
+    },
+    round: {
+      question: 'Posso mudar a ordem das paradas?',
+      answer:
+        'Sim. Na lista de hoje, toque em “Ir aqui primeiro” em uma parada. A ordem sugerida começa de onde você está, se a localização estiver ligada. Sem localização, ou se for ao lado, toque em “Cheguei” sem iniciar o trajeto.',
+      words: 'rota percurso primeiro carga',
+    },
     rateCard: {
       question: 'Preciso digitar meus preços toda vez?',
       answer:
@@ -134,7 +152,7 @@ export const help: Translation<'help'> = {
     cannotCome: {
       question: 'Não posso ir, ou não tem ninguém em casa',
       answer:
-        'Abra o serviço. Antes de sair, peça outro horário ou cancele. No caminho, toque em “Não posso ir” ou “Ninguém em casa”. Quem vende vê quantas vezes você comparece. Só é possível avisar que não há ninguém em casa perto do horário da coleta.',
+        'Abra o serviço e toque em “Não posso ir” ou, na porta, em “Ninguém em casa”. Depois combine outro horário. Quem vende vê quantas vezes você comparece. Só é possível avisar que não há ninguém em casa perto do horário da coleta.',
       words: 'atraso quebrou doente fechado não atende',
     },
     worse: {

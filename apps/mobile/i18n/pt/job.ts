@@ -26,6 +26,8 @@ export const job: Translation<'job'> = {
       accepted: '{{name}} vem no horário da coleta. Deixe suas coisas prontas.',
       turnedBack: 'A coleta fica parada até você combinar um horário com {{name}}.',
       overdue: '{{name}} não veio. Mande uma mensagem, combine outro horário ou cancele.',
+      arrivalDenied:
+        'Você disse que {{name}} não está aqui. Espere, combine outro horário ou cancele.',
       travelling: '{{name}} está a caminho. Na chegada, peça o código da porta.',
       arrived: '{{name}} chegou. Acompanhe a pesagem e depois confira a nota.',
       disputed: '{{name}} está corrigindo a nota. Você vai conferir de novo.',
@@ -47,6 +49,7 @@ export const job: Translation<'job'> = {
       accepted: '{{name}} escolheu você. Toque em “Iniciar trajeto” ao sair.',
       turnedBack: 'A coleta está parada. Saia de novo ou combine um horário com {{name}}.',
       overdue: 'O horário passou. Saia agora ou combine um horário com {{name}}.',
+      arrivalDenied: '{{name}} não vê você na porta. Confira o endereço ou mande uma mensagem.',
       travelling: '{{name}} vê você a caminho. Toque em “Cheguei” na porta.',
       arrived: 'Pese os itens e depois mande a nota.',
       disputed: '{{name}} contestou a nota. Corrija e mande de novo.',
@@ -63,6 +66,7 @@ export const job: Translation<'job'> = {
     },
     any: {
       claimToAnswer: '{{name}} diz que já pagou. Diga se você recebeu.',
+      questionToAnswer: 'Um catador tem uma pergunta. Sua resposta ajuda a fazer a oferta.',
       nobodyNearby: 'Ainda não há catadores na sua região. Quem começar verá seu anúncio.',
       rated: 'Agradecemos a avaliação. Agora {{name}} avalia você.',
       noDealToAnswer: 'Aceite encerrar a venda ou continue com a nota.',
@@ -90,6 +94,7 @@ export const job: Translation<'job'> = {
     cancelled: 'Anúncio cancelado',
     expired: 'Anúncio vencido',
     cantCome: 'O catador não pôde ir',
+    notHere: 'O catador não estava na porta',
     nobodyHome: 'Não havia ninguém em casa',
   },
   items: {

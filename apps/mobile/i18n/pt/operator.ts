@@ -300,6 +300,7 @@ export const operator: Translation<'operator'> = {
       rejected: 'Não escolhida',
     },
     bill: {
+      void: 'Nota {{number}}: anulada',
       draft: 'Nota {{number}}: não enviada',
       sent: 'Nota {{number}}: enviada',
       confirmed: 'Nota {{number}}: confirmada',
@@ -355,6 +356,10 @@ export const operator: Translation<'operator'> = {
       startTravel: 'Iniciou o trajeto',
       turnBack: 'Voltou atrás',
       arrive: 'Chegou',
+      correctAddress: 'Endereço corrigido',
+      askQuestion: 'Pergunta feita',
+      answerQuestion: 'Pergunta respondida',
+      denyArrival: 'Chegada contestada',
       sendBill: 'Nota enviada',
       confirmBill: 'Nota confirmada',
       dropCorrection: 'Correção descartada',

@@ -97,6 +97,7 @@ export const buying: Translation<'buying'> = {
     stops_other: 'เหลือ {{count}} จุด',
     stop: 'จุดที่ {{number}}',
     onHold: 'พักไว้ก่อน',
+    done: 'เสร็จแล้ววันนี้',
     toFinish: 'งานค้าง',
     later: 'วันหลัง',
     waiting: 'ราคาที่รอคำตอบ',
@@ -110,7 +111,6 @@ export const buying: Translation<'buying'> = {
   },
   job: {
     title: 'งาน',
-    pinned: 'จุดที่ปักหมุด',
     navigate: 'นำทาง',
     navigationFailed: 'เปิดแอปแผนที่ไม่ได้',
     map: 'แผนที่',

@@ -39,8 +39,6 @@ export const compose: Translation<'compose'> = {
     label: 'จุดรับของ',
     saved: 'ที่อยู่ของคุณ',
     another: 'ที่อื่น',
-    details: 'ที่อยู่สำหรับคนรับซื้อ',
-    detailsHint: 'ใส่บ้านเลขที่หรือจุดสังเกต จะได้หาง่าย',
     privacy: 'เฉพาะคนรับซื้อที่คุณเลือกจะเห็นที่อยู่จริง',
   },
   access: {

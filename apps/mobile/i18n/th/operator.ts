@@ -284,6 +284,7 @@ export const operator: Translation<'operator'> = {
       rejected: 'ไม่ได้รับเลือก',
     },
     bill: {
+      void: 'บิล {{number}}: ยกเลิก',
       draft: 'บิล {{number}}: ยังไม่ส่ง',
       sent: 'บิล {{number}}: ส่งแล้ว',
       confirmed: 'บิล {{number}}: ยืนยันแล้ว',
@@ -339,6 +340,10 @@ export const operator: Translation<'operator'> = {
       startTravel: 'ออกเดินทาง',
       turnBack: 'หันกลับ',
       arrive: 'ถึงแล้ว',
+      correctAddress: 'แก้ที่อยู่',
+      askQuestion: 'ถามคำถาม',
+      answerQuestion: 'ตอบคำถาม',
+      denyArrival: 'แจ้งว่ายังไม่มา',
       sendBill: 'ส่งบิล',
       confirmBill: 'ยืนยันบิล',
       dropCorrection: 'ยกเลิกการแก้บิล',

@@ -9,8 +9,8 @@ import { Figure, Text } from '@/ui/text';
 
 const UNTIL_LET_IN: readonly Stage[] = ['accepted', 'travelling', 'arrived'];
 
-/** Nothing once the two have met. */
-export function DoorCode({ job }: { job: Job }): ReactNode {
+/** Nothing once the two have met. `brief` is for a row of a list. */
+export function DoorCode({ job, brief }: { job: Job; brief?: boolean }): ReactNode {
   const { t } = useTranslation('job');
   const { contact, request, role, bill } = job;
   if (!contact || bill || !UNTIL_LET_IN.includes(request.stage)) return null;
@@ -21,13 +21,15 @@ export function DoorCode({ job }: { job: Job }): ReactNode {
         <Fact icon={KeyRound} bold>
           {t('doorCode.title')}
         </Fact>
-        <Figure variant="readout" role="img" aria-label={digitByDigit}>
+        <Figure variant={brief ? 'title' : 'readout'} role="img" aria-label={digitByDigit}>
           {contact.doorCode}
         </Figure>
       </Row>
-      <Text variant="caption" tone="faded">
-        {t(`doorCode.${role}`)}
-      </Text>
+      {!brief && (
+        <Text variant="caption" tone="faded">
+          {t(`doorCode.${role}`)}
+        </Text>
+      )}
     </Stack>
   );
 }

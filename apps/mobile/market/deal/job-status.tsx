@@ -46,7 +46,14 @@ const STATUS_ICONS: Record<Status, Glyph> = {
 };
 
 /** Beside the stages, the situations that each side reads in its own words. */
-const TWO_SIDED = ['turnedBack', 'overdue', 'disputed', 'correcting', 'refunded'] as const;
+const TWO_SIDED = [
+  'turnedBack',
+  'overdue',
+  'arrivalDenied',
+  'disputed',
+  'correcting',
+  'refunded',
+] as const;
 
 function isTwoSided(situation: Situation): situation is Stage | (typeof TWO_SIDED)[number] {
   return [...stageSchema.options, ...TWO_SIDED].some((name) => name === situation);

@@ -29,7 +29,7 @@ const requestDraftSchema = z.object({
   isEdit: z.boolean(),
   photos: pickedPhotosSchema,
   items: z.array(draftItemSchema),
-  place: pointSchema.extend({ addressText: z.string() }).optional(),
+  place: pointSchema.extend({ addressText: z.string(), details: z.string().optional() }).optional(),
   access: accessSchema,
   window: z.record(localWindowSchema.keyof(), z.string()).optional(),
 });

@@ -61,6 +61,9 @@ async function outsideRefusal(
   if (command.type === 'sendBill' && command.scalePhotoId) {
     return missingPhoto(market, album, [command.scalePhotoId]);
   }
+  if (command.type === 'answerQuestion' && command.photoId) {
+    return missingPhoto(market, album, [command.photoId]);
+  }
   if (command.type !== 'edit') return undefined;
   const { requestId, commandId, photoIds } = command;
   const counted =

@@ -30,6 +30,8 @@ interface Publication {
   requestId: string;
   commandId: string;
   form: RequestForm;
+  /** The request that this one is a copy of. */
+  earlier?: Deal;
   /** Runs once nothing else stands in the way, and can still refuse. */
   prepare(): Promise<Refusal | undefined>;
 }
@@ -58,7 +60,7 @@ export const repost: CommandHandler<'repost'> = async (market, caller, command) 
   const { photoIds, items, place, access } = earlier;
   const form = { photoIds, items, place, access, window };
   const prepare = () => prepareCopy(market, earlier, requestId);
-  const reply = await open(market, caller, { requestId, commandId, form, prepare });
+  const reply = await open(market, caller, { requestId, commandId, form, earlier, prepare });
   // An earlier try may have made the copy and stopped before saying so.
   const copyExists = reply.ok || (earlier.repost && (await market.deals.read(requestId)));
   if (copyExists) await market.tellDeal(fromRequestId, { type: 'reposted' });
@@ -84,7 +86,7 @@ async function open(
   publication: Publication,
 ): Promise<Result<Reply>> {
   const { actor } = caller;
-  const { requestId, commandId, form, prepare } = publication;
+  const { requestId, commandId, form, earlier, prepare } = publication;
   const result = await market.deals.change(requestId, async (deal, now) => {
     if (deal) return isDone(deal, actor.id, commandId) ? ok({ state: deal }) : refuse('changed');
     const doorCode = String(randomInt(10_000)).padStart(4, '0');
@@ -92,6 +94,7 @@ async function open(
       requestId,
       commandId,
       form,
+      earlier,
       doorCode,
       pingKey: newPingKey(),
       currency: market.settings.CURRENCY,

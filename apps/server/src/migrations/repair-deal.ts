@@ -27,8 +27,11 @@ function restoreClaimedSale(deal: Deal): Deal {
 /** They did not store whether a new time was agreed after the buyer turned back. */
 function noteTurningBack(deal: Deal): Deal {
   const last = deal.interruptions.at(-1);
-  if (deal.stage !== 'accepted' || !last || deal.turnedBack) return deal;
+  if (!last || last.reason === 'notHere' || deal.turnedBack) return deal;
   const latest = deal.log.findLast(({ type }) => type === 'turnBack' || type === 'answerTime');
   const moved = deal.window.startsAt !== deal.listedWindow.startsAt;
-  return latest?.type === 'answerTime' && moved ? deal : { ...deal, turnedBack: last.reason };
+  if (latest?.type === 'answerTime' && moved) {
+    return { ...deal, settledInterruptions: deal.interruptions.length };
+  }
+  return deal.stage === 'accepted' ? { ...deal, turnedBack: last.reason } : deal;
 }

@@ -37,7 +37,7 @@ function enterStage(deal: Deal, at: number): Deal {
   return {
     ...deal,
     reachedAt: { ...deal.reachedAt, [status]: reached },
-    timeProposal: undefined,
+    timeProposal: stage === 'accepted' ? deal.timeProposal : undefined,
     turnedBack: stage === 'accepted' ? deal.turnedBack : undefined,
     noDeal: AT_THE_DOOR.includes(stage) ? deal.noDeal : undefined,
     payments:

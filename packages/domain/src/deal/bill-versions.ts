@@ -10,7 +10,8 @@ export function unansweredBill<B extends Version>(bills: readonly B[]): B | unde
 
 /** The confirmed version, which stands until the seller agrees to another, or else the last. */
 export function standingBill<B extends Version>(bills: readonly B[]): B | undefined {
-  return bills.find(({ status }) => status === 'confirmed') ?? bills[bills.length - 1];
+  const valid = bills.filter(({ status }) => status !== 'void');
+  return valid.find(({ status }) => status === 'confirmed') ?? valid[valid.length - 1];
 }
 
 /** The version that the seller checks, and that the collector's next one starts from. */

@@ -15,6 +15,7 @@ import {
   placeSchema,
   ratesSchema,
 } from './parts';
+import { answerSchema, topicSchema } from './questions';
 
 const onRequest = z.object({ requestId: idSchema });
 const partId = z.string().max(16);
@@ -59,6 +60,8 @@ export const openingCommands = {
 /** What a person can ask of an existing request. */
 export const dealCommands = {
   edit: onRequest.extend(requestFormSchema.shape),
+  /** Replaces the place's `details`, which no bidder sees. */
+  correctAddress: onRequest.extend({ details: placeSchema.shape.details }),
   /** Sends a quote, or edits the caller's active one. */
   quote: onRequest.extend({
     /** The listing's `revision` that the buyer saw. */
@@ -68,13 +71,27 @@ export const dealCommands = {
     message: optionalText(LIMITS.textLength),
   }),
   withdrawQuote: onRequest,
-  accept: onRequest.extend({ quoteId: partId, quoteRevision: z.int() }),
+  askQuestion: onRequest.extend({ topic: topicSchema }),
+  answerQuestion: onRequest.extend({
+    topic: topicSchema,
+    answer: answerSchema,
+    /** With "yes" to the question that asks for a photo. */
+    photoId: idSchema.optional(),
+  }),
+  accept: onRequest.extend({
+    quoteId: partId,
+    quoteRevision: z.int(),
+    /** Another time, proposed in the same step. */
+    window: localWindowSchema.optional(),
+  }),
   cancel: onRequest.extend({ reason: optionalText(LIMITS.textLength) }),
   proposeTime: onRequest.extend({ window: localWindowSchema }),
   answerTime: onRequest.extend({ proposalId: partId, agree: z.boolean() }),
   startTravel: onRequest,
   turnBack: onRequest.extend({ reason: interruptionReasonSchema }),
   arrive: onRequest,
+  /** The seller answers that the collector is not at the door. */
+  denyArrival: onRequest,
   /** Sends a bill or corrects it. Correcting a confirmed one needs the seller's `confirmBill`. */
   sendBill: onRequest.extend({
     lines: z.array(billLineInputSchema).min(1, 'lineRequired').max(LIMITS.billLines),

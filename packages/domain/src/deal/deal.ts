@@ -11,7 +11,9 @@ import type { DealAction, DealCommand } from './commands';
 import type { Bill, DealState, Payment, Progress, Quote, Rating } from './entities';
 import type { Access, Item, Mark, Phone, Place } from './parts';
 import { keptPayment, openClaim } from './payments';
+import type { Question } from './questions';
 import type { Party } from './transitions';
+import { haveMet, interruptionsOfWindow } from './turning-up';
 
 export interface LogEntry {
   /** A command, or the deadline that passed. */
@@ -60,6 +62,12 @@ export interface Deal extends Progress {
   blocking?: Role[];
   /** The id that its one copy is posted under. It is reserved before the copy is made. */
   repost?: { requestId: string; done: boolean };
+  /** The request that this one is a copy of. */
+  copyOf?: string;
+  /** The asker is gone once they are purged, and on a copy of the request. */
+  questions?: (Question & { askerId?: string })[];
+  /** How many of the `interruptions` came before a new time was last agreed. */
+  settledInterruptions?: number;
   /** The reminders already sent. */
   reminded: string[];
   /** Its documents have left the devices, and its photos are deleted. */
@@ -159,6 +167,14 @@ export function isRefunded(deal: Deal): boolean {
   return !keptPayment(deal) && deal.payments.some(({ status }) => status === 'succeeded');
 }
 
+export function askerIds({ questions = [] }: Deal): string[] {
+  return questions.flatMap(({ askerId }) => askerId ?? []);
+}
+
+export function shownQuestions({ questions }: Deal): Question[] | undefined {
+  return questions?.map(({ topic, answer }) => ({ topic, answer }));
+}
+
 export function stateOf(deal: Deal): DealState {
   const { lockedOut, blocking = [], repost } = deal;
   return {
@@ -176,6 +192,11 @@ export function stateOf(deal: Deal): DealState {
     awaitsReceipt: !!openClaim(deal),
     disputed: deal.bills.at(-1)?.status === 'disputed' || undefined,
     correcting: (deal.stage === 'billConfirmed' && !!unansweredBill(deal.bills)) || undefined,
+    haveMet: haveMet(deal) || undefined,
+    arrivalDenied:
+      (deal.stage === 'accepted' && interruptionsOfWindow(deal).at(-1)?.reason === 'notHere') ||
+      undefined,
+    questions: shownQuestions(deal),
     refunded: isRefunded(deal) || undefined,
     unreachable: lockedOut.length + blocking.length > 0 || undefined,
     repostedAs: repost?.done ? repost.requestId : undefined,

@@ -20,6 +20,7 @@ import { exitSteps } from './steps/exits';
 import { listingSteps } from './steps/listing';
 import { paymentSteps } from './steps/payments';
 import { pickupSteps } from './steps/pickup';
+import { questionSteps } from './steps/questions';
 import { quoteSteps } from './steps/quotes';
 import { socialSteps } from './steps/social';
 import { systemStep } from './steps/system';
@@ -28,6 +29,7 @@ import { moveOf, TRANSITIONS, whyNot } from './transitions';
 const STEPS: Steps<DealAction> = {
   ...listingSteps,
   ...quoteSteps,
+  ...questionSteps,
   ...pickupSteps,
   ...billingSteps,
   ...paymentSteps,
@@ -58,8 +60,11 @@ export function isDone(deal: Deal, userId: string, commandId: string): boolean {
 /** The commands whose step looks at a second account say whose. */
 const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> = {
   edit: 'nobody',
+  correctAddress: 'nobody',
   quote: 'otherParty',
   withdrawQuote: 'nobody',
+  askQuestion: 'otherParty',
+  answerQuestion: 'nobody',
   accept: 'quoteAuthor',
   cancel: 'nobody',
   proposeTime: 'nobody',
@@ -67,6 +72,7 @@ const COUNTERPARTS: Record<DealAction, 'quoteAuthor' | 'otherParty' | 'nobody'> 
   startTravel: 'nobody',
   turnBack: 'nobody',
   arrive: 'nobody',
+  denyArrival: 'nobody',
   sendBill: 'nobody',
   confirmBill: 'nobody',
   disputeBill: 'nobody',

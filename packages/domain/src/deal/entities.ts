@@ -1,4 +1,5 @@
 // The specification's entities, as a deal holds them. Documents add ids and an audience.
+
 import { z } from 'zod';
 import { instantSchema, roleSchema } from '../fields';
 import { personCardSchema } from '../person';
@@ -13,6 +14,7 @@ import {
   phraseSchema,
   ratesSchema,
 } from './parts';
+import { questionSchema } from './questions';
 import { stageSchema, statusSchema } from './stages';
 
 export const quoteSchema = z.object({
@@ -37,8 +39,17 @@ export const billSchema = z.object({
   /** The total in the market's coins, where it differs. It is fixed when the bill is sent. */
   cashTotal: z.number().optional(),
   scalePhotoId: z.string().optional(),
-  /** Only the correction of a confirmed bill is `declined` or `withdrawn`. */
-  status: z.enum(['draft', 'sent', 'confirmed', 'disputed', 'replaced', 'declined', 'withdrawn']),
+  /** Only the correction of a confirmed bill is `declined` or `withdrawn`. A `void` one's arrival was undone. */
+  status: z.enum([
+    'draft',
+    'sent',
+    'confirmed',
+    'disputed',
+    'replaced',
+    'declined',
+    'withdrawn',
+    'void',
+  ]),
   disputeReason: z.string().optional(),
   disputeCodes: z.array(disputeCodeSchema).optional(),
   /** The seller said No deal while this version awaited an answer. */
@@ -98,6 +109,13 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** The collector turned back, or the seller denied their arrival (`notHere`). */
+const interruptionSchema = z.object({
+  reason: z.enum([...interruptionReasonSchema.options, 'notHere']),
+  at: instantSchema,
+});
+export type Interruption = z.infer<typeof interruptionSchema>;
+
 /** Where a request stands, which both of its parties see. */
 export const progressSchema = z.object({
   stage: stageSchema,
@@ -106,7 +124,7 @@ export const progressSchema = z.object({
   acceptedQuoteId: z.string().optional(),
   timeProposal: z.object({ id: z.string(), by: roleSchema, window: windowSchema }).optional(),
   noDeal: endReasonSchema.extend({ by: roleSchema, at: instantSchema }).optional(),
-  interruptions: z.array(z.object({ reason: interruptionReasonSchema, at: instantSchema })),
+  interruptions: z.array(interruptionSchema),
   /** Why the buyer turned back, until they set out again or a new time is agreed. */
   turnedBack: interruptionReasonSchema.optional(),
   cancellation: cancellationSchema.optional(),
@@ -119,6 +137,11 @@ export const dealStateSchema = progressSchema.extend({
   ratedBy: z.array(roleSchema),
   /** The buyer says that they paid in cash or by transfer, and the seller has not answered. */
   awaitsReceipt: z.boolean(),
+  /** The seller has answered a bill. */
+  haveMet: z.boolean().optional(),
+  /** The seller undid the last arrival, and nothing has happened since. */
+  arrivalDenied: z.boolean().optional(),
+  questions: z.array(questionSchema).optional(),
   /** The last bill was disputed. */
   disputed: z.boolean().optional(),
   /** A correction of the confirmed bill awaits the seller's answer. */

@@ -14,6 +14,7 @@ export type MainAction =
   | Extract<
       Move,
       | 'edit'
+      | 'answerQuestion'
       | 'accept'
       | 'proposeTime'
       | 'answerTime'
@@ -27,6 +28,10 @@ export type MainAction =
       | 'rate'
       | 'repost'
     >;
+
+/** For when a pickup does not go in order. Each is offered beside the main action. */
+const WAYS_OUT = ['arrive', 'turnBack', 'nobodyHome', 'denyArrival'] as const satisfies Move[];
+export type WayOut = (typeof WAYS_OUT)[number];
 
 /** Whom the deal is waiting for. */
 export type Turn = Role | 'both';
@@ -90,6 +95,15 @@ const EXCEPTIONS = {
     seller: 'proposeTime',
     buyer: 'startTravel',
   },
+  arrivalDenied: {
+    when: ({ stage, arrivalDenied }) => stage === 'accepted' && !!arrivalDenied,
+    ...USUAL.accepted,
+  },
+  questionToAnswer: {
+    when: (state, me) => state.stage === 'open' && can(state, me, 'answerQuestion'),
+    turn: 'seller',
+    seller: 'answerQuestion',
+  },
   nobodyNearby: {
     when: ({ stage, buyersTold }) => stage === 'open' && buyersTold === 0,
     ...USUAL.open,
@@ -140,6 +154,7 @@ export interface NextStep {
   action?: MainAction;
   /** What the stage usually calls for, if it is not the main action but can still be done. */
   alternative?: MainAction;
+  waysOut: WayOut[];
   deadline?: Deadline;
 }
 
@@ -159,6 +174,7 @@ export function nextStepOf(state: DealState, me: Role, now: number): NextStep {
     isMyTurn: turn === me || turn === 'both',
     action: allowed(row[me]),
     alternative: row[me] === usual[me] ? undefined : allowed(usual[me]),
+    waysOut: WAYS_OUT.filter((move) => move !== row[me] && can(state, me, move, now)),
     deadline: deadlineOf(state, now),
   };
 }

@@ -44,6 +44,8 @@ export const placeSchema = z.object(
     ...pointSchema.shape,
     /** Empty when geocoding failed, which is shown as "Pinned location". */
     addressText: z.string().trim().max(LIMITS.addressLength),
+    /** The flat, building or landmark, in the seller's words. */
+    details: optionalText(LIMITS.addressLength),
   },
   'placeRequired',
 );

@@ -5,7 +5,17 @@ import { type Doc, documentId, type MarketDocument } from '../documents';
 import { coarsePoint, type Point } from '../geo/distance';
 import { mayBeOnBoard } from '../operator/board';
 import { troubleOf } from '../operator/trouble';
-import { confirmedBill, type Deal, idsOf, partyIds, personIn, pingNameOf, stateOf } from './deal';
+import {
+  askerIds,
+  confirmedBill,
+  type Deal,
+  idsOf,
+  partyIds,
+  personIn,
+  pingNameOf,
+  shownQuestions,
+  stateOf,
+} from './deal';
 import type { Bill } from './entities';
 import { shownRatings } from './ratings';
 import { CLOSED, LIVE, OPEN, statusOf } from './stages';
@@ -51,7 +61,7 @@ export function project(deal: Deal): Projected[] {
 /** The indexes that hold the deal itself. */
 export function dealIndexes(deal: Deal): string[] {
   const named = idsOf(deal.seller, ...deal.quotes.map(({ buyer }) => buyer));
-  const people = [...new Set([...named, ...(deal.invitedIds ?? [])])];
+  const people = [...new Set([...named, ...askerIds(deal), ...(deal.invitedIds ?? [])])];
   return [
     ...people.map(CLOSED.includes(deal.stage) ? index.past : index.live),
     ...(troubleOf(deal) ? [index.queue('deals')] : []),
@@ -98,6 +108,8 @@ function listing(view: View): Derived[] {
       audience: nearby,
       ...advert(view),
       revision: deal.revision,
+      copyOf: deal.copyOf,
+      questions: shownQuestions(deal),
       items: deal.items,
     },
   ];

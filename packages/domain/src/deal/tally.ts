@@ -1,12 +1,12 @@
 import type { Role } from '../fields';
 import { EMPTY_TALLY, type Tally } from '../person';
-import { isAroundWindow } from '../time/window';
 import { hasShortAmount, keepsQuote, reviewBill } from './bill-review';
 import { acceptedQuote, confirmedBill, type Deal } from './deal';
 import type { Bill } from './entities';
 import { type Mark, markSchema } from './parts';
 import { ratingsOf } from './ratings';
 import { ENDED, SOLD } from './stages';
+import { hasTurnedUp, interruptionsOfWindow, isCredible } from './turning-up';
 
 /** `none` means that the deal counts neither for nor against the collector. */
 type Verdict = 'good' | 'bad' | 'none';
@@ -60,21 +60,14 @@ function standingVerdict(deal: Deal, mark: Mark): Verdict {
 
 function pickupVerdict(deal: Deal): Verdict {
   const { cancellation, reachedAt, window } = deal;
-  if (reachedAt.arrived !== undefined) return 'good';
+  if (hasTurnedUp(deal)) return 'good';
   const cause = cancellation?.cause;
-  const report = reportForWindow(deal);
-  const foundNobody = report?.reason === 'nobodyHome' && isAroundWindow(window, report.at);
+  const report = interruptionsOfWindow(deal).findLast(({ reason }) => reason !== 'notHere');
+  const foundNobody = report?.reason === 'nobodyHome' && isCredible(deal, report.at);
   if (foundNobody || cause === 'operator') return 'none';
-  if (cause === 'buyer' || cause === 'noShow') return 'bad';
+  if (cause !== 'seller' && cause !== 'partyLeft') return 'bad';
   // A seller who gives up on a collector who has already failed to come does not clear their record.
   return report || (reachedAt.cancelled ?? 0) > window.endsAt ? 'bad' : 'none';
-}
-
-/** The collector's last report of turning back, unless the pickup was moved after it. */
-function reportForWindow({ interruptions, window, listedWindow, log }: Deal) {
-  const lastStep = log.findLast(({ type }) => type === 'turnBack' || type === 'answerTime');
-  const wasMoved = lastStep?.type === 'answerTime' && window.startsAt !== listedWindow.startsAt;
-  return wasMoved ? undefined : interruptions.at(-1);
 }
 
 /** A job counts once however many versions its bill had, so that repeating one earns nothing. */
@@ -100,6 +93,6 @@ function quoteVerdict(deal: Deal): Verdict {
  */
 function countedBills({ bills }: Deal): Bill[] {
   return bills.filter(
-    ({ status, metNoDeal }) => metNoDeal || (status !== 'replaced' && status !== 'withdrawn'),
+    ({ status, metNoDeal }) => metNoDeal || !['replaced', 'withdrawn', 'void'].includes(status),
   );
 }

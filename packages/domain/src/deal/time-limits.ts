@@ -2,7 +2,7 @@ import { DAY, HOUR } from '../time/calendar';
 import type { Progress } from './entities';
 import { AT_THE_DOOR, BEFORE_ARRIVAL, OPEN, type Stage } from './stages';
 
-type Timing = Pick<Progress, 'stage' | 'window' | 'reachedAt' | 'noDeal'>;
+type Timing = Pick<Progress, 'stage' | 'window' | 'reachedAt' | 'noDeal' | 'interruptions'>;
 
 interface TimeLimit {
   stages: readonly Stage[];
@@ -19,6 +19,12 @@ export function after(start: number | undefined, wait: number): number | undefin
   return start === undefined ? undefined : start + wait;
 }
 
+/** A false arrival must not use up the time in which a new pickup can be agreed. */
+function expectedUntil({ window, interruptions }: Timing): number {
+  const denials = interruptions.filter(({ reason }) => reason === 'notHere');
+  return Math.max(window.endsAt, ...denials.map(({ at }) => at));
+}
+
 const fromArrival = {
   at: ({ reachedAt }: Timing) => after(reachedAt.arrived, TIME_TO_FINISH),
   warning: TIME_TO_FINISH - STUCK_AFTER,
@@ -27,7 +33,7 @@ const fromArrival = {
 /** When a deal moves on by itself. The server's timers and the screens both read this. */
 export const TIME_LIMITS = {
   expired: { stages: OPEN, at: ({ window }) => window.endsAt },
-  noShow: { stages: BEFORE_ARRIVAL, at: ({ window }) => window.endsAt + DAY, warning: DAY },
+  noShow: { stages: BEFORE_ARRIVAL, at: (deal) => expectedUntil(deal) + DAY, warning: DAY },
   noDeal: { stages: AT_THE_DOOR, at: ({ noDeal }) => after(noDeal?.at, HOUR), warning: HOUR },
   unresolved: { stages: [...AT_THE_DOOR, 'billConfirmed'], ...fromArrival },
   unacknowledged: { stages: ['paymentClaimed'], ...fromArrival },

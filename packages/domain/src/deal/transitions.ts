@@ -3,7 +3,8 @@ import type { RefusalCode } from '../refusal';
 import { isAroundWindow } from '../time/window';
 import type { DealAction, DealCommand } from './commands';
 import type { DealState } from './entities';
-import { AT_THE_DOOR, LIVE, MONEY_OWED, OPEN, SOLD, type Stage } from './stages';
+import { unanswered } from './questions';
+import { AT_THE_DOOR, BEFORE_ARRIVAL, LIVE, MONEY_OWED, OPEN, SOLD, type Stage } from './stages';
 
 /** `buyer` is the one whose quote was accepted; a `bidder` is any other collector. */
 export type Party = Role | 'bidder';
@@ -23,11 +24,20 @@ const both = (stages: readonly Stage[]): Rule => ({ seller: stages, buyer: stage
 /** Nothing is paid while the total is in question. */
 const PAYING: Rule = { buyer: ['billConfirmed'], onlyIf: ({ correcting }) => !correcting };
 
+/** Leaving `accepted` drops an open proposal, so the seller's is answered first. */
+const ONCE_TIME_IS_ANSWERED: Rule = {
+  onlyIf: ({ timeProposal }, me) => !isTheirs(timeProposal, me),
+  otherwise: 'answerTimeFirst',
+};
+
 /** Who may do what in which stage. The server enforces it, and the app draws its buttons from it. */
 export const TRANSITIONS: Record<Move, Rule> = {
   edit: { seller: ['open'] },
+  correctAddress: { seller: [...OPEN, ...LIVE] },
   quote: { bidder: OPEN },
   withdrawQuote: { bidder: ['quoted'] },
+  askQuestion: { bidder: OPEN },
+  answerQuestion: { seller: OPEN, onlyIf: ({ questions }) => unanswered(questions).length > 0 },
   accept: { seller: ['quoted'] },
   cancel: { seller: [...OPEN, 'accepted', 'travelling'], buyer: ['accepted'] },
   proposeTime: both(['accepted']),
@@ -35,18 +45,16 @@ export const TRANSITIONS: Record<Move, Rule> = {
     ...both(['accepted']),
     onlyIf: ({ timeProposal }, me) => isTheirs(timeProposal, me),
   },
-  startTravel: {
-    buyer: ['accepted'],
-    onlyIf: ({ timeProposal }, me) => !isTheirs(timeProposal, me),
-    otherwise: 'answerTimeFirst',
-  },
-  turnBack: { buyer: ['travelling'] },
+  startTravel: { buyer: ['accepted'], ...ONCE_TIME_IS_ANSWERED },
+  turnBack: { buyer: BEFORE_ARRIVAL, onlyIf: ({ turnedBack }) => !turnedBack },
   nobodyHome: {
-    buyer: ['travelling'],
+    buyer: ['travelling', 'arrived'],
+    onlyIf: ({ haveMet, noDeal }) => !haveMet && !noDeal,
     onlyWhen: ({ window }, now) => isAroundWindow(window, now),
     otherwise: 'notAroundWindow',
   },
-  arrive: { buyer: ['travelling'] },
+  arrive: { buyer: BEFORE_ARRIVAL, ...ONCE_TIME_IS_ANSWERED },
+  denyArrival: { seller: AT_THE_DOOR, onlyIf: ({ haveMet }) => !haveMet },
   sendBill: {
     buyer: [...AT_THE_DOOR, 'billConfirmed'],
     onlyIf: ({ unreachable }) => !unreachable,

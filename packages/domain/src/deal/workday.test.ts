@@ -12,13 +12,23 @@ function pickup(name, stage, { km = 1, date = '2030-03-10', bill, ...request } =
   const window = { ...local, ...spanAtOffset(local, OFFSET) };
   return {
     name,
-    request: { stage, window, lat: km / 111, lng: 0, reachedAt: {}, ratedBy: [], ...request },
+    request: {
+      stage,
+      window,
+      lat: km / 111,
+      lng: 0,
+      reachedAt: {},
+      interruptions: [],
+      ratedBy: [],
+      ...request,
+    },
+    items: [],
     acceptedQuote: { price: 1000 },
     bill,
   };
 }
 
-const plan = (...pickups) => planWorkday(pickups, { lat: 0, lng: 0 }, NOW);
+const plan = (...pickups) => planWorkday(pickups, { home: { lat: 0, lng: 0 } }, NOW);
 const names = (pickups) => pickups.map(({ name }) => name);
 
 describe('planWorkday', () => {

@@ -1,16 +1,20 @@
+import type { Unit } from '../fields';
 import type { Point } from '../geo/distance';
 import { planRound } from '../geo/round';
 import { sum } from '../money/arithmetic';
 import { wallClock } from '../time/calendar';
 import { utcOffsetOf } from '../time/window';
-import type { Bill, DealState } from './entities';
+import type { Bill, DealState, Quote } from './entities';
 import { nextStepOf } from './next-step';
+import type { Item } from './parts';
 import { amountToPay, cashToPay, type Payable } from './payments';
 import { AT_THE_DOOR, MONEY_OWED, SOLD, type Stage } from './stages';
 
 /** As much of a collector's job as their day depends on. */
 export interface Pickup extends Payable {
   request: DealState & Point;
+  items: readonly Pick<Item, 'estQty' | 'unit'>[];
+  acceptedQuote?: Pick<Quote, 'price' | 'rates'>;
   bill?: Pick<Bill, 'total' | 'cashTotal' | 'lines'>;
 }
 
@@ -22,10 +26,22 @@ export interface Workday<P> {
   /** Visited, and still waiting for a bill, a payment or the collector's rating. */
   toFinish: P[];
   later: P[];
+  /** Paid today, with nothing left to do. */
+  done: P[];
+  /** All that today's stops add up to, bought or still to buy, in thousandths of each unit. */
+  load: Record<Unit, number>;
   /** What is still to be paid today: each bill's total, or its quote until there is one. */
   cashToBring: number;
   /** Of the sales paid today. A refunded one adds no money. The weight is in thousandths of a kilo. */
   bought: { jobs: number; weight: number; money: number };
+}
+
+/** The round begins where the collector is, or else at their last stop or their home. */
+export interface Start<P> {
+  home: Point;
+  position?: Point;
+  /** The stops that they have put first, in their order. */
+  chosen?: readonly P[];
 }
 
 const ON_SITE: readonly Stage[] = [...AT_THE_DOOR, 'billConfirmed'];
@@ -33,7 +49,7 @@ const ON_SITE: readonly Stage[] = [...AT_THE_DOOR, 'billConfirmed'];
 /** "Today" is read on the clocks of each pickup place. */
 export function planWorkday<P extends Pickup>(
   pickups: readonly P[],
-  home: Point,
+  { home, position, chosen = [] }: Start<P>,
   now: number,
 ): Workday<P> {
   const dateAt = ({ request }: P, instant: number) =>
@@ -57,12 +73,20 @@ export function planWorkday<P extends Pickup>(
   const visited = pickups.filter((pickup) => reachedToday(pickup, 'arrived')).sort(latestFirst);
   const travelling = inStage(['travelling']);
   const onSite = visited.filter(({ request }) => ON_SITE.includes(request.stage));
-  const from = (travelling[0] ?? visited[0])?.request ?? home;
   const due = planned.filter(isDue);
-  const stops = due.map((pickup) => ({ ...pickup.request, pickup }));
+  const first = chosen.filter((pickup) => due.includes(pickup));
+  const from = (first.at(-1) ?? travelling[0])?.request ?? position ?? visited[0]?.request ?? home;
+  const stops = due
+    .filter((pickup) => !first.includes(pickup))
+    .map((pickup) => ({ ...pickup.request, pickup }));
   const route = planRound(stops, { from, at: now }).map(({ pickup }) => pickup);
+  const round = [...travelling, ...onSite, ...first, ...route];
+  const paid = inStage(SOLD).filter((pickup) => reachedToday(pickup, 'paid'));
+  const claimed = visited.filter(({ request }) => request.stage === 'paymentClaimed');
   return {
-    round: [...travelling, ...onSite, ...route],
+    round,
+    done: paid.filter((pickup) => nextStep(pickup).action !== 'rate').sort(latestFirst),
+    load: loadOf([...round, ...claimed, ...paid]),
     onHold,
     toFinish: [
       ...inStage([...AT_THE_DOOR, ...MONEY_OWED]).filter((pickup) => !onSite.includes(pickup)),
@@ -72,7 +96,7 @@ export function planWorkday<P extends Pickup>(
       .filter((pickup) => !isDue(pickup))
       .sort((a, b) => a.request.window.startsAt - b.request.window.startsAt),
     cashToBring: sum([...due, ...travelling, ...inStage(ON_SITE)].map(cashToPay)),
-    bought: totalsOf(inStage(SOLD).filter((pickup) => reachedToday(pickup, 'paid'))),
+    bought: totalsOf(paid),
   };
 }
 
@@ -80,11 +104,23 @@ function latestFirst(a: Pickup, b: Pickup): number {
   return (b.request.reachedAt.arrived ?? 0) - (a.request.reachedAt.arrived ?? 0);
 }
 
+/** What was weighed, or until then the seller's estimate of what the quote takes. */
+function loadOf(pickups: readonly Pickup[]): Record<Unit, number> {
+  const amounts = pickups.flatMap(
+    ({ bill, items, acceptedQuote }) =>
+      bill?.lines ??
+      items
+        .filter((_, index) => acceptedQuote?.rates?.[index] !== null)
+        .map(({ estQty: qty, unit }) => ({ qty, unit })),
+  );
+  const total = (of: Unit) => sum(amounts.filter(({ unit }) => unit === of).map(({ qty }) => qty));
+  return { kg: total('kg'), piece: total('piece') };
+}
+
 function totalsOf(sales: readonly Pickup[]): Workday<Pickup>['bought'] {
-  const lines = sales.flatMap(({ bill }) => bill?.lines ?? []);
   return {
     jobs: sales.length,
-    weight: sum(lines.filter(({ unit }) => unit === 'kg').map(({ qty }) => qty)),
+    weight: loadOf(sales).kg,
     money: sum(sales.filter(({ request }) => !request.refunded).map(amountToPay)),
   };
 }

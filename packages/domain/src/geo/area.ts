@@ -2,7 +2,7 @@
 // that a seller sees depends on where in its cell a collector lives.
 import { COARSE_ERROR_KM, coarsePoint, distanceKm, distanceToCellKm, type Point } from './distance';
 
-interface Area {
+export interface Area {
   home: Point;
   radiusKm: number;
 }

@@ -1,18 +1,48 @@
-import { index, isInArea, mayBeInArea, OPEN, shownBuyerCount, wantsAny } from '@junk-market/domain';
-import { type BuyerArea, type Deal, hiddenPeople, type Reach } from '@junk-market/domain/server';
+import {
+  index,
+  isInArea,
+  mayBeInArea,
+  type Notice,
+  OPEN,
+  shownBuyerCount,
+  wantsAny,
+} from '@junk-market/domain';
+import {
+  type BuyerArea,
+  type Deal,
+  hiddenPeople,
+  marksOf,
+  personIn,
+  type Reach,
+} from '@junk-market/domain/server';
 import type { Handler, Market } from '../../market';
 import { notification } from '../../records/inbox';
 import { erased } from '../../records/record';
 import { readChannels } from '../../store/read-channels';
 import type { Document } from '../../store/store';
 
+async function originalOf({ deals }: Market, { copyOf }: Deal): Promise<Deal | undefined> {
+  return copyOf ? deals.read(copyOf) : undefined;
+}
+
+/** The collector who did not come is not told that the request is open again. */
+function dropoutOf(deal: Deal): string | undefined {
+  const missed = marksOf(deal).some(({ mark }) => mark === 'missedPickup');
+  return missed ? personIn(deal, 'buyer')?.id : undefined;
+}
+
 /** The collectors who want the request and may be near it, judged by their coarse homes alone. */
 async function candidates(market: Market, deal: Deal, reach: Reach): Promise<BuyerArea[]> {
-  const [seller, areas] = await Promise.all([
+  const [original, seller, areas] = await Promise.all([
+    originalOf(market, deal),
     market.accounts.read(deal.seller.id),
     readChannels<BuyerArea>(market.store, reach.cells.map(index.buyers)),
   ]);
-  const excluded = new Set([deal.seller.id, ...(seller ? hiddenPeople(seller) : [])]);
+  const excluded = new Set([
+    deal.seller.id,
+    original && dropoutOf(original),
+    ...(seller ? hiddenPeople(seller) : []),
+  ]);
   return areas.filter(
     (area) =>
       !excluded.has(area.userId) &&
@@ -23,6 +53,16 @@ async function candidates(market: Market, deal: Deal, reach: Reach): Promise<Buy
 
 function idsInReach(areas: BuyerArea[], { place }: Deal): string[] {
   return areas.filter((area) => isInArea(area, place)).map(({ userId }) => userId);
+}
+
+/** Those whose quotes on the original were turned down are asked whether they stand. */
+export async function newsOf(market: Market, deal: Deal, userIds: string[]): Promise<Notice[]> {
+  const quotes = (await originalOf(market, deal))?.quotes ?? [];
+  const asked = quotes.flatMap(({ status, buyer }) => (status === 'rejected' ? buyer.id : []));
+  return userIds.map((userId) => ({
+    userId,
+    event: asked.includes(userId) ? 'quote.askedAgain' : 'request.nearby',
+  }));
 }
 
 /** The ids of the collectors who are to hear of a request, and whom a push can reach. */
@@ -45,11 +85,11 @@ export const announce: Handler<'announce'> = async (market, { id, effect: { befo
   const areas = await candidates(market, deal, deal);
   const earlier = before ? await candidates(market, deal, before) : [];
   const told = new Set(idsInReach(areas, deal));
-  const news = { requestId: id, event: 'request.nearby', occasion: 'open' } as const;
+
   // In order, because the store writes neighbouring channels faster.
   const userIds = [...new Set([...areas, ...earlier].map(({ userId }) => userId))].sort();
-  const entries = userIds.map((userId) =>
-    notification({ userId, at: deal.updatedAt, ...news }, storedId),
+  const entries = (await newsOf(market, deal, userIds)).map((news) =>
+    notification({ ...news, requestId: id, occasion: 'open', at: deal.updatedAt }, storedId),
   );
   const read = deal.revision > 1 ? await readAmong(market, entries) : new Set();
   // Marking an entry as read can raise its version by one, so each revision takes two.

@@ -5,7 +5,7 @@ import type { Handler, Market, TaskOf } from '../../market';
 import { slicesInTurns } from '../../store/slices';
 import { messagesFor } from '../push-message';
 import { wantsPush } from '../push-services';
-import { nearbyBuyers } from './announce';
+import { nearbyBuyers, newsOf } from './announce';
 
 /** After this many tries the news is stale, and it is in the inbox anyway. */
 const MOST_ATTEMPTS = 8;
@@ -50,8 +50,7 @@ export const pushNearby: Handler<'pushNearby'> = async (market, task) => {
   const deal = await market.deals.read(task.id);
   if (!deal || !OPEN.includes(deal.stage)) return;
   const buyers = await nearbyBuyers(market, deal);
-  const notices = buyers.map((userId): Notice => ({ userId, event: 'request.nearby' }));
-  await send(market, task, notices);
+  await send(market, task, await newsOf(market, deal, buyers));
 };
 
 /** Undefined for someone whom Novu must not know. */

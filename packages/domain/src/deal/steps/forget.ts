@@ -21,11 +21,15 @@ function without(deal: Deal, userId: string): Partial<Deal> {
   const log = deal.log.map((entry) =>
     entry.by === userId ? { ...entry, by: FORGOTTEN.id } : entry,
   );
+  const questions = deal.questions?.map((question) =>
+    question.askerId === userId ? { ...question, askerId: undefined } : question,
+  );
   if (party === 'bidder') {
-    return { log, quotes: deal.quotes.filter(({ buyer }) => buyer.id !== userId) };
+    return { log, questions, quotes: deal.quotes.filter(({ buyer }) => buyer.id !== userId) };
   }
   const shared: Partial<Deal> = {
     log,
+    questions,
     handles: {},
     phones: undefined,
     formerNames: undefined,

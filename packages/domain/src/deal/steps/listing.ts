@@ -4,7 +4,7 @@ import { coarsePoint, type Point } from '../../geo/distance';
 import { ok, type Result } from '../../refusal';
 import { type LocalWindow, type PickupWindow, windowFault } from '../../time/window';
 import type { RequestForm } from '../commands';
-import { type Deal, type Facts, logEntry, type Steps } from '../deal';
+import { type Deal, type Facts, logEntry, type Steps, shownQuestions } from '../deal';
 
 export interface Opening {
   requestId: string;
@@ -13,6 +13,8 @@ export interface Opening {
   currency: string;
   doorCode: string;
   pingKey: string;
+  /** The request that this one is a copy of. */
+  earlier?: Deal;
 }
 
 export function checkedWindow(
@@ -43,7 +45,7 @@ function listed(form: RequestForm, facts: Facts) {
 }
 
 export function openDeal(
-  { requestId, commandId, form, currency, doorCode, pingKey }: Opening,
+  { requestId, commandId, form, currency, doorCode, pingKey, earlier }: Opening,
   facts: Facts,
 ): Result<Decision<Deal>> {
   const listing = listed(form, facts);
@@ -57,6 +59,8 @@ export function openDeal(
     stage: 'open',
     reachedAt: { open: facts.now },
     revision: 1,
+    copyOf: earlier?.id,
+    questions: earlier && shownQuestions(earlier)?.filter(({ answer }) => answer),
     quotes: [],
     bills: [],
     payments: [],
@@ -80,6 +84,9 @@ export const listingSteps: Steps<'edit'> = {
     const { place, cells, items } = deal;
     // Those newly in reach get an inbox entry but no push, or editing could buzz a whole city.
     const effects: Effect[] = [{ kind: 'announce', before: { place, cells, items } }];
-    return ok({ changes: { ...listing.value, revision: deal.revision + 1 }, effects });
+    // What was asked about the earlier items may not hold for these.
+    const questions =
+      JSON.stringify(items) === JSON.stringify(form.items) ? deal.questions : undefined;
+    return ok({ changes: { ...listing.value, questions, revision: deal.revision + 1 }, effects });
   },
 };

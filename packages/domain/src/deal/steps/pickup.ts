@@ -1,18 +1,52 @@
-import { ok, refuse } from '../../refusal';
-import { nextPartId, roleOf, type Steps, tell } from '../deal';
+import { ok, type Result, refuse } from '../../refusal';
+import type { LocalWindow } from '../../time/window';
+import { type Deal, type Facts, nextPartId, roleOf, type Step, type Steps, tell } from '../deal';
+import type { Interruption } from '../entities';
 import { otherRole } from '../transitions';
 import { checkedWindow } from './listing';
 
+export function proposalOf(
+  deal: Deal,
+  local: LocalWindow,
+  facts: Facts,
+): Result<Deal['timeProposal']> {
+  const window = checkedWindow(local, deal.place, facts);
+  if (!window.ok) return window;
+  return ok({ id: nextPartId(deal), by: roleOf(deal, facts.actor), window: window.value });
+}
+
+/** Back to before the journey, as if any arrival had not been. */
+function interrupt(deal: Deal, interruption: Interruption): Step['changes'] {
+  const { arrived: _arrived, billed: _billed, ...reachedAt } = deal.reachedAt;
+  return {
+    stage: 'accepted',
+    reachedAt,
+    bills: deal.bills.map((bill) => ({ ...bill, status: 'void' })),
+    interruptions: [...deal.interruptions, interruption],
+  };
+}
+
 export const pickupSteps: Steps<
-  'proposeTime' | 'answerTime' | 'startTravel' | 'turnBack' | 'arrive'
+  | 'correctAddress'
+  | 'proposeTime'
+  | 'answerTime'
+  | 'startTravel'
+  | 'turnBack'
+  | 'arrive'
+  | 'denyArrival'
 > = {
-  proposeTime(deal, command, facts) {
-    const window = checkedWindow(command.window, deal.place, facts);
-    if (!window.ok) return window;
-    const by = roleOf(deal, facts.actor);
+  correctAddress: (deal, { details }) =>
+    ok({
+      changes: { place: { ...deal.place, details: details || undefined } },
+      notices: tell(deal, 'buyer', 'job.addressCorrected'),
+    }),
+
+  proposeTime(deal, { window }, facts) {
+    const proposal = proposalOf(deal, window, facts);
+    if (!proposal.ok) return proposal;
     return ok({
-      changes: { timeProposal: { id: nextPartId(deal), by, window: window.value } },
-      notices: tell(deal, otherRole(by), 'time.proposed'),
+      changes: { timeProposal: proposal.value },
+      notices: tell(deal, otherRole(roleOf(deal, facts.actor)), 'time.proposed'),
     });
   },
 
@@ -22,7 +56,11 @@ export const pickupSteps: Steps<
     return ok({
       changes: {
         timeProposal: undefined,
-        ...(agree && { window: proposal.window, turnedBack: undefined }),
+        ...(agree && {
+          window: proposal.window,
+          turnedBack: undefined,
+          settledInterruptions: deal.interruptions.length,
+        }),
       },
       notices: tell(deal, proposal.by, agree ? 'time.agreed' : 'time.declined'),
     });
@@ -33,14 +71,16 @@ export const pickupSteps: Steps<
 
   turnBack: (deal, { reason }, { now }) =>
     ok({
-      changes: {
-        stage: 'accepted',
-        turnedBack: reason,
-        interruptions: [...deal.interruptions, { reason, at: now }],
-      },
+      changes: { ...interrupt(deal, { reason, at: now }), turnedBack: reason },
       notices: tell(deal, 'seller', `job.${reason}`),
     }),
 
   arrive: (deal) =>
     ok({ changes: { stage: 'arrived' }, notices: tell(deal, 'seller', 'job.arrived') }),
+
+  denyArrival: (deal, _command, { now }) =>
+    ok({
+      changes: interrupt(deal, { reason: 'notHere', at: now }),
+      notices: tell(deal, 'buyer', 'job.notHere'),
+    }),
 };

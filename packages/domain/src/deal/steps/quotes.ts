@@ -1,14 +1,15 @@
 import { canDealWith, cardOf } from '../../account/account';
 import { mayCollect } from '../../account/approval';
 import type { MarketEvent, Notice } from '../../events';
-import { isInArea, shownDistanceKm } from '../../geo/area';
+import { type Area, isInArea, shownDistanceKm } from '../../geo/area';
 import { LIMITS } from '../../limits';
 import { ok, type Result, refuse } from '../../refusal';
 import type { DealCommand } from '../commands';
-import { amend, type Deal, nextPartId, type Step, type Steps, tell } from '../deal';
+import { amend, type Deal, type Facts, nextPartId, type Step, type Steps, tell } from '../deal';
 import type { Quote } from '../entities';
 import { priceOfRates } from '../offers';
 import { withProfile } from './contact';
+import { proposalOf } from './pickup';
 
 const isActive = ({ status }: Quote): boolean => status === 'active';
 
@@ -41,14 +42,24 @@ export function rejectQuotes(
   };
 }
 
+function isInvited({ invitedIds }: Deal, { id }: { id: string }): boolean {
+  return !!invitedIds?.includes(id);
+}
+
+/** The caller's working area, if they may quote on this request or ask about it. */
+export function bidderArea(deal: Deal, { actor, counterpart }: Facts): Result<Area> {
+  const { area } = actor.preferences;
+  if (!area) return refuse('areaRequired');
+  if (!mayCollect(actor)) return refuse('notApproved');
+  if (!isInvited(deal, actor) && !isInArea(area, deal.place)) return refuse('outOfArea');
+  return canDealWith(actor, counterpart) ? ok(area) : refuse('unreachablePerson');
+}
+
 export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
-  quote(deal, command, { actor, counterpart, now }) {
-    const { area } = actor.preferences;
-    if (!area) return refuse('areaRequired');
-    if (!mayCollect(actor)) return refuse('notApproved');
-    const invited = !!deal.invitedIds?.includes(actor.id);
-    if (!invited && !isInArea(area, deal.place)) return refuse('outOfArea');
-    if (!canDealWith(actor, counterpart)) return refuse('unreachablePerson');
+  quote(deal, command, facts) {
+    const { actor, now } = facts;
+    const area = bidderArea(deal, facts);
+    if (!area.ok) return area;
     if (command.listingRevision !== deal.revision) return refuse('changed');
     const price = priceOf(command, deal);
     if (!price.ok) return price;
@@ -64,7 +75,7 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
       rates: command.rates,
       message: command.message || undefined,
       status: 'active',
-      distanceKm: shownDistanceKm(area, deal.place, invited),
+      distanceKm: shownDistanceKm(area.value, deal.place, isInvited(deal, actor)),
       // A quote that is raised to match a rival's does not go ahead of it.
       createdAt:
         earlier?.status === 'active' && earlier.price === price.value ? earlier.createdAt : now,
@@ -78,21 +89,35 @@ export const quoteSteps: Steps<'quote' | 'withdrawQuote' | 'accept'> = {
     return step ? ok(step) : refuse('changed');
   },
 
-  accept(deal, { quoteId, quoteRevision }, { actor, counterpart }) {
+  accept(deal, { quoteId, quoteRevision, window }, facts) {
+    const { actor, counterpart } = facts;
     const quote = deal.quotes.find(({ id }) => id === quoteId);
     if (!quote || !isActive(quote) || quote.revision !== quoteRevision) return refuse('changed');
     if (!counterpart || !canDealWith(actor, counterpart) || !mayCollect(counterpart)) {
       return refuse('changed');
     }
+    const proposal = window ? proposalOf(deal, window, facts) : ok(undefined);
+    if (!proposal.ok) return proposal;
+    const userId = quote.buyer.id;
     const { quotes, notices } = rejectQuotes(
       amend(deal.quotes, quote, { status: 'accepted' }),
       'quote.rejected',
     );
-    const accepted: Deal = { ...deal, stage: 'accepted', acceptedQuoteId: quoteId, quotes };
+    const accepted: Deal = {
+      ...deal,
+      stage: 'accepted',
+      acceptedQuoteId: quoteId,
+      timeProposal: proposal.value,
+      quotes,
+    };
     const withSeller = withProfile(accepted, 'seller', actor.preferences);
     return ok({
       changes: counterpart ? withProfile(withSeller, 'buyer', counterpart.preferences) : withSeller,
-      notices: [{ userId: quote.buyer.id, event: 'quote.accepted' }, ...notices],
+      notices: [
+        { userId, event: 'quote.accepted' },
+        ...(window ? [{ userId, event: 'time.proposed' } as const] : []),
+        ...notices,
+      ],
     });
   },
 };
