@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     usesAppleSignIn: true,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },

@@ -22,6 +22,7 @@ const NATIVE_MODULES = [
   'expo-task-manager',
   'react-native-image-crop-picker',
   'react-native-mmkv',
+  'react-native-passkeys',
   'react-native-svg',
 ];
 

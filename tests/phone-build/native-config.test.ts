@@ -64,11 +64,14 @@ test('iOS allows plain http only on the local network, for a development build',
   });
 });
 
-test('iOS is entitled to push, Sign in with Apple and the links of its server', () => {
+test('iOS is entitled to push, Sign in with Apple and the links and passkeys of its server', () => {
   expect(native.entitlements).toEqual({
     'aps-environment': expect.any(String),
     'com.apple.developer.applesignin': ['Default'],
-    'com.apple.developer.associated-domains': ['applinks:market.example.org'],
+    'com.apple.developer.associated-domains': [
+      'applinks:market.example.org',
+      'webcredentials:market.example.org',
+    ],
   });
   expect(native.plist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual(
     expect.arrayContaining(['junkmarket', 'com.googleusercontent.apps.123-abc']),

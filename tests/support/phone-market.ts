@@ -1,5 +1,8 @@
 // The server, the stand-ins and the other people for the phone's tests, in a process of its own:
 // Jest's globals are a phone's, on which the server cannot run.
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { addOperator } from '../../apps/server/src/cli/operators';
 import { startServices } from '../stand-ins/services';
 import { startApple, startGoogle } from '../stand-ins/sign-in';
@@ -29,16 +32,32 @@ async function register(name, home, profile) {
 }
 
 let real: { server; operator } | undefined;
+const wellKnown = mkdtempSync(join(tmpdir(), 'junk-market-links-'));
+process.on('exit', () => rmSync(wellKnown, { recursive: true }));
+
+async function openRealService(env) {
+  await real?.server.close();
+  const server = await startTestServer({ env: { ...env, CURRENCY: 'USD' } });
+  real = { server, operator: await firstOperator(server) };
+  return server.url;
+}
 
 const operations = {
   /** A second market, in real service with no outside account. Resolves to its address. */
   async realService() {
     const PORT = String(await freePort());
-    const env = { PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}`, CURRENCY: 'USD' };
-    const server = await startTestServer({ env });
-    real = { server, operator: await firstOperator(server) };
-    return server.url;
+    return openRealService({ PORT, PUBLIC_URL: `http://127.0.0.1:${PORT}` });
   },
+  /** The same under a public name, which passkeys need. The phone still reaches it on loopback. */
+  realServiceWithApps: () =>
+    openRealService({ PUBLIC_URL: 'https://market.example.org', WELL_KNOWN_DIR: wellKnown }),
+  publishWellKnown(files) {
+    for (const [name, content] of Object.entries(files)) {
+      writeFileSync(join(wellKnown, name), JSON.stringify(content));
+    }
+  },
+  passkeysOf: async (userId) =>
+    (await real.server.market.credentials.read(userId)).passkeys.map(({ id }) => id),
   addMember: (name) => real.operator.addMember(name),
   endRealSessions: (userId) => real.server.market.sessions.revoke(userId),
   joinByCode: async (code) => (await joinByCode(real.server, code, { deviceName: 'Tablet' })).id,

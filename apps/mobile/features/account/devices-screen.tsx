@@ -9,7 +9,7 @@ import { useRefusalText } from '@/market/hooks/refusal-text';
 import { useConfig, useUser } from '@/market/session/client';
 import { thisDeviceId } from '@/market/session/device-key';
 import { useSignInChange, useWaysIn } from '@/market/sign-in/calls';
-import { passkeys } from '@/platform/sign-in/passkey';
+import { passkeysAt } from '@/platform/sign-in/passkey';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { type Glyph, Icon } from '@/ui/icon';
@@ -101,8 +101,7 @@ function Cards({ codes }: WaysIn): ReactNode {
 function PasskeyList({ passkeys: added }: WaysIn): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'devices' });
   const format = useFormat();
-  // A passkey belongs to a host name, which try-out mode lacks.
-  const offered = useConfig().tryOut ? undefined : passkeys;
+  const offered = passkeysAt(useConfig());
   if (!offered && added.length === 0) return null;
   return (
     <Slip>

@@ -11,7 +11,7 @@ import { OperatorContact } from '@/market/people/operator-contact';
 import { callSignIn } from '@/market/session/device-key';
 import { usePublicConfig } from '@/market/session/public-config';
 import { deviceName } from '@/platform/sign-in/device-name';
-import { passkeys } from '@/platform/sign-in/passkey';
+import { passkeysAt } from '@/platform/sign-in/passkey';
 import type { Passkeys } from '@/platform/sign-in/types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -37,6 +37,7 @@ export function OtherWaysIn({
 }: OtherWaysInProps): ReactNode {
   const { t } = useTranslation('signIn', { keyPrefix: 'join' });
   const { config } = usePublicConfig();
+  const passkeys = config && passkeysAt(config);
   const [text, setText] = useState(() => groupedCode(typedCode(firstCode)));
   const [busy, setBusy] = useState(false);
   const submit = () => {
@@ -59,9 +60,7 @@ export function OtherWaysIn({
         />
         <Button variant="primary" label={t('next')} busy={busy} onPress={submit} />
       </Slip>
-      {passkeys && config && !config.tryOut && (
-        <PasskeyButton passkeys={passkeys} onSignedIn={onSignedIn} />
-      )}
+      {passkeys && <PasskeyButton passkeys={passkeys} onSignedIn={onSignedIn} />}
       <Fact icon={UserRound}>{t('byOperator')}</Fact>
       {config && <OperatorContact contact={config.operator.contact} />}
     </>

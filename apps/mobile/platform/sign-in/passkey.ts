@@ -1,4 +1,23 @@
-import type { Passkeys } from './types';
+import type { ServerConfig } from '@junk-market/domain/api/config';
+import { Platform } from 'react-native';
+import { create, get, isSupported } from 'react-native-passkeys';
+import type { PasskeyAnswer, Passkeys } from './types';
 
-/** Passkeys are for browsers. The phone app keeps its key in the keychain, and joins by a code. */
-export const passkeys: Passkeys | undefined = undefined;
+/** The library rejects for a cancel as for any failure, and gives null if Android has no screen up. */
+async function answerOf(
+  asking: Promise<{ id: string; response: object } | null>,
+): Promise<PasskeyAnswer | undefined> {
+  const answer = await asking.catch(() => null);
+  return answer ? { ...answer, response: { ...answer.response } } : undefined;
+}
+
+const passkeys: Passkeys = {
+  create: (options) => answerOf(create(options as Parameters<typeof create>[0])),
+  get: (options) => answerOf(get(options as Parameters<typeof get>[0])),
+};
+
+/** Undefined where they cannot work: on an old phone, or at a market that does not name this app. */
+export function passkeysAt({ appPasskeys }: ServerConfig): Passkeys | undefined {
+  const isNamed = Platform.OS === 'ios' ? appPasskeys?.ios : appPasskeys?.android;
+  return isNamed && isSupported() ? passkeys : undefined;
+}

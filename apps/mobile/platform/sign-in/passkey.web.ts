@@ -1,3 +1,4 @@
+import type { ServerConfig } from '@junk-market/domain/api/config';
 import {
   browserSupportsWebAuthn,
   type PublicKeyCredentialCreationOptionsJSON,
@@ -17,15 +18,16 @@ function answerOf(
   );
 }
 
-export const passkeys: Passkeys | undefined = browserSupportsWebAuthn()
-  ? {
-      create: (options) =>
-        answerOf(
-          startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON }),
-        ),
-      get: (options) =>
-        answerOf(
-          startAuthentication({ optionsJSON: options as PublicKeyCredentialRequestOptionsJSON }),
-        ),
-    }
-  : undefined;
+const passkeys: Passkeys = {
+  create: (options) =>
+    answerOf(startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON })),
+  get: (options) =>
+    answerOf(
+      startAuthentication({ optionsJSON: options as PublicKeyCredentialRequestOptionsJSON }),
+    ),
+};
+
+/** A passkey belongs to a host name, which try-out mode lacks. */
+export function passkeysAt({ tryOut }: ServerConfig): Passkeys | undefined {
+  return !tryOut && browserSupportsWebAuthn() ? passkeys : undefined;
+}

@@ -1,3 +1,4 @@
+import type { KeyObject } from 'node:crypto';
 import type { AndroidNativeProps } from '@react-native-community/datetimepicker';
 import type { PresentPaymentSheetResult } from '@stripe/stripe-react-native';
 import type { LocationTaskOptions } from 'expo-location';
@@ -59,6 +60,14 @@ function newPhone() {
     },
     google: { outcome: 'cancels' as SignInOutcome, remembered: false, playServices: true },
     apple: { outcome: 'cancels' as SignInOutcome },
+    passkeys: {
+      supported: true,
+      timesAsked: 0,
+      outcome: 'unlocks' as 'unlocks' | 'cancels' | 'has-no-lock',
+      /** The SHA-256 fingerprint of the certificate that signed the Android app. */
+      appCertificate: Array(32).fill('FB').join(':'),
+      held: [] as { id: string; rpId: string; userHandle: string; privateKey: KeyObject }[],
+    },
     stripe: {
       /** What happens in the payment sheet. By default the person closes it. */
       sheet: undefined as

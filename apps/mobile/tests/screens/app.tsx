@@ -45,6 +45,12 @@ export async function kill() {
   killApp();
 }
 
+/** The address is read when the app's modules load. */
+export async function useServer(url) {
+  process.env.EXPO_PUBLIC_SERVER_URL = url;
+  await kill();
+}
+
 export async function signIn(person) {
   phone.google.outcome = { idToken: person.idToken };
   await press('Sign in with Google');

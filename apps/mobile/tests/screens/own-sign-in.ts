@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { kill, launch, quit } from './app';
+import { launch, quit, useServer } from './app';
 import { market } from './market';
 import { eventually, gone, heading, labelled, press, sees, type } from './user';
 
 const THIS_PHONE = Platform.OS === 'ios' ? 'iPhone' : 'Android';
-
-/** The address is read when the app's modules load. */
-async function useServer(url) {
-  process.env.EXPO_PUBLIC_SERVER_URL = url;
-  await kill();
-}
 
 beforeAll(async () => useServer(await market.realService()));
 afterAll(async () => useServer((await market.about()).url));

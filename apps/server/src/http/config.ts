@@ -7,6 +7,7 @@ import { iconUrl } from '../logo';
 import type { Market } from '../market';
 import { stripeConfig } from '../providers/cards/settings';
 import { signInConfig } from '../providers/identity/identity';
+import { appPasskeys } from '../sign-in/phone-apps';
 import { MAP_STYLE_PATH } from './map-style';
 
 interface Options {
@@ -45,6 +46,7 @@ export const configRoutes: FastifyPluginAsync<Options> = async (
       signUp: signUpOf(site),
       apple: false,
       ...signInConfig(settings),
+      appPasskeys: await appPasskeys(market),
       stripe: stripeConfig(settings),
       operator: { contact, privacyNotice, privacyNotices },
       now: market.now(),

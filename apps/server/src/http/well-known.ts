@@ -1,8 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
-
-/** Apple asks for JSON under a name that has no extension. */
-const APPLE_LINKS = 'apple-app-site-association';
+import { APPLE_LINKS } from '../sign-in/phone-apps';
 
 export const wellKnownRoutes: FastifyPluginAsync<{ root: string }> = async (app, { root }) => {
   await app.register(fastifyStatic, {
@@ -10,6 +8,7 @@ export const wellKnownRoutes: FastifyPluginAsync<{ root: string }> = async (app,
     prefix: '/.well-known/',
     suppressWarning: true,
     setHeaders: (reply, path) => {
+      // Apple asks for JSON under a name that has no extension.
       if (path.endsWith(APPLE_LINKS)) reply.type('application/json');
     },
   });

@@ -7,6 +7,7 @@ import type { Market } from '../market';
 import { signInDevice } from './devices';
 import type { SignInHandler, Visitor } from './handler';
 import { sign } from './issuer';
+import { androidOrigins } from './phone-apps';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE;
 const SIGNING_IN = 'passkey';
@@ -30,8 +31,9 @@ async function challengeTime(market: Market, challenge: string, audience: string
   return Number((await jwtVerify(textOf(challenge), { ...publicJwk }, options)).payload.at);
 }
 
-function expectations(market: Market) {
-  return { expectedOrigin: market.origin, expectedRPID: relyingPartyId(market) };
+async function expectations(market: Market) {
+  const expectedOrigin = [market.origin, ...(await androidOrigins(market))];
+  return { expectedOrigin, expectedRPID: relyingPartyId(market) };
 }
 
 export const passkeyOptions: SignInHandler<'passkeyOptions'> = async (market, { account }) => {
@@ -54,7 +56,7 @@ export const addPasskey: SignInHandler<'addPasskey'> = async (market, { account 
   const { id: userId } = account;
   const verified = await (await webAuthn())
     .verifyRegistrationResponse({
-      ...expectations(market),
+      ...(await expectations(market)),
       response: input.answer as unknown as RegistrationResponseJSON,
       expectedChallenge: async (given) => !!(await challengeTime(market, given, addingFor(userId))),
     })
@@ -107,7 +109,7 @@ export const usePasskey: SignInHandler<'usePasskey', Visitor> = async (market, v
     let askedAt = 0;
     const verified = await (await webAuthn())
       .verifyAuthenticationResponse({
-        ...expectations(market),
+        ...(await expectations(market)),
         response: answer as unknown as AuthenticationResponseJSON,
         credential: { ...passkey, publicKey: new Uint8Array(base64url.decode(passkey.publicKey)) },
         // Only a challenge made since the passkey's last use counts, so no answer works twice.

@@ -34,6 +34,8 @@ export interface ServerConfig {
   signUp: SignUp;
   google?: { clientId: string; scriptUrl: string };
   apple: boolean;
+  /** Which phone apps the market names as allowed to use its passkeys. */
+  appPasskeys?: { ios: boolean; android: boolean };
   stripe?: { publishableKey: string; scriptUrl: string };
   /** Published before sign-in, as the app stores require. */
   operator: {
