@@ -187,4 +187,12 @@ test('the printed link makes an operator, whose card is the way in once sign-up 
   await phone.goto(link);
   await button(phone, 'Sign in').click();
   await phone.waitForURL('**/area');
+
+  // He leaves without setting an area, and is still a collector to the app and to the operator.
+  await phone.goto('/');
+  await heading(phone, 'Working area').waitFor();
+  await operator.goto('/operator/people');
+  await operator.getByRole('radio', { name: 'Collectors' }).click();
+  await button(operator, /^Noor/).waitFor({ state: 'detached' });
+  await button(operator, /^Ravi.*Collector/).waitFor();
 });

@@ -26,7 +26,7 @@ export function PersonSlip({ person, from = 'centre', children }: PersonSlipProp
   const { t } = useTranslation('operator');
   const format = useFormat();
   const { card, standing, radiusKm, distanceKm } = person;
-  const role = t(radiusKm === undefined ? 'deal.seller' : 'deal.buyer');
+  const role = t(radiusKm === undefined && !person.approval ? 'deal.seller' : 'deal.buyer');
   const active = t('people.active', { date: format.date(person.lastActiveAt) });
   const area = [
     distanceKm !== undefined && t(`people.from.${from}`, { distance: format.distance(distanceKm) }),

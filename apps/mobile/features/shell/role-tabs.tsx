@@ -8,7 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientValue, useUser } from '@/market/session/client';
-import { FIRST_TAB } from '@/market/session/first-tab';
+import { firstScreenOf } from '@/market/session/first-tab';
 import { TabNavigator } from '@/ui/tabs';
 
 const ICONS = {
@@ -41,5 +41,5 @@ export function RoleTabs(): ReactNode {
 }
 
 export function ToFirstTab(): ReactNode {
-  return <Redirect href={FIRST_TAB[useUser().activeRole]} />;
+  return <Redirect href={firstScreenOf(useUser())} />;
 }

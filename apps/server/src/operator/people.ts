@@ -37,7 +37,7 @@ const INVITEE_ROWS = 20;
 
 const IS_LISTED: Record<PeopleList, (account: Account) => boolean> = {
   everyone: () => true,
-  collectors: ({ preferences }) => !!preferences.area,
+  collectors: ({ preferences, approval }) => !!(preferences.area ?? approval),
   waiting: isApplicant,
 };
 

@@ -31,7 +31,7 @@ export function directoryEntry(account: Account): Unstamped<DirectoryEntry> {
     type: 'directoryEntry',
     audience: [
       index.people('everyone'),
-      ...(area ? [index.people('collectors')] : []),
+      ...(area || account.approval ? [index.people('collectors')] : []),
       ...(isApplicant(account) ? [index.people('waiting')] : []),
       ...fragmentKeys(foldedName).map(index.named),
     ],
