@@ -125,3 +125,29 @@ test('the app plays the collector, with a number pad for every figure', async ()
   await sellerDoes('rate', { stars: 5 });
   await sees('Completed');
 });
+
+test('the collector asks first, arrives without a journey, and is told that he is not there', async () => {
+  const { seller, buyer } = await market.neighbours();
+  await openAs(buyer);
+  const requestId = await market.publish(seller);
+  const sellerDoes = (command, input = {}) => market.send(seller, command, { requestId, ...input });
+  await press('Quote');
+  await press('Ask the seller');
+  await press('Send question');
+  await sees('“Is it dry?” No answer yet');
+  await sellerDoes('answerQuestion', { topic: 'dry', answer: 'yes' });
+  await sees('“Is it dry?” Yes');
+
+  await type('Your price', '50');
+  await press('Send quote');
+  const quote = await received(seller, 'quote');
+  await sellerDoes('accept', { quoteId: quote.id, quoteRevision: quote.revision });
+  await sellerDoes('correctAddress', { details: 'Flat 4B' });
+  await sees('Flat 4B');
+  await press('Arrived');
+  await press('Yes, I am here');
+  await received(seller, 'request', { stage: 'arrived' });
+  expect(phone.location.updates.size).toBe(0);
+  await sellerDoes('denyArrival');
+  await sees(/^Malee does not see you at the door/);
+});
