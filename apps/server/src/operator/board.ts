@@ -2,7 +2,7 @@ import { coarsePoint, index, ok } from '@junk-market/domain';
 import { boardGroupOf } from '@junk-market/domain/operator/board';
 import type { BoardGroup, BoardRow } from '@junk-market/domain/operator/people';
 import type { Deal } from '@junk-market/domain/server';
-import { nearbyBuyers } from '../outbox/handlers/announce';
+import { isAnyoneInReach } from '../outbox/handlers/announce';
 import type { StoredRecord } from '../records/record';
 import { dealRow } from './cases';
 import type { View } from './handler';
@@ -33,9 +33,9 @@ export const board: View<'board'> = async (market) => {
   });
   // A collector may have joined, moved or been approved since these were published.
   const shown = groups.noneInReach.sort(soonestFirst).splice(0, GROUP_ROWS);
-  const inReach = await Promise.all(shown.map((deal) => nearbyBuyers(market, deal)));
+  const inReach = await Promise.all(shown.map((deal) => isAnyoneInReach(market, deal)));
   for (const [position, deal] of shown.entries()) {
-    groups[inReach[position]?.length ? 'noQuote' : 'noneInReach'].push(deal);
+    groups[inReach[position] ? 'noQuote' : 'noneInReach'].push(deal);
   }
   return ok({
     late: listed(groups.late, now),

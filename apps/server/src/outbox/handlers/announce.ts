@@ -65,6 +65,10 @@ export async function newsOf(market: Market, deal: Deal, userIds: string[]): Pro
   }));
 }
 
+export async function isAnyoneInReach(market: Market, deal: Deal): Promise<boolean> {
+  return idsInReach(await candidates(market, deal, deal), deal).length > 0;
+}
+
 /** The ids of the collectors who are to hear of a request, and whom a push can reach. */
 export async function nearbyBuyers(market: Market, deal: Deal): Promise<string[]> {
   const areas = await candidates(market, deal, deal);
