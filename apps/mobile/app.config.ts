@@ -13,8 +13,17 @@ if (env.EAS_BUILD && env.EAS_BUILD_PROFILE !== 'development' && !linkHost) {
 
 const AMBER = '#FFC53D';
 
-/** The languages besides English, in which iOS says why it asks for a permission. */
 const TRANSLATED = ['th', 'hi', 'es', 'pt', 'ar'];
+
+/** Why iOS asks for each permission, in one language. */
+function permissionTexts(code: string): Record<string, string> {
+  const { permissions } = require(`@junk-market/domain/wording/${code}.json`);
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    NSPhotoLibraryUsageDescription: permissions.photos,
+    NSLocationWhenInUseUsageDescription: permissions.location,
+  };
+}
 
 const permission = (name: string) => `android.permission.${name}`;
 
@@ -31,7 +40,7 @@ const config: ExpoConfig = {
   scheme: 'junkmarket',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: Object.fromEntries(TRANSLATED.map((code) => [code, `./i18n/${code}/permissions.json`])),
+  locales: Object.fromEntries(TRANSLATED.map((code) => [code, { ios: permissionTexts(code) }])),
   extra: { eas: { projectId: env.EAS_PROJECT_ID } },
   web: { output: 'single', favicon: './assets/favicon.png' },
   ios: {
@@ -41,10 +50,7 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-      NSCameraUsageDescription:
-        'Take photos of what you are selling, or of the scale when you write a bill.',
-      NSPhotoLibraryUsageDescription:
-        'Choose photos of what you are selling, or the picture of your payment code.',
+      ...permissionTexts('en'),
     },
   },
   android: {
@@ -79,9 +85,6 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location sets a pickup place or your working area. While you travel to a pickup, ' +
-          'its seller sees where you are, even when the screen is locked.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

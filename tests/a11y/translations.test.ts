@@ -1,16 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { wordingIn } from '@junk-market/domain/server';
 import { describe, expect, test } from 'vitest';
 import config from '../../apps/mobile/app.config';
 import { ENGLISH, LANGUAGES } from '../../apps/mobile/i18n/languages';
 import { faultsOfTranslation, messagesOf } from './translation-faults';
 
-const wordsOf = async (language) => ({
-  ...(await language.loadApp()),
-  ...(await language.loadOperator()),
-});
-
-const english = await wordsOf(ENGLISH);
+const english = await ENGLISH.load();
 
 /** Messages whose right translation happens to be the English word. */
 const SAME_AS_ENGLISH = {
@@ -23,11 +17,11 @@ describe.each(LANGUAGES.filter((language) => language !== ENGLISH))('$name', (la
 
   test('has every message, with its parameters and plural forms', async () => {
     const rules = { code, sameAsEnglish: SAME_AS_ENGLISH[code] };
-    expect(faultsOfTranslation(english, await wordsOf(language), rules)).toEqual([]);
+    expect(faultsOfTranslation(english, await language.load(), rules)).toEqual([]);
   });
 
   test('quotes in Help only labels that are on a screen', async () => {
-    const { help, ...screens } = await language.loadApp();
+    const { help, pages, permissions, operator, ...screens } = await language.load();
     const labels = [...messagesOf(screens).values()];
     const answers = [...messagesOf({ faq: help.faq, privacy: help.privacy }).values()].join();
     const quoted = [...answers.matchAll(/[“«](.+?)[”»]/g)].map(([, label]) => label);
@@ -36,12 +30,11 @@ describe.each(LANGUAGES.filter((language) => language !== ENGLISH))('$name', (la
   });
 
   test('is known to the server, for pushes', async () => {
-    expect(wordingIn(`${code}-001`)).toEqual((await language.loadApp()).wording);
+    expect(wordingIn(`${code}-001`)).toEqual((await language.load()).wording);
   });
 
   test('says why iOS asks for each permission', () => {
-    const file = new URL(`../../apps/mobile/${config.locales[code]}`, import.meta.url);
-    expect(JSON.parse(readFileSync(file, 'utf8')).ios).toEqual({
+    expect(config.locales[code].ios).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/\p{L}/u),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/\p{L}/u),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/\p{L}/u),

@@ -23,7 +23,7 @@ async function downloaded(page): Promise<string[]> {
   const texts = await Promise.all(scripts.map(async (url) => (await fetch(url)).text()));
   const found = [];
   for (const language of LANGUAGES.filter((each) => each !== ENGLISH)) {
-    const { wording } = await language.loadApp();
+    const { wording } = await language.load();
     const sample = escaped(wording.refusal.photoRequired);
     if (texts.some((text) => text.includes(sample))) found.push(language.code);
   }

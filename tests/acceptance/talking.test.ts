@@ -55,7 +55,7 @@ test('both see the same door code, and chat until the job is over', async () => 
 
 test('a phrase travels without words, and is read in the reader’s language', async () => {
   const language = LANGUAGES.at(-1);
-  const { phrase } = (await language.loadApp()).job.chat;
+  const { phrase } = (await language.load()).job.chat;
   const { seller, buyer, requestId } = await saleAt(app.server, 'accepted');
   const [hers, his] = await Promise.all([
     app.open(seller, `/chat/${requestId}`, { language: language.code }),

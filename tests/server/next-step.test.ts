@@ -1,8 +1,8 @@
 // "What now?", for both parties in every state that a deal can reach.
 import { documentSchema, LIVE, nextStepOf, TRANSITIONS } from '@junk-market/domain';
 import { project } from '@junk-market/domain/server';
+import { job } from '@junk-market/domain/wording/en.json';
 import { expect, test } from 'vitest';
-import { job } from '../../apps/mobile/i18n/en/job';
 import { keyOf, walk } from '../support/deal-walk';
 
 /** What each party's device is told. Someone who is suspended is signed out. */

@@ -1,6 +1,7 @@
+import { common } from '@junk-market/domain/wording/en.json';
 import { createInstance } from 'i18next';
 import { afterEach, expect, it, vi } from 'vitest';
-import { common } from './en/common';
+
 import { createFormat } from './format';
 
 const words = createInstance();

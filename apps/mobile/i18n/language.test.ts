@@ -25,7 +25,7 @@ async function start(...locales: string[]) {
   LANGUAGES.push({
     code: 'he',
     rtl: true,
-    async loadApp() {
+    async load() {
       if (!device.online) throw new Error('offline');
       return { common: { back: 'חזרה', more: 'עוד: {{label}}' } };
     },
@@ -76,15 +76,10 @@ it('stays as it was when a language cannot be downloaded', async () => {
   expect(device.stored.size).toBe(0);
 });
 
-it("loads the app's words on first use, and the console's only for the console", async () => {
+it('has the domain’s wording, whose keys hold dots', async () => {
   const { i18n } = await start('en-US');
-  expect(i18n.hasResourceBundle('en', 'wording')).toBe(false);
-  await i18n.loadNamespaces('selling');
   expect(i18n.t('wording:refusal.photoRequired')).toBe('Add at least one photo');
   expect(i18n.t('wording:event.quote.new')).toBe('You have a new quote');
-  expect(i18n.hasResourceBundle('en', 'operator')).toBe(false);
-  await i18n.loadNamespaces('operator');
-  expect(i18n.hasResourceBundle('en', 'operator')).toBe(true);
 });
 
 it.each(['{{to}}', '{{x}}', '$t(back)', '<b>x</b>', '$& $1'])('keeps %s as text', async (from) => {
@@ -92,9 +87,9 @@ it.each(['{{to}}', '{{x}}', '$t(back)', '<b>x</b>', '$& $1'])('keeps %s as text'
   expect(i18n.t('format.range', { from, to: 'noon' })).toBe(`${from}–noon`);
 });
 
-it('does not download English beside another language', async () => {
+it('downloads no language but its own', async () => {
   const { i18n } = await start('he');
-  expect(i18n.hasResourceBundle('en', 'wording')).toBe(false);
+  expect(Object.keys(i18n.store.data).sort()).toEqual(['en', 'he']);
 });
 
 it('isolates a name inside a right-to-left sentence', async () => {

@@ -1,10 +1,10 @@
+import { english } from '@junk-market/domain/wording/catalogue';
 import { type BackendModule, createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { deviceStore } from '@/platform/storage';
 import { onChangeElsewhere } from '@/platform/storage/other-windows';
 import { applyDirection, deviceLocales, linkedLanguage } from './device';
-import { common } from './en/common';
-import { signIn } from './en/sign-in';
+
 import { fillIn } from './fill-in';
 import { createFormat, type Format } from './format';
 import { ENGLISH, findLanguage, type Language } from './languages';
@@ -48,8 +48,8 @@ export function formatFor(code: string): Format {
 }
 
 /** One download brings all of a language, so that no later screen waits for its words. */
-async function load(language: Language, part: 'loadApp' | 'loadOperator'): Promise<void> {
-  for (const [namespace, words] of Object.entries(await language[part]())) {
+async function load(language: Language): Promise<void> {
+  for (const [namespace, words] of Object.entries(await language.load())) {
     i18n.addResourceBundle(language.code, namespace, words, false, true, { silent: true });
   }
 }
@@ -58,7 +58,7 @@ const catalogues: BackendModule = {
   type: 'backend',
   init() {},
   read(code, namespace, done) {
-    load(languageOf(code), namespace === 'operator' ? 'loadOperator' : 'loadApp').then(
+    load(languageOf(code)).then(
       () => done(null, i18n.getResourceBundle(code, namespace)),
       (error: Error) => done(error, true),
     );
@@ -90,7 +90,7 @@ void i18n
     fallbackLng: ENGLISH.code,
     ns: 'common',
     defaultNS: 'common',
-    resources: { en: { common, signIn } },
+    resources: { en: english },
     partialBundledLanguages: true,
     initAsync: false,
     react: { bindI18n: `languageChanged ${RENAMED}` },
@@ -101,7 +101,7 @@ onChangeElsewhere(KEY, () => void i18n.changeLanguage(startingLanguage().code));
 /** Rejects, and changes nothing, when the language cannot be downloaded. */
 export async function setLanguage(code: string): Promise<void> {
   const language = languageOf(code);
-  await load(language, 'loadApp');
+  await load(language);
   deviceStore.set(KEY, language.code);
   await i18n.changeLanguage(language.code);
 }

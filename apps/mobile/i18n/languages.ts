@@ -1,53 +1,35 @@
-import { LANGUAGE_FACTS, type LanguageCode } from '@junk-market/domain/wording/languages';
-import type { Catalogue, Translation } from './catalogue';
-
-type AppNamespace = Exclude<keyof Catalogue, 'operator'>;
+import { english, type Translation } from '@junk-market/domain/wording/catalogue';
+import {
+  LANGUAGE_CODES,
+  LANGUAGE_FACTS,
+  type LanguageCode,
+} from '@junk-market/domain/wording/languages';
 
 export interface Language {
   code: LanguageCode;
   /** In the language itself, so that its readers can find it. */
   name: string;
   rtl: boolean;
-  loadApp(): Promise<{ [Namespace in AppNamespace]: Translation<Namespace> }>;
-  loadOperator(): Promise<{ operator: Translation<'operator'> }>;
+  load(): Promise<Translation>;
 }
 
-const factsOf = (code: LanguageCode) => ({ code, ...LANGUAGE_FACTS[code] });
-
-export const ENGLISH: Language = {
-  ...factsOf('en'),
-  loadApp: () => import('./en'),
-  loadOperator: () => import('./en/operator'),
+/** The bundler needs each path written out, to give each language a download of its own. */
+const FILES: Record<LanguageCode, () => Promise<{ default: Translation }>> = {
+  en: async () => ({ default: english }),
+  th: () => import('@junk-market/domain/wording/th.json'),
+  hi: () => import('@junk-market/domain/wording/hi.json'),
+  es: () => import('@junk-market/domain/wording/es.json'),
+  pt: () => import('@junk-market/domain/wording/pt.json'),
+  ar: () => import('@junk-market/domain/wording/ar.json'),
 };
 
-export const LANGUAGES: readonly Language[] = [
-  ENGLISH,
-  {
-    ...factsOf('th'),
-    loadApp: () => import('./th'),
-    loadOperator: () => import('./th/operator'),
-  },
-  {
-    ...factsOf('hi'),
-    loadApp: () => import('./hi'),
-    loadOperator: () => import('./hi/operator'),
-  },
-  {
-    ...factsOf('es'),
-    loadApp: () => import('./es'),
-    loadOperator: () => import('./es/operator'),
-  },
-  {
-    ...factsOf('pt'),
-    loadApp: () => import('./pt'),
-    loadOperator: () => import('./pt/operator'),
-  },
-  {
-    ...factsOf('ar'),
-    loadApp: () => import('./ar'),
-    loadOperator: () => import('./ar/operator'),
-  },
-];
+function languageOf(code: LanguageCode): Language {
+  return { code, ...LANGUAGE_FACTS[code], load: async () => (await FILES[code]()).default };
+}
+
+export const LANGUAGES: readonly Language[] = LANGUAGE_CODES.map(languageOf);
+
+export const ENGLISH = findLanguage('en') as Language;
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 

@@ -1,3 +1,4 @@
+import type { Catalogue } from '@junk-market/domain/wording/catalogue';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -36,7 +37,6 @@ import Weight from 'lucide-react-native/icons/weight';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Catalogue } from '@/i18n/catalogue';
 import { useLanguage } from '@/i18n/language';
 import { useSite } from '@/market/hooks/documents';
 import type { Glyph } from '@/ui/icon';

@@ -1,8 +1,8 @@
 import type { Job } from '@junk-market/client';
 import { ENDED, PROGRESS, statusSchema } from '@junk-market/domain';
+import type { Catalogue } from '@junk-market/domain/wording/catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Catalogue } from '@/i18n/catalogue';
 import { useFormat } from '@/i18n/use-format';
 import { useNow } from '@/market/session/client';
 import { Timeline } from '@/ui/progress';

@@ -1,7 +1,7 @@
 import type { Refusal, RefusalCode } from '@junk-market/domain';
+import type { Catalogue } from '@junk-market/domain/wording/catalogue';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Catalogue } from '@/i18n/catalogue';
 
 export interface RefusalText {
   (refusal: Refusal): string;

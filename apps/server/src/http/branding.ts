@@ -4,7 +4,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { readSite } from '../installation';
 import { ICON_NAMES, type IconName, readIcon } from '../logo';
 import type { Market } from '../market';
-import { PAGE_WORDS } from '../pages/words';
+import { wordsOf } from '../pages/reader';
 
 const ICON_FILES: [file: string, icon: IconName][] = [
   ...ICON_NAMES.map((name): [string, IconName] => [`icons/${name}`, name]),
@@ -34,14 +34,14 @@ export const brandingRoutes: FastifyPluginAsync<{ market: Market; root: string }
 
   app.get('/manifest.webmanifest', async (_request, reply) => {
     const built = JSON.parse(await readFile(join(root, 'manifest.webmanifest'), 'utf8'));
-    const { logoId, language = 'en', name = PAGE_WORDS[language].appName } = await readSite(store);
+    const { logoId, language = 'en', name = wordsOf(language).appName } = await readSite(store);
     const builtIcons: { src: string; type: string }[] = built.icons;
     const icons = logoId
       ? builtIcons
           .filter(({ type }) => type === 'image/png')
           .map((icon) => ({ ...icon, src: `${icon.src}?logo=${logoId}` }))
       : builtIcons;
-    const description = PAGE_WORDS[language].tagline;
+    const description = wordsOf(language).tagline;
     reply.type('application/manifest+json').header('cache-control', 'no-cache');
     return JSON.stringify({ ...built, name, short_name: name, description, lang: language, icons });
   });

@@ -1,19 +1,18 @@
 import { keepSignWhole } from '@junk-market/design/currency-sign';
 import { currencyDigits, languageSchema, type Site } from '@junk-market/domain';
 import { LANGUAGE_CODES, type LanguageCode } from '@junk-market/domain/wording/languages';
+import { CATALOGUES } from '@junk-market/domain/wording/translations';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { readSite } from '../installation';
 import type { Market } from '../market';
-import { PAGE_WORDS } from './words';
-import type { PageWords } from './words/en';
 
 /** All that a page needs to speak to one reader for this market. */
 export interface Reader {
   language: LanguageCode;
   /** True if the address chose the language, with `?lang=`. */
   chose: boolean;
-  words: PageWords;
+  words: ReturnType<typeof wordsOf>;
   site: Site;
   marketName: string;
   origin: string;
@@ -29,7 +28,7 @@ export async function readerOf(market: Market, request: FastifyRequest): Promise
   const fallback = site.language ?? 'en';
   const accepted = new Negotiator(request).language([fallback, ...LANGUAGE_CODES]);
   const language = chosen ?? languageSchema.catch(fallback).parse(accepted);
-  const words = PAGE_WORDS[language];
+  const words = wordsOf(language);
   const locale = localeOf(language, new Negotiator(request).languages());
   return {
     language,
@@ -45,6 +44,13 @@ export async function readerOf(market: Market, request: FastifyRequest): Promise
         Date.parse(last),
       ),
   };
+}
+
+/** Pages introduce the market in the words of the app's first screen. */
+export function wordsOf(language: LanguageCode) {
+  const { pages, common, signIn, market } = CATALOGUES[language];
+  const { tagline, steps, privacy } = signIn;
+  return { ...pages, appName: common.appName, tagline, steps, privacy, material: market.material };
 }
 
 /** Mexico writes 2.50 where Argentina writes 2,50, so the browser's region counts. */

@@ -2,7 +2,7 @@ import { fitsUnit } from '../fields';
 import { LIMITS } from '../limits';
 import { isBuiltInMaterial, type Material, OTHER_MATERIAL } from '../materials';
 import { ok, type Result, refuse } from '../refusal';
-import { materialNames } from '../wording/material-names';
+import { english } from '../wording/catalogue';
 import type { PriceChange } from './actions';
 
 /** A name without its letter case, spaces and punctuation. */
@@ -15,7 +15,7 @@ export function bare(name: string): string {
 
 /** The name that a price list and an export use. */
 export function listedName({ id, name }: Pick<Material, 'id' | 'name'>): string {
-  return name || (isBuiltInMaterial(id) ? materialNames[id] : id);
+  return name || (isBuiltInMaterial(id) ? english.market.material[id] : id);
 }
 
 /** Finds a material by its name, or else by its id. */

@@ -1,13 +1,16 @@
-import { wording as ar } from './ar';
-import { wording as en, type Wording } from './en';
-import { wording as es } from './es';
-import { wording as hi } from './hi';
-import { wording as pt } from './pt';
-import { wording as th } from './th';
+// For the server. The app downloads one language at a time.
+import ar from './ar.json';
+import { english, type Translation } from './catalogue';
+import es from './es.json';
+import hi from './hi.json';
+import { LANGUAGE_CODES, type LanguageCode } from './languages';
+import pt from './pt.json';
+import th from './th.json';
 
-const TRANSLATIONS = new Map<string, Wording>(Object.entries({ en, th, hi, es, pt, ar }));
+export const CATALOGUES: Record<LanguageCode, Translation> = { en: english, th, hi, es, pt, ar };
 
-/** The wording for a locale such as `pt-BR`, or English if there is none. */
-export function wordingIn(locale: string): Wording {
-  return TRANSLATIONS.get(locale.replace(/-.*/, '')) ?? en;
+/** The refusals and events for a locale such as `pt-BR`, or in English if there are none. */
+export function wordingIn(locale: string): Translation['wording'] {
+  const code = LANGUAGE_CODES.find((each) => each === locale.split('-')[0]);
+  return CATALOGUES[code ?? 'en'].wording;
 }
