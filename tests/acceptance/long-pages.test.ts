@@ -89,6 +89,9 @@ test('a long chat opens at its end, and its beginning can be read without being 
   await expect.poll(() => page.getByText(/^Message \d+\.$/).count()).toBe(70);
   expect(await isInView('Message 70.')).toBe(false);
   await say('Message 71.');
+  await button(page, 'New message').waitFor();
+  expect(await isInView('Message 71.')).toBe(false);
+  await button(page, 'New message').click();
   await expect.poll(() => isInView('Message 71.')).toBe(true);
 });
 

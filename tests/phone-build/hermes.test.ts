@@ -19,16 +19,16 @@ test.each([
   expect(missingOnHermes(source, 'sample.ts')).toEqual(missing);
 });
 
-test('a web twin would not pass for phone code', () => {
-  const twin = join(PLATFORM, 'storage/open.web.ts');
-  expect(missingOnHermes(readFileSync(twin, 'utf8'), twin)).toEqual(['localStorage']);
+test('a web version would not pass for phone code', () => {
+  const webFile = join(PLATFORM, 'storage/open.web.ts');
+  expect(missingOnHermes(readFileSync(webFile, 'utf8'), webFile)).toEqual(['localStorage']);
 });
 
-test("every web twin's types are checked against its phone module", () => {
-  const checked = readFileSync(join(PLATFORM, 'twins.ts'), 'utf8');
-  const twins = readdirSync(PLATFORM, { recursive: true })
+test("every web version's types are checked against its phone module", () => {
+  const checked = readFileSync(join(PLATFORM, 'web-versions.ts'), 'utf8');
+  const webFiles = readdirSync(PLATFORM, { recursive: true })
     .map((file) => file.replaceAll('\\', '/').replace(/\.tsx?$/, ''))
     .filter((name) => name.endsWith('.web'));
-  expect(twins).toContain('storage/open.web');
-  expect(twins.filter((name) => !checked.includes(`'./${name}'`))).toEqual([]);
+  expect(webFiles).toContain('storage/open.web');
+  expect(webFiles.filter((name) => !checked.includes(`'./${name}'`))).toEqual([]);
 });

@@ -1,7 +1,8 @@
+import { DAY, HOUR } from '@junk-market/domain';
 import { afterAll, expect, test } from 'vitest';
 import { runCommand } from '../../apps/server/src/commands/run-command';
 import { newOperator } from '../support/operator';
-import { publish, saleAt } from '../support/sale';
+import { newSeller, publish, saleAt, tomorrow } from '../support/sale';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -48,4 +49,31 @@ test('a chat leaves its deal as it is', async () => {
   for (const text of ['One', 'Two']) await seller.send('sendMessage', { requestId, text });
   expect(await server.market.deals.read(requestId)).toEqual(before);
   expect((await buyer.documents('message')).map(({ text }) => text)).toEqual(['One', 'Two']);
+});
+
+test('an arrival that waited for a signal is refused once the pickup has been moved', async () => {
+  const { seller, buyer, requestId } = await saleAt(server, 'accepted');
+  const { window } = await buyer.get(`request:${requestId}`);
+  await buyer.send('proposeTime', { requestId, window: tomorrow(server, '14:00', '16:00') });
+  const { timeProposal } = await seller.get(`request:${requestId}`);
+  await seller.send('answerTime', { requestId, proposalId: timeProposal.id, agree: true });
+  const late = await buyer.attempt('arrive', { requestId, windowStartsAt: window.startsAt });
+  expect(late.body.code).toBe('changed');
+  await buyer.send('arrive', { requestId, windowStartsAt: timeProposal.window.startsAt });
+});
+
+test('a block that lands in the middle of a purge is forgotten too', async () => {
+  const [leaver, other] = [await newSeller(server), await newSeller(server)];
+  await leaver.send('requestDeletion');
+  const { sessions, accounts } = server.market;
+  const { removeUser } = sessions;
+  sessions.removeUser = async (userId) => {
+    sessions.removeUser = removeUser;
+    await other.send('block', { userId });
+    await expect.poll(async () => (await accounts.read(userId)).blockedBy).toEqual([other.id]);
+    return removeUser(userId);
+  };
+  for (const wait of [HOUR, DAY, 10_000]) await server.advance(wait);
+  expect(await accounts.read(leaver.id)).toBeUndefined();
+  expect((await accounts.read(other.id)).blocked).toEqual([]);
 });

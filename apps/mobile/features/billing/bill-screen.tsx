@@ -111,7 +111,7 @@ function SendBar({ job, form }: { job: Job; form: BillForm }): ReactNode {
       {can(request, 'buyer', 'arrive') && (
         <CommandButton
           command="arrive"
-          input={{ requestId }}
+          input={{ requestId, windowStartsAt: request.window.startsAt }}
           icon={MapPinCheck}
           label={t('buying:job.arrived')}
         />

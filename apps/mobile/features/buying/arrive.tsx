@@ -21,7 +21,8 @@ export function Arrive({ job, onDone }: ArriveProps): ReactNode {
   const now = useNow();
   const [asking, setAsking] = useState(false);
   const { requestId, stage, window } = job.request;
-  const sending = { command: 'arrive', input: { requestId }, onDone } as const;
+  const input = { requestId, windowStartsAt: window.startsAt };
+  const sending = { command: 'arrive', input, onDone } as const;
   const look = { icon: MapPinCheck, label: t('job.arrived') };
   if (stage === 'travelling') return <CommandButton {...sending} {...look} variant="primary" />;
   if (isAroundWindow(window, now)) return <CommandButton {...sending} {...look} />;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/ui/text';
 import { ApprovalActions } from './approval';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 import { PersonSlip } from './person-slip';
 import { Loaded, useView } from './view';
 
@@ -17,14 +17,14 @@ export function Applicants(): ReactNode {
   return (
     <Loaded view={view}>
       {({ rows }) => (
-        <Listing title={t('waiting')}>
+        <ListSection title={t('waiting')}>
           {rows.slice(0, SHOWN).map((person) => (
             <PersonSlip key={person.card.id} person={person}>
               <ApprovalActions person={person} />
             </PersonSlip>
           ))}
           {rows.length > SHOWN && <Text tone="faded">{t('others')}</Text>}
-        </Listing>
+        </ListSection>
       )}
     </Loaded>
   );

@@ -19,7 +19,7 @@ import { Text } from '@/ui/text';
 import { leaveConsole } from './console-tabs';
 import { DealSlip } from './deal-slip';
 import { openFile } from './links';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 import { Loaded, useView } from './view';
 
 type Board = ViewOutput<'board'>;
@@ -81,7 +81,7 @@ function Groups({ board }: { board: Board }): ReactNode {
         const { rows, total } = board[group];
         const shown = rows.filter(({ requestId }) => pickedIds?.includes(requestId) ?? true);
         return (
-          <Listing
+          <ListSection
             key={group}
             title={t(`board.group.${group}`, { total: pickedIds ? shown.length : total })}
           >
@@ -91,7 +91,7 @@ function Groups({ board }: { board: Board }): ReactNode {
             {!pickedIds && total > rows.length && (
               <Text tone="faded">{t('queues.more', { more: total - rows.length })}</Text>
             )}
-          </Listing>
+          </ListSection>
         );
       })}
     </>

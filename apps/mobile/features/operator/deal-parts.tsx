@@ -20,7 +20,7 @@ import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { ActionButton } from './action';
 import { PersonLink } from './links';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 
 interface Part {
   deal: DealFile;
@@ -30,7 +30,7 @@ export function Quotes({ deal: { quotes, currency } }: Part): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'deal' });
   const format = useFormat();
   return (
-    <Listing title={t('quotes')}>
+    <ListSection title={t('quotes')}>
       {quotes.map(({ id, buyer, status, price, message }) => (
         <Slip key={id} gap="xs">
           <PersonLink person={buyer} />
@@ -38,7 +38,7 @@ export function Quotes({ deal: { quotes, currency } }: Part): ReactNode {
           {message ? <Text tone="faded">{message}</Text> : null}
         </Slip>
       ))}
-    </Listing>
+    </ListSection>
   );
 }
 
@@ -62,7 +62,7 @@ export function Payments({ deal: { requestId, payments, currency } }: Part): Rea
   const { t } = useTranslation('operator', { keyPrefix: 'deal' });
   const format = useFormat();
   return (
-    <Listing title={t('payments')}>
+    <ListSection title={t('payments')}>
       {payments.map(
         ({ id, method, amount, status, failure, refund, providerRef, refundable, byOperator }) => (
           <Slip key={id} gap="sm">
@@ -107,7 +107,7 @@ export function Payments({ deal: { requestId, payments, currency } }: Part): Rea
           </Slip>
         ),
       )}
-    </Listing>
+    </ListSection>
   );
 }
 
@@ -115,7 +115,7 @@ export function Payments({ deal: { requestId, payments, currency } }: Part): Rea
 export function Marks({ deal: { requestId, marks } }: Part): ReactNode {
   const { t } = useTranslation('operator', { keyPrefix: 'deal.marks' });
   return (
-    <Listing title={t('title')}>
+    <ListSection title={t('title')}>
       {marks.map(({ mark, struck }) => (
         <Slip key={mark} gap="sm">
           <Text bold struck={struck}>
@@ -133,7 +133,7 @@ export function Marks({ deal: { requestId, marks } }: Part): ReactNode {
           )}
         </Slip>
       ))}
-    </Listing>
+    </ListSection>
   );
 }
 
@@ -144,7 +144,7 @@ export function Words({ deal }: Part): ReactNode {
   const nameOf = usePersonName();
   return (
     <>
-      <Listing title={t('job:chat.title')}>
+      <ListSection title={t('job:chat.title')}>
         {deal.messages.map(({ id, by, text, phrase, photoId, createdAt }) => (
           <Bubble
             key={id}
@@ -166,8 +166,8 @@ export function Words({ deal }: Part): ReactNode {
             })}
           />
         ))}
-      </Listing>
-      <Listing title={t('deal.ratings')}>
+      </ListSection>
+      <ListSection title={t('deal.ratings')}>
         {deal.ratings.map(({ by, stars, comment, withheld, late }) => (
           <Slip key={by} gap="xs">
             <Text bold>{t('deal.ratingBy', { name: nameOf(deal[by]) })}</Text>
@@ -185,7 +185,7 @@ export function Words({ deal }: Part): ReactNode {
             ) : null}
           </Slip>
         ))}
-      </Listing>
+      </ListSection>
     </>
   );
 }

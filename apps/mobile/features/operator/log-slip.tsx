@@ -10,7 +10,7 @@ import { Stack } from '@/ui/layout';
 import { Slip } from '@/ui/slip';
 import { Text } from '@/ui/text';
 import { DealLink, PersonLink } from './links';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 
 export const LogSlip = memo(function LogSlip({ row }: { row: LogRow }): ReactNode {
   const { t } = useTranslation('operator');
@@ -52,10 +52,10 @@ export function LogAbout({
 }): ReactNode {
   const { t } = useTranslation('operator');
   return (
-    <Listing title={t('log.about')}>
+    <ListSection title={t('log.about')}>
       {rows.map((row) => (
         <LogSlip key={row.id} row={{ ...row, [without]: undefined }} />
       ))}
-    </Listing>
+    </ListSection>
   );
 }

@@ -19,7 +19,7 @@ import { Text } from '@/ui/text';
 import { ActionButton } from './action';
 import { ApprovalActions, ApprovalFact } from './approval';
 import { DealSlip } from './deal-slip';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 import { LogAbout } from './log-slip';
 import { NewCardButton } from './members';
 import { ReportSlip } from './report-slip';
@@ -94,16 +94,16 @@ export function PersonScreen(): ReactNode {
             }
             second={
               <>
-                <Listing title={t('reports')} empty={t('noReports')}>
+                <ListSection title={t('reports')} empty={t('noReports')}>
                   {person.reports.map((report) => (
                     <ReportSlip key={report.id} report={report} />
                   ))}
-                </Listing>
-                <Listing title={t('deals')} empty={t('noDeals')}>
+                </ListSection>
+                <ListSection title={t('deals')} empty={t('noDeals')}>
                   {person.deals.map((deal) => (
                     <DealSlip key={deal.requestId} deal={deal} />
                   ))}
-                </Listing>
+                </ListSection>
               </>
             }
           />

@@ -12,7 +12,7 @@ import { leaveConsole } from './console-tabs';
 import { DealSlip } from './deal-slip';
 import { FindField } from './find-field';
 import { PersonLink } from './links';
-import { Listing } from './listing';
+import { ListSection } from './list-section';
 import { AddMemberButton } from './members';
 import { ReportSlip } from './report-slip';
 import { Loaded, useView } from './view';
@@ -24,10 +24,10 @@ function Queue(props: { name: keyof Queues; queues: Queues; children: ReactNode 
   const { t } = useTranslation('operator', { keyPrefix: 'queues' });
   const { rows, total } = queues[name];
   return (
-    <Listing title={t(`${name}.title`, { total })} empty={t(`${name}.empty`)}>
+    <ListSection title={t(`${name}.title`, { total })} empty={t(`${name}.empty`)}>
       {children}
       {total > rows.length && <Text tone="faded">{t('more', { more: total - rows.length })}</Text>}
-    </Listing>
+    </ListSection>
   );
 }
 

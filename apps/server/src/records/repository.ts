@@ -102,17 +102,22 @@ export class Repository<State extends object> {
     return record;
   }
 
-  /** Replaces a record and its documents with stubs. The version goes on rising if it is made again. */
-  erase(id: string): Promise<void> {
+  /**
+   * Replaces a record and its documents with stubs, and resolves to false if it is not `ready`.
+   * The version goes on rising if the record is made again.
+   */
+  erase(id: string, ready: (state: State) => boolean = () => true): Promise<boolean> {
     const { store, storedId } = this.options;
     return this.mutex.run(id, async () => {
       for (let record = await this.record(id); record; record = await this.record(id)) {
+        if (!ready(record.state)) return false;
         const version = record.version + 1;
         const projected = projectionOf(this.kind, record.state).keys();
         const names = new Set([...projected, ...record.pending.documentNames]);
         await store.putNewer([...names].map((name) => erased(storedId(name), version)));
         await store.commit(erased(record._id, version), record._rev);
       }
+      return true;
     });
   }
 

@@ -89,7 +89,10 @@ export const dealCommands = {
   answerTime: onRequest.extend({ proposalId: partId, agree: z.boolean() }),
   startTravel: onRequest,
   turnBack: onRequest.extend({ reason: interruptionReasonSchema }),
-  arrive: onRequest,
+  arrive: onRequest.extend({
+    /** Of the window that the collector saw. An arrival that waited for a signal can be stale. */
+    windowStartsAt: z.number().optional(),
+  }),
   /** The seller answers that the collector is not at the door. */
   denyArrival: onRequest,
   /** Sends a bill or corrects it. Correcting a confirmed one needs the seller's `confirmBill`. */

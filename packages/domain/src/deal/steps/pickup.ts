@@ -75,8 +75,10 @@ export const pickupSteps: Steps<
       notices: tell(deal, 'seller', `job.${reason}`),
     }),
 
-  arrive: (deal) =>
-    ok({ changes: { stage: 'arrived' }, notices: tell(deal, 'seller', 'job.arrived') }),
+  arrive(deal, { windowStartsAt = deal.window.startsAt }) {
+    if (windowStartsAt !== deal.window.startsAt) return refuse('changed');
+    return ok({ changes: { stage: 'arrived' }, notices: tell(deal, 'seller', 'job.arrived') });
+  },
 
   denyArrival: (deal, _command, { now }) =>
     ok({
