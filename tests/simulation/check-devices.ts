@@ -27,7 +27,9 @@ export async function checkDevices(world) {
       );
       continue;
     }
-    compare('their record', client.user?.tally, account.tally);
+    // A purge that was interrupted may have erased the profile already.
+    if (client.user || account.deletionRequestedAt === undefined)
+      compare('their record', client.user?.tally, account.tally);
     compare('the feed', shownFeed(client), expectedFeed(world, account));
     const inbox = world.stored.filter(
       ({ type, userId }) => type === 'notification' && userId === id,

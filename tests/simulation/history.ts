@@ -41,7 +41,9 @@ export class History {
       return sent.filter((message) => message.commandId === commandId).length;
     }
     if (!requestId) return this.accountCommands.get(commandId) ?? 0;
-    const log = this.deals.get(requestId)?.state.log ?? [];
+    // A second try at posting again makes the request under the id that the first try reserved.
+    const deals = name === 'repost' ? [...this.deals.values()] : [this.deals.get(requestId)];
+    const log = deals.flatMap((deal) => deal?.state.log ?? []);
     return log.filter((entry) => entry.commandId === commandId).length;
   }
 

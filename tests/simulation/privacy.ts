@@ -51,12 +51,18 @@ export class Privacy {
   }
 
   dealChanged({ id, state, sellerId, buyerId }, mayShare = () => true) {
-    const seen = this.requests.get(id) ?? { places: [], sharers: new Set(), invited: new Set() };
+    const seen = this.requests.get(id) ?? {
+      places: [],
+      doors: [],
+      sharers: new Set(),
+      invited: new Set(),
+    };
     if (OPEN.includes(state.stage)) {
       seen.places.push(state.place);
       for (const userId of state.invitedIds ?? []) seen.invited.add(userId);
     }
     if (LIVE.includes(state.stage)) {
+      seen.doors.push(state.place);
       for (const userId of [sellerId, buyerId].filter(mayShare)) seen.sharers.add(userId);
     }
     this.requests.set(id, seen);
@@ -111,9 +117,11 @@ export class Privacy {
     const isAt = ({ lat, addressText, details }) =>
       [addressText, details, String(lat)].includes(text);
     return [...this.world.history.deals.values()].some(
-      ({ id, sellerId, buyerId, state }) =>
+      ({ id, sellerId, buyerId }) =>
         this.shares(userId, id) &&
-        (kind === 'handle' ? [sellerId, buyerId].includes(owner) : isAt(state.place)),
+        (kind === 'handle'
+          ? [sellerId, buyerId].includes(owner)
+          : this.requests.get(id).doors.some(isAt)),
     );
   }
 

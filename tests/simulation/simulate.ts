@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { HOUR } from '@junk-market/domain';
+import { DAY, HOUR } from '@junk-market/domain';
 import { JUMP_BELIEVED_AFTER } from '../../apps/server/src/clock';
 import { openEmbeddedDatabase } from '../../apps/server/src/store/sqlite';
 import { checkDevices } from './check-devices';
@@ -175,7 +175,8 @@ async function settle(world) {
 
 function isUnfinished({ clock, stripe }, { state, pending, dueAt }) {
   const mayWait = ({ effect: { kind, paymentId } }) => {
-    if (kind !== 'watchIntent') return kind === 'purge';
+    if (kind === 'purge') return clock.now() < state.deletionRequestedAt + 30 * DAY;
+    if (kind !== 'watchIntent') return false;
     const { intent, providerRef } = state.payments.find(({ id }) => id === paymentId);
     return intent === 'open' && stripe.isPayable(providerRef);
   };

@@ -1,4 +1,5 @@
 import type { IssuedCode } from '@junk-market/domain/api/sign-in';
+import { useQueryClient } from '@tanstack/react-query';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,12 @@ export function AddDeviceButton(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'devices.add' });
   const refusalText = useRefusalText();
   const { data, error, isPending, mutate, reset } = useSignInChange('newCode');
+  const queries = useQueryClient();
+  // The other device may have joined since the list was last asked for.
+  const close = () => {
+    reset();
+    void queries.invalidateQueries();
+  };
   return (
     <>
       <Banner kind="error" message={refusalText(error ?? undefined)} />
@@ -26,7 +33,7 @@ export function AddDeviceButton(): ReactNode {
         busy={isPending}
         onPress={() => mutate({ purpose: 'device' })}
       />
-      <Dialog visible={!!data} title={t('button')} onClose={reset}>
+      <Dialog visible={!!data} title={t('button')} onClose={close}>
         {data && <WhileItWorks issued={data} />}
       </Dialog>
     </>

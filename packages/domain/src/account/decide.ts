@@ -117,8 +117,10 @@ export function decideAccount(
 function after(account: Account, step: Step | undefined): Result<Decision<Account>> {
   if (!step) return ok({ state: account });
   if (!step.ok) return step;
-  const { changes, ...followUp } = step.value;
-  return ok({ state: { ...account, ...changes }, ...followUp });
+  const { changes, notices, ...followUp } = step.value;
+  // An inbox entry that is made during a purge would outlive it.
+  const isLeaving = account.deletionRequestedAt !== undefined;
+  return ok({ state: { ...account, ...changes }, ...followUp, notices: isLeaving ? [] : notices });
 }
 
 function stepOf(
@@ -189,7 +191,7 @@ function unblock(account: Account, userId: string, now: number): Step | undefine
   if (!hasBlocked(account, userId)) return undefined;
   const blocked = account.blocked.filter(({ id }) => id !== userId);
   const step: Changes = { changes: { blocked }, effects: [{ kind: 'mirrorBlock', userId }] };
-  return counting(account, { kind: 'unblock', key: userId, at: now }, step);
+  return counting(account, { kind: 'unblock', key: '', at: now }, step);
 }
 
 function block(account: Account, target: Account | undefined): Step {
@@ -278,8 +280,7 @@ function notify(
   now: number,
 ): Step | undefined {
   const action = { kind: 'notice', key, at: now } as const;
-  if (account.deletionRequestedAt !== undefined || isRecent(account.recent, action))
-    return undefined;
+  if (isRecent(account.recent, action)) return undefined;
   return counting(account, action, { changes: {}, notices: [{ userId: account.id, event }] });
 }
 

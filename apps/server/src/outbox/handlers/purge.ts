@@ -7,7 +7,6 @@ import {
   partyOf,
   pingNameOf,
 } from '@junk-market/domain/server';
-import { dequal } from 'dequal';
 import type { Handler, Market } from '../../market';
 import type { StoredRecord } from '../../records/record';
 import { eraseCredentials } from '../../sign-in/devices';
@@ -43,7 +42,9 @@ export const purge: Handler<'purge'> = async (market, { id, key }) => {
     [...loose, ...held.filter((document) => !isDeal(document))].map(({ _id }) => _id),
   );
   // Whoever has blocked them since the account was read still holds their id.
-  const isForgotten = (latest: Account) => dequal(hiddenPeople(latest), hiddenPeople(record.state));
+  const told = hiddenPeople(record.state);
+  const isForgotten = (latest: Account) =>
+    hiddenPeople(latest).every((each) => told.includes(each));
   if (!(await accounts.erase(id, isForgotten))) return 'later';
   await store.scrub();
 };
