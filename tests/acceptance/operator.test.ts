@@ -22,7 +22,7 @@ async function act(page, label, reason = 'Checked by phone') {
   await dialog.waitFor({ state: 'detached' });
 }
 
-/** Whether any script that the page has loaded holds the console's calls. */
+/** Whether a loaded script holds the console's calls or screens. Its words come with a language. */
 async function hasLoadedConsole(page) {
   const urls = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
@@ -30,10 +30,10 @@ async function hasLoadedConsole(page) {
   const scripts = await Promise.all(
     urls.filter((url) => url.endsWith('.js')).map(async (url) => (await fetch(url)).text()),
   );
-  return scripts.some((script) => /previewPrices|Stuck or disputed/.test(script));
+  return scripts.some((script) => /previewPrices|settings\.language/.test(script));
 }
 
-test('an ordinary account sees no way in, is turned back, and downloads none of it', async () => {
+test('an ordinary account sees no way in, is turned back, and downloads none of its code', async () => {
   const person = await newSeller(app.server);
   const page = await app.open(person, `/operator/person/${operator.id}`);
   await heading(page, 'My requests').waitFor();

@@ -134,6 +134,14 @@ test('a request takes twenty invitations, and none once it has closed', async ()
   expect(await refusalFor(extra)).toBe('changed');
 });
 
+test('a collector who is leaving gets no new inbox entry, which could outlive the purge', async () => {
+  const leaver = await newBuyer(server);
+  await leaver.send('requestDeletion');
+  await operator.act('withdrawApproval', { userId: leaver.id });
+  expect((await server.market.accounts.read(leaver.id)).approval).toBe('withdrawn');
+  expect(await leaver.documents('notification')).toEqual([]);
+});
+
 test('a purged collector is left in no invitation and no list', async () => {
   const leaver = await newBuyer(server, 'Zebulon', { home: north(60) });
   const seller = await newSeller(server);

@@ -180,3 +180,15 @@ test('after a purge that was due while the server was down, no byte of the perso
     'user',
   ]);
 });
+
+test('someone who blocked and unblocked a purged person keeps no trace of their id', async () => {
+  const [seller, leaver] = [await newSeller(server), await newBuyer(server)];
+  await seller.send('block', { userId: leaver.id });
+  await seller.send('unblock', { userId: leaver.id });
+  await leaver.send('requestDeletion');
+  await server.advance(DAY / 2);
+  await server.advance(DAY);
+
+  expect(await server.market.accounts.read(leaver.id)).toBeUndefined();
+  expect(JSON.stringify(await server.market.accounts.read(seller.id))).not.toContain(leaver.id);
+});
