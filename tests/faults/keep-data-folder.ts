@@ -3,15 +3,17 @@ import assert from 'node:assert/strict';
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { DAY, documentSchema, PROFILE_PHOTOS, stageSchema } from '@junk-market/domain';
+import { DAY, documentSchema, HOUR, ok, PROFILE_PHOTOS, stageSchema } from '@junk-market/domain';
+import { withoutDevice } from '@junk-market/domain/server';
 import { addOperator } from '../../apps/server/src/cli/operators';
 import { HANDLERS } from '../../apps/server/src/outbox/handlers';
+import { signInDevice } from '../../apps/server/src/sign-in/devices';
 import { DATABASE_FILE } from '../../apps/server/src/store/sqlite/format';
 import { version } from '../../package.json';
 import { addPhone, startServices } from '../stand-ins/services';
 import { CARDS } from '../stand-ins/stripe-ledger';
 import { newId } from '../support/person';
-import { CENTRE, newBuyer, newSeller, saleAt } from '../support/sale';
+import { CENTRE, newBuyer, newSeller, north, saleAt } from '../support/sale';
 import { startTestServer } from '../support/server';
 import { CONTENTS, contentsOf, DATABASE_COPY, KEPT_DIR } from './kept-folder';
 import { SMALL_PHOTO } from './photos';
@@ -54,16 +56,20 @@ const operate = async (name, input) => {
   assert.equal((await operator.call('POST', `/api/operator/${name}`, body)).status, 200);
 };
 
-/** An archived sale, an expired request, and a person who has been purged. */
+/** Ended sales and a purged person. It returns the sale that is an hour from being archived. */
 async function addThePast() {
   await addOperator(server.market, { who: operator.id });
   await addPhone(buyer);
   await sale('completed');
-  await server.advance(15 * DAY);
+  await server.advance(3 * DAY + HOUR);
+  const nearlyArchived = await sale('completed');
+  await sale('paymentClaimed');
+  await server.advance(12 * DAY - HOUR);
   await sale('quoted');
   await (await sale('completed')).seller.send('requestDeletion');
   people.pop();
   await server.advance(2 * DAY);
+  return nearlyArchived.requestId;
 }
 
 async function addThePresent() {
@@ -79,6 +85,9 @@ async function addThePresent() {
   await seller.send('report', { subject: { kind: 'person', userId: buyer.id }, reason: 'other' });
   const [entry] = await seller.documents('notification');
   await seller.call('PUT', `/market/${entry._id}`, { ...entry, read: true });
+  const invited = await newBuyer(server, 'Far away', { home: north(60) });
+  const far = await sale('open');
+  await operate('inviteCollector', { requestId: far.requestId, userId: invited.id });
   await operate('verify', { userId: buyer.id });
   await operate('importPrices', {
     prices: [{ materialId: 'newspaper', unit: 'kg', unitPrice: 5 }],
@@ -87,12 +96,19 @@ async function addThePresent() {
 }
 
 /** Every kind of task, committed by a server that then runs none, as if it had crashed. */
-async function addTasks() {
+async function addTasks(nearlyArchived) {
+  const unapproved = await newBuyer(server);
   const payment = await paidByCard();
   const [suspended, leaving] = [await sale('accepted'), await sale('accepted')];
   const forgotten = await sale('completed');
   await server.settle();
   server.market.tasks.start = () => {};
+  server.skip(HOUR);
+  await server.market.deals.catchUp(nearlyArchived);
+  await addRemovedDevice();
+  await addPhone(operator);
+  await operator.send('updateProfile', { displayName: 'The operator' });
+  await operate('withdrawApproval', { userId: unapproved.id });
   await operate('refund', payment);
   await operate('suspend', { userId: suspended.seller.id });
   await leaving.seller.send('requestDeletion');
@@ -107,6 +123,22 @@ async function addTasks() {
   const { seller, requestId } = await sale('accepted');
   await seller.send('cancel', { requestId });
   await sale('completed');
+  const disputed = await sale('paymentClaimed');
+  const [{ id: paymentId }] = (await server.market.deals.read(disputed.requestId)).payments;
+  const denial = { requestId: disputed.requestId, paymentId, received: false };
+  await disputed.seller.send('answerPayment', denial);
+}
+
+async function addRemovedDevice() {
+  const [userId, deviceId] = [newId(), newId()];
+  await signInDevice(
+    server.market,
+    { setDeviceKey() {} },
+    { userId, deviceId, deviceName: 'Tablet', isNewcomer: true },
+  );
+  await server.market.credentials.update(userId, (held) =>
+    ok(withoutDevice(held, deviceId, 'removed')),
+  );
 }
 
 function assertEveryKind(documents) {
@@ -131,10 +163,10 @@ function assertEveryKind(documents) {
   );
 }
 
-await addThePast();
+const nearlyArchived = await addThePast();
 const { last_seq: cursor } = await buyer.changes();
 await addThePresent();
-await addTasks();
+await addTasks(nearlyArchived);
 
 await server.close();
 await services.close();
