@@ -102,6 +102,16 @@ test('toggling a block wakes a stranger seven times in a day, and ends blocked',
   expect((await pest.get(`user:${pest.id}`)).blocked).toHaveLength(1);
 });
 
+test('the limit on unblocking is for each person, so many people can be unblocked', async () => {
+  const person = await newSeller(server);
+  for (let count = 0; count < 5; count++) {
+    const { id: userId } = await newSeller(server);
+    await person.send('block', { userId });
+    await person.send('unblock', { userId });
+  }
+  expect((await person.get(`user:${person.id}`)).blocked).toEqual([]);
+});
+
 test('a job takes only so many location pings', async () => {
   const { buyer, requestId } = await saleAt(server, 'travelling');
   const { store } = server.market;

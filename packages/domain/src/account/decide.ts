@@ -191,7 +191,8 @@ function unblock(account: Account, userId: string, now: number): Step | undefine
   if (!hasBlocked(account, userId)) return undefined;
   const blocked = account.blocked.filter(({ id }) => id !== userId);
   const step: Changes = { changes: { blocked }, effects: [{ kind: 'mirrorBlock', userId }] };
-  return counting(account, { kind: 'unblock', key: '', at: now }, step);
+  // The end of an id tells people apart, and a whole one would outlive its owner's purge.
+  return counting(account, { kind: 'unblock', key: userId.slice(-4), at: now }, step);
 }
 
 function block(account: Account, target: Account | undefined): Step {
